@@ -1,0 +1,26 @@
+import { LOG_RECORD_TYPES } from './logRecords';
+import { PROFILE_RECORD_TYPES } from './profileRecords';
+import { SETTINGS_RECORD_TYPES } from './settingsRecords';
+import { SOS_RECORD_TYPES } from './sosRecords';
+
+/** The format version of stored values and of backups. */
+export const FORMAT_VERSION = 1;
+
+/**
+ * Everything the app persists, by record name. A record type has:
+ * - `schema`, which validates the whole value;
+ * - `defaultValue`, used while nothing is stored;
+ * - `partitionField` (optional), the timestamp field by which a growing collection is sorted and
+ *   split into one stored value per UTC month;
+ * - `isDeviceOnly` (optional), which excludes the value from backups.
+ */
+export const RECORD_TYPES = {
+  ...PROFILE_RECORD_TYPES,
+  ...SETTINGS_RECORD_TYPES,
+  ...LOG_RECORD_TYPES,
+  ...SOS_RECORD_TYPES,
+};
+
+export const DEFAULT_RECORDS = Object.fromEntries(
+  Object.entries(RECORD_TYPES).map(([name, { defaultValue }]) => [name, defaultValue]),
+);

@@ -1,0 +1,54 @@
+import { sumBy } from './arrays';
+import { DAYS_PER_YEAR, MS_PER_DAY } from './calendar';
+import { getSlips } from './slips';
+import { convertToProfileUnit } from './units';
+
+function getUnitPrice({ packagePrice, packageSize }) {
+  return packagePrice / packageSize;
+}
+
+/** Returns the price in effect at `timestamp`. The first price applies from the start. */
+export function getPriceAt({ prices }, timestamp) {
+  return prices.findLast(price => price.effectiveAt <= timestamp) ?? prices[0];
+}
+
+/** Returns the price of one `profile.unit` at `timestamp`. */
+export function getUnitPriceAt(profile, timestamp) {
+  return getUnitPrice(getPriceAt(profile, timestamp));
+}
+
+export function calculateYearlyCost({ baselineDaily, price }) {
+  return baselineDaily * getUnitPrice(price) * DAYS_PER_YEAR;
+}
+
+/** Returns what the baseline use would have cost from `quitAt` to `now`, price period by period. */
+function calculateBaselineCost({ baselineDaily, prices, quitAt }, now) {
+  return sumBy(prices, (price, index) => {
+    const periodStart = index === 0 ? quitAt : Math.max(quitAt, price.effectiveAt);
+    const periodEnd = Math.min(now, prices[index + 1]?.effectiveAt ?? now);
+    const dayCount = Math.max(0, periodEnd - periodStart) / MS_PER_DAY;
+    return baselineDaily * getUnitPrice(price) * dayCount;
+  });
+}
+
+function getSlipsSinceQuit({ profile, logEntries }) {
+  return getSlips(logEntries).filter(slip => slip.at >= profile.quitAt);
+}
+
+/** Returns the unrounded money saved since `quitAt`, in `profile.currency`, never below 0. */
+export function calculateSavings({ profile, logEntries }, now) {
+  const slipCost = sumBy(
+    getSlipsSinceQuit({ profile, logEntries }),
+    slip => convertToProfileUnit(slip, profile) * getUnitPriceAt(profile, slip.at),
+  );
+  return Math.max(0, calculateBaselineCost(profile, now) - slipCost);
+}
+
+/** Returns the unrounded amount of `profile.unit` not used since `quitAt`, never below 0. */
+export function calculateAmountAvoided({ profile, logEntries }, now) {
+  const baselineAmount = (profile.baselineDaily * (now - profile.quitAt)) / MS_PER_DAY;
+  const slipAmount = sumBy(getSlipsSinceQuit({ profile, logEntries }), slip =>
+    convertToProfileUnit(slip, profile),
+  );
+  return Math.max(0, baselineAmount - slipAmount);
+}

@@ -1,0 +1,28 @@
+export const UNITS_BY_NICOTINE_TYPE = {
+  cigarette: ['cigarette'],
+  vape: ['device', 'ml', 'puff'],
+  snus: ['portion'],
+  pouch: ['pouch'],
+};
+
+export const NICOTINE_TYPES = Object.keys(UNITS_BY_NICOTINE_TYPE);
+export const UNITS = Object.values(UNITS_BY_NICOTINE_TYPE).flat();
+
+export const DEFAULT_PUFFS_PER_UNIT = { device: 600, ml: 300, puff: 1 };
+
+/** Returns the unit in which a slip is entered: puffs for every vape user. */
+export function getSlipUnit(profile) {
+  return profile.nicotineType === 'vape' ? 'puff' : profile.unit;
+}
+
+/**
+ * Converts `amount` of `unit` to `profile.unit`. An amount of another product, left from before a
+ * change of nicotine type, has no conversion and counts as 0.
+ */
+export function convertToProfileUnit({ amount, unit }, profile) {
+  if (unit === profile.unit) {
+    return amount;
+  }
+  const isVapeAmount = unit in DEFAULT_PUFFS_PER_UNIT && profile.nicotineType === 'vape';
+  return isVapeAmount ? (amount * DEFAULT_PUFFS_PER_UNIT[unit]) / profile.puffsPerUnit : 0;
+}

@@ -1,0 +1,34 @@
+import { createDateFormatters } from './dateFormatters';
+
+const usFormatters = createDateFormatters({ countryCode: 'US', uses24HourClock: false });
+const britishFormatters = createDateFormatters({ countryCode: 'GB', uses24HourClock: true });
+
+test('formatDate uses the regional field order', () => {
+  expect(britishFormatters.formatDate('2027-01-08', 'short')).toBe('8 Jan');
+});
+
+test.each([
+  ['2027-01-07', 'Yesterday'],
+  ['2027-01-08', 'Today'],
+  ['2027-01-09', 'Tomorrow'],
+  ['2027-01-11', 'Monday, January 11'],
+  ['2025-03-03', 'March 3, 2025'],
+])('formatRelativeDate formats %s as "%s"', (date, expected) => {
+  expect(usFormatters.formatRelativeDate(date, '2027-01-08')).toBe(expected);
+});
+
+test.each([
+  ['00:05', '12:05 am'],
+  ['12:00', '12:00 pm'],
+  ['22:40', '10:40 pm'],
+])('formatTime formats %s as "%s" on a 12-hour clock', (time, expected) => {
+  expect(usFormatters.formatTime(time)).toBe(expected);
+});
+
+test('formatHour omits minutes on a 12-hour clock', () => {
+  expect(usFormatters.formatHour(15)).toBe('3 pm');
+});
+
+test('formatHour wraps hour 24 on a 24-hour clock', () => {
+  expect(britishFormatters.formatHour(24)).toBe('00:00');
+});

@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+
+import { createNumberInputSchema, createTextInputSchema } from './inputSchemas';
+
+function getFirstMessage(schema, text) {
+  return v.safeParse(schema, text).issues[0].message;
+}
+
+describe('createNumberInputSchema', () => {
+  const schema = createNumberInputSchema({
+    emptyMessage: 'Enter an amount.',
+    minimum: 1,
+    maximum: 200,
+    isInteger: true,
+  });
+
+  test('outputs the parsed number', () => {
+    expect(v.parse(schema, ' 20 ')).toBe(20);
+  });
+
+  test.each([
+    [' ', 'Enter an amount.'],
+    ['-3', 'This can’t be negative.'],
+    ['ten', 'Use digits'],
+    ['1,250', '“1,250” can be read two ways.'],
+    ['0', 'Enter at least 1.'],
+    ['201', 'Enter 200 or less.'],
+    ['2.5', 'Enter a whole number.'],
+  ])('explains why "%s" is refused', (text, expected) => {
+    expect(getFirstMessage(schema, text)).toContain(expected);
+  });
+});
+
+describe('createTextInputSchema', () => {
+  const schema = createTextInputSchema({ maxLength: 3 });
+
+  test('counts code points after trimming', () => {
+    expect(v.parse(schema, ' 🚀🚀🚀 ')).toBe('🚀🚀🚀');
+  });
+
+  test('states how far the text exceeds maxLength', () => {
+    expect(getFirstMessage(schema, 'abcde')).toBe('Keep it to 3 characters. This is 2 over.');
+  });
+
+  test('requires text when emptyMessage is given', () => {
+    const requiredSchema = createTextInputSchema({ maxLength: 3, emptyMessage: 'Enter text.' });
+
+    expect(getFirstMessage(requiredSchema, '  ')).toBe('Enter text.');
+  });
+});

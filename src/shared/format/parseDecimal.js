@@ -1,0 +1,42 @@
+const CURRENCY_MARK = String.raw`(?:[a-z]{0,2}\$|[€£¥₹₩₺₽₪₱฿]|kr\.?|zł|kč|chf|usd|eur|gbp|sek|nok|dkk)`;
+const CURRENCY_AFFIX = new RegExp(`^${CURRENCY_MARK}|(?:${CURRENCY_MARK}|[:,.]-)$`, 'gi');
+
+// One separator before exactly three digits reads as either a fraction or thousands.
+const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const UNGROUPED_NUMBER = /^(\d*)(?:[.,](\d*))?$/;
+const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+
+// The decimal keypad of Arabic and Persian locales types these digits and U+066B as its separator.
+const ARABIC_INDIC_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
+function normalizeNumberText(text) {
+  return text
+    .normalize('NFKC')
+    .replace(ARABIC_INDIC_DIGIT, digit => digit.charCodeAt(0) % 16)
+    .replace('\u066B', '.')
+    .trim()
+    .replace(CURRENCY_AFFIX, '')
+    .trim();
+}
+
+export function isAmbiguousDecimal(text) {
+  return AMBIGUOUS_NUMBER.test(normalizeNumberText(text));
+}
+
+/** Returns the non-negative number in `text`, or null if `text` is invalid or ambiguous. */
+export function parseDecimal(text) {
+  const numberText = normalizeNumberText(text);
+  const match = UNGROUPED_NUMBER.exec(numberText) ?? GROUPED_NUMBER.exec(numberText);
+  if (match === null || !/\d/.test(numberText) || AMBIGUOUS_NUMBER.test(numberText)) {
+    return null;
+  }
+  const integerDigits = match[1].replace(/\D/g, '');
+  const fractionDigits = match.at(-1) ?? '';
+  return Number(`0${integerDigits}.${fractionDigits}`);
+}
+
+/** Returns text for an input field that `parseDecimal` reads back as `value`, to 4 decimals. */
+export function toDecimalText(value) {
+  const text = String(Number(value.toFixed(4)));
+  return AMBIGUOUS_NUMBER.test(text) ? `${text}0` : text;
+}
