@@ -1,0 +1,45 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet } from 'react-native';
+
+import { applyOpacity, colors, sizes, spacing } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `role` is 'checkbox', 'radio', or 'button' for a chip without a selected state. */
+export function Chip({ label, icon, role = 'checkbox', isSelected, onPress, ...touchableProps }) {
+  const color = isSelected ? 'primary' : 'text';
+  const Icon = icon ?? (isSelected && role === 'checkbox' ? Check : null);
+
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+      {...touchableProps}
+    >
+      {Icon && <Icon size={sizes.smallIcon} color={colors[color]} />}
+      <Text color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: sizes.touchTarget / 2,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
+    backgroundColor: colors.surfaceRaised,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: applyOpacity(colors.primary, 0.12) },
+  label: { flexShrink: 1 },
+});

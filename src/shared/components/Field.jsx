@@ -1,0 +1,86 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { colors, radii, sizes, spacing } from '../theme';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function FieldError({ message }) {
+  useAnnouncement(message);
+
+  if (!message) {
+    return null;
+  }
+  return (
+    <Row gap="sm" align="flex-start">
+      <View aria-hidden>
+        <CircleAlert size={18} color={colors.amber} />
+      </View>
+      <Text role="alert" variant="caption" color="amber" style={styles.fill}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** The label above a control, and its error or hint below. `labelAccessory` ends the label row. */
+export function Field({ label, labelAccessory, hint, error, style, children }) {
+  return (
+    <Stack gap="sm" style={style}>
+      <Row>
+        <Text variant="captionStrong" color="textSecondary" style={styles.fill}>
+          {label}
+        </Text>
+        {labelAccessory}
+      </Row>
+      {children}
+      <FieldError message={error} />
+      {!error && hint !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** The outlined box of an input. */
+export function FieldBox({ isFocused = false, hasError = false, style, children }) {
+  return (
+    <Row
+      gap="sm"
+      style={[styles.box, isFocused && styles.focused, hasError && styles.error, style]}
+    >
+      {children}
+    </Row>
+  );
+}
+
+/** A FieldBox that shows `valueText` and opens a picker. */
+export function FieldButton({ label, valueText, icon: Icon, hasError, onPress }) {
+  return (
+    <Touchable aria-label={`${label}, ${valueText}`} onPress={onPress}>
+      <FieldBox hasError={hasError}>
+        <Text style={[styles.fill, styles.value]}>{valueText}</Text>
+        <Icon size={18} color={colors.textSecondary} />
+      </FieldBox>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  value: { paddingVertical: spacing.sm },
+  box: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.surfaceRaised,
+  },
+  focused: { borderColor: colors.primary },
+  error: { borderColor: colors.amber },
+});

@@ -1,0 +1,34 @@
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+
+import { applyOpacity, colors, radii, spacing } from '../theme';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+/** A tinted note. `children` are optional actions below the message. */
+export function Notice({ icon: Icon = Info, color = 'violet', title, message, children }) {
+  return (
+    <Row
+      align="flex-start"
+      style={[styles.notice, { backgroundColor: applyOpacity(colors[color], 0.1) }]}
+    >
+      <View aria-hidden>
+        <Icon size={18} color={colors[color]} />
+      </View>
+      <Stack fill gap="xs">
+        {title !== undefined && <Text variant="captionStrong">{title}</Text>}
+        <Text variant="caption">{message}</Text>
+        {children && (
+          <Row wrap gap="sm" style={styles.actions}>
+            {children}
+          </Row>
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.md + 2, borderRadius: radii.md },
+  actions: { marginTop: spacing.sm },
+});

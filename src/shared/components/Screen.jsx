@@ -1,0 +1,66 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useScrollToTop } from '@react-navigation/native';
+import { useContext, useRef } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '../theme';
+import { ScreenGlow } from './ScreenGlow';
+import { Stack } from './Stack';
+
+// Lets the last item scroll clear of the raised SOS button.
+const TAB_CONTENT_BOTTOM_PADDING = 40;
+
+/**
+ * The frame of a page: background, safe areas, keyboard avoidance, a fixed `header` and `footer`,
+ * and scrolling `children` between them. For a virtualized list, pass
+ * `renderList={listProps => <FlatList {...listProps} />}` instead of `children`.
+ */
+export function Screen({ glow, header, footer, renderList, isScrollEnabled = true, children }) {
+  const insets = useSafeAreaInsets();
+  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
+
+  const bottomInset = Math.max(insets.bottom, spacing.md);
+  const edgePadding = isInTabs ? TAB_CONTENT_BOTTOM_PADDING : bottomInset + spacing.md;
+  const listProps = {
+    ref: scrollRef,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
+    contentContainerStyle: [styles.content, { paddingBottom: footer ? spacing.lg : edgePadding }],
+  };
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {glow && <ScreenGlow color={glow} />}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md - bottomInset}
+        style={styles.body}
+      >
+        {header}
+        {renderList ? (
+          renderList(listProps)
+        ) : (
+          <ScrollView scrollEnabled={isScrollEnabled} {...listProps}>
+            <Stack style={styles.children}>{children}</Stack>
+          </ScrollView>
+        )}
+        {footer && (
+          <Stack gap="xs" style={[styles.footer, { paddingBottom: bottomInset }]}>
+            {footer}
+          </Stack>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm },
+  children: { flexGrow: 1 },
+  footer: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md },
+});

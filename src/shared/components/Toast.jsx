@@ -1,0 +1,112 @@
+import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { colors, radii, sizes, spacing } from '../theme';
+import { FadeIn } from './FadeIn';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+// Clears the tab bar with its raised button, and a page's footer button.
+const BOTTOM_OFFSET = 96;
+
+const SetToastContext = createContext(null);
+const ToastStateContext = createContext(null);
+
+/** Returns `showToast({ message, actionLabel?, onAction? })`, which replaces the current toast. */
+export function useToast() {
+  return useContext(SetToastContext);
+}
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+  const [outletIds, setOutletIds] = useState([]);
+  const state = useMemo(
+    () => ({ toast, topOutletId: outletIds.at(-1), setOutletIds }),
+    [toast, outletIds],
+  );
+
+  useAnnouncement(toast?.message);
+  useEffect(() => {
+    if (toast === null) {
+      return undefined;
+    }
+    const durationMs = toast.onAction ? DURATION_WITH_ACTION_MS : DURATION_MS;
+    const timeoutId = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <SetToastContext value={setToast}>
+      <ToastStateContext value={state}>
+        {children}
+        <ToastOutlet />
+      </ToastStateContext>
+    </SetToastContext>
+  );
+}
+
+/**
+ * Displays the current toast. A native Modal covers the root outlet, so each Modal has its own, and
+ * only the most recently mounted outlet renders.
+ */
+export function ToastOutlet() {
+  const { toast, topOutletId, setOutletIds } = useContext(ToastStateContext);
+  const setToast = useToast();
+  const insets = useSafeAreaInsets();
+  const outletId = useId();
+
+  useEffect(() => {
+    setOutletIds(ids => [...ids, outletId]);
+    return () => setOutletIds(ids => ids.filter(id => id !== outletId));
+  }, [outletId, setOutletIds]);
+
+  if (toast === null || outletId !== topOutletId) {
+    return null;
+  }
+
+  function handleAction() {
+    setToast(null);
+    toast.onAction();
+  }
+
+  return (
+    <FadeIn
+      style={[
+        styles.toast,
+        !toast.onAction && styles.nonInteractive,
+        { bottom: insets.bottom + BOTTOM_OFFSET },
+      ]}
+    >
+      <Text role="alert" style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.onAction && (
+        <Touchable onPress={handleAction} style={styles.action}>
+          <Text variant="bodyStrong" color="primary">
+            {toast.actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: sizes.screenMargin,
+    right: sizes.screenMargin,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.md,
+    backgroundColor: colors.track,
+    boxShadow: `0 8px 24px ${colors.scrim}`,
+  },
+  nonInteractive: { pointerEvents: 'none' },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md + 2 },
+  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,21 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export const ReducedMotionContext = createContext(false);
+
+/** Tracks the system setting. App provides its value, so components have it on first render. */
+export function useSystemReducedMotion() {
+  const [isReduced, setIsReduced] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    return () => subscription.remove();
+  }, []);
+
+  return isReduced;
+}
+
+export function useReducedMotion() {
+  return useContext(ReducedMotionContext);
+}
