@@ -1,0 +1,122 @@
+import { buildCraving, buildProfile } from '../../../test/factories/records';
+import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { createRange } from '../../shared/domain/arrays';
+import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
+import { createRecordRepository } from './createRecordRepository';
+
+const DECEMBER_ENTRY = buildCraving({ at: Date.parse('2026-12-31T23:59:59.999Z') });
+const JANUARY_ENTRY = buildCraving({ at: Date.parse('2027-01-01T00:00:00Z') });
+const RECORDS = {
+  ...DEFAULT_RECORDS,
+  profile: buildProfile(),
+  logEntries: [DECEMBER_ENTRY, JANUARY_ENTRY],
+};
+
+async function createPopulatedRepository() {
+  const storage = createFakeStorage();
+  const repository = createRecordRepository(storage);
+  await repository.saveChanges(DEFAULT_RECORDS, RECORDS);
+  return { storage, repository };
+}
+
+describe('loadRecords', () => {
+  test('returns the defaults from empty storage', async () => {
+    expect(await createRecordRepository(createFakeStorage()).loadRecords()).toEqual(
+      DEFAULT_RECORDS,
+    );
+  });
+
+  test('returns the saved records', async () => {
+    const { repository } = await createPopulatedRepository();
+
+    expect(await repository.loadRecords()).toEqual(RECORDS);
+  });
+
+  test('orders partitions by month regardless of write order', async () => {
+    const repository = createRecordRepository(createFakeStorage());
+    const januaryRecords = { ...RECORDS, logEntries: [JANUARY_ENTRY] };
+    await repository.saveChanges(DEFAULT_RECORDS, januaryRecords);
+    await repository.saveChanges(januaryRecords, RECORDS);
+
+    expect((await repository.loadRecords()).logEntries).toEqual([DECEMBER_ENTRY, JANUARY_ENTRY]);
+  });
+
+  test('reads more keys than fit in one batch', async () => {
+    const repository = createRecordRepository(createFakeStorage());
+    const logEntries = createRange(1000).map(month => buildCraving({ at: Date.UTC(2000, month) }));
+    await repository.replaceRecords({ ...RECORDS, logEntries });
+
+    expect((await repository.loadRecords()).logEntries).toHaveLength(1000);
+  });
+
+  test.each([
+    ['truncated JSON', 'unreadable', { profile: '{"version":1,"data":{' }],
+    ['a missing version', 'unreadable', { profile: '{"data":null}' }],
+    ['an invalid record', 'unreadable', { 'logEntries/2027-01': '{"version":1,"data":[{}]}' }],
+    ['a newer version', 'newerVersion', { profile: '{"version":2,"data":{}}' }],
+    ['an unknown key of a newer version', 'newerVersion', { other: '{"version":2,"data":1}' }],
+  ])('rejects %s with reason "%s"', async (description, reason, initialValues) => {
+    const repository = createRecordRepository(createFakeStorage({ initialValues }));
+
+    await expect(repository.loadRecords()).rejects.toMatchObject({ reason });
+  });
+});
+
+describe('saveChanges', () => {
+  test('stores a collection as one value per UTC month', async () => {
+    const { storage } = await createPopulatedRepository();
+
+    expect(await storage.getAllKeys()).toEqual([
+      'profile',
+      'logEntries/2026-12',
+      'logEntries/2027-01',
+    ]);
+  });
+
+  test('writes only the partition that changed', async () => {
+    const { storage, repository } = await createPopulatedRepository();
+    const setMany = jest.spyOn(storage, 'setMany');
+
+    await repository.saveChanges(RECORDS, {
+      ...RECORDS,
+      logEntries: [DECEMBER_ENTRY, { ...JANUARY_ENTRY, intensity: 2 }],
+    });
+
+    expect(setMany.mock.calls).toEqual([[{ 'logEntries/2027-01': expect.any(String) }]]);
+  });
+
+  test('removes an entry from the partition that it moved out of', async () => {
+    const { repository } = await createPopulatedRepository();
+    const logEntries = [JANUARY_ENTRY, { ...DECEMBER_ENTRY, at: JANUARY_ENTRY.at + 1 }];
+
+    await repository.saveChanges(RECORDS, { ...RECORDS, logEntries });
+
+    expect((await repository.loadRecords()).logEntries).toEqual(logEntries);
+  });
+
+  test('rejects a record that could not be loaded again', async () => {
+    const { repository } = await createPopulatedRepository();
+    const invalidRecords = { ...RECORDS, logEntries: [buildCraving({ intensity: 11 })] };
+
+    await expect(repository.saveChanges(RECORDS, invalidRecords)).rejects.toThrow('<=10');
+  });
+});
+
+describe('replaceRecords', () => {
+  test('removes obsolete keys', async () => {
+    const { storage, repository } = await createPopulatedRepository();
+
+    await repository.replaceRecords(DEFAULT_RECORDS);
+
+    expect(storage.getValues()).toEqual({});
+  });
+
+  test('takes effect even if the removal of obsolete keys fails', async () => {
+    const { storage, repository } = await createPopulatedRepository();
+    storage.failCalls(methodName => methodName === 'removeMany');
+
+    await repository.replaceRecords(DEFAULT_RECORDS);
+
+    expect(await repository.loadRecords()).toEqual(DEFAULT_RECORDS);
+  });
+});

@@ -1,0 +1,43 @@
+import { createTestStore } from '../../../test/createTestStore';
+import { buildCraving, buildProfile } from '../../../test/factories/records';
+import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
+
+const ENTRY = buildCraving({ at: getTimestampDaysAgo(1) });
+
+function createStoreWithEntry() {
+  return createTestStore({ records: { profile: buildProfile(), logEntries: [ENTRY] } });
+}
+
+test('addLogEntry inserts a backdated entry in time order', async () => {
+  const { actions, getRecords } = await createStoreWithEntry();
+
+  const { id } = await actions.addLogEntry({ kind: 'win', at: getTimestampDaysAgo(2) });
+
+  expect(getRecords().logEntries.map(entry => entry.id)).toEqual([id, ENTRY.id]);
+});
+
+test('addLogEntry never dates an entry in the future', async () => {
+  const { actions, getRecords } = await createStoreWithEntry();
+
+  await actions.addLogEntry({ kind: 'win', at: NOW + 1 });
+
+  expect(getRecords().logEntries.at(-1).at).toBe(NOW);
+});
+
+test('updateLogEntry keeps the UTC offset after a time zone change', async () => {
+  const { actions, getRecords } = await createStoreWithEntry();
+  setTimeZone('Asia/Tokyo');
+
+  await actions.updateLogEntry(ENTRY.id, { intensity: 2 });
+
+  expect(getRecords().logEntries).toEqual([{ ...ENTRY, intensity: 2, utcOffsetMinutes: -300 }]);
+});
+
+test('restoreLogEntry reverses deleteLogEntry', async () => {
+  const { actions, getRecords } = await createStoreWithEntry();
+  await actions.deleteLogEntry(ENTRY.id);
+
+  await actions.restoreLogEntry(ENTRY);
+
+  expect(getRecords().logEntries).toEqual([ENTRY]);
+});

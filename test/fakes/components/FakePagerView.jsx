@@ -1,0 +1,27 @@
+import { Children, useImperativeHandle, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Keeps every page mounted, as react-native-pager-view does, and displays the selected one. */
+export function FakePagerView({ ref, initialPage = 0, onPageSelected, style, children }) {
+  const [pageIndex, setPageIndex] = useState(initialPage);
+
+  function setPage(position) {
+    setPageIndex(position);
+    onPageSelected?.({ nativeEvent: { position } });
+  }
+
+  useImperativeHandle(ref, () => ({ setPage, setPageWithoutAnimation: setPage }));
+
+  return (
+    <View style={style}>
+      {Children.map(children, (page, index) => (
+        <View style={index === pageIndex ? styles.visible : styles.hidden}>{page}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  hidden: { display: 'none' },
+});

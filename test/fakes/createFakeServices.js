@@ -1,0 +1,46 @@
+import { createFakeAppState } from './createFakeAppState';
+import { createFakeClock } from './createFakeClock';
+import { createFakeLinking } from './createFakeLinking';
+import { createFakePushGateway } from './createFakePushGateway';
+import { createFakeStorage } from './createFakeStorage';
+
+const US_LOCALE = {
+  languageTag: 'en-US',
+  countryCode: 'US',
+  currency: 'USD',
+  uses24HourClock: false,
+};
+
+function createFakeHaptics() {
+  const playedEffects = [];
+  return { playedEffects, playEffect: effectName => playedEffects.push(effectName) };
+}
+
+function createFakeKeepAwake() {
+  const keepAwake = {
+    isActive: false,
+    activate() {
+      keepAwake.isActive = true;
+    },
+    deactivate() {
+      keepAwake.isActive = false;
+    },
+  };
+  return keepAwake;
+}
+
+/** Returns a stand-in for each service of index.js, with the clock at `now`. */
+export function createFakeServices({ now, ...overrides }) {
+  return {
+    appState: createFakeAppState(),
+    clock: createFakeClock(now),
+    generateId: () => crypto.randomUUID(),
+    haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
+    linking: createFakeLinking(),
+    locale: US_LOCALE,
+    pushGateway: createFakePushGateway(),
+    storage: createFakeStorage(),
+    ...overrides,
+  };
+}

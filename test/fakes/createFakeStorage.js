@@ -1,0 +1,51 @@
+const MAX_KEYS_PER_BATCH = 999;
+
+/**
+ * An in-memory AsyncStorage. `onChange` receives all values after each write. `failCalls` makes the
+ * calls for which `shouldFail(methodName)` is true reject without any effect.
+ */
+export function createFakeStorage({ initialValues = {}, onChange = () => {} } = {}) {
+  const values = { ...initialValues };
+  let shouldFailCall = () => false;
+
+  function throwIfFailing(methodName, keys = []) {
+    if (shouldFailCall(methodName)) {
+      throw new Error(`Injected failure in storage.${methodName}`);
+    }
+    if (keys.length > MAX_KEYS_PER_BATCH) {
+      throw new Error(`storage.${methodName} received ${keys.length} keys`);
+    }
+  }
+
+  return {
+    async getAllKeys() {
+      throwIfFailing('getAllKeys');
+      return Object.keys(values);
+    },
+    async getMany(keys) {
+      throwIfFailing('getMany', keys);
+      return Object.fromEntries(keys.map(key => [key, values[key] ?? null]));
+    },
+    async setMany(entries) {
+      throwIfFailing('setMany');
+      Object.assign(values, entries);
+      onChange(values);
+    },
+    async removeMany(keys) {
+      throwIfFailing('removeMany', keys);
+      keys.forEach(key => delete values[key]);
+      onChange(values);
+    },
+
+    getValues: () => ({ ...values }),
+    failCalls(shouldFail) {
+      shouldFailCall = shouldFail;
+    },
+    failWrites() {
+      shouldFailCall = methodName => methodName === 'setMany';
+    },
+    clearFailures() {
+      shouldFailCall = () => false;
+    },
+  };
+}
