@@ -1,0 +1,48 @@
+import 'react-native-get-random-values';
+
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { AppRegistry, AppState, Linking } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import hapticModule from 'react-native-haptic-feedback';
+import LinearGradient from 'react-native-linear-gradient';
+import * as localizeModule from 'react-native-localize';
+import notificationModule from 'react-native-notify-kit';
+import PagerView from 'react-native-pager-view';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { v4 as generateUuid } from 'uuid';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createHaptics } from './src/services/device/createHaptics';
+import { DatePicker } from './src/services/device/DatePicker';
+import { OptionPicker } from './src/services/device/OptionPicker';
+import { readLocale } from './src/services/device/readLocale';
+import { systemClock } from './src/services/device/systemClock';
+import { createPushGateway } from './src/services/reminders/createPushGateway';
+
+const services = {
+  appState: AppState,
+  clock: systemClock,
+  generateId: generateUuid,
+  haptics: createHaptics({ hapticModule }),
+  keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
+  linking: Linking,
+  locale: readLocale({ localizeModule }),
+  pushGateway: createPushGateway({ notificationModule }),
+  storage: createAsyncStorage('landfall'),
+};
+
+const nativeComponents = { DatePicker, LinearGradient, OptionPicker, PagerView };
+
+function PhoneRoot() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <App services={services} nativeComponents={nativeComponents} />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => PhoneRoot);

@@ -1,0 +1,73 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
+
+import { RootNavigator } from './RootNavigator';
+import { startSubscriptions } from './services/startSubscriptions';
+import { createAppStore } from './services/store/createAppStore';
+import { selectSettings } from './services/store/settingsSlice';
+import { StoreContext, useAppStore } from './services/store/StoreContext';
+import { ToastProvider, useToast } from './shared/components/Toast';
+import { HapticsEnabledContext } from './shared/hooks/useHaptics';
+import { NativeComponentsContext } from './shared/hooks/useNativeComponents';
+import { ReducedMotionContext, useSystemReducedMotion } from './shared/hooks/useReducedMotion';
+import { ServicesContext } from './shared/hooks/useServices';
+import { colors } from './shared/theme';
+
+function SaveErrorToast() {
+  const saveError = useAppStore(state => state.saveError);
+  const showToast = useToast();
+
+  useEffect(() => {
+    if (saveError !== null) {
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
+      showToast({ message: 'Couldn’t save. Check your phone’s free space and try again.' });
+    }
+  }, [saveError, showToast]);
+
+  return null;
+}
+
+function AppContent() {
+  const isHydrated = useAppStore(state => state.isHydrated);
+  const isHapticsEnabled = useAppStore(state => selectSettings(state).isHapticsEnabled);
+  const isMotionReduced = useSystemReducedMotion();
+
+  return (
+    <HapticsEnabledContext value={isHapticsEnabled}>
+      <ReducedMotionContext value={isMotionReduced}>
+        <ToastProvider>
+          <SaveErrorToast />
+          {isHydrated && <RootNavigator />}
+        </ToastProvider>
+      </ReducedMotionContext>
+    </HapticsEnabledContext>
+  );
+}
+
+/** `services` and `nativeComponents` hold everything that exists only on a phone. */
+export function App({ services, nativeComponents }) {
+  const [store] = useState(() => createAppStore(services));
+
+  useEffect(() => {
+    store.getState().loadRecords();
+    return startSubscriptions({ store, services });
+  }, [store, services]);
+
+  return (
+    <ServicesContext value={services}>
+      <NativeComponentsContext value={nativeComponents}>
+        <StoreContext value={store}>
+          <View style={styles.root}>
+            <StatusBar barStyle="light-content" />
+            <AppContent />
+          </View>
+        </StoreContext>
+      </NativeComponentsContext>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});

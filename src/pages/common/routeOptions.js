@@ -1,0 +1,2 @@
+// `presentation: 'modal'` would cover the toast on iOS, so a modal page only changes its animation.
+export const MODAL_ROUTE_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 250 };

@@ -1,0 +1,1 @@
+export const HELPLINE_ROUTES = [];

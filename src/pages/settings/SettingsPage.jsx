@@ -1,0 +1,30 @@
+import Vibrate from 'lucide-react-native/icons/vibrate';
+
+import { selectSettings } from '../../services/store/settingsSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { ListGroup } from '../../shared/components/ListGroup';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Section } from '../../shared/components/Section';
+import { SwitchRow } from '../../shared/components/SwitchRow';
+
+export function SettingsPage() {
+  const settings = useAppStore(selectSettings);
+  const updateSettings = useAppStore(state => state.updateSettings);
+
+  return (
+    <Screen header={<ScreenHeader title="Settings" />}>
+      <Section title="On this phone">
+        <ListGroup>
+          <SwitchRow
+            icon={Vibrate}
+            title="Haptics"
+            description="Feel the breathing pace and taps"
+            value={settings.isHapticsEnabled}
+            onChange={isHapticsEnabled => updateSettings({ isHapticsEnabled })}
+          />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export const SLIP_REVIEW_ROUTES = [];

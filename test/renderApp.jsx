@@ -1,0 +1,55 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '../src/App';
+import { createTestServices } from './createTestStore';
+import { fakeNativeComponents } from './fakes/fakeNativeComponents';
+import { readStoredRecords } from './storedRecords';
+
+const SAFE_AREA_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Runs the timers due within `durationMs`, as time passing in the foreground does. */
+export function advanceTimers(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Launches the whole app on fake services. Takes the options of createTestServices. */
+export async function renderApp({ nativeComponents, ...serviceOptions } = {}) {
+  const services = await createTestServices(serviceOptions);
+
+  async function launchApp() {
+    await render(
+      <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
+        <App
+          services={services}
+          nativeComponents={{ ...fakeNativeComponents, ...nativeComponents }}
+        />
+      </SafeAreaProvider>,
+    );
+    await advanceTimers(0);
+  }
+
+  await launchApp();
+
+  return {
+    services,
+    readRecords: () => readStoredRecords(services.storage),
+
+    /** Quits the app and launches it again `closedDurationMs` later. */
+    async restartApp(closedDurationMs = 0) {
+      await screen.unmount();
+      services.clock.advanceTime(closedDurationMs);
+      await launchApp();
+    },
+
+    /** Sends the app to the background and returns to it `durationMs` later. */
+    async suspendApp(durationMs) {
+      await act(async () => services.appState.setState('background'));
+      services.clock.advanceTime(durationMs);
+      await act(async () => services.appState.setState('active'));
+    },
+  };
+}
