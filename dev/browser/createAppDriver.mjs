@@ -1,0 +1,46 @@
+/** Wraps a Playwright `page` in the actions of test/userActions.js. `name` is a string or RegExp. */
+export function createAppDriver(page) {
+  const pageErrors = [];
+  page.on('pageerror', error => pageErrors.push(error.stack));
+
+  const getByRole = (role, name) => page.getByRole(role, { name, exact: true }).last();
+  const getByText = text => page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  const pressButton = name => getByRole('button', name).click();
+  const pressRadio = name => getByRole('radio', name).click();
+  const enterText = (label, text) => getByRole('textbox', label).fill(text);
+  const openPicker = label => pressButton(new RegExp(`^${label}, `));
+  const waitForLaunch = () => page.getByRole('button').first().waitFor();
+
+  return {
+    page,
+    /** The stack of each uncaught exception. */
+    pageErrors,
+    getByRole,
+    getByText,
+    pressButton,
+    pressRadio,
+    enterText,
+    waitForLaunch,
+    pressCheckbox: name => getByRole('checkbox', name).click(),
+    pressTab: name => getByRole('tab', name).click(),
+    waitForText: text => getByText(text).waitFor(),
+
+    async pickDate(label, date) {
+      await openPicker(label);
+      await enterText('YYYY-MM-DD', date);
+      await pressButton('Set date');
+    },
+    async pickOption(label, optionName) {
+      await openPicker(label);
+      await pressRadio(optionName);
+    },
+
+    advanceClock: durationMs =>
+      page.evaluate(duration => window.previewControls.advanceClock(duration), durationMs),
+    async restartApp() {
+      await page.reload();
+      await waitForLaunch();
+    },
+    close: () => page.context().close(),
+  };
+}

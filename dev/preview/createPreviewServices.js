@@ -1,0 +1,40 @@
+import { getCountry, getCurrencies, getLocales, uses24HourClock } from 'react-native-localize';
+
+import { readLocale } from '../../src/services/device/readLocale';
+import { NOW } from '../../test/factories/time';
+import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { createFakeStorage } from '../../test/fakes/createFakeStorage';
+import { writeStoredRecords } from '../../test/storedRecords';
+import { readClockOffset, saveClockOffset } from './clockOffset';
+import { FIXTURES } from './fixtureRegistry';
+import { takeFixtureName } from './takeFixtureName';
+
+const STORAGE_KEY = 'landfall.storage';
+
+function createBrowserStorage() {
+  return createFakeStorage({
+    initialValues: JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
+    onChange: values => localStorage.setItem(STORAGE_KEY, JSON.stringify(values)),
+  });
+}
+
+/** Returns stand-in services whose data and clock survive a reload. A fixture resets both. */
+export async function createPreviewServices() {
+  const fixtureName = takeFixtureName();
+  const services = createFakeServices({
+    now: fixtureName === null ? Date.now() + readClockOffset() : NOW,
+    locale: readLocale({
+      localizeModule: { getCountry, getCurrencies, getLocales, uses24HourClock },
+    }),
+    storage: createBrowserStorage(),
+  });
+
+  if (fixtureName !== null) {
+    if (!(fixtureName in FIXTURES)) {
+      throw new Error(`Unknown fixture "${fixtureName}"; use one of ${Object.keys(FIXTURES)}`);
+    }
+    await writeStoredRecords(services.storage, FIXTURES[fixtureName]());
+    saveClockOffset(services.clock);
+  }
+  return services;
+}

@@ -1,0 +1,120 @@
+@font-face {
+  font-family: 'SpaceGrotesk-Bold';
+  src: url('../../assets/fonts/SpaceGrotesk-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+
+* {
+  scrollbar-width: none;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  background: #090c20;
+  color: #f4f6ff;
+  color-scheme: dark;
+  font-family: 'Inter-Regular';
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  overflow: hidden;
+}
+
+.system-bar {
+  position: fixed;
+  z-index: 10000;
+  inset-inline: 0;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 8%;
+  font: 14px 'Inter-SemiBold';
+  pointer-events: none;
+}
+
+.status-bar {
+  top: 0;
+}
+
+.home-bar {
+  bottom: 0;
+}
+
+.status-icons {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+}
+
+.home-indicator {
+  width: 134px;
+  height: 5px;
+  margin: auto auto 8px;
+  border-radius: 3px;
+  background: #f4f6ff66;
+}
+
+.desktop {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 48px;
+  background: #20223a;
+}
+
+.desktop iframe {
+  flex: none;
+  width: 390px;
+  height: min(844px, 100vh - 32px);
+  border: 8px solid #05060f;
+  border-radius: 52px;
+}
+
+.controls {
+  width: 260px;
+}
+
+.controls h1 {
+  font: 22px 'SpaceGrotesk-Bold';
+}
+
+.controls fieldset {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin: 0 0 20px;
+  padding: 8px 0 0;
+  border: 0;
+}
+
+.controls legend {
+  padding: 0;
+  color: #a3abd1;
+  font-size: 13px;
+}
+
+.controls button,
+.controls select {
+  padding: 9px 12px;
+  border: 0;
+  border-radius: 10px;
+  background: #343963;
+  color: inherit;
+  font: 13px 'Inter-SemiBold';
+  cursor: pointer;
+}

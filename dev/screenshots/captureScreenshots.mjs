@@ -1,0 +1,41 @@
+// Usage: npm run screenshots -- [NAME_PREFIX...]
+//
+// Each module in scenarios/ exports SCENARIOS, a list of
+// `{ name, fixture, run?(app), scrollToText?, contextOptions? }`. A scenario is written to
+// build/screenshots/<size>/<name>.png for each size, and side by side to build/screenshots/<name>.png.
+
+import { readdir } from 'node:fs/promises';
+
+import { launchPreview } from '../browser/launchPreview.mjs';
+import { captureScenario } from './captureScenario.mjs';
+
+const SCENARIO_DIRECTORY = new URL('scenarios/', import.meta.url);
+
+async function loadScenarios(prefixes) {
+  const fileNames = await readdir(SCENARIO_DIRECTORY);
+  const modules = await Promise.all(
+    fileNames.map(name => import(new URL(name, SCENARIO_DIRECTORY))),
+  );
+  return modules
+    .flatMap(({ SCENARIOS }) => SCENARIOS)
+    .filter(
+      ({ name }) => prefixes.length === 0 || prefixes.some(prefix => name.startsWith(prefix)),
+    );
+}
+
+const namePrefixes = process.argv.slice(2);
+const scenarios = await loadScenarios(namePrefixes);
+if (scenarios.length === 0) {
+  throw new Error(`No scenario name starts with any of: ${namePrefixes.join(', ')}`);
+}
+
+const preview = await launchPreview();
+for (const scenario of scenarios) {
+  try {
+    console.log(await captureScenario(preview, scenario));
+  } catch (error) {
+    console.error(`Scenario "${scenario.name}" failed: ${error.message}`);
+    process.exitCode = 1;
+  }
+}
+await preview.close();

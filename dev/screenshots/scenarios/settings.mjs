@@ -1,0 +1,3 @@
+export const SCENARIOS = [
+  { name: 'settings', fixture: 'vape-day-12', run: app => app.pressButton('Settings') },
+];
