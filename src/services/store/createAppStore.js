@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
+import { createBackupSlice } from './backupSlice';
 import { createPersistence } from './createPersistence';
 import { createLogSlice } from './logSlice';
 import { createProfileSlice } from './profileSlice';
@@ -28,6 +29,7 @@ export function createAppStore(services) {
 
       loadRecords,
       reconcileRecords,
+      ...createBackupSlice(sliceContext),
       ...createProfileSlice(sliceContext),
       ...createSettingsSlice(sliceContext),
       ...createLogSlice(sliceContext),
