@@ -1,8 +1,10 @@
 import 'react-native-get-random-values';
 
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import * as pickerModule from '@react-native-documents/picker';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { AppRegistry, AppState, Linking } from 'react-native';
+import * as fileAccessModule from 'react-native-file-access';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import hapticModule from 'react-native-haptic-feedback';
 import LinearGradient from 'react-native-linear-gradient';
@@ -14,6 +16,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import { name as appName } from './app.json';
 import { App } from './src/App';
+import { createFileSystem } from './src/services/device/createFileSystem';
 import { createHaptics } from './src/services/device/createHaptics';
 import { DatePicker } from './src/services/device/DatePicker';
 import { OptionPicker } from './src/services/device/OptionPicker';
@@ -24,6 +27,7 @@ import { createPushGateway } from './src/services/reminders/createPushGateway';
 const services = {
   appState: AppState,
   clock: systemClock,
+  fileSystem: createFileSystem({ pickerModule, fileAccessModule }),
   generateId: generateUuid,
   haptics: createHaptics({ hapticModule }),
   keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },

@@ -2,9 +2,11 @@ import { getCountry, getCurrencies, getLocales, uses24HourClock } from 'react-na
 
 import { readLocale } from '../../src/services/device/readLocale';
 import { NOW } from '../../test/factories/time';
+import { createFakeLinking } from '../../test/fakes/createFakeLinking';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createFakeStorage } from '../../test/fakes/createFakeStorage';
 import { writeStoredRecords } from '../../test/storedRecords';
+import { browserFileSystem } from './browserFileSystem';
 import { readClockOffset, saveClockOffset } from './clockOffset';
 import { FIXTURES } from './fixtureRegistry';
 import { takeFixtureName } from './takeFixtureName';
@@ -18,11 +20,17 @@ function createBrowserStorage() {
   });
 }
 
+function createBrowserLinking() {
+  return { ...createFakeLinking(), openURL: async url => window.open(url, '_blank', 'noopener') };
+}
+
 /** Returns stand-in services whose data and clock survive a reload. A fixture resets both. */
 export async function createPreviewServices() {
   const fixtureName = takeFixtureName();
   const services = createFakeServices({
     now: fixtureName === null ? Date.now() + readClockOffset() : NOW,
+    fileSystem: browserFileSystem,
+    linking: createBrowserLinking(),
     locale: readLocale({
       localizeModule: { getCountry, getCurrencies, getLocales, uses24HourClock },
     }),

@@ -1,5 +1,6 @@
 import { createFakeAppState } from './createFakeAppState';
 import { createFakeClock } from './createFakeClock';
+import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeLinking } from './createFakeLinking';
 import { createFakePushGateway } from './createFakePushGateway';
 import { createFakeStorage } from './createFakeStorage';
@@ -34,6 +35,7 @@ export function createFakeServices({ now, ...overrides }) {
   return {
     appState: createFakeAppState(),
     clock: createFakeClock(now),
+    fileSystem: createFakeFileSystem(),
     generateId: () => crypto.randomUUID(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
