@@ -19,6 +19,10 @@ const COMMAND_GROUPS = {
   Storage: {
     'Fail writes': controls => controls.services.storage.failWrites(),
     'Allow writes': controls => controls.services.storage.clearFailures(),
+    'Download a backup': controls => controls.downloadBackup(),
+    'Corrupt a value': controls => controls.overwriteStoredValue('settings', '{'),
+    'Store a newer version': controls =>
+      controls.overwriteStoredValue('settings', '{"version":999}'),
   },
 };
 

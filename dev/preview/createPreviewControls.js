@@ -1,3 +1,5 @@
+import { buildBackupText } from '../../test/factories/backups';
+import { readStoredRecords } from '../../test/storedRecords';
 import { saveClockOffset } from './clockOffset';
 import { scaleFonts } from './scaleFonts';
 
@@ -15,6 +17,19 @@ export function createPreviewControls(services) {
     advanceClock(durationMs) {
       runInBackground(() => services.clock.advanceTime(durationMs));
       saveClockOffset(services.clock);
+    },
+    /** Stores `text` as the raw value of `key` and restarts the app. */
+    async overwriteStoredValue(key, text) {
+      await services.storage.setMany({ [key]: text });
+      location.reload();
+    },
+    async downloadBackup() {
+      const records = await readStoredRecords(services.storage);
+      await services.fileSystem.saveTextFile({
+        fileName: 'landfall-backup.json',
+        mimeType: 'application/json',
+        text: buildBackupText(records, { exportedAt: services.clock.getTimestamp() }),
+      });
     },
     setNotificationPermission(status) {
       runInBackground(() => services.pushGateway.setPermissionStatus(status));

@@ -14,6 +14,10 @@ function splitIntoBatches(keys) {
   );
 }
 
+function getRecordName(key) {
+  return key.split('/')[0];
+}
+
 /** Returns serialized values by storage key for whatever differs between the two record sets. */
 function serializeChanges(previousRecords, nextRecords) {
   const entries = Object.entries(RECORD_TYPES)
@@ -37,7 +41,7 @@ function deserializeRecords(textsByKey) {
   const values = Object.keys(textsByKey)
     .sort()
     .map(key => {
-      const [name] = key.split('/');
+      const name = getRecordName(key);
       const schema = RECORD_TYPES[name]?.schema ?? v.unknown();
       return { name, data: deserializeValue({ key, text: textsByKey[key], schema }) };
     })
@@ -55,15 +59,31 @@ function deserializeRecords(textsByKey) {
 
 /** Reads and writes RECORD_TYPES in `storage`, which has the AsyncStorage interface. */
 export function createRecordRepository(storage) {
+  async function readValues(keys) {
+    const batches = await Promise.all(splitIntoBatches(keys).map(batch => storage.getMany(batch)));
+    return Object.assign({}, ...batches);
+  }
+
   /** Returns every stored text by key, without parsing it. */
   async function readRawValues() {
-    const batches = splitIntoBatches(await storage.getAllKeys());
-    return Object.assign({}, ...(await Promise.all(batches.map(keys => storage.getMany(keys)))));
+    return readValues(await storage.getAllKeys());
   }
 
   /** Rejects with a StoredValueError if any value is unreadable or has a newer version. */
   async function loadRecords() {
     return deserializeRecords(await readRawValues());
+  }
+
+  /** Loads each record type separately. A type that cannot be loaded takes its default. */
+  async function loadReadableRecords() {
+    const keys = await storage.getAllKeys();
+    const entries = Object.keys(RECORD_TYPES).map(async name => {
+      const records = await readValues(keys.filter(key => getRecordName(key) === name))
+        .then(deserializeRecords)
+        .catch(() => DEFAULT_RECORDS);
+      return [name, records[name]];
+    });
+    return Object.fromEntries(await Promise.all(entries));
   }
 
   /** Writes the values that differ by identity, in one atomic call. */
@@ -84,5 +104,5 @@ export function createRecordRepository(storage) {
     await Promise.allSettled(splitIntoBatches(obsoleteKeys).map(keys => storage.removeMany(keys)));
   }
 
-  return { readRawValues, loadRecords, saveChanges, replaceRecords };
+  return { readRawValues, loadRecords, loadReadableRecords, saveChanges, replaceRecords };
 }

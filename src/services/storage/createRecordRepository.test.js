@@ -62,6 +62,22 @@ describe('loadRecords', () => {
   });
 });
 
+describe('loadReadableRecords', () => {
+  test('substitutes the default for only the record type that is unreadable', async () => {
+    const { storage, repository } = await createPopulatedRepository();
+    await storage.setMany({ 'logEntries/2027-01': '{' });
+
+    expect(await repository.loadReadableRecords()).toEqual({ ...RECORDS, logEntries: [] });
+  });
+
+  test('returns the defaults when getMany rejects', async () => {
+    const { storage, repository } = await createPopulatedRepository();
+    storage.failCalls(methodName => methodName === 'getMany');
+
+    expect(await repository.loadReadableRecords()).toEqual(DEFAULT_RECORDS);
+  });
+});
+
 describe('saveChanges', () => {
   test('stores a collection as one value per UTC month', async () => {
     const { storage } = await createPopulatedRepository();

@@ -11,6 +11,10 @@ export function createPersistence({ getState, setState, services }) {
   const repository = createRecordRepository(services.storage);
   let queueTail = Promise.resolve();
 
+  function isLoaded() {
+    return getState().loadStatus === 'loaded';
+  }
+
   function enqueueOperation(operation) {
     queueTail = queueTail.then(operation);
     return queueTail;
@@ -42,7 +46,7 @@ export function createPersistence({ getState, setState, services }) {
       const nextRecords =
         changes === null ? currentRecords : reconcileState({ ...currentRecords, ...changes }, now);
       // After a failed load, SOS runs in memory and the stored values stay untouched.
-      if (getState().loadStatus === 'loaded') {
+      if (isLoaded()) {
         await repository.saveChanges(storedRecords, nextRecords);
       }
       return nextRecords;
@@ -52,7 +56,9 @@ export function createPersistence({ getState, setState, services }) {
   /** Replaces all of storage with the complete record set from `getRecords(records, now)`. */
   function replaceRecords(getRecords) {
     return enqueueWrite(async (storedRecords, now) => {
-      const records = reconcileState(getRecords(storedRecords, now), now);
+      // After a failed load, memory lacks the stored values that `getRecords` may keep.
+      const currentRecords = isLoaded() ? storedRecords : await repository.loadReadableRecords();
+      const records = reconcileState(getRecords(currentRecords, now), now);
       await repository.replaceRecords(records);
       setState({ records, loadStatus: 'loaded' });
       return records;
@@ -63,6 +69,7 @@ export function createPersistence({ getState, setState, services }) {
     return updateRecords(() => null);
   }
 
+  /** Resolves to `{ ok }`. After a failure, `loadStatus` holds its cause. */
   async function loadRecords() {
     await enqueueOperation(async () => {
       try {
@@ -73,6 +80,7 @@ export function createPersistence({ getState, setState, services }) {
     });
     await reconcileRecords();
     setState({ isHydrated: true });
+    return { ok: isLoaded() };
   }
 
   return { loadRecords, reconcileRecords, updateRecords, replaceRecords };

@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+
+import { buildBackupText } from '../../../test/factories/backups';
+import { buildCraving, buildProfile, buildSosSession } from '../../../test/factories/records';
+import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
+import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
+import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
+import { parseBackup, serializeRawExport } from './backupFormat';
+
+const OLDER_ENTRY = buildCraving({ at: getTimestampDaysAgo(40), note: 'Café ☕\r\nthen a walk' });
+const NEWER_ENTRY = buildCraving({ at: getTimestampDaysAgo(1) });
+const TRIGGER = { id: 'gaming', label: 'Gaming', isArchived: false };
+const RECORDS = {
+  ...DEFAULT_RECORDS,
+  profile: buildProfile(),
+  logEntries: [OLDER_ENTRY, NEWER_ENTRY],
+  customTriggers: [TRIGGER],
+  sosSessions: [buildSosSession()],
+};
+const BACKUP_TEXT = buildBackupText(RECORDS);
+
+function parseRecords(records) {
+  return parseBackup(buildBackupText(records)).backup.records;
+}
+
+test('returns the records and the export time of a valid backup', () => {
+  const { profile, logEntries, customTriggers, sosSessions } = RECORDS;
+
+  expect(parseBackup(BACKUP_TEXT)).toMatchObject({
+    status: 'valid',
+    backup: { exportedAt: NOW, records: { profile, logEntries, customTriggers, sosSessions } },
+  });
+});
+
+test.each([
+  ['a byte-order mark', `\uFEFF${BACKUP_TEXT}`],
+  ['CRLF line endings', `${BACKUP_TEXT.replaceAll('\n', '\r\n')}\r\n`],
+  ['tab indentation', JSON.stringify(JSON.parse(BACKUP_TEXT), null, '\t')],
+  ['no whitespace', JSON.stringify(JSON.parse(BACKUP_TEXT))],
+])('returns the same result for a backup re-saved with %s', (description, text) => {
+  expect(parseBackup(text)).toEqual(parseBackup(BACKUP_TEXT));
+});
+
+test('gives an absent record type its default', () => {
+  expect(parseRecords({})).toMatchObject({ profile: null, logEntries: [], quitAttempts: [] });
+});
+
+test('omits an unknown record type', () => {
+  expect(parseRecords({ unknownType: [1] })).not.toHaveProperty('unknownType');
+});
+
+test('sorts a partitioned collection oldest first', () => {
+  const { logEntries } = parseRecords({ logEntries: [NEWER_ENTRY, OLDER_ENTRY] });
+
+  expect(logEntries).toEqual([OLDER_ENTRY, NEWER_ENTRY]);
+});
+
+test('refuses a backup truncated anywhere after its format field', () => {
+  const lengths = fc.integer({ min: BACKUP_TEXT.indexOf(','), max: BACKUP_TEXT.length - 1 });
+
+  fc.assert(
+    fc.property(lengths, length => {
+      expect(parseBackup(BACKUP_TEXT.slice(0, length)).reason).toBe('truncated');
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test.each([
+  ['an empty file', 'foreign', ''],
+  ['a CSV file', 'foreign', 'date,kind\n2027-01-08,craving'],
+  ['JSON null', 'foreign', 'null'],
+  ['the JSON of another app', 'foreign', '{"version":1,"records":{}}'],
+  ['a raw export', 'rawExport', serializeRawExport({ profile: '{' }, NOW)],
+  ['a newer version', 'newerVersion', buildBackupText({ profile: 'changed' }, { version: 2 })],
+  ['a missing version', 'invalid', buildBackupText(RECORDS, { version: undefined })],
+  ['missing records', 'invalid', buildBackupText(undefined)],
+  [
+    'an out-of-range field',
+    'invalid',
+    buildBackupText({ logEntries: [buildCraving({ intensity: 11 })] }),
+  ],
+  [
+    'duplicate log entry IDs',
+    'invalid',
+    buildBackupText({ logEntries: [OLDER_ENTRY, { ...NEWER_ENTRY, id: OLDER_ENTRY.id }] }),
+  ],
+  ['duplicate trigger IDs', 'invalid', buildBackupText({ customTriggers: [TRIGGER, TRIGGER] })],
+])('refuses %s with reason "%s"', (description, reason, text) => {
+  expect(parseBackup(text)).toEqual({ status: 'refused', reason });
+});

@@ -1,0 +1,121 @@
+import { createTestStore } from '../../../test/createTestStore';
+import { buildBackupText } from '../../../test/factories/backups';
+import { buildCraving, buildProfile } from '../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { readStoredRecords } from '../../../test/storedRecords';
+import { RECORD_TYPES } from '../../shared/domain/records/recordTypes';
+import { parseBackup } from '../backup/backupFormat';
+
+const STORED_RECORDS = {
+  profile: buildProfile(),
+  logEntries: [buildCraving({ at: getTimestampDaysAgo(90) })],
+  customTriggers: [{ id: 'stored', label: 'Stored', isArchived: false }],
+};
+const BACKUP_RECORDS = {
+  profile: buildProfile({ nicotineType: 'snus' }),
+  logEntries: [buildCraving()],
+  customTriggers: [{ id: 'backup', label: 'Backup', isArchived: false }],
+};
+
+async function createPopulatedStore() {
+  const testStore = await createTestStore({ records: STORED_RECORDS });
+  const { backup } = parseBackup(buildBackupText(BACKUP_RECORDS));
+  return { ...testStore, backup, storage: testStore.services.storage };
+}
+
+async function createUnreadableStore() {
+  const testStore = await createPopulatedStore();
+  await testStore.storage.setMany({ profile: '{' });
+  return { ...testStore, ...(await createTestStore({ storage: testStore.storage })) };
+}
+
+describe('restoreBackup', () => {
+  test('replaces the stored records with those of the backup', async () => {
+    const { actions, backup, storage } = await createPopulatedStore();
+
+    await actions.restoreBackup(backup);
+
+    expect(await readStoredRecords(storage)).toMatchObject(BACKUP_RECORDS);
+  });
+
+  test('sets loadStatus to "loaded" after a failed load', async () => {
+    const { actions, backup, store } = await createUnreadableStore();
+
+    await actions.restoreBackup(backup);
+
+    expect(store.getState().loadStatus).toBe('loaded');
+  });
+
+  test.each(['getAllKeys', 'setMany'])('changes nothing when %s fails', async failingMethod => {
+    const { actions, backup, storage } = await createUnreadableStore();
+    const previousValues = storage.getValues();
+    storage.failCalls(methodName => methodName === failingMethod);
+
+    await actions.restoreBackup(backup);
+
+    expect(storage.getValues()).toEqual(previousValues);
+  });
+
+  test.each(['getMany', 'removeMany'])('restores everything when %s fails', async failingMethod => {
+    const { actions, backup, storage } = await createUnreadableStore();
+    storage.failCalls(methodName => methodName === failingMethod);
+
+    await actions.restoreBackup(backup);
+
+    storage.clearFailures();
+    expect(await readStoredRecords(storage)).toMatchObject(BACKUP_RECORDS);
+  });
+});
+
+describe('resetRecords', () => {
+  test('removes readable and unreadable values', async () => {
+    const { actions, storage } = await createUnreadableStore();
+
+    await actions.resetRecords();
+
+    expect(storage.getValues()).toEqual({});
+  });
+});
+
+describe('an isDeviceOnly record type', () => {
+  let replacedProperty;
+
+  beforeEach(() => {
+    replacedProperty = jest.replaceProperty(RECORD_TYPES, 'customTriggers', {
+      ...RECORD_TYPES.customTriggers,
+      isDeviceOnly: true,
+    });
+  });
+
+  afterEach(() => replacedProperty.restore());
+
+  test('is not read from a backup', async () => {
+    const { backup } = await createPopulatedStore();
+
+    expect(backup.records).not.toHaveProperty('customTriggers');
+  });
+
+  test('keeps its value through restoreBackup', async () => {
+    const { actions, backup, storage } = await createPopulatedStore();
+
+    await actions.restoreBackup(backup);
+
+    expect((await readStoredRecords(storage)).customTriggers).toMatchObject([{ id: 'stored' }]);
+  });
+
+  test('keeps its value through restoreBackup after a failed load', async () => {
+    const { actions, backup, storage } = await createUnreadableStore();
+
+    await actions.restoreBackup(backup);
+
+    expect((await readStoredRecords(storage)).customTriggers).toMatchObject([{ id: 'stored' }]);
+  });
+
+  test('keeps its value through resetRecords', async () => {
+    const { actions, storage } = await createUnreadableStore();
+
+    await actions.resetRecords();
+
+    expect(await storage.getAllKeys()).toEqual(['customTriggers']);
+  });
+});
