@@ -1,5 +1,10 @@
 import { removeById } from '../../shared/domain/arrays';
-import { createLogEntry, editLogEntry, upsertLogEntry } from '../../shared/domain/logEntries';
+import {
+  createLogEntry,
+  editLogEntry,
+  findLogEntry,
+  upsertLogEntry,
+} from '../../shared/domain/logEntries';
 
 /** Returns all log entries, oldest first. */
 export const selectLogEntries = state => state.records.logEntries;
@@ -17,7 +22,7 @@ export function createLogSlice({ services, updateRecords }) {
 
     updateLogEntry: (id, changes) =>
       updateRecords(({ logEntries }, now) => {
-        const entry = logEntries.findLast(candidate => candidate.id === id);
+        const entry = findLogEntry(logEntries, id);
         return { logEntries: upsertLogEntry(logEntries, editLogEntry(entry, changes, now)) };
       }),
 

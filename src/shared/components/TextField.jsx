@@ -22,7 +22,8 @@ function CharacterCounter({ text, limit }) {
 
 /**
  * A text input bound to the field `name` of a `useSchemaForm` form. `characterLimit` shows a
- * counter and never truncates: the form's schema reports text that is too long.
+ * counter and never truncates: the form's schema reports text that is too long. `accessory` is a
+ * control at the end of the box, after `suffix`.
  */
 export function TextField({
   control,
@@ -30,6 +31,7 @@ export function TextField({
   label,
   hint,
   suffix,
+  accessory,
   characterLimit,
   style,
   inputStyle = styles.textInput,
@@ -71,6 +73,7 @@ export function TextField({
           {...inputProps}
         />
         {suffix !== undefined && <Text color="textSecondary">{suffix}</Text>}
+        {accessory}
       </FieldBox>
     </Field>
   );

@@ -10,8 +10,8 @@ import { Touchable } from './Touchable';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-// Clears the tab bar with its raised button, and a page's footer button.
-const BOTTOM_OFFSET = 96;
+// Clears the tab bar with a row of actions above it, and a footer of two buttons.
+const BOTTOM_OFFSET = 148;
 
 const SetToastContext = createContext(null);
 const ToastStateContext = createContext(null);
@@ -78,7 +78,7 @@ export function ToastOutlet() {
       style={[
         styles.toast,
         !toast.onAction && styles.nonInteractive,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
+        { bottom: Math.max(insets.bottom, spacing.md) + BOTTOM_OFFSET },
       ]}
     >
       <Text role="alert" style={styles.message}>

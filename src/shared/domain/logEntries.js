@@ -1,5 +1,6 @@
 import { upsertSorted } from './arrays';
 import { getUtcOffsetMinutes } from './calendar';
+import { isFromOtherTimeZone } from './entryTime';
 
 /** Builds a LogEntry from `fields`. `at` defaults to `now` and is never later than `now`. */
 export function createLogEntry(fields, now) {
@@ -16,12 +17,26 @@ export function createLogEntry(fields, now) {
   };
 }
 
-/** Applies `changes` to `entry`. The entry keeps its UTC offset unless `changes.at` moves it. */
+/**
+ * Applies `changes` to `entry`. A changed `at` is never later than `now` and takes the device's UTC
+ * offset at that time, unless the entry is from another time zone.
+ */
 export function editLogEntry(entry, { at = entry.at, ...changes }, now) {
   const editedEntry = { ...entry, ...changes };
-  return at === entry.at ? editedEntry : createLogEntry({ ...editedEntry, at }, now);
+  if (at === entry.at) {
+    return editedEntry;
+  }
+  const movedEntry = createLogEntry({ ...editedEntry, at }, now);
+  return isFromOtherTimeZone(entry)
+    ? { ...movedEntry, utcOffsetMinutes: entry.utcOffsetMinutes }
+    : movedEntry;
 }
 
 export function upsertLogEntry(logEntries, entry) {
   return upsertSorted(logEntries, entry, 'at');
+}
+
+/** Searches from the newest entry, the most likely to be opened. Returns undefined if `id` is absent. */
+export function findLogEntry(logEntries, id) {
+  return logEntries.findLast(entry => entry.id === id);
 }

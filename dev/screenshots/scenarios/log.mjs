@@ -1,0 +1,58 @@
+/** Returns a scenario that starts on the Log tab and runs `steps` in order. */
+function createScenario({ name, fixture = 'log-varied', steps = [], ...options }) {
+  async function run(app) {
+    await app.pressTab('Log');
+    for (const step of steps) {
+      await step(app);
+    }
+  }
+  return { name: `log-${name}`, fixture, run, ...options };
+}
+
+const pressButton = name => app => app.pressButton(name);
+const pressCheckbox = name => app => app.pressCheckbox(name);
+const pressRadio = name => app => app.pressRadio(name);
+
+export const SCENARIOS = [
+  { name: 'list' },
+  { name: 'list-long-text', scrollToText: 'Wednesday, January 6' },
+  { name: 'list-five-years', fixture: 'five-years' },
+  { name: 'list-wins', fixture: 'vape-day-12', steps: [pressRadio('Wins')] },
+  { name: 'list-undo', steps: [pressButton(/^Win, /), pressButton('Delete win')] },
+  { name: 'empty', fixture: 'day-0' },
+  { name: 'empty-before-day-0', fixture: 'quit-date-ahead' },
+  { name: 'empty-filter', fixture: 'pouch-day-41', steps: [pressRadio('Slips')] },
+  {
+    name: 'form-craving',
+    steps: [pressButton('Log a craving'), pressRadio('Intensity: 7'), pressCheckbox('Coffee')],
+  },
+  {
+    name: 'form-craving-error',
+    steps: [pressButton('Log a craving'), pressButton('Save craving')],
+  },
+  {
+    name: 'form-custom-trigger',
+    steps: [
+      pressButton('Log a craving'),
+      pressButton('More triggers'),
+      pressButton('Add your own'),
+    ],
+  },
+  { name: 'form-win', steps: [pressButton('Log a win'), pressButton('Didn’t buy a pack')] },
+  { name: 'form-slip', fixture: 'vape-day-12', steps: [pressButton('Log a slip')] },
+  {
+    name: 'form-slip-errors',
+    steps: [
+      pressButton('Log a slip'),
+      app => app.enterText('Number of cigarettes', '900'),
+      pressRadio('Other'),
+      app => app.pickDate('Date', '2026-12-20'),
+    ],
+    scrollToText: 'How long ago',
+  },
+  { name: 'form-edit', steps: [pressButton(/10 of 10/)] },
+  {
+    name: 'form-discard',
+    steps: [pressButton('Log a craving'), pressRadio('Intensity: 7'), pressButton('Close')],
+  },
+].map(createScenario);

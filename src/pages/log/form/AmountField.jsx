@@ -1,0 +1,59 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useController, useWatch } from 'react-hook-form';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { IconButton } from '../../../shared/components/IconButton';
+import { Row } from '../../../shared/components/Stack';
+import { NumberField } from '../../../shared/components/TextField';
+import { clampNumber } from '../../../shared/domain/numbers';
+import { getSlipAmountLimits } from '../../../shared/domain/slipLimits';
+import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
+import { parseDecimal, toDecimalText } from '../../../shared/format/parseDecimal';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { spacing } from '../../../shared/theme';
+
+/** The amount of a slip, typed or stepped by 1. */
+export function AmountField({ control, name }) {
+  const { formatAmount } = useFormatters();
+  const { field } = useController({ control, name });
+  const unit = useWatch({ control, name: 'unit' });
+  const { maximum } = getSlipAmountLimits(unit);
+  const amount = parseDecimal(field.value) ?? 0;
+
+  function stepAmount(step) {
+    const nextAmount = clampNumber(amount + step, 1, maximum);
+    field.onChange(toDecimalText(nextAmount));
+    AccessibilityInfo.announceForAccessibility(formatAmount(nextAmount, unit));
+  }
+
+  return (
+    <NumberField
+      control={control}
+      name={name}
+      label={`Number of ${UNIT_NAMES[unit].plural}`}
+      hint="Nicotine replacement and prescribed medication are not slips."
+      selectTextOnFocus
+      accessory={
+        <Row gap="sm" style={styles.stepper}>
+          <IconButton
+            icon={Minus}
+            label="Decrease amount"
+            disabled={amount <= 1}
+            onPress={() => stepAmount(-1)}
+          />
+          <IconButton
+            icon={Plus}
+            label="Increase amount"
+            disabled={amount >= maximum}
+            onPress={() => stepAmount(1)}
+          />
+        </Row>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { marginVertical: spacing.sm, marginEnd: -spacing.sm },
+});

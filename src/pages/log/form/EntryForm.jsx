@@ -1,0 +1,104 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../shared/components/Button';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { Text } from '../../../shared/components/Text';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
+import { spacing } from '../../../shared/theme';
+import { AmountField } from './AmountField';
+import { IntensityField, NoteField, TriggersField } from './EntryFields';
+import { EntryTimeField } from './EntryTimeField';
+import { useEntryActions } from './useEntryActions';
+import { useEntryForm } from './useEntryForm';
+import { useScrollToError } from './useScrollToError';
+import { WinField } from './WinField';
+
+/** `fields` holds a component for each form value, in display order. */
+const LAYOUTS_BY_KIND = {
+  craving: {
+    glow: 'violet',
+    description: 'Each one you log helps map your pattern.',
+    fields: {
+      intensity: IntensityField,
+      triggerIds: TriggersField,
+      at: EntryTimeField,
+      note: NoteField,
+    },
+  },
+  win: {
+    glow: 'violet',
+    description: 'Small ones count.',
+    fields: { note: WinField, at: EntryTimeField },
+  },
+  slip: {
+    glow: 'blue',
+    description: 'A slip doesn’t reset your days off.',
+    fields: { amount: AmountField, triggerIds: TriggersField, at: EntryTimeField, note: NoteField },
+  },
+};
+
+/** Logs a new entry of `kind`, or edits `entry` when it is given. */
+export function EntryForm({ kind, entry }) {
+  const { control, formState, handleSubmit } = useEntryForm({ kind, entry });
+  const { disableGuard, discardSheet } = useDiscardGuard(formState.isDirty);
+  const { saveEntry, deleteEntry } = useEntryActions({ kind, entry, onBeforeLeave: disableGuard });
+  const { scrollRef, recordFieldLayout, scrollToError } = useScrollToError();
+  const [handleSave, isSaving] = useAsyncAction(handleSubmit(saveEntry, scrollToError));
+  const [handleDelete, isDeleting] = useAsyncAction(deleteEntry);
+  const { glow, description, fields } = LAYOUTS_BY_KIND[kind];
+
+  return (
+    <Screen
+      glow={glow}
+      header={
+        <ScreenHeader
+          title={entry ? `Edit ${kind}` : `Log a ${kind}`}
+          leadingButton="close"
+          action={
+            entry && (
+              <IconButton
+                icon={Trash}
+                label={`Delete ${kind}`}
+                disabled={isSaving}
+                onPress={handleDelete}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <Button
+          label={entry ? 'Save changes' : `Save ${kind}`}
+          isLoading={isSaving}
+          disabled={isDeleting}
+          onPress={handleSave}
+        />
+      }
+      renderList={listProps => (
+        <ScrollView {...listProps} ref={scrollRef}>
+          <Text color="textSecondary" align="center">
+            {description}
+          </Text>
+          {Object.entries(fields).map(([name, EntryField]) => (
+            <View
+              key={name}
+              onLayout={event => recordFieldLayout(name, event)}
+              style={styles.field}
+            >
+              <EntryField control={control} name={name} entry={entry} />
+            </View>
+          ))}
+          {discardSheet}
+        </ScrollView>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingTop: spacing.xl },
+});

@@ -1,0 +1,30 @@
+import { selectProfile } from '../../../services/store/profileSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { toDateAndTime } from '../../../shared/domain/entryTime';
+import { getSlipUnit } from '../../../shared/domain/units';
+import { toDecimalText } from '../../../shared/format/parseDecimal';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
+import { useServices } from '../../../shared/hooks/useServices';
+import { createEntrySchema } from './entrySchema';
+
+/** Returns the form for a new entry of `kind`, or for `entry` when it is given. */
+export function useEntryForm({ kind, entry }) {
+  const profile = useAppStore(selectProfile);
+  const { clock } = useServices();
+  const formatters = useFormatters();
+  // A slip from before a change of nicotine type keeps its own unit.
+  const unit = entry?.unit ?? getSlipUnit(profile);
+
+  return useSchemaForm({
+    schema: createEntrySchema({ kind, entry, clock, unit, quitAt: profile.quitAt, formatters }),
+    defaultValues: {
+      intensity: entry?.intensity ?? null,
+      amount: toDecimalText(entry?.amount ?? 1),
+      unit,
+      triggerIds: entry?.triggerIds ?? [],
+      at: entry ? toDateAndTime(entry) : { minutesAgo: 0 },
+      note: entry?.note ?? '',
+    },
+  });
+}

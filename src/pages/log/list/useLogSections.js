@@ -1,0 +1,33 @@
+import { useMemo, useState } from 'react';
+
+import { selectLogEntries } from '../../../services/store/logSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { listLogDays } from '../../../shared/domain/logDays';
+
+const DAYS_PER_PAGE = 10;
+
+/** Returns the days paged in so far as SectionList sections, filtered by `kind` (null for all). */
+export function useLogSections() {
+  const logEntries = useAppStore(selectLogEntries);
+  const [kind, setKind] = useState(null);
+  const [dayCount, setDayCount] = useState(DAYS_PER_PAGE);
+
+  const sections = useMemo(
+    () =>
+      listLogDays({ logEntries, kind, dayCount }).map(day => ({
+        key: day.date,
+        data: day.entries,
+      })),
+    [logEntries, kind, dayCount],
+  );
+
+  return {
+    sections,
+    kind,
+    selectKind(nextKind) {
+      setKind(nextKind);
+      setDayCount(DAYS_PER_PAGE);
+    },
+    loadOlderDays: () => setDayCount(sections.length + DAYS_PER_PAGE),
+  };
+}
