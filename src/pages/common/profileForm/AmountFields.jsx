@@ -1,0 +1,66 @@
+import { useWatch } from 'react-hook-form';
+
+import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { Stack } from '../../../shared/components/Stack';
+import { NumberField } from '../../../shared/components/TextField';
+import { parseDecimal } from '../../../shared/format/parseDecimal';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { changeUnit, replaceFormValues } from './profileFormValues';
+import { AMOUNT_INPUTS, PUFF_CONVERSION_INPUTS } from './unitInputs';
+
+const VAPE_UNIT_OPTIONS = [
+  { value: 'device', label: 'Devices' },
+  { value: 'ml', label: 'Liquid' },
+  { value: 'puff', label: 'Puffs' },
+];
+
+function AmountPresets({ form, presets }) {
+  const amount = parseDecimal(useWatch({ control: form.control, name: 'amount' }));
+  const { formatNumber } = useFormatters();
+
+  function selectPreset(preset) {
+    form.setValue('amount', String(preset), { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <SegmentedControl
+      label="Common amounts"
+      options={presets.map(value => ({ value, label: formatNumber(value) }))}
+      value={amount}
+      onChange={selectPreset}
+    />
+  );
+}
+
+/** The fields of `AmountSchema`. */
+export function AmountFields({ form }) {
+  const { control } = form;
+  const [nicotineType, unit] = useWatch({ control, name: ['nicotineType', 'unit'] });
+  const { label, hint, presets } = AMOUNT_INPUTS[unit];
+
+  return (
+    <Stack gap="lg">
+      {nicotineType === 'vape' && (
+        <SegmentedControl
+          label="Count in"
+          options={VAPE_UNIT_OPTIONS}
+          value={unit}
+          onChange={nextUnit => replaceFormValues(form, changeUnit(form.getValues(), nextUnit))}
+        />
+      )}
+      <Stack>
+        <NumberField control={control} name="amount" label={label} hint={hint} />
+        <AmountPresets form={form} presets={presets} />
+      </Stack>
+      {unit in PUFF_CONVERSION_INPUTS && (
+        <NumberField
+          control={control}
+          name="puffsPerUnit"
+          label={PUFF_CONVERSION_INPUTS[unit].label}
+          hint="Leave this as it is if you’re not sure."
+          inputMode="numeric"
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,27 @@
+/** `color` is a key of the theme's `colors`; `sosMoments` names what SOS covers for the product. */
+export const NICOTINE_TYPE_DETAILS = {
+  cigarette: {
+    title: 'Cigarettes',
+    description: 'Packs or roll-your-own',
+    color: 'amber',
+    sosMoments: 'For meals, breaks and nights out.',
+  },
+  vape: {
+    title: 'Vapes',
+    description: 'Disposables, pods or refills',
+    color: 'primary',
+    sosMoments: 'For stress and restless hands.',
+  },
+  snus: {
+    title: 'Snus',
+    description: 'Portion or loose',
+    color: 'rose',
+    sosMoments: 'For brain fog and an empty lip.',
+  },
+  pouch: {
+    title: 'Nicotine pouches',
+    description: 'Tobacco-free, any strength',
+    color: 'violet',
+    sosMoments: 'For brain fog and missing the buzz.',
+  },
+};
