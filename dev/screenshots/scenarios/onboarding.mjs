@@ -1,0 +1,79 @@
+const PRODUCTS = {
+  cigarette: {
+    name: /^Cigarettes/,
+    amount: ['Cigarettes a day', '15'],
+    price: ['Price per pack', '11.50'],
+  },
+  vape: { name: /^Vapes/, amount: ['Devices a week', '2'], price: ['Price per device', '18'] },
+};
+
+async function openTypeStep(app, product) {
+  await app.pressButton('Get started');
+  await app.pressRadio(product.name);
+}
+
+async function openAmountStep(app, product) {
+  await openTypeStep(app, product);
+  await app.pressButton('Continue');
+  await app.enterText(...product.amount);
+}
+
+async function openPriceStep(app, product) {
+  await openAmountStep(app, product);
+  await app.pressButton('Continue');
+  await app.enterText(...product.price);
+}
+
+async function openMethodStep(app, product) {
+  await openPriceStep(app, product);
+  await app.pressButton('Continue');
+}
+
+async function openQuitDateStep(app) {
+  await openMethodStep(app, PRODUCTS.cigarette);
+  await app.pressButton('Continue');
+}
+
+const ACTIONS_BY_NAME = {
+  welcome: app => app.waitForText('Landfall'),
+  '1-type': app => openTypeStep(app, PRODUCTS.vape),
+  async '1-type-missing'(app) {
+    await app.pressButton('Get started');
+    await app.pressButton('Continue');
+  },
+  '2-amount-empty': app =>
+    openAmountStep(app, { ...PRODUCTS.cigarette, amount: ['Cigarettes a day', ''] }),
+  '2-amount-vape': app => openAmountStep(app, PRODUCTS.vape),
+  '3-price': app => openPriceStep(app, PRODUCTS.cigarette),
+  async '3-price-ambiguous'(app) {
+    await openPriceStep(app, { ...PRODUCTS.cigarette, price: ['Price per pack', '1,250'] });
+    await app.pressButton('Continue');
+  },
+  '4-method-cigarette': app => openMethodStep(app, PRODUCTS.cigarette),
+  '4-method-vape': app => openMethodStep(app, PRODUCTS.vape),
+  '5-date-now': openQuitDateStep,
+  async '5-date-past'(app) {
+    await openQuitDateStep(app);
+    await app.pressRadio('Already quit');
+    await app.pickDate('Quit date', '2026-11-28');
+    await app.pressButton('Turn on notifications');
+  },
+  async '5-date-future'(app) {
+    await openQuitDateStep(app);
+    await app.pressRadio('Pick a day');
+    await app.pickDate('Quit date', '2027-01-13');
+    await app.page.evaluate(() => window.previewControls.setNotificationPermission('denied'));
+    await app.pressButton('Turn on notifications');
+  },
+  async '5-taper'(app) {
+    await openMethodStep(app, PRODUCTS.vape);
+    await app.pressRadio(/^Taper/);
+    await app.pressButton('Continue');
+  },
+};
+
+export const SCENARIOS = Object.entries(ACTIONS_BY_NAME).map(([name, run]) => ({
+  name: `onboarding-${name}`,
+  fixture: 'new-install',
+  run,
+}));

@@ -1,0 +1,82 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { SegmentedProgressBar } from '../../shared/components/ProgressBar';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
+import { useHaptics } from '../../shared/hooks/useHaptics';
+import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+import { useServices } from '../../shared/hooks/useServices';
+import { createSetupValues } from './setupForm';
+import { SetupPager } from './SetupPager';
+import { createSetupSchema, SETUP_STEPS } from './setupSteps';
+import { useStepPager } from './useStepPager';
+
+export function SetupPage({ navigation }) {
+  const { clock, locale } = useServices();
+  const createProfile = useAppStore(state => state.createProfile);
+  const playHaptic = useHaptics();
+  const pager = useStepPager();
+  const { stepIndex, maxVisitedIndex, isTransitioning, showStep } = pager;
+  const [defaultValues] = useState(() =>
+    createSetupValues({ currency: locale.currency, now: clock.getTimestamp() }),
+  );
+  const form = useSchemaForm({ schema: createSetupSchema({ stepIndex, clock }), defaultValues });
+  const isLastStep = stepIndex === SETUP_STEPS.length - 1;
+
+  const [saveProfile, isSaving] = useAsyncAction(async profileFields => {
+    const { ok } = await createProfile(profileFields);
+    if (ok) {
+      playHaptic('success');
+    }
+  });
+
+  // Clears isSubmitted, which would validate the next step's fields from the first keystroke.
+  const { reset } = form;
+  useEffect(() => reset(undefined, { keepValues: true }), [reset, stepIndex]);
+
+  // The header button, Android's back button and the iOS gesture all attempt to remove this page.
+  usePreventRemove(stepIndex > 0, () => showStep(stepIndex - 1));
+  const { discardSheet } = useDiscardGuard(stepIndex === 0 && maxVisitedIndex > 0);
+  useAnnouncement(`Step ${stepIndex + 1} of ${SETUP_STEPS.length}`);
+
+  const sosButton = (
+    <Button label="SOS" variant="secondary" isCompact onPress={() => navigation.navigate('Sos')} />
+  );
+
+  return (
+    <>
+      <Screen
+        glow="violet"
+        header={
+          <ScreenHeader action={sosButton}>
+            <SegmentedProgressBar filledCount={stepIndex + 1} segmentCount={SETUP_STEPS.length} />
+          </ScreenHeader>
+        }
+        renderList={scrollProps => (
+          <SetupPager pager={pager} form={form} scrollProps={scrollProps} />
+        )}
+        footer={
+          <Button
+            label={isLastStep ? 'Finish setup' : 'Continue'}
+            isLoading={isSaving}
+            onPress={form.handleSubmit(isLastStep ? saveProfile : () => showStep(stepIndex + 1))}
+            style={isTransitioning && styles.nonInteractive}
+          />
+        }
+      />
+      {discardSheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The second press of a double tap would accept the next step's defaults unseen.
+  nonInteractive: { pointerEvents: 'none' },
+});

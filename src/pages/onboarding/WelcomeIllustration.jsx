@@ -1,0 +1,98 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId } from 'react';
+import { Animated, Easing, StyleSheet, useAnimatedValue, View } from 'react-native';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+
+import { Lander } from '../../shared/components/scene/Lander';
+import { useReducedMotion } from '../../shared/hooks/useReducedMotion';
+import { colors, gradients } from '../../shared/theme';
+import { DawnBackdrop } from './DawnBackdrop';
+
+const DESCENT_DURATION_MS = 3200;
+
+/** Returns the transform that lowers the lander into position once. */
+function useDescentTransform() {
+  const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
+  const remainingFraction = useAnimatedValue(isMotionReduced ? 0 : 1);
+
+  useEffect(() => {
+    if (isMotionReduced || !isFocused) {
+      remainingFraction.setValue(0);
+      return undefined;
+    }
+    const animation = Animated.timing(remainingFraction, {
+      toValue: 0,
+      duration: DESCENT_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [isFocused, isMotionReduced, remainingFraction]);
+
+  return [
+    { translateX: Animated.multiply(remainingFraction, 24) },
+    { translateY: Animated.multiply(remainingFraction, -100) },
+  ];
+}
+
+function RingedMoon() {
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height="100%" viewBox="-38 -21 76 42">
+      <Defs>
+        <LinearGradient id={gradientId} x2={0} y2={1}>
+          <Stop offset={0.2} stopColor={gradients.mission[0]} />
+          <Stop offset={1} stopColor={colors.rose} />
+        </LinearGradient>
+      </Defs>
+      <G transform="rotate(-18)" fill="none" strokeWidth={2} strokeLinecap="round">
+        <Path d="M-36 0a36 8 0 0 1 72 0" stroke={colors.violet} strokeOpacity={0.35} />
+        <Circle r={19} fill={`url(#${gradientId})`} />
+        <Path d="M-36 0a36 8 0 0 0 72 0" stroke={colors.violet} strokeOpacity={0.8} />
+      </G>
+    </Svg>
+  );
+}
+
+export function WelcomeIllustration() {
+  const transform = useDescentTransform();
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="A lander descends toward a planet at dawn"
+      style={StyleSheet.absoluteFill}
+    >
+      <DawnBackdrop />
+      <View style={styles.moon}>
+        <RingedMoon />
+      </View>
+      <Animated.View style={[styles.lander, { transform }]}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="-45 -72 90 114"
+          preserveAspectRatio="xMidYMax meet"
+        >
+          <Path
+            d="M-10-44l4-18M-17-34l2-9M27-30l5-22M33-56l1-5"
+            stroke={colors.text}
+            strokeOpacity={0.28}
+            strokeWidth={0.7}
+            strokeLinecap="round"
+          />
+          <Lander x={0} y={0} rotation={13} hasFlame />
+        </Svg>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Percentages scale these with the height left above the text.
+  moon: { position: 'absolute', top: '26%', left: '9%', width: '24%', height: '8%' },
+  lander: { position: 'absolute', top: '19%', bottom: '29%', left: '33%', right: 0 },
+});

@@ -1,0 +1,17 @@
+import { useWatch } from 'react-hook-form';
+
+import { NotificationPermissionCard } from '../NotificationPermissionCard';
+import { getQuitMethod } from '../setupForm';
+import { QuitDateStep } from './QuitDateStep';
+import { TaperStep } from './TaperStep';
+
+export function ScheduleStep({ form }) {
+  const method = useWatch({ control: form.control, compute: getQuitMethod });
+
+  return (
+    <>
+      {method === 'taper' ? <TaperStep form={form} /> : <QuitDateStep form={form} />}
+      <NotificationPermissionCard />
+    </>
+  );
+}

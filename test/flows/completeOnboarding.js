@@ -1,0 +1,50 @@
+import { STEP_TRANSITION_MS } from '../../src/pages/onboarding/useStepPager';
+import { advanceTimers } from '../renderApp';
+import { enterText, pickDate, pressButton, pressRadio } from '../userActions';
+
+// The default answers equal the defaults of buildProfile.
+const ANSWERS_BY_NICOTINE_TYPE = {
+  cigarette: { optionName: /^Cigarettes/, amount: '10', price: '10' },
+  vape: { optionName: /^Vapes/, amount: '2', price: '12' },
+  snus: { optionName: /^Snus/, amount: '12', price: '6' },
+  pouch: { optionName: /^Nicotine pouches/, amount: '15', price: '6' },
+};
+
+const STEP_NAMES = ['type', 'amount', 'price', 'method', 'schedule'];
+
+const STEP_ACTIONS = {
+  type: ({ optionName }) => pressRadio(optionName),
+  amount: ({ amount }) => enterText(/ a (day|week)$/, amount),
+  price: ({ price }) => enterText(/^Price per /, price),
+  method: ({ method }) => pressRadio(method === 'taper' ? /^Taper/ : /^Cold turkey/),
+};
+
+export async function pressContinue() {
+  await pressButton('Continue');
+  await advanceTimers(STEP_TRANSITION_MS);
+}
+
+/**
+ * Goes from the welcome page to `stepName`, one of STEP_NAMES. The optional answers are
+ * `nicotineType`, `method`, and `amount` and `price` as typed text.
+ */
+export async function openSetupStep(stepName, { nicotineType = 'cigarette', ...answers } = {}) {
+  await pressButton('Get started');
+  for (const name of STEP_NAMES.slice(0, STEP_NAMES.indexOf(stepName))) {
+    await STEP_ACTIONS[name]({ ...ANSWERS_BY_NICOTINE_TYPE[nicotineType], ...answers });
+    await pressContinue();
+  }
+}
+
+/**
+ * Goes from the welcome page to Bridge with the answers of `openSetupStep`. A cold-turkey user
+ * quits now, or at the current time of day on `pastQuitDate`.
+ */
+export async function completeOnboarding({ pastQuitDate, ...answers } = {}) {
+  await openSetupStep('schedule', answers);
+  if (pastQuitDate !== undefined) {
+    await pressRadio('Already quit');
+    await pickDate('Quit date', pastQuitDate);
+  }
+  await pressButton('Finish setup');
+}
