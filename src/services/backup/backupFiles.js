@@ -21,11 +21,11 @@ export async function pickBackup({ fileSystem }) {
   return file.status === 'read' ? parseBackup(file.text) : createRefusal(file.status);
 }
 
-/** Saves every stored value to a file. The result's `status` is 'saved', 'cancelled' or 'failed'. */
+/** Saves the stored texts to a file. The result's `status` is 'saved', 'cancelled' or 'failed'. */
 export async function exportRawValues({ clock, fileSystem, storage }) {
   const now = clock.getTimestamp();
   try {
-    const values = await createRecordRepository(storage).readRawValues();
+    const values = await createRecordRepository(storage).readExportableValues();
     return await fileSystem.saveTextFile({
       fileName: `landfall-raw-data-${toLocalDate(now)}.json`,
       mimeType: 'application/json',

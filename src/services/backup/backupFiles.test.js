@@ -2,6 +2,7 @@ import { createTestServices } from '../../../test/createTestStore';
 import { buildBackupText } from '../../../test/factories/backups';
 import { NOW } from '../../../test/factories/time';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { markAsDeviceOnly } from '../../../test/markAsDeviceOnly';
 import { exportRawValues, pickBackup } from './backupFiles';
 
 describe('pickBackup', () => {
@@ -54,5 +55,18 @@ describe('exportRawValues', () => {
     services[name].failCalls(() => true);
 
     expect(await exportRawValues(services)).toEqual({ status: 'failed' });
+  });
+});
+
+describe('an isDeviceOnly record type', () => {
+  markAsDeviceOnly('settings');
+
+  test('is omitted from a raw export', async () => {
+    const initialValues = { profile: '{', settings: '{"version":1}' };
+    const services = await createTestServices({ storage: createFakeStorage({ initialValues }) });
+
+    await exportRawValues(services);
+
+    expect(JSON.parse(services.fileSystem.savedFiles[0].text).values).toEqual({ profile: '{' });
   });
 });

@@ -64,14 +64,15 @@ export function createRecordRepository(storage) {
     return Object.assign({}, ...batches);
   }
 
-  /** Returns every stored text by key, without parsing it. */
-  async function readRawValues() {
-    return readValues(await storage.getAllKeys());
+  /** Returns the unparsed texts by key, except those of `isDeviceOnly` record types. */
+  async function readExportableValues() {
+    const keys = await storage.getAllKeys();
+    return readValues(keys.filter(key => !RECORD_TYPES[getRecordName(key)]?.isDeviceOnly));
   }
 
   /** Rejects with a StoredValueError if any value is unreadable or has a newer version. */
   async function loadRecords() {
-    return deserializeRecords(await readRawValues());
+    return deserializeRecords(await readValues(await storage.getAllKeys()));
   }
 
   /** Loads each record type separately. A type that cannot be loaded takes its default. */
@@ -104,5 +105,5 @@ export function createRecordRepository(storage) {
     await Promise.allSettled(splitIntoBatches(obsoleteKeys).map(keys => storage.removeMany(keys)));
   }
 
-  return { readRawValues, loadRecords, loadReadableRecords, saveChanges, replaceRecords };
+  return { readExportableValues, loadRecords, loadReadableRecords, saveChanges, replaceRecords };
 }

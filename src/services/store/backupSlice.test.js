@@ -2,8 +2,8 @@ import { createTestStore } from '../../../test/createTestStore';
 import { buildBackupText } from '../../../test/factories/backups';
 import { buildCraving, buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { markAsDeviceOnly } from '../../../test/markAsDeviceOnly';
 import { readStoredRecords } from '../../../test/storedRecords';
-import { RECORD_TYPES } from '../../shared/domain/records/recordTypes';
 import { parseBackup } from '../backup/backupFormat';
 
 const STORED_RECORDS = {
@@ -78,16 +78,7 @@ describe('resetRecords', () => {
 });
 
 describe('an isDeviceOnly record type', () => {
-  let replacedProperty;
-
-  beforeEach(() => {
-    replacedProperty = jest.replaceProperty(RECORD_TYPES, 'customTriggers', {
-      ...RECORD_TYPES.customTriggers,
-      isDeviceOnly: true,
-    });
-  });
-
-  afterEach(() => replacedProperty.restore());
+  markAsDeviceOnly('customTriggers');
 
   test('is not read from a backup', async () => {
     const { backup } = await createPopulatedStore();
