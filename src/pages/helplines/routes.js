@@ -1,1 +1,3 @@
-export const HELPLINE_ROUTES = [];
+import { HelplinesPage } from './HelplinesPage';
+
+export const HELPLINE_ROUTES = [{ name: 'Helplines', getComponent: () => HelplinesPage }];

@@ -1,0 +1,52 @@
+import Siren from 'lucide-react-native/icons/siren';
+
+import { selectNicotineType } from '../../services/store/profileSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Notice } from '../../shared/components/Notice';
+import { PageHeading } from '../../shared/components/PageHeading';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Section } from '../../shared/components/Section';
+import { SelectField } from '../../shared/components/SelectField';
+import { Text } from '../../shared/components/Text';
+import { HELPLINE_COUNTRIES } from '../../shared/content/helplines';
+import { listSafetyNotes } from '../../shared/domain/helplines';
+import { AntennaIllustration } from './AntennaIllustration';
+import { HelplineCard } from './HelplineCard';
+import { SafetyNoteCard } from './SafetyNoteCard';
+import { useHelplineCountry } from './useHelplineCountry';
+
+const COUNTRY_OPTIONS = HELPLINE_COUNTRIES.map(({ code, name }) => ({ value: code, label: name }));
+
+export function HelplinesPage() {
+  const { country, selectCountry } = useHelplineCountry();
+  const nicotineType = useAppStore(selectNicotineType);
+
+  return (
+    <Screen glow="blue" header={<ScreenHeader title="Talk to a person" />}>
+      <PageHeading title="You don’t have to do this alone" action={<AntennaIllustration />} />
+      <SelectField
+        label="Country"
+        options={COUNTRY_OPTIONS}
+        value={country.code}
+        onChange={selectCountry}
+      />
+      <HelplineCard kind="quitline" helpline={country.quitline} />
+      <HelplineCard kind="crisisLine" helpline={country.crisisLine} />
+      <Notice
+        icon={Siren}
+        color="amber"
+        message="If anyone’s life is in danger, call your local emergency number now."
+      />
+      <Section title="Quitting safely">
+        {listSafetyNotes(nicotineType).map(note => (
+          <SafetyNoteCard key={note.id} note={note} poisonPhoneNumber={country.poisonPhoneNumber} />
+        ))}
+        <Text variant="caption" color="textSecondary" align="center">
+          This is general information, not medical advice. The helplines are independent of
+          Landfall.
+        </Text>
+      </Section>
+    </Screen>
+  );
+}

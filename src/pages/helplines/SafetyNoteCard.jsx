@@ -1,0 +1,42 @@
+import Baby from 'lucide-react-native/icons/baby';
+import CigaretteOff from 'lucide-react-native/icons/cigarette-off';
+import Pill from 'lucide-react-native/icons/pill';
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
+
+import { IconTile } from '../../shared/components/IconTile';
+import { Row } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { CallButton } from './CallButton';
+import { SourcedCard } from './SourcedCard';
+
+const ICONS = {
+  baby: Baby,
+  'cigarette-off': CigaretteOff,
+  pill: Pill,
+  'pill-bottle': PillBottle,
+  'triangle-alert': TriangleAlert,
+};
+
+/** `poisonPhoneNumber` is undefined for a country without a sourced one. */
+export function SafetyNoteCard({ note, poisonPhoneNumber }) {
+  return (
+    <SourcedCard source={note.source}>
+      <Row>
+        <IconTile icon={ICONS[note.iconName]} color={note.color} />
+        <Text role="heading" variant="headline" style={styles.title}>
+          {note.title}
+        </Text>
+      </Row>
+      <Text color="textSecondary">{note.text}</Text>
+      {note.hasPoisonPhoneNumber && poisonPhoneNumber !== undefined && (
+        <CallButton phoneNumber={poisonPhoneNumber} variant="secondary" isCompact />
+      )}
+    </SourcedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+});

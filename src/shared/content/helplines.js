@@ -1,0 +1,211 @@
+// A helpline has a `name` and, optionally, a `description` that replaces the default of its kind.
+// It has a `phoneNumber` only with a `source` from its operator, a government or a health body;
+// otherwise it may have a `website`.
+
+const SAMARITANS = { name: 'Samaritans', phoneNumber: '116 123' };
+
+/** Applies to every country that is not listed. 'ZZ' is the CLDR code of an unknown region. */
+export const FALLBACK_HELPLINE_COUNTRY = {
+  code: 'ZZ',
+  name: 'Another country',
+  quitline: {
+    name: 'A doctor or pharmacist',
+    description:
+      'They can help you make a plan and point you to a local quitline. Your health ministry’s website may list one too.',
+  },
+  crisisLine: {
+    name: 'A local crisis line',
+    description:
+      'If you feel hopeless or think about suicide, search for “crisis line” and your country, or ask someone you trust to stay with you.',
+  },
+};
+
+export const HELPLINE_COUNTRIES = [
+  {
+    code: 'AU',
+    name: 'Australia',
+    quitline: {
+      name: 'Quitline',
+      phoneNumber: '13 7848',
+      source: {
+        name: 'Quit',
+        url: 'https://quit.org.au/articles/quitline-can-help-you-get-back-track',
+      },
+    },
+    crisisLine: {
+      name: 'Lifeline',
+      phoneNumber: '13 11 14',
+      source: {
+        name: 'Lifeline',
+        url: 'https://lifelineh2h.org.au/get-help/telephone-crisis-support/faqs/',
+      },
+    },
+  },
+  {
+    code: 'CA',
+    name: 'Canada',
+    quitline: {
+      name: 'Canada’s quitline',
+      phoneNumber: '1-866-366-3667',
+      source: {
+        name: 'MyHealth Alberta',
+        url: 'https://myhealth.alberta.ca/health/Pages/conditions.aspx?hwid=aa153314',
+      },
+    },
+    crisisLine: {
+      name: 'Suicide Crisis Helpline',
+      phoneNumber: '988',
+      source: {
+        name: 'Government of Canada',
+        url: 'https://www.newswire.ca/news-releases/government-of-canada-launches-three-digit-suicide-crisis-helpline-896472116.html',
+      },
+    },
+  },
+  {
+    code: 'DK',
+    name: 'Denmark',
+    quitline: {
+      name: 'Stoplinien',
+      description:
+        'Denmark’s quitline offers free advice by phone. Search for its name or ask a pharmacy for the current number.',
+    },
+    crisisLine: {
+      name: 'Livslinien',
+      description:
+        'If you feel hopeless or think about suicide, someone will listen. The number and opening hours are on their website.',
+      website: { name: 'livslinien.dk', url: 'https://www.livslinien.dk/' },
+    },
+  },
+  {
+    code: 'DE',
+    name: 'Germany',
+    quitline: {
+      name: 'Rauchfrei',
+      description:
+        'Germany’s federal quit service offers free advice by phone. The current number is on its website.',
+      website: { name: 'rauchfrei-info.de', url: 'https://rauchfrei-info.de/' },
+    },
+    crisisLine: {
+      name: 'TelefonSeelsorge',
+      description:
+        'If you feel hopeless or think about suicide, someone will listen. The number and a chat are on their website.',
+      website: { name: 'telefonseelsorge.de', url: 'https://www.telefonseelsorge.de/' },
+    },
+  },
+  {
+    code: 'IE',
+    name: 'Ireland',
+    quitline: {
+      name: 'HSE Quit',
+      phoneNumber: '1800 201 203',
+      source: {
+        name: 'HSE',
+        url: 'https://hsehealthandwellbeingnews.com/stop-smoking-services-free-stop-smoking-medications/',
+      },
+    },
+    crisisLine: {
+      ...SAMARITANS,
+      source: {
+        name: 'Oireachtas',
+        url: 'https://www.oireachtas.ie/en/debates/question/2013-12-10/505/',
+      },
+    },
+  },
+  {
+    code: 'NZ',
+    name: 'New Zealand',
+    quitline: {
+      name: 'Quitline',
+      phoneNumber: '0800 778 778',
+      source: {
+        name: 'Health New Zealand',
+        url: 'https://tewhatuora.govt.nz/corporate-information/news-and-updates/make-may-the-month-to-stop-smoking-the-theme-of-world-smokefree-month/',
+      },
+    },
+    crisisLine: {
+      name: 'Need to talk?',
+      phoneNumber: '1737',
+      source: {
+        name: 'Ministry of Health',
+        url: 'https://www.health.govt.nz/news-media/news-items/phone-counselling-service-busy-following-christchurch-tragedy',
+      },
+    },
+  },
+  {
+    code: 'NO',
+    name: 'Norway',
+    quitline: {
+      name: 'Your doctor, or Slutta',
+      description:
+        'Norway’s quitline closed in 2017. Your doctor can help you make a plan, and Slutta offers support online.',
+      website: { name: 'slutta.no', url: 'https://slutta.no/' },
+      source: {
+        name: 'Helsedirektoratet',
+        url: 'https://helsedirektoratet.no/nyheter/royketelefonen-legges-ned',
+      },
+    },
+    crisisLine: {
+      name: 'Mental Helse',
+      phoneNumber: '116 123',
+      source: {
+        name: 'Vindafjord kommune',
+        url: 'https://www.vindafjord.kommune.no/helse-og-velferd/aktuelt-helse-og-velferd/snakk-om-sjolvmordstankar-det-kan-redda-liv.495894.aspx',
+      },
+    },
+  },
+  {
+    code: 'SE',
+    name: 'Sweden',
+    quitline: {
+      name: 'Sluta-röka-linjen',
+      phoneNumber: '020-84 00 00',
+      source: {
+        name: 'Region Stockholm',
+        url: 'https://www.folkhalsoguiden.se/nyhetsarkiv/slr-kampanj/',
+      },
+    },
+    crisisLine: {
+      name: 'Självmordslinjen',
+      phoneNumber: '90101',
+      source: {
+        name: 'Mind',
+        url: 'https://newsroom.notified.com/mind-1/posts/pressreleases/vasterbotten-har-bast-psykisk-halsa-enligt-mi',
+      },
+    },
+  },
+  {
+    code: 'GB',
+    name: 'United Kingdom',
+    quitline: {
+      name: 'NHS Smokefree',
+      description:
+        'Trained advisers for people in England. In Scotland, Wales or Northern Ireland, ask a pharmacy for your local quit service.',
+      phoneNumber: '0300 123 1044',
+      source: { name: 'NHS', url: 'https://www.lpft.nhs.uk/about-us/smokefree' },
+    },
+    crisisLine: {
+      ...SAMARITANS,
+      source: {
+        name: 'Samaritans',
+        url: 'https://www.samaritans.org/how-we-can-help/contact-samaritan/',
+      },
+    },
+  },
+  {
+    code: 'US',
+    name: 'United States',
+    quitline: {
+      name: '1-800-QUIT-NOW',
+      phoneNumber: '1-800-784-8669',
+      source: { name: 'UCSF', url: 'https://smokingcessationleadership.ucsf.edu/quitline' },
+    },
+    crisisLine: {
+      name: 'Suicide & Crisis Lifeline',
+      phoneNumber: '988',
+      source: { name: 'SAMHSA', url: 'https://www.samhsa.gov/suicide' },
+    },
+    // Cited by the source of the safety note that shows it.
+    poisonPhoneNumber: '1-800-222-1222',
+  },
+  FALLBACK_HELPLINE_COUNTRY,
+];

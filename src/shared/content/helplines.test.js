@@ -1,0 +1,60 @@
+import { HELPLINE_COUNTRIES } from './helplines';
+import { SAFETY_NOTES } from './safetyNotes';
+
+const ALLOWED_HOSTS = [
+  // Governments and health bodies
+  'cdc.gov',
+  'helsedirektoratet.no',
+  'hsehealthandwellbeingnews.com',
+  'myhealth.alberta.ca',
+  'smokingcessationleadership.ucsf.edu',
+  'sps.nhs.uk',
+  'swiss.cochrane.org',
+  'tewhatuora.govt.nz',
+  'www.cochrane.org',
+  'www.folkhalsoguiden.se',
+  'www.health.govt.nz',
+  'www.iowapoison.org',
+  'www.lpft.nhs.uk',
+  'www.ncsct.co.uk',
+  'www.oireachtas.ie',
+  'www.samhsa.gov',
+  'www.vindafjord.kommune.no',
+  // Helpline operators
+  'lifelineh2h.org.au',
+  'quit.org.au',
+  'rauchfrei-info.de',
+  'slutta.no',
+  'www.livslinien.dk',
+  'www.samaritans.org',
+  'www.telefonseelsorge.de',
+  // Hosts of a press release issued by the operator or the government
+  'newsroom.notified.com',
+  'www.newswire.ca',
+];
+
+const HELPLINES = HELPLINE_COUNTRIES.flatMap(country => [country.quitline, country.crisisLine]);
+const LINKED_URLS = [...HELPLINES, ...SAFETY_NOTES]
+  .flatMap(({ source, website }) => [source, website])
+  .filter(link => link !== undefined)
+  .map(link => link.url);
+
+test('links only to allowed hosts', () => {
+  const hosts = new Set(LINKED_URLS.map(url => new URL(url).host));
+
+  expect(hosts).toEqual(new Set(ALLOWED_HOSTS));
+});
+
+test('links only over HTTPS', () => {
+  expect(LINKED_URLS.filter(url => !url.startsWith('https://'))).toEqual([]);
+});
+
+test('cites a source for every phone number', () => {
+  expect(HELPLINES.filter(({ phoneNumber, source }) => phoneNumber && !source)).toEqual([]);
+});
+
+test('gives guidance for every helpline without a phone number', () => {
+  expect(HELPLINES.filter(({ phoneNumber, description }) => !phoneNumber && !description)).toEqual(
+    [],
+  );
+});
