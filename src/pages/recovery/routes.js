@@ -1,1 +1,3 @@
-export const RECOVERY_ROUTES = [];
+import { RecoveryPage } from './RecoveryPage';
+
+export const RECOVERY_ROUTES = [{ name: 'Recovery', getComponent: () => RecoveryPage }];

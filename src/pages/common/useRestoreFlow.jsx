@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import { pickBackup } from '../../services/backup/backupFiles';
+import { useAppStore } from '../../services/store/StoreContext';
+import { useToast } from '../../shared/components/Toast';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useServices } from '../../shared/hooks/useServices';
+import { RestoreSheet } from './RestoreSheet';
+
+/**
+ * `startRestore()` opens the file dialog. Render `restoreSheet` in the page: it summarizes the
+ * backup and asks before replacing anything, or explains why the file was refused.
+ */
+export function useRestoreFlow() {
+  const services = useServices();
+  const restoreBackup = useAppStore(state => state.restoreBackup);
+  const showToast = useToast();
+  const [pickResult, setPickResult] = useState(null);
+
+  // An open sheet stays open meanwhile: iOS dismisses a dialog along with the Modal beneath it.
+  const [startRestore, isPicking] = useAsyncAction(async () => {
+    const result = await pickBackup(services);
+    if (result.status !== 'cancelled') {
+      setPickResult(result);
+    }
+  });
+
+  const [confirmRestore, isRestoring] = useAsyncAction(async () => {
+    const result = await restoreBackup(pickResult.backup);
+    if (result.ok) {
+      setPickResult(null);
+      showToast({ message: 'Backup restored.' });
+    }
+  });
+
+  return {
+    startRestore,
+    isPicking,
+    restoreSheet: pickResult && (
+      <RestoreSheet
+        pickResult={pickResult}
+        isLoading={isPicking || isRestoring}
+        onRestore={confirmRestore}
+        onPickAgain={startRestore}
+        onCancel={() => setPickResult(null)}
+      />
+    ),
+  };
+}

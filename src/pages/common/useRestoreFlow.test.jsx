@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBackupText } from '../../../test/factories/backups';
+import { buildCraving, buildProfile, buildSosSession } from '../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+
+const STORED_VALUES = { profile: '{' };
+const LOG_ENTRIES = [buildCraving(), buildCraving()];
+const BACKUP_TEXT = buildBackupText({
+  profile: buildProfile({ nicotineType: 'snus', quitAt: getTimestampDaysAgo(12) }),
+  logEntries: LOG_ENTRIES,
+  sosSessions: [buildSosSession()],
+});
+
+async function pickFile(file) {
+  const app = await renderApp({ storage: createFakeStorage({ initialValues: STORED_VALUES }) });
+  app.services.fileSystem.setPickedFile(file);
+  await pressButton(/^Restore from a backup/);
+  return app;
+}
+
+test('summarizes the backup', async () => {
+  await pickFile({ text: BACKUP_TEXT });
+
+  expect(screen.getByLabelText('Backed up, Jan 8, 2027')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Quit date, Dec 27, 2026')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Log entries, 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('SOS missions, 1')).toBeOnTheScreen();
+});
+
+test('summarizes a backup without a profile', async () => {
+  await pickFile({ text: buildBackupText({}) });
+
+  expect(screen.getByLabelText('Log entries, 0')).toBeOnTheScreen();
+});
+
+test('changes nothing when the user declines the summary', async () => {
+  const app = await pickFile({ text: BACKUP_TEXT });
+
+  await pressButton('Cancel');
+
+  expect(app.services.storage.getValues()).toEqual(STORED_VALUES);
+});
+
+test('stores the records of a confirmed backup', async () => {
+  const app = await pickFile({ text: BACKUP_TEXT });
+
+  await pressButton('Restore');
+
+  expect((await app.readRecords()).logEntries).toEqual(LOG_ENTRIES);
+});
+
+test('opens the home page after restoring', async () => {
+  await pickFile({ text: BACKUP_TEXT });
+
+  await pressButton('Restore');
+
+  expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+});
+
+test('keeps the summary open when the write fails', async () => {
+  const app = await pickFile({ text: BACKUP_TEXT });
+  app.services.storage.failWrites();
+
+  await pressButton('Restore');
+
+  expect(screen.getByRole('heading', { name: 'Restore this backup?' })).toBeOnTheScreen();
+});
+
+test('shows no sheet when the user closes the file dialog', async () => {
+  await pickFile(null);
+
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+test.each([
+  ['Incomplete backup', { text: BACKUP_TEXT.slice(0, 200) }],
+  ['Not a Landfall backup', { text: '{"contacts":[]}' }],
+  ['Not a backup file', { text: '{"format":"landfall-raw-export"}' }],
+  ['Damaged backup', { text: buildBackupText({ profile: {} }) }],
+  ['Update Landfall first', { text: buildBackupText({}, { version: 2 }) }],
+  ['This file is too large', { text: BACKUP_TEXT, byteCount: 50_000_001 }],
+])('names the cause of a refusal: %s', async (expectedTitle, file) => {
+  await pickFile(file);
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test('accepts another file after a refusal', async () => {
+  const app = await pickFile({ text: '' });
+  app.services.fileSystem.setPickedFile({ text: BACKUP_TEXT });
+
+  await pressButton('Choose another file');
+
+  expect(screen.getByRole('heading', { name: 'Restore this backup?' })).toBeOnTheScreen();
+});

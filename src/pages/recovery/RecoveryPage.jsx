@@ -1,0 +1,78 @@
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { StyleSheet } from 'react-native';
+
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { Screen } from '../../shared/components/Screen';
+import { Row } from '../../shared/components/Stack';
+import { useToast } from '../../shared/components/Toast';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { RecoveryOptions } from './RecoveryOptions';
+
+const EXPLANATIONS_BY_LOAD_STATUS = {
+  unreadable: {
+    icon: FileQuestionMark,
+    color: 'amber',
+    title: 'Your data won’t open',
+    message: 'Landfall can’t read part of what it saved. Nothing was deleted, and SOS still works.',
+  },
+  newerVersion: {
+    icon: CircleArrowUp,
+    color: 'primary',
+    title: 'Landfall needs an update',
+    message:
+      'A newer version saved your data. Update the app to pick up where you left off. SOS still works.',
+  },
+  readFailed: {
+    icon: HardDrive,
+    color: 'blue',
+    title: 'Storage isn’t responding',
+    message:
+      'Landfall couldn’t reach your saved data. Try again, or restart your phone. SOS still works.',
+  },
+};
+
+export function RecoveryPage({ navigation }) {
+  const loadStatus = useAppStore(state => state.loadStatus);
+  const loadRecords = useAppStore(state => state.loadRecords);
+  const showToast = useToast();
+
+  const [retryLoad] = useAsyncAction(async () => {
+    const result = await loadRecords();
+    if (!result.ok) {
+      showToast({ message: 'Still can’t open your data. It hasn’t been changed.' });
+    }
+  });
+
+  return (
+    <Screen
+      glow="violet"
+      footer={
+        <Row>
+          <Button
+            label="Open SOS"
+            variant="sos"
+            onPress={() => navigation.navigate('Sos')}
+            style={styles.button}
+          />
+          <Button label="Try again" variant="secondary" onPress={retryLoad} style={styles.button} />
+        </Row>
+      }
+    >
+      <EmptyState {...EXPLANATIONS_BY_LOAD_STATUS[loadStatus]} />
+      <RecoveryOptions />
+      <Button
+        label="Talk to a person"
+        variant="text"
+        onPress={() => navigation.navigate('Helplines')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -1,0 +1,125 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../../../test/factories/records';
+import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+
+const UNREADABLE_VALUES = { profile: '{"version":1,"da' };
+
+function launchWithValues(initialValues) {
+  return renderApp({ storage: createFakeStorage({ initialValues }) });
+}
+
+async function launchWithFailingStorage() {
+  const app = await renderApp({ records: { profile: buildProfile() } });
+  app.services.storage.failCalls(() => true);
+  await app.restartApp();
+  return app;
+}
+
+describe('explanation', () => {
+  test('reports an unreadable value', async () => {
+    await launchWithValues(UNREADABLE_VALUES);
+
+    expect(screen.getByRole('heading', { name: 'Your data won’t open' })).toBeOnTheScreen();
+  });
+
+  test('reports a value of a newer version', async () => {
+    await launchWithValues({ profile: '{"version":2,"data":{}}' });
+
+    expect(screen.getByRole('heading', { name: 'Landfall needs an update' })).toBeOnTheScreen();
+  });
+
+  test('reports a failed read', async () => {
+    await launchWithFailingStorage();
+
+    expect(screen.getByRole('heading', { name: 'Storage isn’t responding' })).toBeOnTheScreen();
+  });
+});
+
+describe('retry', () => {
+  test('opens the home page once storage can be read', async () => {
+    const app = await launchWithFailingStorage();
+    app.services.storage.clearFailures();
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+  });
+
+  test('reports a repeated failure', async () => {
+    await launchWithValues(UNREADABLE_VALUES);
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Still can’t open your data/);
+  });
+});
+
+describe('export', () => {
+  test('saves the unreadable value', async () => {
+    const app = await launchWithValues(UNREADABLE_VALUES);
+
+    await pressButton(/^Export your data/);
+
+    const [file] = app.services.fileSystem.savedFiles;
+    expect(JSON.parse(file.text).values).toEqual(UNREADABLE_VALUES);
+  });
+
+  test('reports a failure', async () => {
+    const app = await launchWithValues(UNREADABLE_VALUES);
+    app.services.fileSystem.failCalls();
+
+    await pressButton(/^Export your data/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t export/);
+  });
+
+  test('reports nothing when the user cancels', async () => {
+    const app = await launchWithValues(UNREADABLE_VALUES);
+    app.services.fileSystem.cancelSaving();
+
+    await pressButton(/^Export your data/);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+describe('reset', () => {
+  test('keeps the stored values when the user cancels', async () => {
+    const app = await launchWithValues(UNREADABLE_VALUES);
+
+    await pressButton(/^Start over/);
+    await pressButton('Cancel');
+
+    expect(app.services.storage.getValues()).toEqual(UNREADABLE_VALUES);
+  });
+
+  test('offers an export before erasing', async () => {
+    await launchWithValues(UNREADABLE_VALUES);
+
+    await pressButton(/^Start over/);
+    await pressButton('Export first');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Data exported.');
+  });
+
+  test('erases the stored values after confirmation', async () => {
+    const app = await launchWithValues(UNREADABLE_VALUES);
+
+    await pressButton(/^Start over/);
+    await pressButton('Erase and start over');
+
+    expect(app.services.storage.getValues()).toEqual({});
+  });
+
+  test('leaves the recovery page after confirmation', async () => {
+    await launchWithValues(UNREADABLE_VALUES);
+
+    await pressButton(/^Start over/);
+    await pressButton('Erase and start over');
+
+    expect(screen.queryByText('Your data won’t open')).toBeNull();
+  });
+});
