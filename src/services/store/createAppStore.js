@@ -6,6 +6,7 @@ import { createPersistence } from './createPersistence';
 import { createLogSlice } from './logSlice';
 import { createProfileSlice } from './profileSlice';
 import { createSettingsSlice } from './settingsSlice';
+import { createSosSlice } from './sosSlice';
 import { createTriggerSlice } from './triggerSlice';
 
 export function createAppStore(services) {
@@ -34,6 +35,7 @@ export function createAppStore(services) {
       ...createSettingsSlice(sliceContext),
       ...createLogSlice(sliceContext),
       ...createTriggerSlice(sliceContext),
+      ...createSosSlice(sliceContext),
     };
   });
 }

@@ -1,0 +1,65 @@
+import { upsertSorted } from './arrays';
+import { getUtcOffsetMinutes } from './calendar';
+import { createLogEntry, upsertLogEntry } from './logEntries';
+import { getTotalDurationMs } from './sosTimeline';
+import { getSlipUnit } from './units';
+
+const DEFAULT_SLIP_AMOUNT = 1;
+
+/** A session is 'abandoned' until it has another outcome, so a terminated app needs no cleanup. */
+export function createSosSession({ id, protocolId, source }, now) {
+  return {
+    id,
+    protocolId,
+    startedAt: now,
+    endedAt: null,
+    utcOffsetMinutes: getUtcOffsetMinutes(now),
+    before: null,
+    after: null,
+    triggerIds: [],
+    outcome: 'abandoned',
+    source,
+  };
+}
+
+/** Returns the latest session if it was never ended and its steps are still running at `now`. */
+export function findRunningSession({ sosSessions, protocols }, now) {
+  const session = sosSessions.at(-1);
+  const protocol = protocols.find(({ id }) => id === session?.protocolId);
+  const isRunning =
+    protocol !== undefined &&
+    session.endedAt === null &&
+    now < session.startedAt + getTotalDurationMs(protocol.steps);
+  return isRunning ? session : undefined;
+}
+
+export function upsertSosSession(sosSessions, session) {
+  return upsertSorted(sosSessions, session, 'startedAt');
+}
+
+/** Returns the record changes for the use in a slipped `session`. A slip entry takes its ID. */
+function getSlipChanges({ profile, logEntries }, session, now) {
+  if (profile === null || now < profile.quitAt) {
+    return {};
+  }
+  const fields = {
+    id: session.id,
+    kind: 'slip',
+    amount: DEFAULT_SLIP_AMOUNT,
+    unit: getSlipUnit(profile),
+    triggerIds: session.triggerIds,
+  };
+  return { logEntries: upsertLogEntry(logEntries, createLogEntry(fields, now)) };
+}
+
+/** Returns the record changes that end `session`, or null if it has already passed or slipped. */
+export function getSessionEndChanges(records, session, now) {
+  const storedSession = records.sosSessions.findLast(({ id }) => id === session.id);
+  if (storedSession !== undefined && storedSession.outcome !== 'abandoned') {
+    return null;
+  }
+  return {
+    sosSessions: upsertSosSession(records.sosSessions, { ...session, endedAt: now }),
+    ...(session.outcome === 'slipped' && getSlipChanges(records, session, now)),
+  };
+}
