@@ -1,27 +1,92 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Eraser from 'lucide-react-native/icons/eraser';
+
 import { selectLogEntries } from '../../services/store/logSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { Notice } from '../../shared/components/Notice';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Section } from '../../shared/components/Section';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
+import { TriggerPicker } from '../common/TriggerPicker';
+import { AdjustmentCard } from './AdjustmentCard';
 import { RetainedProgress } from './RetainedProgress';
 import { SlipDetails } from './SlipDetails';
+import { useAdjustment } from './useAdjustment';
+import { useSlipTriggers } from './useSlipTriggers';
 
-export function SlipReviewPage({ navigation, route }) {
-  const { entryId } = route.params;
-  const entry = useAppStore(state => selectLogEntries(state).findLast(({ id }) => id === entryId));
+const HEADER = <ScreenHeader title="Course correction" leadingButton="close" />;
+
+function ReviewScreen({ entry }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { triggerIds, hasSaveFailed, saveTriggerIds } = useSlipTriggers(entry);
+  const { adjustment, applyAdjustment } = useAdjustment(triggerIds);
+  const { discardSheet, disableGuard } = useDiscardGuard(hasSaveFailed);
+
+  const [confirmAdjustment, isConfirming] = useAsyncAction(async () => {
+    const results = await Promise.all([saveTriggerIds(triggerIds), applyAdjustment()]);
+    if (results.every(result => result.ok) && navigation.isFocused()) {
+      disableGuard();
+      navigation.goBack();
+    }
+  });
 
   return (
     <Screen
       glow="blue"
-      header={<ScreenHeader title="Course correction" leadingButton="close" />}
+      header={HEADER}
       footer={
-        <Button label="Continue without changes" variant="text" onPress={navigation.goBack} />
+        <>
+          <Button
+            label="Pin it and continue"
+            isLoading={isConfirming}
+            onPress={confirmAdjustment}
+          />
+          <Button label="Continue without changes" variant="text" onPress={navigation.goBack} />
+        </>
       }
     >
       <RetainedProgress />
-      {entry && (
-        <SlipDetails entry={entry} onEdit={() => navigation.navigate('LogEntry', { entryId })} />
-      )}
+      <SlipDetails
+        entry={entry}
+        onEdit={() => navigation.navigate('LogEntry', { entryId: entry.id })}
+      />
+      <Section title="What set it off?">
+        {/* Remounting on focus displays the triggers that were selected on the edit page. */}
+        <TriggerPicker key={isFocused} selectedIds={triggerIds} onChange={saveTriggerIds} />
+      </Section>
+      <AdjustmentCard adjustment={adjustment} />
+      <Notice message="Nicotine replacement and prescribed medication are not slips." />
+      {discardSheet}
+    </Screen>
+  );
+}
+
+/** Params: `entryId`, of a slip entry, which the user may delete while this page is open. */
+export function SlipReviewPage({ navigation, route }) {
+  const entry = useAppStore(state =>
+    selectLogEntries(state).findLast(({ id }) => id === route.params.entryId),
+  );
+
+  if (entry !== undefined) {
+    return <ReviewScreen entry={entry} />;
+  }
+  return (
+    <Screen
+      glow="blue"
+      header={HEADER}
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
+      <EmptyState
+        icon={Eraser}
+        color="blue"
+        title="Nothing to correct"
+        message="That slip was deleted, so it no longer counts against your streak or your savings."
+      />
     </Screen>
   );
 }

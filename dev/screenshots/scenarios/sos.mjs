@@ -1,0 +1,85 @@
+async function startMission(app, title, elapsedSeconds) {
+  await app.pressButton('SOS');
+  await app.pressButton(new RegExp(`^${title}, `));
+  await app.advanceClock(elapsedSeconds * 1000);
+}
+
+const completeSteps = (app, title) => startMission(app, title, 300);
+
+async function rateMission(app, title) {
+  await completeSteps(app, title);
+  await app.pressRadio('Craving before: 8');
+  await app.pressRadio('Craving now: 3');
+}
+
+async function endMission(app, title, outcomeLabel) {
+  await rateMission(app, title);
+  await app.pressButton(outcomeLabel);
+}
+
+const openSos = app => app.pressButton('SOS');
+
+export const SCENARIOS = [
+  { name: 'sos-list', fixture: 'vape-day-12', run: openSos },
+  { name: 'sos-list-first-use', fixture: 'day-0', run: openSos, scrollToText: 'On the road' },
+  { name: 'sos-list-pinned', fixture: 'sos-frequent-use', run: openSos },
+  {
+    name: 'sos-step-breathing',
+    fixture: 'vape-day-12',
+    run: app => startMission(app, 'Just one hit', 12),
+  },
+  { name: 'sos-step-delay', fixture: 'vape-day-12', run: app => startMission(app, 'Not sure', 72) },
+  {
+    name: 'sos-step-action',
+    fixture: 'vape-day-12',
+    run: app => startMission(app, 'Just one hit', 135),
+  },
+  {
+    name: 'sos-step-reframe',
+    fixture: 'vape-day-12',
+    run: app => startMission(app, 'Just one hit', 162),
+  },
+  {
+    name: 'sos-step-reframe-long-reasons',
+    fixture: 'sos-frequent-use',
+    run: app => startMission(app, 'Brain fog', 212),
+  },
+  { name: 'sos-step-pull-over', fixture: 'day-0', run: app => startMission(app, 'On the road', 0) },
+  { name: 'sos-outcome', fixture: 'vape-day-12', run: app => rateMission(app, 'Just one hit') },
+  {
+    name: 'sos-result-passed',
+    fixture: 'vape-day-12',
+    run: app => endMission(app, 'Just one hit', 'It passed'),
+  },
+  {
+    name: 'sos-result-passed-frequent-use',
+    fixture: 'sos-frequent-use',
+    run: app => endMission(app, 'Brain fog', 'It passed'),
+  },
+  {
+    name: 'sos-result-before-quit-date',
+    fixture: 'quit-date-ahead',
+    run: app => endMission(app, 'Buy-urge', 'I slipped'),
+  },
+  {
+    name: 'sos-slip-review',
+    fixture: 'vape-day-12',
+    async run(app) {
+      await endMission(app, 'Just one hit', 'I slipped');
+      await app.pressButton('More triggers');
+      await app.pressCheckbox('Alcohol');
+      await app.pressButton(/^1 puff/);
+      await app.pressButton('Close');
+    },
+  },
+  {
+    name: 'sos-slip-review-day-0',
+    fixture: 'day-0',
+    run: app => endMission(app, 'Buy-urge', 'I slipped'),
+  },
+  {
+    name: 'sos-slip-review-backup',
+    fixture: 'sos-frequent-use',
+    run: app => endMission(app, 'Buy-urge', 'I slipped'),
+  },
+];

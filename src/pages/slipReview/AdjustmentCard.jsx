@@ -1,0 +1,50 @@
+import Pin from 'lucide-react-native/icons/pin';
+import { StyleSheet } from 'react-native';
+
+import { useAppStore } from '../../services/store/StoreContext';
+import { selectTriggerLabels } from '../../services/store/triggerSlice';
+import { Card } from '../../shared/components/Card';
+import { Row } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { RECENT_TRIGGER_DAYS } from '../../shared/domain/protocolSelection';
+import { colors, gradients, sizes, spacing } from '../../shared/theme';
+
+function describeReason({ triggerId, triggerCount }, labelsById) {
+  if (triggerId === null) {
+    return 'It fits many kinds of craving.';
+  }
+  const label = labelsById[triggerId];
+  return triggerCount > 1
+    ? `“${label}” came up ${triggerCount} times in the last ${RECENT_TRIGGER_DAYS} days.`
+    : `It’s a good match for “${label}.”`;
+}
+
+/** `adjustment` is the result of `suggestAdjustment`. */
+export function AdjustmentCard({ adjustment }) {
+  const labelsById = useAppStore(selectTriggerLabels);
+  const { protocol, precedingProtocol } = adjustment;
+  const positionText = precedingProtocol
+    ? `We’ll put this one right after “${precedingProtocol.title}.”`
+    : 'We’ll put this one at the top of SOS.';
+
+  return (
+    <Card accessible gradient={gradients.mission} gap="sm" style={styles.card}>
+      <Row gap="sm">
+        <Pin size={sizes.smallIcon} color={colors.textOnGradient} />
+        <Text variant="label" color="textOnGradient">
+          One adjustment
+        </Text>
+      </Row>
+      <Text variant="subtitle">
+        Pin “{protocol.title}” {precedingProtocol ? 'as backup' : 'first'}
+      </Text>
+      <Text>
+        {describeReason(adjustment, labelsById)} {positionText}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.sm },
+});

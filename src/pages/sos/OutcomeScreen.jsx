@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../shared/components/Button';
+import { Field } from '../../shared/components/Field';
+import { PageHeading } from '../../shared/components/PageHeading';
+import { RatingScale } from '../../shared/components/RatingScale';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Row, Stack } from '../../shared/components/Stack';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { TriggerPicker } from '../common/TriggerPicker';
+import { useCue } from './useCue';
+
+const OUTCOME_BUTTONS = [
+  { outcome: 'slipped', label: 'I slipped', variant: 'secondary' },
+  { outcome: 'passed', label: 'It passed', variant: 'primary' },
+];
+
+/** Passes edited fields of `session` to `onChange`, and the chosen outcome to `onSubmit`. */
+export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtocolList }) {
+  const [chosenOutcome, setChosenOutcome] = useState(null);
+  const [submitOutcome, isSubmitting] = useAsyncAction(outcome => {
+    setChosenOutcome(outcome);
+    return onSubmit(outcome);
+  });
+  useCue('That was the last step. How did it go?', 'stepChange');
+
+  return (
+    <Screen
+      glow="blue"
+      header={<ScreenHeader title={title} leadingButton="close" />}
+      footer={
+        <>
+          <Row wrap>
+            {OUTCOME_BUTTONS.map(({ outcome, ...buttonProps }) => (
+              <Button
+                key={outcome}
+                isLoading={isSubmitting && outcome === chosenOutcome}
+                onPress={() => submitOutcome(outcome)}
+                style={styles.outcomeButton}
+                {...buttonProps}
+              />
+            ))}
+          </Row>
+          <Button label="Still craving? Run another" variant="text" onPress={onOpenProtocolList} />
+        </>
+      }
+    >
+      <PageHeading
+        title="How did it go?"
+        description="Ratings are optional. They show what helps you."
+      />
+      <Stack gap="xl">
+        <RatingScale
+          label="Craving before"
+          value={session.before}
+          onChange={before => onChange({ before })}
+        />
+        <RatingScale
+          label="Craving now"
+          value={session.after}
+          onChange={after => onChange({ after })}
+        />
+        <Field label="What set it off? (optional)">
+          <TriggerPicker
+            selectedIds={session.triggerIds}
+            onChange={triggerIds => onChange({ triggerIds })}
+          />
+        </Field>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcomeButton: { flexGrow: 1 },
+});

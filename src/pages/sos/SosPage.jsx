@@ -1,0 +1,53 @@
+import { selectProtocolCatalog } from '../../services/store/sosSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { PageHeading } from '../../shared/components/PageHeading';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Row } from '../../shared/components/Stack';
+import { sortProtocolsForDisplay } from '../../shared/domain/protocolSelection';
+import { findBestProtocol } from '../../shared/domain/protocolStatistics';
+import { FeaturedProtocolTile, ProtocolTile } from './ProtocolTile';
+
+export function SosPage({ navigation }) {
+  const catalog = useAppStore(selectProtocolCatalog);
+  const [firstProtocol, ...otherProtocols] = sortProtocolsForDisplay(catalog);
+  const bestProtocol = findBestProtocol(catalog.protocols);
+
+  function getTileProps(protocol) {
+    return {
+      protocol,
+      isBest: protocol === bestProtocol,
+      isPinned: catalog.pinnedProtocols.includes(protocol),
+      onPress: () => navigation.navigate('SosMission', { protocolId: protocol.id }),
+    };
+  }
+
+  return (
+    <Screen
+      glow="plum"
+      header={<ScreenHeader leadingButton="close" />}
+      footer={
+        <>
+          <Button label="Not sure, pick for me" onPress={() => navigation.navigate('SosMission')} />
+          <Button
+            label="Talk to a person"
+            variant="text"
+            onPress={() => navigation.navigate('Helplines')}
+          />
+        </>
+      }
+    >
+      <PageHeading
+        title="What’s pulling at you?"
+        description="It will pass. Pick one and we’ll fly it together."
+      />
+      <FeaturedProtocolTile {...getTileProps(firstProtocol)} />
+      <Row wrap align="stretch">
+        {otherProtocols.map(protocol => (
+          <ProtocolTile key={protocol.id} {...getTileProps(protocol)} />
+        ))}
+      </Row>
+    </Screen>
+  );
+}

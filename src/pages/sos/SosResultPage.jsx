@@ -1,0 +1,81 @@
+import Compass from 'lucide-react-native/icons/compass';
+
+import { selectSosSessions } from '../../services/store/sosSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { Screen } from '../../shared/components/Screen';
+import { Stat, StatGroup } from '../../shared/components/StatGroup';
+import { calculateSessionStatistics } from '../../shared/domain/protocolStatistics';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useCue } from './useCue';
+import { StarClusterVisual } from './visuals/StarClusterVisual';
+
+function PassedResult({ session: { before, after } }) {
+  const { passedCount } = calculateSessionStatistics(useAppStore(selectSosSessions));
+  const { formatNumber } = useFormatters();
+  const isRated = before !== null && after !== null;
+  const hasPersisted = isRated && after > 0 && after >= before;
+  useCue('You rode it out.', 'success');
+
+  return (
+    <EmptyState
+      illustration={<StarClusterVisual starCount={passedCount} />}
+      title="You rode it out"
+      message={
+        hasPersisted
+          ? 'It didn’t ease, and you still didn’t act on it. That’s the whole skill.'
+          : 'It came, you let it be, and it moved on. Each one you outlast adds a star.'
+      }
+    >
+      <StatGroup>
+        {isRated && (
+          <Stat
+            value={`${before} → ${after}`}
+            label="before and now"
+            accessibilityLabel={`Craving ${before} before, ${after} now`}
+          />
+        )}
+        <Stat
+          value={formatNumber(passedCount)}
+          label={passedCount === 1 ? 'craving outlasted' : 'cravings outlasted'}
+          color="primary"
+        />
+      </StatGroup>
+    </EmptyState>
+  );
+}
+
+/** Params: `sessionId`, of a session that passed, or that slipped without creating a slip entry. */
+export function SosResultPage({ navigation, route }) {
+  const session = useAppStore(state =>
+    selectSosSessions(state).findLast(({ id }) => id === route.params.sessionId),
+  );
+
+  return (
+    <Screen
+      glow="violet"
+      footer={
+        <>
+          <Button label="Done" onPress={navigation.goBack} />
+          <Button
+            label="Still craving? Run another"
+            variant="text"
+            onPress={() => navigation.popTo('Sos')}
+          />
+        </>
+      }
+    >
+      {session.outcome === 'passed' ? (
+        <PassedResult session={session} />
+      ) : (
+        <EmptyState
+          icon={Compass}
+          color="blue"
+          title="That was still practice"
+          message="You noticed the urge and reached for help. Nothing is counted against you, and SOS is here for the next one."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../shared/components/Button';
+import { FadeIn } from '../../shared/components/FadeIn';
+import { Screen } from '../../shared/components/Screen';
+import { Row } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { getTotalDurationMs } from '../../shared/domain/sosTimeline';
+import { useKeepAwake } from '../../shared/hooks/useKeepAwake';
+import { spacing } from '../../shared/theme';
+import { QuickRating } from './QuickRating';
+import { ReasonsCard } from './ReasonsCard';
+import { StepHeader } from './StepHeader';
+import { BreathingInstruction, StepInstruction } from './StepInstruction';
+import { useCountdown } from './useCountdown';
+import { ActionVisual } from './visuals/ActionVisual';
+import { BreathingVisual } from './visuals/BreathingVisual';
+import { DelayVisual } from './visuals/DelayVisual';
+import { ReframeVisual } from './visuals/ReframeVisual';
+
+const STEP_TYPES = {
+  breathing: { glow: 'blue', Visual: BreathingVisual, Instruction: BreathingInstruction },
+  delay: { glow: 'blue', Visual: DelayVisual, Instruction: StepInstruction },
+  action: { glow: 'violet', Visual: ActionVisual, Instruction: StepInstruction },
+  reframe: { glow: 'plum', Visual: ReframeVisual, Instruction: StepInstruction },
+};
+
+function ProgressLabel({ steps, step }) {
+  const countdown = useCountdown(step.endsAt + getTotalDurationMs(steps.slice(step.index + 1)));
+
+  return (
+    <Text variant="label" color="textSecondary" align="center" style={styles.progressLabel}>
+      Step {step.index + 1} of {steps.length} · {countdown} left
+    </Text>
+  );
+}
+
+/** `step` is the `currentStep` of `useStepTimeline`. */
+export function StepScreen({
+  protocol,
+  step,
+  isAutoSelected,
+  rating,
+  onRate,
+  onSkip,
+  onOpenProtocolList,
+}) {
+  const { glow, Visual, Instruction } = STEP_TYPES[step.type];
+  useKeepAwake();
+
+  return (
+    <Screen
+      glow={glow}
+      header={<StepHeader protocol={protocol} stepIndex={step.index} />}
+      footer={
+        <Row wrap gap="none" justify="center">
+          {isAutoSelected && (
+            <Button label="Pick another" variant="text" onPress={onOpenProtocolList} />
+          )}
+          <Button label="Skip this step" variant="text" onPress={onSkip} />
+        </Row>
+      }
+    >
+      <ProgressLabel steps={protocol.steps} step={step} />
+      <FadeIn key={step.index} offsetY={0} style={styles.step}>
+        <Visual step={step} />
+        <Instruction step={step} />
+        {step.type === 'breathing' && <QuickRating value={rating} onChange={onRate} />}
+        {step.type === 'reframe' && <ReasonsCard />}
+      </FadeIn>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progressLabel: { fontVariant: ['tabular-nums'] },
+  step: { flexGrow: 1, gap: spacing.md },
+});

@@ -1,0 +1,8 @@
+import { formatCountdown } from '../../shared/format/durations';
+import { useClockValue } from '../../shared/hooks/useNow';
+import { TICK_INTERVAL_MS } from './useStepTimeline';
+
+/** Returns the time until `endsAt` as "2:41". It re-renders each second, so use it in a leaf. */
+export function useCountdown(endsAt) {
+  return useClockValue(now => formatCountdown(endsAt - now), TICK_INTERVAL_MS);
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
+
+import { selectProtocolCatalog, selectSosSessions } from '../../services/store/sosSlice';
+import { StoreContext, useAppStore } from '../../services/store/StoreContext';
+import { chooseDefaultProtocol, countRecentTriggers } from '../../shared/domain/protocolSelection';
+import { createSosSession, findRunningSession } from '../../shared/domain/sosSessions';
+import { useServices } from '../../shared/hooks/useServices';
+
+/** Returns the session that a widget link resumes, or a new one. */
+function getInitialSession({ state, services, protocolId, source }) {
+  const now = services.clock.getTimestamp();
+  const catalog = selectProtocolCatalog(state);
+  const { protocols } = catalog;
+  const runningSession = findRunningSession(
+    { sosSessions: selectSosSessions(state), protocols },
+    now,
+  );
+  if (source === 'widget' && runningSession !== undefined) {
+    return runningSession;
+  }
+  const protocol =
+    protocols.find(({ id }) => id === protocolId) ??
+    chooseDefaultProtocol(catalog, countRecentTriggers(state.records, now));
+  return createSosSession({ id: services.generateId(), protocolId: protocol.id, source }, now);
+}
+
+/**
+ * Starts one session on mount and ends it as abandoned if the page is removed without an outcome.
+ * The session is component state, so the page never waits for storage.
+ */
+export function useSosSession({ protocolId, source }) {
+  const navigation = useNavigation();
+  const services = useServices();
+  const store = useContext(StoreContext);
+  const { protocols } = useAppStore(selectProtocolCatalog);
+  const startSosSession = useAppStore(state => state.startSosSession);
+  const endSosSession = useAppStore(state => state.endSosSession);
+  const [initialSession] = useState(() =>
+    getInitialSession({ state: store.getState(), services, protocolId, source }),
+  );
+  const [session, setSession] = useState(initialSession);
+
+  useEffect(() => {
+    startSosSession(initialSession);
+  }, [initialSession, startSosSession]);
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => endSosSession(session)),
+    [navigation, endSosSession, session],
+  );
+
+  return {
+    session,
+    protocol: protocols.find(({ id }) => id === session.protocolId),
+    updateSession: changes => setSession(current => ({ ...current, ...changes })),
+    saveOutcome: outcome => endSosSession({ ...session, outcome }),
+  };
+}

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { Circle } from 'react-native-svg';
+
+import { colors } from '../../../shared/theme';
+import { ACTION_ICONS } from './actionIcons';
+import { Canvas, Layer } from './Canvas';
+import { Glow, Sphere } from './gradientShapes';
+import { ProgressRing } from './ProgressRing';
+import { useStepAnimation } from './useStepAnimation';
+
+const PLANET_COLORS = ['#FFF3D6', colors.amber, '#E0784A'];
+const ICON_COLOR = '#3A1D08';
+
+// `startAngle` is in degrees, clockwise from the top.
+const MOONS = [
+  {
+    orbitRadius: 91,
+    radius: 6,
+    periodMs: 9000,
+    startAngle: 220,
+    stopColors: [colors.text, colors.primary],
+  },
+  {
+    orbitRadius: 110,
+    radius: 10,
+    periodMs: 15000,
+    startAngle: 25,
+    stopColors: ['#E4DCFF', '#7A5FE0'],
+  },
+  {
+    orbitRadius: 130,
+    radius: 5,
+    periodMs: 24000,
+    startAngle: 130,
+    stopColors: ['#FFE1E6', colors.rose],
+  },
+];
+
+function MoonLayer({
+  moon: { orbitRadius, radius, periodMs, startAngle, stopColors },
+  createLoop,
+}) {
+  const rotate = createLoop(periodMs, fraction => `${startAngle + fraction * 360}deg`);
+
+  return (
+    <Layer style={{ transform: [{ rotate }] }}>
+      <Circle r={orbitRadius} fill="none" stroke={colors.amber} strokeOpacity={0.16} />
+      <Sphere cy={-orbitRadius} r={radius} stopColors={stopColors} />
+    </Layer>
+  );
+}
+
+export function ActionVisual({ step }) {
+  const { progress, createLoop } = useStepAnimation(step);
+  const Icon = ACTION_ICONS[step.iconName];
+
+  return (
+    <Canvas label="Three moons circling a golden planet">
+      <Layer>
+        <Glow r={150} color={colors.amber} opacity={0.6} />
+        <Sphere r={72} stopColors={PLANET_COLORS} />
+      </Layer>
+      {MOONS.map(moon => (
+        <MoonLayer key={moon.orbitRadius} moon={moon} createLoop={createLoop} />
+      ))}
+      <ProgressRing progress={progress} color={colors.amber} />
+      <View>
+        <Icon size={64} color={ICON_COLOR} strokeWidth={1.6} />
+      </View>
+    </Canvas>
+  );
+}

@@ -1,0 +1,60 @@
+import { Easing } from 'react-native';
+import { Circle } from 'react-native-svg';
+
+import { Text } from '../../../shared/components/Text';
+import { MS_PER_SECOND } from '../../../shared/domain/calendar';
+import { BREATH_CYCLE_MS, getBreathPhase } from '../../../shared/domain/sosTimeline';
+import { useClockValue } from '../../../shared/hooks/useNow';
+import { colors } from '../../../shared/theme';
+import { TICK_INTERVAL_MS } from '../useStepTimeline';
+import { Canvas, Layer } from './Canvas';
+import { Glow, Sphere } from './gradientShapes';
+import { ProgressRing } from './ProgressRing';
+import { useStepAnimation } from './useStepAnimation';
+
+const ORB_COLORS = ['#DDFFF8', colors.primary, '#2C7FC4'];
+const easeInOut = Easing.inOut(Easing.sin);
+
+/** Returns 0 when fully exhaled and 1 when fully inhaled. */
+function getExpansion(cycleFraction) {
+  const { name, fraction } = getBreathPhase(cycleFraction * BREATH_CYCLE_MS);
+  return easeInOut({ inhale: fraction, hold: 1, exhale: 1 - fraction }[name]);
+}
+
+function PhaseCountdown({ startedAt }) {
+  const remainingSeconds = useClockValue(
+    now => Math.ceil(getBreathPhase(now - startedAt).remainingMs / MS_PER_SECOND),
+    TICK_INTERVAL_MS,
+  );
+  return (
+    <Text variant="display" color="textOnPrimary">
+      {remainingSeconds}
+    </Text>
+  );
+}
+
+export function BreathingVisual({ step }) {
+  const { progress, createLoop } = useStepAnimation(step);
+
+  function getScaleStyle(minScale) {
+    const scale = createLoop(
+      BREATH_CYCLE_MS,
+      fraction => minScale + (1 - minScale) * getExpansion(fraction),
+    );
+    return { transform: [{ scale }] };
+  }
+
+  return (
+    <Canvas label="A light that grows as you breathe in and shrinks as you breathe out">
+      <Layer style={getScaleStyle(0.7)}>
+        <Glow r={160} color={colors.primary} opacity={1} />
+        <Circle r={126} fill="none" stroke={colors.primary} strokeOpacity={0.25} />
+      </Layer>
+      <Layer style={getScaleStyle(0.58)}>
+        <Sphere r={100} stopColors={ORB_COLORS} />
+      </Layer>
+      <ProgressRing progress={progress} color={colors.primary} />
+      <PhaseCountdown startedAt={step.startedAt} />
+    </Canvas>
+  );
+}

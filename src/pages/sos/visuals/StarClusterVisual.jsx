@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { Animated, Easing, useAnimatedValue } from 'react-native';
+import { Circle, Path } from 'react-native-svg';
+
+import { createRange } from '../../../shared/domain/arrays';
+import { useReducedMotion } from '../../../shared/hooks/useReducedMotion';
+import { colors } from '../../../shared/theme';
+import { Canvas, Layer } from './Canvas';
+import { Glow } from './gradientShapes';
+
+const UNIT_STAR_PATH = 'M0 -1Q0.12 -0.12 1 0Q0.12 0.12 0 1Q-0.12 0.12 -1 0Q-0.12 -0.12 0 -1Z';
+const ORBIT_RADII = [86, 116, 146];
+const STAR_COLORS = [colors.amber, colors.text, colors.violet, colors.blue];
+const STAR_SIZES = [11, 8, 12, 7, 9];
+const MAX_PREVIOUS_STAR_COUNT = 60;
+// The golden angle spreads any number of stars evenly.
+const ANGLE_STEP = Math.PI * (3 - Math.sqrt(5));
+const ENTRANCE_DURATION_MS = 1400;
+
+function PreviousStar({ index }) {
+  const angle = (index + 1) * ANGLE_STEP;
+  const radius = ORBIT_RADII[index % ORBIT_RADII.length];
+  const size = STAR_SIZES[index % STAR_SIZES.length];
+
+  return (
+    <Path
+      d={UNIT_STAR_PATH}
+      transform={`translate(${radius * Math.cos(angle)} ${radius * Math.sin(angle)}) scale(${size})`}
+      fill={STAR_COLORS[index % STAR_COLORS.length]}
+    />
+  );
+}
+
+/** Draws `starCount` stars: the newest grows at the center, and the previous ones surround it. */
+export function StarClusterVisual({ starCount }) {
+  const isMotionReduced = useReducedMotion();
+  const progress = useAnimatedValue(isMotionReduced ? 1 : 0);
+
+  useEffect(() => {
+    Animated.timing(progress, {
+      toValue: 1,
+      duration: ENTRANCE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+    return () => progress.stopAnimation();
+  }, [progress]);
+
+  const rotate = progress.interpolate({ inputRange: [0, 1], outputRange: ['-90deg', '0deg'] });
+
+  return (
+    <Canvas label="A new star lighting up in your sky">
+      <Layer>
+        {ORBIT_RADII.map(radius => (
+          <Circle key={radius} r={radius} fill="none" stroke={colors.overlay} />
+        ))}
+        {createRange(Math.min(starCount - 1, MAX_PREVIOUS_STAR_COUNT)).map(index => (
+          <PreviousStar key={index} index={index} />
+        ))}
+      </Layer>
+      <Layer style={{ opacity: progress, transform: [{ scale: progress }, { rotate }] }}>
+        <Glow r={120} color={colors.primary} opacity={0.55} />
+        <Path d={UNIT_STAR_PATH} transform="rotate(45) scale(38)" fill={colors.primary} />
+        <Path d={UNIT_STAR_PATH} transform="scale(60)" fill={colors.text} />
+      </Layer>
+    </Canvas>
+  );
+}
