@@ -26,6 +26,7 @@ test('summarizes the backup', async () => {
   await pickFile({ text: BACKUP_TEXT });
 
   expect(screen.getByLabelText('Backed up, Jan 8, 2027')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Quitting, Snus')).toBeOnTheScreen();
   expect(screen.getByLabelText('Quit date, Dec 27, 2026')).toBeOnTheScreen();
   expect(screen.getByLabelText('Log entries, 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('SOS missions, 1')).toBeOnTheScreen();
