@@ -1,5 +1,5 @@
 async function openHelplines(app) {
-  await app.page.evaluate(() => window.previewControls.overwriteStoredValue('settings', '{'));
+  await app.pressButton('SOS');
   await app.pressButton('Talk to a person');
 }
 

@@ -23,8 +23,7 @@ const EXPLANATIONS_BY_LOAD_STATUS = {
     icon: CircleArrowUp,
     color: 'primary',
     title: 'Landfall needs an update',
-    message:
-      'A newer version saved your data. Update the app to pick up where you left off. SOS still works.',
+    message: 'A newer version saved your data. Update the app to open it. SOS still works.',
   },
   readFailed: {
     icon: HardDrive,
@@ -64,11 +63,6 @@ export function RecoveryPage({ navigation }) {
     >
       <EmptyState {...EXPLANATIONS_BY_LOAD_STATUS[loadStatus]} />
       <RecoveryOptions />
-      <Button
-        label="Talk to a person"
-        variant="text"
-        onPress={() => navigation.navigate('Helplines')}
-      />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ export const SAFETY_NOTES = [
     iconName: 'cigarette-off',
     color: 'amber',
     title: 'Never trade vaping for cigarettes',
-    text: 'Staying away from smoke matters more than stopping vaping. If you’re close to smoking, ask a pharmacist about nicotine replacement. Even going back to vaping is the better choice.',
+    text: 'Staying away from smoke matters more than stopping vaping. If you’re close to smoking, ask a pharmacist about nicotine replacement. Even going back to vaping is better than smoking.',
     source: { name: 'NCSCT', url: 'https://www.ncsct.co.uk/publications/Support_stop_vaping' },
   },
   {
