@@ -73,12 +73,31 @@ describe('navigation', () => {
     expect(screen.getByLabelText('Cigarettes a day')).toHaveDisplayValue('17');
   });
 
+  test('keeps the input during a visit to SOS', async () => {
+    await renderStep('amount');
+    await enterText('Cigarettes a day', '17');
+
+    await pressButton('SOS');
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Cigarettes a day')).toHaveDisplayValue('17');
+  });
+
   test('asks before leaving the first step with later steps filled', async () => {
     await renderStep('price');
 
     await goBack(3);
 
     expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeOnTheScreen();
+  });
+
+  test('returns to the welcome page after discarding', async () => {
+    await renderStep('amount');
+    await goBack(2);
+
+    await pressButton('Discard');
+
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeVisible();
   });
 
   test('returns to the welcome page from an untouched first step', async () => {
@@ -114,6 +133,16 @@ describe('amount and price', () => {
     await pressContinue();
 
     expect(screen.getByRole('alert')).toHaveTextContent('This can’t be negative.');
+  });
+
+  test('keeps an edited puff conversion while its field is hidden', async () => {
+    await renderStep('amount', { nicotineType: 'vape' });
+    await enterText('Puffs per device', '5000');
+
+    await pressRadio('Puffs');
+    await pressRadio('Devices');
+
+    expect(screen.getByLabelText('Puffs per device')).toHaveDisplayValue('5000');
   });
 
   test('updates the yearly cost while typing', async () => {

@@ -15,7 +15,7 @@ const ILLUSTRATION_HEIGHT = 140;
 
 function getCaption({ hasQuit, dayNumber }) {
   if (!hasQuit) {
-    return 'Counting down, with time to prepare.';
+    return 'Counting down,\nwith time to prepare.';
   }
   return dayNumber === 0
     ? 'This is landfall.\nYour base starts here.'

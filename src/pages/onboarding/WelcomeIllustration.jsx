@@ -1,41 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId } from 'react';
-import { Animated, Easing, StyleSheet, useAnimatedValue, View } from 'react-native';
+import { useId } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { Lander } from '../../shared/components/scene/Lander';
-import { useReducedMotion } from '../../shared/hooks/useReducedMotion';
+import { useEntranceProgress } from '../../shared/hooks/useEntranceProgress';
 import { colors, gradients } from '../../shared/theme';
 import { DawnBackdrop } from './DawnBackdrop';
 
 const DESCENT_DURATION_MS = 3200;
-
-/** Returns the transform that lowers the lander into position once. */
-function useDescentTransform() {
-  const isMotionReduced = useReducedMotion();
-  const isFocused = useIsFocused();
-  const remainingFraction = useAnimatedValue(isMotionReduced ? 0 : 1);
-
-  useEffect(() => {
-    if (isMotionReduced || !isFocused) {
-      remainingFraction.setValue(0);
-      return undefined;
-    }
-    const animation = Animated.timing(remainingFraction, {
-      toValue: 0,
-      duration: DESCENT_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [isFocused, isMotionReduced, remainingFraction]);
-
-  return [
-    { translateX: Animated.multiply(remainingFraction, 24) },
-    { translateY: Animated.multiply(remainingFraction, -100) },
-  ];
-}
 
 function RingedMoon() {
   const gradientId = useId();
@@ -57,7 +29,11 @@ function RingedMoon() {
 }
 
 export function WelcomeIllustration() {
-  const transform = useDescentTransform();
+  const progress = useEntranceProgress(DESCENT_DURATION_MS);
+  const transform = [
+    { translateX: progress.interpolate({ inputRange: [0, 1], outputRange: [24, 0] }) },
+    { translateY: progress.interpolate({ inputRange: [0, 1], outputRange: [-100, 0] }) },
+  ];
 
   return (
     <View

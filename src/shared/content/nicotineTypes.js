@@ -8,7 +8,7 @@ export const NICOTINE_TYPE_DETAILS = {
   },
   vape: {
     title: 'Vapes',
-    description: 'Disposables, pods or refills',
+    description: 'Disposables, pods, refills',
     color: 'primary',
     sosMoments: 'For stress and restless hands.',
   },

@@ -40,7 +40,7 @@ const CONTENT_WITH_TAPER = {
 
 const CONTENT_WITHOUT_TAPER = {
   title: 'Your flight plan',
-  description: 'You make one clean stop on Day 0. Landfall is with you for every day that follows.',
+  description: 'You make one clean stop on Day 0, with support for each day that follows.',
   options: [COLD_OPTION],
 };
 

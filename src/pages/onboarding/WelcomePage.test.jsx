@@ -1,0 +1,12 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+
+test('opens SOS without a profile', async () => {
+  await renderApp();
+
+  await pressButton('Craving right now? Open SOS');
+
+  expect(screen.getByRole('button', { name: /^Not sure/ })).toBeVisible();
+});

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { completeOnboarding, openSetupStep } from '../flows/completeOnboarding';
+import { renderApp } from '../renderApp';
+import { pressTab } from '../userActions';
+
+describe('a vape user who quits cold turkey on a fresh install', () => {
+  async function setUpVapeUser() {
+    const app = await renderApp();
+    await completeOnboarding({ nicotineType: 'vape', method: 'cold' });
+    return app;
+  }
+
+  test('starts on Day 0', async () => {
+    await setUpVapeUser();
+
+    expect(screen.getByRole('heading', { name: /Day 0$/ })).toBeOnTheScreen();
+  });
+
+  test('has no log entries', async () => {
+    await setUpVapeUser();
+
+    await pressTab('Log');
+
+    expect(screen.getByText('No entries yet — log your first craving or win.')).toBeOnTheScreen();
+  });
+
+  test('opens on Bridge after a restart', async () => {
+    const app = await setUpVapeUser();
+
+    await app.restartApp();
+
+    expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+  });
+});
+
+describe('method selection', () => {
+  test.each(['cigarette', 'snus'])('offers only cold turkey to a %s user', async nicotineType => {
+    await renderApp();
+
+    await openSetupStep('method', { nicotineType });
+
+    expect(screen.getByRole('radio')).toHaveAccessibleName(/^Cold turkey/);
+  });
+
+  test.each(['vape', 'pouch'])('offers a taper to a %s user', async nicotineType => {
+    await renderApp();
+
+    await openSetupStep('method', { nicotineType });
+
+    expect(screen.getByRole('radio', { name: /^Taper/ })).toBeVisible();
+  });
+});
