@@ -38,7 +38,7 @@ export const SCENARIOS = [
       pressButton('Add your own'),
     ],
   },
-  { name: 'form-win', steps: [pressButton('Log a win'), pressButton('Didn’t buy a pack')] },
+  { name: 'form-win', steps: [pressButton('Log a win'), pressCheckbox('Didn’t buy a pack')] },
   { name: 'form-slip', fixture: 'vape-day-12', steps: [pressButton('Log a slip')] },
   {
     name: 'form-slip-errors',
@@ -50,7 +50,7 @@ export const SCENARIOS = [
     ],
     scrollToText: 'How long ago',
   },
-  { name: 'form-edit', steps: [pressButton(/10 of 10/)] },
+  { name: 'form-edit', steps: [pressButton(/^Slip, /)] },
   {
     name: 'form-discard',
     steps: [pressButton('Log a craving'), pressRadio('Intensity: 7'), pressButton('Close')],

@@ -7,18 +7,21 @@ import { createTextInputSchema } from '../../shared/format/inputSchemas';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 
 const TriggerFormSchema = v.object({
-  label: createTextInputSchema({
-    maxLength: MAX_TRIGGER_LABEL_LENGTH,
-    emptyMessage: 'Name the trigger.',
-  }),
+  label: v.pipe(
+    createTextInputSchema({
+      maxLength: MAX_TRIGGER_LABEL_LENGTH,
+      emptyMessage: 'Name the trigger.',
+    }),
+    v.transform(label => label.replace(/\s+/g, ' ')),
+  ),
 });
 
 /** Asks for a custom trigger's label and passes `{ label }` to `onSubmit`. */
-export function TriggerLabelSheet({ initialLabel = '', ...sheetProps }) {
+export function TriggerLabelSheet({ initialLabel = '', onSubmit, ...sheetProps }) {
   const form = useSchemaForm({ schema: TriggerFormSchema, defaultValues: { label: initialLabel } });
 
   return (
-    <FormSheet form={form} {...sheetProps}>
+    <FormSheet form={form} onSubmit={onSubmit} {...sheetProps}>
       <TextField
         control={form.control}
         name="label"
@@ -26,6 +29,8 @@ export function TriggerLabelSheet({ initialLabel = '', ...sheetProps }) {
         placeholder="Phone calls"
         characterLimit={MAX_TRIGGER_LABEL_LENGTH}
         autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={form.handleSubmit(onSubmit)}
       />
     </FormSheet>
   );

@@ -21,7 +21,8 @@ export function TriggerPicker({ selectedIds, onChange }) {
   const offeredIds = triggers.map(trigger => trigger.id);
   // The first chips are fixed at mount, so that none moves or disappears under the user's finger.
   const [initialIds] = useState([...selectedIds, ...offeredIds.slice(0, COLLAPSED_TRIGGER_COUNT)]);
-  const visibleIds = [...new Set(isExpanded ? [...initialIds, ...offeredIds] : initialIds)];
+  const expandedIds = isExpanded ? offeredIds : [];
+  const visibleIds = [...new Set([...initialIds, ...expandedIds, ...selectedIds])];
 
   async function addTrigger({ label }) {
     const { ok, id } = await addCustomTrigger(label);

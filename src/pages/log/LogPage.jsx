@@ -12,6 +12,9 @@ import { LogEmptyState } from './list/LogEmptyState';
 import { QuickActions } from './list/QuickActions';
 import { useLogSections } from './list/useLogSections';
 
+// The default of 21 would keep dozens of charts mounted.
+const RENDERED_SCREEN_COUNT = 7;
+
 const FILTER_OPTIONS = [
   { value: null, label: 'All' },
   { value: 'craving', label: 'Cravings' },
@@ -65,6 +68,7 @@ export function LogPage({ navigation }) {
             stickySectionHeadersEnabled={false}
             ListHeaderComponent={listHeader}
             ListEmptyComponent={<LogEmptyState kind={hasEntries ? kind : null} />}
+            windowSize={RENDERED_SCREEN_COUNT}
             onEndReached={loadOlderDays}
           />
           <QuickActions onSelect={openNewEntry} />

@@ -1,14 +1,20 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, sizes, spacing } from '../theme';
+import { applyOpacity, colors, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `role` is 'checkbox', 'radio', or 'button' for a chip without a selected state. */
-export function Chip({ label, icon, role = 'checkbox', isSelected, onPress, ...touchableProps }) {
+export function Chip({
+  label,
+  icon: Icon,
+  role = 'checkbox',
+  isSelected,
+  onPress,
+  ...touchableProps
+}) {
   const color = isSelected ? 'primary' : 'text';
-  const Icon = icon ?? (isSelected && role === 'checkbox' ? Check : null);
 
   return (
     <Touchable
@@ -22,6 +28,11 @@ export function Chip({ label, icon, role = 'checkbox', isSelected, onPress, ...t
       <Text color={color} style={styles.label}>
         {label}
       </Text>
+      {isSelected && role === 'checkbox' && (
+        <View style={styles.checkmark}>
+          <Check size={11} color={colors.textOnPrimary} strokeWidth={3.5} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -42,4 +53,13 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.primary, backgroundColor: applyOpacity(colors.primary, 0.12) },
   label: { flexShrink: 1 },
+  // Outside the layout, so that selecting a chip does not reflow its row.
+  checkmark: {
+    position: 'absolute',
+    top: -3,
+    right: -2,
+    padding: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
 });

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,18 +16,28 @@ const BOTTOM_OFFSET = 148;
 const SetToastContext = createContext(null);
 const ToastStateContext = createContext(null);
 
-/** Returns `showToast({ message, actionLabel?, onAction? })`, which replaces the current toast. */
+/**
+ * Returns `showToast({ message, actionLabel?, onAction? })`, which replaces the current toast. If
+ * `onAction` resolves to `{ ok: false }`, its toast returns after the error's, for another attempt.
+ */
 export function useToast() {
   return useContext(SetToastContext);
 }
 
 export function ToastProvider({ children }) {
-  const [toast, setToast] = useState(null);
+  const [latestToast, setLatestToast] = useState(null);
+  const [retryToast, setRetryToast] = useState(null);
   const [outletIds, setOutletIds] = useState([]);
-  const state = useMemo(
-    () => ({ toast, topOutletId: outletIds.at(-1), setOutletIds }),
-    [toast, outletIds],
-  );
+  const toast = latestToast ?? retryToast;
+  const setVisibleToast = latestToast === null ? setRetryToast : setLatestToast;
+
+  async function runAction() {
+    setVisibleToast(null);
+    const result = await toast.onAction();
+    if (result?.ok === false) {
+      setRetryToast(toast);
+    }
+  }
 
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -35,13 +45,13 @@ export function ToastProvider({ children }) {
       return undefined;
     }
     const durationMs = toast.onAction ? DURATION_WITH_ACTION_MS : DURATION_MS;
-    const timeoutId = setTimeout(() => setToast(null), durationMs);
+    const timeoutId = setTimeout(() => setVisibleToast(null), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [toast]);
+  }, [toast, setVisibleToast]);
 
   return (
-    <SetToastContext value={setToast}>
-      <ToastStateContext value={state}>
+    <SetToastContext value={setLatestToast}>
+      <ToastStateContext value={{ toast, runAction, topOutletId: outletIds.at(-1), setOutletIds }}>
         {children}
         <ToastOutlet />
       </ToastStateContext>
@@ -54,8 +64,7 @@ export function ToastProvider({ children }) {
  * only the most recently mounted outlet renders.
  */
 export function ToastOutlet() {
-  const { toast, topOutletId, setOutletIds } = useContext(ToastStateContext);
-  const setToast = useToast();
+  const { toast, runAction, topOutletId, setOutletIds } = useContext(ToastStateContext);
   const insets = useSafeAreaInsets();
   const outletId = useId();
 
@@ -66,11 +75,6 @@ export function ToastOutlet() {
 
   if (toast === null || outletId !== topOutletId) {
     return null;
-  }
-
-  function handleAction() {
-    setToast(null);
-    toast.onAction();
   }
 
   return (
@@ -85,7 +89,7 @@ export function ToastOutlet() {
         {toast.message}
       </Text>
       {toast.onAction && (
-        <Touchable onPress={handleAction} style={styles.action}>
+        <Touchable onPress={runAction} style={styles.action}>
           <Text variant="bodyStrong" color="primary">
             {toast.actionLabel}
           </Text>

@@ -31,7 +31,7 @@ export function NoteField({
   control,
   name,
   label = 'Note (optional)',
-  placeholder = 'Where were you, and what was going on?',
+  placeholder = 'What was going on?',
 }) {
   return (
     <TextField

@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
+import { PageHeading } from '../../../shared/components/PageHeading';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { Text } from '../../../shared/components/Text';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
 import { spacing } from '../../../shared/theme';
@@ -21,7 +21,7 @@ import { WinField } from './WinField';
 const LAYOUTS_BY_KIND = {
   craving: {
     glow: 'violet',
-    description: 'Each one you log helps map your pattern.',
+    heading: { title: 'How strong is it?' },
     fields: {
       intensity: IntensityField,
       triggerIds: TriggersField,
@@ -31,12 +31,12 @@ const LAYOUTS_BY_KIND = {
   },
   win: {
     glow: 'violet',
-    description: 'Small ones count.',
+    heading: { title: 'What went well?', description: 'Each win puts a star in that day’s sky.' },
     fields: { note: WinField, at: EntryTimeField },
   },
   slip: {
     glow: 'blue',
-    description: 'A slip doesn’t reset your days off.',
+    heading: { title: 'Note it and fly on', description: 'A slip doesn’t reset your days off.' },
     fields: { amount: AmountField, triggerIds: TriggersField, at: EntryTimeField, note: NoteField },
   },
 };
@@ -49,7 +49,7 @@ export function EntryForm({ kind, entry }) {
   const { scrollRef, recordFieldLayout, scrollToError } = useScrollToError();
   const [handleSave, isSaving] = useAsyncAction(handleSubmit(saveEntry, scrollToError));
   const [handleDelete, isDeleting] = useAsyncAction(deleteEntry);
-  const { glow, description, fields } = LAYOUTS_BY_KIND[kind];
+  const { glow, heading, fields } = LAYOUTS_BY_KIND[kind];
 
   return (
     <Screen
@@ -80,9 +80,7 @@ export function EntryForm({ kind, entry }) {
       }
       renderList={listProps => (
         <ScrollView {...listProps} ref={scrollRef}>
-          <Text color="textSecondary" align="center">
-            {description}
-          </Text>
+          {!entry && <PageHeading {...heading} />}
           {Object.entries(fields).map(([name, EntryField]) => (
             <View
               key={name}
@@ -100,5 +98,5 @@ export function EntryForm({ kind, entry }) {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingTop: spacing.xl },
+  field: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useController } from 'react-hook-form';
 
 import { selectNicotineType } from '../../../services/store/profileSlice';
@@ -6,30 +5,30 @@ import { useAppStore } from '../../../services/store/StoreContext';
 import { Chip } from '../../../shared/components/Chip';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { WIN_SUGGESTIONS } from '../../../shared/content/winSuggestions';
+import { toggleItem } from '../../../shared/domain/arrays';
 import { NoteField } from './EntryFields';
 
-/** The text of a win. A suggestion is appended on its own line and never replaces typed text. */
+/** The text of a win. A suggestion adds or removes its own line and leaves typed lines alone. */
 export function WinField({ control, name }) {
   const nicotineType = useAppStore(selectNicotineType);
   const { field } = useController({ control, name });
-
-  function appendSuggestion(suggestion) {
-    field.onChange(`${field.value.trimEnd()}\n${suggestion}.`.trimStart());
-  }
+  const lines = field.value.trim().split('\n');
 
   return (
     <Stack>
-      <NoteField control={control} name={name} label="Your win" placeholder="What went well?" />
+      <NoteField
+        control={control}
+        name={name}
+        label="Your win"
+        placeholder="Write it down, or tap one below."
+      />
       <Row wrap gap="sm">
         {WIN_SUGGESTIONS[nicotineType].map(suggestion => (
           <Chip
             key={suggestion}
-            role="button"
-            icon={Plus}
             label={suggestion}
-            accessibilityHint="Adds this to your win"
-            disabled={field.value.includes(suggestion)}
-            onPress={() => appendSuggestion(suggestion)}
+            isSelected={lines.includes(suggestion)}
+            onPress={() => field.onChange(toggleItem(lines, suggestion).join('\n').trim())}
           />
         ))}
       </Row>

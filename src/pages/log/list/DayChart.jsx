@@ -2,29 +2,36 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { colors, spacing } from '../../../shared/theme';
+import { GradientFill } from '../../../shared/components/GradientFill';
+import { colors } from '../../../shared/theme';
 import { buildDayChartPaths, CHART_HEIGHT, CHART_WIDTH } from './dayChartPaths';
 
-const PALETTE = { daylight: '#FFB48A', ridge: '#2B2466', peak: '#A88FF5', peakShade: '#6650BD' };
-const RIDGE_PATH = 'M0 40q24-9 50-1t52 1 56 1 60-2 58 0 84-2V54H0z';
-const GROUND_PATH = 'M0 49q60-4 120-1t120 0 120 0V55H0z';
-const HOUR_MARKS = [6, 12, 18];
+const PALETTE = {
+  highlightedSky: ['#1F1B5C', '#4B2E86', '#B05A8A'],
+  sky: ['#1A1F47', '#242561', '#4A3484'],
+  daylight: '#FFB48A',
+  ridge: '#2B2466',
+  peak: '#A88FF5',
+  peakShade: '#6650BD',
+};
+const SKY_END = { x: 0, y: 1 };
+const RIDGE_PATH = 'M0 50q24-9 50-1t52 1 56 1 60-2 58 0 84-2V64H0z';
+const GROUND_PATH = 'M0 59q60-4 120-1t120 0 120 0V65H0z';
 
 /**
  * A day as a landscape: each craving is a peak as high as its intensity, each win a star and each
- * slip a marker. The rows below it are its text equivalent.
+ * slip a marker. `children` are placed in the sky. The drawing is hidden from screen readers, so
+ * the caller states `entries` in text.
  */
-export function DayChart({ entries }) {
-  const { formatHour } = useFormatters();
+export function DayChart({ entries, isHighlighted, children }) {
   const daylightId = useId();
   const paths = buildDayChartPaths(entries);
 
   return (
-    <View aria-hidden>
-      <View style={styles.drawing}>
+    <View>
+      <GradientFill colors={isHighlighted ? PALETTE.highlightedSky : PALETTE.sky} end={SKY_END} />
+      {children}
+      <View aria-hidden style={styles.drawing}>
         <Svg
           width="100%"
           height="100%"
@@ -33,8 +40,8 @@ export function DayChart({ entries }) {
         >
           <Defs>
             <RadialGradient id={daylightId}>
-              <Stop offset={0} stopColor={PALETTE.daylight} stopOpacity={0.5} />
-              <Stop offset={0.5} stopColor={PALETTE.daylight} stopOpacity={0.16} />
+              <Stop offset={0} stopColor={PALETTE.daylight} stopOpacity={0.55} />
+              <Stop offset={0.5} stopColor={PALETTE.daylight} stopOpacity={0.14} />
               <Stop offset={1} stopColor={PALETTE.daylight} stopOpacity={0} />
             </RadialGradient>
           </Defs>
@@ -53,32 +60,10 @@ export function DayChart({ entries }) {
           <Path d={paths.markers} fill={colors.blue} stroke={colors.surface} strokeWidth={2} />
         </Svg>
       </View>
-      <Row gap="none" style={styles.axis}>
-        {HOUR_MARKS.map(hour => (
-          <Text
-            key={hour}
-            variant="tiny"
-            color="textSecondary"
-            align="center"
-            maxFontSizeMultiplier={1.4}
-            style={styles.hour}
-          >
-            {formatHour(hour)}
-          </Text>
-        ))}
-      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   drawing: { aspectRatio: CHART_WIDTH / CHART_HEIGHT },
-  // The 1-point overlap hides the seam at a fractional drawing height.
-  axis: {
-    justifyContent: 'center',
-    marginTop: -1,
-    paddingBottom: spacing.sm,
-    backgroundColor: colors.surface,
-  },
-  hour: { width: '25%' },
 });

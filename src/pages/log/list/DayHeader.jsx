@@ -1,17 +1,41 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
-import { GradientFill } from '../../../shared/components/GradientFill';
+import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useToday } from '../../../shared/hooks/useNow';
-import { radii, spacing } from '../../../shared/theme';
+import { colors, radii, spacing } from '../../../shared/theme';
 import { ENTRY_KINDS } from '../entryKinds';
 import { DayChart } from './DayChart';
 
-const TODAY_SKY = ['#1F1B5C', '#4B2E86', '#A9558A'];
-const PAST_SKY = ['#1A1F47', '#242561', '#43307F'];
-const SKY_END = { x: 0, y: 1 };
+const AXIS_HOURS = [6, 12, 18];
+
+function HourAxis() {
+  const { formatHour } = useFormatters();
+  return (
+    <Row aria-hidden gap="none" justify="center" style={styles.axis}>
+      {AXIS_HOURS.map(hour => (
+        <Text
+          key={hour}
+          variant="tiny"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.hour}
+        >
+          {formatHour(hour)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+// Regrouping creates new `entries` arrays that hold the same entries.
+function arePropsEqual(previous, next) {
+  return previous.date === next.date && shallow(previous.entries, next.entries);
+}
 
 /** The top of a day's card: its date, its counts by kind and its chart. */
 export const DayHeader = memo(function DayHeader({ date, entries }) {
@@ -25,22 +49,23 @@ export const DayHeader = memo(function DayHeader({ date, entries }) {
 
   return (
     <View style={styles.header}>
-      <GradientFill colors={date === today ? TODAY_SKY : PAST_SKY} end={SKY_END} />
-      <View
-        accessible
-        role="heading"
-        aria-label={`${title}: ${countTexts.join(', ')}`}
-        style={styles.text}
-      >
-        <Text variant="headline">{title}</Text>
-        <Text variant="caption" color="textOnGradient">
-          {countTexts.join(' · ')}
-        </Text>
-      </View>
-      <DayChart entries={entries} />
+      <DayChart entries={entries} isHighlighted={date === today}>
+        <View
+          accessible
+          role="heading"
+          aria-label={`${title}: ${countTexts.join(', ')}`}
+          style={styles.text}
+        >
+          <Text variant="headline">{title}</Text>
+          <Text variant="caption" color="textOnGradient">
+            {countTexts.join(' · ')}
+          </Text>
+        </View>
+      </DayChart>
+      <HourAxis />
     </View>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   header: {
@@ -50,4 +75,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   text: { paddingHorizontal: spacing.lg, paddingTop: spacing.md + 2 },
+  // The 1-point overlap hides the seam below a chart of fractional height.
+  axis: { marginTop: -1, paddingBottom: spacing.sm, backgroundColor: colors.surface },
+  hour: { width: '25%' },
 });

@@ -57,7 +57,7 @@ export const EntryRow = memo(function EntryRow({ entry, isLast }) {
           </Row>
           {triggerLabels.length > 0 && (
             <Text variant="caption" color="textSecondary">
-              {triggerLabels.join(' · ')}
+              {triggerLabels.join(', ')}
             </Text>
           )}
           {entry.note !== '' && <Text numberOfLines={MAX_NOTE_LINE_COUNT}>{entry.note}</Text>}

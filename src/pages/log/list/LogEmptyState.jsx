@@ -1,7 +1,6 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ENTRY_KINDS } from '../entryKinds';
+import { ChartLegend } from './ChartLegend';
 
 const TEXT_BY_KIND = {
   craving: {
@@ -23,7 +22,7 @@ export function LogEmptyState({ kind }) {
   if (kind === null) {
     return (
       <EmptyState
-        icon={NotebookPen}
+        illustration={<ChartLegend />}
         title="Your flight log"
         message="No entries yet — log your first craving or win."
       />

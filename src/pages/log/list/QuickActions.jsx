@@ -21,7 +21,7 @@ function QuickAction({ kind, variant = 'secondary', onSelect }) {
       label={ENTRY_KINDS[kind].label}
       aria-label={`Log a ${kind}`}
       onPress={() => onSelect(kind)}
-      style={styles.action}
+      style={[styles.action, variant === 'secondary' && styles.secondaryAction]}
     />
   );
 }
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
   // The bottom padding clears the raised SOS button.
   actions: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.xs, paddingBottom: 28 },
   action: { flexGrow: 1, minHeight: 52, paddingHorizontal: spacing.md },
+  secondaryAction: { backgroundColor: colors.track },
 });
