@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import Wrench from 'lucide-react-native/icons/wrench';
 
 import { Button } from '../../shared/components/Button';
@@ -7,27 +7,38 @@ import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Stack } from '../../shared/components/Stack';
 
-/** Replaces a page that threw while rendering. */
+const SOS_LINK = {
+  routeName: 'Sos',
+  label: 'Open SOS',
+  variant: 'sos',
+  message: 'If a craving is here, SOS still works.',
+};
+const HELPLINES_LINK = {
+  routeName: 'Helplines',
+  label: 'Talk to a person',
+  variant: 'primary',
+  message: 'If a craving is here, breathe slowly and give it a few minutes.',
+};
+
+/** Replaces a page that threw while rendering. If that page is SOS, it links to the helplines. */
 export function ErrorPage({ onRetry }) {
   const navigation = useNavigation();
+  const route = useRoute();
+  const { routeName, label, variant, message } = route.name === 'Sos' ? HELPLINES_LINK : SOS_LINK;
 
   return (
-    <Screen
-      glow="violet"
-      header={navigation.canGoBack() && <ScreenHeader />}
-      footer={
-        <Stack>
-          <Button label="Try again" variant="secondary" onPress={onRetry} />
-          <Button label="Open SOS" variant="sos" onPress={() => navigation.navigate('Sos')} />
-        </Stack>
-      }
-    >
+    <Screen glow="violet" header={navigation.canGoBack() && <ScreenHeader />}>
       <EmptyState
         icon={Wrench}
         color="amber"
         title="This screen hit a fault"
-        message="Everything you saved is safe. If a craving is here, SOS still works."
-      />
+        message={`Everything you saved is safe. ${message}`}
+      >
+        <Stack gap="xs">
+          <Button label={label} variant={variant} onPress={() => navigation.navigate(routeName)} />
+          <Button label="Try again" variant="text" onPress={onRetry} />
+        </Stack>
+      </EmptyState>
     </Screen>
   );
 }

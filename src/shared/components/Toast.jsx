@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radii.md,
     backgroundColor: colors.track,
-    boxShadow: `0 8px 24px ${colors.scrim}`,
+    boxShadow: `0 2px 14px ${colors.scrim}`,
   },
   nonInteractive: { pointerEvents: 'none' },
   message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md + 2 },

@@ -32,7 +32,7 @@ export function AmountField({ control, name }) {
       control={control}
       name={name}
       label={`Number of ${UNIT_NAMES[unit].plural}`}
-      hint="Nicotine replacement and prescribed medication are not slips."
+      hint="Nicotine replacement, like patches or gum, and prescribed medication are not slips."
       selectTextOnFocus
       accessory={
         <Row gap="sm" style={styles.stepper}>

@@ -31,7 +31,7 @@ export function ChartLegend() {
         </View>
       </DayChart>
       <Text variant="caption" color="textSecondary" align="center" style={styles.caption}>
-        Cravings become peaks, wins become stars.
+        Cravings are peaks. Wins are stars.
       </Text>
     </Card>
   );

@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCraving, buildProfile, buildSlip, buildWin } from '../../../test/factories/records';
+import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
+import { openLog } from '../../../test/openLog';
+import { advanceTimers } from '../../../test/renderApp';
+import { enterText, pressButton, pressRadio } from '../../../test/userActions';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/domain/calendar';
+
+function listRowLabels() {
+  return screen
+    .queryAllByHintText('Edit or delete this entry')
+    .map(row => row.props.accessibilityLabel);
+}
+
+test('shows the empty state without entries', async () => {
+  await openLog();
+
+  expect(screen.getByText('No entries yet — log your first craving or win.')).toBeOnTheScreen();
+});
+
+test('lists the newest entry first', async () => {
+  await openLog({
+    logEntries: [
+      buildWin({ at: getTimestampDaysAgo(1), note: 'Older' }),
+      buildWin({ note: 'Newer' }),
+    ],
+  });
+
+  expect(listRowLabels()).toEqual(['Win, 3:00 pm, Newer', 'Win, 3:00 pm, Older']);
+});
+
+test('states the intensity, time, triggers and note of a craving', async () => {
+  await openLog({
+    logEntries: [buildCraving({ intensity: 7, triggerIds: ['coffee', 'stress'], note: 'At work' })],
+  });
+
+  expect(listRowLabels()).toEqual(['Strong craving, 7 of 10, 3:00 pm, Coffee, Stress, At work']);
+});
+
+test('states an intensity of 0', async () => {
+  await openLog({ logEntries: [buildCraving({ intensity: 0 })] });
+
+  expect(listRowLabels()).toEqual(['Craving, 0 of 10, 3:00 pm']);
+});
+
+test('states the amount of a slip in its recorded unit', async () => {
+  await openLog({ logEntries: [buildSlip({ amount: 12, unit: 'puff' })] });
+
+  expect(listRowLabels()).toEqual(['Slip, 12 puffs, 3:00 pm']);
+});
+
+test('shows the recorded wall-clock time after a time zone change', async () => {
+  const logEntries = [buildWin({ note: 'In New York' })];
+  setTimeZone('Asia/Tokyo');
+
+  await openLog({ logEntries });
+
+  expect(listRowLabels()).toEqual(['Win, 3:00 pm, In New York']);
+});
+
+test('summarizes a day by kind', async () => {
+  await openLog({ logEntries: [buildWin(), buildCraving(), buildCraving()] });
+
+  expect(screen.getByRole('heading', { name: 'Today: 2 cravings, 1 win' })).toBeOnTheScreen();
+});
+
+test('renames today to yesterday after midnight', async () => {
+  const app = await openLog({ logEntries: [buildWin()] });
+
+  await app.suspendApp(10 * MS_PER_HOUR);
+
+  expect(screen.getByRole('heading', { name: 'Yesterday: 1 win' })).toBeOnTheScreen();
+});
+
+test('filters by kind', async () => {
+  await openLog({ logEntries: [buildCraving(), buildSlip(), buildWin()] });
+
+  await pressRadio('Slips');
+
+  expect(listRowLabels()).toEqual(['Slip, 1 cigarette, 3:00 pm']);
+});
+
+test.each([
+  { filter: 'Cravings', entry: buildWin(), expectedTitle: 'No cravings logged' },
+  { filter: 'Wins', entry: buildCraving(), expectedTitle: 'No wins logged yet' },
+  { filter: 'Slips', entry: buildCraving(), expectedTitle: 'No slips logged' },
+])('shows the empty state of the $filter filter', async ({ filter, entry, expectedTitle }) => {
+  await openLog({ logEntries: [entry] });
+
+  await pressRadio(filter);
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test('clears a filter that would hide a new entry', async () => {
+  await openLog({ logEntries: [buildCraving()] });
+  await pressRadio('Cravings');
+
+  await pressButton('Log a win');
+  await enterText('Your win', 'Ran 5 km');
+  await pressButton('Save win');
+
+  expect(screen.getByText('Ran 5 km')).toBeOnTheScreen();
+});
+
+test('does not offer a slip before Day 0', async () => {
+  await openLog({ profile: buildProfile({ quitAt: NOW + MS_PER_MINUTE }) });
+
+  expect(screen.queryByRole('button', { name: 'Log a slip' })).toBeNull();
+});
+
+test('offers a slip once quitAt passes while the page is open', async () => {
+  await openLog({ profile: buildProfile({ quitAt: NOW + MS_PER_MINUTE }) });
+
+  await advanceTimers(MS_PER_MINUTE);
+
+  expect(screen.getByRole('button', { name: 'Log a slip' })).toBeOnTheScreen();
+});
