@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCraving } from '../../../test/factories/records';
-import { openLog, openNewEntry } from '../../../test/openLog';
+import { openLog, openNewEntry } from '../../../test/flows/openLog';
 import { enterText, pressButton, pressCheckbox, pressTab } from '../../../test/userActions';
 
 const queryChip = name => screen.queryByRole('checkbox', { name });

@@ -1,18 +1,30 @@
+import { useRoute } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { openLog } from '../../../test/openLog';
+import { openLog } from '../../../test/flows/openLog';
 import { pressButton, pressRadio } from '../../../test/userActions';
 
 function ThrowingDatePicker() {
   throw new Error('Injected failure in DatePicker');
 }
 
+function GradientThrowingInSos() {
+  if (useRoute().name === 'Sos') {
+    throw new Error('Injected failure in LinearGradient');
+  }
+  return null;
+}
+
+/** React logs each error that a boundary catches, which would fail the test. */
+function ignoreNextConsoleError() {
+  console.error.mockImplementationOnce(() => {});
+}
+
 async function openThrowingPage() {
   await openLog({}, { nativeComponents: { DatePicker: ThrowingDatePicker } });
   await pressButton('Log a win');
   await pressRadio('Other');
-  // React logs each error that a boundary catches.
-  console.error.mockImplementationOnce(() => {});
+  ignoreNextConsoleError();
   await pressButton('Date, Today');
 }
 
@@ -44,4 +56,15 @@ test('goes back to the previous page, which still renders', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Your flight log' })).toBeOnTheScreen();
+});
+
+test('opens the helplines when SOS itself throws', async () => {
+  await openLog({}, { nativeComponents: { LinearGradient: GradientThrowingInSos } });
+  ignoreNextConsoleError();
+  await pressButton('SOS');
+  expect(screen.getByText(/breathe slowly/)).toBeOnTheScreen();
+
+  await pressButton('Talk to a person');
+
+  expect(screen.getByRole('heading', { name: 'Talk to a person' })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCraving, buildProfile, buildSlip, buildWin } from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
-import { openLog } from '../../../test/openLog';
+import { openLog } from '../../../test/flows/openLog';
 import { advanceTimers } from '../../../test/renderApp';
 import { enterText, pressButton, pressRadio } from '../../../test/userActions';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/domain/calendar';

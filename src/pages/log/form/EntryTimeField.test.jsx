@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../../test/factories/records';
-import { openNewEntry } from '../../../../test/openLog';
+import { openNewEntry } from '../../../../test/flows/openLog';
 import {
   enterText,
   pickDate,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openNewEntry } from '../../../../test/openLog';
+import { openNewEntry } from '../../../../test/flows/openLog';
 import { enterText, pressButton } from '../../../../test/userActions';
 
 async function closeFormWithText() {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCraving, buildSlip } from '../../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
-import { openLog } from '../../../../test/openLog';
+import { openLog } from '../../../../test/flows/openLog';
 import {
   enterText,
   pickDate,

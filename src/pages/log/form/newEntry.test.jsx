@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../../test/factories/records';
 import { NOW } from '../../../../test/factories/time';
-import { openNewEntry } from '../../../../test/openLog';
+import { openNewEntry } from '../../../../test/flows/openLog';
 import { advanceTimers, renderApp } from '../../../../test/renderApp';
 import {
   enterText,
