@@ -1,31 +1,16 @@
-import { memo, useId } from 'react';
-import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { memo } from 'react';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { colors } from '../../theme';
-
-const PALETTE = {
-  hull: '#EEF1FF',
-  hullShade: '#A9B1DE',
-  frame: '#8F98CC',
-  stripe: '#FF7A6B',
-  windowRim: '#1A1C45',
-  flameCore: '#FFF6DF',
-};
+import { Glow } from './Glow';
+import { PALETTE } from './palette';
 
 function EngineFlame() {
-  const glowId = useId();
   return (
     <>
-      <Defs>
-        <RadialGradient id={glowId}>
-          <Stop offset={0} stopColor={colors.amber} stopOpacity={0.7} />
-          <Stop offset={0.45} stopColor={colors.amber} stopOpacity={0.22} />
-          <Stop offset={1} stopColor={colors.amber} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Circle cy={2} r={38} fill={`url(#${glowId})`} />
+      <Glow y={2} radiusX={38} color={colors.amber} opacity={0.65} />
       <Path d="M-6-8C-8 2-3 12 0 22 3 12 8 2 6-8z" fill={colors.amber} />
-      <Path d="M-3-8C-4-2-2 4 0 10 2 4 4-2 3-8z" fill={PALETTE.flameCore} />
+      <Path d="M-3-8C-4-2-2 4 0 10 2 4 4-2 3-8z" fill={PALETTE.sun} />
     </>
   );
 }
@@ -49,7 +34,7 @@ export const Lander = memo(function Lander({ x, y, scale = 1, rotation = 0, hasF
       <Path d="M0-64c13 12 14 32 10 51h-20c-4-19-3-39 10-51z" fill={PALETTE.hull} />
       <Path d="M0-64c13 12 14 32 10 51h-6c3-19 3-37-4-51z" fill={PALETTE.hullShade} />
       <Path d="M-11.6-24h23.2l-.6 5h-22z" fill={PALETTE.stripe} />
-      <Circle cy={-41} r={4} fill={colors.primary} stroke={PALETTE.windowRim} strokeWidth={2} />
+      <Circle cy={-41} r={4} fill={colors.primary} stroke={PALETTE.recess} strokeWidth={2} />
     </G>
   );
 });

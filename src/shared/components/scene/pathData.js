@@ -9,3 +9,33 @@ export function buildCirclesPath(circles) {
     })
     .join('');
 }
+
+/** Returns path data for rounded `rectangles`, each `[left, top, width, height, cornerRadius]`. */
+export function buildRectanglesPath(rectangles) {
+  return rectangles
+    .map(([left, top, width, height, radius]) => {
+      const arc = `a${radius} ${radius} 0 0 1`;
+      return (
+        `M${left + radius} ${top}H${left + width - radius}${arc} ${radius} ${radius}` +
+        `V${top + height - radius}${arc} ${-radius} ${radius}` +
+        `H${left + radius}${arc} ${-radius} ${-radius}` +
+        `V${top + radius}${arc} ${radius} ${-radius}z`
+      );
+    })
+    .join('');
+}
+
+/** Returns path data for round-topped `arches`, each `[centerX, bottom, radius, wallHeight]`. */
+export function buildArchesPath(arches) {
+  return arches
+    .map(
+      ([x, bottom, radius, wallHeight]) =>
+        `M${x - radius} ${bottom}v${-wallHeight}a${radius} ${radius} 0 0 1 ${2 * radius} 0V${bottom}z`,
+    )
+    .join('');
+}
+
+/** Returns path data that draws `shape`, which is relative path data, from each `{ x, y }`. */
+export function repeatShape(shape, points) {
+  return points.map(({ x, y }) => `M${x} ${y}${shape}`).join('');
+}

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { LANDSCAPE_HEIGHT, SCENE_WIDTH, SKY_HEIGHT } from './sceneLayout';
+
+const VIEW_BOX = `0 ${-SKY_HEIGHT} ${SCENE_WIDTH} ${SKY_HEIGHT + LANDSCAPE_HEIGHT}`;
+
+/**
+ * Places `children` on the sky of `drawing`, with its landscape below them at any font scale.
+ * `label` is the drawing's text equivalent. `skyColor` continues the sky during overscroll.
+ */
+export function SceneFrame({ drawing, label, skyColor, children }) {
+  return (
+    <View>
+      <View style={[styles.overscroll, { backgroundColor: skyColor }]} />
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMax slice">
+          {drawing}
+        </Svg>
+      </View>
+      {children}
+      <View accessible role="img" aria-label={label} style={styles.landscape} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overscroll: { position: 'absolute', top: -SKY_HEIGHT, left: 0, right: 0, height: SKY_HEIGHT },
+  landscape: { width: '100%', aspectRatio: SCENE_WIDTH / LANDSCAPE_HEIGHT },
+});

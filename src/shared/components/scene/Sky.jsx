@@ -1,0 +1,89 @@
+import { useId } from 'react';
+import { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
+import { colors } from '../../theme';
+import { Glow } from './Glow';
+import { PALETTE } from './palette';
+import { buildRectanglesPath } from './pathData';
+import { SCENE_WIDTH, SKY_HEIGHT } from './sceneLayout';
+import { StarField } from './StarField';
+
+const ZENITH_Y = -170;
+const LOWER_SKY_Y = 55;
+const HORIZON_Y = 105;
+const STARS_TOP = -260;
+const STARS_HEIGHT = 300;
+const HEADING_WIDTH = 250;
+const SUN_X = 244;
+const CLOUDS_PATH = buildRectanglesPath([
+  [126, 32, 62, 6, 3],
+  [138, 27, 28, 9, 4.5],
+  [166, 41, 38, 3, 1.5],
+  [-10, 22, 44, 5, 2.5],
+  [2, 18, 20, 7, 3.5],
+]);
+
+function getGradientOffset(y) {
+  return (y - ZENITH_Y) / (HORIZON_Y - ZENITH_Y);
+}
+
+/** Stars are dimmer behind the heading, where a bright one would read as punctuation. */
+function Stars({ opacity }) {
+  return (
+    <G transform={`translate(0 ${STARS_TOP})`}>
+      <StarField width={HEADING_WIDTH} height={STARS_HEIGHT} opacity={opacity * 0.4} />
+      <G transform={`translate(${HEADING_WIDTH} 0)`}>
+        <StarField width={SCENE_WIDTH - HEADING_WIDTH} height={STARS_HEIGHT} opacity={opacity} />
+      </G>
+    </G>
+  );
+}
+
+function Sun({ sunY, glowOpacity }) {
+  return (
+    <>
+      <Glow
+        x={SUN_X}
+        y={HORIZON_Y}
+        radiusX={170}
+        radiusY={HORIZON_Y}
+        color={colors.amber}
+        opacity={glowOpacity}
+      />
+      <Glow x={SUN_X} y={sunY} radiusX={38} color={PALETTE.sun} opacity={1} />
+      <Circle cx={SUN_X} cy={sunY} r={16} fill={PALETTE.sun} />
+    </>
+  );
+}
+
+export function Sky({ lighting }) {
+  const gradientId = useId();
+  return (
+    <>
+      <Defs>
+        <LinearGradient
+          id={gradientId}
+          x1={0}
+          y1={ZENITH_Y}
+          x2={0}
+          y2={HORIZON_Y}
+          gradientUnits="userSpaceOnUse"
+        >
+          <Stop offset={0} stopColor={lighting.zenith} />
+          <Stop offset={getGradientOffset(0)} stopColor={lighting.upperSky} />
+          <Stop offset={getGradientOffset(LOWER_SKY_Y)} stopColor={lighting.lowerSky} />
+          <Stop offset={1} stopColor={lighting.horizon} />
+        </LinearGradient>
+      </Defs>
+      <Rect
+        y={-SKY_HEIGHT}
+        width={SCENE_WIDTH}
+        height={SKY_HEIGHT + HORIZON_Y}
+        fill={`url(#${gradientId})`}
+      />
+      {lighting.starOpacity > 0 && <Stars opacity={lighting.starOpacity} />}
+      <Sun sunY={lighting.sunY} glowOpacity={lighting.glowOpacity} />
+      <Path d={CLOUDS_PATH} fill={lighting.cloud} fillOpacity={0.6} />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { buildProfile, buildSlip } from '../../../test/factories/records';
+import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
+import { getBaseDayCount, listBaseModules } from './baseModules';
+
+describe('listBaseModules', () => {
+  test.each([
+    { dayCount: 0, expected: [0, 0, 0, 0, 0, 0] },
+    { dayCount: 1, expected: [0, 1, 0, 0, 0, 0] },
+    { dayCount: 11, expected: [2, 3, 2, 2, 1, 1] },
+    { dayCount: 364, expected: [4, 5, 5, 5, 5, 5] },
+    { dayCount: 365, expected: [5, 5, 5, 5, 5, 5] },
+  ])('returns levels $expected at $dayCount days', ({ dayCount, expected }) => {
+    expect(listBaseModules(dayCount).map(({ level }) => level)).toEqual(expected);
+  });
+});
+
+describe('getBaseDayCount', () => {
+  const profile = buildProfile({ quitAt: getTimestampDaysAgo(10.5), maxCleanDays: 10 });
+
+  test('does not decrease after backdated slips', () => {
+    const logEntries = [7.3, 6.7, 3.4].map(days => buildSlip({ at: getTimestampDaysAgo(days) }));
+
+    expect(getBaseDayCount({ profile, logEntries, quitAttempts: [] }, NOW)).toBe(10);
+  });
+
+  test.each([
+    { maxProgressDays: 45, expected: 45 },
+    { maxProgressDays: 4, expected: 10 },
+  ])(
+    'returns $expected after an attempt of $maxProgressDays days',
+    ({ maxProgressDays, expected }) => {
+      const records = { profile, logEntries: [], quitAttempts: [{ maxProgressDays }] };
+
+      expect(getBaseDayCount(records, NOW)).toBe(expected);
+    },
+  );
+});
