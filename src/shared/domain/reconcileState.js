@@ -1,7 +1,8 @@
+import { reconcileMilestones } from './milestones';
 import { reconcileMaxCleanDays } from './progress';
 
 // Each reconciler is `(records, now) => records` and reads the result of those before it.
-const RECONCILERS = [reconcileMaxCleanDays];
+const RECONCILERS = [reconcileMaxCleanDays, reconcileMilestones];
 
 /** Applies what elapsed time or new records cause. Returns `records` itself if nothing changes. */
 export function reconcileState(records, now) {

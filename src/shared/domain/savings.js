@@ -21,6 +21,14 @@ export function calculateYearlyCost({ baselineDaily, price }) {
   return baselineDaily * getUnitPrice(price) * DAYS_PER_YEAR;
 }
 
+/** Returns what a year without use saves at the price in effect at `now`. */
+export function calculateYearlySavings({ profile }, now) {
+  return calculateYearlyCost({
+    baselineDaily: profile.baselineDaily,
+    price: getPriceAt(profile, now),
+  });
+}
+
 /** Returns what the baseline use would have cost from `quitAt` to `now`, price period by period. */
 function calculateBaselineCost({ baselineDaily, prices, quitAt }, now) {
   return sumBy(prices, (price, index) => {

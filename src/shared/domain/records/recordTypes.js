@@ -1,4 +1,5 @@
 import { LOG_RECORD_TYPES } from './logRecords';
+import { MILESTONE_RECORD_TYPES } from './milestoneRecords';
 import { PROFILE_RECORD_TYPES } from './profileRecords';
 import { SETTINGS_RECORD_TYPES } from './settingsRecords';
 import { SOS_RECORD_TYPES } from './sosRecords';
@@ -19,6 +20,7 @@ export const RECORD_TYPES = {
   ...SETTINGS_RECORD_TYPES,
   ...LOG_RECORD_TYPES,
   ...SOS_RECORD_TYPES,
+  ...MILESTONE_RECORD_TYPES,
 };
 
 export const DEFAULT_RECORDS = Object.fromEntries(

@@ -1,0 +1,82 @@
+import { weakMapMemoize } from 'reselect';
+
+import { MILESTONES_BY_NICOTINE_TYPE } from '../content/milestones';
+import { MS_PER_DAY, MS_PER_HOUR } from './calendar';
+import { clampNumber } from './numbers';
+import { calculateQuitProgress, getCleanDayTimestamp } from './progress';
+import { getSlipTimestamps } from './slips';
+
+const MAX_INTERVAL_MILESTONE_MS = 72 * MS_PER_HOUR;
+
+/** True if `milestone` needs one interval without use, and false if it counts clean days. */
+export function isIntervalMilestone(milestone) {
+  return milestone.durationMs <= MAX_INTERVAL_MILESTONE_MS;
+}
+
+/** Returns the end of the first interval of `durationMs` without a slip, which may be in the future. */
+function getIntervalEnd({ quitAt, slipTimestamps }, durationMs) {
+  const starts = [quitAt, ...slipTimestamps.filter(timestamp => timestamp >= quitAt)];
+  const start = starts.find((at, index) => (starts[index + 1] ?? Infinity) - at >= durationMs);
+  return start + durationMs;
+}
+
+/** Returns when `milestone` is reached if there is no slip beyond those in `logEntries`. */
+const getMilestoneTimestamp = weakMapMemoize((logEntries, quitAt, milestone) => {
+  const attempt = { quitAt, slipTimestamps: getSlipTimestamps(logEntries) };
+  return isIntervalMilestone(milestone)
+    ? getIntervalEnd(attempt, milestone.durationMs)
+    : getCleanDayTimestamp(attempt, milestone.durationMs / MS_PER_DAY);
+});
+
+function listCurrentUnlocks({ profile, milestoneUnlocks }) {
+  return milestoneUnlocks.filter(unlock => unlock.quitAt === profile.quitAt);
+}
+
+/**
+ * Returns the milestones of the user's nicotine type at `now`, which may be in the future, each with:
+ * - `isReached`;
+ * - `at`, when it was reached, or when it is expected if there is no further slip;
+ * - `fraction`, the progress toward it from 0 to 1.
+ */
+export function listMilestones(records, now) {
+  const { profile, logEntries } = records;
+  const unlocks = listCurrentUnlocks(records);
+  const progressMs = calculateQuitProgress(records, now).progressDays * MS_PER_DAY;
+
+  return MILESTONES_BY_NICOTINE_TYPE[profile.nicotineType].map(milestone => {
+    const at =
+      unlocks.find(unlock => unlock.milestoneId === milestone.id)?.reachedAt ??
+      getMilestoneTimestamp(logEntries, profile.quitAt, milestone);
+    // A slip delays `at`, but the days in `progressDays` stay counted.
+    const retainedMs = isIntervalMilestone(milestone) ? 0 : progressMs;
+    const completedMs = Math.max(retainedMs, milestone.durationMs - (at - now));
+    const isReached = completedMs >= milestone.durationMs;
+    return {
+      ...milestone,
+      isReached,
+      at: isReached ? Math.min(at, now) : at,
+      fraction: clampNumber(completedMs / milestone.durationMs, 0, 1),
+    };
+  });
+}
+
+/** Returns the item of `listMilestones` that is expected soonest, or null if all are reached. */
+export function getNextMilestone(records, now) {
+  const pendingMilestones = listMilestones(records, now).filter(({ isReached }) => !isReached);
+  return pendingMilestones.sort((first, second) => first.at - second.at)[0] ?? null;
+}
+
+/** Stores each reached milestone, so that no later slip revokes it, and drops obsolete unlocks. */
+export function reconcileMilestones(records, now) {
+  const { profile, milestoneUnlocks } = records;
+  const currentUnlocks = listCurrentUnlocks(records);
+  const unlockedIds = currentUnlocks.map(unlock => unlock.milestoneId);
+  const newUnlocks = listMilestones(records, now)
+    .filter(({ id, isReached }) => isReached && !unlockedIds.includes(id))
+    .map(({ id, at }) => ({ milestoneId: id, quitAt: profile.quitAt, reachedAt: at }));
+
+  if (newUnlocks.length === 0 && currentUnlocks.length === milestoneUnlocks.length) {
+    return records;
+  }
+  return { ...records, milestoneUnlocks: [...currentUnlocks, ...newUnlocks] };
+}
