@@ -1,1 +1,3 @@
-export const REASONS_ROUTES = [];
+import { ReasonsPage } from './ReasonsPage';
+
+export const REASONS_ROUTES = [{ name: 'Reasons', getComponent: () => ReasonsPage }];

@@ -28,3 +28,11 @@ test('shows an error when a write fails', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
 });
+
+test.each(['Your reasons', 'Talk to a person'])('opens the page "%s"', async title => {
+  await openSettings();
+
+  await pressButton(new RegExp(`^${title}`));
+
+  expect(screen.getByRole('heading', { name: title })).toBeVisible();
+});
