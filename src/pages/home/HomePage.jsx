@@ -1,28 +1,20 @@
-import Settings from 'lucide-react-native/icons/settings';
-
-import { useProgress } from '../../services/store/progressHooks';
-import { IconButton } from '../../shared/components/IconButton';
-import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
-import { useFormatters } from '../../shared/hooks/useFormatters';
+import { Row } from '../../shared/components/Stack';
+import { AmountAvoidedCard } from './AmountAvoidedCard';
+import { HomeHero } from './HomeHero';
+import { NextMilestoneCard } from './NextMilestoneCard';
+import { ReasonsCard } from './ReasonsCard';
+import { SavingsCard } from './SavingsCard';
 
-export function HomePage({ navigation }) {
-  const { dayNumber } = useProgress();
-  const { formatDayNumber } = useFormatters();
-
+export function HomePage() {
   return (
-    <Screen glow="violet">
-      <PageHeading
-        title={formatDayNumber(dayNumber)}
-        variant="display"
-        action={
-          <IconButton
-            icon={Settings}
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        }
-      />
+    <Screen hero={<HomeHero />}>
+      <Row wrap align="stretch">
+        <SavingsCard />
+        <NextMilestoneCard />
+      </Row>
+      <AmountAvoidedCard />
+      <ReasonsCard />
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { createStructuredSelector } from 'reselect';
+
 import { calculateQuitProgress } from '../../shared/domain/progress';
 import { calculateSavings } from '../../shared/domain/savings';
 import { useClockValue } from '../../shared/hooks/useNow';
@@ -5,16 +7,28 @@ import { selectLogEntries } from './logSlice';
 import { selectProfile } from './profileSlice';
 import { useAppStore } from './StoreContext';
 
+const selectProgressRecords = createStructuredSelector({
+  profile: selectProfile,
+  logEntries: selectLogEntries,
+  quitAttempts: state => state.records.quitAttempts,
+  milestoneUnlocks: state => state.records.milestoneUnlocks,
+});
+
+/**
+ * Returns `getValue(records, now)` for the records that progress depends on. The minute timer
+ * re-renders only when the value differs shallowly.
+ */
+export function useProgressValue(getValue) {
+  const records = useAppStore(selectProgressRecords);
+  return useClockValue(now => getValue(records, now));
+}
+
 /** Returns the result of `calculateQuitProgress`. The timer re-renders only when a counter moves. */
 export function useProgress() {
-  const profile = useAppStore(selectProfile);
-  const logEntries = useAppStore(selectLogEntries);
-  return useClockValue(now => calculateQuitProgress({ profile, logEntries }, now));
+  return useProgressValue(calculateQuitProgress);
 }
 
 /** Returns the money saved in the current attempt, refreshed each minute while on screen. */
 export function useSavings() {
-  const profile = useAppStore(selectProfile);
-  const logEntries = useAppStore(selectLogEntries);
-  return useClockValue(now => calculateSavings({ profile, logEntries }, now));
+  return useProgressValue(calculateSavings);
 }

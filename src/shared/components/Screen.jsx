@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../theme';
+import { HeroScrollView } from './HeroScrollView';
 import { ScreenGlow } from './ScreenGlow';
 import { Stack } from './Stack';
 
@@ -14,14 +15,24 @@ const TAB_CONTENT_BOTTOM_PADDING = 40;
 /**
  * The frame of a page: background, safe areas, keyboard avoidance, a fixed `header` and `footer`,
  * and scrolling `children` between them. For a virtualized list, pass
- * `renderList={listProps => <FlatList {...listProps} />}` instead of `children`.
+ * `renderList={listProps => <FlatList {...listProps} />}` instead of `children`. A `hero` takes
+ * the place of `header`: it scrolls with `children` and applies the top safe-area inset itself.
  */
-export function Screen({ glow, header, footer, renderList, isScrollEnabled = true, children }) {
+export function Screen({
+  glow,
+  header,
+  hero,
+  footer,
+  renderList,
+  isScrollEnabled = true,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
 
+  const Scroller = hero ? HeroScrollView : ScrollView;
   const bottomInset = Math.max(insets.bottom, spacing.md);
   const edgePadding = isInTabs ? TAB_CONTENT_BOTTOM_PADDING : bottomInset + spacing.md;
   const listProps = {
@@ -32,7 +43,7 @@ export function Screen({ glow, header, footer, renderList, isScrollEnabled = tru
   };
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View style={[styles.screen, !hero && { paddingTop: insets.top }]}>
       {glow && <ScreenGlow color={glow} />}
       <KeyboardAvoidingView
         behavior="padding"
@@ -43,9 +54,9 @@ export function Screen({ glow, header, footer, renderList, isScrollEnabled = tru
         {renderList ? (
           renderList(listProps)
         ) : (
-          <ScrollView scrollEnabled={isScrollEnabled} {...listProps}>
+          <Scroller scrollEnabled={isScrollEnabled} hero={hero} {...listProps}>
             <Stack style={styles.children}>{children}</Stack>
-          </ScrollView>
+          </Scroller>
         )}
         {footer && (
           <Stack gap="xs" style={[styles.footer, { paddingBottom: bottomInset }]}>

@@ -1,0 +1,73 @@
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import { StyleSheet } from 'react-native';
+
+import { useProgressValue } from '../../services/store/progressHooks';
+import { Card } from '../../shared/components/Card';
+import { RowContent } from '../../shared/components/ListRow';
+import { ProgressBar } from '../../shared/components/ProgressBar';
+import { Sheet } from '../../shared/components/Sheet';
+import { SourceLink } from '../../shared/components/SourceLink';
+import { Stack } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
+import { isIntervalMilestone, listMilestones } from '../../shared/domain/milestones';
+import { formatRemainingTime } from '../../shared/format/remainingTime';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { colors } from '../../shared/theme';
+
+function MilestoneStatus({ milestone, now }) {
+  const formatters = useFormatters();
+  const { isReached, at, fraction } = milestone;
+  const dateText = formatters.formatRelativeDate(toLocalDate(at), toLocalDate(now));
+
+  return (
+    <Card accessible style={styles.status}>
+      <RowContent
+        icon={isReached ? Check : Flag}
+        title={isReached ? 'Reached' : `${formatRemainingTime(at - now, formatters)} to go`}
+        description={`${dateText} at ${formatters.formatTime(toLocalTime(at))}`}
+      />
+      {!isReached && (
+        <>
+          <ProgressBar fraction={fraction} />
+          <Text variant="caption" color="textSecondary">
+            {isIntervalMilestone(milestone)
+              ? 'This one takes an unbroken stretch. Once reached, it stays yours.'
+              : 'This one counts clean days. A slip can delay it, but never resets it.'}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+/** A milestone's description, source and live status. */
+export function MilestoneSheet({ milestoneId, onClose }) {
+  const { milestone, now } = useProgressValue((records, timestamp) => ({
+    milestone: listMilestones(records, timestamp).find(({ id }) => id === milestoneId),
+    now: timestamp,
+  }));
+
+  return (
+    <Sheet title={milestone.name} onClose={onClose}>
+      <Stack gap="xs">
+        <Text variant="headline" color="primary">
+          {milestone.headline}
+        </Text>
+        <Text>{milestone.description}</Text>
+        {milestone.source && <SourceLink source={milestone.source} />}
+      </Stack>
+      <MilestoneStatus milestone={milestone} now={now} />
+      {milestone.source && (
+        <Text variant="caption" color="textSecondary">
+          These are typical times. Yours may differ.
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { backgroundColor: colors.tabBar },
+});

@@ -1,0 +1,37 @@
+import { selectProfile } from '../../services/store/profileSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
+import { formatRemainingTime } from '../../shared/format/remainingTime';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useNow } from '../../shared/hooks/useNow';
+import { DurationSuffix, HeroHeading } from './HeroHeading';
+
+function RemainingTime({ quitAt }) {
+  const now = useNow();
+  const formatters = useFormatters();
+  return <DurationSuffix text={`in ${formatRemainingTime(quitAt - now, formatters)}`} />;
+}
+
+/** The heading before `quitAt`. `dayNumber` is negative, or 0 when `quitAt` is later today. */
+export function CountdownHeading({ dayNumber }) {
+  const quitAt = useAppStore(state => selectProfile(state).quitAt);
+  const { formatDate, formatDayNumber, formatTime } = useFormatters();
+
+  if (dayNumber === 0) {
+    return (
+      <HeroHeading
+        overline="Final approach"
+        title="Today"
+        titleSuffix={<RemainingTime quitAt={quitAt} />}
+        description={`Landfall at ${formatTime(toLocalTime(quitAt))}`}
+      />
+    );
+  }
+  return (
+    <HeroHeading
+      overline="On approach"
+      title={formatDayNumber(dayNumber)}
+      description={`Landfall on ${formatDate(toLocalDate(quitAt), 'long')}`}
+    />
+  );
+}

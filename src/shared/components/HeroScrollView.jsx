@@ -1,0 +1,42 @@
+import { Animated, StyleSheet, useAnimatedValue, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '../theme';
+
+/**
+ * Scrolls a full-width `hero`, which starts under the status bar, and then `children`. A backdrop
+ * fades in behind the status bar before any text reaches it.
+ */
+export function HeroScrollView({ hero, contentContainerStyle, children, ...scrollProps }) {
+  const insets = useSafeAreaInsets();
+  const scrollY = useAnimatedValue(0);
+  const handleScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
+    useNativeDriver: true,
+  });
+  const opacity = scrollY.interpolate({
+    inputRange: [0, spacing.xxl],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
+
+  return (
+    <>
+      <Animated.ScrollView onScroll={handleScroll} {...scrollProps}>
+        {hero}
+        <View style={contentContainerStyle}>{children}</View>
+      </Animated.ScrollView>
+      <Animated.View style={[styles.backdrop, { height: insets.top, opacity }]} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+});
