@@ -45,8 +45,6 @@ export function HeroHeading({ overline, title, titleSuffix, description }) {
         <Text
           role="heading"
           variant="display"
-          numberOfLines={1}
-          adjustsFontSizeToFit
           style={[styles.title, title.length > MAX_FULL_SIZE_LENGTH && styles.longTitle]}
         >
           {title}
