@@ -10,6 +10,11 @@ export function buildCirclesPath(circles) {
     .join('');
 }
 
+/** Returns path data for `circles` and their reflections across x = 0. */
+export function buildMirroredCirclesPath(circles) {
+  return buildCirclesPath([...circles, ...circles.map(([x, y, radius]) => [-x, y, radius])]);
+}
+
 /** Returns path data for rounded `rectangles`, each `[left, top, width, height, cornerRadius]`. */
 export function buildRectanglesPath(rectangles) {
   return rectangles

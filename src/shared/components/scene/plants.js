@@ -1,7 +1,7 @@
 import { createRange } from '../../domain/arrays';
 import { createSeededRandom } from '../../domain/random';
 
-/** `count` plants on the line from `start` to `end`. No building covers a row at any level. */
+/** `count` plants on the line from `start` to `end`. The rows avoid the buildings. */
 const PLANT_ROWS = [
   { kind: 'farPine', count: 12, start: [2, 104], end: [78, 103] },
   { kind: 'farPine', count: 4, start: [118, 117], end: [137, 120] },
