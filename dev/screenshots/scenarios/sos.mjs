@@ -23,12 +23,13 @@ export const SCENARIOS = [
   { name: 'sos-list', fixture: 'vape-day-12', run: openSos },
   { name: 'sos-list-first-use', fixture: 'day-0', run: openSos, scrollToText: 'On the road' },
   { name: 'sos-list-pinned', fixture: 'sos-frequent-use', run: openSos },
+  { name: 'sos-list-before-onboarding', run: app => app.pressButton(/Open SOS/) },
   {
     name: 'sos-step-breathing',
     fixture: 'vape-day-12',
     run: app => startMission(app, 'Just one hit', 12),
   },
-  { name: 'sos-step-delay', fixture: 'vape-day-12', run: app => startMission(app, 'Not sure', 72) },
+  { name: 'sos-step-delay', fixture: 'vape-day-12', run: app => startMission(app, 'Not sure', 44) },
   {
     name: 'sos-step-action',
     fixture: 'vape-day-12',
@@ -66,10 +67,17 @@ export const SCENARIOS = [
     fixture: 'vape-day-12',
     async run(app) {
       await endMission(app, 'Just one hit', 'I slipped');
-      await app.pressButton('More triggers');
-      await app.pressCheckbox('Alcohol');
+      await app.waitForText('Course correction');
+      await app.pressCheckbox('Work pressure');
+    },
+  },
+  {
+    name: 'sos-slip-review-deleted',
+    fixture: 'vape-day-12',
+    async run(app) {
+      await endMission(app, 'Just one hit', 'I slipped');
       await app.pressButton(/^1 puff/);
-      await app.pressButton('Close');
+      await app.pressButton('Delete slip');
     },
   },
   {

@@ -24,8 +24,8 @@ export function AdjustmentCard({ adjustment }) {
   const labelsById = useAppStore(selectTriggerLabels);
   const { protocol, precedingProtocol } = adjustment;
   const positionText = precedingProtocol
-    ? `We’ll put this one right after “${precedingProtocol.title}.”`
-    : 'We’ll put this one at the top of SOS.';
+    ? `We’ll pin this one right after “${precedingProtocol.title}.”`
+    : 'We’ll pin this one to the top.';
 
   return (
     <Card accessible gradient={gradients.mission} gap="sm" style={styles.card}>
@@ -36,7 +36,7 @@ export function AdjustmentCard({ adjustment }) {
         </Text>
       </Row>
       <Text variant="subtitle">
-        Pin “{protocol.title}” {precedingProtocol ? 'as backup' : 'first'}
+        Put “{protocol.title}” {precedingProtocol ? 'second' : 'first'} in SOS
       </Text>
       <Text>
         {describeReason(adjustment, labelsById)} {positionText}

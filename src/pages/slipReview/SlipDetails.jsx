@@ -1,13 +1,12 @@
-import Clock from 'lucide-react-native/icons/clock';
-import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
-import { RowContent } from '../../shared/components/ListRow';
+import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useToday } from '../../shared/hooks/useNow';
-import { colors } from '../../shared/theme';
+import { spacing } from '../../shared/theme';
 
 /** The amount, time and note of the slip `entry`, as a button that calls `onEdit`. */
 export function SlipDetails({ entry, onEdit }) {
@@ -18,16 +17,31 @@ export function SlipDetails({ entry, onEdit }) {
   const timeText = formatTime(toLocalTime(entry.at, entry.utcOffsetMinutes));
 
   return (
-    <Card accessibilityHint="Edits the amount, time and note" onPress={onEdit}>
-      <RowContent
-        icon={Clock}
-        iconColor="blue"
-        title={amountText}
-        description={`${dateText} at ${timeText}`}
-      >
-        <Pencil size={18} color={colors.textSecondary} />
-      </RowContent>
-      {entry.note !== '' && <Text color="textSecondary">{entry.note}</Text>}
+    <Card
+      accessibilityHint="Edits the amount, time and note"
+      gap="xs"
+      onPress={onEdit}
+      style={styles.card}
+    >
+      <Row>
+        <Row fill wrap gap="none" align="baseline" style={styles.summary}>
+          <Text variant="bodyStrong">{amountText}</Text>
+          <Text variant="caption" color="textSecondary">{`${dateText} at ${timeText}`}</Text>
+        </Row>
+        <Text variant="bodyStrong" color="primary">
+          Edit
+        </Text>
+      </Row>
+      {entry.note !== '' && (
+        <Text color="textSecondary" numberOfLines={3}>
+          {entry.note}
+        </Text>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  summary: { columnGap: spacing.sm },
+});

@@ -42,7 +42,7 @@ function ReviewScreen({ entry }) {
       footer={
         <>
           <Button
-            label="Pin it and continue"
+            label={`Pin “${adjustment.protocol.title}”`}
             isLoading={isConfirming}
             onPress={confirmAdjustment}
           />

@@ -47,11 +47,8 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
         </>
       }
     >
-      <PageHeading
-        title="How did it go?"
-        description="Ratings are optional. They show what helps you."
-      />
-      <Stack gap="xl">
+      <PageHeading title="How did it go?" description="Rate it to learn what works for you." />
+      <Stack gap="xxl">
         <RatingScale
           label="Craving before"
           value={session.before}
@@ -62,7 +59,7 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
           value={session.after}
           onChange={after => onChange({ after })}
         />
-        <Field label="What set it off? (optional)">
+        <Field label="What set it off (optional)">
           <TriggerPicker
             selectedIds={session.triggerIds}
             onChange={triggerIds => onChange({ triggerIds })}

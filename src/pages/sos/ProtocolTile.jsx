@@ -2,41 +2,49 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
 import { IconTile } from '../../shared/components/IconTile';
-import { Stack } from '../../shared/components/Stack';
+import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { getTotalDurationMs } from '../../shared/domain/sosTimeline';
 import { formatDuration } from '../../shared/format/durations';
-import { gradients, sizes, spacing } from '../../shared/theme';
+import { colors, gradients, sizes, spacing } from '../../shared/theme';
 import { PROTOCOL_ICONS } from '../common/protocolIcons';
 import { PinButton } from './PinButton';
 
 // Multiplied by the font scale, so that the grid drops to one column before a word breaks.
 const MIN_TILE_WIDTH = 125;
+const BEST_LABEL = 'Works best for you';
 
-function getSummary({ caution, statistics: { passedCount, completedCount }, steps }) {
+/** Lists the `{ text, color }` captions of a tile. */
+function listCaptions({ caution, statistics: { passedCount, completedCount }, steps }) {
   return [
-    caution,
-    passedCount > 0 && `Passed ${passedCount} of ${completedCount}`,
-    formatDuration(getTotalDurationMs(steps)),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    { text: formatDuration(getTotalDurationMs(steps)), color: 'textSecondary' },
+    caution && { text: caution, color: 'amber' },
+    passedCount > 0 && { text: `Passed ${passedCount} of ${completedCount}`, color: 'primary' },
+  ].filter(Boolean);
+}
+
+function listCaptionTexts(protocol) {
+  return listCaptions(protocol).map(caption => caption.text);
 }
 
 function getOverline({ isBest, isPinned }) {
   if (isBest) {
-    return 'Works best for you';
+    return BEST_LABEL;
   }
   return isPinned ? 'Pinned' : 'For any craving';
 }
 
 function getAccessibilityLabel(protocol, isBest) {
-  return `${protocol.title}, ${isBest ? 'works best for you, ' : ''}${getSummary(protocol)}`;
+  return [protocol.title, ...(isBest ? [BEST_LABEL] : []), ...listCaptionTexts(protocol)].join(
+    ', ',
+  );
 }
 
 // PinButton is a sibling of each Card, because a screen reader cannot reach a nested button.
 
 export function FeaturedProtocolTile({ protocol, isBest, isPinned, onPress }) {
+  const { icon: Icon } = PROTOCOL_ICONS[protocol.id];
+
   return (
     <View>
       <Card
@@ -46,6 +54,9 @@ export function FeaturedProtocolTile({ protocol, isBest, isPinned, onPress }) {
         onPress={onPress}
         style={styles.featuredCard}
       >
+        <View aria-hidden style={styles.backgroundIcon}>
+          <Icon size={104} color={colors.text} strokeWidth={1.4} />
+        </View>
         <Text variant="label" color="textOnSos" style={styles.overline}>
           {getOverline({ isBest, isPinned })}
         </Text>
@@ -53,7 +64,7 @@ export function FeaturedProtocolTile({ protocol, isBest, isPinned, onPress }) {
           {protocol.title}
         </Text>
         <Text variant="bodyStrong" color="textOnSos">
-          {getSummary(protocol)}
+          {listCaptionTexts(protocol).join(' · ')}
         </Text>
       </Card>
       <PinButton protocol={protocol} isPinned={isPinned} color="textOnSos" />
@@ -78,12 +89,16 @@ export function ProtocolTile({ protocol, isBest, isPinned, onPress }) {
           </Text>
           {isBest && (
             <Text variant="captionStrong" color="primary">
-              Works best for you
+              {BEST_LABEL}
             </Text>
           )}
-          <Text variant="caption" color="textSecondary">
-            {getSummary(protocol)}
-          </Text>
+          <Row wrap gap="none" style={styles.captions}>
+            {listCaptions(protocol).map(({ text, color }) => (
+              <Text key={text} variant="caption" color={color}>
+                {text}
+              </Text>
+            ))}
+          </Row>
         </Stack>
       </Card>
       <PinButton protocol={protocol} isPinned={isPinned} color={isPinned ? 'primary' : 'outline'} />
@@ -93,6 +108,8 @@ export function ProtocolTile({ protocol, isBest, isPinned, onPress }) {
 
 const styles = StyleSheet.create({
   featuredCard: { padding: spacing.xl },
+  backgroundIcon: { position: 'absolute', right: spacing.lg, bottom: -spacing.md, opacity: 0.22 },
+  captions: { columnGap: spacing.sm },
   overline: { marginRight: sizes.touchTarget, marginBottom: spacing.lg },
   tile: { flexGrow: 1, flexShrink: 1 },
   title: { fontSize: 16, lineHeight: 20 },

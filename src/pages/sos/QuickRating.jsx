@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { Chip } from '../../shared/components/Chip';
 import { getIntensityName } from '../../shared/components/RatingScale';
-import { SegmentedControl } from '../../shared/components/SegmentedControl';
-import { Stack } from '../../shared/components/Stack';
+import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 
 const LABEL = 'How strong is it? (optional)';
-const OPTIONS = [3, 5, 7, 9].map(value => ({ value, label: getIntensityName(value) }));
+const RATINGS = [3, 5, 8];
 
 /** A one-row subset of the 0 to 10 scale. */
 export function QuickRating({ value, onChange }) {
@@ -15,7 +15,17 @@ export function QuickRating({ value, onChange }) {
       <Text variant="caption" color="textSecondary" align="center">
         {LABEL}
       </Text>
-      <SegmentedControl label={LABEL} options={OPTIONS} value={value} onChange={onChange} />
+      <Row role="radiogroup" aria-label={LABEL} wrap gap="sm" justify="center">
+        {RATINGS.map(rating => (
+          <Chip
+            key={rating}
+            role="radio"
+            label={getIntensityName(rating)}
+            isSelected={rating === value}
+            onPress={() => onChange(rating)}
+          />
+        ))}
+      </Row>
     </Stack>
   );
 }

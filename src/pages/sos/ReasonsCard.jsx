@@ -1,18 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { selectProfile } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
 import { Card } from '../../shared/components/Card';
 import { Text } from '../../shared/components/Text';
 import { gradients, spacing } from '../../shared/theme';
 
-/** The user's reasons for quitting, if there are any. */
-export function ReasonsCard() {
-  const reasons = useAppStore(selectProfile)?.reasons ?? [];
-
-  if (reasons.length === 0) {
-    return null;
-  }
+export function ReasonsCard({ reasons }) {
   return (
     <Card accessible gradient={gradients.mission} gap="sm" style={styles.card}>
       <Text variant="label" color="textOnGradient" align="center">

@@ -40,7 +40,7 @@ export function SosPage({ navigation }) {
     >
       <PageHeading
         title="What’s pulling at you?"
-        description="It will pass. Pick one and we’ll fly it together."
+        description="It will pass. Let’s fly it together."
       />
       <FeaturedProtocolTile {...getTileProps(firstProtocol)} />
       <Row wrap align="stretch">

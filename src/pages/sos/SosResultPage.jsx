@@ -1,13 +1,16 @@
 import Compass from 'lucide-react-native/icons/compass';
+import { StyleSheet } from 'react-native';
 
 import { selectSosSessions } from '../../services/store/sosSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Screen } from '../../shared/components/Screen';
+import { Stack } from '../../shared/components/Stack';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
 import { calculateSessionStatistics } from '../../shared/domain/protocolStatistics';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { CenteredMessage } from './CenteredMessage';
 import { useCue } from './useCue';
 import { StarClusterVisual } from './visuals/StarClusterVisual';
 
@@ -15,19 +18,20 @@ function PassedResult({ session: { before, after } }) {
   const { passedCount } = calculateSessionStatistics(useAppStore(selectSosSessions));
   const { formatNumber } = useFormatters();
   const isRated = before !== null && after !== null;
-  const hasPersisted = isRated && after > 0 && after >= before;
+  const isUnrelieved = isRated && after > 0 && after >= before;
   useCue('You rode it out.', 'success');
 
   return (
-    <EmptyState
-      illustration={<StarClusterVisual starCount={passedCount} />}
-      title="You rode it out"
-      message={
-        hasPersisted
-          ? 'It didn’t ease, and you still didn’t act on it. That’s the whole skill.'
-          : 'It came, you let it be, and it moved on. Each one you outlast adds a star.'
-      }
-    >
+    <Stack gap="lg" justify="center" style={styles.result}>
+      <StarClusterVisual starCount={passedCount} />
+      <CenteredMessage
+        title="You rode it out"
+        text={
+          isUnrelieved
+            ? 'It didn’t ease, and you still didn’t act on it. That’s the whole skill.'
+            : 'Every craving you outlast adds a star to your sky. This one is yours.'
+        }
+      />
       <StatGroup>
         {isRated && (
           <Stat
@@ -42,7 +46,7 @@ function PassedResult({ session: { before, after } }) {
           color="primary"
         />
       </StatGroup>
-    </EmptyState>
+    </Stack>
   );
 }
 
@@ -79,3 +83,7 @@ export function SosResultPage({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  result: { flexGrow: 1 },
+});

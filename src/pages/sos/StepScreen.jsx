@@ -9,21 +9,12 @@ import { getTotalDurationMs } from '../../shared/domain/sosTimeline';
 import { useKeepAwake } from '../../shared/hooks/useKeepAwake';
 import { spacing } from '../../shared/theme';
 import { QuickRating } from './QuickRating';
-import { ReasonsCard } from './ReasonsCard';
 import { StepHeader } from './StepHeader';
-import { BreathingInstruction, StepInstruction } from './StepInstruction';
+import { StepInstruction } from './StepInstruction';
 import { useCountdown } from './useCountdown';
-import { ActionVisual } from './visuals/ActionVisual';
-import { BreathingVisual } from './visuals/BreathingVisual';
-import { DelayVisual } from './visuals/DelayVisual';
-import { ReframeVisual } from './visuals/ReframeVisual';
+import { StepVisual } from './visuals/StepVisual';
 
-const STEP_TYPES = {
-  breathing: { glow: 'blue', Visual: BreathingVisual, Instruction: BreathingInstruction },
-  delay: { glow: 'blue', Visual: DelayVisual, Instruction: StepInstruction },
-  action: { glow: 'violet', Visual: ActionVisual, Instruction: StepInstruction },
-  reframe: { glow: 'plum', Visual: ReframeVisual, Instruction: StepInstruction },
-};
+const GLOWS_BY_STEP_TYPE = { breathing: 'blue', delay: 'blue', action: 'violet', reframe: 'plum' };
 
 function ProgressLabel({ steps, step }) {
   const countdown = useCountdown(step.endsAt + getTotalDurationMs(steps.slice(step.index + 1)));
@@ -45,12 +36,11 @@ export function StepScreen({
   onSkip,
   onOpenProtocolList,
 }) {
-  const { glow, Visual, Instruction } = STEP_TYPES[step.type];
   useKeepAwake();
 
   return (
     <Screen
-      glow={glow}
+      glow={GLOWS_BY_STEP_TYPE[step.type]}
       header={<StepHeader protocol={protocol} stepIndex={step.index} />}
       footer={
         <Row wrap gap="none" justify="center">
@@ -63,10 +53,9 @@ export function StepScreen({
     >
       <ProgressLabel steps={protocol.steps} step={step} />
       <FadeIn key={step.index} offsetY={0} style={styles.step}>
-        <Visual step={step} />
-        <Instruction step={step} />
+        <StepVisual {...step} />
+        <StepInstruction step={step} />
         {step.type === 'breathing' && <QuickRating value={rating} onChange={onRate} />}
-        {step.type === 'reframe' && <ReasonsCard />}
       </FadeIn>
     </Screen>
   );

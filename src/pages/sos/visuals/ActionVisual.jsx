@@ -57,7 +57,8 @@ export function ActionVisual({ step }) {
   return (
     <Canvas label="Three moons circling a golden planet">
       <Layer>
-        <Glow r={150} color={colors.amber} opacity={0.6} />
+        <Glow r={160} color={colors.violet} opacity={0.5} />
+        <Glow r={116} color={colors.rose} opacity={1} />
         <Sphere r={72} stopColors={PLANET_COLORS} />
       </Layer>
       {MOONS.map(moon => (

@@ -8,10 +8,10 @@ import { colors } from '../../../shared/theme';
 import { Canvas, Layer } from './Canvas';
 import { Glow } from './gradientShapes';
 
-const UNIT_STAR_PATH = 'M0 -1Q0.12 -0.12 1 0Q0.12 0.12 0 1Q-0.12 0.12 -1 0Q-0.12 -0.12 0 -1Z';
+const UNIT_STAR_PATH = 'M0 -1Q0 0 1 0Q0 0 0 1Q0 0 -1 0Q0 0 0 -1Z';
 const ORBIT_RADII = [86, 116, 146];
 const STAR_COLORS = [colors.amber, colors.text, colors.violet, colors.blue];
-const STAR_SIZES = [11, 8, 12, 7, 9];
+const STAR_SIZES = [12, 9, 13, 8, 10];
 const MAX_PREVIOUS_STAR_COUNT = 60;
 // The golden angle spreads any number of stars evenly.
 const ANGLE_STEP = Math.PI * (3 - Math.sqrt(5));
@@ -59,9 +59,9 @@ export function StarClusterVisual({ starCount }) {
         ))}
       </Layer>
       <Layer style={{ opacity: progress, transform: [{ scale: progress }, { rotate }] }}>
-        <Glow r={120} color={colors.primary} opacity={0.55} />
-        <Path d={UNIT_STAR_PATH} transform="rotate(45) scale(38)" fill={colors.primary} />
-        <Path d={UNIT_STAR_PATH} transform="scale(60)" fill={colors.text} />
+        <Glow r={120} color={colors.primary} opacity={0.7} />
+        <Path d={UNIT_STAR_PATH} transform="rotate(45) scale(52)" fill={colors.primary} />
+        <Path d={UNIT_STAR_PATH} transform="scale(70)" fill={colors.text} />
       </Layer>
     </Canvas>
   );
