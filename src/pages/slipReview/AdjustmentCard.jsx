@@ -24,8 +24,8 @@ export function AdjustmentCard({ adjustment }) {
   const labelsById = useAppStore(selectTriggerLabels);
   const { protocol, precedingProtocol } = adjustment;
   const positionText = precedingProtocol
-    ? `We’ll pin this one right after “${precedingProtocol.title}.”`
-    : 'We’ll pin this one to the top.';
+    ? `We’ll pin this in SOS, right after “${precedingProtocol.title}.”`
+    : 'We’ll pin this to the top of SOS.';
 
   return (
     <Card accessible gradient={gradients.mission} gap="sm" style={styles.card}>
@@ -36,7 +36,7 @@ export function AdjustmentCard({ adjustment }) {
         </Text>
       </Row>
       <Text variant="subtitle">
-        Put “{protocol.title}” {precedingProtocol ? 'second' : 'first'} in SOS
+        Put “{protocol.title}” {precedingProtocol ? 'second' : 'first'}
       </Text>
       <Text>
         {describeReason(adjustment, labelsById)} {positionText}

@@ -5,7 +5,7 @@ import { PageHeading } from '../../shared/components/PageHeading';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 
-const DESCRIPTION = 'A slip tells us something useful. Let’s use it.';
+const DESCRIPTION = 'A slip is information. Let’s use it.';
 
 /** States what a slip leaves intact. The counters are omitted while they are still 0. */
 export function RetainedProgress() {
@@ -25,7 +25,7 @@ export function RetainedProgress() {
   return (
     <>
       <PageHeading
-        title={`Still on ${formatDayNumber(daysOff)}.\nYour base is standing.`}
+        title={`Still on ${formatDayNumber(daysOff)}.\nYour base is intact.`}
         description={DESCRIPTION}
       />
       <StatGroup>

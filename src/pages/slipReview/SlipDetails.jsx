@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
 import { Row } from '../../shared/components/Stack';
@@ -24,10 +24,10 @@ export function SlipDetails({ entry, onEdit }) {
       style={styles.card}
     >
       <Row>
-        <Row fill wrap gap="none" align="baseline" style={styles.summary}>
+        <View style={styles.summary}>
           <Text variant="bodyStrong">{amountText}</Text>
           <Text variant="caption" color="textSecondary">{`${dateText} at ${timeText}`}</Text>
-        </Row>
+        </View>
         <Text variant="bodyStrong" color="primary">
           Edit
         </Text>
@@ -43,5 +43,11 @@ export function SlipDetails({ entry, onEdit }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
-  summary: { columnGap: spacing.sm },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

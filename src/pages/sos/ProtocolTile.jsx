@@ -2,11 +2,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
 import { IconTile } from '../../shared/components/IconTile';
-import { Row, Stack } from '../../shared/components/Stack';
+import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { getTotalDurationMs } from '../../shared/domain/sosTimeline';
 import { formatDuration } from '../../shared/format/durations';
-import { colors, gradients, sizes, spacing } from '../../shared/theme';
+import { gradients, sizes, spacing } from '../../shared/theme';
 import { PROTOCOL_ICONS } from '../common/protocolIcons';
 import { PinButton } from './PinButton';
 
@@ -43,8 +43,6 @@ function getAccessibilityLabel(protocol, isBest) {
 // PinButton is a sibling of each Card, because a screen reader cannot reach a nested button.
 
 export function FeaturedProtocolTile({ protocol, isBest, isPinned, onPress }) {
-  const { icon: Icon } = PROTOCOL_ICONS[protocol.id];
-
   return (
     <View>
       <Card
@@ -54,9 +52,6 @@ export function FeaturedProtocolTile({ protocol, isBest, isPinned, onPress }) {
         onPress={onPress}
         style={styles.featuredCard}
       >
-        <View aria-hidden style={styles.backgroundIcon}>
-          <Icon size={104} color={colors.text} strokeWidth={1.4} />
-        </View>
         <Text variant="label" color="textOnSos" style={styles.overline}>
           {getOverline({ isBest, isPinned })}
         </Text>
@@ -92,13 +87,13 @@ export function ProtocolTile({ protocol, isBest, isPinned, onPress }) {
               {BEST_LABEL}
             </Text>
           )}
-          <Row wrap gap="none" style={styles.captions}>
+          <View style={styles.captions}>
             {listCaptions(protocol).map(({ text, color }) => (
               <Text key={text} variant="caption" color={color}>
                 {text}
               </Text>
             ))}
-          </Row>
+          </View>
         </Stack>
       </Card>
       <PinButton protocol={protocol} isPinned={isPinned} color={isPinned ? 'primary' : 'outline'} />
@@ -108,8 +103,7 @@ export function ProtocolTile({ protocol, isBest, isPinned, onPress }) {
 
 const styles = StyleSheet.create({
   featuredCard: { padding: spacing.xl },
-  backgroundIcon: { position: 'absolute', right: spacing.lg, bottom: -spacing.md, opacity: 0.22 },
-  captions: { columnGap: spacing.sm },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   overline: { marginRight: sizes.touchTarget, marginBottom: spacing.lg },
   tile: { flexGrow: 1, flexShrink: 1 },
   title: { fontSize: 16, lineHeight: 20 },

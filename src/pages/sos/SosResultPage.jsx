@@ -29,7 +29,7 @@ function PassedResult({ session: { before, after } }) {
         text={
           isUnrelieved
             ? 'It didn’t ease, and you still didn’t act on it. That’s the whole skill.'
-            : 'Every craving you outlast adds a star to your sky. This one is yours.'
+            : 'It rose, it fell, and you stayed. Each craving you outlast adds a star.'
         }
       />
       <StatGroup>

@@ -11,15 +11,18 @@ import { Glow } from './gradientShapes';
 const UNIT_STAR_PATH = 'M0 -1Q0 0 1 0Q0 0 0 1Q0 0 -1 0Q0 0 0 -1Z';
 const ORBIT_RADII = [86, 116, 146];
 const STAR_COLORS = [colors.amber, colors.text, colors.violet, colors.blue];
-const STAR_SIZES = [12, 9, 13, 8, 10];
-const MAX_PREVIOUS_STAR_COUNT = 60;
-// The golden angle spreads any number of stars evenly.
+const STAR_SIZES = [11, 8, 12, 7, 9];
+const MAX_PREVIOUS_STAR_COUNT = 39;
+// The golden angle spreads any number of stars evenly around an orbit.
 const ANGLE_STEP = Math.PI * (3 - Math.sqrt(5));
+const ANGLE_OFFSET_PER_ORBIT = 1.6;
 const ENTRANCE_DURATION_MS = 1400;
 
 function PreviousStar({ index }) {
-  const angle = (index + 1) * ANGLE_STEP;
-  const radius = ORBIT_RADII[index % ORBIT_RADII.length];
+  const orbitIndex = index % ORBIT_RADII.length;
+  const indexInOrbit = Math.floor(index / ORBIT_RADII.length);
+  const angle = indexInOrbit * ANGLE_STEP + orbitIndex * ANGLE_OFFSET_PER_ORBIT;
+  const radius = ORBIT_RADII[orbitIndex];
   const size = STAR_SIZES[index % STAR_SIZES.length];
 
   return (

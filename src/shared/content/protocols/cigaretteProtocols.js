@@ -220,7 +220,7 @@ export const CIGARETTE_PROTOCOLS = [
   },
   {
     id: 'weekend',
-    title: 'Weekend exception',
+    title: 'Weekend mode',
     triggerIds: ['weekend'],
     steps: [
       {

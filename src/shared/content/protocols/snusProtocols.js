@@ -278,7 +278,7 @@ export const SNUS_PROTOCOLS = [
         type: 'reframe',
         seconds: 20,
         title: 'The same distance',
-        text: 'The road is no longer without snus. If you’re too tired to go on without it, what you need is rest.',
+        text: 'Snus never made the road any shorter. If you’re too tired to go on without it, what you need is rest.',
       },
     ],
   },

@@ -1,0 +1,157 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCraving, buildProfile } from '../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { renderApp } from '../../../test/renderApp';
+import { completeSosSteps, startSosMission } from '../../../test/sosActions';
+import { enterText, pressButton, pressCheckbox } from '../../../test/userActions';
+
+async function openSlipReview({ logEntries = [], ...profileOverrides } = {}) {
+  const profile = buildProfile({ quitAt: getTimestampDaysAgo(10), ...profileOverrides });
+  const app = await renderApp({ records: { profile, logEntries } });
+  await startSosMission('Buy-urge');
+  await completeSosSteps(app);
+  await pressButton('I slipped');
+  return app;
+}
+
+async function readPinnedIds(app) {
+  return (await app.readRecords()).profile.pinnedProtocolIds;
+}
+
+test('shows the progress that the slip keeps', async () => {
+  await openSlipReview();
+
+  expect(screen.getByLabelText('10 days off')).toBeOnTheScreen();
+  expect(screen.getByLabelText('10 clean days')).toBeOnTheScreen();
+  expect(screen.getByLabelText('$49.52 saved')).toBeOnTheScreen();
+});
+
+test('omits the counters on Day 0', async () => {
+  await openSlipReview({ quitAt: getTimestampDaysAgo(0.2) });
+
+  expect(screen.getByRole('heading', { name: /Still on Day 0/ })).toBeOnTheScreen();
+  expect(screen.queryByText('days off')).not.toBeOnTheScreen();
+});
+
+test('keeps the selected triggers when the page is closed', async () => {
+  const app = await openSlipReview();
+  await pressCheckbox('Alcohol');
+  await pressCheckbox('Stress');
+
+  await pressButton('Close');
+
+  expect((await app.readRecords()).logEntries[0].triggerIds).toEqual(['alcohol', 'stress']);
+});
+
+describe('adjustment', () => {
+  test('states how often the trigger occurred', async () => {
+    await openSlipReview({ logEntries: [buildCraving({ triggerIds: ['alcohol'] })] });
+
+    await pressCheckbox('Alcohol');
+
+    expect(screen.getByText(/“Alcohol” came up 2 times in the last 14 days/)).toBeOnTheScreen();
+  });
+
+  test('pins the matching protocol first', async () => {
+    const app = await openSlipReview({ pinnedProtocolIds: ['morning'] });
+    await pressCheckbox('Alcohol');
+
+    await pressButton('Pin “Social smoking”');
+
+    expect(await readPinnedIds(app)).toEqual(['night-out', 'morning']);
+  });
+
+  test('pins another protocol second when the match is already first', async () => {
+    const app = await openSlipReview({ pinnedProtocolIds: ['night-out'] });
+    await pressCheckbox('Alcohol');
+
+    await pressButton('Pin “Withdrawal wave”');
+
+    expect(await readPinnedIds(app)).toEqual(['night-out', 'withdrawal-wave']);
+  });
+
+  test('returns to the tabs on confirmation', async () => {
+    await openSlipReview();
+
+    await pressButton('Pin “Withdrawal wave”');
+
+    expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+  });
+
+  test('pins nothing when it is declined', async () => {
+    const app = await openSlipReview();
+
+    await pressButton('Continue without changes');
+
+    expect(await readPinnedIds(app)).toEqual([]);
+  });
+});
+
+describe('after a failed trigger write', () => {
+  async function selectUnsavedTrigger() {
+    const app = await openSlipReview();
+    app.services.storage.failWrites();
+    await pressCheckbox('Stress');
+    return app;
+  }
+
+  test('asks before leaving', async () => {
+    await selectUnsavedTrigger();
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeOnTheScreen();
+  });
+
+  test('keeps the page and the selection when confirmation fails too', async () => {
+    await selectUnsavedTrigger();
+
+    await pressButton('Pin “Stress spike”');
+
+    expect(screen.getByRole('checkbox', { name: 'Stress' })).toBeChecked();
+  });
+
+  test('retries the write on confirmation', async () => {
+    const app = await selectUnsavedTrigger();
+    app.services.storage.clearFailures();
+
+    await pressButton('Pin “Stress spike”');
+
+    expect((await app.readRecords()).logEntries[0].triggerIds).toEqual(['stress']);
+  });
+});
+
+describe('editing the entry', () => {
+  async function openEntryForm() {
+    await openSlipReview();
+    await pressButton(/^1 cigarette/);
+  }
+
+  test('shows the new amount', async () => {
+    await openEntryForm();
+    await enterText('Number of cigarettes', '3');
+
+    await pressButton('Save changes');
+
+    expect(screen.getByRole('button', { name: /^3 cigarettes/ })).toBeOnTheScreen();
+  });
+
+  test('shows a newly selected trigger', async () => {
+    await openEntryForm();
+    await pressButton('More triggers');
+    await pressCheckbox('Pain');
+
+    await pressButton('Save changes');
+
+    expect(screen.getByRole('checkbox', { name: 'Pain' })).toBeChecked();
+  });
+
+  test('shows an empty state after deletion', async () => {
+    await openEntryForm();
+
+    await pressButton('Delete slip');
+
+    expect(screen.getByRole('heading', { name: 'Nothing to correct' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,149 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildSosSessions } from '../../../test/factories/protocols';
+import { buildProfile } from '../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { renderApp } from '../../../test/renderApp';
+import { completeSosSteps, pressProtocolTile, startSosMission } from '../../../test/sosActions';
+import { pressButton, pressCheckbox, pressRadio } from '../../../test/userActions';
+
+async function openMission(records) {
+  const app = await renderApp({ records: { profile: buildProfile(), ...records } });
+  await startSosMission('Stress spike');
+  return app;
+}
+
+async function openOutcomeScreen(records) {
+  const app = await openMission(records);
+  await completeSosSteps(app);
+  return app;
+}
+
+async function rateCraving({ before, after }) {
+  await pressRadio(`Craving before: ${before}`);
+  await pressRadio(`Craving now: ${after}`);
+}
+
+test('prefills the first rating from the first step', async () => {
+  const app = await openMission();
+
+  await pressRadio('Strong');
+  await completeSosSteps(app);
+
+  expect(screen.getByRole('radio', { name: 'Craving before: 8' })).toBeChecked();
+});
+
+test('saves the ratings, triggers and outcome', async () => {
+  const app = await openOutcomeScreen();
+  await rateCraving({ before: 8, after: 0 });
+  await pressCheckbox('Coffee');
+
+  await pressButton('It passed');
+
+  expect((await app.readRecords()).sosSessions).toMatchObject([
+    { before: 8, after: 0, triggerIds: ['coffee'], outcome: 'passed' },
+  ]);
+});
+
+test('keeps the answers for a retry after a failed write', async () => {
+  const app = await openOutcomeScreen();
+  await rateCraving({ before: 7, after: 8 });
+  app.services.storage.failWrites();
+  await pressButton('I slipped');
+  app.services.storage.clearFailures();
+
+  await pressButton('I slipped');
+
+  expect(await app.readRecords()).toMatchObject({
+    sosSessions: [{ before: 7, after: 8, outcome: 'slipped' }],
+    logEntries: [{ kind: 'slip' }],
+  });
+});
+
+test('starts a second session for a user who is still craving', async () => {
+  const app = await openOutcomeScreen();
+  await rateCraving({ before: 8, after: 7 });
+
+  await pressButton('Still craving? Run another');
+  await pressProtocolTile('Buy-urge');
+
+  expect((await app.readRecords()).sosSessions).toMatchObject([
+    { protocolId: 'stress-spike', after: 7, outcome: 'abandoned' },
+    { protocolId: 'buy-urge', after: null },
+  ]);
+});
+
+describe('after a passed session', () => {
+  test('shows both ratings', async () => {
+    await openOutcomeScreen();
+    await rateCraving({ before: 8, after: 3 });
+
+    await pressButton('It passed');
+
+    expect(screen.getByLabelText('Craving 8 before, 3 now')).toBeOnTheScreen();
+  });
+
+  test('counts all passed sessions', async () => {
+    await openOutcomeScreen({
+      sosSessions: buildSosSessions('buy-urge', { passed: 2, slipped: 1 }),
+    });
+
+    await pressButton('It passed');
+
+    expect(screen.getByLabelText('3 cravings outlasted')).toBeOnTheScreen();
+  });
+
+  test('acknowledges a rating that did not drop', async () => {
+    await openOutcomeScreen();
+    await rateCraving({ before: 6, after: 6 });
+
+    await pressButton('It passed');
+
+    expect(screen.getByText(/It didn’t ease/)).toBeOnTheScreen();
+  });
+
+  test('returns to the tabs', async () => {
+    await openOutcomeScreen();
+    await pressButton('It passed');
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+  });
+
+  test('can reopen the tiles', async () => {
+    await openOutcomeScreen();
+    await pressButton('It passed');
+
+    await pressButton('Still craving? Run another');
+
+    expect(screen.getByRole('heading', { name: 'What’s pulling at you?' })).toBeOnTheScreen();
+  });
+});
+
+describe('after a slipped session', () => {
+  test('opens Slip Review', async () => {
+    await openOutcomeScreen();
+
+    await pressButton('I slipped');
+
+    expect(screen.getByRole('heading', { name: 'Course correction' })).toBeOnTheScreen();
+  });
+
+  test('keeps one slip entry when Slip Review is dismissed', async () => {
+    const app = await openOutcomeScreen();
+    await pressButton('I slipped');
+
+    await pressButton('Close');
+
+    expect((await app.readRecords()).logEntries).toMatchObject([{ kind: 'slip', amount: 1 }]);
+  });
+
+  test('skips Slip Review before the quit date', async () => {
+    await openOutcomeScreen({ profile: buildProfile({ quitAt: getTimestampDaysAgo(-3) }) });
+
+    await pressButton('I slipped');
+
+    expect(screen.getByRole('heading', { name: 'That was still practice' })).toBeOnTheScreen();
+  });
+});

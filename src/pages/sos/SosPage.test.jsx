@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildSosSessions } from '../../../test/factories/protocols';
+import { buildCraving, buildProfile } from '../../../test/factories/records';
+import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { renderApp } from '../../../test/renderApp';
+import { completeSosSteps, pressProtocolTile } from '../../../test/sosActions';
+import { pressButton } from '../../../test/userActions';
+
+async function openSos({ pinnedProtocolIds = [], ...records } = {}) {
+  const profile = buildProfile({ nicotineType: 'pouch', pinnedProtocolIds });
+  const app = await renderApp({ records: { profile, ...records } });
+  await pressButton('SOS');
+  return app;
+}
+
+function getFirstTile() {
+  return screen.getAllByRole('button', { name: /, \d min/ })[0];
+}
+
+test('offers only the protocols of the user’s nicotine type', async () => {
+  await openSos();
+
+  expect(screen.getByText('Reaching for a pouch')).toBeOnTheScreen();
+  expect(screen.queryByText('Just one hit')).not.toBeOnTheScreen();
+});
+
+test('moves a protocol to the top when it is pinned', async () => {
+  await openSos();
+
+  await pressButton('Pin Brain fog');
+
+  expect(getFirstTile()).toHaveAccessibleName('Brain fog, 4 min');
+});
+
+test('restores the default order when a protocol is unpinned', async () => {
+  await openSos({ pinnedProtocolIds: ['brain-fog'] });
+
+  await pressButton('Unpin Brain fog');
+
+  expect(getFirstTile()).toHaveAccessibleName('Withdrawal wave, 5 min');
+});
+
+test('features the best protocol with its counts', async () => {
+  await openSos({ sosSessions: buildSosSessions('empty-mouth', { passed: 2, slipped: 1 }) });
+
+  expect(getFirstTile()).toHaveAccessibleName(
+    'Empty mouth, Works best for you, 3 min, Passed 2 of 3',
+  );
+});
+
+test('marks the best protocol when another is pinned above it', async () => {
+  await openSos({
+    pinnedProtocolIds: ['brain-fog'],
+    sosSessions: buildSosSessions('empty-mouth', { passed: 3 }),
+  });
+
+  expect(screen.getByRole('button', { name: /^Empty mouth, / })).toHaveTextContent(
+    /Works best for you/,
+  );
+});
+
+test('ignores the pins and sessions of another nicotine type', async () => {
+  await openSos({
+    pinnedProtocolIds: ['just-one-hit'],
+    sosSessions: buildSosSessions('just-one-hit', { passed: 3 }),
+  });
+
+  expect(getFirstTile()).toHaveAccessibleName('Withdrawal wave, 5 min');
+});
+
+test('starts the protocol for the recent trigger when the user is not sure', async () => {
+  await openSos({ logEntries: [buildCraving({ triggerIds: ['brain-fog'] })] });
+
+  await pressButton('Not sure, pick for me');
+
+  expect(screen.getByRole('heading', { name: 'Brain fog' })).toBeOnTheScreen();
+});
+
+test('opens the helplines', async () => {
+  await openSos();
+
+  await pressButton('Talk to a person');
+
+  expect(screen.getByRole('heading', { name: 'Talk to a person' })).toBeOnTheScreen();
+});
+
+test('offers protocols without pinning before onboarding', async () => {
+  await renderApp();
+
+  await pressButton(/Open SOS/);
+
+  expect(getFirstTile()).toHaveAccessibleName('Withdrawal wave, 5 min');
+  expect(screen.queryByRole('button', { name: /^Pin / })).not.toBeOnTheScreen();
+});
+
+test('completes a mission from the recovery page without writing to storage', async () => {
+  const storage = createFakeStorage({ initialValues: { profile: 'not JSON' } });
+  const app = await renderApp({ storage });
+  await pressButton('Open SOS');
+  await pressProtocolTile('Stress spike');
+  await completeSosSteps(app);
+
+  await pressButton('It passed');
+
+  expect(screen.getByRole('heading', { name: 'You rode it out' })).toBeOnTheScreen();
+  expect(storage.getValues()).toEqual({ profile: 'not JSON' });
+});
