@@ -1,5 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
+import { useWindowDimensions } from 'react-native';
 
 import { selectLogEntries } from '../../services/store/logSlice';
 import { useAppStore } from '../../services/store/StoreContext';
@@ -9,6 +10,7 @@ import { Notice } from '../../shared/components/Notice';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
+import { MEDICATION_NOTE } from '../../shared/content/medicationNote';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { TriggerPicker } from '../common/TriggerPicker';
@@ -18,11 +20,14 @@ import { SlipDetails } from './SlipDetails';
 import { useAdjustment } from './useAdjustment';
 import { useSlipTriggers } from './useSlipTriggers';
 
+// In a shorter viewport, a fixed footer would hide the triggers and the adjustment that it confirms.
+const MIN_HEIGHT_FOR_FOOTER = 740;
 const HEADER = <ScreenHeader title="Course correction" leadingButton="close" />;
 
 function ReviewScreen({ entry }) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const { height, fontScale } = useWindowDimensions();
+  const isViewportShort = height / fontScale < MIN_HEIGHT_FOR_FOOTER;
   const { triggerIds, hasSaveFailed, saveTriggerIds } = useSlipTriggers(entry);
   const { adjustment, applyAdjustment } = useAdjustment(triggerIds);
   const { discardSheet, disableGuard } = useDiscardGuard(hasSaveFailed);
@@ -35,32 +40,30 @@ function ReviewScreen({ entry }) {
     }
   });
 
+  const buttons = (
+    <>
+      <Button
+        label={`Pin “${adjustment.protocol.title}”`}
+        isLoading={isConfirming}
+        onPress={confirmAdjustment}
+      />
+      <Button label="Continue without changes" variant="text" onPress={navigation.goBack} />
+    </>
+  );
+
   return (
-    <Screen
-      glow="blue"
-      header={HEADER}
-      footer={
-        <>
-          <Button
-            label={`Pin “${adjustment.protocol.title}”`}
-            isLoading={isConfirming}
-            onPress={confirmAdjustment}
-          />
-          <Button label="Continue without changes" variant="text" onPress={navigation.goBack} />
-        </>
-      }
-    >
+    <Screen glow="blue" header={HEADER} footer={!isViewportShort && buttons}>
       <RetainedProgress />
       <SlipDetails
         entry={entry}
         onEdit={() => navigation.navigate('LogEntry', { entryId: entry.id })}
       />
       <Section title="What set it off?">
-        {/* Remounting on focus displays the triggers that were selected on the edit page. */}
-        <TriggerPicker key={isFocused} selectedIds={triggerIds} onChange={saveTriggerIds} />
+        <TriggerPicker selectedIds={triggerIds} onChange={saveTriggerIds} />
       </Section>
       <AdjustmentCard adjustment={adjustment} />
-      <Notice message="Nicotine replacement and prescribed medication are not slips." />
+      <Notice message={MEDICATION_NOTE} />
+      {isViewportShort && buttons}
       {discardSheet}
     </Screen>
   );

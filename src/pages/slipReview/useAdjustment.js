@@ -7,7 +7,7 @@ import { countRecentTriggers } from '../../shared/domain/protocolSelection';
 import { suggestAdjustment } from '../../shared/domain/slipAdjustment';
 import { useServices } from '../../shared/hooks/useServices';
 
-/** Returns the result of `suggestAdjustment`, and the store action that applies it. */
+/** Returns the result of `suggestAdjustment`, and a function that applies it. */
 export function useAdjustment(slipTriggerIds) {
   const { clock } = useServices();
   const catalog = useAppStore(selectProtocolCatalog);

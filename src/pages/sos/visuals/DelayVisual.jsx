@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
 
+import { Glow } from '../../../shared/components/scene/Glow';
+import { GradientPath } from '../../../shared/components/scene/GradientPath';
 import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/theme';
 import { useCountdown } from '../useCountdown';
 import { Canvas, CANVAS_SIZE, CircularClip, Layer } from './Canvas';
-import { Glow, GradientPath } from './gradientShapes';
 import { NightSkyLayer } from './NightSkyLayer';
 import { ProgressRing } from './ProgressRing';
 import { useStepAnimation } from './useStepAnimation';
@@ -21,7 +22,7 @@ const WAVES = [
     amplitude: 11,
     periodMs: 13000,
     direction: 1,
-    stopColors: ['#5A62C9', '#232A78'],
+    gradient: { topColor: '#5A62C9', bottomColor: '#232A78' },
   },
   {
     y: 28,
@@ -29,7 +30,7 @@ const WAVES = [
     amplitude: 14,
     periodMs: 10000,
     direction: -1,
-    stopColors: ['#4C8FE6', '#1B3585'],
+    gradient: { topColor: '#4C8FE6', bottomColor: '#1B3585' },
   },
   {
     y: 54,
@@ -37,7 +38,7 @@ const WAVES = [
     amplitude: 16,
     periodMs: 8000,
     direction: 1,
-    stopColors: [colors.blue, '#1F55AD'],
+    gradient: { topColor: colors.blue, bottomColor: '#1F55AD' },
   },
 ];
 
@@ -61,7 +62,7 @@ function WaveLayer({ wave, translateY, createLoop }) {
     <Layer width={WAVE_LAYER_WIDTH} style={{ transform: [{ translateX }, { translateY }] }}>
       <GradientPath
         d={`${crestPath}V${CANVAS_SIZE / 2}H${-WAVE_LAYER_WIDTH / 2}Z`}
-        stopColors={wave.stopColors}
+        {...wave.gradient}
       />
       <Path d={crestPath} fill="none" stroke={colors.text} strokeOpacity={0.3} strokeWidth={1.5} />
     </Layer>
@@ -85,7 +86,7 @@ export function DelayVisual({ step }) {
     <Canvas label="A countdown above waves that rise and then settle">
       <CircularClip>
         <NightSkyLayer stopColors={SKY_COLORS}>
-          <Glow cy={50} r={130} color={colors.blue} opacity={0.4} />
+          <Glow y={50} radiusX={130} color={colors.blue} opacity={0.4} />
         </NightSkyLayer>
         {WAVES.map(wave => (
           <WaveLayer key={wave.y} wave={wave} translateY={translateY} createLoop={createLoop} />

@@ -2,13 +2,13 @@ import { G } from 'react-native-svg';
 
 import { StarField } from '../../../shared/components/scene/StarField';
 import { CLIP_RADIUS, Layer } from './Canvas';
-import { GradientPath } from './gradientShapes';
+import { SkyGradient } from './gradients';
 
 /** The starry background of a CircularClip. `children` are drawn over the stars. */
 export function NightSkyLayer({ stopColors, children }) {
   return (
     <Layer>
-      <GradientPath stopColors={stopColors} />
+      <SkyGradient stopColors={stopColors} />
       <G transform={`translate(${-CLIP_RADIUS} ${-CLIP_RADIUS})`}>
         <StarField width={2 * CLIP_RADIUS} height={1.4 * CLIP_RADIUS} />
       </G>

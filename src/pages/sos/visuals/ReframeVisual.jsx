@@ -1,8 +1,10 @@
 import { Circle, Path } from 'react-native-svg';
 
+import { Glow } from '../../../shared/components/scene/Glow';
+import { GradientPath } from '../../../shared/components/scene/GradientPath';
 import { colors } from '../../../shared/theme';
 import { Canvas, CircularClip, Layer } from './Canvas';
-import { Glow, GradientPath } from './gradientShapes';
+import { SkyGradient } from './gradients';
 import { NightSkyLayer } from './NightSkyLayer';
 import { ProgressRing } from './ProgressRing';
 import { useStepAnimation } from './useStepAnimation';
@@ -11,10 +13,10 @@ const PALETTE = {
   nightSky: ['#14154A', '#43308A', '#C2608F', '#FF9A76'],
   dawnSky: ['#3B3596', '#A75A9E', '#FFA77F', '#FFD9A0'],
   sun: '#FFF0CC',
-  farRidge: ['#6B4396', '#3A2A72'],
+  farRidge: { topColor: '#6B4396', bottomColor: '#3A2A72' },
   snow: '#C9A6DE',
-  nearRidge: ['#33276E', '#1E1B52'],
-  ground: ['#1A1848', '#0F1133'],
+  nearRidge: { topColor: '#33276E', bottomColor: '#1E1B52' },
+  ground: { topColor: '#1A1848', bottomColor: '#0F1133' },
 };
 
 const FAR_RIDGE_PATH = 'M-134 44L-92 0L-62 36L-44 26L-6 58L34 36L50 44L90 8L134 50V134H-134Z';
@@ -31,17 +33,17 @@ export function ReframeVisual({ step }) {
       <CircularClip>
         <NightSkyLayer stopColors={PALETTE.nightSky} />
         <Layer style={{ opacity: progress }}>
-          <GradientPath stopColors={PALETTE.dawnSky} />
+          <SkyGradient stopColors={PALETTE.dawnSky} />
         </Layer>
         <Layer style={{ transform: [{ translateY }] }}>
-          <Glow r={110} color={colors.amber} opacity={0.85} />
+          <Glow y={0} radiusX={110} color={colors.amber} opacity={0.85} />
           <Circle r={32} fill={PALETTE.sun} />
         </Layer>
         <Layer>
-          <GradientPath d={FAR_RIDGE_PATH} stopColors={PALETTE.farRidge} />
+          <GradientPath d={FAR_RIDGE_PATH} {...PALETTE.farRidge} />
           <Path d={SNOW_PATH} fill={PALETTE.snow} fillOpacity={0.6} />
-          <GradientPath d={NEAR_RIDGE_PATH} stopColors={PALETTE.nearRidge} />
-          <GradientPath d={GROUND_PATH} stopColors={PALETTE.ground} />
+          <GradientPath d={NEAR_RIDGE_PATH} {...PALETTE.nearRidge} />
+          <GradientPath d={GROUND_PATH} {...PALETTE.ground} />
         </Layer>
       </CircularClip>
       <ProgressRing progress={progress} color={colors.violet} />

@@ -1,12 +1,10 @@
-import { useEffect } from 'react';
-import { Animated, Easing, useAnimatedValue } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
+import { Glow } from '../../../shared/components/scene/Glow';
 import { createRange } from '../../../shared/domain/arrays';
-import { useReducedMotion } from '../../../shared/hooks/useReducedMotion';
+import { useEntranceProgress } from '../../../shared/hooks/useEntranceProgress';
 import { colors } from '../../../shared/theme';
 import { Canvas, Layer } from './Canvas';
-import { Glow } from './gradientShapes';
 
 const UNIT_STAR_PATH = 'M0 -1Q0 0 1 0Q0 0 0 1Q0 0 -1 0Q0 0 0 -1Z';
 const ORBIT_RADII = [86, 116, 146];
@@ -36,19 +34,7 @@ function PreviousStar({ index }) {
 
 /** Draws `starCount` stars: the newest grows at the center, and the previous ones surround it. */
 export function StarClusterVisual({ starCount }) {
-  const isMotionReduced = useReducedMotion();
-  const progress = useAnimatedValue(isMotionReduced ? 1 : 0);
-
-  useEffect(() => {
-    Animated.timing(progress, {
-      toValue: 1,
-      duration: ENTRANCE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    }).start();
-    return () => progress.stopAnimation();
-  }, [progress]);
-
+  const progress = useEntranceProgress(ENTRANCE_DURATION_MS);
   const rotate = progress.interpolate({ inputRange: [0, 1], outputRange: ['-90deg', '0deg'] });
 
   return (
@@ -62,7 +48,7 @@ export function StarClusterVisual({ starCount }) {
         ))}
       </Layer>
       <Layer style={{ opacity: progress, transform: [{ scale: progress }, { rotate }] }}>
-        <Glow r={120} color={colors.primary} opacity={0.7} />
+        <Glow y={0} radiusX={120} color={colors.primary} opacity={0.7} />
         <Path d={UNIT_STAR_PATH} transform="rotate(45) scale(52)" fill={colors.primary} />
         <Path d={UNIT_STAR_PATH} transform="scale(70)" fill={colors.text} />
       </Layer>
