@@ -30,6 +30,7 @@ const HERMES_UNSUPPORTED_PROPERTIES = [
     property => ({ object: 'Intl', property }),
   ),
   { property: 'formatToParts' },
+  { property: 'toSorted' },
 ].map(restriction => ({ ...restriction, message: 'Hermes does not support it.' }));
 
 module.exports = [

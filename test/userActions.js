@@ -10,7 +10,8 @@ export const pressButton = name => pressByRole('button', name);
 export const pressCheckbox = name => pressByRole('checkbox', name);
 export const pressLink = name => pressByRole('link', name);
 export const pressRadio = name => pressByRole('radio', name);
-export const pressTab = name => pressByRole('tab', name);
+// Jest renders for iOS, where a tab has the button role.
+export const pressTab = name => pressByRole('button', name);
 
 export function enterText(label, text) {
   return fireEvent.changeText(screen.getByLabelText(label), text);

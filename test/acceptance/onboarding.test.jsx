@@ -17,6 +17,12 @@ describe('a vape user who quits cold turkey on a fresh install', () => {
     expect(screen.getByRole('heading', { name: /Day 0$/ })).toBeOnTheScreen();
   });
 
+  test('has saved nothing yet', async () => {
+    await setUpVapeUser();
+
+    expect(screen.getByText('$0.00')).toBeOnTheScreen();
+  });
+
   test('has no log entries', async () => {
     await setUpVapeUser();
 
@@ -30,7 +36,7 @@ describe('a vape user who quits cold turkey on a fresh install', () => {
 
     await app.restartApp();
 
-    expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
   });
 });
 

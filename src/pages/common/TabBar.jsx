@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientFill } from '../../shared/components/GradientFill';
@@ -11,11 +11,13 @@ const SOS_BUTTON_SIZE = 70;
 const SOS_RING_WIDTH = 5;
 const SOS_RAISE = 20;
 const MAX_FONT_SCALE = 1.2;
+// VoiceOver has no trait for the tab role.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 function TabButton({ options: { title, tabBarIcon: Icon }, isSelected, onPress }) {
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable role={TAB_ROLE} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
       <Icon size={24} color={colors[color]} strokeWidth={isSelected ? 2.3 : 1.8} />
       <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {title}

@@ -59,7 +59,7 @@ test('opens the home page after restoring', async () => {
 
   await pressButton('Restore');
 
-  expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
 });
 
 test('keeps the summary open when the write fails', async () => {

@@ -59,6 +59,6 @@ describe.each(UNSUCCESSFUL_REQUESTS)('a $outcome request', ({ configureGateway, 
 
     await pressButton('Finish setup');
 
-    expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
   });
 });

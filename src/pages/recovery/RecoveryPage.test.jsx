@@ -45,7 +45,7 @@ describe('retry', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
   });
 
   test('reports a repeated failure', async () => {

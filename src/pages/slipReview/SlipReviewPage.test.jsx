@@ -76,7 +76,7 @@ describe('adjustment', () => {
 
     await pressButton('Pin “Withdrawal wave”');
 
-    expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
   });
 
   test('pins nothing when it is declined', async () => {

@@ -108,7 +108,7 @@ describe('after a passed session', () => {
 
     await pressButton('Done');
 
-    expect(screen.getByRole('tab', { name: 'Bridge' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
   });
 
   test('can reopen the tiles', async () => {

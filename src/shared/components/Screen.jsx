@@ -47,7 +47,7 @@ export function Screen({
       {glow && <ScreenGlow color={glow} />}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={spacing.md - bottomInset}
+        keyboardVerticalOffset={footer ? spacing.md - bottomInset : 0}
         style={styles.body}
       >
         {header}

@@ -17,6 +17,7 @@ import { ToastOutlet } from './Toast';
 export function Sheet({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const bottomPadding = Math.max(insets.bottom, spacing.lg);
 
   return (
     <Modal
@@ -26,7 +27,11 @@ export function Sheet({ title, footer, onClose, children }) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={() => onClose()}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.lg - bottomPadding}
+        style={styles.container}
+      >
         <Pressable
           aria-hidden
           accessible={false}
@@ -37,7 +42,7 @@ export function Sheet({ title, footer, onClose, children }) {
         <FadeIn
           offsetY={48}
           onAccessibilityEscape={() => onClose()}
-          style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+          style={[styles.panel, { paddingBottom: bottomPadding }]}
         >
           <Row style={styles.header}>
             <Text role="heading" variant="subtitle" style={styles.title}>

@@ -67,7 +67,8 @@ export function TextField({
           onBlur={handleBlur}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textPlaceholder}
-          selectionColor={colors.primary}
+          // iOS keeps the caret above the keyboard only if the input itself does not scroll.
+          scrollEnabled={!inputProps.multiline}
           maxFontSizeMultiplier={getMaxFontScale(inputStyle.fontSize)}
           style={[styles.input, inputStyle, inputProps.multiline && styles.multiline]}
           {...inputProps}
@@ -100,5 +101,5 @@ const styles = StyleSheet.create({
   },
   textInput: { fontFamily: fonts.regular, fontSize: 16 },
   numberInput: { fontFamily: fonts.display, fontSize: 22 },
-  multiline: { minHeight: 104, maxHeight: 200, paddingTop: spacing.lg, textAlignVertical: 'top' },
+  multiline: { minHeight: 104, paddingTop: spacing.lg, textAlignVertical: 'top' },
 });
