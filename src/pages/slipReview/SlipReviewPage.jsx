@@ -11,6 +11,7 @@ import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
 import { MEDICATION_NOTE } from '../../shared/content/medicationNote';
+import { findLogEntry } from '../../shared/domain/logEntries';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { TriggerPicker } from '../common/TriggerPicker';
@@ -71,9 +72,7 @@ function ReviewScreen({ entry }) {
 
 /** Params: `entryId`, of a slip entry, which the user may delete while this page is open. */
 export function SlipReviewPage({ navigation, route }) {
-  const entry = useAppStore(state =>
-    selectLogEntries(state).findLast(({ id }) => id === route.params.entryId),
-  );
+  const entry = useAppStore(state => findLogEntry(selectLogEntries(state), route.params.entryId));
 
   if (entry !== undefined) {
     return <ReviewScreen entry={entry} />;

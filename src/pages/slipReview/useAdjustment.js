@@ -13,7 +13,7 @@ export function useAdjustment(slipTriggerIds) {
   const catalog = useAppStore(selectProtocolCatalog);
   const logEntries = useAppStore(selectLogEntries);
   const sosSessions = useAppStore(selectSosSessions);
-  const promoteProtocols = useAppStore(state => state.promoteProtocols);
+  const pinProtocols = useAppStore(state => state.pinProtocols);
   // Fixed at mount, so that applying the adjustment does not display the next one during the exit.
   const [initialCatalog] = useState(catalog);
 
@@ -24,6 +24,6 @@ export function useAdjustment(slipTriggerIds) {
   return {
     adjustment,
     applyAdjustment: () =>
-      promoteProtocols(precedingProtocol ? [precedingProtocol.id, protocol.id] : [protocol.id]),
+      pinProtocols(precedingProtocol ? [precedingProtocol.id, protocol.id] : [protocol.id]),
   };
 }

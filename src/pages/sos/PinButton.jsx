@@ -10,7 +10,7 @@ import { colors, sizes, spacing } from '../../shared/theme';
 /** Pins or unpins `protocol`, in its parent's top right corner. Pinning requires a profile. */
 export function PinButton({ protocol, isPinned, color }) {
   const hasProfile = useAppStore(state => selectProfile(state) !== null);
-  const pinProtocol = useAppStore(state => state.pinProtocol);
+  const pinProtocols = useAppStore(state => state.pinProtocols);
   const unpinProtocol = useAppStore(state => state.unpinProtocol);
   const showToast = useToast();
 
@@ -20,7 +20,7 @@ export function PinButton({ protocol, isPinned, color }) {
 
   // The pinned tile moves to the top, which may be outside the viewport.
   async function pinWithToast() {
-    const { ok } = await pinProtocol(protocol.id);
+    const { ok } = await pinProtocols([protocol.id]);
     if (ok) {
       showToast({ message: `“${protocol.title}” is now first.` });
     }

@@ -8,10 +8,6 @@ export function createProfileSlice({ services, updateRecords }) {
     return updateRecords(({ profile }) => ({ profile: { ...profile, ...getChanges(profile) } }));
   }
 
-  function listOtherPinnedIds(profile, protocolId) {
-    return profile.pinnedProtocolIds.filter(id => id !== protocolId);
-  }
-
   return {
     /** `price` is `{ packagePrice, packageSize }` and applies from the start. */
     createProfile: ({ price, ...fields }) =>
@@ -29,13 +25,15 @@ export function createProfileSlice({ services, updateRecords }) {
 
     setReasons: reasons => updateProfile(() => ({ reasons })),
 
-    /** Puts `protocolId` first among the pinned protocols. */
-    pinProtocol: protocolId =>
-      updateProfile(profile => ({
-        pinnedProtocolIds: [protocolId, ...listOtherPinnedIds(profile, protocolId)],
+    /** Pins `protocolIds`, in order, ahead of the other pinned protocols. */
+    pinProtocols: protocolIds =>
+      updateProfile(({ pinnedProtocolIds }) => ({
+        pinnedProtocolIds: [...new Set([...protocolIds, ...pinnedProtocolIds])],
       })),
 
     unpinProtocol: protocolId =>
-      updateProfile(profile => ({ pinnedProtocolIds: listOtherPinnedIds(profile, protocolId) })),
+      updateProfile(({ pinnedProtocolIds }) => ({
+        pinnedProtocolIds: pinnedProtocolIds.filter(id => id !== protocolId),
+      })),
   };
 }

@@ -1,6 +1,7 @@
 import { createSelector } from 'reselect';
 
 import { listProtocols } from '../../shared/content/protocols';
+import { findLogEntry } from '../../shared/domain/logEntries';
 import { createProtocolCatalog } from '../../shared/domain/protocolSelection';
 import { attachStatistics } from '../../shared/domain/protocolStatistics';
 import { getSessionEndChanges, upsertSosSession } from '../../shared/domain/sosSessions';
@@ -35,17 +36,8 @@ export function createSosSlice({ getState, updateRecords }) {
       );
       const hasSlipEntry =
         session.outcome === 'slipped' &&
-        selectLogEntries(getState()).findLast(entry => entry.id === session.id) !== undefined;
+        findLogEntry(selectLogEntries(getState()), session.id) !== undefined;
       return { ...result, slipEntryId: hasSlipEntry ? session.id : null };
     },
-
-    /** Pins `protocolIds`, in order, ahead of the other pinned protocols. */
-    promoteProtocols: protocolIds =>
-      updateRecords(({ profile }) => ({
-        profile: {
-          ...profile,
-          pinnedProtocolIds: [...new Set([...protocolIds, ...profile.pinnedProtocolIds])],
-        },
-      })),
   };
 }

@@ -70,12 +70,12 @@ describe('endSosSession', () => {
   });
 });
 
-test('promoteProtocols moves IDs ahead of the other pinned IDs', async () => {
+test('pinProtocols moves IDs ahead of the other pinned IDs', async () => {
   const { actions, getRecords } = await createStoreWithProfile({
     pinnedProtocolIds: ['morning', 'weekend', 'driving'],
   });
 
-  await actions.promoteProtocols(['morning', 'driving']);
+  await actions.pinProtocols(['morning', 'driving']);
 
   expect(getRecords().profile.pinnedProtocolIds).toEqual(['morning', 'driving', 'weekend']);
 });

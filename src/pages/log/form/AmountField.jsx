@@ -6,6 +6,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Row } from '../../../shared/components/Stack';
 import { NumberField } from '../../../shared/components/TextField';
+import { MEDICATION_NOTE } from '../../../shared/content/medicationNote';
 import { clampNumber } from '../../../shared/domain/numbers';
 import { getSlipAmountLimits } from '../../../shared/domain/slipLimits';
 import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
@@ -32,7 +33,7 @@ export function AmountField({ control, name }) {
       control={control}
       name={name}
       label={`Number of ${UNIT_NAMES[unit].plural}`}
-      hint="Nicotine replacement, like patches or gum, and prescribed medication are not slips."
+      hint={MEDICATION_NOTE}
       selectTextOnFocus
       accessory={
         <Row gap="sm" style={styles.stepper}>

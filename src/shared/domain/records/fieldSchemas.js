@@ -14,6 +14,9 @@ export const TimestampSchema = v.pipe(
   v.maxValue(MAX_TIMESTAMP),
 );
 
+/** A local date as 'YYYY-MM-DD'. */
+export const DateSchema = v.pipe(v.string(), v.isoDate());
+
 export const UtcOffsetSchema = v.pipe(
   v.number(),
   v.minValue(-MAX_UTC_OFFSET_MINUTES),
