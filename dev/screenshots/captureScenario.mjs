@@ -1,5 +1,5 @@
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const ACTION_TIMEOUT_MS = 15_000;
+const ACTION_TIMEOUT_MS = 30_000;
 const LAYOUT_DELAY_MS = 150;
 
 const SIZES = [

@@ -10,6 +10,7 @@ import { launchPreview } from '../browser/launchPreview.mjs';
 import { captureScenario } from './captureScenario.mjs';
 
 const SCENARIO_DIRECTORY = new URL('scenarios/', import.meta.url);
+const CONCURRENCY = 2;
 
 async function loadScenarios(prefixes) {
   const fileNames = await readdir(SCENARIO_DIRECTORY);
@@ -30,12 +31,18 @@ if (scenarios.length === 0) {
 }
 
 const preview = await launchPreview();
-for (const scenario of scenarios) {
-  try {
-    console.log(await captureScenario(preview, scenario));
-  } catch (error) {
-    console.error(`Scenario "${scenario.name}" failed: ${error.message}`);
-    process.exitCode = 1;
+
+async function captureRemainingScenarios() {
+  while (scenarios.length > 0) {
+    const scenario = scenarios.shift();
+    try {
+      console.log(await captureScenario(preview, scenario));
+    } catch (error) {
+      console.error(`Scenario "${scenario.name}" failed: ${error.message}`);
+      process.exitCode = 1;
+    }
   }
 }
+
+await Promise.all(Array.from({ length: CONCURRENCY }, captureRemainingScenarios));
 await preview.close();
