@@ -20,6 +20,7 @@ import { createFileSystem } from './src/services/device/createFileSystem';
 import { createHaptics } from './src/services/device/createHaptics';
 import { DatePicker } from './src/services/device/DatePicker';
 import { OptionPicker } from './src/services/device/OptionPicker';
+import { PanGestureView } from './src/services/device/PanGestureView';
 import { readLocale } from './src/services/device/readLocale';
 import { systemClock } from './src/services/device/systemClock';
 import { createPushGateway } from './src/services/reminders/createPushGateway';
@@ -37,7 +38,7 @@ const services = {
   storage: createAsyncStorage('landfall'),
 };
 
-const nativeComponents = { DatePicker, LinearGradient, OptionPicker, PagerView };
+const nativeComponents = { DatePicker, LinearGradient, OptionPicker, PagerView, PanGestureView };
 
 function PhoneRoot() {
   return (

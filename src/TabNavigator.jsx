@@ -1,17 +1,31 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Orbit from 'lucide-react-native/icons/orbit';
+import Route from 'lucide-react-native/icons/route';
 
 import { TabBar } from './pages/common/TabBar';
 import { renderWithErrorBoundary } from './pages/error/renderWithErrorBoundary';
 import { HomePage } from './pages/home/HomePage';
+import { InsightsPage } from './pages/insights/InsightsPage';
 import { LogPage } from './pages/log/LogPage';
+import { TimelinePage } from './pages/timeline/TimelinePage';
 
 const Tab = createBottomTabNavigator();
 
 const TAB_ROUTES = [
   { name: 'Home', getComponent: () => HomePage, options: { title: 'Bridge', tabBarIcon: Orbit } },
   { name: 'Log', getComponent: () => LogPage, options: { title: 'Log', tabBarIcon: NotebookPen } },
+  {
+    name: 'Timeline',
+    getComponent: () => TimelinePage,
+    options: { title: 'Journey', tabBarIcon: Route },
+  },
+  {
+    name: 'Insights',
+    getComponent: () => InsightsPage,
+    options: { title: 'Insights', tabBarIcon: ChartNoAxesColumn },
+  },
 ];
 
 function renderTabBar(props) {

@@ -1,11 +1,19 @@
+import { BASE_ROUTES } from './pages/base/routes';
+import { BEACON_ROUTES } from './pages/beacon/routes';
+import { DIAGNOSTICS_ROUTES } from './pages/diagnostics/routes';
+import { GAME_ROUTES } from './pages/games/routes';
 import { HELPLINE_ROUTES } from './pages/helplines/routes';
+import { IF_THEN_PLAN_ROUTES } from './pages/ifThenPlans/routes';
 import { LOG_ROUTES } from './pages/log/routes';
+import { MISSION_ROUTES } from './pages/mission/routes';
 import { ONBOARDING_ROUTES } from './pages/onboarding/routes';
 import { REASONS_ROUTES } from './pages/reasons/routes';
 import { RECOVERY_ROUTES } from './pages/recovery/routes';
+import { SAVINGS_GOAL_ROUTES } from './pages/savingsGoal/routes';
 import { SETTINGS_ROUTES } from './pages/settings/routes';
 import { SLIP_REVIEW_ROUTES } from './pages/slipReview/routes';
 import { SOS_ROUTES } from './pages/sos/routes';
+import { TAPER_ROUTES } from './pages/taper/routes';
 import { TabNavigator } from './TabNavigator';
 
 // A route holds the props of a Stack.Screen. With Metro's inline requires,
@@ -23,6 +31,14 @@ export const ROUTES_BY_MODE = {
     ...LOG_ROUTES,
     ...SLIP_REVIEW_ROUTES,
     ...REASONS_ROUTES,
+    ...TAPER_ROUTES,
+    ...MISSION_ROUTES,
+    ...BASE_ROUTES,
+    ...SAVINGS_GOAL_ROUTES,
+    ...IF_THEN_PLAN_ROUTES,
+    ...DIAGNOSTICS_ROUTES,
+    ...GAME_ROUTES,
+    ...BEACON_ROUTES,
     ...SETTINGS_ROUTES,
   ],
 };

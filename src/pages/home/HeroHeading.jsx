@@ -7,6 +7,7 @@ import { IconButton } from '../../shared/components/IconButton';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { sizes, spacing } from '../../shared/theme';
+import { BeaconButton } from './BeaconButton';
 
 const MAX_FULL_SIZE_LENGTH = 'Day 365'.length;
 const MAX_SUFFIX_FONT_SCALE = 1.4;
@@ -35,6 +36,7 @@ export function HeroHeading({ overline, title, titleSuffix, description }) {
         <Text variant="label" style={styles.overline}>
           {overline}
         </Text>
+        <BeaconButton />
         <IconButton
           icon={Settings}
           label="Settings"

@@ -2,11 +2,19 @@ import { createStore } from 'zustand';
 
 import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
 import { createBackupSlice } from './backupSlice';
+import { createBadgeSlice } from './badgeSlice';
+import { createBeaconSlice } from './beaconSlice';
 import { createPersistence } from './createPersistence';
+import { createDiagnosticSlice } from './diagnosticSlice';
+import { createGameSlice } from './gameSlice';
+import { createInsightSlice } from './insightSlice';
 import { createLogSlice } from './logSlice';
+import { createMissionSlice } from './missionSlice';
 import { createProfileSlice } from './profileSlice';
+import { createSavingsGoalSlice } from './savingsGoalSlice';
 import { createSettingsSlice } from './settingsSlice';
 import { createSosSlice } from './sosSlice';
+import { createTaperSlice } from './taperSlice';
 import { createTriggerSlice } from './triggerSlice';
 
 export function createAppStore(services) {
@@ -36,6 +44,14 @@ export function createAppStore(services) {
       ...createLogSlice(sliceContext),
       ...createTriggerSlice(sliceContext),
       ...createSosSlice(sliceContext),
+      ...createTaperSlice(sliceContext),
+      ...createMissionSlice(sliceContext),
+      ...createSavingsGoalSlice(sliceContext),
+      ...createInsightSlice(sliceContext),
+      ...createDiagnosticSlice(sliceContext),
+      ...createGameSlice(sliceContext),
+      ...createBeaconSlice(sliceContext),
+      ...createBadgeSlice(sliceContext),
     };
   });
 }

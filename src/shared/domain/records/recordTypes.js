@@ -1,8 +1,16 @@
+import { BADGE_RECORD_TYPES } from './badgeRecords';
+import { BEACON_RECORD_TYPES } from './beaconRecords';
+import { DIAGNOSTIC_RECORD_TYPES } from './diagnosticRecords';
+import { GAME_RECORD_TYPES } from './gameRecords';
+import { INSIGHT_RECORD_TYPES } from './insightRecords';
 import { LOG_RECORD_TYPES } from './logRecords';
 import { MILESTONE_RECORD_TYPES } from './milestoneRecords';
+import { MISSION_RECORD_TYPES } from './missionRecords';
 import { PROFILE_RECORD_TYPES } from './profileRecords';
+import { SAVINGS_GOAL_RECORD_TYPES } from './savingsGoalRecords';
 import { SETTINGS_RECORD_TYPES } from './settingsRecords';
 import { SOS_RECORD_TYPES } from './sosRecords';
+import { TAPER_RECORD_TYPES } from './taperRecords';
 
 /** The format version of stored values and of backups. */
 export const FORMAT_VERSION = 1;
@@ -21,6 +29,14 @@ export const RECORD_TYPES = {
   ...LOG_RECORD_TYPES,
   ...SOS_RECORD_TYPES,
   ...MILESTONE_RECORD_TYPES,
+  ...TAPER_RECORD_TYPES,
+  ...MISSION_RECORD_TYPES,
+  ...SAVINGS_GOAL_RECORD_TYPES,
+  ...INSIGHT_RECORD_TYPES,
+  ...DIAGNOSTIC_RECORD_TYPES,
+  ...GAME_RECORD_TYPES,
+  ...BEACON_RECORD_TYPES,
+  ...BADGE_RECORD_TYPES,
 };
 
 export const DEFAULT_RECORDS = Object.fromEntries(

@@ -1,0 +1,1 @@
+export const IF_THEN_PLAN_ROUTES = [];

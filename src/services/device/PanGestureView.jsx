@@ -1,0 +1,3 @@
+export function PanGestureView() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function reconcileBadges(records) {
+  return records;
+}

@@ -1,0 +1,1 @@
+export const BADGE_RECORD_TYPES = {};

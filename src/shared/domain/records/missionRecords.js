@@ -1,0 +1,1 @@
+export const MISSION_RECORD_TYPES = {};

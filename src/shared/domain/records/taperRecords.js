@@ -1,0 +1,1 @@
+export const TAPER_RECORD_TYPES = {};

@@ -1,0 +1,3 @@
+export function reconcileTaper(records) {
+  return records;
+}
