@@ -1,1 +1,3 @@
-export const GAME_ROUTES = [];
+import { GamesPage } from './GamesPage';
+
+export const GAME_ROUTES = [{ name: 'Games', getComponent: () => GamesPage }];

@@ -1,3 +1,20 @@
-export function createGameSlice() {
-  return {};
+import { createSelector } from 'reselect';
+
+import { upsertSorted } from '../../shared/domain/arrays';
+import { summarizeGameScores } from '../../shared/domain/games/gameScores';
+
+/** `selectGameSummary(state, game)` returns `{ bestByLevel, clearedCount, starCount }`. */
+export const selectGameSummary = createSelector(
+  [state => state.records.gameScores, (state, game) => game],
+  summarizeGameScores,
+);
+
+export function createGameSlice({ services, updateRecords }) {
+  return {
+    saveGameScore: ({ game, level, score, starCount }) =>
+      updateRecords(({ gameScores }, now) => {
+        const gameScore = { id: services.generateId(), game, level, score, starCount, at: now };
+        return { gameScores: upsertSorted(gameScores, gameScore, 'at') };
+      }),
+  };
 }
