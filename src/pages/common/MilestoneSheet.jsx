@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet } from 'react-native';
 
-import { useProgressValue } from '../../services/store/progressHooks';
 import { Card } from '../../shared/components/Card';
 import { RowContent } from '../../shared/components/ListRow';
 import { ProgressBar } from '../../shared/components/ProgressBar';
@@ -11,10 +10,11 @@ import { SourceLink } from '../../shared/components/SourceLink';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
-import { isIntervalMilestone, listMilestones } from '../../shared/domain/milestones';
+import { isIntervalMilestone } from '../../shared/domain/milestones';
 import { formatRemainingTime } from '../../shared/format/remainingTime';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { colors } from '../../shared/theme';
+import { useMilestone } from './useMilestone';
 
 function MilestoneStatus({ milestone, now }) {
   const formatters = useFormatters();
@@ -44,10 +44,7 @@ function MilestoneStatus({ milestone, now }) {
 
 /** A milestone's description, source and live status. */
 export function MilestoneSheet({ milestoneId, onClose }) {
-  const { milestone, now } = useProgressValue((records, timestamp) => ({
-    milestone: listMilestones(records, timestamp).find(({ id }) => id === milestoneId),
-    now: timestamp,
-  }));
+  const { milestone, now } = useMilestone(milestoneId);
 
   return (
     <Sheet title={milestone.name} onClose={onClose}>

@@ -1,3 +1,38 @@
-export function TimelinePage() {
-  return null;
+import { StyleSheet } from 'react-native';
+
+import { PageHeading } from '../../shared/components/PageHeading';
+import { Screen } from '../../shared/components/Screen';
+import { SegmentedControl } from '../../shared/components/SegmentedControl';
+import { Stack } from '../../shared/components/Stack';
+import { sizes, spacing } from '../../shared/theme';
+import { BadgeList } from './badges/BadgeList';
+import { MilestoneList } from './milestones/MilestoneList';
+
+const SECTIONS = [
+  { value: 'milestones', label: 'Milestones', List: MilestoneList },
+  { value: 'badges', label: 'Badges', List: BadgeList },
+];
+
+/** The optional `section` param is the `value` of one of SECTIONS. */
+export function TimelinePage({ navigation, route }) {
+  const { value, List } =
+    SECTIONS.find(section => section.value === route.params?.section) ?? SECTIONS[0];
+
+  const header = (
+    <Stack gap="sm" style={styles.header}>
+      <PageHeading title="Journey" />
+      <SegmentedControl
+        label="Show"
+        options={SECTIONS}
+        value={value}
+        onChange={section => navigation.setParams({ section })}
+      />
+    </Stack>
+  );
+
+  return <Screen header={header} renderList={listProps => <List {...listProps} />} />;
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,54 @@
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import Lock from 'lucide-react-native/icons/lock';
+import Sparkle from 'lucide-react-native/icons/sparkle';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { Lander } from '../../shared/components/scene/Lander';
+import { applyOpacity, colors, gradients, radii } from '../../shared/theme';
+
+const VARIANTS = {
+  completed: { icon: Check, color: 'textOnPrimary', fill: 'primary', outline: 'primary' },
+  available: { icon: Sparkle, color: 'primary', fill: 'surface', outline: 'primary' },
+  locked: { icon: Lock, color: 'textPlaceholder', fill: 'surface', outline: 'track' },
+  upcoming: { icon: Flag, color: 'textPlaceholder', fill: 'surface', outline: 'track' },
+};
+
+export function PathMarker({ variant }) {
+  const { icon: Icon, color, fill, outline } = VARIANTS[variant];
+  return (
+    <View style={[styles.marker, { backgroundColor: colors[fill], borderColor: colors[outline] }]}>
+      <Icon size={15} color={colors[color]} strokeWidth={2.6} />
+    </View>
+  );
+}
+
+/** Marks the user's position on the path. */
+export function CurrentMarker() {
+  return (
+    <View style={[styles.marker, styles.current]}>
+      <Svg width={40} height={40}>
+        <Lander x={20} y={30} scale={0.42} hasFlame />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+  },
+  current: {
+    width: 48,
+    height: 48,
+    borderColor: colors.violet,
+    backgroundColor: gradients.mission[0],
+    boxShadow: `0 0 18px ${applyOpacity(colors.violet, 0.55)}`,
+  },
+});
