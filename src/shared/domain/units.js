@@ -9,6 +9,10 @@ export const NICOTINE_TYPES = Object.keys(UNITS_BY_NICOTINE_TYPE);
 export const UNITS = Object.values(UNITS_BY_NICOTINE_TYPE).flat();
 
 export const DEFAULT_PUFFS_PER_UNIT = { device: 600, ml: 300, puff: 1 };
+export const DEFAULT_POUCHES_PER_CAN = 20;
+
+/** The multiple to which a limit is rounded up, for each unit of a taper. */
+export const DOSE_INCREMENTS = { ml: 0.1, puff: 1, pouch: 1 };
 
 /** Returns the unit in which a slip is entered: puffs for every vape user. */
 export function getSlipUnit(profile) {

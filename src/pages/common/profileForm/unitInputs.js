@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK } from '../../../shared/domain/calendar';
+import { DEFAULT_POUCHES_PER_CAN } from '../../../shared/domain/units';
 
 const DAY = { name: 'day', dayCount: 1 };
 const WEEK = { name: 'week', dayCount: DAYS_PER_WEEK };
@@ -98,7 +99,7 @@ export const PRICE_INPUTS = {
   pouch: {
     packageName: 'can',
     sizeLabel: 'Pouches per can',
-    defaultSize: 20,
+    defaultSize: DEFAULT_POUCHES_PER_CAN,
     maximumSize: 500,
     priceBases: ['package', 'single'],
   },
