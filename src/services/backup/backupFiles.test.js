@@ -2,7 +2,6 @@ import { createTestServices } from '../../../test/createTestStore';
 import { buildBackupText } from '../../../test/factories/backups';
 import { NOW } from '../../../test/factories/time';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
-import { markAsDeviceOnly } from '../../../test/markAsDeviceOnly';
 import { exportRawValues, pickBackup } from './backupFiles';
 
 describe('pickBackup', () => {
@@ -59,10 +58,8 @@ describe('exportRawValues', () => {
 });
 
 describe('an isDeviceOnly record type', () => {
-  markAsDeviceOnly('settings');
-
   test('is omitted from a raw export', async () => {
-    const initialValues = { profile: '{', settings: '{"version":1}' };
+    const initialValues = { profile: '{', beaconDevice: '{"version":1}' };
     const services = await createTestServices({ storage: createFakeStorage({ initialValues }) });
 
     await exportRawValues(services);
