@@ -1,3 +1,62 @@
-export function FeatureLinks() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import Activity from 'lucide-react-native/icons/activity';
+import Check from 'lucide-react-native/icons/check';
+import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import { StyleSheet, View } from 'react-native';
+
+import { selectDiagnosticRuns } from '../../services/store/diagnosticSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Card } from '../../shared/components/Card';
+import { Row } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { findRunByDate } from '../../shared/domain/diagnostics';
+import { useToday } from '../../shared/hooks/useNow';
+import { colors, radii, sizes, spacing } from '../../shared/theme';
+
+/** `name` is both the label and the route. */
+function FeatureTile({ name, icon: Icon, isDoneToday = false }) {
+  const navigation = useNavigation();
+
+  return (
+    <Card
+      aria-label={isDoneToday ? `${name}, done today` : name}
+      gap="sm"
+      onPress={() => navigation.navigate(name)}
+      style={styles.tile}
+    >
+      <Icon size={sizes.icon} color={colors.primary} />
+      <Text variant="captionStrong">{name}</Text>
+      {isDoneToday && (
+        <View style={styles.doneMark}>
+          <Check size={12} strokeWidth={3.5} color={colors.textOnPrimary} />
+        </View>
+      )}
+    </Card>
+  );
 }
+
+export function FeatureLinks() {
+  const today = useToday();
+  const hasRunToday = findRunByDate(useAppStore(selectDiagnosticRuns), today) !== undefined;
+
+  return (
+    <Row wrap align="stretch">
+      <FeatureTile name="Base" icon={SatelliteDish} />
+      <FeatureTile name="Diagnostics" icon={Activity} isDoneToday={hasRunToday} />
+      <FeatureTile name="Games" icon={Gamepad2} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minWidth: '28%', alignItems: 'center', paddingHorizontal: spacing.sm },
+  doneMark: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    padding: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+});

@@ -1,3 +1,17 @@
-export function createDiagnosticSlice() {
-  return {};
+import { upsertSorted } from '../../shared/domain/arrays';
+import { findRunByDate } from '../../shared/domain/diagnostics';
+
+/** Returns the counted runs, oldest first. */
+export const selectDiagnosticRuns = state => state.records.diagnosticRuns;
+
+export function createDiagnosticSlice({ updateRecords }) {
+  return {
+    /** Stores `run` unless its date already has a counted run. */
+    saveDiagnosticRun: run =>
+      updateRecords(({ diagnosticRuns }) => ({
+        diagnosticRuns: findRunByDate(diagnosticRuns, run.date)
+          ? diagnosticRuns
+          : upsertSorted(diagnosticRuns, run, 'completedAt'),
+      })),
+  };
 }

@@ -42,7 +42,7 @@ export const BASE_MODULES = [
     id: 'energy-grid',
     name: 'Energy Grid',
     icon: 'zap',
-    color: 'text',
+    color: 'lime',
     unlockDays: [8, 25, 48, 125, 330],
   },
 ];

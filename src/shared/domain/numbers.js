@@ -1,3 +1,13 @@
 export function clampNumber(value, minimum, maximum) {
   return Math.min(maximum, Math.max(minimum, value));
 }
+
+export function calculateMean(values) {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+export function calculateMedian(values) {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  const middleIndex = (sortedValues.length - 1) / 2;
+  return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
+}

@@ -22,6 +22,7 @@ export const colors = {
   violet: '#B39DFF',
   rose: '#FF8FA0',
   blue: '#7CC4FF',
+  lime: '#BEF264',
 };
 
 export const gradients = {

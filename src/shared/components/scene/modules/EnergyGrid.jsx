@@ -48,8 +48,8 @@ export function EnergyGrid({ level, color }) {
           key={x}
           d={ROTOR_PATH}
           transform={`translate(${x} ${y}) rotate(${rotation}) scale(${scale})`}
-          fill={color}
-          stroke={color}
+          fill={PALETTE.hull}
+          stroke={PALETTE.hull}
         />
       ))}
       <Path
