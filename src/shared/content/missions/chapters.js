@@ -1,0 +1,114 @@
+export const CHAPTERS = [
+  {
+    id: 'preparation',
+    title: 'Approach',
+    story:
+      'You have lived aboard the carrier for a long time, on its schedule and at its prices. Below you is a planet where one night lasts a year, and an empty outpost that could be made to work. You start packing the lander.',
+    firstDay: -20,
+    lastDay: 0,
+  },
+  {
+    id: 'chapter-1',
+    title: 'Landfall',
+    story:
+      'The outpost is dark, and the carrier’s recall signal sounds every time it passes overhead. You find a penciled logbook, an envelope of seeds and a three-wheeled rover with SPARE stenciled on its side. First you need heat.',
+    firstDay: 1,
+    lastDay: 30,
+  },
+  {
+    id: 'chapter-2',
+    title: 'Repairs',
+    story:
+      'The emergency is over and everything rattles. With Spare squeaking along behind you and the last keeper’s logbook for a guide, you go room by room, turning a shelter into somewhere to live.',
+    firstDay: 31,
+    lastDay: 60,
+  },
+  {
+    id: 'chapter-3',
+    title: 'First Light',
+    story:
+      'With the rattles fixed, it’s quiet enough to hear yourself think. You take to sitting in the radio room, learning the recall signal’s habits. Outside, a gray line is forming along the ridge.',
+    firstDay: 61,
+    lastDay: 90,
+  },
+  {
+    id: 'chapter-4',
+    title: 'The Valley',
+    story:
+      'There is just enough light to travel by. The keeper left half a map, and you mean to finish it. Everything you learned indoors now has to work a long way from the airlock.',
+    firstDay: 91,
+    lastDay: 120,
+  },
+  {
+    id: 'chapter-5',
+    title: 'The River',
+    story:
+      'The base has run on batteries since you landed. The river you found could power it for good, if someone dug out the old turbine. It will be a month of ordinary work and careful accounts.',
+    firstDay: 121,
+    lastDay: 150,
+  },
+  {
+    id: 'chapter-6',
+    title: 'The Greenhouse',
+    story:
+      'For the first time you have more power than you need. You run a cable to the greenhouse, carry in your one seedling and sow the rest of the envelope. Some of it will be food, and some is only there to smell good.',
+    firstDay: 151,
+    lastDay: 180,
+  },
+  {
+    id: 'chapter-7',
+    title: 'Storm Season',
+    story:
+      'The coming day warms the air beyond the ridge, and the wind arrives ahead of it. Some things are going to break. You bolt the shutters and decide what has to stay lit.',
+    firstDay: 181,
+    lastDay: 210,
+  },
+  {
+    id: 'chapter-8',
+    title: 'The Long Calm',
+    story:
+      'Every gauge reads normal, week after week. You begin skipping your rounds, and the carrier starts to look rather pretty up there. Only Spare keeps checking the seals.',
+    firstDay: 211,
+    lastDay: 240,
+  },
+  {
+    id: 'chapter-9',
+    title: 'Other Ships',
+    story:
+      'Someone saw your lamp through the storms. Landers come down one after another, full of tired people with their own ways of doing things. One of them seems to know where everything is.',
+    firstDay: 241,
+    lastDay: 270,
+  },
+  {
+    id: 'chapter-10',
+    title: 'The Settlement',
+    story:
+      'Paths have worn themselves between the landers, and people are asking what this place is called. Staying alive takes very little of the day now. You get to decide what the rest is for.',
+    firstDay: 271,
+    lastDay: 300,
+  },
+  {
+    id: 'chapter-11',
+    title: 'The High Pass',
+    story:
+      'Sunlight has touched the top of the ridge. You and the keeper set out to put a solar panel there, with Spare hauling cable. From that height you should be able to see years of country.',
+    firstDay: 301,
+    lastDay: 330,
+  },
+  {
+    id: 'chapter-12',
+    title: 'Morning',
+    story:
+      'The light comes a little farther down the valley wall each day. The logbook has a few blank pages left, and the keeper has handed you the pencil. You write down what you know.',
+    firstDay: 331,
+    lastDay: 365,
+  },
+  {
+    id: 'maintenance',
+    title: 'Daylight',
+    story:
+      'The sun is up and the pear tree is in the ground. Once a week you walk the rounds with Spare, tighten whatever has worked loose and get on with living here.',
+    firstDay: 366,
+    lastDay: 723,
+  },
+];
