@@ -1,3 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+
+import { selectActiveGoal } from '../../services/store/savingsGoalSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Card } from '../../shared/components/Card';
+import { RowContent } from '../../shared/components/ListRow';
+import { ProgressBar } from '../../shared/components/ProgressBar';
+import { Text } from '../../shared/components/Text';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { colors } from '../../shared/theme';
+import { useGoalProgress } from '../common/savingsGoal/useGoalProgress';
+
+function GoalRow({ icon = PiggyBank, title, description }) {
+  return (
+    <RowContent icon={icon} iconColor="amber" title={title} description={description}>
+      <ChevronRight size={18} color={colors.textSecondary} />
+    </RowContent>
+  );
+}
+
+function GoalSummary({ goal }) {
+  const { name, price, currency } = goal;
+  const { status, fraction, savedAmount, expectedDate } = useGoalProgress(goal);
+  const { formatDate, formatMoney } = useFormatters();
+  const priceText = formatMoney(price, currency);
+
+  if (status === 'currencyMismatch') {
+    return <GoalRow title={name} description="Price it in your new currency" />;
+  }
+  if (status === 'reached') {
+    return <GoalRow icon={PartyPopper} title={name} description={`Goal reached · ${priceText}`} />;
+  }
+  return (
+    <>
+      <GoalRow title={name} description={`${formatMoney(savedAmount, currency)} of ${priceText}`} />
+      <ProgressBar fraction={fraction} color="amber" />
+      {expectedDate !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {`Expected ${formatDate(expectedDate, 'medium')}`}
+        </Text>
+      )}
+    </>
+  );
+}
+
 export function SavingsGoalCard() {
-  return null;
+  const navigation = useNavigation();
+  const goal = useAppStore(selectActiveGoal);
+
+  return (
+    <Card onPress={() => navigation.navigate('SavingsGoal')}>
+      {goal ? (
+        <GoalSummary goal={goal} />
+      ) : (
+        <GoalRow title="Set a savings goal" description="Give the money a purpose" />
+      )}
+    </Card>
+  );
 }

@@ -1,1 +1,3 @@
-export const SAVINGS_GOAL_ROUTES = [];
+import { SavingsGoalPage } from './SavingsGoalPage';
+
+export const SAVINGS_GOAL_ROUTES = [{ name: 'SavingsGoal', getComponent: () => SavingsGoalPage }];

@@ -1,0 +1,34 @@
+import Check from 'lucide-react-native/icons/check';
+
+import { selectSavingsGoals } from '../../services/store/savingsGoalSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { ListGroup } from '../../shared/components/ListGroup';
+import { ListRow } from '../../shared/components/ListRow';
+import { Section } from '../../shared/components/Section';
+import { toLocalDate } from '../../shared/domain/calendar';
+import { listCompletedGoals } from '../../shared/domain/savingsGoals';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+
+export function CompletedGoals() {
+  const goals = listCompletedGoals(useAppStore(selectSavingsGoals)).reverse();
+  const { formatDate, formatMoney } = useFormatters();
+
+  if (goals.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Already reached">
+      <ListGroup>
+        {goals.map(({ id, name, price, currency, completedAt }) => (
+          <ListRow
+            key={id}
+            icon={Check}
+            iconColor="amber"
+            title={name}
+            description={`${formatMoney(price, currency)} · ${formatDate(toLocalDate(completedAt), 'month')}`}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import { Stack } from '../../shared/components/Stack';
+import { Stat, StatGroup } from '../../shared/components/StatGroup';
+import { Text } from '../../shared/components/Text';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useGoalProgress } from '../common/savingsGoal/useGoalProgress';
+import { GoalForecast } from './GoalForecast';
+import { GoalPlanet } from './GoalPlanet';
+
+// Rounding must not display 100% before the goal is reached.
+const MAX_PENDING_FRACTION = 0.99;
+
+export function GoalDetails({ goal }) {
+  const progress = useGoalProgress(goal);
+  const { formatMoney, formatPercent } = useFormatters();
+  const { status, fraction, savedAmount, remainingAmount } = progress;
+
+  return (
+    <>
+      <Stack gap="xs">
+        <GoalPlanet fraction={fraction} />
+        <Text variant="label" color="amber" align="center">
+          {status === 'reached' ? 'Goal reached' : 'Saving for'}
+        </Text>
+        <Text role="heading" variant="title" align="center">
+          {goal.name}
+        </Text>
+        <Text variant="headline" color="textSecondary" align="center">
+          {formatMoney(goal.price, goal.currency)}
+        </Text>
+      </Stack>
+      {remainingAmount > 0 && (
+        <StatGroup>
+          <Stat value={formatMoney(savedAmount, goal.currency)} label="saved" color="amber" />
+          <Stat value={formatPercent(Math.min(fraction, MAX_PENDING_FRACTION))} label="there" />
+          <Stat value={formatMoney(remainingAmount, goal.currency)} label="to go" />
+        </StatGroup>
+      )}
+      <GoalForecast progress={progress} />
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import Trash from 'lucide-react-native/icons/trash';
+import * as v from 'valibot';
+
+import { selectProfile } from '../../services/store/profileSlice';
+import { useProgressValue } from '../../services/store/progressHooks';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { FormSheet } from '../../shared/components/FormSheet';
+import { NumberField, TextField } from '../../shared/components/TextField';
+import { useToast } from '../../shared/components/Toast';
+import { MAX_GOAL_NAME_LENGTH } from '../../shared/domain/records/savingsGoalRecords';
+import { calculateYearlySavings } from '../../shared/domain/savings';
+import { createNumberInputSchema, createTextInputSchema } from '../../shared/format/inputSchemas';
+import { toDecimalText } from '../../shared/format/parseDecimal';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+
+const MAX_PRICE = 1_000_000_000;
+const MONTHS_PER_YEAR = 12;
+
+const GoalFormSchema = v.object({
+  name: createTextInputSchema({
+    maxLength: MAX_GOAL_NAME_LENGTH,
+    emptyMessage: 'Give your goal a name.',
+  }),
+  price: createNumberInputSchema({
+    emptyMessage: 'Enter what it costs.',
+    minimum: 1,
+    maximum: MAX_PRICE,
+  }),
+});
+
+function RemoveGoalButton({ goal, onRemoved }) {
+  const deleteSavingsGoal = useAppStore(state => state.deleteSavingsGoal);
+  const restoreSavingsGoal = useAppStore(state => state.restoreSavingsGoal);
+  const showToast = useToast();
+
+  const [removeGoal, isRemoving] = useAsyncAction(async () => {
+    const result = await deleteSavingsGoal(goal.id);
+    if (result.ok) {
+      onRemoved();
+      showToast({
+        message: 'Goal removed',
+        actionLabel: 'Undo',
+        onAction: () => restoreSavingsGoal(goal),
+      });
+    }
+  });
+
+  return (
+    <Button
+      label="Remove goal"
+      icon={Trash}
+      variant="destructive"
+      isCompact
+      isLoading={isRemoving}
+      onPress={removeGoal}
+    />
+  );
+}
+
+/** Edits or removes `goal`. Without `goal` it starts a new one. */
+export function GoalSheet({ goal, onClose }) {
+  const currency = useAppStore(state => selectProfile(state).currency);
+  const startSavingsGoal = useAppStore(state => state.startSavingsGoal);
+  const updateSavingsGoal = useAppStore(state => state.updateSavingsGoal);
+  const monthlySavings = useProgressValue(calculateYearlySavings) / MONTHS_PER_YEAR;
+  const { formatWholeMoney } = useFormatters();
+  const form = useSchemaForm({
+    schema: GoalFormSchema,
+    defaultValues: {
+      name: goal?.name ?? '',
+      price: goal?.currency === currency ? toDecimalText(goal.price) : '',
+    },
+  });
+  const savingsHint = `Quitting saves you about ${formatWholeMoney(monthlySavings, currency)} a month.`;
+
+  async function saveGoal(fields) {
+    const result = await (goal ? updateSavingsGoal(goal.id, fields) : startSavingsGoal(fields));
+    if (result.ok) {
+      onClose();
+    }
+  }
+
+  // A second `startSavingsGoal` from a double tap would complete the goal that the first created.
+  const [handleSubmit] = useAsyncAction(saveGoal);
+
+  return (
+    <FormSheet
+      form={form}
+      title={goal ? 'Edit goal' : 'New goal'}
+      submitLabel="Save goal"
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label="What are you saving for?"
+        placeholder="A weekend away"
+        characterLimit={MAX_GOAL_NAME_LENGTH}
+        autoFocus={!goal}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('price')}
+      />
+      <NumberField
+        control={form.control}
+        name="price"
+        label="Price"
+        suffix={currency}
+        hint={monthlySavings > 0 ? savingsHint : undefined}
+      />
+      {goal && <RemoveGoalButton goal={goal} onRemoved={onClose} />}
+    </FormSheet>
+  );
+}

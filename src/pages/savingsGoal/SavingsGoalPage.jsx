@@ -1,0 +1,60 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+
+import { selectActiveGoal } from '../../services/store/savingsGoalSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { useGoalProgress } from '../common/savingsGoal/useGoalProgress';
+import { CompletedGoals } from './CompletedGoals';
+import { GoalDetails } from './GoalDetails';
+import { GoalPlanet } from './GoalPlanet';
+import { GoalSheet } from './GoalSheet';
+
+function GoalButtons({ goal, onEdit, onCreate }) {
+  const { status } = useGoalProgress(goal);
+
+  if (status !== 'reached') {
+    return <Button label="Edit goal" icon={Pencil} variant="secondary" onPress={onEdit} />;
+  }
+  return (
+    <>
+      <Button label="Set the next goal" onPress={onCreate} />
+      <Button label="Edit goal" variant="text" onPress={onEdit} />
+    </>
+  );
+}
+
+export function SavingsGoalPage() {
+  const goal = useAppStore(selectActiveGoal);
+  const [sheetProps, setSheetProps] = useState(null);
+  const openNewGoal = () => setSheetProps({});
+
+  return (
+    <Screen
+      glow="violet"
+      header={<ScreenHeader title="Savings goal" />}
+      footer={
+        goal ? (
+          <GoalButtons goal={goal} onEdit={() => setSheetProps({ goal })} onCreate={openNewGoal} />
+        ) : (
+          <Button label="Set a goal" onPress={openNewGoal} />
+        )
+      }
+    >
+      {goal ? (
+        <GoalDetails goal={goal} />
+      ) : (
+        <EmptyState
+          illustration={<GoalPlanet fraction={0.25} />}
+          title="What’s the money for?"
+          message="Name something you want. What you no longer spend on nicotine fills it up, and you’ll see the date it’s paid for."
+        />
+      )}
+      <CompletedGoals />
+      {sheetProps && <GoalSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
+    </Screen>
+  );
+}

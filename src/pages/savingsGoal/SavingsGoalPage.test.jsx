@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../../../test/factories/records';
+import { buildSavingsGoal } from '../../../test/factories/savingsGoals';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { renderApp } from '../../../test/renderApp';
+import { enterText, pressButton } from '../../../test/userActions';
+
+/** The user has saved 50, at 5 a day. */
+async function openGoalPage({ savingsGoals = [], currency = 'USD' } = {}) {
+  const profile = buildProfile({ quitAt: getTimestampDaysAgo(10), currency });
+  const app = await renderApp({ records: { profile, savingsGoals } });
+  await pressButton(/^(Set a savings goal|A new bike)/);
+  return { ...app, readGoals: async () => (await app.readRecords()).savingsGoals };
+}
+
+async function submitGoal(buttonName, { name = 'Headphones', price }) {
+  await pressButton(buttonName);
+  await enterText('What are you saving for?', name);
+  await enterText('Price', price);
+  await pressButton('Save goal');
+}
+
+async function removeGoal() {
+  await pressButton('Edit goal');
+  await pressButton('Remove goal');
+}
+
+test('saves a goal typed with spaces and a decimal comma', async () => {
+  const app = await openGoalPage();
+
+  await submitGoal('Set a goal', { name: ' Headphones ', price: '$99,50' });
+
+  expect(await app.readGoals()).toMatchObject([
+    { name: 'Headphones', price: 99.5, currency: 'USD' },
+  ]);
+});
+
+test('shows the expected date', async () => {
+  await openGoalPage({ savingsGoals: [buildSavingsGoal()] });
+
+  expect(screen.getByText('February 7, 2027')).toBeOnTheScreen();
+});
+
+test('rejects a price of 0 at the field', async () => {
+  await openGoalPage();
+
+  await submitGoal('Set a goal', { price: '0' });
+
+  expect(screen.getByRole('alert', { name: 'Enter at least 1.' })).toBeOnTheScreen();
+});
+
+test('keeps the input after a failed save', async () => {
+  const app = await openGoalPage();
+  app.services.storage.failWrites();
+
+  await submitGoal('Set a goal', { price: '80' });
+
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('80');
+});
+
+test('carries the surplus of a reached goal over to the next', async () => {
+  await openGoalPage({ savingsGoals: [buildSavingsGoal({ price: 30 })] });
+
+  await submitGoal('Set the next goal', { price: '80' });
+
+  expect(screen.getByLabelText('$20.00 saved')).toBeOnTheScreen();
+});
+
+test('does not offer a next goal before the active one is reached', async () => {
+  await openGoalPage({ savingsGoals: [buildSavingsGoal()] });
+
+  expect(screen.queryByRole('button', { name: 'Set the next goal' })).not.toBeOnTheScreen();
+});
+
+test('does not prefill a price in another currency', async () => {
+  await openGoalPage({ savingsGoals: [buildSavingsGoal()], currency: 'SEK' });
+
+  await pressButton('Edit goal');
+
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('');
+});
+
+test('stores an edited goal in the current currency', async () => {
+  const app = await openGoalPage({ savingsGoals: [buildSavingsGoal()], currency: 'SEK' });
+
+  await submitGoal('Edit goal', { price: '2000' });
+
+  expect(await app.readGoals()).toMatchObject([{ price: 2000, currency: 'SEK' }]);
+});
+
+test('removes the goal', async () => {
+  const app = await openGoalPage({ savingsGoals: [buildSavingsGoal()] });
+
+  await removeGoal();
+
+  expect(await app.readGoals()).toEqual([]);
+});
+
+test('restores a removed goal on undo', async () => {
+  const goal = buildSavingsGoal();
+  const app = await openGoalPage({ savingsGoals: [goal] });
+  await removeGoal();
+
+  await pressButton('Undo');
+
+  expect(await app.readGoals()).toEqual([goal]);
+});
