@@ -18,3 +18,8 @@ export const VITE_CONFIG = {
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS } } },
 };
+
+/** Returns the Vite `proxy` option that serves `beaconUrl` at /beacon. */
+export function createBeaconProxy(beaconUrl) {
+  return { '/beacon/': { target: beaconUrl, rewrite: path => path.replace('/beacon', '') } };
+}

@@ -5,7 +5,9 @@ import path from 'node:path';
 import { chromium } from 'playwright-core';
 import { build, preview } from 'vite';
 
-import { VITE_CONFIG } from '../viteConfig.mjs';
+import { HIGH_LIMITS } from '../beacon/highLimits.mjs';
+import { startFakeServer } from '../beacon/startFakeServer.mjs';
+import { createBeaconProxy, VITE_CONFIG } from '../viteConfig.mjs';
 import { createAppDriver } from './createAppDriver.mjs';
 import { findChromium } from './findChromium.mjs';
 
@@ -19,18 +21,27 @@ const DEFAULT_CONTEXT_OPTIONS = {
   reducedMotion: 'reduce',
 };
 
-/** Builds the preview, serves it on a free loopback port and starts Chromium. */
-export async function launchPreview() {
+/** The time that the fixtures set on the app's clock. */
+const FIXTURE_CLOCK = { getTimestamp: () => Date.parse('2027-01-08T20:00:00Z') };
+
+/**
+ * Builds the preview, serves it on a free loopback port and starts Chromium. /beacon leads to the
+ * server at `beaconUrl`, by default a fake one with sample signals.
+ */
+export async function launchPreview({ beaconUrl } = {}) {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'landfall-preview-'));
   const config = {
     ...VITE_CONFIG,
     logLevel: 'error',
     build: { outDir: outputDirectory, minify: false, reportCompressedSize: false },
-    preview: { host: '127.0.0.1', port: 0 },
   };
   const executablePath = findChromium();
   await build(config);
-  const server = await preview(config);
+  const fakeBeacon = beaconUrl
+    ? null
+    : await startFakeServer({ clock: FIXTURE_CLOCK, environment: HIGH_LIMITS });
+  const proxy = createBeaconProxy(beaconUrl ?? fakeBeacon.url);
+  const server = await preview({ ...config, preview: { host: '127.0.0.1', port: 0, proxy } });
   const browser = await chromium.launch({ executablePath, args: CHROMIUM_ARGS });
 
   return {
@@ -48,6 +59,7 @@ export async function launchPreview() {
     async close() {
       await browser.close();
       await server.close();
+      await fakeBeacon?.close();
       await rm(outputDirectory, { recursive: true });
     },
   };
