@@ -16,9 +16,10 @@ export async function startServer(config) {
   const repository = createPostgresRepository(database);
   const app = await buildApp({ ...config, repository, clock });
 
+  let isClosing = false;
   // Without this, a request in progress at shutdown leaves a keep-alive connection that delays it.
   app.addHook('onSend', async (request, reply) => {
-    if (!app.server.listening) {
+    if (isClosing) {
       reply.header('Connection', 'close');
     }
   });
@@ -37,6 +38,8 @@ export async function startServer(config) {
 
     /** Stops listening, waits for the requests in progress and closes the connection pool. */
     async close() {
+      isClosing = true;
+      app.log.info('shutting down');
       clearInterval(cleanupTimer);
       await app.close();
       await database.close();

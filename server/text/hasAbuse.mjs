@@ -10,7 +10,7 @@ import {
 const ALLOWED_WORD =
   /^(anal|arse|ass|bastard|bitch|bollocks|boob|cum|dick|fag|fuck|piss|prick|sex|shit|tit|turd)$/;
 
-/** Harmless phrases that contain a refused word. */
+/** Harmless phrases that contain a refused word. The last three are Scandinavian for "quit". */
 const ALLOWED_PHRASES = [
   'chink in',
   'chink of',
@@ -19,6 +19,9 @@ const ALLOWED_PHRASES = [
   'cockpit',
   'rapeseed',
   'retardant',
+  'slut med',
+  'sluta',
+  'slutte',
 ];
 
 const INTENSIFIERS = '((all|just|such|so|a|an|total|little|fucking|stupid|pathetic) )*';
@@ -32,7 +35,7 @@ const HARASSMENT_PATTERNS = [
   `\\b(you'?re|you are|u r|ur) ${INTENSIFIERS}(${INSULT}(e?s)?|pathetic|worthless)\\b`,
   `\\b(you|u) ((fucking|stupid|little) )*(${INSULT}|idiots|losers|morons)\\b`,
   `\\b(fuck|screw) (you|u|yourself)\\b${NOT_ADDRESSED_TO_PRODUCT}`,
-  "(?<!(n'?t|not|to|slowly) )\\b(kill|hang) (your|ur) ?sel(f|ves)\\b",
+  "(?<!(n'?t|not|(pay|paying) to|slowly) )\\b(kill|hang) (your|ur) ?sel(f|ves)\\b",
   "\\bi('ll| will|'m gonna|'m going to) (kill|hurt) (you|u)\\b",
   '\\b(kys|go die|(hope you( all)?|you should) (die|get cancer))\\b',
   '\\bsuck my dick\\b',

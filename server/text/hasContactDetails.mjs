@@ -12,7 +12,7 @@ const ADDRESS_PATTERNS = [
 /** Dates, time ranges and prices, which can have as many digits as a phone number. */
 const OTHER_NUMBER_PATTERNS = [
   /\b(19|20)\d\d([-./])\d\d?\2\d\d?\b/g,
-  /\b\d\d?([-./])\d\d?\1(19|20)?\d\d\b(?!\1\d)/g,
+  /(?<!\d[-./])\b\d\d?([-./])\d\d?\1(19|20)?\d\d\b(?!\1\d)/g,
   /\b[0-2]\d\.?[0-5]\d ?- ?[0-2]\d\.?[0-5]\d\b/g,
   /\p{Currency_Symbol} ?[\d.,]+/gu,
 ];
@@ -20,7 +20,7 @@ const OTHER_NUMBER_PATTERNS = [
 const PHONE_NUMBER_PATTERNS = [
   /\d{8}/, // 5555550142
   /\+\d([ ().-]{0,2}\d){7}/, // +44 7700 900123
-  /(?<![\d.,:]|\d )0[1-9]([ ().-]{0,2}\d){7}/, // 07700 900123
+  /(?<![\d.,:])0[1-9]([ ().-]{0,2}\d){7}/, // 07700 900123
   /\b\d{3}[ ).-]{1,2}\d{3}[ .-]?\d{4}\b/, // (555) 555-0142
   /\b\d{3}-\d{4}(?<!00)\b/, // 555-0142, but not the range 600-1000
   /\b(\d[ .-]){9}\d\b/, // 5 5 5 5 5 5 0 1 4 2

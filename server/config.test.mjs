@@ -1,0 +1,26 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { readConfig } from './config.mjs';
+
+const DATABASE_URL = 'postgresql:///beacon';
+
+test('applies the documented defaults', () => {
+  assert.deepEqual(readConfig({ DATABASE_URL }), {
+    databaseUrl: DATABASE_URL,
+    databasePoolSize: 10,
+    host: '127.0.0.1',
+    port: 8080,
+    logLevel: 'info',
+    trustedProxies: false,
+    limits: { postsPerHour: 5, flagsPerHour: 20, registrationsPerHour: 60, bodyBytes: 4096 },
+  });
+});
+
+for (const value of ['five', '0', '-1', '2.5']) {
+  test(`rejects POSTS_PER_HOUR=${value}`, () => {
+    assert.throws(() => readConfig({ DATABASE_URL, POSTS_PER_HOUR: value }), {
+      message: `POSTS_PER_HOUR must be an integer of at least 1, received "${value}"`,
+    });
+  });
+}
