@@ -23,3 +23,26 @@ export function upsertSorted(items, item, sortKey) {
   nextItems.splice(previousIndex + 1, 0, item);
   return nextItems;
 }
+
+/**
+ * Returns the index of the first item whose `sortKey` is at least `minimum`, or `items.length`, by
+ * binary search. `items` must be in ascending order by `sortKey`.
+ */
+export function findLowerBound(items, sortKey, minimum) {
+  let startIndex = 0;
+  let endIndex = items.length;
+  while (startIndex < endIndex) {
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    if (items[middleIndex][sortKey] < minimum) {
+      startIndex = middleIndex + 1;
+    } else {
+      endIndex = middleIndex;
+    }
+  }
+  return startIndex;
+}
+
+/** Returns the indexes of `values`, that of the largest value first. Ties keep their order. */
+export function rankIndexes(values) {
+  return createRange(values.length).sort((first, second) => values[second] - values[first]);
+}

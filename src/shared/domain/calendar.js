@@ -7,8 +7,11 @@ export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
+export const HOURS_PER_DAY = 24;
 export const DAYS_PER_WEEK = 7;
 export const DAYS_PER_YEAR = 365;
+
+const SATURDAY_INDEX = 5;
 
 /** Returns the device time zone's offset at `timestamp`, positive east of UTC. */
 export function getUtcOffsetMinutes(timestamp) {
@@ -23,6 +26,24 @@ export function toWallClockMs(timestamp, utcOffsetMinutes = getUtcOffsetMinutes(
 
 export function toEpochDay(timestamp, utcOffsetMinutes) {
   return Math.floor(toWallClockMs(timestamp, utcOffsetMinutes) / MS_PER_DAY);
+}
+
+/** Returns the wall-clock hours since the start of 1970-01-01. */
+export function toEpochHour(timestamp, utcOffsetMinutes) {
+  return Math.floor(toWallClockMs(timestamp, utcOffsetMinutes) / MS_PER_HOUR);
+}
+
+export function convertEpochHourToDay(epochHour) {
+  return Math.floor(epochHour / HOURS_PER_DAY);
+}
+
+/** Returns 0 for Monday to 6 for Sunday. Epoch day 0 is a Thursday. */
+export function getWeekdayIndex(epochDay) {
+  return (epochDay + 3) % DAYS_PER_WEEK;
+}
+
+export function isWeekend(epochDay) {
+  return getWeekdayIndex(epochDay) >= SATURDAY_INDEX;
 }
 
 export function convertEpochDayToDate(epochDay) {

@@ -1,4 +1,5 @@
 import { MS_PER_DAY } from './calendar';
+import { listCravingEvents, sliceRecordsFrom } from './cravingEvents';
 import { findBestProtocol, rankProtocols } from './protocolStatistics';
 import { countTriggers } from './triggers';
 
@@ -30,22 +31,10 @@ export function listProtocolsForTrigger({ protocols, pinnedProtocols }, triggerI
   );
 }
 
-function sliceFromTimestamp(records, timestampField, startTimestamp) {
-  return records.slice(
-    records.findLastIndex(record => record[timestampField] < startTimestamp) + 1,
-  );
-}
-
-/** Returns the result of `countTriggers` for the entries and sessions of RECENT_TRIGGER_DAYS. */
-export function countRecentTriggers({ logEntries, sosSessions }, now) {
-  const startTimestamp = now - RECENT_TRIGGER_DAYS * MS_PER_DAY;
-  const entries = sliceFromTimestamp(logEntries, 'at', startTimestamp);
-  // A slipped session shares its ID with its slip entry, and the two are one event.
-  const entryIds = new Set(entries.map(entry => entry.id));
-  const sessions = sliceFromTimestamp(sosSessions, 'startedAt', startTimestamp).filter(
-    session => !entryIds.has(session.id),
-  );
-  return countTriggers([...entries, ...sessions]);
+/** Returns the result of `countTriggers` for the craving events of RECENT_TRIGGER_DAYS. */
+export function countRecentTriggers(records, now) {
+  const recentRecords = sliceRecordsFrom(records, now - RECENT_TRIGGER_DAYS * MS_PER_DAY);
+  return countTriggers(listCravingEvents(recentRecords));
 }
 
 /** Chooses a protocol for a user who names none. A trigger that no protocol lists is skipped. */

@@ -1,6 +1,6 @@
 import { sumBy } from './arrays';
 
-const MIN_COMPLETED_COUNT_FOR_BEST = 3;
+export const MIN_COMPLETED_COUNT_FOR_BEST = 3;
 
 /**
  * Summarizes `sessions`. A session is completed when it passed or slipped. `successRate` is null

@@ -1,0 +1,30 @@
+import { convertDateToEpochDay } from './calendar';
+import { countEventsByHour, countEventsByWeekdayAndHour, findPeakPeriod } from './timeOfDay';
+
+function findPeakOfHours(hours) {
+  return findPeakPeriod(countEventsByHour(hours.map(hour => ({ hour }))));
+}
+
+test('a peak period can span midnight', () => {
+  expect(findPeakOfHours([12, 12, 23, 0, 1])).toMatchObject({
+    startHour: 23,
+    endHour: 2,
+    count: 3,
+  });
+});
+
+test('a peak period omits its empty hours', () => {
+  expect(findPeakOfHours([9, 9])).toMatchObject({ startHour: 9, endHour: 10 });
+});
+
+test('the peak period of no events is null', () => {
+  expect(findPeakOfHours([])).toBeNull();
+});
+
+test('Sunday is the last weekday row', () => {
+  const rows = countEventsByWeekdayAndHour([
+    { epochDay: convertDateToEpochDay('2027-01-03'), hour: 20 },
+  ]);
+
+  expect(rows.map(row => row[20])).toEqual([0, 0, 0, 0, 0, 0, 1]);
+});

@@ -1,0 +1,16 @@
+import { createDateFormatters } from './dateFormatters';
+import { formatHourRange } from './hourRange';
+
+test.each([
+  [15, 17, false, '3–5 pm'],
+  [11, 13, false, '11 am–1 pm'],
+  [22, 24, false, '10 pm–12 am'],
+  [15, 17, true, '15:00–17:00'],
+])(
+  'formats %i to %i with uses24HourClock %s as %s',
+  (startHour, endHour, uses24HourClock, expected) => {
+    const formatters = createDateFormatters({ countryCode: 'US', uses24HourClock });
+
+    expect(formatHourRange({ startHour, endHour }, formatters)).toBe(expected);
+  },
+);
