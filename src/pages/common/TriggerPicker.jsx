@@ -10,8 +10,11 @@ import { TriggerLabelSheet } from './TriggerLabelSheet';
 
 const COLLAPSED_TRIGGER_COUNT = 5;
 
-/** Selects any number of triggers. The most used come first; "More" shows the rest. */
-export function TriggerPicker({ selectedIds, onChange }) {
+/**
+ * Selects any number of triggers, or one if `isSingleChoice`. The most used come first; "More" shows
+ * the rest.
+ */
+export function TriggerPicker({ selectedIds, isSingleChoice = false, onChange }) {
   const triggers = useAppStore(selectTriggers);
   const labelsById = useAppStore(selectTriggerLabels);
   const addCustomTrigger = useAppStore(state => state.addCustomTrigger);
@@ -28,7 +31,7 @@ export function TriggerPicker({ selectedIds, onChange }) {
     const { ok, id } = await addCustomTrigger(label);
     if (ok) {
       setIsAddingTrigger(false);
-      onChange([...new Set([...selectedIds, id])]);
+      onChange(isSingleChoice ? [id] : [...new Set([...selectedIds, id])]);
     }
   }
 
@@ -37,9 +40,10 @@ export function TriggerPicker({ selectedIds, onChange }) {
       {visibleIds.map(id => (
         <Chip
           key={id}
+          role={isSingleChoice ? 'radio' : 'checkbox'}
           label={labelsById[id]}
           isSelected={selectedIds.includes(id)}
-          onPress={() => onChange(toggleItem(selectedIds, id))}
+          onPress={() => onChange(isSingleChoice ? [id] : toggleItem(selectedIds, id))}
         />
       ))}
       {isExpanded ? (

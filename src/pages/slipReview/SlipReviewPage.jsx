@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
-import { useWindowDimensions } from 'react-native';
 
 import { selectLogEntries } from '../../services/store/logSlice';
 import { useAppStore } from '../../services/store/StoreContext';
@@ -14,21 +13,21 @@ import { MEDICATION_NOTE } from '../../shared/content/medicationNote';
 import { findLogEntry } from '../../shared/domain/logEntries';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { TriggerPicker } from '../common/TriggerPicker';
 import { AdjustmentCard } from './AdjustmentCard';
+import { PlanPrompt } from './PlanPrompt';
 import { RetainedProgress } from './RetainedProgress';
 import { SlipDetails } from './SlipDetails';
 import { useAdjustment } from './useAdjustment';
 import { useSlipTriggers } from './useSlipTriggers';
 
-// In a shorter viewport, a fixed footer would hide the triggers and the adjustment that it confirms.
-const MIN_HEIGHT_FOR_FOOTER = 740;
 const HEADER = <ScreenHeader title="Course correction" leadingButton="close" />;
 
 function ReviewScreen({ entry }) {
   const navigation = useNavigation();
-  const { height, fontScale } = useWindowDimensions();
-  const isViewportShort = height / fontScale < MIN_HEIGHT_FOR_FOOTER;
+  // In a short viewport, a fixed footer would hide the triggers and the adjustment that it confirms.
+  const isViewportShort = useIsViewportShort();
   const { triggerIds, hasSaveFailed, saveTriggerIds } = useSlipTriggers(entry);
   const { adjustment, applyAdjustment } = useAdjustment(triggerIds);
   const { discardSheet, disableGuard } = useDiscardGuard(hasSaveFailed);
@@ -63,6 +62,7 @@ function ReviewScreen({ entry }) {
         <TriggerPicker selectedIds={triggerIds} onChange={saveTriggerIds} />
       </Section>
       <AdjustmentCard adjustment={adjustment} />
+      <PlanPrompt triggerId={triggerIds[0] ?? null} />
       <Notice message={MEDICATION_NOTE} />
       {isViewportShort && buttons}
       {discardSheet}

@@ -1,13 +1,17 @@
 import { StyleSheet } from 'react-native';
 
+import { selectPlansForProtocol } from '../../services/store/insightSlice';
+import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
 import { FadeIn } from '../../shared/components/FadeIn';
 import { Screen } from '../../shared/components/Screen';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { getTotalDurationMs } from '../../shared/domain/sosTimeline';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { useKeepAwake } from '../../shared/hooks/useKeepAwake';
 import { spacing } from '../../shared/theme';
+import { PlanReminder } from './PlanReminder';
 import { QuickRating } from './QuickRating';
 import { StepHeader } from './StepHeader';
 import { StepInstruction } from './StepInstruction';
@@ -37,6 +41,13 @@ export function StepScreen({
   onOpenProtocolList,
 }) {
   useKeepAwake();
+  const plans = useAppStore(state => selectPlansForProtocol(state, protocol));
+  const isViewportShort = useIsViewportShort();
+  // A reframe shows the user's reasons instead. A short viewport has room for a plan only in place
+  // of the action step's visual, which neither paces nor counts.
+  const hasRoomForPlan = isViewportShort ? step.type === 'action' : step.type !== 'reframe';
+  const isPlanVisible = plans.length > 0 && hasRoomForPlan;
+  const isVisualHidden = isPlanVisible && isViewportShort;
 
   return (
     <Screen
@@ -52,16 +63,18 @@ export function StepScreen({
       }
     >
       <ProgressLabel steps={protocol.steps} step={step} />
-      <FadeIn key={step.index} offsetY={0} style={styles.step}>
-        <StepVisual {...step} />
+      <FadeIn key={step.index} offsetY={0} style={[styles.step, isVisualHidden && styles.centered]}>
+        {!isVisualHidden && <StepVisual {...step} />}
         <StepInstruction step={step} />
         {step.type === 'breathing' && <QuickRating value={rating} onChange={onRate} />}
       </FadeIn>
+      {isPlanVisible && <PlanReminder plans={plans} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   progressLabel: { fontVariant: ['tabular-nums'] },
+  centered: { justifyContent: 'center' },
   step: { flexGrow: 1, gap: spacing.md },
 });

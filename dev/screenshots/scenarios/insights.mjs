@@ -1,0 +1,69 @@
+const fixture = 'insights-forecast';
+const FORECAST_TITLE = /^Cravings likely/;
+
+const openInsights = app => app.pressTab('Insights');
+
+async function openRange(app, label) {
+  await openInsights(app);
+  await app.pressRadio(label);
+}
+
+async function pressInInsights(app, name) {
+  await openInsights(app);
+  await app.pressButton(name);
+}
+
+async function startMission(app, elapsedSeconds) {
+  await app.pressButton('SOS');
+  await app.pressButton(/^Stress spike, /);
+  await app.advanceClock(elapsedSeconds * 1000);
+}
+
+export const SCENARIOS = [
+  { name: 'insights-empty', fixture: 'day-0', run: openInsights },
+  { name: 'insights-1-entry', fixture: 'insights-1-entry', run: openInsights },
+  { name: 'insights-30-entries', fixture: 'insights-30-entries', run: openInsights },
+  { name: 'insights-week', fixture, run: openInsights },
+  { name: 'insights-triggers', fixture, run: openInsights, scrollToText: /^Arrows compare/ },
+  { name: 'insights-protocols', fixture, run: openInsights, scrollToText: /^Not tried yet/ },
+  { name: 'insights-4-weeks', fixture, run: app => openRange(app, '4 weeks') },
+  { name: 'insights-all-time', fixture: 'five-years', run: app => openRange(app, 'All time') },
+  { name: 'insights-forecast-card', fixture, scrollToText: FORECAST_TITLE },
+  { name: 'insights-forecast-sheet', fixture, run: app => app.pressButton(FORECAST_TITLE) },
+  {
+    name: 'insights-forecast-learning',
+    fixture: 'insights-dominant-trigger',
+    run: app => pressInInsights(app, /^Your forecast is still learning/),
+  },
+  {
+    name: 'insights-early-warning',
+    fixture: 'insights-dominant-trigger',
+    scrollToText: /keeps coming up$/,
+  },
+  {
+    name: 'insights-plans-empty',
+    fixture: 'day-0',
+    run: app => pressInInsights(app, 'If-then plans'),
+  },
+  { name: 'insights-plans-list', fixture, run: app => pressInInsights(app, 'If-then plans') },
+  { name: 'insights-plan-editor', fixture, run: app => pressInInsights(app, /^Work pressure, /) },
+  { name: 'insights-sos-breathing', fixture, run: app => startMission(app, 2) },
+  {
+    name: 'insights-sos-action',
+    fixture,
+    async run(app) {
+      await startMission(app, 0);
+      await app.pressButton('Skip this step');
+      await app.pressButton('Skip this step');
+    },
+  },
+  {
+    name: 'insights-slip-review',
+    fixture,
+    async run(app) {
+      await startMission(app, 300);
+      await app.pressButton('I slipped');
+    },
+    scrollToText: 'Make an if-then plan',
+  },
+];

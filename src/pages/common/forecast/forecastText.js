@@ -1,0 +1,15 @@
+import { MIN_BACKTEST_EVENT_COUNT, MIN_FORECAST_DAY_COUNT } from '../../../shared/domain/forecast';
+
+export function describeUsualTrigger({ triggerId }, labelsById) {
+  return triggerId === null ? 'No usual trigger yet' : `Usual trigger: ${labelsById[triggerId]}`;
+}
+
+/** Says what the `backtest` of an unsupported forecast lacks. */
+export function describeMissingEvidence({ dayCount, eventCount }) {
+  if (dayCount < MIN_FORECAST_DAY_COUNT) {
+    return `It needs cravings logged on ${MIN_FORECAST_DAY_COUNT} past days and has ${dayCount} so far.`;
+  }
+  return eventCount < MIN_BACKTEST_EVENT_COUNT
+    ? 'It needs a few more cravings to test itself on. Log the mild ones too.'
+    : 'Your cravings don’t keep regular hours so far. Keep logging them as they happen.';
+}

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { selectIfThenPlans } from '../../../services/store/insightSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+
+/**
+ * Returns the newest `plan` for `triggerId`, if any, and `openPlan`, which edits it or starts one.
+ * A null `triggerId` leaves the choice of trigger to the user.
+ */
+export function usePlanLink(triggerId) {
+  const navigation = useNavigation();
+  const plan = useAppStore(state =>
+    selectIfThenPlans(state).findLast(candidate => candidate.triggerId === triggerId),
+  );
+  return {
+    plan,
+    openPlan: () =>
+      navigation.navigate('IfThenPlanEditor', plan ? { planId: plan.id } : { triggerId }),
+  };
+}

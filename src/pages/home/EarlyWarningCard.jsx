@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { StyleSheet } from 'react-native';
+
+import { selectProtocolCatalog } from '../../services/store/sosSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { selectTriggerLabels } from '../../services/store/triggerSlice';
+import { Button } from '../../shared/components/Button';
+import { Card } from '../../shared/components/Card';
+import { RowContent } from '../../shared/components/ListRow';
+import { Row } from '../../shared/components/Stack';
+import { MIN_STRONG_INTENSITY, RISE_WINDOW_DAYS } from '../../shared/domain/earlyWarning';
+import { chooseDefaultProtocol } from '../../shared/domain/protocolSelection';
+import { usePlanLink } from '../common/plans/usePlanLink';
+
+function describeWarning({ type, count, previousCount, totalCount }, triggerLabel) {
+  if (type === 'dominantTrigger') {
+    return {
+      icon: Crosshair,
+      title: `“${triggerLabel}” keeps coming up`,
+      description: `It was behind ${count} of your ${totalCount} cravings in the last 7 days.`,
+    };
+  }
+  return {
+    icon: TrendingUp,
+    title: 'Strong cravings are up',
+    description: `${count} rated ${MIN_STRONG_INTENSITY} or higher in the last ${RISE_WINDOW_DAYS} days, after ${previousCount} in the ${RISE_WINDOW_DAYS} days before.`,
+  };
+}
+
+/** `warning` is the result of `findEarlyWarning`. */
+export function EarlyWarningCard({ warning }) {
+  const navigation = useNavigation();
+  const labelsById = useAppStore(selectTriggerLabels);
+  const protocol = chooseDefaultProtocol(useAppStore(selectProtocolCatalog), warning.triggerCounts);
+  const triggerId = warning.triggerCounts[0]?.triggerId ?? null;
+  const { plan, openPlan } = usePlanLink(triggerId);
+
+  return (
+    <Card>
+      <RowContent iconColor="amber" {...describeWarning(warning, labelsById[triggerId])} />
+      <Row wrap gap="sm">
+        <Button
+          isCompact
+          variant="secondary"
+          label={`Start “${protocol.title}”`}
+          onPress={() => navigation.navigate('SosMission', { protocolId: protocol.id })}
+          style={styles.button}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label={plan ? 'Edit plan' : 'Make a plan'}
+          onPress={openPlan}
+          style={styles.button}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

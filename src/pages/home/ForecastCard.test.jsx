@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildDailyCravings,
+  buildIfThenPlan,
+  buildInsightRecords,
+} from '../../../test/factories/insights';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+import { MS_PER_HOUR } from '../../shared/domain/calendar';
+
+function renderStressCravings(dayCount, records) {
+  const logEntries = buildDailyCravings(dayCount, '16:00', { triggerIds: ['stress'] });
+  return renderApp({ records: buildInsightRecords({ logEntries, ...records }) });
+}
+
+describe('before the backtest supports a forecast', () => {
+  test('a dominant trigger is stated in its place', async () => {
+    await renderStressCravings(5);
+
+    expect(screen.getByText('“Stress” keeps coming up')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Cravings likely/)).not.toBeOnTheScreen();
+  });
+
+  test('the card starts the protocol for the dominant trigger', async () => {
+    await renderStressCravings(5);
+
+    await pressButton('Start “Stress spike”');
+
+    expect(screen.getByRole('heading', { name: 'Stress spike' })).toBeOnTheScreen();
+  });
+});
+
+describe('a supported forecast', () => {
+  test('states the next hours and their usual trigger', async () => {
+    await renderStressCravings(14);
+
+    expect(screen.getByText('Cravings likely 3–6 pm')).toBeOnTheScreen();
+    expect(screen.getByText('Usual trigger: Stress')).toBeOnTheScreen();
+  });
+
+  test('moves to tomorrow after the last period of today', async () => {
+    const app = await renderStressCravings(14);
+
+    await app.suspendApp(3 * MS_PER_HOUR);
+
+    expect(screen.getByText('Cravings likely 3–6 pm tomorrow')).toBeOnTheScreen();
+  });
+
+  test('shows the plan for its trigger', async () => {
+    await renderStressCravings(14, { ifThenPlans: [buildIfThenPlan({ action: 'Stretch' })] });
+
+    expect(screen.getByText('Your plan: Stretch')).toBeOnTheScreen();
+  });
+
+  test('starts a plan for its trigger', async () => {
+    await renderStressCravings(14);
+
+    await pressButton(/^Cravings likely/);
+    await pressButton('Make a plan for 3–6 pm');
+
+    expect(screen.getByRole('radio', { name: 'Stress' })).toBeChecked();
+  });
+
+  test('is withdrawn when the routine changes', async () => {
+    await renderStressCravings(14);
+
+    await pressButton(/^Cravings likely/);
+    await pressButton('My routine changed');
+
+    expect(screen.queryByText(/^Cravings likely/)).not.toBeOnTheScreen();
+  });
+
+  test('returns when the routine change is undone', async () => {
+    await renderStressCravings(14);
+    await pressButton(/^Cravings likely/);
+    await pressButton('My routine changed');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Cravings likely 3–6 pm')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,87 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
+import * as v from 'valibot';
+
+import { selectIfThenPlans } from '../../services/store/insightSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { IconButton } from '../../shared/components/IconButton';
+import { Notice } from '../../shared/components/Notice';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Stack } from '../../shared/components/Stack';
+import { MAX_PLAN_ACTION_LENGTH } from '../../shared/domain/records/insightRecords';
+import { createTextInputSchema } from '../../shared/format/inputSchemas';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
+import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+import { ActionField, TriggerField } from './PlanFields';
+import { usePlanActions } from './usePlanActions';
+
+const PlanFormSchema = v.object({
+  triggerId: v.string('Choose the trigger this plan is for.'),
+  action: createTextInputSchema({
+    maxLength: MAX_PLAN_ACTION_LENGTH,
+    emptyMessage: 'Write what you’ll do, or tap a suggestion.',
+  }),
+});
+
+/** Params: `planId` to edit a plan, or the optional `triggerId` of a new one. */
+export function IfThenPlanEditorPage({ route }) {
+  const { planId, triggerId } = route.params;
+  const plans = useAppStore(selectIfThenPlans);
+  // Read once, so that the form stays on screen between deleting the plan and leaving the page.
+  const [plan] = useState(() => plans.find(({ id }) => id === planId));
+  const scrollRef = useRef(null);
+  const { control, formState, handleSubmit } = useSchemaForm({
+    schema: PlanFormSchema,
+    defaultValues: { triggerId: plan?.triggerId ?? triggerId, action: plan?.action ?? '' },
+  });
+  const { disableGuard, discardSheet } = useDiscardGuard(formState.isDirty);
+  const { savePlan, deletePlan } = usePlanActions({ plan, onBeforeLeave: disableGuard });
+  const [handleSave, isSaving] = useAsyncAction(handleSubmit(savePlan, scrollToTriggerError));
+  const [handleDelete, isDeleting] = useAsyncAction(deletePlan);
+
+  // An invalid action needs no scrolling, because the form focuses its input.
+  function scrollToTriggerError(errors) {
+    if (errors.triggerId) {
+      scrollRef.current.scrollTo({ y: 0, animated: false });
+    }
+  }
+
+  return (
+    <Screen
+      glow="violet"
+      header={
+        <ScreenHeader
+          title={plan ? 'Edit plan' : 'New plan'}
+          leadingButton="close"
+          action={
+            plan && (
+              <IconButton
+                icon={Trash}
+                label="Delete plan"
+                disabled={isSaving}
+                onPress={handleDelete}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <Button label="Save plan" isLoading={isSaving} disabled={isDeleting} onPress={handleSave} />
+      }
+      renderList={listProps => (
+        <ScrollView {...listProps} ref={scrollRef}>
+          <Stack gap="xxl">
+            <TriggerField control={control} />
+            <ActionField control={control} />
+            {plan && <Notice message="Changing a plan restarts its count of cravings passed." />}
+          </Stack>
+          {discardSheet}
+        </ScrollView>
+      )}
+    />
+  );
+}

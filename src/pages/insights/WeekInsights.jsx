@@ -1,0 +1,57 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useCallback, useState } from 'react';
+
+import { useInsightValue } from '../../services/store/insightHooks';
+import { IconButton } from '../../shared/components/IconButton';
+import { Row, Stack } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { DAYS_PER_WEEK } from '../../shared/domain/calendar';
+import {
+  buildWeekTrend,
+  countTrackedDays,
+  RECENT_WEEK_COUNT,
+} from '../../shared/domain/cravingTrends';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { TrendCards } from './TrendCards';
+
+/** One of the last RECENT_WEEK_COUNT weeks, with buttons that step through the tracked ones. */
+export function WeekInsights() {
+  const { formatCount, formatDate } = useFormatters();
+  const trackedWeekCount = Math.ceil(useInsightValue(countTrackedDays) / DAYS_PER_WEEK);
+  const maxWeeksAgo = Math.min(RECENT_WEEK_COUNT, trackedWeekCount) - 1;
+  const [selectedWeeksAgo, setSelectedWeeksAgo] = useState(0);
+  // Deleting the oldest entry can leave the selected week untracked.
+  const weeksAgo = Math.min(selectedWeeksAgo, maxWeeksAgo);
+  const trend = useInsightValue(
+    useCallback((records, epochHour) => buildWeekTrend(records, epochHour, weeksAgo), [weeksAgo]),
+  );
+
+  return (
+    <>
+      <Row gap="sm">
+        <Stack accessible fill gap="none" aria-live="polite">
+          <Text variant="bodyStrong">
+            {weeksAgo === 0 ? 'Last 7 days' : `${formatCount(weeksAgo, 'week')} earlier`}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {`${formatDate(trend.firstDate, 'short')} – ${formatDate(trend.lastDate, 'short')}`}
+          </Text>
+        </Stack>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous week"
+          disabled={weeksAgo === maxWeeksAgo}
+          onPress={() => setSelectedWeeksAgo(weeksAgo + 1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label="Next week"
+          disabled={weeksAgo === 0}
+          onPress={() => setSelectedWeeksAgo(weeksAgo - 1)}
+        />
+      </Row>
+      <TrendCards trend={trend} />
+    </>
+  );
+}

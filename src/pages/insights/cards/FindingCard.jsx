@@ -1,0 +1,25 @@
+import { Card } from '../../../shared/components/Card';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+
+/** A card that states its finding in `title` and `detail`, above the chart in `children`. */
+export function FindingCard({ title, detail, detailColor = 'textSecondary', footnote, children }) {
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text role="heading" variant="headline">
+          {title}
+        </Text>
+        <Text variant="caption" color={detailColor}>
+          {detail}
+        </Text>
+      </Stack>
+      {children}
+      {footnote !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {footnote}
+        </Text>
+      )}
+    </Card>
+  );
+}

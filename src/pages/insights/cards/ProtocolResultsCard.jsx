@@ -1,0 +1,55 @@
+import { selectProtocolCatalog } from '../../../services/store/sosSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { sumBy } from '../../../shared/domain/arrays';
+import {
+  findBestProtocol,
+  MIN_COMPLETED_COUNT_FOR_BEST,
+  rankProtocols,
+} from '../../../shared/domain/protocolStatistics';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { FindingCard } from './FindingCard';
+import { ProtocolRow } from './ProtocolRow';
+
+function hasSessions({ statistics }) {
+  return statistics.completedCount + statistics.abandonedCount > 0;
+}
+
+function describeResults(protocols, { formatCount }) {
+  const bestProtocol = findBestProtocol(protocols);
+  if (bestProtocol) {
+    return {
+      title: `“${bestProtocol.title}” works best for you`,
+      detail: 'How often the craving passed, and how far your rating dropped',
+    };
+  }
+  const completedCount = sumBy(protocols, ({ statistics }) => statistics.completedCount);
+  const passedCount = sumBy(protocols, ({ statistics }) => statistics.passedCount);
+  return {
+    title:
+      completedCount === 0
+        ? 'No SOS mission finished yet'
+        : `${passedCount} of ${formatCount(completedCount, 'craving')} passed with SOS`,
+    detail: `Finish a protocol ${MIN_COMPLETED_COUNT_FOR_BEST} times, and try others, to see which works best.`,
+  };
+}
+
+export function ProtocolResultsCard() {
+  const formatters = useFormatters();
+  const { protocols } = useAppStore(selectProtocolCatalog);
+  const untriedTitles = protocols
+    .filter(protocol => !hasSessions(protocol))
+    .map(protocol => protocol.title);
+
+  return (
+    <FindingCard
+      {...describeResults(protocols, formatters)}
+      footnote={
+        untriedTitles.length > 0 ? `Not tried yet: ${untriedTitles.join(', ')}.` : undefined
+      }
+    >
+      {rankProtocols(protocols.filter(hasSessions)).map(protocol => (
+        <ProtocolRow key={protocol.id} protocol={protocol} />
+      ))}
+    </FindingCard>
+  );
+}

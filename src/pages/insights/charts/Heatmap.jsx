@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { buildRectanglesPath } from '../../../shared/components/scene/pathData';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { HOURS_PER_DAY } from '../../../shared/domain/calendar';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { colors } from '../../../shared/theme';
+import { ChartLabel } from '../../common/ChartLabel';
+import { HourAxis } from '../../common/HourAxis';
+
+// Lightness rises with the level, so the scale does not depend on hue. Level 0 is a count of 0.
+const LEVEL_COLORS = [colors.surfaceRaised, '#41357F', '#8552A6', '#D9808F', colors.amber];
+const COLUMN_WIDTH = 12;
+const ROW_HEIGHT = 22;
+const CELL_GAP = 2;
+const CELL_RADIUS = 3;
+
+function buildLevelPaths(rows, maximumCount) {
+  const cellsByLevel = LEVEL_COLORS.map(() => []);
+  rows.forEach(({ hourlyCounts }, rowIndex) => {
+    hourlyCounts.forEach((count, hour) => {
+      const level = Math.ceil((count / maximumCount) * (LEVEL_COLORS.length - 1));
+      cellsByLevel[level].push([
+        hour * COLUMN_WIDTH,
+        rowIndex * ROW_HEIGHT + CELL_GAP / 2,
+        COLUMN_WIDTH - CELL_GAP,
+        ROW_HEIGHT - CELL_GAP,
+        CELL_RADIUS,
+      ]);
+    });
+  });
+  return cellsByLevel.map(buildRectanglesPath);
+}
+
+/** Draws `rows`, each `{ label, hourlyCounts }`, with a legend. */
+export function Heatmap({ rows }) {
+  const { formatCount, formatNumber } = useFormatters();
+  const maximumCount = Math.max(1, ...rows.flatMap(row => row.hourlyCounts));
+  const height = rows.length * ROW_HEIGHT;
+
+  return (
+    <>
+      <Row gap="sm" align="flex-start">
+        <View>
+          {rows.map(({ label }) => (
+            <View key={label} style={styles.rowLabel}>
+              <ChartLabel>{label}</ChartLabel>
+            </View>
+          ))}
+        </View>
+        <Stack fill gap="sm">
+          <Svg
+            width="100%"
+            height={height}
+            viewBox={`0 0 ${HOURS_PER_DAY * COLUMN_WIDTH} ${height}`}
+            preserveAspectRatio="none"
+          >
+            {buildLevelPaths(rows, maximumCount).map((path, level) => (
+              <Path key={level} d={path} fill={LEVEL_COLORS[level]} />
+            ))}
+          </Svg>
+          <HourAxis />
+        </Stack>
+      </Row>
+      <Row gap="xs" justify="flex-end">
+        <ChartLabel>{formatNumber(0)}</ChartLabel>
+        {LEVEL_COLORS.map(backgroundColor => (
+          <View key={backgroundColor} style={[styles.swatch, { backgroundColor }]} />
+        ))}
+        <ChartLabel>{formatCount(maximumCount, 'craving')}</ChartLabel>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rowLabel: { height: ROW_HEIGHT, justifyContent: 'center' },
+  swatch: { width: 14, height: 10, borderRadius: CELL_RADIUS },
+});

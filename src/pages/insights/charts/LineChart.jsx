@@ -1,0 +1,73 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+
+import { Row, Stack } from '../../../shared/components/Stack';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { colors, radii } from '../../../shared/theme';
+import { ChartLabel } from '../../common/ChartLabel';
+
+const WIDTH = 320;
+const HEIGHT = 96;
+// The rest of HEIGHT holds the label of a point at the axis maximum.
+const PLOT_HEIGHT = 72;
+const MARKER_SIZE = 8;
+
+/**
+ * Connects `values` on an axis from 0 to `axisMaximum`. A null value is skipped, and at least one
+ * must be a number.
+ */
+export function LineChart({ values, axisMaximum }) {
+  const { formatNumber } = useFormatters();
+  const gradientId = useId();
+  const getHeight = value => (value / axisMaximum) * PLOT_HEIGHT;
+  const coordinates = values.flatMap((value, index) =>
+    value === null
+      ? []
+      : [{ x: ((index + 0.5) / values.length) * WIDTH, y: HEIGHT - getHeight(value) }],
+  );
+  const linePath = `M${coordinates.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+  const areaPath = `${linePath}V${HEIGHT}H${coordinates[0].x}z`;
+
+  return (
+    <View style={styles.chart}>
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        <Defs>
+          <LinearGradient id={gradientId} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.violet} stopOpacity={0.35} />
+            <Stop offset={1} stopColor={colors.violet} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Path d={areaPath} fill={`url(#${gradientId})`} />
+        <Path d={linePath} fill="none" stroke={colors.violet} strokeWidth={2} />
+      </Svg>
+      <Row gap="none" align="flex-end" style={StyleSheet.absoluteFill}>
+        {values.map((value, index) => (
+          <Stack key={index} fill>
+            {value !== null && (
+              <Stack gap="xs" align="center" style={{ bottom: getHeight(value) - MARKER_SIZE / 2 }}>
+                <ChartLabel>{formatNumber(value)}</ChartLabel>
+                <View style={styles.marker} />
+              </Stack>
+            )}
+          </Stack>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { borderBottomWidth: 1, borderBottomColor: colors.track },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,26 @@
+import Signpost from 'lucide-react-native/icons/signpost';
+
+import { useAppStore } from '../../services/store/StoreContext';
+import { selectTriggerLabels } from '../../services/store/triggerSlice';
+import { ListGroup } from '../../shared/components/ListGroup';
+import { ListRow } from '../../shared/components/ListRow';
+import { usePlanLink } from '../common/plans/usePlanLink';
+
+/** Offers to make or revise the plan for `triggerId`, which is null for a slip without a trigger. */
+export function PlanPrompt({ triggerId }) {
+  const labelsById = useAppStore(selectTriggerLabels);
+  const { plan, openPlan } = usePlanLink(triggerId);
+  const subject = triggerId === null ? 'this' : `“${labelsById[triggerId]}”`;
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Signpost}
+        iconColor="violet"
+        title={plan ? `Revise your plan for ${subject}` : 'Make an if-then plan'}
+        description={plan?.action ?? `Decide what you’ll do next time ${subject} comes up.`}
+        onPress={openPlan}
+      />
+    </ListGroup>
+  );
+}

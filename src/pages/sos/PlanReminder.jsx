@@ -1,0 +1,47 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../shared/components/Card';
+import { Row, Stack } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { colors, gradients, sizes, spacing } from '../../shared/theme';
+import { usePlanCondition } from '../common/plans/usePlanCondition';
+
+/** Shows one of the non-empty `plans`. With several, a press shows the next. */
+export function PlanReminder({ plans }) {
+  const [planIndex, setPlanIndex] = useState(0);
+  const plan = plans[planIndex];
+  const condition = usePlanCondition(plan);
+  const hasOtherPlans = plans.length > 1;
+  const buttonProps = hasOtherPlans && {
+    accessibilityHint: 'Shows your next plan',
+    onPress: () => setPlanIndex((planIndex + 1) % plans.length),
+  };
+
+  return (
+    <Card accessible gradient={gradients.mission} style={styles.card} {...buttonProps}>
+      <Row gap="sm">
+        <Stack fill gap="none">
+          <Text variant="caption" color="textOnGradient">
+            {condition}
+          </Text>
+          <Text variant="bodyStrong">{plan.action}</Text>
+        </Stack>
+        {hasOtherPlans && (
+          <Row gap="none">
+            <Text
+              variant="caption"
+              color="textOnGradient"
+            >{`${planIndex + 1} of ${plans.length}`}</Text>
+            <ChevronRight size={sizes.smallIcon} color={colors.textOnGradient} />
+          </Row>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { buildIfThenPlan, buildInsightRecords } from '../../../test/factories/insights';
+import { renderApp } from '../../../test/renderApp';
+import { startSosMission } from '../../../test/sosActions';
+import { pressButton } from '../../../test/userActions';
+
+const PLANS = [
+  buildIfThenPlan({ triggerId: 'anxiety', action: 'Count to ten' }),
+  buildIfThenPlan({ triggerId: 'stress', action: 'Stretch' }),
+];
+
+async function startMission(title, viewportHeight = 844) {
+  Dimensions.set({ window: { width: 390, height: viewportHeight, scale: 2, fontScale: 1 } });
+  await renderApp({ records: buildInsightRecords({ ifThenPlans: PLANS }) });
+  await startSosMission(title);
+}
+
+test('shows the newest plan for a trigger of the protocol', async () => {
+  await startMission('Stress spike');
+
+  expect(screen.getByText('Stretch')).toBeOnTheScreen();
+});
+
+test('shows the next matching plan on a press', async () => {
+  await startMission('Stress spike');
+
+  await pressButton(/^If I feel stressed/);
+
+  expect(screen.getByText('Count to ten')).toBeOnTheScreen();
+});
+
+test('shows no plan during a protocol for other triggers', async () => {
+  await startMission('Buy-urge');
+
+  expect(screen.queryByText(/^If I feel/)).not.toBeOnTheScreen();
+});
+
+describe('in a short viewport', () => {
+  test('omits the plan from the breathing step', async () => {
+    await startMission('Stress spike', 568);
+
+    expect(screen.queryByText('Stretch')).not.toBeOnTheScreen();
+  });
+
+  test('shows the plan in the action step', async () => {
+    await startMission('Stress spike', 568);
+
+    await pressButton('Skip this step');
+    await pressButton('Skip this step');
+
+    expect(screen.getByText('Stretch')).toBeOnTheScreen();
+  });
+});
