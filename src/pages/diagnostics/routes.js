@@ -1,1 +1,12 @@
-export const DIAGNOSTICS_ROUTES = [];
+import { DiagnosticRunPage } from './DiagnosticRunPage';
+import { DiagnosticsPage } from './DiagnosticsPage';
+
+export const DIAGNOSTICS_ROUTES = [
+  { name: 'Diagnostics', getComponent: () => DiagnosticsPage },
+  {
+    name: 'DiagnosticRun',
+    getComponent: () => DiagnosticRunPage,
+    // A fast tap that slides could start the back gesture.
+    options: { animation: 'fade', gestureEnabled: false },
+  },
+];

@@ -50,7 +50,7 @@ export function FeatureLinks() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '28%', alignItems: 'center', paddingHorizontal: spacing.sm },
+  tile: { flexGrow: 1, minWidth: '30%', alignItems: 'center', paddingHorizontal: spacing.xs },
   doneMark: {
     position: 'absolute',
     top: spacing.sm,

@@ -1,9 +1,11 @@
+import { sumBy } from './arrays';
+
 export function clampNumber(value, minimum, maximum) {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
 export function calculateMean(values) {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+  return sumBy(values, value => value) / values.length;
 }
 
 export function calculateMedian(values) {

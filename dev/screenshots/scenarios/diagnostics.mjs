@@ -1,0 +1,40 @@
+import {
+  advanceRunUntil,
+  playRunUntil,
+  startDiagnosticRun,
+} from '../../browser/diagnosticActions.mjs';
+
+const openDiagnostics = app => app.pressButton(/^Diagnostics/);
+const playToResult = app => playRunUntil(app, app.getByRole('button', 'Done'), 394);
+const advanceToButton = name => app => advanceRunUntil(app, app.getByRole('button', name));
+
+function buildRunScenario(name, continueRun, fixture = 'diagnostics-calibrated') {
+  return {
+    name,
+    fixture,
+    async run(app) {
+      await startDiagnosticRun(app);
+      await continueRun?.(app);
+    },
+  };
+}
+
+export const SCENARIOS = [
+  { name: 'diagnostics-start-first', fixture: 'day-0', run: openDiagnostics },
+  { name: 'diagnostics-start-done', fixture: 'diagnostics-slow-today', run: openDiagnostics },
+  {
+    name: 'diagnostics-start-history',
+    fixture: 'diagnostics-calibrated',
+    run: openDiagnostics,
+    scrollToText: 'Recent checks',
+  },
+  { name: 'diagnostics-tile', fixture: 'diagnostics-slow-today', scrollToText: 'Diagnostics' },
+  buildRunScenario('diagnostics-run-countdown'),
+  buildRunScenario('diagnostics-run-target', advanceToButton('Circle')),
+  buildRunScenario('diagnostics-run-decoy', advanceToButton('Triangle')),
+  buildRunScenario('diagnostics-interrupted', app => app.advanceClock(0)),
+  buildRunScenario('diagnostics-too-few-responses', advanceToButton('Start again')),
+  buildRunScenario('diagnostics-result-inside', playToResult),
+  buildRunScenario('diagnostics-result-calibrating', playToResult, 'diagnostics-calibrating'),
+  buildRunScenario('diagnostics-result-practice', playToResult, 'diagnostics-slow-today'),
+];

@@ -1,0 +1,69 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import { useState } from 'react';
+
+import { useAppStore } from '../../services/store/StoreContext';
+import { toLocalDate } from '../../shared/domain/calendar';
+import { MIN_PART_RESPONSE_COUNT, MIN_RESPONSE_COUNT } from '../../shared/domain/diagnosticSession';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useHaptics } from '../../shared/hooks/useHaptics';
+import { useServices } from '../../shared/hooks/useServices';
+import { ResultScreen } from './result/ResultScreen';
+import { UncountedScreen } from './result/UncountedScreen';
+import { RunScreen } from './run/RunScreen';
+
+const INITIAL_STATE = { status: 'running' };
+
+function describeResponseCounts([firstCount, secondCount]) {
+  return (
+    `A check needs ${MIN_RESPONSE_COUNT} correct taps, with at least ${MIN_PART_RESPONSE_COUNT} in each part. ` +
+    `This run had ${firstCount} in part 1 and ${secondCount} in part 2, so it wasn’t counted.`
+  );
+}
+
+export function DiagnosticRunPage() {
+  const { clock, generateId } = useServices();
+  const playHaptic = useHaptics();
+  const [saveRun, isSaving] = useAsyncAction(useAppStore(store => store.saveDiagnosticRun));
+  const [state, setState] = useState(INITIAL_STATE);
+  const restartRun = () => setState(INITIAL_STATE);
+
+  function finishRun({ responseCounts, metrics }) {
+    if (metrics === null) {
+      setState({ status: 'tooFewResponses', responseCounts });
+      return;
+    }
+    const completedAt = clock.getTimestamp();
+    const run = { id: generateId(), completedAt, date: toLocalDate(completedAt), ...metrics };
+    playHaptic('success');
+    setState({ status: 'completed', run });
+    saveRun(run);
+  }
+
+  switch (state.status) {
+    case 'running':
+      return (
+        <RunScreen onFinish={finishRun} onInterrupt={() => setState({ status: 'interrupted' })} />
+      );
+    case 'interrupted':
+      return (
+        <UncountedScreen
+          icon={CirclePause}
+          title="Run discarded"
+          message="The check needs one unbroken minute, and this one was interrupted. Nothing was saved."
+          onRestart={restartRun}
+        />
+      );
+    case 'tooFewResponses':
+      return (
+        <UncountedScreen
+          icon={TimerOff}
+          title="Too few taps to count"
+          message={describeResponseCounts(state.responseCounts)}
+          onRestart={restartRun}
+        />
+      );
+    default:
+      return <ResultScreen run={state.run} isSaving={isSaving} onSave={() => saveRun(state.run)} />;
+  }
+}

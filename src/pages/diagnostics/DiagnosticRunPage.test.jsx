@@ -1,0 +1,109 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildDiagnosticRun } from '../../../test/factories/diagnosticRuns';
+import { buildProfile } from '../../../test/factories/records';
+import { playDiagnosticRun, startDiagnosticRun } from '../../../test/flows/playDiagnostics';
+import { advanceTimers, renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+
+function renderWithRuns(diagnosticRuns = []) {
+  return renderApp({ records: { profile: buildProfile(), diagnosticRuns } });
+}
+
+/** Advances in steps, because each phase schedules the next one only after it renders. */
+async function waitForRunToEnd() {
+  for (let elapsedSeconds = 0; elapsedSeconds < 75; elapsedSeconds += 1) {
+    await advanceTimers(1000);
+  }
+}
+
+test('keeps the display on during a run', async () => {
+  const { services } = await renderWithRuns();
+
+  await startDiagnosticRun();
+
+  expect(services.keepAwake.isActive).toBe(true);
+});
+
+test('explains why a run without responses is not counted', async () => {
+  await renderWithRuns();
+  await startDiagnosticRun();
+
+  await waitForRunToEnd();
+
+  expect(screen.getByText(/needs 30 correct taps.*0 in part 1 and 0 in part 2/)).toBeOnTheScreen();
+});
+
+describe('a second run on one date', () => {
+  test('is labeled practice', async () => {
+    await renderWithRuns([buildDiagnosticRun()]);
+
+    await playDiagnosticRun();
+
+    expect(screen.getByText('Practice · not counted')).toBeOnTheScreen();
+  });
+
+  test('is not stored', async () => {
+    const countedRun = buildDiagnosticRun();
+    const app = await renderWithRuns([countedRun]);
+
+    await playDiagnosticRun();
+
+    expect((await app.readRecords()).diagnosticRuns).toEqual([countedRun]);
+  });
+});
+
+describe('an interrupted run', () => {
+  test.each(['inactive', 'background'])('is discarded in app state "%s"', async appState => {
+    const { services } = await renderWithRuns();
+    await startDiagnosticRun();
+
+    await act(async () => services.appState.setState(appState));
+
+    expect(screen.getByRole('heading', { name: 'Run discarded' })).toBeOnTheScreen();
+  });
+
+  test('restarts from the first countdown', async () => {
+    const app = await renderWithRuns();
+    await startDiagnosticRun();
+    await advanceTimers(5000);
+    await app.suspendApp(1000);
+
+    await pressButton('Start again');
+
+    expect(screen.getByRole('timer', { name: 'Starts in 4' })).toBeOnTheScreen();
+  });
+
+  test('is reported as discarded when its page closes', async () => {
+    await renderWithRuns();
+    await startDiagnosticRun();
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Run discarded. Nothing was saved.');
+  });
+});
+
+describe('a completed run', () => {
+  test('is not reported as discarded when its page closes', async () => {
+    await renderWithRuns();
+    await playDiagnosticRun();
+
+    await pressButton('Done');
+
+    expect(screen.queryByText(/discarded/)).not.toBeOnTheScreen();
+  });
+
+  test('can be saved again after a failed write', async () => {
+    const app = await renderWithRuns();
+    app.services.storage.failWrites();
+    await playDiagnosticRun();
+    app.services.storage.clearFailures();
+
+    await pressButton('Save result');
+
+    expect((await app.readRecords()).diagnosticRuns).toMatchObject([
+      { date: '2027-01-08', accuracy: 1 },
+    ]);
+  });
+});

@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildDiagnosticHistory, buildDiagnosticRun } from '../../../test/factories/diagnosticRuns';
+import { buildProfile } from '../../../test/factories/records';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+import { MS_PER_HOUR } from '../../shared/domain/calendar';
+
+async function openAfterSlowRun() {
+  const diagnosticRuns = [
+    ...buildDiagnosticHistory(Array(7).fill(300)),
+    buildDiagnosticRun({ meanReactionMs: 337 }),
+  ];
+  const app = await renderApp({ records: { profile: buildProfile(), diagnosticRuns } });
+  await pressButton('Diagnostics, done today');
+  return app;
+}
+
+test('says in which direction today’s run is outside the range', async () => {
+  await openAfterSlowRun();
+
+  expect(screen.getByText(/^You were slower than usual\./)).toBeOnTheScreen();
+});
+
+test('states the value and the range in the chart’s text equivalent', async () => {
+  await openAfterSlowRun();
+
+  expect(
+    screen.getByRole('img', { name: /^Reaction time: 337 ms\. Your range: 264–336 ms\./ }),
+  ).toBeOnTheScreen();
+});
+
+test('lists an earlier run with the verdict of its own day', async () => {
+  await openAfterSlowRun();
+
+  expect(screen.getByText('Calibrating (7/7)')).toBeOnTheScreen();
+});
+
+test('offers a practice run once today’s run is counted', async () => {
+  await openAfterSlowRun();
+
+  expect(screen.getByRole('button', { name: 'Start a practice run' })).toBeOnTheScreen();
+});
+
+test('offers a new check after local midnight', async () => {
+  const app = await openAfterSlowRun();
+
+  await app.suspendApp(9 * MS_PER_HOUR);
+
+  expect(screen.getByRole('button', { name: 'Start today’s check' })).toBeOnTheScreen();
+});

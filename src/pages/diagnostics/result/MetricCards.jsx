@@ -1,0 +1,63 @@
+import { Card } from '../../../shared/components/Card';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { evaluateRun, listPreviousRuns } from '../../../shared/domain/diagnostics';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { RangeChart } from './RangeChart';
+
+const MAX_CHART_RUN_COUNT = 12;
+
+/** `minSpan` is the smallest extent of the chart's axis, so that noise is not drawn as a trend. */
+const METRICS = [
+  {
+    name: 'meanReactionMs',
+    title: 'Reaction time',
+    hint: 'Lower is faster',
+    minSpan: 80,
+    formatValue: (value, { formatNumber }) => `${formatNumber(value)} ms`,
+    // Reaction times are whole milliseconds, so rounding inward shows exactly those inside.
+    formatRange: ({ min, max }, { formatNumber }) =>
+      `${formatNumber(Math.ceil(min))}–${formatNumber(Math.floor(max))} ms`,
+  },
+  {
+    name: 'accuracy',
+    title: 'Accuracy',
+    hint: 'Correct taps and holds',
+    minSpan: 0.15,
+    formatValue: (value, { formatPercent }) => formatPercent(value),
+    formatRange: ({ min, max }, { formatPercent }) => `${formatPercent(min)}–${formatPercent(max)}`,
+  },
+];
+
+function MetricCard({ metric, runs, range }) {
+  const formatters = useFormatters();
+  const values = runs.map(run => run[metric.name]);
+  const valueTexts = values.map(value => metric.formatValue(value, formatters));
+  const caption = range ? `Your range: ${metric.formatRange(range, formatters)}` : metric.hint;
+  const label = `${metric.title}: ${valueTexts.at(-1)}. ${caption}. Recent runs, oldest first: ${valueTexts.join(', ')}.`;
+
+  return (
+    <Card accessible role="img" aria-label={label} gap="xs">
+      <Row align="flex-start">
+        <Stack fill gap="none">
+          <Text variant="bodyStrong">{metric.title}</Text>
+          <Text variant="caption" color={range ? 'primary' : 'textSecondary'}>
+            {caption}
+          </Text>
+        </Stack>
+        <Text variant="subtitle">{valueTexts.at(-1)}</Text>
+      </Row>
+      <RangeChart values={values} range={range} minSpan={metric.minSpan} />
+    </Card>
+  );
+}
+
+/** Draws each metric of `run` against the user's range and the counted runs before it. */
+export function MetricCards({ run, countedRuns }) {
+  const { ranges } = evaluateRun(run, countedRuns);
+  const runs = [...listPreviousRuns(countedRuns, run.date), run].slice(-MAX_CHART_RUN_COUNT);
+
+  return METRICS.map(metric => (
+    <MetricCard key={metric.name} metric={metric} runs={runs} range={ranges?.[metric.name]} />
+  ));
+}

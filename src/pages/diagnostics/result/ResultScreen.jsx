@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { selectDiagnosticRuns } from '../../../services/store/diagnosticSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { DIAGNOSTICS_DISCLAIMER } from '../../../shared/content/diagnostics';
+import { findRunByDate } from '../../../shared/domain/diagnostics';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { MetricCards } from './MetricCards';
+import { VerdictHeading } from './StatusHeading';
+
+export function ResultScreen({ run, isSaving, onSave }) {
+  const navigation = useNavigation();
+  const countedRuns = useAppStore(selectDiagnosticRuns);
+  const countedRun = findRunByDate(countedRuns, run.date);
+  const isPractice = countedRun !== undefined && countedRun.id !== run.id;
+  useAnnouncement('Check complete');
+
+  return (
+    <Screen
+      glow="blue"
+      header={<ScreenHeader title="Result" leadingButton="close" />}
+      footer={
+        countedRun ? (
+          <Button label="Done" onPress={navigation.goBack} />
+        ) : (
+          <Button label="Save result" isLoading={isSaving} onPress={onSave} />
+        )
+      }
+    >
+      <VerdictHeading
+        overline={isPractice ? 'Practice · not counted' : 'Today’s check'}
+        run={run}
+        countedRuns={countedRuns}
+      />
+      <MetricCards run={run} countedRuns={countedRuns} />
+      <Notice color="blue" message={DIAGNOSTICS_DISCLAIMER} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { FadeIn } from '../../../shared/components/FadeIn';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { evaluateRun } from '../../../shared/domain/diagnostics';
+import { spacing } from '../../../shared/theme';
+import { CalibrationDial } from './CalibrationDial';
+import { describeEvaluation } from './describeEvaluation';
+import { VERDICT_STYLES } from './verdictStyles';
+
+export function StatusHeading({ icon, color, calibrationCount, overline, title, message }) {
+  return (
+    <FadeIn style={styles.heading}>
+      <CalibrationDial icon={icon} color={color} calibrationCount={calibrationCount} />
+      <Stack gap="xs">
+        <Text variant="label" color={color} align="center">
+          {overline}
+        </Text>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Stack>
+    </FadeIn>
+  );
+}
+
+export function VerdictHeading({ overline, run, countedRuns }) {
+  const evaluation = evaluateRun(run, countedRuns);
+  const { kind, title, message } = describeEvaluation(evaluation);
+
+  return (
+    <StatusHeading
+      {...VERDICT_STYLES[kind]}
+      calibrationCount={evaluation.calibrationCount}
+      overline={overline}
+      title={title}
+      message={message}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.md, marginBottom: spacing.sm },
+});
