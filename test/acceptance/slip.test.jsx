@@ -71,6 +71,18 @@ describe('a first slip on Day 10', () => {
     expect(getBaseLabel()).toBe(initialBaseLabel);
   });
 
+  test.each([
+    { timing: 'logged now', date: undefined },
+    { timing: 'backdated', date: '2027-01-05' },
+  ])('keeps the level unlocked on Day 10 on the Base page when $timing', async ({ date }) => {
+    await renderDay10();
+
+    await logSlip(date);
+    await pressButton('Base');
+
+    expect(screen.getByRole('button', { name: 'Neural Deck, level 2 of 5' })).toBeOnTheScreen();
+  });
+
   test('no longer affects the streak after it is deleted', async () => {
     await renderDay10();
     await logSlip();

@@ -1,1 +1,7 @@
-export const BASE_ROUTES = [];
+import { BaseModulePage } from './BaseModulePage';
+import { BasePage } from './BasePage';
+
+export const BASE_ROUTES = [
+  { name: 'Base', getComponent: () => BasePage },
+  { name: 'BaseModule', getComponent: () => BaseModulePage },
+];

@@ -5,9 +5,9 @@ import { colors, spacing } from '../theme';
 
 /**
  * Scrolls a full-width `hero`, which starts under the status bar, and then `children`. A backdrop
- * fades in behind the status bar before any text reaches it.
+ * fades in behind the status bar and the optional fixed `header` before any text reaches them.
  */
-export function HeroScrollView({ hero, contentContainerStyle, children, ...scrollProps }) {
+export function HeroScrollView({ hero, header, contentContainerStyle, children, ...scrollProps }) {
   const insets = useSafeAreaInsets();
   const scrollY = useAnimatedValue(0);
   const handleScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
@@ -25,18 +25,15 @@ export function HeroScrollView({ hero, contentContainerStyle, children, ...scrol
         {hero}
         <View style={contentContainerStyle}>{children}</View>
       </Animated.ScrollView>
-      <Animated.View style={[styles.backdrop, { height: insets.top, opacity }]} />
+      <View style={[styles.topBar, { paddingTop: insets.top }]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity }]} />
+        {header}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: colors.background,
-    pointerEvents: 'none',
-  },
+  topBar: { position: 'absolute', top: 0, left: 0, right: 0 },
+  backdrop: { backgroundColor: colors.background },
 });

@@ -15,8 +15,8 @@ const TAB_CONTENT_BOTTOM_PADDING = 40;
 /**
  * The frame of a page: background, safe areas, keyboard avoidance, a fixed `header` and `footer`,
  * and scrolling `children` between them. For a virtualized list, pass
- * `renderList={listProps => <FlatList {...listProps} />}` instead of `children`. A `hero` takes
- * the place of `header`: it scrolls with `children` and applies the top safe-area inset itself.
+ * `renderList={listProps => <FlatList {...listProps} />}` instead of `children`. A `hero` scrolls
+ * with `children` and starts under the status bar and `header`, for which it leaves room itself.
  */
 export function Screen({
   glow,
@@ -33,6 +33,7 @@ export function Screen({
   useScrollToTop(scrollRef);
 
   const Scroller = hero ? HeroScrollView : ScrollView;
+  const heroProps = hero && { hero, header };
   const bottomInset = Math.max(insets.bottom, spacing.md);
   const edgePadding = isInTabs ? TAB_CONTENT_BOTTOM_PADDING : bottomInset + spacing.md;
   const listProps = {
@@ -50,11 +51,11 @@ export function Screen({
         keyboardVerticalOffset={footer ? spacing.md - bottomInset : 0}
         style={styles.body}
       >
-        {header}
+        {!hero && header}
         {renderList ? (
           renderList(listProps)
         ) : (
-          <Scroller scrollEnabled={isScrollEnabled} hero={hero} {...listProps}>
+          <Scroller scrollEnabled={isScrollEnabled} {...heroProps} {...listProps}>
             <Stack style={styles.children}>{children}</Stack>
           </Scroller>
         )}

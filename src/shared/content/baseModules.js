@@ -1,6 +1,8 @@
+export const MAX_MODULE_LEVEL = 5;
+
 /**
  * `icon` is a Lucide name and `color` is a key of the theme's `colors`. `unlockDays[n]` is the
- * clean-day count that unlocks level `n + 1`.
+ * clean-day count that unlocks level `n + 1`. `levelNames[n]` names the drawing at level `n`.
  */
 export const BASE_MODULES = [
   {
@@ -9,6 +11,14 @@ export const BASE_MODULES = [
     icon: 'wind',
     color: 'primary',
     unlockDays: [3, 9, 30, 150, 365],
+    levelNames: [
+      'Cracked dome',
+      'Seedlings',
+      'Saplings',
+      'First tree',
+      'Twin annexes',
+      'In blossom',
+    ],
   },
   {
     id: 'circulation-core',
@@ -16,6 +26,7 @@ export const BASE_MODULES = [
     icon: 'heart-pulse',
     color: 'rose',
     unlockDays: [1, 5, 11, 90, 210],
+    levelNames: ['Cold reactor', 'Ignition', 'First ring', 'Pump hall', 'Second ring', 'Spire'],
   },
   {
     id: 'neural-deck',
@@ -23,6 +34,14 @@ export const BASE_MODULES = [
     icon: 'brain',
     color: 'violet',
     unlockDays: [4, 10, 21, 75, 250],
+    levelNames: [
+      'Fallen dish',
+      'Dish raised',
+      'First signal',
+      'Second floor',
+      'Observation deck',
+      'Full network',
+    ],
   },
   {
     id: 'taste-array',
@@ -30,6 +49,14 @@ export const BASE_MODULES = [
     icon: 'citrus',
     color: 'amber',
     unlockDays: [2, 7, 14, 60, 180],
+    levelNames: [
+      'Empty greenhouse',
+      'Sprouts',
+      'First crops',
+      'First fruit',
+      'Atrium',
+      'Full harvest',
+    ],
   },
   {
     id: 'sleep-quarters',
@@ -37,6 +64,14 @@ export const BASE_MODULES = [
     icon: 'moon',
     color: 'blue',
     unlockDays: [6, 17, 38, 105, 290],
+    levelNames: [
+      'Toppled cabin',
+      'First cabin',
+      'Second cabin',
+      'Upper bunk',
+      'Guest cabin',
+      'Moon lamp',
+    ],
   },
   {
     id: 'energy-grid',
@@ -44,5 +79,13 @@ export const BASE_MODULES = [
     icon: 'zap',
     color: 'lime',
     unlockDays: [8, 25, 48, 125, 330],
+    levelNames: [
+      'Bent mast',
+      'Solar panel',
+      'First turbine',
+      'Solar field',
+      'Second turbine',
+      'Wind farm',
+    ],
   },
 ];

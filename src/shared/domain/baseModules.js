@@ -1,5 +1,6 @@
 import { BASE_MODULES } from '../content/baseModules';
-import { calculateQuitProgress } from './progress';
+import { calculateQuitProgress, getCleanDayTimestamp } from './progress';
+import { getSlipTimestamps } from './slips';
 
 /** Returns the clean-day count that the base shows: the highest `progressDays` of any attempt. */
 export function getBaseDayCount({ profile, logEntries, quitAttempts }, now) {
@@ -7,10 +8,40 @@ export function getBaseDayCount({ profile, logEntries, quitAttempts }, now) {
   return Math.max(progressDays, ...quitAttempts.map(attempt => attempt.maxProgressDays));
 }
 
+export function getModuleLevel({ unlockDays }, dayCount) {
+  return unlockDays.filter(unlockDay => unlockDay <= dayCount).length;
+}
+
 /** Returns BASE_MODULES, each with its `level` (0 to 5) at `dayCount`. */
 export function listBaseModules(dayCount) {
   return BASE_MODULES.map(baseModule => ({
     ...baseModule,
-    level: baseModule.unlockDays.filter(unlockDay => unlockDay <= dayCount).length,
+    level: getModuleLevel(baseModule, dayCount),
   }));
+}
+
+/**
+ * Returns how the base first reached `unlockDay` clean days, or null if it has not:
+ * - `isFromEarlierAttempt`;
+ * - `reachedAt`, which is null if slips that were backdated later leave the attempt short of it.
+ */
+export function findLevelUnlock(records, now, unlockDay) {
+  const currentAttempt = {
+    quitAt: records.profile.quitAt,
+    endedAt: now,
+    maxProgressDays: calculateQuitProgress(records, now).progressDays,
+  };
+  const attempt = [...records.quitAttempts, currentAttempt].find(
+    ({ maxProgressDays }) => maxProgressDays >= unlockDay,
+  );
+  if (attempt === undefined) {
+    return null;
+  }
+
+  const slipTimestamps = getSlipTimestamps(records.logEntries);
+  const reachedAt = getCleanDayTimestamp({ quitAt: attempt.quitAt, slipTimestamps }, unlockDay);
+  return {
+    isFromEarlierAttempt: attempt !== currentAttempt,
+    reachedAt: reachedAt <= attempt.endedAt ? reachedAt : null,
+  };
 }

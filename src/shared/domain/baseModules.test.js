@@ -1,6 +1,7 @@
+import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
-import { getBaseDayCount, listBaseModules } from './baseModules';
+import { findLevelUnlock, getBaseDayCount, listBaseModules } from './baseModules';
 
 describe('listBaseModules', () => {
   test.each([
@@ -34,4 +35,40 @@ describe('getBaseDayCount', () => {
       expect(getBaseDayCount(records, NOW)).toBe(expected);
     },
   );
+});
+
+describe('findLevelUnlock', () => {
+  const records = {
+    profile: buildProfile({ quitAt: getTimestampDaysAgo(10.5), maxCleanDays: 10 }),
+    logEntries: [buildSlip({ at: getTimestampDaysAgo(7.3) })],
+    quitAttempts: [],
+  };
+
+  test('dates a level at the end of its last clean day', () => {
+    expect(findLevelUnlock(records, NOW, 3)).toEqual({
+      isFromEarlierAttempt: false,
+      reachedAt: getTimestampDaysAgo(7.5),
+    });
+  });
+
+  test('dates a level one day later after a day with a slip', () => {
+    expect(findLevelUnlock(records, NOW, 5).reachedAt).toBe(getTimestampDaysAgo(4.5));
+  });
+
+  test('gives no date for a level above the clean days left by a backdated slip', () => {
+    expect(findLevelUnlock(records, NOW, 10).reachedAt).toBeNull();
+  });
+
+  test('returns null for a level that is not reached', () => {
+    expect(findLevelUnlock(records, NOW, 11)).toBeNull();
+  });
+
+  test('uses the first attempt that reached the level', () => {
+    const quitAttempts = [buildQuitAttempt({ quitAt: getTimestampDaysAgo(100) })];
+
+    expect(findLevelUnlock({ ...records, quitAttempts }, NOW, 3)).toEqual({
+      isFromEarlierAttempt: true,
+      reachedAt: getTimestampDaysAgo(97),
+    });
+  });
 });

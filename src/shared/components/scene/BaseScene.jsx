@@ -43,13 +43,14 @@ function describeBase(dayCount) {
   return `Your base: ${levels.join(', ')}.`;
 }
 
-/** The base after `dayCount` clean days, with `children` on its sky. */
-export function BaseScene({ dayCount, children }) {
+/** The base after `dayCount` clean days, with `children` on its sky and `overlay` on its land. */
+export function BaseScene({ dayCount, overlay, children }) {
   return (
     <SceneFrame
       drawing={<BaseDrawing dayCount={dayCount} />}
       label={describeBase(dayCount)}
       skyColor={getLighting(dayCount).zenith}
+      overlay={overlay}
     >
       {children}
     </SceneFrame>

@@ -8,8 +8,9 @@ const VIEW_BOX = `0 ${-SKY_HEIGHT} ${SCENE_WIDTH} ${SKY_HEIGHT + LANDSCAPE_HEIGH
 /**
  * Places `children` on the sky of `drawing`, with its landscape below them at any font scale.
  * `label` is the drawing's text equivalent. `skyColor` continues the sky during overscroll.
+ * `overlay` is positioned within the landscape.
  */
-export function SceneFrame({ drawing, label, skyColor, children }) {
+export function SceneFrame({ drawing, label, skyColor, overlay, children }) {
   return (
     <View>
       <View style={[styles.overscroll, { backgroundColor: skyColor }]} />
@@ -19,7 +20,10 @@ export function SceneFrame({ drawing, label, skyColor, children }) {
         </Svg>
       </View>
       {children}
-      <View accessible role="img" aria-label={label} style={styles.landscape} />
+      <View style={styles.landscape}>
+        <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill} />
+        {overlay}
+      </View>
     </View>
   );
 }

@@ -1,0 +1,43 @@
+import { useProgress, useProgressValue } from '../../services/store/progressHooks';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Stack } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { MAX_MODULE_LEVEL } from '../../shared/content/baseModules';
+import { getBaseDayCount, listBaseModules } from '../../shared/domain/baseModules';
+import { HeaderSpacer } from './HeaderSpacer';
+import { LevelHistory } from './LevelHistory';
+import { ModuleScene } from './ModuleScene';
+import { NextUnlockCard } from './NextUnlockCard';
+import { RecoveryCaption } from './RecoveryCaption';
+
+export function BaseModulePage({ route }) {
+  const { cleanDays, progressDays } = useProgress();
+  const dayCount = useProgressValue(getBaseDayCount);
+  const baseModule = listBaseModules(dayCount).find(({ id }) => id === route.params.moduleId);
+  const { name, level, levelNames, color } = baseModule;
+  const isComplete = level === MAX_MODULE_LEVEL;
+
+  return (
+    <Screen
+      header={<ScreenHeader title={name} />}
+      hero={
+        <ModuleScene baseModule={baseModule} dayCount={dayCount}>
+          <HeaderSpacer />
+        </ModuleScene>
+      }
+    >
+      <Stack gap="xs">
+        <Text variant="label" color={color}>
+          {isComplete ? `Level ${level} · Fully built` : `Level ${level} of ${MAX_MODULE_LEVEL}`}
+        </Text>
+        <Text role="heading" variant="title">
+          {levelNames[level]}
+        </Text>
+      </Stack>
+      <RecoveryCaption baseModule={baseModule} progressDays={progressDays} />
+      {!isComplete && <NextUnlockCard baseModule={baseModule} cleanDays={cleanDays} />}
+      <LevelHistory baseModule={baseModule} />
+    </Screen>
+  );
+}

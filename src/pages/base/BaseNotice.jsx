@@ -1,0 +1,43 @@
+import Rocket from 'lucide-react-native/icons/rocket';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sun from 'lucide-react-native/icons/sun';
+
+import { Notice } from '../../shared/components/Notice';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+
+/** Explains why the base is not growing today, if it is not. */
+export function BaseNotice({ dayCount, progress, isComplete }) {
+  const { formatCount } = useFormatters();
+
+  if (isComplete) {
+    return (
+      <Notice
+        icon={Sun}
+        color="amber"
+        title="Your base is complete"
+        message="A year of clean days built all of this, and it stays yours."
+      />
+    );
+  }
+  if (dayCount > progress.cleanDays) {
+    const isFromEarlierAttempt = dayCount > progress.progressDays;
+    return (
+      <Notice
+        icon={ShieldCheck}
+        color="primary"
+        title={isFromEarlierAttempt ? 'Kept from an earlier attempt' : 'Every level is kept'}
+        message={`You built this in ${formatCount(dayCount, 'clean day')}. It grows again once you pass that count.`}
+      />
+    );
+  }
+  if (!progress.hasQuit) {
+    return (
+      <Notice
+        icon={Rocket}
+        title="Building starts on Day 0"
+        message="From then on, every clean day adds to this outpost. A slip never takes a level away."
+      />
+    );
+  }
+  return null;
+}

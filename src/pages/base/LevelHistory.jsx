@@ -1,0 +1,56 @@
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+
+import { useProgressValue } from '../../services/store/progressHooks';
+import { ListGroup } from '../../shared/components/ListGroup';
+import { ListRow } from '../../shared/components/ListRow';
+import { Section } from '../../shared/components/Section';
+import { findLevelUnlock } from '../../shared/domain/baseModules';
+import { toLocalDate } from '../../shared/domain/calendar';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+
+function describeUnlock({ reachedAt, isFromEarlierAttempt }, { formatDate }) {
+  const text =
+    reachedAt === null
+      ? 'Reached and kept'
+      : `Reached ${formatDate(toLocalDate(reachedAt), 'medium')}`;
+  return isFromEarlierAttempt ? `${text}, earlier attempt` : text;
+}
+
+function LevelRow({ baseModule, level, unlockDay }) {
+  const formatters = useFormatters();
+  const unlock = useProgressValue((records, now) => findLevelUnlock(records, now, unlockDay));
+  const title = `Level ${level} · ${baseModule.levelNames[level]}`;
+
+  if (unlock === null) {
+    const description = `Unlocks at ${formatters.formatCount(unlockDay, 'clean day')}`;
+    return (
+      <ListRow icon={Lock} iconColor="textPlaceholder" title={title} description={description} />
+    );
+  }
+  return (
+    <ListRow
+      icon={Check}
+      iconColor={baseModule.color}
+      title={title}
+      description={describeUnlock(unlock, formatters)}
+    />
+  );
+}
+
+export function LevelHistory({ baseModule }) {
+  return (
+    <Section title="Level history">
+      <ListGroup>
+        {baseModule.unlockDays.map((unlockDay, index) => (
+          <LevelRow
+            key={unlockDay}
+            baseModule={baseModule}
+            level={index + 1}
+            unlockDay={unlockDay}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

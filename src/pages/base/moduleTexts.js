@@ -1,0 +1,13 @@
+import { MAX_MODULE_LEVEL } from '../../shared/content/baseModules';
+
+export function describeModuleLevel({ name, level }) {
+  return `${name}, level ${level} of ${MAX_MODULE_LEVEL}`;
+}
+
+/** Counts from the `cleanDays` of the current attempt, which can be fewer than the base shows. */
+export function describeNextUnlock({ level, unlockDays }, cleanDays, { formatCount }) {
+  if (level === MAX_MODULE_LEVEL) {
+    return 'Fully built';
+  }
+  return `Level ${level + 1} in ${formatCount(unlockDays[level] - cleanDays, 'clean day')}`;
+}
