@@ -1,4 +1,5 @@
 const SYSTEM_EFFECTS = {
+  impact: 'impactHeavy',
   selection: 'selection',
   success: 'notificationSuccess',
 };

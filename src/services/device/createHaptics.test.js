@@ -13,6 +13,10 @@ test('plays success as a system effect', () => {
   expect(playEffect('success').trigger).toHaveBeenCalledWith('notificationSuccess');
 });
 
+test('plays impact as a system effect', () => {
+  expect(playEffect('impact').trigger).toHaveBeenCalledWith('impactHeavy');
+});
+
 test('gives each pattern a distinct rhythm', () => {
   const rhythms = PATTERN_NAMES.map(name => {
     const [events] = playEffect(name).triggerPattern.mock.lastCall;

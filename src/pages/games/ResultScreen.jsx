@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../shared/components/Button';
+import { Notice } from '../../shared/components/Notice';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Stack } from '../../shared/components/Stack';
+import { Stat, StatGroup } from '../../shared/components/StatGroup';
+import { Text } from '../../shared/components/Text';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { StarBackdrop } from './StarBackdrop';
+import { formatStarCount, ResultStars } from './StarRating';
+
+function SaveFailureActions({ isSaving, retrySave }) {
+  const navigation = useNavigation();
+
+  return (
+    <Stack gap="sm">
+      <Notice icon={CircleAlert} color="amber" message="This score isn’t saved yet." />
+      <Button label="Retry saving" isLoading={isSaving} onPress={retrySave} />
+      <Button label="Leave without saving" variant="text" onPress={navigation.goBack} />
+    </Stack>
+  );
+}
+
+/** `result` and `saveState` come from useGameResult. `children` are the game's own Stats. */
+export function ResultScreen({
+  title,
+  illustration,
+  heading,
+  message,
+  result,
+  saveState,
+  actions,
+  children,
+}) {
+  const { formatNumber } = useFormatters();
+  const { starCount, isNewBest, previousBestScore } = result;
+  const headingText = isNewBest ? 'New best' : heading;
+  useAnnouncement(`${headingText}. ${formatStarCount(starCount)}.`);
+
+  return (
+    <Screen
+      glow="violet"
+      header={<ScreenHeader title={title} leadingButton="close" />}
+      footer={saveState.hasFailed ? <SaveFailureActions {...saveState} /> : actions}
+    >
+      <View style={styles.illustration}>
+        <StarBackdrop />
+        {illustration}
+      </View>
+      <Stack gap="xs" align="center">
+        <ResultStars starCount={starCount} />
+        <Text role="heading" variant="title" color={isNewBest ? 'amber' : 'text'} align="center">
+          {headingText}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Stack>
+      <StatGroup>
+        {children}
+        {previousBestScore !== undefined && (
+          <Stat value={formatNumber(previousBestScore)} label={isNewBest ? 'old best' : 'best'} />
+        )}
+      </StatGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { flexGrow: 1 },
+});

@@ -1,0 +1,81 @@
+import { useWindowDimensions, View } from 'react-native';
+import { G, Path } from 'react-native-svg';
+
+import { Glow } from '../../../shared/components/scene/Glow';
+import { colors, sizes } from '../../../shared/theme';
+import { Drawing } from '../Drawing';
+import { StarBackdrop } from '../StarBackdrop';
+import { LevelButton } from './LevelButton';
+
+const COLUMN_FRACTIONS = [0.2, 0.5, 0.8];
+const COLUMN_COUNT = COLUMN_FRACTIONS.length;
+const ROW_HEIGHT = 96;
+const TURN_RADIUS = ROW_HEIGHT / 2;
+
+/** Rows run left to right and right to left alternately. */
+function getLevelPosition(index, mapWidth) {
+  const row = Math.floor(index / COLUMN_COUNT);
+  const isReversed = row % 2 === 1;
+  const fraction = COLUMN_FRACTIONS[index % COLUMN_COUNT];
+  return {
+    x: mapWidth * (isReversed ? 1 - fraction : fraction),
+    y: (row + 0.5) * ROW_HEIGHT,
+    isReversed,
+  };
+}
+
+/** Returns path data for `links`: a line within a row, and a half circle between two rows. */
+function buildLinksPath(links) {
+  return links
+    .map(({ start, end }) => {
+      const command =
+        start.y === end.y ? 'L' : `A${TURN_RADIUS} ${TURN_RADIUS} 0 0 ${start.isReversed ? 0 : 1} `;
+      return `M${start.x} ${start.y}${command}${end.x} ${end.y}`;
+    })
+    .join('');
+}
+
+/** A winding conduit through `levels`, powered after each cleared level. */
+export function SectorMap({ levels, bestByLevel, suggestedLevel, color }) {
+  const mapWidth = useWindowDimensions().width - 2 * sizes.screenMargin;
+  const nodes = levels.map((level, index) => ({
+    level,
+    best: bestByLevel[level],
+    isSuggested: level === suggestedLevel,
+    position: getLevelPosition(index, mapWidth),
+  }));
+  const links = nodes.slice(0, -1).map((node, index) => ({
+    start: node.position,
+    end: nodes[index + 1].position,
+    isPowered: node.best !== undefined,
+  }));
+  const poweredPath = buildLinksPath(links.filter(link => link.isPowered));
+
+  return (
+    <View style={{ height: Math.ceil(levels.length / COLUMN_COUNT) * ROW_HEIGHT }}>
+      <StarBackdrop />
+      <Drawing>
+        <G fill="none">
+          <Path d={buildLinksPath(links)} stroke={colors.track} strokeWidth={4} />
+          <Path d={poweredPath} stroke={color} strokeWidth={14} strokeOpacity={0.14} />
+          <Path d={poweredPath} stroke={color} strokeWidth={4} />
+        </G>
+        {nodes
+          .filter(node => node.best || node.isSuggested)
+          .map(({ level, position, isSuggested }) => (
+            <Glow
+              key={level}
+              x={position.x}
+              y={position.y}
+              radiusX={TURN_RADIUS}
+              color={color}
+              opacity={isSuggested ? 1 : 0.5}
+            />
+          ))}
+      </Drawing>
+      {nodes.map(node => (
+        <LevelButton key={node.level} color={color} {...node} />
+      ))}
+    </View>
+  );
+}

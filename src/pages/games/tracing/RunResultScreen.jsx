@@ -1,0 +1,43 @@
+import { Button } from '../../../shared/components/Button';
+import { Stat } from '../../../shared/components/StatGroup';
+import { findCourse } from '../../../shared/content/tracingCourses';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { ResultScreen } from '../ResultScreen';
+import { CourseDrawing } from './CourseDrawing';
+import { useOpenCourse } from './useOpenCourse';
+
+function getAdvice({ starCount, nextStarPercentage }) {
+  if (nextStarPercentage === undefined) {
+    return 'Stay near the center to score even more.';
+  }
+  return `Reach ${nextStarPercentage}% on target for ${starCount === 0 ? 'a' : 'another'} star.`;
+}
+
+export function RunResultScreen({ level, result, saveState, onRestart }) {
+  const { formatNumber } = useFormatters();
+  const openCourse = useOpenCourse();
+  const course = findCourse(level);
+  const nextCourse = findCourse(level + 1);
+
+  return (
+    <ResultScreen
+      title={course.name}
+      illustration={<CourseDrawing course={course} isPreview />}
+      heading={result.starCount > 0 ? 'Course cleared' : 'The comet got away'}
+      message={getAdvice(result)}
+      result={result}
+      saveState={saveState}
+      actions={
+        <>
+          <Button label="Play again" onPress={onRestart} />
+          {nextCourse && (
+            <Button label="Next course" variant="text" onPress={() => openCourse(nextCourse)} />
+          )}
+        </>
+      }
+    >
+      <Stat value={formatNumber(result.score)} label="score" color="primary" />
+      <Stat value={`${result.onTargetPercentage}%`} label="on target" />
+    </ResultScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { Circle, G } from 'react-native-svg';
+
+import { GradientFill } from '../../../shared/components/GradientFill';
+import { GradientPath } from '../../../shared/components/scene/GradientPath';
+import { buildCirclesPath } from '../../../shared/components/scene/pathData';
+import { RingedPlanet } from '../../../shared/components/scene/RingedPlanet';
+import { getPath, getPointAtDistance } from '../../../shared/domain/games/tracingPaths';
+import { colors, gradients } from '../../../shared/theme';
+import { Drawing, getCenteredViewBox } from '../Drawing';
+import { StarBackdrop } from '../StarBackdrop';
+import { StaticComet, Track } from './courseParts';
+
+const COMET_FRACTION = 0.315;
+
+export const TracingCover = memo(function TracingCover() {
+  const path = getPath('figureEight');
+  const comet = getPointAtDistance(path, path.length * COMET_FRACTION);
+  const [skyColor] = gradients.mission;
+
+  return (
+    <>
+      <GradientFill colors={gradients.mission} />
+      <StarBackdrop />
+      <Drawing viewBox={getCenteredViewBox(470, 290)}>
+        <G transform="translate(-118 0) scale(1.4) translate(-334 -24)">
+          <RingedPlanet shadowColor={skyColor} />
+        </G>
+        <GradientPath
+          d={buildCirclesPath([[124, 4, 24]])}
+          topColor={colors.blue}
+          bottomColor={skyColor}
+        />
+        <G transform="rotate(90)">
+          <Track path={path} color={colors.primary} />
+          <StaticComet
+            path={path}
+            color={colors.primary}
+            radius={11}
+            startFraction={0}
+            endFraction={COMET_FRACTION}
+          />
+          <Circle
+            cx={comet.x}
+            cy={comet.y}
+            r={36}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={3}
+          />
+        </G>
+      </Drawing>
+    </>
+  );
+});

@@ -1,0 +1,58 @@
+import { createRange } from '../arrays';
+import { DOWN, LEFT, listSolutionMoves, RIGHT, UP } from './mindClearBoard';
+import { generateBoard } from './mindClearGenerator';
+
+// Stored scores refer to levels by number, so a released level's layout must not change.
+const TIERS = [
+  { lastLevel: 4, columnCount: 3, rowCount: 3 },
+  { lastLevel: 8, columnCount: 3, rowCount: 4 },
+  { lastLevel: 12, columnCount: 4, rowCount: 4 },
+  { lastLevel: 20, columnCount: 4, rowCount: 5 },
+  { lastLevel: 30, columnCount: 5, rowCount: 5 },
+  { lastLevel: 40, columnCount: 5, rowCount: 6 },
+  { lastLevel: 50, columnCount: 6, rowCount: 6 },
+  { lastLevel: 60, columnCount: 6, rowCount: 7 },
+];
+
+const TUTORIAL_BOARD = {
+  columnCount: 3,
+  rowCount: 3,
+  tiles: [
+    { kind: 'lamp', ports: [RIGHT], turnCount: 0 },
+    { kind: 'source', ports: [RIGHT, DOWN, LEFT], turnCount: 0 },
+    { kind: 'lamp', ports: [LEFT], turnCount: 0 },
+    { kind: 'lamp', ports: [DOWN], turnCount: 0 },
+    { kind: 'straight', ports: [UP, DOWN], turnCount: -1 },
+    { kind: 'lamp', ports: [DOWN], turnCount: 0 },
+    { kind: 'corner', ports: [UP, RIGHT], turnCount: 0 },
+    { kind: 'junction', ports: [UP, RIGHT, LEFT], turnCount: -2 },
+    { kind: 'corner', ports: [UP, LEFT], turnCount: -1 },
+  ],
+};
+
+const MOVES_PER_SPARE_MOVE = 8;
+
+export const TUTORIAL_LEVEL = 1;
+export const LEVEL_COUNT = TIERS.at(-1).lastLevel;
+
+/** Returns the starting board of `level`. Within a tier, every second level scrambles a tile more. */
+export function createLevelBoard(level) {
+  if (level === TUTORIAL_LEVEL) {
+    return TUTORIAL_BOARD;
+  }
+  const { lastLevel, columnCount, rowCount } = TIERS.find(tier => level <= tier.lastLevel);
+  const scrambledCount = columnCount * rowCount - Math.floor((lastLevel - level) / 2);
+  return generateBoard({ columnCount, rowCount, scrambledCount, seed: level });
+}
+
+/** Returns the most moves that earn three stars: the generated solution plus a few spare moves. */
+export function getMoveTarget(startingBoard) {
+  const moveCount = listSolutionMoves(startingBoard).length;
+  return moveCount + Math.floor(moveCount / MOVES_PER_SPARE_MOVE);
+}
+
+/** Returns the first level with the fewest stars, which is the first uncleared one if any exists. */
+export function getSuggestedLevel(bestByLevel) {
+  const starCounts = createRange(LEVEL_COUNT).map(index => bestByLevel[index + 1]?.starCount ?? 0);
+  return starCounts.indexOf(Math.min(...starCounts)) + 1;
+}
