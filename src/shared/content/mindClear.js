@@ -12,10 +12,10 @@ export function findSector(level) {
 
 /** The instruction on the first level, by the kind of the highlighted tile, or once `solved`. */
 export const TUTORIAL_TEXTS = {
-  source: 'Power starts at the reactor. Tap it until all three sides connect.',
+  source: 'Power starts at the reactor. Tap it until it faces right.',
   straight: 'Tap the outlined tile to turn it. Power flows where conduits meet.',
   junction: 'Some tiles need more than one turn. Tap this one until it fits.',
-  corner: 'Now turn this corner. Light every lamp to clear the level.',
-  lamp: 'Lamps turn too. Tap this one until it faces its conduit.',
+  corner: 'Corners bend the flow. Tap this one until both ends connect.',
+  lamp: 'Lamps turn too. Light every lamp to clear the level.',
   solved: 'Every lamp is lit. Stay within the move target to earn three stars.',
 };

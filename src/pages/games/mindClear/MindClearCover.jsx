@@ -6,7 +6,7 @@ import { colors, gradients } from '../../../shared/theme';
 import { BoardDrawing } from './BoardDrawing';
 
 export const MindClearCover = memo(function MindClearCover() {
-  const board = generateBoard({ columnCount: 7, rowCount: 5, scrambledCount: 2, seed: 4 });
+  const board = generateBoard({ columnCount: 7, rowCount: 5, scrambledCount: 1, seed: 87 });
 
   return (
     <>

@@ -43,7 +43,8 @@ function MoveButton(buttonProps) {
 }
 
 export function PuzzleScreen({ level, onFinish, onRestart }) {
-  const { board, power, moveCount, moveTarget, makeMove, undoMove } = usePuzzle(level, onFinish);
+  const { board, power, moveCount, moveTarget, canUndo, makeMove, undoStep, resetBoard } =
+    usePuzzle(level, onFinish);
   const [isPaused, setIsPaused] = useState(false);
   const isInProgress = moveCount > 0 && !power.isSolved;
   const isTutorial = level === TUTORIAL_LEVEL;
@@ -59,12 +60,12 @@ export function PuzzleScreen({ level, onFinish, onRestart }) {
         header={<GameHeader title={`Level ${level}`} onPause={pauseGame} />}
         footer={
           <Row>
-            <MoveButton label="Undo" icon={Undo2} disabled={!isInProgress} onPress={undoMove} />
+            <MoveButton label="Undo" icon={Undo2} disabled={!canUndo} onPress={undoStep} />
             <MoveButton
               label="Restart"
               icon={RotateCcw}
               disabled={!isInProgress}
-              onPress={onRestart}
+              onPress={resetBoard}
             />
           </Row>
         }
@@ -85,7 +86,7 @@ export function PuzzleScreen({ level, onFinish, onRestart }) {
       </Screen>
       {isPaused && (
         <PauseSheet
-          message="There’s no clock. Leaving resets this puzzle."
+          message="Leaving resets this puzzle."
           onResume={() => setIsPaused(false)}
           onRestart={onRestart}
         />

@@ -6,6 +6,7 @@ import { colors, sizes } from '../../../shared/theme';
 import { Drawing } from '../Drawing';
 import { StarBackdrop } from '../StarBackdrop';
 import { LevelButton } from './LevelButton';
+import { Planet } from './Planet';
 
 const COLUMN_FRACTIONS = [0.2, 0.5, 0.8];
 const COLUMN_COUNT = COLUMN_FRACTIONS.length;
@@ -38,6 +39,7 @@ function buildLinksPath(links) {
 /** A winding conduit through `levels`, powered after each cleared level. */
 export function SectorMap({ levels, bestByLevel, suggestedLevel, color }) {
   const mapWidth = useWindowDimensions().width - 2 * sizes.screenMargin;
+  const mapHeight = Math.ceil(levels.length / COLUMN_COUNT) * ROW_HEIGHT;
   const nodes = levels.map((level, index) => ({
     level,
     best: bestByLevel[level],
@@ -52,11 +54,18 @@ export function SectorMap({ levels, bestByLevel, suggestedLevel, color }) {
   const poweredPath = buildLinksPath(links.filter(link => link.isPowered));
 
   return (
-    <View style={{ height: Math.ceil(levels.length / COLUMN_COUNT) * ROW_HEIGHT }}>
+    <View style={{ height: mapHeight }}>
       <StarBackdrop />
       <Drawing>
+        <Planet x={mapWidth / 2} y={mapHeight / 2} radius={mapWidth * 0.4} color={color} />
         <G fill="none">
-          <Path d={buildLinksPath(links)} stroke={colors.track} strokeWidth={4} />
+          <Path
+            d={buildLinksPath(links)}
+            stroke={colors.outline}
+            strokeWidth={3}
+            strokeDasharray={[1, 8]}
+            strokeLinecap="round"
+          />
           <Path d={poweredPath} stroke={color} strokeWidth={14} strokeOpacity={0.14} />
           <Path d={poweredPath} stroke={color} strokeWidth={4} />
         </G>

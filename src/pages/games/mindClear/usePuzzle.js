@@ -10,43 +10,51 @@ import { createLevelBoard, getMoveTarget } from '../../../shared/domain/games/mi
 import { useHaptics } from '../../../shared/hooks/useHaptics';
 import { describeTile } from './describeTile';
 
-function announceTile(board, tileIndex) {
-  const { depths, litLampCount, lampCount } = getPowerState(board);
-  const description = describeTile(board, tileIndex, depths.has(tileIndex));
+function announceChange(description, board) {
+  const { litLampCount, lampCount } = getPowerState(board);
   AccessibilityInfo.announceForAccessibility(
     `${description}. ${litLampCount} of ${lampCount} lamps lit.`,
   );
 }
 
-/** Plays `level` and calls `onFinish({ score, starCount, moveTarget, board })` when it is solved. */
+/**
+ * Plays `level` and calls `onFinish({ score, starCount, moveTarget, board })` when it is solved.
+ * `undoStep` reverts the last `makeMove` or `resetBoard`, including its move count.
+ */
 export function usePuzzle(level, onFinish) {
   const playHaptic = useHaptics();
-  const [startingBoard] = useState(() => createLevelBoard(level));
-  // Each move holds its `tileIndex` and the resulting `board`.
-  const [moves, setMoves] = useState([]);
-  const board = moves.at(-1)?.board ?? startingBoard;
+  const [steps, setSteps] = useState(() => [{ board: createLevelBoard(level), moveCount: 0 }]);
+  const [firstStep] = steps;
+  const { board, moveCount } = steps.at(-1);
   const power = getPowerState(board);
-  const moveTarget = getMoveTarget(startingBoard);
+  const moveTarget = getMoveTarget(firstStep.board);
 
   function makeMove(tileIndex) {
     if (power.isSolved) {
       return;
     }
-    const nextBoard = rotateTile(board, tileIndex);
-    setMoves([...moves, { tileIndex, board: nextBoard }]);
-    announceTile(nextBoard, tileIndex);
-    if (getPowerState(nextBoard).isSolved) {
-      const score = moves.length + 1;
-      onFinish({ score, starCount: getStarCount(score, moveTarget), moveTarget, board: nextBoard });
+    const step = { board: rotateTile(board, tileIndex), moveCount: moveCount + 1 };
+    const { depths, isSolved } = getPowerState(step.board);
+    setSteps([...steps, step]);
+    announceChange(describeTile(step.board, tileIndex, depths.has(tileIndex)), step.board);
+    if (isSolved) {
+      const starCount = getStarCount(step.moveCount, moveTarget);
+      onFinish({ score: step.moveCount, starCount, moveTarget, board: step.board });
     } else {
       playHaptic('selection');
     }
   }
 
-  function undoMove() {
-    setMoves(moves.slice(0, -1));
-    announceTile(moves.at(-2)?.board ?? startingBoard, moves.at(-1).tileIndex);
+  function undoStep() {
+    setSteps(steps.slice(0, -1));
+    announceChange('Undone', steps.at(-2).board);
   }
 
-  return { board, power, moveCount: moves.length, moveTarget, makeMove, undoMove };
+  function resetBoard() {
+    setSteps([...steps, firstStep]);
+    announceChange('Restarted', firstStep.board);
+  }
+
+  const canUndo = steps.length > 1 && !power.isSolved;
+  return { board, power, moveCount, moveTarget, canUndo, makeMove, undoStep, resetBoard };
 }

@@ -60,7 +60,7 @@ export function CourseListPage() {
     <Screen glow="violet" header={<ScreenHeader title="Tracing" />}>
       <PageHeading
         title="Pick a course"
-        description="Stay inside the ring to build a combo. The closer to its center, the more you score."
+        description="Stay inside the ring to build a combo. Its center scores double."
       />
       {BASIC_COURSES.map(course => (
         <CourseCard key={course.level} course={course} />

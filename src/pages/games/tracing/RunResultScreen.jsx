@@ -8,7 +8,7 @@ import { useOpenCourse } from './useOpenCourse';
 
 function getAdvice({ starCount, nextStarPercentage }) {
   if (nextStarPercentage === undefined) {
-    return 'Stay near the center to score even more.';
+    return 'Stay centered to score more.';
   }
   return `Reach ${nextStarPercentage}% on target for ${starCount === 0 ? 'a' : 'another'} star.`;
 }

@@ -30,7 +30,7 @@ export function TargetRing({ runStore, color }) {
         fillOpacity={isOnTarget ? 0.12 : 0}
         stroke={isOnTarget ? color : colors.text}
         strokeWidth={2}
-        strokeDasharray={isOnTarget ? undefined : [6, 7]}
+        strokeDasharray={isOnTarget ? [CIRCUMFERENCE, 0] : [6, 7]}
       />
       {createRange(MAX_MULTIPLIER).map(index => (
         <Circle

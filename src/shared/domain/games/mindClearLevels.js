@@ -18,30 +18,35 @@ const TUTORIAL_BOARD = {
   columnCount: 3,
   rowCount: 3,
   tiles: [
+    { kind: 'source', ports: [RIGHT], turnCount: 0 },
+    { kind: 'straight', ports: [RIGHT, LEFT], turnCount: -1 },
+    { kind: 'corner', ports: [DOWN, LEFT], turnCount: 0 },
     { kind: 'lamp', ports: [RIGHT], turnCount: 0 },
-    { kind: 'source', ports: [RIGHT, DOWN, LEFT], turnCount: 0 },
-    { kind: 'lamp', ports: [LEFT], turnCount: 0 },
-    { kind: 'lamp', ports: [DOWN], turnCount: 0 },
-    { kind: 'straight', ports: [UP, DOWN], turnCount: -1 },
-    { kind: 'lamp', ports: [DOWN], turnCount: 0 },
-    { kind: 'corner', ports: [UP, RIGHT], turnCount: 0 },
-    { kind: 'junction', ports: [UP, RIGHT, LEFT], turnCount: -2 },
-    { kind: 'corner', ports: [UP, LEFT], turnCount: -1 },
+    { kind: 'junction', ports: [RIGHT, DOWN, LEFT], turnCount: 0 },
+    { kind: 'junction', ports: [UP, DOWN, LEFT], turnCount: -2 },
+    { kind: 'lamp', ports: [RIGHT], turnCount: -1 },
+    { kind: 'corner', ports: [UP, LEFT], turnCount: 0 },
+    { kind: 'lamp', ports: [UP], turnCount: 0 },
   ],
 };
 
+// Limits the early levels to `level + SCRAMBLED_COUNT_OFFSET` scrambled tiles.
+const SCRAMBLED_COUNT_OFFSET = 3;
 const MOVES_PER_SPARE_MOVE = 8;
 
 export const TUTORIAL_LEVEL = 1;
 export const LEVEL_COUNT = TIERS.at(-1).lastLevel;
 
-/** Returns the starting board of `level`. Within a tier, every second level scrambles a tile more. */
+/** Returns the starting board of `level`. The number of scrambled tiles rises with `level`. */
 export function createLevelBoard(level) {
   if (level === TUTORIAL_LEVEL) {
     return TUTORIAL_BOARD;
   }
   const { lastLevel, columnCount, rowCount } = TIERS.find(tier => level <= tier.lastLevel);
-  const scrambledCount = columnCount * rowCount - Math.floor((lastLevel - level) / 2);
+  const scrambledCount = Math.min(
+    level + SCRAMBLED_COUNT_OFFSET,
+    columnCount * rowCount - Math.floor((lastLevel - level) / 2),
+  );
   return generateBoard({ columnCount, rowCount, scrambledCount, seed: level });
 }
 

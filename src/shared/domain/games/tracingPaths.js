@@ -15,7 +15,7 @@ const { sin, cos } = Math;
 const CURVES = {
   ellipse: angle => [sin(angle) - 0.3 * cos(angle), cos(angle)],
   figureEight: angle => [sin(2 * angle), cos(angle)],
-  trefoil: angle => [2 * sin(2 * angle) - sin(angle), 2 * cos(2 * angle) + cos(angle)],
+  trefoil: angle => [2 * cos(2 * angle) + cos(angle), 2 * sin(2 * angle) - sin(angle)],
   slalom: angle => [sin(3 * angle), cos(angle) + 0.06 * cos(3 * angle)],
   rosette: angle => [
     3 * sin(3 * angle) - 2 * sin(2 * angle),
