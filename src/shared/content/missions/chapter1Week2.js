@@ -85,7 +85,7 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
         title: 'Dessert used to be vapor',
         body: 'A sweet cloud after eating did the work of a final course, so meals may now feel cut short. Something that takes a bit of handling helps most. Peeling an orange keeps both hands busy through the worst of the urge.',
         action:
-          'Choose a fiddly last course, like fruit to peel or tea to brew, and set it out before you eat.',
+          'Choose a hands-on last course, like fruit to peel or tea to brew, and set it out before you eat.',
       },
       oral: {
         title: 'No need to rush the plate',
@@ -102,7 +102,7 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
     variants: {
       cigarette: {
         title: 'You can still step outside',
-        body: 'When someone got on your nerves, a cigarette took you out of the room for five minutes. Now your fuse is shorter and the exit seems to be gone. You’re still allowed to leave, and it helps to explain beforehand.',
+        body: 'When someone got on your nerves, a cigarette took you out of the room for five minutes. Now your temper is quicker and the exit seems to be gone. You’re still allowed to leave, and it helps to explain beforehand.',
         action:
           'Tell someone you see daily: “If I walk off for five minutes, I’m cooling down and I’ll be back.”',
       },

@@ -5,7 +5,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
     minutes: 8,
     variants: {
       cigarette: {
-        title: 'So that’s what the coat smells like',
+        title: 'So that’s how the coat smells',
         body: 'As your nose recovers, it starts delivering some awkward news about your belongings. Stale smoke can put you off or set you off, depending on the hour. Either way, it doesn’t need to follow you around any longer.',
         action: 'Find the smokiest thing you wear and put it in the wash or out to air.',
       },
@@ -16,7 +16,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
       },
       snus: {
         title: 'Reclaim the fridge shelf',
-        body: 'Snus leaves small traces: a stain on the sink, crumbs in a pocket seam, a can-shaped vacancy in the fridge. Each one is a reminder you pass several times a day. Ten minutes with a sponge retires most of them.',
+        body: 'Snus leaves small traces: a stain on the sink, crumbs in a pocket seam, a can-shaped vacancy in the fridge. Each one is a reminder you pass several times a day. A quick pass with a sponge retires most of them.',
         action:
           'Clean the place where you stored your snus and put something you like eating there.',
       },
@@ -141,7 +141,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
         title: 'When the credits roll',
         body: 'An episode ends and your legs start for the door. Smoking chopped the evening into segments, and the joins still tug. It helps to have a small errand saved up, so that getting off the couch leads somewhere.',
         action:
-          'Line up two tiny intermission jobs for tonight, like watering a plant or filling the kettle.',
+          'Line up two tiny intermission jobs for tonight, like watering a plant or packing tomorrow’s lunch.',
       },
       vape: {
         title: 'Loading screens',

@@ -181,7 +181,7 @@ export const PREPARATION_MISSIONS = [
     technique: 'planning',
     minutes: 5,
     title: 'Decide it in advance',
-    body: 'In studies of people quitting cigarettes, those who made if-then plans were more likely to succeed. The trick is being exact. “If I finish dinner, then I’ll run the dishwater” leaves nothing to work out in the moment.',
+    body: 'In studies of quitting smoking, people who made if-then plans were more likely to succeed, and the method suits any habit. The trick is being exact. “If I finish dinner, then I’ll run the dishwater” leaves nothing to work out in the moment.',
     action: 'Write an if-then plan for the time of day you’re most worried about.',
     feature: 'ifThenPlans',
   },
@@ -231,7 +231,7 @@ export const PREPARATION_MISSIONS = [
     technique: 'body',
     minutes: 5,
     title: 'Stock the galley',
-    body: 'Prepare for the first few days the way you would for a cold. You’ll have less patience for cooking, and hunger is easy to mistake for a craving. Future you would like something crunchy and a dinner that only needs heating.',
+    body: 'Prepare for the first few days the way you would for a cold. You won’t feel much like cooking, and hunger is easy to mistake for a craving. Future you would like something crunchy and a dinner that only needs heating.',
     action: 'Write a short list of easy meals, snacks and drinks to have in by Day 0.',
   },
   {
@@ -264,7 +264,7 @@ export const PREPARATION_MISSIONS = [
         title: 'Every can, even the empties',
         body: 'Cans settle all over a life: the nightstand, the gym bag, the fridge door, the desk. Tomorrow you’d shake each one hoping for a rattle. Save yourself the tour by taking it tonight with a trash bag.',
         action:
-          'Collect every can before bed and put them in an outside bin that children and pets can’t open.',
+          'Collect every can before bed and put them in an outdoor trash can that children and pets can’t open.',
       },
     },
   },

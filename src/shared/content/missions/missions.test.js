@@ -1,0 +1,176 @@
+import { NICOTINE_TYPES } from '../../domain/units';
+import { listChapterMissions } from '.';
+import { CHAPTERS } from './chapters';
+import { TECHNIQUE_NAMES } from './techniques';
+
+const FEATURES = [
+  'sos',
+  'logCraving',
+  'logWin',
+  'reasons',
+  'helplines',
+  'base',
+  'savingsGoal',
+  'insights',
+  'ifThenPlans',
+  'diagnostics',
+  'games',
+  'beacon',
+  'badges',
+  'milestones',
+];
+
+const PRODUCT_PATTERNS = {
+  cigarette:
+    /cigar|smok(?!eless)|\b(lighters?|ash|ashtrays?|tar|carbon monoxide|lungs?(?! Bay))\b/i,
+  vape: /\bvap(e|ing|or)|puff|disposable/i,
+  snus: /snus/i,
+  pouch: /pouch/i,
+};
+
+// These missions attribute evidence to another product or warn against switching products.
+const CROSS_PRODUCT_DAYS = {
+  cigarette: [226],
+  vape: [-18, -7, 5, 10, 108, 160, 185, 205],
+  snus: [-7, 5, 26, 108, 160, 305],
+  pouch: [-7, 5, 26, 108, 160, 305],
+};
+
+function listDays(firstDay, lastDay, interval = 1) {
+  const length = (lastDay - firstDay) / interval + 1;
+  return Array.from({ length }, (_, index) => firstDay + index * interval);
+}
+
+function listAllMissions(nicotineType) {
+  return CHAPTERS.flatMap(chapter => listChapterMissions(chapter.id, nicotineType));
+}
+
+function findMission(day, nicotineType) {
+  return listAllMissions(nicotineType).find(mission => mission.day === day);
+}
+
+function listTypeSpecificDays(chapterId) {
+  const missionLists = ['cigarette', 'vape', 'snus'].map(nicotineType =>
+    listChapterMissions(chapterId, nicotineType),
+  );
+  return missionLists[0]
+    .filter((_, index) => new Set(missionLists.map(missions => missions[index].body)).size === 3)
+    .map(mission => mission.day);
+}
+
+function joinText({ title, body, action, reflectionPrompt = '' }) {
+  return [title, body, action, reflectionPrompt].join(' ');
+}
+
+function countWords(text) {
+  return text.split(' ').length;
+}
+
+describe('CHAPTERS', () => {
+  test.each(CHAPTERS)(
+    '$id has missions from day $firstDay to day $lastDay',
+    ({ id, firstDay, lastDay }) => {
+      const missions = listChapterMissions(id, 'cigarette');
+
+      expect([missions[0].day, missions.at(-1).day]).toEqual([firstDay, lastDay]);
+    },
+  );
+});
+
+describe('variants', () => {
+  test('merge with the shared fields of their day', () => {
+    expect(findMission(3, 'vape')).toEqual({
+      day: 3,
+      technique: 'acceptance',
+      minutes: 5,
+      title: 'When it feels nonstop',
+      body: expect.any(String),
+      action: expect.any(String),
+      feature: 'sos',
+    });
+  });
+
+  test.each(['snus', 'pouch'])('resolve to the oral variant for %s', nicotineType => {
+    expect(findMission(1, nicotineType).title).toBe('A morning with an empty lip');
+  });
+
+  test.each([
+    ['snus', 'Look where the snus sat'],
+    ['pouch', 'Check the pouch’s parking spot'],
+  ])('resolve to the %s variant where the oral products differ', (nicotineType, expectedTitle) => {
+    expect(findMission(14, nicotineType).title).toBe(expectedTitle);
+  });
+
+  test('cover days 1 to 30', () => {
+    expect(listTypeSpecificDays('chapter-1')).toEqual(listDays(1, 30));
+  });
+
+  test.each(CHAPTERS)('cover at least 3 days of $id', ({ id }) => {
+    expect(listTypeSpecificDays(id).length).toBeGreaterThanOrEqual(3);
+  });
+});
+
+test.each(['title', 'body', 'action'])('no two days share a %s', field => {
+  const missions = NICOTINE_TYPES.flatMap(listAllMissions);
+  const daysByText = new Map(missions.map(mission => [mission[field], mission.day]));
+
+  const duplicates = missions.filter(mission => daysByText.get(mission[field]) !== mission.day);
+
+  expect(duplicates).toEqual([]);
+});
+
+describe.each(NICOTINE_TYPES)('missions for nicotineType %s', nicotineType => {
+  const missions = listAllMissions(nicotineType);
+  const listDaysWhere = predicate => missions.filter(predicate).map(mission => mission.day);
+
+  test('run daily from day -20 to day 365, then weekly to day 723', () => {
+    expect(missions.map(mission => mission.day)).toEqual([
+      ...listDays(-20, 365),
+      ...listDays(366, 723, 7),
+    ]);
+  });
+
+  test('have a title of 1 to 32 characters', () => {
+    expect(listDaysWhere(({ title }) => !title || title.length > 32)).toEqual([]);
+  });
+
+  test('have a body of 30 to 60 words', () => {
+    expect(listDaysWhere(({ body }) => countWords(body) < 30 || countWords(body) > 60)).toEqual([]);
+  });
+
+  test('have an action of 1 to 25 words', () => {
+    expect(listDaysWhere(({ action }) => !action || countWords(action) > 25)).toEqual([]);
+  });
+
+  test('take 2 to 10 minutes', () => {
+    expect(listDaysWhere(({ minutes }) => !(minutes >= 2 && minutes <= 10))).toEqual([]);
+  });
+
+  test('use exactly the techniques in TECHNIQUE_NAMES', () => {
+    const techniques = missions.map(mission => mission.technique);
+
+    expect(new Set(techniques)).toEqual(new Set(Object.keys(TECHNIQUE_NAMES)));
+  });
+
+  test('open exactly the known features', () => {
+    const features = missions.flatMap(mission => mission.feature ?? []);
+
+    expect(new Set(features)).toEqual(new Set(FEATURES));
+  });
+
+  test('use typographic quotes', () => {
+    expect(listDaysWhere(mission => /['"]/.test(joinText(mission)))).toEqual([]);
+  });
+
+  test('mention another product only on the allowed days', () => {
+    const otherPatterns = NICOTINE_TYPES.filter(type => type !== nicotineType).map(
+      type => PRODUCT_PATTERNS[type],
+    );
+
+    const days = listDaysWhere(mission =>
+      otherPatterns.some(pattern => pattern.test(joinText(mission))),
+    );
+
+    expect(days).toEqual(CROSS_PRODUCT_DAYS[nicotineType]);
+  });
+});
