@@ -15,7 +15,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { v4 as generateUuid } from 'uuid';
 
 import { name as appName } from './app.json';
+import { beaconUrl, supportEmail } from './buildSettings.json';
 import { App } from './src/App';
+import { createBeaconClient } from './src/services/beacon/createBeaconClient';
 import { createFileSystem } from './src/services/device/createFileSystem';
 import { createHaptics } from './src/services/device/createHaptics';
 import { DatePicker } from './src/services/device/DatePicker';
@@ -27,6 +29,7 @@ import { createPushGateway } from './src/services/reminders/createPushGateway';
 
 const services = {
   appState: AppState,
+  beaconClient: createBeaconClient({ baseUrl: beaconUrl }),
   clock: systemClock,
   fileSystem: createFileSystem({ pickerModule, fileAccessModule }),
   generateId: generateUuid,
@@ -36,6 +39,7 @@ const services = {
   locale: readLocale({ localizeModule }),
   pushGateway: createPushGateway({ notificationModule }),
   storage: createAsyncStorage('landfall'),
+  supportEmail,
 };
 
 const nativeComponents = { DatePicker, LinearGradient, OptionPicker, PagerView, PanGestureView };

@@ -12,6 +12,10 @@ const COMMAND_GROUPS = {
     '1 day': controls => controls.advanceClock(MS_PER_DAY),
     '30 days': controls => controls.advanceClock(30 * MS_PER_DAY),
   },
+  Beacon: {
+    'Go offline': controls => controls.services.beaconClient.setOnline(false),
+    'Go online': controls => controls.services.beaconClient.setOnline(true),
+  },
   Notifications: {
     Allow: controls => controls.setNotificationPermission('granted'),
     Deny: controls => controls.setNotificationPermission('denied'),

@@ -8,6 +8,7 @@ import { createFakeStorage } from '../../test/fakes/createFakeStorage';
 import { writeStoredRecords } from '../../test/storedRecords';
 import { browserFileSystem } from './browserFileSystem';
 import { readClockOffset, saveClockOffset } from './clockOffset';
+import { createPreviewBeaconClient } from './createPreviewBeaconClient';
 import { FIXTURES } from './fixtureRegistry';
 import { takeFixtureName } from './takeFixtureName';
 
@@ -29,6 +30,7 @@ export async function createPreviewServices() {
   const fixtureName = takeFixtureName();
   const services = createFakeServices({
     now: fixtureName === null ? Date.now() + readClockOffset() : NOW,
+    beaconClient: createPreviewBeaconClient(),
     fileSystem: browserFileSystem,
     linking: createBrowserLinking(),
     locale: readLocale({

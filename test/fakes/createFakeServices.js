@@ -1,4 +1,5 @@
 import { createFakeAppState } from './createFakeAppState';
+import { createFakeBeaconClient } from './createFakeBeaconClient';
 import { createFakeClock } from './createFakeClock';
 import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeLinking } from './createFakeLinking';
@@ -32,9 +33,11 @@ function createFakeKeepAwake() {
 
 /** Returns a stand-in for each service of index.js, with the clock at `now`. */
 export function createFakeServices({ now, ...overrides }) {
+  const clock = createFakeClock(now);
   return {
     appState: createFakeAppState(),
-    clock: createFakeClock(now),
+    beaconClient: createFakeBeaconClient(clock),
+    clock,
     fileSystem: createFakeFileSystem(),
     generateId: () => crypto.randomUUID(),
     haptics: createFakeHaptics(),
@@ -43,6 +46,7 @@ export function createFakeServices({ now, ...overrides }) {
     locale: US_LOCALE,
     pushGateway: createFakePushGateway(),
     storage: createFakeStorage(),
+    supportEmail: null,
     ...overrides,
   };
 }

@@ -23,5 +23,7 @@ export const BEACON_RECORD_TYPES = {
   beaconDevice: { schema: v.nullable(BeaconDeviceSchema), defaultValue: null, isDeviceOnly: true },
   hasAcceptedBeaconRules: { schema: v.boolean(), defaultValue: false, isDeviceOnly: true },
   cachedSignals: { schema: v.array(SignalSchema), defaultValue: [], isDeviceOnly: true },
+  // The server keeps returning a signal until three devices have flagged it.
+  flaggedSignalIds: { schema: v.array(IdSchema), defaultValue: [], isDeviceOnly: true },
   beaconActivity: { schema: BeaconActivitySchema, defaultValue: { postCount: 0, supportCount: 0 } },
 };
