@@ -1,0 +1,131 @@
+const SIGNALS_URL = '**/beacon/signals';
+const DRAFT = 'Walked past the shop twice today and kept walking.';
+const MS_PER_HOUR = 3_600_000;
+
+const openBeacon = app => app.pressButton('Beacon');
+
+const pressFirstButton = (app, name) => app.page.getByRole('button', { name }).first().click();
+
+function goOffline(app) {
+  return app.page.evaluate(() => window.previewControls.services.beaconClient.setOnline(false));
+}
+
+async function openFeed(app) {
+  await openBeacon(app);
+  await app.waitForText('Anonymous signals from other pilots');
+}
+
+async function openOptions(app) {
+  await openFeed(app);
+  await pressFirstButton(app, 'Signal options');
+}
+
+async function openRules(app) {
+  await openFeed(app);
+  await app.pressButton('Send a signal');
+}
+
+async function openComposer(app) {
+  await openRules(app);
+  await app.pressButton('Agree and continue');
+}
+
+// All scenarios share one server, so `response` replaces it for the post.
+async function sendSignal(app, text, response) {
+  await openComposer(app);
+  await app.page.route(SIGNALS_URL, route => route.fulfill(response));
+  await app.enterText('Your signal', text);
+  await app.pressButton('Send');
+}
+
+const UNLOCKED_SCENARIOS = [
+  { name: 'beacon-feed', run: openFeed },
+  { name: 'beacon-options', run: openOptions },
+  { name: 'beacon-rules', run: openRules },
+  { name: 'beacon-composer', run: openComposer },
+  {
+    name: 'beacon-flag',
+    async run(app) {
+      await openOptions(app);
+      await app.pressButton(/^Flag signal/);
+    },
+  },
+  {
+    name: 'beacon-loading',
+    async run(app) {
+      await app.page.route(SIGNALS_URL, () => {});
+      await openBeacon(app);
+    },
+  },
+  {
+    name: 'beacon-empty',
+    async run(app) {
+      const json = { signals: [], nextCursor: null };
+      await app.page.route(SIGNALS_URL, route => route.fulfill({ json }));
+      await openBeacon(app);
+    },
+  },
+  {
+    name: 'beacon-unreachable',
+    async run(app) {
+      await goOffline(app);
+      await openBeacon(app);
+    },
+  },
+  {
+    name: 'beacon-offline',
+    async run(app) {
+      await openFeed(app);
+      await app.pressButton('Back');
+      await goOffline(app);
+      await openBeacon(app);
+    },
+  },
+  {
+    name: 'beacon-sent',
+    async run(app) {
+      const json = {
+        id: 'own-signal',
+        day: 12,
+        nicotineType: 'vape',
+        text: DRAFT,
+        supportCount: 0,
+        createdAt: await app.page.evaluate(() =>
+          window.previewControls.services.clock.getTimestamp(),
+        ),
+        isAuthor: true,
+        hasViewerSupported: false,
+      };
+      await sendSignal(app, DRAFT, { status: 201, json });
+      await pressFirstButton(app, /^Send support/);
+    },
+  },
+  {
+    name: 'beacon-refused',
+    run: app =>
+      sendSignal(app, 'This helped me: example.com', {
+        status: 422,
+        json: {
+          code: 'text_has_link',
+          message: 'Signals can’t include links. Remove it and try again.',
+        },
+      }),
+  },
+  {
+    name: 'beacon-rate-limited',
+    run: app => sendSignal(app, DRAFT, { status: 429, headers: { 'Retry-After': '1500' } }),
+  },
+];
+
+export const SCENARIOS = [
+  { name: 'beacon-button-locked', fixture: 'day-0' },
+  {
+    name: 'beacon-locked',
+    fixture: 'day-0',
+    async run(app) {
+      await app.advanceClock(29 * MS_PER_HOUR);
+      await app.pressButton('Beacon, locked');
+    },
+  },
+  ...UNLOCKED_SCENARIOS.map(scenario => ({ fixture: 'vape-day-12', ...scenario })),
+];

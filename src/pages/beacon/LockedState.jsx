@@ -1,0 +1,47 @@
+import Lock from 'lucide-react-native/icons/lock';
+
+import { selectProfile } from '../../services/store/profileSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Card } from '../../shared/components/Card';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { RowContent } from '../../shared/components/ListRow';
+import { ProgressBar } from '../../shared/components/ProgressBar';
+import { BEACON_LOCK_DURATION_MS, getBeaconUnlockTimestamp } from '../../shared/domain/beacon';
+import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
+import { formatRemainingTime } from '../../shared/format/remainingTime';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useNow } from '../../shared/hooks/useNow';
+import { TowerIllustration } from './TowerIllustration';
+
+function CountdownCard() {
+  const unlockTimestamp = getBeaconUnlockTimestamp(useAppStore(selectProfile));
+  const formatters = useFormatters();
+  const now = useNow();
+  const remainingMs = unlockTimestamp - now;
+  const dateText = formatters.formatRelativeDate(toLocalDate(unlockTimestamp), toLocalDate(now));
+
+  return (
+    <Card accessible>
+      <RowContent
+        icon={Lock}
+        iconColor="amber"
+        title={`Opens in ${formatRemainingTime(remainingMs, formatters)}`}
+        titleVariant="headline"
+        description={`${dateText} at ${formatters.formatTime(toLocalTime(unlockTimestamp))}`}
+      />
+      <ProgressBar fraction={1 - remainingMs / BEACON_LOCK_DURATION_MS} color="amber" />
+    </Card>
+  );
+}
+
+export function LockedState() {
+  return (
+    <EmptyState
+      illustration={<TowerIllustration />}
+      title="Beacon is warming up"
+      message="After two days here, you can trade anonymous notes with others who are quitting."
+    >
+      <CountdownCard />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { openBeacon, pressButtonWithoutWaiting } from '../../../test/flows/openBeacon';
+import { advanceTimers } from '../../../test/renderApp';
+import { enterText, pressButton } from '../../../test/userActions';
+
+async function openComposer(records) {
+  const app = await openBeacon({ records: { hasAcceptedBeaconRules: true, ...records } });
+  await pressButton('Send a signal');
+  return app;
+}
+
+async function sendSignal(text) {
+  await enterText('Your signal', text);
+  await pressButton('Send');
+}
+
+test('a sent signal appears in the feed as the user’s own', async () => {
+  await openComposer();
+
+  await sendSignal('Coffee without one.');
+
+  expect(screen.getByText('Day 12 · You')).toBeOnTheScreen();
+  expect(screen.getByText('Coffee without one.')).toBeOnTheScreen();
+});
+
+test('a post carries the trimmed text, the product and a negative day before the quit date', async () => {
+  const profile = buildProfile({
+    nicotineType: 'snus',
+    quitAt: getTimestampDaysAgo(-5),
+    createdAt: getTimestampDaysAgo(3),
+  });
+  const { beaconClient } = await openComposer({ profile });
+
+  await sendSignal('  Getting ready.\n');
+
+  expect(beaconClient.listCalls('postSignal')).toMatchObject([
+    { argument: { day: -5, nicotineType: 'snus', text: 'Getting ready.' } },
+  ]);
+});
+
+test('140 emoji fit in a signal', async () => {
+  await openComposer();
+
+  await sendSignal('🚀'.repeat(140));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Signal sent.');
+});
+
+test.each([
+  ['blank', ' \n', 'Write a few words.'],
+  ['too long', 'a'.repeat(141), 'Keep it to 140 characters. This is 1 over.'],
+])('text that is %s is refused without a request', async (description, text, message) => {
+  const { beaconClient } = await openComposer();
+
+  await sendSignal(text);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(beaconClient.listCalls('postSignal')).toEqual([]);
+});
+
+test.each([
+  ['refused', { message: 'Remove the link.' }, 'Remove the link.'],
+  ['rateLimited', { retryAfterMs: 1_470_000 }, 'That’s the limit for now. Try again in 25 min.'],
+  ['rateLimited', {}, 'That’s the limit for now. Wait a little, then try again.'],
+  ['banned', {}, 'This phone can no longer take part in Beacon. You can still read signals.'],
+  ['unreachable', {}, 'Couldn’t reach Beacon. Check your connection and try again.'],
+])('the failure %s %j is explained and keeps the draft', async (reason, details, message) => {
+  const { beaconClient } = await openComposer();
+  beaconClient.failCalls(reason, details);
+
+  await sendSignal('My draft');
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your signal')).toHaveDisplayValue('My draft');
+});
+
+describe('while a post is pending', () => {
+  async function startSlowPost() {
+    const { beaconClient } = await openComposer();
+    beaconClient.setLatency(5000);
+    await enterText('Your signal', 'Slow');
+    await pressButtonWithoutWaiting('Send');
+    return beaconClient;
+  }
+
+  test('a second press sends nothing', async () => {
+    const beaconClient = await startSlowPost();
+
+    await pressButtonWithoutWaiting('Send');
+
+    expect(beaconClient.listCalls('postSignal')).toHaveLength(1);
+  });
+
+  test('closing the composer leaves the feed open after the response', async () => {
+    await startSlowPost();
+
+    await pressButton('Close');
+    await pressButton('Discard');
+    await advanceTimers(5000);
+
+    expect(screen.getByRole('heading', { name: 'Beacon' })).toBeOnTheScreen();
+  });
+});

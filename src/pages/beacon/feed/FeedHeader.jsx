@@ -1,0 +1,43 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, View } from 'react-native';
+
+import { selectFeedStatus } from '../../../services/store/beaconSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { Notice } from '../../../shared/components/Notice';
+import { Text } from '../../../shared/components/Text';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { spacing } from '../../../shared/theme';
+import { RetryButton } from './RetryButton';
+
+const OFFLINE_MESSAGE = 'Beacon unreachable — showing last loaded signals.';
+
+function OfflineNotice() {
+  useAnnouncement(OFFLINE_MESSAGE);
+  return (
+    <Notice icon={WifiOff} color="amber" message={OFFLINE_MESSAGE}>
+      <RetryButton />
+    </Notice>
+  );
+}
+
+export function FeedHeader() {
+  const status = useAppStore(selectFeedStatus);
+
+  return (
+    <View style={styles.header}>
+      {status === 'refreshFailed' ? (
+        <OfflineNotice />
+      ) : (
+        <Text color="textSecondary" align="center">
+          {status === 'refreshing'
+            ? 'Checking for new signals…'
+            : 'Anonymous signals from other pilots'}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.lg },
+});

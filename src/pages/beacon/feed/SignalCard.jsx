@@ -1,0 +1,51 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../shared/components/Card';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Text } from '../../../shared/components/Text';
+import { formatElapsedTime } from '../../../shared/format/elapsedTime';
+import { useClockValue } from '../../../shared/hooks/useNow';
+import { spacing } from '../../../shared/theme';
+import { SignalByline } from '../SignalByline';
+import { ReceivedSupport } from './ReceivedSupport';
+import { SupportButton } from './SupportButton';
+
+function CardHeader({ signal, onOpenOptions }) {
+  const { day, nicotineType, isAuthor, createdAt } = signal;
+  const ageText = useClockValue(now => formatElapsedTime(now - createdAt));
+
+  return (
+    <SignalByline day={day} nicotineType={nicotineType} isAuthor={isAuthor} detail={ageText}>
+      <View style={styles.optionsButton}>
+        <IconButton
+          icon={Ellipsis}
+          label="Signal options"
+          variant="plain"
+          onPress={() => onOpenOptions(signal)}
+        />
+      </View>
+    </SignalByline>
+  );
+}
+
+export const SignalCard = memo(function SignalCard({ signal, onOpenOptions }) {
+  return (
+    <Card role="listitem" style={styles.card}>
+      <CardHeader signal={signal} onOpenOptions={onOpenOptions} />
+      <Text style={styles.text}>{signal.text}</Text>
+      {signal.isAuthor ? (
+        <ReceivedSupport count={signal.supportCount} />
+      ) : (
+        <SupportButton signal={signal} />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
+  optionsButton: { marginHorizontal: -spacing.sm },
+  text: { fontSize: 16, lineHeight: 23 },
+});

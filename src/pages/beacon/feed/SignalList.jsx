@@ -1,0 +1,63 @@
+import { useEffect, useState } from 'react';
+import { FlatList, RefreshControl } from 'react-native';
+
+import { selectSignals } from '../../../services/beacon/createSignalFeed';
+import { selectBeaconActivity, selectFeedStatus } from '../../../services/store/beaconSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { colors } from '../../../shared/theme';
+import { FeedEmptyState } from './FeedEmptyState';
+import { FeedFooter } from './FeedFooter';
+import { FeedHeader } from './FeedHeader';
+import { SignalCard } from './SignalCard';
+import { SignalOptionsSheet } from './SignalOptionsSheet';
+
+/** The feed, which it refreshes on mount. Its props are those of Screen's `renderList`. */
+export function SignalList({ ref: listRef, ...listProps }) {
+  const signals = useAppStore(selectSignals);
+  const status = useAppStore(selectFeedStatus);
+  const { postCount } = useAppStore(selectBeaconActivity);
+  const refreshSignals = useAppStore(state => state.refreshSignals);
+  const loadOlderSignals = useAppStore(state => state.loadOlderSignals);
+  const [handlePull, isPullRefreshing] = useAsyncAction(refreshSignals);
+  const [selectedSignal, setSelectedSignal] = useState(null);
+  const hasSignals = signals.length > 0;
+
+  useEffect(() => {
+    refreshSignals();
+  }, [refreshSignals]);
+
+  // Reveals the signal that the user has just posted.
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [listRef, postCount]);
+
+  return (
+    <>
+      <FlatList
+        {...listProps}
+        ref={listRef}
+        aria-label="Signals"
+        data={signals}
+        renderItem={({ item }) => <SignalCard signal={item} onOpenOptions={setSelectedSignal} />}
+        ListHeaderComponent={hasSignals ? FeedHeader : null}
+        ListFooterComponent={hasSignals ? FeedFooter : null}
+        ListEmptyComponent={FeedEmptyState}
+        // After a failure the footer changes height, which would otherwise retry in a loop.
+        onEndReached={status === 'loaded' ? loadOlderSignals : null}
+        refreshControl={
+          <RefreshControl
+            refreshing={isPullRefreshing}
+            onRefresh={handlePull}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surfaceRaised}
+          />
+        }
+      />
+      {selectedSignal !== null && (
+        <SignalOptionsSheet signal={selectedSignal} onClose={() => setSelectedSignal(null)} />
+      )}
+    </>
+  );
+}

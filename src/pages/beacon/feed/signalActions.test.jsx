@@ -1,0 +1,136 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildSignal } from '../../../../test/factories/signals';
+import {
+  openBeacon,
+  pressButtonWithoutWaiting,
+  pullToRefresh,
+} from '../../../../test/flows/openBeacon';
+import { pressButton } from '../../../../test/userActions';
+
+const RETRY_MESSAGE = 'Couldn’t reach Beacon. Check your connection and try again.';
+const SIGNAL = buildSignal({ text: 'First', supportCount: 14, authorId: 'author' });
+
+async function chooseOption(optionName) {
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Signal options' })[0]);
+  await pressButton(optionName);
+}
+
+async function flagFirstSignal() {
+  await chooseOption(/^Flag signal/);
+  await pressButton('Flag');
+}
+
+describe('support', () => {
+  test('shows before the server answers', async () => {
+    const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
+    beaconClient.setLatency(1000);
+
+    await pressButtonWithoutWaiting('Send support, 14 so far');
+
+    expect(screen.getByRole('button', { name: 'Support sent, 15 so far' })).toBeOnTheScreen();
+  });
+
+  test('is sent once for two presses', async () => {
+    const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
+    await pressButton('Send support, 14 so far');
+
+    await pressButton('Support sent, 15 so far');
+
+    expect(beaconClient.listCalls('supportSignal')).toHaveLength(1);
+  });
+
+  test('is reverted with a retry message while offline', async () => {
+    const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
+    beaconClient.failCalls('unreachable');
+
+    await pressButton('Send support, 14 so far');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(RETRY_MESSAGE);
+    expect(screen.getByRole('button', { name: 'Send support, 14 so far' })).toBeOnTheScreen();
+  });
+
+  test('removes a signal that the server no longer has', async () => {
+    const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
+    beaconClient.failCalls('notFound');
+
+    await pressButton('Send support, 14 so far');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('That signal is no longer on Beacon.');
+    expect(screen.queryByText('First')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a flag', () => {
+  test('removes the signal', async () => {
+    await openBeacon({ signals: [SIGNAL] });
+
+    await flagFirstSignal();
+
+    expect(screen.queryByText('First')).not.toBeOnTheScreen();
+  });
+
+  test('keeps the signal out of the refreshed feed', async () => {
+    await openBeacon({ signals: [SIGNAL] });
+    await flagFirstSignal();
+
+    await pullToRefresh();
+
+    expect(screen.queryByText('First')).not.toBeOnTheScreen();
+  });
+
+  test('is refused with a retry message while offline', async () => {
+    const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
+    beaconClient.failCalls('unreachable');
+
+    await flagFirstSignal();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(RETRY_MESSAGE);
+    expect(screen.getByText('First')).toBeOnTheScreen();
+  });
+
+  test('is not sent when cancelled', async () => {
+    const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
+    await chooseOption(/^Flag signal/);
+
+    await pressButton('Cancel');
+
+    expect(beaconClient.listCalls('flagSignal')).toEqual([]);
+  });
+});
+
+test('a block removes every signal of that author and no other', async () => {
+  await openBeacon({
+    signals: [
+      SIGNAL,
+      buildSignal({ text: 'Second' }),
+      buildSignal({ text: 'Third', authorId: 'author' }),
+    ],
+  });
+  await chooseOption(/^Block author/);
+
+  await pressButton('Block');
+
+  expect(screen.getByText(/^(First|Second|Third)$/)).toHaveTextContent('Second');
+});
+
+describe('the user’s own signal', () => {
+  const records = { beaconDevice: { anonId: 'author', isRegistered: false } };
+
+  test('shows its support as text instead of a button', async () => {
+    await openBeacon({ signals: [SIGNAL], records });
+
+    expect(screen.getByText('14 pilots sent support')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Send support/ })).not.toBeOnTheScreen();
+  });
+
+  test('can be deleted from the server', async () => {
+    await openBeacon({ signals: [SIGNAL], records });
+    await chooseOption(/^Delete signal/);
+
+    await pressButton('Delete');
+    await pullToRefresh();
+
+    expect(screen.queryByText('First')).not.toBeOnTheScreen();
+  });
+});

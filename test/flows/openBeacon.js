@@ -1,0 +1,31 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { buildProfile } from '../factories/records';
+import { getTimestampDaysAgo } from '../factories/time';
+import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
+
+/** Launches the app on Day 12 with `signals` on the server. `records` are added to the profile. */
+export async function renderAppWithBeacon({ signals = [], records, ...serviceOptions } = {}) {
+  const profile = buildProfile({ quitAt: getTimestampDaysAgo(12) });
+  const app = await renderApp({ records: { profile, ...records }, ...serviceOptions });
+  const { beaconClient } = app.services;
+  beaconClient.addSignals(signals);
+  return { ...app, beaconClient };
+}
+
+/** Takes the options of renderAppWithBeacon. */
+export async function openBeacon(options) {
+  const app = await renderAppWithBeacon(options);
+  await pressButton('Beacon');
+  return app;
+}
+
+/** Unlike pressButton, resolves while the request of the button's handler is still pending. */
+export function pressButtonWithoutWaiting(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+export function pullToRefresh() {
+  return act(() => screen.getByLabelText('Signals').props.refreshControl.props.onRefresh());
+}
