@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 function readInteger(environment, name, { defaultValue, minimum = 1 }) {
   const text = environment[name];
   if (!text) {
@@ -7,6 +9,17 @@ function readInteger(environment, name, { defaultValue, minimum = 1 }) {
     throw new Error(`${name} must be an integer of at least ${minimum}, received "${text}"`);
   }
   return Number(text);
+}
+
+function readTrustedProxies({ TRUSTED_PROXIES: text }) {
+  if (!text) {
+    return false;
+  }
+  const ranges = text.split(',').map(range => range.trim());
+  if (!ranges.every(range => isIP(range.split('/')[0]))) {
+    throw new Error(`TRUSTED_PROXIES must list IP addresses or CIDR ranges, received "${text}"`);
+  }
+  return ranges;
 }
 
 export function readLimits(environment) {
@@ -20,7 +33,7 @@ export function readLimits(environment) {
 
 /** Throws an error that names the variable if one in `environment` is missing or invalid. */
 export function readConfig(environment) {
-  if (!environment.DATABASE_URL) {
+  if (!/^postgres(ql)?:\/\//.test(environment.DATABASE_URL)) {
     throw new Error('DATABASE_URL is required, as postgresql://USER:PASSWORD@HOST:PORT/DATABASE');
   }
   return {
@@ -29,7 +42,7 @@ export function readConfig(environment) {
     host: environment.HOST || '127.0.0.1',
     port: readInteger(environment, 'PORT', { defaultValue: 8080, minimum: 0 }),
     logLevel: environment.LOG_LEVEL || 'info',
-    trustedProxies: environment.TRUSTED_PROXIES || false,
+    trustedProxies: readTrustedProxies(environment),
     limits: readLimits(environment),
   };
 }

@@ -24,3 +24,17 @@ for (const value of ['five', '0', '-1', '2.5']) {
     });
   });
 }
+
+test('reads TRUSTED_PROXIES as a list', () => {
+  const config = readConfig({ DATABASE_URL, TRUSTED_PROXIES: '127.0.0.0/8, ::1' });
+
+  assert.deepEqual(config.trustedProxies, ['127.0.0.0/8', '::1']);
+});
+
+test('rejects a hop count as TRUSTED_PROXIES', () => {
+  assert.throws(() => readConfig({ DATABASE_URL, TRUSTED_PROXIES: '1' }), /TRUSTED_PROXIES must/);
+});
+
+test('rejects a DATABASE_URL without the postgresql scheme', () => {
+  assert.throws(() => readConfig({ DATABASE_URL: 'beacon' }), /DATABASE_URL is required/);
+});

@@ -4,14 +4,16 @@ import { readConfig } from './config.mjs';
 import { reportFatalError } from './reportFatalError.mjs';
 import { startServer } from './startServer.mjs';
 
-const shutdownRequested = new Promise(resolve => {
-  process.once('SIGINT', resolve);
-  process.once('SIGTERM', resolve);
-});
+function waitForShutdownSignal() {
+  return new Promise(resolve => {
+    process.on('SIGINT', resolve);
+    process.on('SIGTERM', resolve);
+  });
+}
 
 try {
   const server = await startServer(readConfig(process.env));
-  await shutdownRequested;
+  await waitForShutdownSignal();
   await server.close();
 } catch (error) {
   reportFatalError(error);

@@ -5,6 +5,7 @@ import { runMigrations } from './database/runMigrations.mjs';
 import { deleteExpiredRateEvents } from './services/rateLimits.mjs';
 
 const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 /** Applies the migrations and listens. `config` is the result of `readConfig`. */
 export async function startServer(config) {
@@ -41,6 +42,7 @@ export async function startServer(config) {
       isClosing = true;
       app.log.info('shutting down');
       clearInterval(cleanupTimer);
+      setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
       await app.close();
       await database.close();
     },
