@@ -25,7 +25,7 @@ export const SCENARIOS = [
   { name: 'insights-30-entries', fixture: 'insights-30-entries', run: openInsights },
   { name: 'insights-week', fixture, run: openInsights },
   { name: 'insights-triggers', fixture, run: openInsights, scrollToText: /^Arrows compare/ },
-  { name: 'insights-protocols', fixture, run: openInsights, scrollToText: /^Not tried yet/ },
+  { name: 'insights-protocols', fixture, run: openInsights, scrollToText: 'Not tried yet' },
   { name: 'insights-4-weeks', fixture, run: app => openRange(app, '4 weeks') },
   { name: 'insights-all-time', fixture: 'five-years', run: app => openRange(app, 'All time') },
   { name: 'insights-forecast-card', fixture, scrollToText: FORECAST_TITLE },

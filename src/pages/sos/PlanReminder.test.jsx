@@ -7,6 +7,7 @@ import { startSosMission } from '../../../test/sosActions';
 import { pressButton } from '../../../test/userActions';
 
 const PLANS = [
+  buildIfThenPlan({ triggerId: 'driving', action: 'Start a playlist' }),
   buildIfThenPlan({ triggerId: 'anxiety', action: 'Count to ten' }),
   buildIfThenPlan({ triggerId: 'stress', action: 'Stretch' }),
 ];
@@ -35,6 +36,12 @@ test('shows no plan during a protocol for other triggers', async () => {
   await startMission('Buy-urge');
 
   expect(screen.queryByText(/^If I feel/)).not.toBeOnTheScreen();
+});
+
+test('shows no plan beside the instruction to pull over', async () => {
+  await startMission('On the road');
+
+  expect(screen.queryByText('Start a playlist')).not.toBeOnTheScreen();
 });
 
 describe('in a short viewport', () => {

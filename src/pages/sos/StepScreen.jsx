@@ -7,6 +7,7 @@ import { FadeIn } from '../../shared/components/FadeIn';
 import { Screen } from '../../shared/components/Screen';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
+import { PULL_OVER_STEP } from '../../shared/content/protocols/pullOverStep';
 import { getTotalDurationMs } from '../../shared/domain/sosTimeline';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { useKeepAwake } from '../../shared/hooks/useKeepAwake';
@@ -30,6 +31,17 @@ function ProgressLabel({ steps, step }) {
   );
 }
 
+/**
+ * The instruction to pull over stands alone, and a reframe shows the user's reasons. A short viewport
+ * has room for a plan only in place of an action's visual, which neither paces nor counts.
+ */
+function canShowPlan(step, isViewportShort) {
+  if (step.title === PULL_OVER_STEP.title) {
+    return false;
+  }
+  return isViewportShort ? step.type === 'action' : step.type !== 'reframe';
+}
+
 /** `step` is the `currentStep` of `useStepTimeline`. */
 export function StepScreen({
   protocol,
@@ -43,10 +55,7 @@ export function StepScreen({
   useKeepAwake();
   const plans = useAppStore(state => selectPlansForProtocol(state, protocol));
   const isViewportShort = useIsViewportShort();
-  // A reframe shows the user's reasons instead. A short viewport has room for a plan only in place
-  // of the action step's visual, which neither paces nor counts.
-  const hasRoomForPlan = isViewportShort ? step.type === 'action' : step.type !== 'reframe';
-  const isPlanVisible = plans.length > 0 && hasRoomForPlan;
+  const isPlanVisible = plans.length > 0 && canShowPlan(step, isViewportShort);
   const isVisualHidden = isPlanVisible && isViewportShort;
 
   return (

@@ -2,9 +2,9 @@ import { createDateFormatters } from './dateFormatters';
 import { formatHourRange } from './hourRange';
 
 test.each([
-  [15, 17, false, '3–5 pm'],
-  [11, 13, false, '11 am–1 pm'],
-  [22, 24, false, '10 pm–12 am'],
+  [15, 17, false, '3–5\u00A0pm'],
+  [11, 13, false, '11\u00A0am–1\u00A0pm'],
+  [22, 24, false, '10\u00A0pm–12\u00A0am'],
   [15, 17, true, '15:00–17:00'],
 ])(
   'formats %i to %i with uses24HourClock %s as %s',

@@ -89,7 +89,7 @@ export function ForecastSheet({ forecast, onClose }) {
           ))}
           <Notice
             title="Tested on your own log"
-            message={`Its three hours a day caught ${backtest.hitCount} of your last ${backtest.eventCount} craving hours. It forecasts the cravings you log, not slips.`}
+            message={`On past days, its three hours caught ${backtest.hitCount} of ${backtest.eventCount} cravings, counting at most one an hour. It forecasts the cravings you log, not relapse.`}
           />
         </>
       ) : (

@@ -4,7 +4,21 @@ import { Row, Stack } from '../../../shared/components/Stack';
 import { createRange } from '../../../shared/domain/arrays';
 import { HOURS_PER_DAY } from '../../../shared/domain/calendar';
 import { colors, radii } from '../../../shared/theme';
+import { ChartLabel } from '../ChartLabel';
 import { HourAxis } from '../HourAxis';
+
+const MARKER_LABEL = 'Now';
+const MARKER_WIDTH = 40;
+
+function CurrentHourMarker({ hour }) {
+  const left = `${((hour + 0.5) / HOURS_PER_DAY) * 100}%`;
+  return (
+    <View style={[styles.marker, { left }]}>
+      <ChartLabel color="text">{MARKER_LABEL}</ChartLabel>
+      <View style={styles.markerDot} />
+    </View>
+  );
+}
 
 /**
  * The hours of a day with those of `forecast` raised, and a marker on the current hour. It is
@@ -13,18 +27,17 @@ import { HourAxis } from '../HourAxis';
 export function ForecastTimeline({ forecast: { hours, currentHour, isTomorrow } }) {
   return (
     <Stack aria-hidden gap="xs">
+      {!isTomorrow && <CurrentHourMarker hour={currentHour} />}
       <Row align="flex-end" style={styles.hours}>
         {createRange(HOURS_PER_DAY).map(hour => (
-          <Stack key={hour} fill gap="xs">
-            {!isTomorrow && hour === currentHour && <View style={styles.marker} />}
-            <View
-              style={[
-                styles.bar,
-                hours.includes(hour) && styles.forecastBar,
-                !isTomorrow && hour < currentHour && styles.pastBar,
-              ]}
-            />
-          </Stack>
+          <View
+            key={hour}
+            style={[
+              styles.bar,
+              hours.includes(hour) && styles.forecastBar,
+              !isTomorrow && hour < currentHour && styles.pastBar,
+            ]}
+          />
         ))}
       </Row>
       <HourAxis />
@@ -34,14 +47,14 @@ export function ForecastTimeline({ forecast: { hours, currentHour, isTomorrow } 
 
 const styles = StyleSheet.create({
   hours: { gap: 3 },
-  marker: {
-    alignSelf: 'center',
+  marker: { width: MARKER_WIDTH, marginLeft: -MARKER_WIDTH / 2, alignItems: 'center' },
+  markerDot: {
     width: 6,
     height: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.text,
   },
-  bar: { height: 8, borderRadius: 3, backgroundColor: colors.track },
-  forecastBar: { height: 22, backgroundColor: colors.amber },
+  bar: { flex: 1, height: 12, borderRadius: 3, backgroundColor: colors.track },
+  forecastBar: { height: 20, backgroundColor: colors.amber },
   pastBar: { opacity: 0.5 },
 });

@@ -13,7 +13,11 @@ export function IntensityCard({ trend }) {
     <FindingCard {...describeIntensity(trend, formatters)}>
       {trend.meanIntensity !== null && (
         <TrendFigure name="Average intensity" trend={trend} values={means}>
-          <LineChart values={means} axisMaximum={MAX_INTENSITY} />
+          <LineChart
+            values={means}
+            referenceValue={trend.previousWeek?.meanIntensity ?? null}
+            axisMaximum={MAX_INTENSITY}
+          />
         </TrendFigure>
       )}
     </FindingCard>

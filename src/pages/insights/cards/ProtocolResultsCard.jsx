@@ -9,6 +9,7 @@ import {
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { FindingCard } from './FindingCard';
 import { ProtocolRow } from './ProtocolRow';
+import { UntriedProtocols } from './UntriedProtocols';
 
 function hasSessions({ statistics }) {
   return statistics.completedCount + statistics.abandonedCount > 0;
@@ -19,7 +20,7 @@ function describeResults(protocols, { formatCount }) {
   if (bestProtocol) {
     return {
       title: `“${bestProtocol.title}” works best for you`,
-      detail: 'How often the craving passed, and how far your rating dropped',
+      detail: 'Across all your SOS missions',
     };
   }
   const completedCount = sumBy(protocols, ({ statistics }) => statistics.completedCount);
@@ -36,20 +37,14 @@ function describeResults(protocols, { formatCount }) {
 export function ProtocolResultsCard() {
   const formatters = useFormatters();
   const { protocols } = useAppStore(selectProtocolCatalog);
-  const untriedTitles = protocols
-    .filter(protocol => !hasSessions(protocol))
-    .map(protocol => protocol.title);
+  const untriedProtocols = protocols.filter(protocol => !hasSessions(protocol));
 
   return (
-    <FindingCard
-      {...describeResults(protocols, formatters)}
-      footnote={
-        untriedTitles.length > 0 ? `Not tried yet: ${untriedTitles.join(', ')}.` : undefined
-      }
-    >
+    <FindingCard {...describeResults(protocols, formatters)}>
       {rankProtocols(protocols.filter(hasSessions)).map(protocol => (
         <ProtocolRow key={protocol.id} protocol={protocol} />
       ))}
+      {untriedProtocols.length > 0 && <UntriedProtocols protocols={untriedProtocols} />}
     </FindingCard>
   );
 }

@@ -11,7 +11,7 @@ function listFacts({ passedCount, completedCount, abandonedCount, meanDrop }, { 
   return [
     completedCount > 0 && `${formatNumber(passedCount)} of ${formatNumber(completedCount)} passed`,
     meanDrop !== null &&
-      `average ${meanDrop < 0 ? 'rise' : 'drop'} ${formatNumber(Math.abs(meanDrop))}`,
+      `average\u00A0${meanDrop < 0 ? 'rise' : 'drop'}\u00A0${formatNumber(Math.abs(meanDrop))}`,
     abandonedCount > 0 && `${formatNumber(abandonedCount)} ended early`,
   ].filter(Boolean);
 }

@@ -12,7 +12,7 @@ const MAX_ROW_COUNT = 5;
 function describeTopTrigger([first, second], labelsById) {
   return first.count === second?.count
     ? 'No single trigger leads'
-    : `“${labelsById[first.triggerId]}” came up most`;
+    : `“${labelsById[first.triggerId]}” came up ${first.count === 1 ? 'once' : 'most'}`;
 }
 
 function describeComparison({ trackedDayCount }, { formatCount }) {
@@ -40,7 +40,7 @@ export function TopTriggersCard({ trend }) {
       detail="Tap a trigger to plan for it"
       footnote={trend.previousWeek ? describeComparison(trend.previousWeek, formatters) : undefined}
     >
-      <Stack gap="xs">
+      <Stack gap="sm">
         {triggers.map(trigger => (
           <TriggerRow
             key={trigger.triggerId}

@@ -1,5 +1,5 @@
-import { rankIndexes } from '../../../shared/domain/arrays';
-import { addDays } from '../../../shared/domain/calendar';
+import { rankIndexes, sumBy } from '../../../shared/domain/arrays';
+import { addDays, DAYS_PER_WEEK } from '../../../shared/domain/calendar';
 import { countEventsByWeekdayAndHour, findPeakPeriod } from '../../../shared/domain/timeOfDay';
 import { formatHourRange } from '../../../shared/format/hourRange';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
@@ -9,10 +9,32 @@ import { FindingCard } from './FindingCard';
 
 const REFERENCE_MONDAY = '2024-01-01';
 const MIN_PEAK_COUNT = 4;
+const MIN_RATIO_TO_MEAN = 1.3;
+
+/** `peaks` has `{ count, text }` for each weekday with an event. */
+function describePeaks(peaks, { formatCount }) {
+  const [topIndex] = rankIndexes(peaks.map(peak => peak.count));
+  const { count, text } = peaks[topIndex];
+  const meanCount = sumBy(peaks, peak => peak.count) / DAYS_PER_WEEK;
+
+  if (count < MIN_PEAK_COUNT) {
+    return {
+      title: 'No weekly pattern yet',
+      detail: 'Keep logging cravings and this map fills in.',
+    };
+  }
+  if (count < MIN_RATIO_TO_MEAN * meanCount) {
+    return { title: 'No weekday stands out', detail: 'The peaks are similar all week' };
+  }
+  return {
+    title: `${text} are busiest`,
+    detail: `${formatCount(count, 'craving')} came in that part of the week`,
+  };
+}
 
 export function WeekdayHourCard({ events }) {
   const formatters = useFormatters();
-  const { formatCount, formatDate } = formatters;
+  const { formatDate } = formatters;
   const rows = countEventsByWeekdayAndHour(events).map((hourlyCounts, weekdayIndex) => {
     const date = addDays(REFERENCE_MONDAY, weekdayIndex);
     return {
@@ -27,18 +49,10 @@ export function WeekdayHourCard({ events }) {
       ? [{ count: peak.count, text: `${name}s at ${formatHourRange(peak, formatters)}` }]
       : [];
   });
-  const topPeak = peaks[rankIndexes(peaks.map(peak => peak.count))[0]];
-  const finding =
-    topPeak.count < MIN_PEAK_COUNT
-      ? { title: 'No weekly pattern yet', detail: 'Keep logging cravings and this map fills in.' }
-      : {
-          title: `${topPeak.text} are busiest`,
-          detail: `${formatCount(topPeak.count, 'craving')} came in that part of the week`,
-        };
   const peakTexts = peaks.map(({ text, count }) => `${text}: ${count}`);
 
   return (
-    <FindingCard {...finding}>
+    <FindingCard {...describePeaks(peaks, formatters)}>
       <ChartFigure label={`Busiest hours by weekday. ${peakTexts.join('. ')}.`}>
         <Heatmap rows={rows} />
       </ChartFigure>

@@ -8,13 +8,15 @@ const MIN_RELATIVE_RATE_CHANGE = 0.2;
 const MIN_RATE_CHANGE = 0.1;
 const MIN_INTENSITY_CHANGE = 0.5;
 
+const BUCKET_DESCRIPTIONS = { 1: 'day by day', [DAYS_PER_WEEK]: 'week by week' };
+
 function describeBuckets({ bucketDays }) {
-  return bucketDays === DAYS_PER_WEEK ? 'week by week' : `in ${bucketDays}-day steps`;
+  return BUCKET_DESCRIPTIONS[bucketDays] ?? `in ${bucketDays}-day steps`;
 }
 
 function compareWeekCounts({ events, dailyRate, previousWeek }, { formatCount, formatNumber }) {
   if (previousWeek === null) {
-    return { detail: 'Your first week. Log each craving to compare it with the next.' };
+    return { detail: 'Your first week. Each craving you log sharpens the picture.' };
   }
   if (previousWeek.trackedDayCount < DAYS_PER_WEEK) {
     const daysText = formatCount(previousWeek.trackedDayCount, 'day');
@@ -43,25 +45,24 @@ export function describeWeekCount(trend, formatters) {
   const countText =
     events.length === 0 ? 'No cravings logged' : formatCount(events.length, 'craving');
   return {
-    title: `${countText} in ${formatCount(trackedDayCount, 'day')}`,
+    title: `${countText} ${trackedDayCount === 1 ? 'on your first day' : `in ${trackedDayCount} days`}`,
     ...compareWeekCounts(trend, formatters),
   };
 }
 
 export function describeRateTrend(trend, { formatCount, formatNumber }) {
   const rates = trend.buckets.map(bucket => bucket.dailyRate).filter(rate => rate !== null);
-  const totalText = formatCount(trend.events.length, 'craving');
   if (trend.events.length === 0) {
     return { title: 'No cravings logged', detail: 'If one comes, log it and it shows up here.' };
   }
   if (rates.length < 2) {
     return {
-      title: `${totalText} so far`,
+      title: `${formatCount(trend.events.length, 'craving')} so far`,
       detail: 'Daily average. Keep logging into a second week to see a trend.',
     };
   }
 
-  const detail = `Daily average, ${describeBuckets(trend)}. ${totalText} in all.`;
+  const detail = `${formatNumber(trend.events.length)} in all, averaged ${describeBuckets(trend)}`;
   const change = rates.at(-1) - rates[0];
   if (Math.abs(change) < Math.max(MIN_RATE_CHANGE, MIN_RELATIVE_RATE_CHANGE * rates[0])) {
     return {
@@ -89,15 +90,18 @@ export function describeIntensity(trend, { formatNumber }) {
     .map(summary => summary?.meanIntensity ?? null)
     .filter(mean => mean !== null);
   const change = means.at(-1) - means[0];
-  const scaleText = isWeek ? 'day by day' : describeBuckets(trend);
+  const detail =
+    isWeek && means.length > 1
+      ? 'Daily average. Dashes mark the week before.'
+      : `Your average rating, ${describeBuckets(trend)}`;
   if (Math.abs(change) < MIN_INTENSITY_CHANGE) {
     return {
       title: `Intensity averaged ${formatNumber(trend.meanIntensity)} out of ${MAX_INTENSITY}`,
-      detail: `Your average rating, ${scaleText}`,
+      detail,
     };
   }
   return {
     title: `Intensity ${change < 0 ? 'eased' : 'rose'} from ${formatNumber(means[0])} to ${formatNumber(means.at(-1))}`,
-    detail: `Average out of ${MAX_INTENSITY}, ${isWeek ? 'against the week before' : scaleText}`,
+    detail,
   };
 }

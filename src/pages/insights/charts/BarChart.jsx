@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Row, Stack } from '../../../shared/components/Stack';
-import { applyOpacity, colors } from '../../../shared/theme';
+import { colors } from '../../../shared/theme';
 import { ChartLabel } from '../../common/ChartLabel';
 
 const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;
 // Keeps a single event from filling the chart.
 const MIN_AXIS_MAXIMUM = 3;
-const MUTED_OPACITY = 0.35;
+// 3:1 against the card.
+const BAR_COLOR = '#5A62BE';
 
 /**
  * Draws `bars`, each `{ value, label, isHighlighted }`, on an axis from 0. `label` is optional, and
@@ -42,9 +43,9 @@ const styles = StyleSheet.create({
   bars: { gap: 3 },
   bar: {
     width: '100%',
-    maxWidth: 28,
+    maxWidth: 32,
     borderRadius: 5,
-    backgroundColor: applyOpacity(colors.violet, MUTED_OPACITY),
+    backgroundColor: BAR_COLOR,
   },
   emptyBar: { backgroundColor: colors.track },
 });

@@ -15,9 +15,9 @@ const MARKER_SIZE = 8;
 
 /**
  * Connects `values` on an axis from 0 to `axisMaximum`. A null value is skipped, and at least one
- * must be a number.
+ * must be a number. A non-null `referenceValue` is drawn as a dashed line.
  */
-export function LineChart({ values, axisMaximum }) {
+export function LineChart({ values, referenceValue, axisMaximum }) {
   const { formatNumber } = useFormatters();
   const gradientId = useId();
   const getHeight = value => (value / axisMaximum) * PLOT_HEIGHT;
@@ -44,6 +44,13 @@ export function LineChart({ values, axisMaximum }) {
           </LinearGradient>
         </Defs>
         <Path d={areaPath} fill={`url(#${gradientId})`} />
+        {referenceValue !== null && (
+          <Path
+            d={`M0 ${HEIGHT - getHeight(referenceValue)}H${WIDTH}`}
+            stroke={colors.outline}
+            strokeDasharray="3 4"
+          />
+        )}
         <Path d={linePath} fill="none" stroke={colors.violet} strokeWidth={2} />
       </Svg>
       <Row gap="none" align="flex-end" style={StyleSheet.absoluteFill}>
@@ -51,7 +58,7 @@ export function LineChart({ values, axisMaximum }) {
           <Stack key={index} fill>
             {value !== null && (
               <Stack gap="xs" align="center" style={{ bottom: getHeight(value) - MARKER_SIZE / 2 }}>
-                <ChartLabel>{formatNumber(value)}</ChartLabel>
+                <ChartLabel style={styles.label}>{formatNumber(value)}</ChartLabel>
                 <View style={styles.marker} />
               </Stack>
             )}
@@ -64,6 +71,8 @@ export function LineChart({ values, axisMaximum }) {
 
 const styles = StyleSheet.create({
   chart: { borderBottomWidth: 1, borderBottomColor: colors.track },
+  // Covers the reference line.
+  label: { paddingHorizontal: 3, borderRadius: radii.pill, backgroundColor: colors.surface },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
