@@ -5,7 +5,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { Notice } from '../../shared/components/Notice';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 
-/** Explains why the base is not growing today, if it is not. */
+/** Explains a base that is complete, ahead of the current clean days, or not yet started. */
 export function BaseNotice({ dayCount, progress, isComplete }) {
   const { formatCount } = useFormatters();
 

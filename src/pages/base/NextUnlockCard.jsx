@@ -12,8 +12,8 @@ export function NextUnlockCard({ baseModule, cleanDays }) {
 
   return (
     <Card accessible>
-      <Row gap="lg">
-        <ModuleThumbnail baseModule={baseModule} level={level + 1} size={84} />
+      <Row>
+        <ModuleThumbnail baseModule={baseModule} level={level + 1} size={76} />
         <Stack fill gap="sm">
           <Stack gap="xs">
             <Text variant="label" color={color}>

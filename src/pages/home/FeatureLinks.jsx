@@ -3,7 +3,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import Check from 'lucide-react-native/icons/check';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { selectDiagnosticRuns } from '../../services/store/diagnosticSlice';
 import { useAppStore } from '../../services/store/StoreContext';
@@ -14,19 +14,22 @@ import { findRunByDate } from '../../shared/domain/diagnostics';
 import { useToday } from '../../shared/hooks/useNow';
 import { colors, radii, sizes, spacing } from '../../shared/theme';
 
+const MIN_TILE_WIDTH = 80;
+
 /** `name` is both the label and the route. */
 function FeatureTile({ name, icon: Icon, isDoneToday = false }) {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Card
       aria-label={isDoneToday ? `${name}, done today` : name}
       gap="sm"
       onPress={() => navigation.navigate(name)}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       <Icon size={sizes.icon} color={colors.primary} />
-      <Text variant="captionStrong">{name}</Text>
+      <Text variant="caption">{name}</Text>
       {isDoneToday && (
         <View style={styles.doneMark}>
           <Check size={12} strokeWidth={3.5} color={colors.textOnPrimary} />
@@ -50,7 +53,7 @@ export function FeatureLinks() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '30%', alignItems: 'center', paddingHorizontal: spacing.xs },
+  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.none },
   doneMark: {
     position: 'absolute',
     top: spacing.sm,

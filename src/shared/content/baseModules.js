@@ -1,14 +1,13 @@
 export const MAX_MODULE_LEVEL = 5;
 
 /**
- * `icon` is a Lucide name and `color` is a key of the theme's `colors`. `unlockDays[n]` is the
- * clean-day count that unlocks level `n + 1`. `levelNames[n]` names the drawing at level `n`.
+ * `color` is a key of the theme's `colors`. `unlockDays[n]` is the clean-day count that unlocks
+ * level `n + 1`. `levelNames[n]` names the drawing at level `n`.
  */
 export const BASE_MODULES = [
   {
     id: 'lungs-bay',
     name: 'Lungs Bay',
-    icon: 'wind',
     color: 'primary',
     unlockDays: [3, 9, 30, 150, 365],
     levelNames: [
@@ -23,7 +22,6 @@ export const BASE_MODULES = [
   {
     id: 'circulation-core',
     name: 'Circulation Core',
-    icon: 'heart-pulse',
     color: 'rose',
     unlockDays: [1, 5, 11, 90, 210],
     levelNames: ['Cold reactor', 'Ignition', 'First ring', 'Pump hall', 'Second ring', 'Spire'],
@@ -31,7 +29,6 @@ export const BASE_MODULES = [
   {
     id: 'neural-deck',
     name: 'Neural Deck',
-    icon: 'brain',
     color: 'violet',
     unlockDays: [4, 10, 21, 75, 250],
     levelNames: [
@@ -39,14 +36,13 @@ export const BASE_MODULES = [
       'Dish raised',
       'First signal',
       'Second floor',
-      'Observation deck',
+      'Lookout',
       'Full network',
     ],
   },
   {
     id: 'taste-array',
     name: 'Taste Array',
-    icon: 'citrus',
     color: 'amber',
     unlockDays: [2, 7, 14, 60, 180],
     levelNames: [
@@ -61,7 +57,6 @@ export const BASE_MODULES = [
   {
     id: 'sleep-quarters',
     name: 'Sleep Quarters',
-    icon: 'moon',
     color: 'blue',
     unlockDays: [6, 17, 38, 105, 290],
     levelNames: [
@@ -76,7 +71,6 @@ export const BASE_MODULES = [
   {
     id: 'energy-grid',
     name: 'Energy Grid',
-    icon: 'zap',
     color: 'lime',
     unlockDays: [8, 25, 48, 125, 330],
     levelNames: [

@@ -37,16 +37,16 @@ function MetricCard({ metric, runs, range }) {
   const label = `${metric.title}: ${valueTexts.at(-1)}. ${caption}. Recent runs, oldest first: ${valueTexts.join(', ')}.`;
 
   return (
-    <Card accessible role="img" aria-label={label} gap="xs">
-      <Row align="flex-start">
-        <Stack fill gap="none">
+    <Card accessible role="img" aria-label={label} gap="none">
+      <Row>
+        <Stack fill>
           <Text variant="bodyStrong">{metric.title}</Text>
-          <Text variant="caption" color={range ? 'primary' : 'textSecondary'}>
-            {caption}
-          </Text>
         </Stack>
         <Text variant="subtitle">{valueTexts.at(-1)}</Text>
       </Row>
+      <Text variant="caption" color={range ? 'primary' : 'textSecondary'}>
+        {caption}
+      </Text>
       <RangeChart values={values} range={range} minSpan={metric.minSpan} />
     </Card>
   );

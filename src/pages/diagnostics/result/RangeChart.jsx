@@ -4,7 +4,7 @@ import { createRange } from '../../../shared/domain/arrays';
 import { CALIBRATION_RUN_COUNT } from '../../../shared/domain/diagnostics';
 import { colors } from '../../../shared/theme';
 
-const HEIGHT = 72;
+const HEIGHT = 64;
 const PADDING = 11;
 
 /** Returns a function from value to y. The axis covers `values` and spans at least `minSpan`. */

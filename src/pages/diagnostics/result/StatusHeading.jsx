@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { FadeIn } from '../../../shared/components/FadeIn';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
 import { evaluateRun } from '../../../shared/domain/diagnostics';
 import { spacing } from '../../../shared/theme';
+import { CenteredHeading } from '../CenteredHeading';
 import { CalibrationDial } from './CalibrationDial';
 import { describeEvaluation } from './describeEvaluation';
 import { VERDICT_STYLES } from './verdictStyles';
@@ -13,17 +12,7 @@ export function StatusHeading({ icon, color, calibrationCount, overline, title, 
   return (
     <FadeIn style={styles.heading}>
       <CalibrationDial icon={icon} color={color} calibrationCount={calibrationCount} />
-      <Stack gap="xs">
-        <Text variant="label" color={color} align="center">
-          {overline}
-        </Text>
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      </Stack>
+      <CenteredHeading overline={overline} color={color} title={title} message={message} />
     </FadeIn>
   );
 }

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
@@ -9,13 +9,13 @@ import { getCurrentTrial, isCorrectResult, PARTS } from '../../../shared/domain/
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useKeepAwake } from '../../../shared/hooks/useKeepAwake';
 import { sizes } from '../../../shared/theme';
+import { CenteredHeading } from '../CenteredHeading';
 import { Radar } from './Radar';
 import { ResponsePads } from './ResponsePads';
 import { PartCountdown, RunProgress } from './RunTimers';
 import { useDiagnosticSession } from './useDiagnosticSession';
 import { useInterruption } from './useInterruption';
 
-const MAX_RADAR_HEIGHT_FRACTION = 0.48;
 // A non-breaking space keeps the line's height, so the radar does not move.
 const EMPTY_FEEDBACK = { text: '\u00A0' };
 
@@ -38,28 +38,23 @@ function PartHeading({ partIndex }) {
   useAnnouncement(`${title}. ${instruction}`);
 
   return (
-    <Stack gap="sm">
-      <Text variant="label" color="blue" align="center">
-        Part {partIndex + 1} of {PARTS.length}
-      </Text>
-      <Text role="heading" variant="title" align="center">
-        {title}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {instruction}
-      </Text>
-    </Stack>
+    <CenteredHeading
+      overline={`Part ${partIndex + 1} of ${PARTS.length}`}
+      color="blue"
+      title={title}
+      message={instruction}
+    />
   );
 }
 
 export function RunScreen({ onFinish, onInterrupt }) {
   const { session, handleTouchDown } = useDiagnosticSession(onFinish);
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   useInterruption(onInterrupt);
   useKeepAwake();
 
   const { phase, phaseEndsAt, partIndex, partEndsAt } = session;
-  const radarSize = Math.min(width - 2 * sizes.screenMargin, height * MAX_RADAR_HEIGHT_FRACTION);
+  const maxRadarSize = width - 2 * sizes.screenMargin;
   const feedback = getFeedback(session);
 
   return (
@@ -74,7 +69,7 @@ export function RunScreen({ onFinish, onInterrupt }) {
     >
       <PartHeading partIndex={partIndex} />
       <Stack fill gap="xl" align="center" justify="center">
-        <View style={{ width: radarSize, height: radarSize }}>
+        <View style={[styles.radar, { maxHeight: maxRadarSize }]}>
           <Radar />
           {phase === 'countdown' ? (
             <PartCountdown endsAt={phaseEndsAt} />
@@ -93,3 +88,7 @@ export function RunScreen({ onFinish, onInterrupt }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  radar: { flex: 1, aspectRatio: 1 },
+});
