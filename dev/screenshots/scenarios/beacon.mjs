@@ -1,5 +1,6 @@
 const SIGNALS_URL = '**/beacon/signals';
 const DRAFT = 'Walked past the shop twice today and kept walking.';
+const END_OF_FEED_TEXT = 'That’s every signal for now.';
 const MS_PER_HOUR = 3_600_000;
 
 const openBeacon = app => app.pressButton('Beacon');
@@ -43,6 +44,17 @@ const UNLOCKED_SCENARIOS = [
   { name: 'beacon-options', run: openOptions },
   { name: 'beacon-rules', run: openRules },
   { name: 'beacon-composer', run: openComposer },
+  {
+    name: 'beacon-last-page',
+    scrollToText: END_OF_FEED_TEXT,
+    async run(app) {
+      await openFeed(app);
+      await app.page.getByRole('listitem').first().hover();
+      while (!(await app.getByText(END_OF_FEED_TEXT).isVisible())) {
+        await app.page.mouse.wheel(0, 600);
+      }
+    },
+  },
   {
     name: 'beacon-flag',
     async run(app) {

@@ -70,7 +70,7 @@ export function BeaconRulesPage({ navigation, route }) {
         icon={Lock}
         color="primary"
         title="What leaves your phone"
-        message="A random ID, your signals with your day and product, and what you support, flag or block. Your log and everything else stay here."
+        message="A random ID, your signals with your day and product, and what you support, flag or block. Your log stays on this phone."
       />
       <Section title="Get help">
         <ListGroup>

@@ -42,7 +42,7 @@ test('the rules stay open if the acceptance cannot be saved', async () => {
   expect(screen.getByRole('button', { name: 'Agree and continue' })).toBeOnTheScreen();
 });
 
-test('the support contact opens a mail', async () => {
+test('the support contact opens a mailto URL', async () => {
   const { services } = await openBeacon({ supportEmail: 'support@example.com' });
   await pressButton('Community rules');
 

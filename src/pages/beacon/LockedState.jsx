@@ -39,7 +39,7 @@ export function LockedState() {
     <EmptyState
       illustration={<TowerIllustration />}
       title="Beacon is warming up"
-      message="After two days here, you can trade anonymous notes with others who are quitting."
+      message="Anonymous notes from others who are quitting reach you after two days here."
     >
       <CountdownCard />
     </EmptyState>

@@ -68,5 +68,11 @@ export function createSignalFeed({ getState, setState, services, updateRecords }
     }
   }
 
-  return { loadFirstPage: () => loadPage(null), loadOlderSignals, updateSignals };
+  /** Discards the loaded pages and any pending response. The cached signals remain. */
+  function resetFeed() {
+    latestRequestId += 1;
+    updateFeed(INITIAL_FEED);
+  }
+
+  return { loadFirstPage: () => loadPage(null), loadOlderSignals, resetFeed, updateSignals };
 }

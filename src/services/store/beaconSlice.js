@@ -67,6 +67,7 @@ export function createBeaconSlice(sliceContext) {
     },
 
     loadOlderSignals: feed.loadOlderSignals,
+    resetBeaconFeed: feed.resetFeed,
 
     async postSignal({ day, nicotineType, text }) {
       if (unconfirmedPost?.text !== text) {

@@ -128,6 +128,19 @@ describe('the feed', () => {
     expect(getTexts()).toEqual(['Signal 4']);
   });
 
+  test('discards a response that arrives after resetBeaconFeed', async () => {
+    const { actions, beaconClient, getTexts } = await createBeaconStore({
+      signals: buildSignals(1),
+    });
+    beaconClient.setLatency(1000);
+    actions.refreshSignals();
+
+    actions.resetBeaconFeed();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getTexts()).toEqual([]);
+  });
+
   test('caches only the newest 50 signals', async () => {
     const { actions, store, getRecords } = await createBeaconStore({ signals: buildSignals(54) });
     await actions.refreshSignals();

@@ -19,13 +19,15 @@ export function SignalList({ ref: listRef, ...listProps }) {
   const { postCount } = useAppStore(selectBeaconActivity);
   const refreshSignals = useAppStore(state => state.refreshSignals);
   const loadOlderSignals = useAppStore(state => state.loadOlderSignals);
+  const resetBeaconFeed = useAppStore(state => state.resetBeaconFeed);
   const [handlePull, isPullRefreshing] = useAsyncAction(refreshSignals);
   const [selectedSignal, setSelectedSignal] = useState(null);
   const hasSignals = signals.length > 0;
 
   useEffect(() => {
     refreshSignals();
-  }, [refreshSignals]);
+    return resetBeaconFeed;
+  }, [refreshSignals, resetBeaconFeed]);
 
   // Reveals the signal that the user has just posted.
   useEffect(() => {
