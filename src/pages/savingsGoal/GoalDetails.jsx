@@ -13,6 +13,9 @@ export function GoalDetails({ goal }) {
   const progress = useGoalProgress(goal);
   const { formatMoney, formatPercent } = useFormatters();
   const { status, fraction, savedAmount, remainingAmount } = progress;
+  const isPending = remainingAmount > 0;
+  const priceText = formatMoney(goal.price, goal.currency);
+  const percentText = formatPercent(Math.min(fraction, MAX_PENDING_FRACTION));
 
   return (
     <>
@@ -25,13 +28,12 @@ export function GoalDetails({ goal }) {
           {goal.name}
         </Text>
         <Text variant="headline" color="textSecondary" align="center">
-          {formatMoney(goal.price, goal.currency)}
+          {isPending ? `${percentText} of ${priceText}` : priceText}
         </Text>
       </Stack>
-      {remainingAmount > 0 && (
+      {isPending && (
         <StatGroup>
           <Stat value={formatMoney(savedAmount, goal.currency)} label="saved" color="amber" />
-          <Stat value={formatPercent(Math.min(fraction, MAX_PENDING_FRACTION))} label="there" />
           <Stat value={formatMoney(remainingAmount, goal.currency)} label="to go" />
         </StatGroup>
       )}

@@ -7,8 +7,10 @@ import { Stack } from '../../shared/components/Stack';
 import { sizes, spacing } from '../../shared/theme';
 import { BadgeList } from './badges/BadgeList';
 import { MilestoneList } from './milestones/MilestoneList';
+import { MissionList } from './missions/MissionList';
 
 const SECTIONS = [
+  { value: 'missions', label: 'Missions', List: MissionList },
   { value: 'milestones', label: 'Milestones', List: MilestoneList },
   { value: 'badges', label: 'Badges', List: BadgeList },
 ];

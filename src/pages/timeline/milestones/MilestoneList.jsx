@@ -7,7 +7,7 @@ import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { getNextMilestone, listMilestones } from '../../../shared/domain/milestones';
 import { useServices } from '../../../shared/hooks/useServices';
-import { sizes, spacing } from '../../../shared/theme';
+import { colors, sizes, spacing } from '../../../shared/theme';
 import { MilestoneSheet } from '../../common/MilestoneSheet';
 import { useScrollToRow } from '../useScrollToRow';
 import { MilestoneRow } from './MilestoneRow';
@@ -53,5 +53,11 @@ export function MilestoneList({ ref, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
+  summary: {
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
 });

@@ -1,0 +1,51 @@
+const CHAPTER_COUNT = 14;
+
+const openMission = app => app.pressButton(/^Today’s mission/);
+
+async function completeMission(app) {
+  await openMission(app);
+  await app.pressButton('Complete mission');
+}
+
+function createChapterScenario(chapterIndex) {
+  return {
+    name: `mission-chapter-${String(chapterIndex).padStart(2, '0')}`,
+    fixture: 'quit-date-in-180-days',
+    async run(app) {
+      await app.pressTab('Journey');
+      await app.pressButton(/^All chapters/);
+      await app.getByRole('radiogroup', 'Chapters').getByRole('radio').nth(chapterIndex).click();
+    },
+  };
+}
+
+export const SCENARIOS = [
+  { name: 'mission-card-today', fixture: 'missions-day-15' },
+  { name: 'mission-card-head-start', fixture: 'quit-date-in-180-days' },
+  { name: 'mission-card-review', fixture: 'eleven-years' },
+  {
+    name: 'mission-card-completed',
+    fixture: 'missions-day-15',
+    async run(app) {
+      await completeMission(app);
+      await app.pressButton('Done');
+    },
+  },
+  { name: 'mission-page-today', fixture: 'missions-day-15', run: openMission },
+  {
+    name: 'mission-page-chapter-start',
+    fixture: 'quit-date-in-180-days',
+    run: app => app.pressButton(/^Head start/),
+  },
+  { name: 'mission-page-completed', fixture: 'missions-day-15', run: completeMission },
+  {
+    name: 'mission-page-reflection',
+    fixture: 'missions-day-15',
+    scrollToText: 'Your reflection (optional)',
+    async run(app) {
+      await app.pressTab('Journey');
+      await app.pressButton(/Reflection$/);
+    },
+  },
+  ...Array.from({ length: CHAPTER_COUNT }, (_, index) => createChapterScenario(index)),
+];

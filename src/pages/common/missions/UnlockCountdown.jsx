@@ -1,0 +1,13 @@
+import { useProgressValue } from '../../../services/store/progressHooks';
+import { getUnlockTimestamp } from '../../../shared/domain/missionSchedule';
+import { formatRemainingTime } from '../../../shared/format/remainingTime';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+
+/** The time until the mission of `day` unlocks. It renders a string, so its parent must be a Text. */
+export function UnlockCountdown({ prefix, day }) {
+  const formatters = useFormatters();
+  const remainingText = useProgressValue((records, now) =>
+    formatRemainingTime(getUnlockTimestamp(records, day) - now, formatters),
+  );
+  return `${prefix} ${remainingText}`;
+}

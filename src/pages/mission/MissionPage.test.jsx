@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildMissionCompletion, buildMissionReflection } from '../../../test/factories/missions';
+import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
+import { buildProfile } from '../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { renderApp } from '../../../test/renderApp';
+import { enterText, pressButton } from '../../../test/userActions';
+import { listChapterMissions } from '../../shared/content/missions';
+import { CHAPTERS } from '../../shared/content/missions/chapters';
+import { FEATURE_LINKS } from './missionFeatures';
+
+const FIELD_LABEL = 'Your reflection (optional)';
+const MISSIONS = CHAPTERS.flatMap(chapter => listChapterMissions(chapter.id, 'cigarette'));
+const COMPLETED_RECORDS = {
+  missionCompletions: [buildMissionCompletion({ day: 0 })],
+  missionReflections: [buildMissionReflection({ day: 0, text: 'Ready.' })],
+};
+
+async function openMission({ day = 0, ...records } = {}) {
+  const profile = buildProfile({ quitAt: getTimestampDaysAgo(day) });
+  const app = await renderApp({ records: { profile, ...records } });
+  await pressButton(/^(Today’s mission|Mission complete)/);
+  return app;
+}
+
+function openMissionWithFeature(feature) {
+  return openMission({ day: MISSIONS.find(mission => mission.feature === feature).day });
+}
+
+test('offers a preparation mission five days before the quit date', async () => {
+  await openMission({ day: -5 });
+
+  expect(screen.getByText(/^Day −5 · /)).toBeOnTheScreen();
+});
+
+test('stores a completion with its trimmed reflection', async () => {
+  const app = await openMission();
+
+  await enterText(FIELD_LABEL, ' Nervous, but ready.\n');
+  await pressButton('Complete mission');
+
+  expect(await app.readRecords()).toMatchObject({
+    missionCompletions: [{ day: 0, attemptIndex: 0 }],
+    missionReflections: [{ day: 0, text: 'Nervous, but ready.' }],
+  });
+});
+
+test('shows on Bridge when the next mission opens after a completion', async () => {
+  await openMission({ day: 3.25 });
+
+  await pressButton('Complete mission');
+  await pressButton('Done');
+
+  expect(screen.getByText('Next one in 18 h')).toBeOnTheScreen();
+});
+
+test('keeps the reflection when a completion is undone', async () => {
+  const app = await openMission(COMPLETED_RECORDS);
+
+  await pressButton('Undo completion');
+
+  expect(await app.readRecords()).toMatchObject({
+    missionCompletions: [],
+    missionReflections: [{ text: 'Ready.' }],
+  });
+});
+
+test('edits the reflection of a completed mission', async () => {
+  const app = await openMission(COMPLETED_RECORDS);
+
+  await enterText(FIELD_LABEL, 'More than ready.');
+  await pressButton('Save reflection');
+
+  expect((await app.readRecords()).missionReflections).toMatchObject([
+    { text: 'More than ready.' },
+  ]);
+});
+
+test('saves a reflection without completing the mission', async () => {
+  const app = await openMission();
+
+  await enterText(FIELD_LABEL, 'So far');
+  await pressButton('Save and finish later');
+
+  expect(await app.readRecords()).toMatchObject({
+    missionCompletions: [],
+    missionReflections: [{ text: 'So far' }],
+  });
+});
+
+test('rejects a reflection over the length limit at the field', async () => {
+  await openMission();
+
+  await enterText(FIELD_LABEL, 'a'.repeat(1001));
+  await pressButton('Complete mission');
+
+  expect(screen.getByText('Keep it to 1000 characters. This is 1 over.')).toBeOnTheScreen();
+});
+
+test('asks before discarding a reflection that failed to save', async () => {
+  const app = await openMission();
+  app.services.storage.failWrites();
+  await enterText(FIELD_LABEL, 'Ready.');
+  await pressButton('Complete mission');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeOnTheScreen();
+});
+
+test('restarts completions in a new attempt', async () => {
+  await openMission({ ...COMPLETED_RECORDS, quitAttempts: [buildQuitAttempt()] });
+
+  expect(screen.getByRole('button', { name: 'Complete mission' })).toBeOnTheScreen();
+});
+
+test('keeps showing the reflection of an earlier attempt after a new completion', async () => {
+  await openMission({ ...COMPLETED_RECORDS, quitAttempts: [buildQuitAttempt()] });
+
+  await pressButton('Complete mission');
+
+  expect(screen.getByText('Ready.')).toBeOnTheScreen();
+});
+
+test('shows a saved reflection on a mission without a prompt', async () => {
+  const { day } = MISSIONS.find(mission => mission.reflectionPrompt === undefined);
+
+  await openMission({ day, missionReflections: [buildMissionReflection({ day, text: 'Kept.' })] });
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Kept.');
+});
+
+test('opens a feature that is a page', async () => {
+  await openMissionWithFeature('savingsGoal');
+
+  await pressButton('Open savings goal');
+
+  expect(screen.getByRole('heading', { name: 'Savings goal' })).toBeOnTheScreen();
+});
+
+test('opens a feature that is a section of a tab', async () => {
+  await openMissionWithFeature('milestones');
+
+  await pressButton('See your milestones');
+
+  expect(screen.getByRole('radio', { name: 'Milestones' })).toBeChecked();
+});
+
+test('has a link for every feature that a mission names', () => {
+  const unlinkedMissions = MISSIONS.filter(({ feature }) => feature && !FEATURE_LINKS[feature]);
+
+  expect(unlinkedMissions).toEqual([]);
+});

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import * as v from 'valibot';
+
+import { selectReflectionsByDay } from '../../services/store/missionSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { useToast } from '../../shared/components/Toast';
+import { MAX_REFLECTION_LENGTH } from '../../shared/domain/records/missionRecords';
+import { createTextInputSchema } from '../../shared/format/inputSchemas';
+import { useHaptics } from '../../shared/hooks/useHaptics';
+import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+
+const ReflectionFormSchema = v.object({
+  text: createTextInputSchema({ maxLength: MAX_REFLECTION_LENGTH }),
+});
+
+/** `isNewlyCompleted` is true once the mission has been completed through this form. */
+export function useMissionForm(day) {
+  const savedText = useAppStore(state => selectReflectionsByDay(state).get(day)?.text ?? '');
+  const completeMission = useAppStore(state => state.completeMission);
+  const saveMissionReflection = useAppStore(state => state.saveMissionReflection);
+  const form = useSchemaForm({ schema: ReflectionFormSchema, defaultValues: { text: savedText } });
+  const [isNewlyCompleted, setIsNewlyCompleted] = useState(false);
+  const playHaptic = useHaptics();
+  const showToast = useToast();
+
+  function createSubmitHandler(saveText, onSaved) {
+    return form.handleSubmit(async ({ text }) => {
+      const result = await saveText(day, text);
+      if (result.ok) {
+        form.reset({ text });
+        Keyboard.dismiss();
+        onSaved();
+      }
+    });
+  }
+
+  return {
+    form,
+    isNewlyCompleted,
+    submitCompletion: createSubmitHandler(completeMission, () => {
+      playHaptic('success');
+      setIsNewlyCompleted(true);
+    }),
+    submitReflection: createSubmitHandler(saveMissionReflection, () =>
+      showToast({ message: 'Reflection saved' }),
+    ),
+  };
+}

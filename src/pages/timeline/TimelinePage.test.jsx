@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildMissionCompletion } from '../../../test/factories/missions';
+import { buildProfile } from '../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressRadio, pressTab } from '../../../test/userActions';
+import { MS_PER_DAY } from '../../shared/domain/calendar';
+
+async function openTimeline({ daysOff = 12, ...records } = {}) {
+  const profile = buildProfile({ quitAt: getTimestampDaysAgo(daysOff) });
+  const app = await renderApp({ records: { profile, ...records } });
+  await pressTab('Journey');
+  return app;
+}
+
+describe('missions', () => {
+  test('opens the chapter of today’s mission', async () => {
+    await openTimeline();
+
+    expect(screen.getByRole('button', { name: /^Today’s mission/ })).toHaveTextContent(/Day 12 /);
+  });
+
+  test('opens an earlier mission', async () => {
+    await openTimeline();
+
+    await pressButton(/Day 3 ·/);
+
+    expect(screen.getByRole('button', { name: 'Complete mission' })).toBeOnTheScreen();
+  });
+
+  test('locks tomorrow’s mission', async () => {
+    await openTimeline();
+
+    expect(screen.getByLabelText(/Day 13, locked$/)).toBeOnTheScreen();
+  });
+
+  test('keeps a completion that is ahead of a corrected quit date', async () => {
+    await openTimeline({ missionCompletions: [buildMissionCompletion({ day: 20 })] });
+
+    expect(screen.getByRole('button', { name: /Day 20 · Done/ })).toBeOnTheScreen();
+  });
+
+  test('advances to the next chapter with the clock', async () => {
+    const app = await openTimeline({ daysOff: 0 });
+
+    await app.suspendApp(MS_PER_DAY);
+
+    expect(screen.getByText('Chapter 1')).toBeOnTheScreen();
+  });
+
+  test('selects a chapter from the list', async () => {
+    await openTimeline();
+
+    await pressButton(/^All chapters/);
+    await pressRadio(/^Chapter 7/);
+
+    expect(screen.getByRole('button', { name: /Showing Chapter 7/ })).toBeOnTheScreen();
+  });
+
+  test('returns to today from another chapter', async () => {
+    await openTimeline();
+    await pressButton('Previous chapter');
+
+    await pressButton('Back to today');
+
+    expect(screen.getByText('Chapter 1')).toBeOnTheScreen();
+  });
+});
+
+describe('milestones', () => {
+  test.each([
+    ['reached', /^1 week, .*Reached Jan 3, 2027$/],
+    ['expected', /^2 weeks, .*Expected Jan 10, 2027$/],
+  ])('shows the date on which a milestone is %s', async (status, name) => {
+    await openTimeline();
+
+    await pressRadio('Milestones');
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('marks a milestone as reached when its time passes', async () => {
+    const app = await openTimeline();
+    await pressRadio('Milestones');
+
+    await app.suspendApp(2 * MS_PER_DAY);
+
+    expect(screen.getByText('Reached Jan 10, 2027')).toBeOnTheScreen();
+  });
+
+  test('opens the details of a milestone', async () => {
+    await openTimeline();
+    await pressRadio('Milestones');
+
+    await pressButton(/^1 week, /);
+
+    expect(screen.getByRole('heading', { name: '1 week' })).toBeOnTheScreen();
+  });
+});

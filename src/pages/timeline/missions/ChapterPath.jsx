@@ -1,0 +1,73 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { selectNicotineType } from '../../../services/store/profileSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { ChapterArtwork } from '../../../shared/components/chapterArtwork/ChapterArtwork';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { listChapterMissions } from '../../../shared/content/missions';
+import { colors, spacing } from '../../../shared/theme';
+import { useScrollToRow } from '../useScrollToRow';
+import { ChapterCaption } from './ChapterCaption';
+import { MissionRow } from './MissionRow';
+
+function ChapterStory({ chapter, onShowToday }) {
+  return (
+    <Card gap="none" style={styles.story}>
+      <ChapterArtwork chapterId={chapter.id} groundColor={colors.surface} style={styles.artwork} />
+      <Stack gap="sm" style={styles.storyText}>
+        <ChapterCaption chapter={chapter} />
+        <Text>{chapter.story}</Text>
+        {onShowToday && (
+          <Button
+            label="Back to today"
+            icon={LocateFixed}
+            variant="secondary"
+            isCompact
+            onPress={onShowToday}
+            style={styles.todayButton}
+          />
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+/** The story and missions of `chapter`. It opens at the current mission if it contains it. */
+export function ChapterPath({ chapter, schedule, onShowToday, ref, ...listProps }) {
+  const missions = listChapterMissions(chapter.id, useAppStore(selectNicotineType));
+  const { scrollProps, onRowLayout } = useScrollToRow(ref);
+
+  return (
+    <ScrollView ref={ref} {...listProps} {...scrollProps}>
+      <ChapterStory chapter={chapter} onShowToday={onShowToday} />
+      {missions.map((mission, index) => (
+        <View
+          key={mission.day}
+          onLayout={mission.day === schedule.missionDay ? onRowLayout : undefined}
+        >
+          <MissionRow
+            mission={mission}
+            schedule={schedule}
+            index={index}
+            isLast={index === missions.length - 1}
+          />
+        </View>
+      ))}
+      <Text variant="caption" color="textSecondary" align="center" style={styles.footnote}>
+        After Day 0, missions open with your clean days. Earlier ones never expire.
+      </Text>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  story: { padding: 0, marginTop: spacing.xs, marginBottom: spacing.sm },
+  artwork: { width: '100%', aspectRatio: 2.2 },
+  storyText: { padding: spacing.lg, paddingTop: spacing.xs },
+  todayButton: { marginTop: spacing.xs },
+  footnote: { marginTop: spacing.lg },
+});

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { getChapterForDay } from '../../../shared/domain/missions';
+import { useMissionSchedule } from '../../common/missions/missionHooks';
+import { ChapterPath } from './ChapterPath';
+import { ChapterSelector } from './ChapterSelector';
+
+export function MissionList(listProps) {
+  const schedule = useMissionSchedule();
+  const currentChapter = getChapterForDay(schedule.missionDay);
+  // null follows `currentChapter` as the days pass.
+  const [browsedChapter, setBrowsedChapter] = useState(null);
+  const chapter = browsedChapter ?? currentChapter;
+
+  return (
+    <>
+      <ChapterSelector
+        chapter={chapter}
+        currentChapter={currentChapter}
+        onSelect={selected => setBrowsedChapter(selected === currentChapter ? null : selected)}
+      />
+      <ChapterPath
+        key={chapter.id}
+        chapter={chapter}
+        schedule={schedule}
+        onShowToday={chapter === currentChapter ? undefined : () => setBrowsedChapter(null)}
+        {...listProps}
+      />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+
+import { selectReflectionsByDay } from '../../../services/store/missionSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { RowContent } from '../../../shared/components/ListRow';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { isMissionUnlocked } from '../../../shared/domain/missionSchedule';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { colors } from '../../../shared/theme';
+import { FeaturedMissionCard } from '../../common/missions/FeaturedMissionCard';
+import { useIsMissionCompleted } from '../../common/missions/missionHooks';
+import { PHASE_LABELS } from '../../common/missions/missionLabels';
+import { UnlockCountdown } from '../../common/missions/UnlockCountdown';
+import { CurrentMarker, PathMarker } from '../PathMarker';
+import { PathRow } from '../PathRow';
+
+function LockedRow({ mission: { day, title }, schedule, ...pathProps }) {
+  const dayText = useFormatters().formatDayNumber(day);
+
+  return (
+    <View accessible aria-label={`${title}, ${dayText}, locked`}>
+      <PathRow marker={<PathMarker variant="locked" />} isTraveled={false} {...pathProps}>
+        <Text color="textSecondary">{title}</Text>
+        <Text variant="caption" color="textPlaceholder">
+          {day === schedule.currentDay + 1 ? (
+            <UnlockCountdown prefix={`${dayText} · Opens in`} day={day} />
+          ) : (
+            dayText
+          )}
+        </Text>
+      </PathRow>
+    </View>
+  );
+}
+
+function UnlockedRow({ mission, schedule, ...pathProps }) {
+  const { day, title, minutes } = mission;
+  const navigation = useNavigation();
+  const isCompleted = useIsMissionCompleted(day);
+  const hasReflection = useAppStore(state => selectReflectionsByDay(state).has(day));
+  const { formatDayNumber } = useFormatters();
+  const statusText = `${formatDayNumber(day)} · ${isCompleted ? 'Done' : `${minutes} min`}`;
+  const caption = hasReflection ? `${statusText} · Reflection` : statusText;
+
+  if (day === schedule.missionDay) {
+    return (
+      <PathRow marker={<CurrentMarker />} isTraveled {...pathProps}>
+        <FeaturedMissionCard
+          mission={mission}
+          overline={PHASE_LABELS[schedule.phase]}
+          caption={caption}
+        />
+      </PathRow>
+    );
+  }
+  return (
+    <Touchable onPress={() => navigation.navigate('Mission', { day })}>
+      <PathRow
+        marker={<PathMarker variant={isCompleted ? 'completed' : 'available'} />}
+        isTraveled={day < schedule.missionDay}
+        {...pathProps}
+      >
+        <RowContent title={title} description={caption}>
+          <ChevronRight size={18} color={colors.textSecondary} />
+        </RowContent>
+      </PathRow>
+    </Touchable>
+  );
+}
+
+/** Takes `mission`, the `schedule` from `getMissionSchedule`, and PathRow's `index` and `isLast`. */
+export function MissionRow(props) {
+  const isUnlocked = isMissionUnlocked(props.mission.day, props.schedule.currentDay);
+  // A completed mission stays open when `quitAt` moves later.
+  const isCompleted = useIsMissionCompleted(props.mission.day);
+  return isUnlocked || isCompleted ? <UnlockedRow {...props} /> : <LockedRow {...props} />;
+}
