@@ -38,13 +38,25 @@ export async function openSetupStep(stepName, { nicotineType = 'cigarette', ...a
 
 /**
  * Goes from the welcome page to Bridge with the answers of `openSetupStep`. A cold-turkey user
- * quits now, or at the current time of day on `pastQuitDate`.
+ * quits now, or at the current time of day on `pastQuitDate`. `taperEndDate` and `stepDays` replace
+ * the defaults of a taper.
  */
-export async function completeOnboarding({ pastQuitDate, ...answers } = {}) {
+export async function completeOnboarding({
+  pastQuitDate,
+  taperEndDate,
+  stepDays,
+  ...answers
+} = {}) {
   await openSetupStep('schedule', answers);
   if (pastQuitDate !== undefined) {
     await pressRadio('Already quit');
     await pickDate('Quit date', pastQuitDate);
+  }
+  if (taperEndDate !== undefined) {
+    await pickDate('Taper end date', taperEndDate);
+  }
+  if (stepDays !== undefined) {
+    await pressRadio(String(stepDays));
   }
   await pressButton('Finish setup');
 }

@@ -1,5 +1,8 @@
 import { Screen } from '../../shared/components/Screen';
 import { Row } from '../../shared/components/Stack';
+import { DoseCard } from '../common/taper/DoseCard';
+import { OverLimitNotice } from '../common/taper/OverLimitNotice';
+import { useActiveTaper } from '../common/taper/useActiveTaper';
 import { AmountAvoidedCard } from './AmountAvoidedCard';
 import { FeatureLinks } from './FeatureLinks';
 import { ForecastCard } from './ForecastCard';
@@ -9,15 +12,28 @@ import { NextMilestoneCard } from './NextMilestoneCard';
 import { ReasonsCard } from './ReasonsCard';
 import { SavingsCard } from './SavingsCard';
 import { SavingsGoalCard } from './SavingsGoalCard';
+import { TaperStats } from './TaperStats';
+import { useLandingRedirect } from './useLandingRedirect';
 
 export function HomePage() {
+  const taper = useActiveTaper();
+  useLandingRedirect();
+
   return (
     <Screen hero={<HomeHero />}>
-      <Row wrap align="stretch">
-        <SavingsCard />
-        <NextMilestoneCard />
-      </Row>
+      {taper === null ? (
+        <Row wrap align="stretch">
+          <SavingsCard />
+          <NextMilestoneCard />
+        </Row>
+      ) : (
+        <>
+          <DoseCard taper={taper} />
+          <OverLimitNotice taper={taper} />
+        </>
+      )}
       <MissionCard />
+      {taper !== null && <TaperStats taper={taper} />}
       <ForecastCard />
       <FeatureLinks />
       <SavingsGoalCard />

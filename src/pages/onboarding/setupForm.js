@@ -1,20 +1,18 @@
 import * as v from 'valibot';
 
-import { addDays, toLocalDate } from '../../shared/domain/calendar';
-import { isTaperAvailable, MAX_TAPER_DAYS, MIN_TAPER_DAYS } from '../../shared/domain/quitMethods';
-import {
-  createFutureQuitSchema,
-  createQuitDateSchema,
-} from '../common/profileForm/profileFormSchemas';
+import { toLocalDate } from '../../shared/domain/calendar';
+import { isTaperAvailable } from '../../shared/domain/quitMethods';
+import { createQuitDateSchema } from '../common/profileForm/profileFormSchemas';
 import { createBlankFormValues } from '../common/profileForm/profileFormValues';
+import { createNewPlanSchema, createNewPlanValues } from '../common/taper/newPlanForm';
 
-const DEFAULT_TAPER_DAYS = 28;
+const DEFAULT_TAPER = { durationDays: 28, stepDays: 3 };
 
 export function createSetupValues({ currency, now }) {
   return {
     ...createBlankFormValues({ currency, now }),
     preferredMethod: 'cold',
-    taperEndDate: addDays(toLocalDate(now), DEFAULT_TAPER_DAYS),
+    ...createNewPlanValues({ startDate: toLocalDate(now), ...DEFAULT_TAPER }),
   };
 }
 
@@ -23,32 +21,17 @@ export function getQuitMethod({ nicotineType, preferredMethod }) {
   return isTaperAvailable(nicotineType) ? preferredMethod : 'cold';
 }
 
-export function getTaperEndDateRange(today) {
-  return {
-    minimumDate: addDays(today, MIN_TAPER_DAYS),
-    maximumDate: addDays(today, MAX_TAPER_DAYS),
-  };
-}
-
 /** Outputs `{ method }`. */
 export const MethodSchema = v.pipe(
   v.unknown(),
   v.transform(values => ({ method: getQuitMethod(values) })),
 );
 
-function createTaperSchema(today) {
-  return createFutureQuitSchema({
-    name: 'taperEndDate',
-    ...getTaperEndDateRange(today),
-    message: `Choose a day ${MIN_TAPER_DAYS} to ${MAX_TAPER_DAYS} days ahead.`,
-  });
-}
-
-/** Outputs `{ quitAt }`. */
+/** Outputs `{ taper }` or `{ quitAt }`, depending on the method. */
 export function createScheduleSchema(clock) {
   return v.lazy(values =>
     getQuitMethod(values) === 'taper'
-      ? createTaperSchema(toLocalDate(clock.getTimestamp()))
+      ? createNewPlanSchema(toLocalDate(clock.getTimestamp()))
       : createQuitDateSchema(clock),
   );
 }

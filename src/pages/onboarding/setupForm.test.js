@@ -19,7 +19,7 @@ test.each([
   { daysAhead: 180, taperEndDate: '2027-07-07', isValid: true },
   { daysAhead: 181, taperEndDate: '2027-07-08', isValid: false },
 ])('validity of a taperEndDate $daysAhead days ahead is $isValid', ({ taperEndDate, isValid }) => {
-  const values = { nicotineType: 'pouch', preferredMethod: 'taper', taperEndDate };
+  const values = { nicotineType: 'pouch', preferredMethod: 'taper', taperEndDate, stepDays: 3 };
 
   const { success } = v.safeParse(createScheduleSchema(createFakeClock(NOW)), values);
 

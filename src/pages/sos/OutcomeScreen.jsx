@@ -9,16 +9,20 @@ import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Row, Stack } from '../../shared/components/Stack';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useActiveTaper } from '../common/taper/useActiveTaper';
 import { TriggerPicker } from '../common/TriggerPicker';
 import { useCue } from './useCue';
 
-const OUTCOME_BUTTONS = [
-  { outcome: 'slipped', label: 'I slipped', variant: 'secondary' },
-  { outcome: 'passed', label: 'It passed', variant: 'primary' },
-];
+function listOutcomeButtons(isTapering) {
+  return [
+    { outcome: 'slipped', label: isTapering ? 'I used' : 'I slipped', variant: 'secondary' },
+    { outcome: 'passed', label: 'It passed', variant: 'primary' },
+  ];
+}
 
 /** Passes edited fields of `session` to `onChange`, and the chosen outcome to `onSubmit`. */
 export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtocolList }) {
+  const isTapering = useActiveTaper() !== null;
   const [chosenOutcome, setChosenOutcome] = useState(null);
   const [submitOutcome, isSubmitting] = useAsyncAction(outcome => {
     setChosenOutcome(outcome);
@@ -33,7 +37,7 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
       footer={
         <>
           <Row wrap>
-            {OUTCOME_BUTTONS.map(({ outcome, ...buttonProps }) => (
+            {listOutcomeButtons(isTapering).map(({ outcome, ...buttonProps }) => (
               <Button
                 key={outcome}
                 isLoading={isSubmitting && outcome === chosenOutcome}

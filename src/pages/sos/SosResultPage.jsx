@@ -6,10 +6,12 @@ import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Screen } from '../../shared/components/Screen';
-import { Stack } from '../../shared/components/Stack';
+import { Row, Stack } from '../../shared/components/Stack';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
 import { calculateSessionStatistics } from '../../shared/domain/protocolStatistics';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { DoseCard } from '../common/taper/DoseCard';
+import { useActiveTaper } from '../common/taper/useActiveTaper';
 import { CenteredMessage } from './CenteredMessage';
 import { useCue } from './useCue';
 import { StarClusterVisual } from './visuals/StarClusterVisual';
@@ -50,18 +52,55 @@ function PassedResult({ session: { before, after } }) {
   );
 }
 
+function UsedResult() {
+  const taper = useActiveTaper();
+
+  if (taper === null) {
+    return (
+      <EmptyState
+        icon={Compass}
+        color="blue"
+        title="That was still practice"
+        message="You noticed the urge and reached for help. Nothing is counted against you, and SOS is here for the next one."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={Compass}
+      color="blue"
+      title="Added to today’s dose"
+      message="Before Day 0 this is part of the taper. If it was more, adjust the count."
+    >
+      <DoseCard taper={taper} />
+    </EmptyState>
+  );
+}
+
 /** Params: `sessionId`, of a session that passed, or that slipped without creating a slip entry. */
 export function SosResultPage({ navigation, route }) {
   const session = useAppStore(state =>
     selectSosSessions(state).findLast(({ id }) => id === route.params.sessionId),
   );
+  // SOS also runs during onboarding and recovery, which have no games.
+  const hasGames = navigation.getState().routeNames.includes('Games');
 
   return (
     <Screen
       glow="violet"
       footer={
         <>
-          <Button label="Done" onPress={navigation.goBack} />
+          <Row wrap>
+            {hasGames && (
+              <Button
+                label="Play a game"
+                variant="secondary"
+                onPress={() => navigation.replace('Games')}
+                style={styles.action}
+              />
+            )}
+            <Button label="Done" onPress={navigation.goBack} style={styles.action} />
+          </Row>
           <Button
             label="Still craving? Run another"
             variant="text"
@@ -70,20 +109,12 @@ export function SosResultPage({ navigation, route }) {
         </>
       }
     >
-      {session.outcome === 'passed' ? (
-        <PassedResult session={session} />
-      ) : (
-        <EmptyState
-          icon={Compass}
-          color="blue"
-          title="That was still practice"
-          message="You noticed the urge and reached for help. Nothing is counted against you, and SOS is here for the next one."
-        />
-      )}
+      {session.outcome === 'passed' ? <PassedResult session={session} /> : <UsedResult />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   result: { flexGrow: 1 },
+  action: { flexGrow: 1 },
 });

@@ -1,1 +1,23 @@
-export const TAPER_ROUTES = [];
+import { MODAL_ROUTE_OPTIONS } from '../common/routeOptions';
+import { TaperEditPage } from './edit/TaperEditPage';
+import { LandingPage } from './landing/LandingPage';
+import { TaperExtensionPage } from './landing/TaperExtensionPage';
+import { TaperHistoryPage } from './TaperHistoryPage';
+import { TaperPage } from './TaperPage';
+
+export const TAPER_ROUTES = [
+  { name: 'Taper', getComponent: () => TaperPage },
+  { name: 'TaperHistory', getComponent: () => TaperHistoryPage },
+  {
+    name: 'TaperEdit',
+    getComponent: () => TaperEditPage,
+    initialParams: { kind: 'endDate' },
+    options: MODAL_ROUTE_OPTIONS,
+  },
+  {
+    name: 'Landing',
+    getComponent: () => LandingPage,
+    options: { animation: 'fade', gestureEnabled: false },
+  },
+  { name: 'TaperExtension', getComponent: () => TaperExtensionPage },
+];

@@ -1,3 +1,7 @@
+import { toLocalDate } from '../../shared/domain/calendar';
+import { createTaperPlan, getFirstPlanStart } from '../../shared/domain/taper';
+import { getPlanStartChanges } from '../../shared/domain/taperCompletion';
+
 export const selectProfile = state => state.records.profile;
 
 /** Returns null before onboarding. */
@@ -9,10 +13,13 @@ export function createProfileSlice({ services, updateRecords }) {
   }
 
   return {
-    /** `price` is `{ packagePrice, packageSize }` and applies from the start. */
-    createProfile: ({ price, ...fields }) =>
-      updateRecords((records, now) => ({
-        profile: {
+    /**
+     * `price` is `{ packagePrice, packageSize }` and applies from the start. When `method` is
+     * 'taper', `taper` is `{ endDate, stepDays }` and determines `quitAt`.
+     */
+    createProfile: ({ price, taper, ...fields }) =>
+      updateRecords(({ taperPlans }, now) => {
+        const profile = {
           ...fields,
           id: services.generateId(),
           prices: [{ ...price, effectiveAt: 0 }],
@@ -20,8 +27,14 @@ export function createProfileSlice({ services, updateRecords }) {
           maxCleanDays: 0,
           pinnedProtocolIds: [],
           reasons: [],
-        },
-      })),
+        };
+        if (profile.method === 'cold') {
+          return { profile };
+        }
+        const start = getFirstPlanStart(profile, toLocalDate(now));
+        const plan = createTaperPlan({ id: services.generateId(), ...start, ...taper });
+        return getPlanStartChanges({ profile, taperPlans }, plan);
+      }),
 
     setReasons: reasons => updateProfile(() => ({ reasons })),
 

@@ -1,3 +1,71 @@
-export function createTaperSlice() {
-  return {};
+import { createSelector, createStructuredSelector } from 'reselect';
+
+import { toLocalDate } from '../../shared/domain/calendar';
+import { createTaperPlan, getActivePlan, replaceLastPlan } from '../../shared/domain/taper';
+import {
+  getCompletedPlan,
+  getEarlyQuitChanges,
+  getNextPlanStart,
+  getPlanStartChanges,
+} from '../../shared/domain/taperCompletion';
+import { listTaperDays } from '../../shared/domain/taperDays';
+import { getDoseChanges, setDayTotal } from '../../shared/domain/taperDoses';
+import { applyPlanEdit } from '../../shared/domain/taperEdits';
+import { selectProfile } from './profileSlice';
+
+const selectTaperPlans = state => state.records.taperPlans;
+const selectLoggedDays = state => state.records.taperDays;
+
+export const selectTaperRecords = createStructuredSelector({
+  profile: selectProfile,
+  taperPlans: selectTaperPlans,
+  taperDays: selectLoggedDays,
+  landing: state => state.records.landing,
+});
+
+/** Returns the result of `listTaperDays`. */
+export const selectTaperDays = createSelector(
+  [selectTaperPlans, selectLoggedDays],
+  (taperPlans, taperDays) => listTaperDays({ taperPlans, taperDays }),
+);
+
+export function createTaperSlice({ services, updateRecords }) {
+  return {
+    /** Adds to the stored total, so every call of a rapid series counts. `amount` may be negative. */
+    addDose: amount => updateRecords((records, now) => getDoseChanges(records, amount, now)),
+
+    setDoseTotal: ({ date, actual }) =>
+      updateRecords(({ taperDays }) => ({ taperDays: setDayTotal(taperDays, { date, actual }) })),
+
+    /** Takes the `edit` of `applyPlanEdit`. */
+    editTaperPlan: edit =>
+      updateRecords(({ taperPlans }, now) => {
+        const plan = getActivePlan({ taperPlans });
+        if (plan === null) {
+          return null;
+        }
+        const editedPlan = applyPlanEdit(plan, edit, toLocalDate(now));
+        return { taperPlans: replaceLastPlan(taperPlans, editedPlan) };
+      }),
+
+    endTaperNow: () => updateRecords(getEarlyQuitChanges),
+
+    /** Starts a new plan from the last limit of the completed one. */
+    extendTaper: ({ endDate, stepDays }) =>
+      updateRecords((records, now) => {
+        const completedPlan = getCompletedPlan(records);
+        if (completedPlan === null) {
+          return null;
+        }
+        const start = getNextPlanStart(completedPlan, toLocalDate(now));
+        const plan = createTaperPlan({ id: services.generateId(), ...start, endDate, stepDays });
+        return getPlanStartChanges(records, plan);
+      }),
+
+    /** Does nothing if a new plan has since moved Day 0 away from `quitAt`. */
+    dismissLanding: quitAt =>
+      updateRecords(({ landing }) =>
+        landing?.quitAt === quitAt ? { landing: { quitAt, isDismissed: true } } : null,
+      ),
+  };
 }

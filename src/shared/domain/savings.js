@@ -3,7 +3,7 @@ import { DAYS_PER_YEAR, MS_PER_DAY } from './calendar';
 import { getSlips } from './slips';
 import { convertToProfileUnit } from './units';
 
-function getUnitPrice({ packagePrice, packageSize }) {
+export function getUnitPrice({ packagePrice, packageSize }) {
   return packagePrice / packageSize;
 }
 

@@ -2,7 +2,9 @@ import { upsertSorted } from './arrays';
 import { getUtcOffsetMinutes } from './calendar';
 import { createLogEntry, upsertLogEntry } from './logEntries';
 import { getTotalDurationMs } from './sosTimeline';
-import { getSlipUnit } from './units';
+import { getActivePlan } from './taper';
+import { getDoseChanges } from './taperDoses';
+import { convertToProfileUnit, getSlipUnit } from './units';
 
 const DEFAULT_SLIP_AMOUNT = 1;
 
@@ -37,18 +39,25 @@ export function upsertSosSession(sosSessions, session) {
   return upsertSorted(sosSessions, session, 'startedAt');
 }
 
-/** Returns the record changes for the use in a slipped `session`. A slip entry takes its ID. */
-function getSlipChanges({ profile, logEntries }, session, now) {
-  if (profile === null || now < profile.quitAt) {
+/**
+ * Returns the record changes for the use in a slipped `session`: a dose during a taper, and from
+ * `quitAt` a slip entry with the session's ID.
+ */
+function getSlipChanges(records, session, now) {
+  const { profile, logEntries } = records;
+  if (profile === null) {
     return {};
   }
-  const fields = {
-    id: session.id,
-    kind: 'slip',
-    amount: DEFAULT_SLIP_AMOUNT,
-    unit: getSlipUnit(profile),
-    triggerIds: session.triggerIds,
-  };
+  const usage = { amount: DEFAULT_SLIP_AMOUNT, unit: getSlipUnit(profile) };
+  const plan = getActivePlan(records);
+  if (plan !== null) {
+    const amount = plan.unit === usage.unit ? usage.amount : convertToProfileUnit(usage, profile);
+    return getDoseChanges(records, amount, now);
+  }
+  if (now < profile.quitAt) {
+    return {};
+  }
+  const fields = { id: session.id, kind: 'slip', ...usage, triggerIds: session.triggerIds };
   return { logEntries: upsertLogEntry(logEntries, createLogEntry(fields, now)) };
 }
 

@@ -1,3 +1,95 @@
-export function reconcileTaper(records) {
-  return records;
+import { getStartOfDate } from './calendar';
+import { getActivePlan, replaceLastPlan } from './taper';
+
+/** Returns the plan whose completion set the current `quitAt`, or null. */
+export function getCompletedPlan({ profile, taperPlans }) {
+  const plan = taperPlans.at(-1);
+  return profile.method === 'taper' && plan?.completedAt === profile.quitAt ? plan : null;
+}
+
+/** Keeps `quitAt` at the start of `endDate` in the current time zone, and completes the plan then. */
+function reconcileActivePlan(records, now) {
+  const plan = getActivePlan(records);
+  if (plan === null) {
+    return records;
+  }
+  const quitAt = getStartOfDate(plan.endDate);
+  const profile = { ...records.profile, quitAt };
+  if (now >= quitAt) {
+    const completedPlan = { ...plan, status: 'completed', completedAt: quitAt };
+    return { ...records, profile, taperPlans: replaceLastPlan(records.taperPlans, completedPlan) };
+  }
+  return quitAt === records.profile.quitAt ? records : { ...records, profile };
+}
+
+/** Resumes a plan that was completed by a clock that has since been set back. */
+function reconcileCompletedPlan(records, now) {
+  const plan = getCompletedPlan(records);
+  if (plan === null || now >= plan.completedAt) {
+    return records;
+  }
+  const activePlan = { ...plan, status: 'active', completedAt: null };
+  return {
+    ...records,
+    profile: { ...records.profile, maxCleanDays: 0 },
+    taperPlans: replaceLastPlan(records.taperPlans, activePlan),
+    landing: null,
+  };
+}
+
+function reconcileLanding(records, now) {
+  const { quitAt } = records.profile;
+  if (now >= quitAt || records.landing?.quitAt === quitAt) {
+    return records;
+  }
+  return { ...records, landing: { quitAt, isDismissed: false } };
+}
+
+export function reconcileTaper(records, now) {
+  return [reconcileCompletedPlan, reconcileActivePlan, reconcileLanding].reduce(
+    (result, reconcile) => reconcile(result, now),
+    records,
+  );
+}
+
+/** True from an awaited `quitAt` until the user leaves the Day 0 page. */
+export function isLandingDue({ profile, landing }, now) {
+  return landing?.quitAt === profile.quitAt && !landing.isDismissed && now >= profile.quitAt;
+}
+
+/** Returns the record changes that make `plan` active and move Day 0 to its end date. */
+export function getPlanStartChanges({ profile, taperPlans }, plan) {
+  return {
+    profile: { ...profile, quitAt: getStartOfDate(plan.endDate), maxCleanDays: 0 },
+    taperPlans: [...taperPlans, plan],
+  };
+}
+
+/** Returns the `{ unit, startDose, startDate }` of the plan that follows `completedPlan`. */
+export function getNextPlanStart({ unit, limits, endDate }, today) {
+  // After travel west, `today` can still be the last date of the completed plan.
+  return { unit, startDose: limits.at(-2), startDate: today < endDate ? endDate : today };
+}
+
+/** Returns the record changes that switch to cold turkey. They leave `quitAt` unchanged. */
+export function getTaperEndChanges({ profile, taperPlans }) {
+  const plan = getActivePlan({ taperPlans });
+  return {
+    profile: { ...profile, method: 'cold' },
+    taperPlans:
+      plan === null ? taperPlans : replaceLastPlan(taperPlans, { ...plan, status: 'abandoned' }),
+  };
+}
+
+/** Returns the record changes for "Start Day 0 now", or null without an active plan. */
+export function getEarlyQuitChanges(records, now) {
+  if (getActivePlan(records) === null) {
+    return null;
+  }
+  const { profile, taperPlans } = getTaperEndChanges(records);
+  return {
+    profile: { ...profile, quitAt: now },
+    taperPlans,
+    landing: { quitAt: now, isDismissed: false },
+  };
 }

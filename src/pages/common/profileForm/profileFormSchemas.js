@@ -95,17 +95,18 @@ export function getFutureQuitDateRange(today) {
   return { minimumDate: addDays(today, 1), maximumDate: addDays(today, DAYS_PER_YEAR) };
 }
 
-/** Outputs `{ quitAt }`, the start of the date in the field `name`. */
-export function createFutureQuitSchema({ name, minimumDate, maximumDate, message }) {
+function createFutureQuitSchema(today) {
+  const { minimumDate, maximumDate } = getFutureQuitDateRange(today);
+  const message = 'Choose a day from tomorrow to a year ahead.';
   return v.pipe(
     v.object({
-      [name]: v.pipe(
+      futureDate: v.pipe(
         v.string(),
         v.minValue(minimumDate, message),
         v.maxValue(maximumDate, message),
       ),
     }),
-    v.transform(values => ({ quitAt: getStartOfDate(values[name]) })),
+    v.transform(({ futureDate }) => ({ quitAt: getStartOfDate(futureDate) })),
   );
 }
 
@@ -128,11 +129,7 @@ export function createQuitDateSchema(clock) {
       return createPastQuitSchema(now);
     }
     if (quitTiming === 'future') {
-      return createFutureQuitSchema({
-        name: 'futureDate',
-        ...getFutureQuitDateRange(toLocalDate(now)),
-        message: 'Choose a day from tomorrow to a year ahead.',
-      });
+      return createFutureQuitSchema(toLocalDate(now));
     }
     return createConstantSchema({ quitAt: now });
   });

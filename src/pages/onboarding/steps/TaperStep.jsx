@@ -1,32 +1,24 @@
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
 
-import { DateField } from '../../../shared/components/DateTimeFields';
-import { getStartOfDate } from '../../../shared/domain/calendar';
-import { MAX_TAPER_DAYS, MIN_TAPER_DAYS } from '../../../shared/domain/quitMethods';
+import { getFirstPlanStart } from '../../../shared/domain/taper';
 import { useToday } from '../../../shared/hooks/useNow';
+import { AmountSchema } from '../../common/profileForm/profileFormSchemas';
+import { NewPlanFields } from '../../common/taper/NewPlanFields';
 import { OnboardingHeading } from '../OnboardingHeading';
-import { getTaperEndDateRange } from '../setupForm';
-import { StartingDayCard } from '../StartingDayCard';
 
 export function TaperStep({ form }) {
   const today = useToday();
-  const { field, fieldState } = useController({ control: form.control, name: 'taperEndDate' });
+  // This step stays mounted while the user goes back and retypes the amount.
+  const { success, output } = v.safeParse(AmountSchema, useWatch({ control: form.control }));
 
   return (
     <>
       <OnboardingHeading
-        title="When is Day 0?"
-        description="You cut down from today and stop on this date."
+        title="Plot your descent"
+        description="You step down from today and stop on Day 0."
       />
-      <DateField
-        label="Taper end date"
-        hint={`From ${MIN_TAPER_DAYS} to ${MAX_TAPER_DAYS} days ahead.`}
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-        {...getTaperEndDateRange(today)}
-      />
-      <StartingDayCard quitAt={getStartOfDate(field.value)} />
+      {success && <NewPlanFields form={form} start={getFirstPlanStart(output, today)} />}
     </>
   );
 }

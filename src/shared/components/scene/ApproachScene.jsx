@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { Ellipse, G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { colors } from '../../theme';
 import { Foreground } from './Foreground';
-import { Glow } from './Glow';
 import { Lander } from './Lander';
+import { LandingPad } from './LandingPad';
 import { getLighting } from './lighting';
 import { Mountains } from './Mountains';
 import { Outpost } from './Outpost';
@@ -15,25 +15,6 @@ import { Valley } from './Valley';
 
 const NIGHT_LIGHTING = getLighting(0);
 
-function LandingPad() {
-  const { x, y } = LANDING_PAD;
-  return (
-    <>
-      <Glow x={x} y={y} radiusX={64} radiusY={20} color={colors.primary} opacity={0.4} />
-      <Ellipse
-        cx={x}
-        cy={y}
-        rx={32}
-        ry={6.5}
-        fill="none"
-        stroke={colors.primary}
-        strokeWidth={1.5}
-      />
-      <Ellipse cx={x} cy={y} rx={14} ry={2.8} fill={colors.primary} fillOpacity={0.6} />
-    </>
-  );
-}
-
 const ApproachDrawing = memo(function ApproachDrawing({ remainingDays }) {
   return (
     <>
@@ -43,7 +24,7 @@ const ApproachDrawing = memo(function ApproachDrawing({ remainingDays }) {
       <G transform="translate(14 64) scale(0.6)">
         <Outpost dayCount={0} />
       </G>
-      <LandingPad />
+      <LandingPad {...LANDING_PAD} />
       <Path
         d={TRAJECTORY_PATH}
         fill="none"

@@ -1,0 +1,86 @@
+const openTaperPage = app => app.pressButton(/^Your taper/);
+
+async function openEditPage(app) {
+  await openTaperPage(app);
+  await app.pressButton('Edit plan');
+}
+
+const waitForLanding = app => app.waitForText('You’ve landed');
+
+export const SCENARIOS = [
+  { name: 'taper-home', fixture: 'taper-halfway' },
+  { name: 'taper-home-first-day', fixture: 'taper-first-day' },
+  { name: 'taper-home-hold-offer', fixture: 'taper-over-limit', scrollToText: 'Hold this step' },
+  { name: 'taper-page', fixture: 'taper-halfway', run: openTaperPage },
+  { name: 'taper-page-7-days', fixture: 'taper-7-days', run: openTaperPage },
+  { name: 'taper-page-180-days', fixture: 'taper-180-days', run: openTaperPage },
+  {
+    name: 'taper-page-end',
+    fixture: 'taper-180-days',
+    run: openTaperPage,
+    scrollToText: 'Earlier days',
+  },
+  {
+    name: 'taper-history',
+    fixture: 'taper-over-limit',
+    async run(app) {
+      await openTaperPage(app);
+      await app.pressButton('All earlier days');
+    },
+  },
+  {
+    name: 'taper-typed-total',
+    fixture: 'taper-halfway',
+    run: app => app.pressButton(/^Pouches today/),
+  },
+  {
+    name: 'taper-edit-end-date',
+    fixture: 'taper-halfway',
+    async run(app) {
+      await openEditPage(app);
+      await app.pickDate('Taper end date', '2027-01-28');
+    },
+  },
+  {
+    name: 'taper-edit-invalid-step',
+    fixture: 'taper-halfway',
+    async run(app) {
+      await openEditPage(app);
+      await app.pressRadio('Step size');
+      await app.enterText('Each step lowers the limit by', '4');
+      await app.pressButton('Save plan');
+    },
+  },
+  {
+    name: 'taper-edit-hold',
+    fixture: 'taper-over-limit',
+    run: app => app.pressButton('Hold this step'),
+  },
+  {
+    name: 'taper-log-dose',
+    fixture: 'taper-180-days',
+    async run(app) {
+      await app.pressTab('Log');
+      await app.pressButton('Log a dose');
+    },
+  },
+  {
+    name: 'taper-sos-used',
+    fixture: 'taper-halfway',
+    async run(app) {
+      await app.pressButton('SOS');
+      await app.pressButton(/^Withdrawal wave, /);
+      await app.advanceClock(300_000);
+      await app.pressButton('I used');
+      await app.waitForText('Added to today’s dose');
+    },
+  },
+  { name: 'taper-landing', fixture: 'taper-completed-today', run: waitForLanding },
+  { name: 'taper-landing-late', fixture: 'taper-completed-last-week', run: waitForLanding },
+  { name: 'taper-landing-cold-turkey', fixture: 'quit-date-arrived', run: waitForLanding },
+  {
+    name: 'taper-extension',
+    fixture: 'taper-completed-last-week',
+    run: app => app.pressButton('I need more time'),
+  },
+];

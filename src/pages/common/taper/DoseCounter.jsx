@@ -1,0 +1,96 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet } from 'react-native';
+
+import { ProgressBar, SegmentedProgressBar } from '../../../shared/components/ProgressBar';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { TAPER_UNIT_LABELS } from '../../../shared/content/taperTexts';
+import { MS_PER_MINUTE } from '../../../shared/domain/calendar';
+import { DOSE_FRACTION_DIGITS } from '../../../shared/domain/taperDays';
+import { getLastDoseTimestamp } from '../../../shared/domain/taperDoses';
+import { formatDuration } from '../../../shared/format/durations';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useNow } from '../../../shared/hooks/useNow';
+import { colors } from '../../../shared/theme';
+import { DoseButtons } from './DoseButtons';
+import { useDoseSheet } from './useDoseSheet';
+
+const MAX_SEGMENT_COUNT = 20;
+
+function DoseBar({ day: { planned, actual, overLimit }, unit }) {
+  const dose = actual ?? 0;
+  const color = overLimit ? 'amber' : 'primary';
+  if (unit === 'ml' || planned > MAX_SEGMENT_COUNT) {
+    return <ProgressBar fraction={dose / planned} color={color} />;
+  }
+  return <SegmentedProgressBar filledCount={dose} segmentCount={planned} color={color} />;
+}
+
+function describeLastDose({ currentDay, records }, now) {
+  const lastDoseAt = getLastDoseTimestamp(records.taperDays);
+  if (lastDoseAt === null) {
+    return currentDay.actual === null
+      ? 'Nothing logged yet. Tap + as you go, or type a total.'
+      : 'Today’s total is logged.';
+  }
+  const elapsedMs = now - lastDoseAt;
+  return elapsedMs < MS_PER_MINUTE
+    ? 'Last one just now'
+    : `Last one ${formatDuration(elapsedMs)} ago`;
+}
+
+function LastDoseText({ taper }) {
+  const now = useNow();
+  return (
+    <Text variant="caption" color="textSecondary">
+      {describeLastDose(taper, now)}
+    </Text>
+  );
+}
+
+/** Today's dose against its limit, with the controls that change it. */
+export function DoseCounter({ taper }) {
+  const { currentDay } = taper;
+  const { planned, actual, overLimit } = currentDay;
+  const { unit } = taper.plan;
+  const { formatNumber } = useFormatters();
+  const { editDay, doseSheet } = useDoseSheet(unit);
+  const label = `${TAPER_UNIT_LABELS[unit]} today`;
+  const doseText = actual === null ? null : formatNumber(actual, DOSE_FRACTION_DIGITS);
+
+  return (
+    <Stack>
+      <Row gap="sm">
+        <Touchable
+          aria-label={`${label}: ${doseText ?? 'not logged'}, limit ${formatNumber(planned)}`}
+          accessibilityHint="Type today’s total"
+          onPress={() => editDay(currentDay)}
+          style={styles.total}
+        >
+          <Row gap="sm">
+            <Text variant="caption" color="textSecondary" style={styles.label}>
+              {label}
+            </Text>
+            <Pencil size={13} color={colors.textSecondary} />
+          </Row>
+          <Text variant="largeTitle" color={overLimit ? 'amber' : 'text'}>
+            {doseText ?? '–'}
+            <Text variant="headline" color="textSecondary">
+              {` of\u00A0${formatNumber(planned)}`}
+            </Text>
+          </Text>
+        </Touchable>
+        <DoseButtons day={currentDay} unit={unit} />
+      </Row>
+      <DoseBar day={currentDay} unit={unit} />
+      <LastDoseText taper={taper} />
+      {doseSheet}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flex: 1 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+
+import { Row } from '../../shared/components/Stack';
+import { StatCard } from '../../shared/components/StatCard';
+import { Text } from '../../shared/components/Text';
+import { countDaysBetween } from '../../shared/domain/calendar';
+import { listUpcomingSteps } from '../../shared/domain/taper';
+import { calculateTaperSavings } from '../../shared/domain/taperCosts';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { colors, sizes } from '../../shared/theme';
+import { NextMilestoneCard } from './NextMilestoneCard';
+
+export function TaperStats({ taper: { plan, currentDay, records } }) {
+  const navigation = useNavigation();
+  const { formatAmount, formatCount, formatMoney } = useFormatters();
+  const steps = listUpcomingSteps(plan, currentDay.date);
+  const [nextStep] = steps;
+  const daysUntilStep = countDaysBetween(currentDay.date, nextStep.date);
+  const savings = calculateTaperSavings(records, currentDay.date);
+  const openTaperPage = () => navigation.navigate('Taper');
+
+  return (
+    <>
+      <Row wrap align="stretch">
+        <StatCard
+          label="Your taper"
+          value={`${formatCount(steps.length, 'step')} left`}
+          onPress={openTaperPage}
+        >
+          <Row gap="xs">
+            <Text variant="captionStrong" color="primary">
+              See the plan
+            </Text>
+            <ChevronRight size={sizes.smallIcon} color={colors.primary} />
+          </Row>
+        </StatCard>
+        <StatCard
+          label="Next step down"
+          value={daysUntilStep === 1 ? 'Tomorrow' : `In ${daysUntilStep} days`}
+          caption={`to ${formatAmount(nextStep.limit, plan.unit)}`}
+          onPress={openTaperPage}
+        />
+      </Row>
+      <Row wrap align="stretch">
+        <StatCard
+          label="Saved by tapering"
+          value={formatMoney(savings, records.profile.currency)}
+          valueColor="amber"
+          caption="up to yesterday"
+        />
+        <NextMilestoneCard />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { useActiveTaper } from '../common/taper/useActiveTaper';
+import { HomeRedirect } from './HomeRedirect';
+
+/** Renders `renderPage(taper)` during a taper, and returns to the home page once it has ended. */
+export function ActiveTaperGuard({ renderPage }) {
+  const taper = useActiveTaper();
+  return taper === null ? <HomeRedirect /> : renderPage(taper);
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ListGroup } from '../../shared/components/ListGroup';
+import { ListRow } from '../../shared/components/ListRow';
+import { Section } from '../../shared/components/Section';
+import { listEarlierDays } from '../../shared/domain/taperDays';
+import { useDoseSheet } from '../common/taper/useDoseSheet';
+import { DayRow } from './DayRow';
+
+const VISIBLE_DAY_COUNT = 3;
+
+export function EarlierDays({ taper: { plan, days, currentDay } }) {
+  const navigation = useNavigation();
+  const { editDay, doseSheet } = useDoseSheet(plan.unit);
+  const earlierDays = listEarlierDays(days, currentDay.date);
+
+  if (earlierDays.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Earlier days">
+      <ListGroup>
+        {earlierDays.slice(0, VISIBLE_DAY_COUNT).map(day => (
+          <DayRow key={day.date} day={day} today={currentDay.date} onEdit={editDay} />
+        ))}
+        {earlierDays.length > VISIBLE_DAY_COUNT && (
+          <ListRow title="All earlier days" onPress={() => navigation.navigate('TaperHistory')} />
+        )}
+      </ListGroup>
+      {doseSheet}
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import { PageHeading } from '../../shared/components/PageHeading';
+import { countDaysBetween } from '../../shared/domain/calendar';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+
+/** Each title applies from `minimumFraction` of the way from the first limit to 0. */
+const STAGES = [
+  { minimumFraction: 0.8, title: 'Final approach' },
+  { minimumFraction: 0.6, title: 'Past halfway' },
+  { minimumFraction: 0.5, title: 'Halfway down' },
+  { minimumFraction: 0, title: 'On the way down' },
+];
+
+export function TaperHeading({ taper: { plan, days, currentDay } }) {
+  const { formatAmount, formatCount, formatDate, formatNumber } = useFormatters();
+  const [firstDay] = days;
+  const startText = `From ${formatAmount(firstDay.planned, plan.unit)} a day`;
+  const fraction = 1 - currentDay.planned / firstDay.planned;
+
+  if (fraction === 0) {
+    return (
+      <PageHeading
+        title="Your descent begins"
+        description={`${startText} to 0 on ${formatDate(plan.endDate, 'short')}.`}
+      />
+    );
+  }
+  const elapsedText = formatCount(countDaysBetween(firstDay.date, currentDay.date), 'day');
+  return (
+    <PageHeading
+      title={STAGES.find(stage => fraction >= stage.minimumFraction).title}
+      description={`${startText} to ${formatNumber(currentDay.planned)}, in ${elapsedText}.`}
+    />
+  );
+}

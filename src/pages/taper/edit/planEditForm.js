@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+
+import { getDurationRange } from '../../../shared/domain/taper';
+import { roundDose } from '../../../shared/domain/taperDays';
+import { getStepSizeRange } from '../../../shared/domain/taperEdits';
+import { createNumberInputSchema } from '../../../shared/format/inputSchemas';
+import { createEndDateSchema } from '../../common/taper/newPlanForm';
+
+export function createPlanEditValues(plan, kind) {
+  return { kind, endDate: plan.endDate, stepSize: String(roundDose(plan.stepSize)) };
+}
+
+export function describeStepSizeRange(plan, today) {
+  const { minimum, maximum } = getStepSizeRange(plan, today);
+  const { minimumDays, maximumDays } = getDurationRange(plan.stepDays);
+  return `Enter ${minimum} to ${maximum}, so that Day 0 is ${minimumDays} to ${maximumDays} days ahead.`;
+}
+
+function createStepSizeSchema(plan, today) {
+  const { minimum, maximum } = getStepSizeRange(plan, today);
+  const message = describeStepSizeRange(plan, today);
+  return v.pipe(
+    createNumberInputSchema({ emptyMessage: message, minimum: 0, maximum: Infinity }),
+    v.check(stepSize => stepSize >= minimum && stepSize <= maximum, message),
+  );
+}
+
+/** Outputs the `edit` of `applyPlanEdit`. */
+export function createPlanEditSchema(plan, today) {
+  return v.variant('kind', [
+    v.object({
+      kind: v.literal('endDate'),
+      endDate: createEndDateSchema({ startDate: today, stepDays: plan.stepDays }),
+    }),
+    v.object({ kind: v.literal('stepSize'), stepSize: createStepSizeSchema(plan, today) }),
+    v.object({ kind: v.literal('hold') }),
+  ]);
+}

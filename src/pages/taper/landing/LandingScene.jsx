@@ -1,0 +1,111 @@
+import { memo } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import Svg, { Ellipse, G } from 'react-native-svg';
+
+import { Foreground } from '../../../shared/components/scene/Foreground';
+import { Glow } from '../../../shared/components/scene/Glow';
+import { Lander } from '../../../shared/components/scene/Lander';
+import { LandingPad } from '../../../shared/components/scene/LandingPad';
+import { getLighting } from '../../../shared/components/scene/lighting';
+import { Mountains } from '../../../shared/components/scene/Mountains';
+import { Outpost } from '../../../shared/components/scene/Outpost';
+import { RingedPlanet } from '../../../shared/components/scene/RingedPlanet';
+import { SceneFrame } from '../../../shared/components/scene/SceneFrame';
+import { LANDSCAPE_HEIGHT, SCENE_WIDTH } from '../../../shared/components/scene/sceneLayout';
+import { Sky } from '../../../shared/components/scene/Sky';
+import { Valley } from '../../../shared/components/scene/Valley';
+import { useEntranceProgress } from '../../../shared/hooks/useEntranceProgress';
+import { colors } from '../../../shared/theme';
+
+const DURATION_MS = 5000;
+/** The eased progress at which the lander reaches the pad, after about half of DURATION_MS. */
+const TOUCHDOWN = 0.88;
+const DESCENT_HEIGHT = 420;
+const PAD = { x: 244, y: 186 };
+const LANDER_SCALE = 1.9;
+const FIRST_LIGHT = getLighting(6);
+
+const Landscape = memo(function Landscape() {
+  return (
+    <>
+      <Sky lighting={FIRST_LIGHT} />
+      <RingedPlanet shadowColor={FIRST_LIGHT.upperSky} />
+      <Mountains lighting={FIRST_LIGHT} />
+      <Valley lighting={FIRST_LIGHT} />
+      <G transform="translate(4 76) scale(0.5)">
+        <Outpost dayCount={0} />
+      </G>
+      <G transform={`translate(${PAD.x} ${PAD.y}) scale(${LANDER_SCALE})`}>
+        <LandingPad x={0} y={0} />
+      </G>
+      <Foreground />
+    </>
+  );
+});
+
+/** A drawing in scene coordinates whose `style` is animated on the native driver. */
+function AnimatedLayer({ style, children }) {
+  return (
+    <Animated.View aria-hidden style={[styles.layer, style]}>
+      {/* The extra height keeps the glow of the flame from being clipped during the descent. */}
+      <Svg
+        width="100%"
+        height="120%"
+        viewBox={`0 0 ${SCENE_WIDTH} ${LANDSCAPE_HEIGHT * 1.2}`}
+        style={styles.drawing}
+      >
+        {children}
+      </Svg>
+    </Animated.View>
+  );
+}
+
+/** The lander touches down while night turns to first light. `children` are placed on the sky. */
+export function LandingScene({ children }) {
+  const progress = useEntranceProgress(DURATION_MS);
+  const interpolateProgress = (inputRange, outputRange) =>
+    progress.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
+  const descent = [{ translateY: interpolateProgress([0, TOUCHDOWN], [-DESCENT_HEIGHT, 0]) }];
+  const nightStyle = { opacity: interpolateProgress([0.4, 1], [0.6, 0]) };
+  const flameStyle = {
+    opacity: interpolateProgress([TOUCHDOWN, 0.94], [1, 0]),
+    transform: descent,
+  };
+  const dustStyle = {
+    opacity: interpolateProgress([0.7, TOUCHDOWN, 1], [0, 1, 0]),
+    transform: [{ scale: interpolateProgress([0.7, 1], [0.4, 1.15]) }],
+  };
+
+  return (
+    <SceneFrame
+      drawing={<Landscape />}
+      label="Your lander has touched down beside the outpost at first light."
+      skyColor={FIRST_LIGHT.zenith}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.night, nightStyle]} />
+      <AnimatedLayer style={dustStyle}>
+        <Glow {...PAD} radiusX={120} radiusY={36} color={colors.amber} opacity={0.7} />
+        <Ellipse cx={PAD.x} cy={PAD.y} rx={104} ry={21} fill="none" stroke={colors.primary} />
+      </AnimatedLayer>
+      <AnimatedLayer style={flameStyle}>
+        <Lander {...PAD} scale={LANDER_SCALE} hasFlame />
+      </AnimatedLayer>
+      <AnimatedLayer style={{ transform: descent }}>
+        <Lander {...PAD} scale={LANDER_SCALE} />
+      </AnimatedLayer>
+      {children}
+    </SceneFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  night: { backgroundColor: colors.background },
+  drawing: { position: 'absolute' },
+  layer: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    aspectRatio: SCENE_WIDTH / LANDSCAPE_HEIGHT,
+    transformOrigin: [`${(PAD.x / SCENE_WIDTH) * 100}%`, `${(PAD.y / LANDSCAPE_HEIGHT) * 100}%`, 0],
+  },
+});

@@ -1,0 +1,51 @@
+import { useAppStore } from '../../../services/store/StoreContext';
+import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
+import { PageHeading } from '../../../shared/components/PageHeading';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { MIN_TAPER_DAYS } from '../../../shared/domain/quitMethods';
+import { getCompletedPlan, getNextPlanStart } from '../../../shared/domain/taperCompletion';
+import { useToday } from '../../../shared/hooks/useNow';
+import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
+import { NewPlanFields } from '../../common/taper/NewPlanFields';
+import { createNewPlanSchema, createNewPlanValues } from '../../common/taper/newPlanForm';
+import { HomeRedirect } from '../HomeRedirect';
+
+const DEFAULT_EXTENSION = { durationDays: MIN_TAPER_DAYS, stepDays: 2 };
+
+function ExtensionForm({ completedPlan }) {
+  const extendTaper = useAppStore(state => state.extendTaper);
+  const start = getNextPlanStart(completedPlan, useToday());
+  const form = useSchemaForm({
+    schema: createNewPlanSchema(start.startDate),
+    defaultValues: createNewPlanValues({ startDate: start.startDate, ...DEFAULT_EXTENSION }),
+  });
+
+  return (
+    <Screen
+      glow="violet"
+      header={<ScreenHeader title="More time" />}
+      footer={
+        <Button
+          label="Start new plan"
+          isLoading={form.formState.isSubmitting}
+          onPress={form.handleSubmit(({ taper }) => extendTaper(taper))}
+        />
+      }
+    >
+      <PageHeading title="One more orbit" description="You continue from your last limit." />
+      <NewPlanFields form={form} start={start} />
+      <Notice message="Your chart and badges stay. Days off and milestones count from the new Day 0." />
+    </Screen>
+  );
+}
+
+export function TaperExtensionPage() {
+  const completedPlan = useAppStore(state => getCompletedPlan(state.records));
+  return completedPlan === null ? (
+    <HomeRedirect />
+  ) : (
+    <ExtensionForm completedPlan={completedPlan} />
+  );
+}

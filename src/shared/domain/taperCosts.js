@@ -1,0 +1,41 @@
+import { sumBy } from './arrays';
+import { toLocalDate } from './calendar';
+import { getUnitPrice } from './savings';
+import { getActivePlan, getDayIndex, roundUpToMultiple } from './taper';
+import { getTaperDay } from './taperDays';
+import { convertToProfileUnit, DEFAULT_POUCHES_PER_CAN } from './units';
+
+/** Returns the unrounded money saved on the logged dates before `today`, never below 0. */
+export function calculateTaperSavings({ profile, taperPlans, taperDays }, today) {
+  const { unit } = taperPlans.at(-1);
+  const prices = profile.prices.map(price => ({ ...price, date: toLocalDate(price.effectiveAt) }));
+  const savings = sumBy(
+    taperDays.filter(day => day.date < today),
+    day => {
+      const price = prices.findLast(({ date }) => date <= day.date) ?? prices[0];
+      const amount = convertToProfileUnit({ amount: day.actual, unit }, profile);
+      return (profile.baselineDaily - amount) * getUnitPrice(price);
+    },
+  );
+  return Math.max(0, savings);
+}
+
+/** Returns the size of one can, device or bottle in the unit of the taper. */
+function getPackageSize({ unit, puffsPerUnit, prices }) {
+  if (unit === 'device') {
+    return puffsPerUnit;
+  }
+  const { packageSize } = prices.at(-1);
+  const isPricedPerPouch = unit === 'pouch' && packageSize === 1;
+  return isPricedPerPouch ? DEFAULT_POUCHES_PER_CAN : packageSize;
+}
+
+/** Returns the `{ packageCount, packageSize }` that cover the rest of the active plan. */
+export function calculateRequiredSupply(records, today) {
+  const plan = getActivePlan(records);
+  const { planned, actual } = getTaperDay(records, today);
+  const laterLimits = plan.limits.slice(getDayIndex(plan, today) + 1);
+  const amount = Math.max(0, planned - (actual ?? 0)) + sumBy(laterLimits, limit => limit);
+  const packageSize = getPackageSize(records.profile);
+  return { packageCount: Math.max(0, roundUpToMultiple(amount / packageSize, 1)), packageSize };
+}

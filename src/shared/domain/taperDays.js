@@ -1,0 +1,84 @@
+import { weakMapMemoize } from 'reselect';
+
+import { createRange } from './arrays';
+import {
+  addDays,
+  convertDateToEpochDay,
+  convertEpochDayToDate,
+  countDaysBetween,
+} from './calendar';
+import { clampToPlan, getActivePlan, getDayIndex } from './taper';
+
+export const DOSE_FRACTION_DIGITS = 2;
+
+const OVER_LIMIT_DAYS_BEFORE_HOLD = 3;
+
+/** Rounds `dose` to the precision at which it is displayed and typed. */
+export function roundDose(dose) {
+  return Number(dose.toFixed(DOSE_FRACTION_DIGITS));
+}
+
+function createDay({ date, planned, actual = null }) {
+  // One puff is a fraction of a ml too small to display, so it cannot exceed a limit by itself.
+  const overLimit = actual !== null && roundDose(actual) > planned;
+  return { date, planned, actual, overLimit };
+}
+
+/** Memoized, so logging a dose does not convert every date again. */
+const listPlannedDays = weakMapMemoize(taperPlans =>
+  taperPlans.flatMap(({ startDate, limits }, planIndex) => {
+    const nextPlan = taperPlans[planIndex + 1];
+    const dayCount = nextPlan ? countDaysBetween(startDate, nextPlan.startDate) : limits.length;
+    const startEpochDay = convertDateToEpochDay(startDate);
+    return createRange(dayCount).map(dayIndex => ({
+      date: convertEpochDayToDate(startEpochDay + dayIndex),
+      planned: limits[dayIndex] ?? 0,
+    }));
+  }),
+);
+
+/**
+ * Returns `{ date, planned, actual, overLimit }` for every date from the start of the first plan to
+ * the end of the last. `actual` is null on an unlogged date, and `planned` is 0 between two plans.
+ */
+export function listTaperDays({ taperPlans, taperDays }) {
+  const actualsByDate = new Map(taperDays.map(({ date, actual }) => [date, actual]));
+  return listPlannedDays(taperPlans).map(day =>
+    createDay({ ...day, actual: actualsByDate.get(day.date) }),
+  );
+}
+
+/** Returns the items of `listTaperDays` before `today` that can be logged, newest first. */
+export function listEarlierDays(days, today) {
+  return days.filter(day => day.date < today && day.planned > 0).reverse();
+}
+
+/**
+ * Returns the item of `listTaperDays` that applies when the local date is `today`, which may be in
+ * the future. Returns null if no plan is active on that date.
+ */
+export function getTaperDay(records, today) {
+  const plan = getActivePlan(records);
+  if (plan === null || today >= plan.endDate) {
+    return null;
+  }
+  const date = clampToPlan(plan, today);
+  return createDay({
+    date,
+    planned: plan.limits[getDayIndex(plan, date)],
+    actual: records.taperDays.findLast(day => day.date === date)?.actual,
+  });
+}
+
+/** True if the last three logged `days` since `plan` started or was edited are over the limit. */
+export function shouldOfferHold({ plan, days }, today) {
+  const firstDate = plan.lastEditDate === null ? plan.startDate : addDays(plan.lastEditDate, 1);
+  const recentDays = days
+    .filter(day => day.actual !== null && day.date >= firstDate && day.date <= today)
+    // Today is incomplete, so it counts only once it is over the limit.
+    .filter(day => day.date !== today || day.overLimit)
+    .slice(-OVER_LIMIT_DAYS_BEFORE_HOLD);
+  return (
+    recentDays.length === OVER_LIMIT_DAYS_BEFORE_HOLD && recentDays.every(day => day.overLimit)
+  );
+}

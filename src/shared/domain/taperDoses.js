@@ -1,0 +1,77 @@
+import { toLocalDate } from './calendar';
+import { clampToPlan, getActivePlan, removeFloatError } from './taper';
+import { DOSE_INCREMENTS } from './units';
+
+// Enough to restore the time of the last dose after several accidental taps are undone.
+const MAX_RECENT_DOSE_COUNT = 10;
+
+const PUFF_TAP_AMOUNTS = [
+  { minimumLimit: 100, amount: 10 },
+  { minimumLimit: 30, amount: 5 },
+  { minimumLimit: 0, amount: 1 },
+];
+
+/** Returns the amount that one tap on + or − logs on a day with `limit`. */
+export function getTapAmount({ unit, limit }) {
+  if (unit !== 'puff') {
+    return DOSE_INCREMENTS[unit];
+  }
+  return PUFF_TAP_AMOUNTS.find(({ minimumLimit }) => limit >= minimumLimit).amount;
+}
+
+function getStoredDay(taperDays, date) {
+  return (
+    taperDays.findLast(day => day.date === date) ?? { date, actual: 0, recentDoseTimestamps: [] }
+  );
+}
+
+function upsertDay(taperDays, day) {
+  return [
+    ...taperDays.filter(({ date }) => date < day.date),
+    day,
+    ...taperDays.filter(({ date }) => date > day.date),
+  ];
+}
+
+/**
+ * Returns the record changes that add `amount` to today's dose, or null without an active plan. A
+ * negative `amount` undoes the latest dose.
+ */
+export function getDoseChanges(records, amount, now) {
+  const plan = getActivePlan(records);
+  if (plan === null) {
+    return null;
+  }
+  const date = clampToPlan(plan, toLocalDate(now));
+  const { actual, recentDoseTimestamps } = getStoredDay(records.taperDays, date);
+  return {
+    taperDays: upsertDay(records.taperDays, {
+      date,
+      actual: Math.max(0, removeFloatError(actual + amount)),
+      recentDoseTimestamps:
+        amount > 0
+          ? [...recentDoseTimestamps, now].slice(-MAX_RECENT_DOSE_COUNT)
+          : recentDoseTimestamps.slice(0, -1),
+    }),
+  };
+}
+
+/** Returns `taperDays` with the total of `date` set to `actual`, or unlogged if `actual` is null. */
+export function setDayTotal(taperDays, { date, actual }) {
+  if (actual === null) {
+    return taperDays.filter(day => day.date !== date);
+  }
+  const day = getStoredDay(taperDays, date);
+  // A higher total includes doses at unknown times.
+  const areTimestampsValid = actual > 0 && actual <= day.actual;
+  return upsertDay(taperDays, {
+    date,
+    actual,
+    recentDoseTimestamps: areTimestampsValid ? day.recentDoseTimestamps : [],
+  });
+}
+
+/** Returns null if no dose is logged or the time of the latest one is unknown. */
+export function getLastDoseTimestamp(taperDays) {
+  return taperDays.findLast(day => day.actual > 0)?.recentDoseTimestamps.at(-1) ?? null;
+}

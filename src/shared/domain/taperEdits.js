@@ -1,0 +1,58 @@
+import { addDays, countDaysBetween } from './calendar';
+import {
+  buildSchedule,
+  clampToPlan,
+  getDayIndex,
+  getDurationRange,
+  removeFloatError,
+  roundUpToMultiple,
+} from './taper';
+
+const STEP_SIZE_PRECISION = 0.01;
+
+/** Returns the `{ minimum, maximum }` step size that gives a valid duration from `today`. */
+export function getStepSizeRange(plan, today) {
+  const limit = plan.limits[getDayIndex(plan, today)];
+  const { minimumDays, maximumDays } = getDurationRange(plan.stepDays);
+  const minStepCount = Math.ceil(minimumDays / plan.stepDays);
+  const maxStepCount = Math.floor(maximumDays / plan.stepDays);
+  const exclusiveMaximum = roundUpToMultiple(limit / (minStepCount - 1), STEP_SIZE_PRECISION);
+  return {
+    minimum: roundUpToMultiple(limit / maxStepCount, STEP_SIZE_PRECISION),
+    maximum: removeFloatError(exclusiveMaximum - STEP_SIZE_PRECISION),
+  };
+}
+
+/** Returns the `{ stepSize, limits }` from `today` on. */
+function buildEditedSchedule(plan, edit, today) {
+  const { unit, stepDays } = plan;
+  const remainingLimits = plan.limits.slice(getDayIndex(plan, today));
+  const startDose = remainingLimits[0];
+
+  if (edit.kind === 'hold') {
+    const heldLimits = new Array(stepDays).fill(startDose);
+    return { stepSize: plan.stepSize, limits: [...heldLimits, ...remainingLimits] };
+  }
+  if (edit.kind === 'stepSize') {
+    const durationDays = roundUpToMultiple(startDose / edit.stepSize, 1) * stepDays;
+    return buildSchedule({ unit, startDose, durationDays, stepDays, stepSize: edit.stepSize });
+  }
+  const durationDays = countDaysBetween(clampToPlan(plan, today), edit.endDate);
+  return buildSchedule({ unit, startDose, durationDays, stepDays });
+}
+
+/**
+ * Returns `plan` rescheduled from the limit of `today`, with earlier limits unchanged. `edit` is
+ * `{ kind: 'endDate', endDate }`, `{ kind: 'stepSize', stepSize }` or `{ kind: 'hold' }`.
+ */
+export function applyPlanEdit(plan, edit, today) {
+  const schedule = buildEditedSchedule(plan, edit, today);
+  const limits = [...plan.limits.slice(0, getDayIndex(plan, today)), ...schedule.limits];
+  return {
+    ...plan,
+    endDate: addDays(plan.startDate, limits.length - 1),
+    stepSize: schedule.stepSize,
+    limits,
+    lastEditDate: clampToPlan(plan, today),
+  };
+}
