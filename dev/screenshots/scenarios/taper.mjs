@@ -5,7 +5,7 @@ async function openEditPage(app) {
   await app.pressButton('Edit plan');
 }
 
-const waitForLanding = app => app.waitForText('You’ve landed');
+const waitForLanding = app => app.waitForText('Landfall');
 
 export const SCENARIOS = [
   { name: 'taper-home', fixture: 'taper-halfway' },

@@ -76,10 +76,11 @@ describe('before quitAt', () => {
     expect(screen.getByText('Landfall at 9:00 pm')).toBeVisible();
   });
 
-  test('switches to Day 0 at the quit time', async () => {
+  test('switches to Day 0 at the quit time, after the landing page', async () => {
     await renderHome({ day: -0.0001 });
 
     await advanceTimers(MS_PER_MINUTE);
+    await pressButton('Continue');
 
     expect(screen.getByRole('heading', { name: 'Day 0' })).toBeVisible();
   });

@@ -24,6 +24,20 @@ export function TaperStats({ taper: { plan, currentDay, records } }) {
     <>
       <Row wrap align="stretch">
         <StatCard
+          label="Saved by tapering"
+          value={formatMoney(savings, records.profile.currency)}
+          valueColor="amber"
+          caption="up to yesterday"
+        />
+        <StatCard
+          label="Next step down"
+          value={daysUntilStep === 1 ? 'Tomorrow' : `In ${daysUntilStep} days`}
+          caption={`to ${formatAmount(nextStep.limit, plan.unit)}`}
+          onPress={openTaperPage}
+        />
+      </Row>
+      <Row wrap align="stretch">
+        <StatCard
           label="Your taper"
           value={`${formatCount(steps.length, 'step')} left`}
           onPress={openTaperPage}
@@ -35,20 +49,6 @@ export function TaperStats({ taper: { plan, currentDay, records } }) {
             <ChevronRight size={sizes.smallIcon} color={colors.primary} />
           </Row>
         </StatCard>
-        <StatCard
-          label="Next step down"
-          value={daysUntilStep === 1 ? 'Tomorrow' : `In ${daysUntilStep} days`}
-          caption={`to ${formatAmount(nextStep.limit, plan.unit)}`}
-          onPress={openTaperPage}
-        />
-      </Row>
-      <Row wrap align="stretch">
-        <StatCard
-          label="Saved by tapering"
-          value={formatMoney(savings, records.profile.currency)}
-          valueColor="amber"
-          caption="up to yesterday"
-        />
         <NextMilestoneCard />
       </Row>
     </>

@@ -70,7 +70,7 @@ function UsedResult() {
       icon={Compass}
       color="blue"
       title="Added to today’s dose"
-      message="Before Day 0 this is part of the taper. If it was more, adjust the count."
+      message="This is part of tapering. If you used more, adjust the count."
     >
       <DoseCard taper={taper} />
     </EmptyState>

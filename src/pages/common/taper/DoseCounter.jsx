@@ -27,17 +27,21 @@ function DoseBar({ day: { planned, actual, overLimit }, unit }) {
   return <SegmentedProgressBar filledCount={dose} segmentCount={planned} color={color} />;
 }
 
-function describeLastDose({ currentDay, records }, now) {
+function describeLastDose({ currentDay: { actual }, records }, now) {
   const lastDoseAt = getLastDoseTimestamp(records.taperDays);
   if (lastDoseAt === null) {
-    return currentDay.actual === null
-      ? 'Nothing logged yet. Tap + as you go, or type a total.'
-      : 'Today’s total is logged.';
+    return actual === null ? 'Not logged yet. Tap + as you go.' : 'Today’s total is logged.';
   }
   const elapsedMs = now - lastDoseAt;
-  return elapsedMs < MS_PER_MINUTE
-    ? 'Last one just now'
-    : `Last one ${formatDuration(elapsedMs)} ago`;
+  const elapsedText = elapsedMs < MS_PER_MINUTE ? 'just now' : `${formatDuration(elapsedMs)} ago`;
+  return actual === null ? `Not logged yet · Last one ${elapsedText}` : `Last one ${elapsedText}`;
+}
+
+function getDoseColor({ actual, overLimit }) {
+  if (actual === null) {
+    return 'textPlaceholder';
+  }
+  return overLimit ? 'amber' : 'text';
 }
 
 function LastDoseText({ taper }) {
@@ -52,7 +56,7 @@ function LastDoseText({ taper }) {
 /** Today's dose against its limit, with the controls that change it. */
 export function DoseCounter({ taper }) {
   const { currentDay } = taper;
-  const { planned, actual, overLimit } = currentDay;
+  const { planned, actual } = currentDay;
   const { unit } = taper.plan;
   const { formatNumber } = useFormatters();
   const { editDay, doseSheet } = useDoseSheet(unit);
@@ -74,8 +78,8 @@ export function DoseCounter({ taper }) {
             </Text>
             <Pencil size={13} color={colors.textSecondary} />
           </Row>
-          <Text variant="largeTitle" color={overLimit ? 'amber' : 'text'}>
-            {doseText ?? '–'}
+          <Text variant="largeTitle" color={getDoseColor(currentDay)}>
+            {doseText ?? formatNumber(0)}
             <Text variant="headline" color="textSecondary">
               {` of\u00A0${formatNumber(planned)}`}
             </Text>

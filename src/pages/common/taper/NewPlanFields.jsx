@@ -24,7 +24,7 @@ function PlanPreview({ plan }) {
   return (
     <Card>
       <RowContent
-        title={`From ${formatAmount(limits[0], unit)} a day to 0 in ${formatCount(limits.length - 1, 'day')}`}
+        title={`${formatAmount(limits[0], unit)} a day to 0 in ${formatCount(limits.length - 1, 'day')}`}
         description={`First step: down to ${formatNumber(firstStep.limit)} on ${formatDate(firstStep.date, 'short')}`}
       />
       <TaperChart

@@ -14,10 +14,7 @@ export function TaperStep({ form }) {
 
   return (
     <>
-      <OnboardingHeading
-        title="Plot your descent"
-        description="You step down from today and stop on Day 0."
-      />
+      <OnboardingHeading title="Plot your descent" description="Step down from today to Day 0." />
       {success && <NewPlanFields form={form} start={getFirstPlanStart(output, today)} />}
     </>
   );

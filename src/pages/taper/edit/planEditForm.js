@@ -13,7 +13,7 @@ export function createPlanEditValues(plan, kind) {
 export function describeStepSizeRange(plan, today) {
   const { minimum, maximum } = getStepSizeRange(plan, today);
   const { minimumDays, maximumDays } = getDurationRange(plan.stepDays);
-  return `Enter ${minimum} to ${maximum}, so that Day 0 is ${minimumDays} to ${maximumDays} days ahead.`;
+  return `Enter ${minimum} to ${maximum}, which keeps Day 0 between ${minimumDays} and ${maximumDays} days ahead.`;
 }
 
 function createStepSizeSchema(plan, today) {

@@ -2,52 +2,18 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../../../services/store/StoreContext';
 import { Button } from '../../../shared/components/Button';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
-import { PageHeading } from '../../../shared/components/PageHeading';
 import { Screen } from '../../../shared/components/Screen';
 import { toLocalDate } from '../../../shared/domain/calendar';
 import { getCompletedPlan } from '../../../shared/domain/taperCompletion';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
 import { useToday } from '../../../shared/hooks/useNow';
-import { sizes, spacing } from '../../../shared/theme';
-import { LandingScene } from './LandingScene';
+import { LandingHero } from './LandingHero';
 import { TaperSummary } from './TaperSummary';
-
-function LandingHero({ quitDate, isLate, onOpenSos }) {
-  const insets = useSafeAreaInsets();
-  const { formatDate } = useFormatters();
-
-  return (
-    <LandingScene>
-      <View style={[styles.heading, { paddingTop: insets.top + spacing.xl }]}>
-        <PageHeading
-          overline="Touchdown"
-          title="You’ve landed"
-          variant="largeTitle"
-          description={
-            isLate
-              ? `Day 0 was ${formatDate(quitDate, 'long')}. Your days off count from then.`
-              : 'This is Day 0. Your days off nicotine count from here.'
-          }
-        />
-      </View>
-      <Button
-        isCompact
-        label="SOS"
-        variant="secondary"
-        onPress={onOpenSos}
-        style={[styles.sosButton, { top: insets.top + spacing.xs }]}
-      />
-    </LandingScene>
-  );
-}
 
 function NextSteps({ isLate }) {
   return (
@@ -56,7 +22,7 @@ function NextSteps({ isLate }) {
         icon={Sunrise}
         iconColor="amber"
         title="Each clean day rebuilds your base"
-        description="A short mission guides every one."
+        description="A daily mission guides you."
       />
       {isLate ? (
         <ListRow
@@ -119,8 +85,3 @@ export function LandingPage({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: sizes.screenMargin },
-  sosButton: { position: 'absolute', right: sizes.screenMargin },
-});

@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+
+import { DEVICE_USAGE, LIQUID_USAGE } from '../../../../test/factories/taper';
+import { renderTaperApp } from '../../../../test/flows/openTaper';
+import { completeSosSteps, startSosMission } from '../../../../test/sosActions';
+import { enterText, pressButton, pressTab } from '../../../../test/userActions';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../../shared/domain/calendar';
+
+const getTotalButton = () => screen.getByRole('button', { name: / today: / });
+
+test.each([
+  ['Add 1 pouch', undefined, 'Pouches today: 2, limit 10'],
+  ['Remove 1 pouch', undefined, 'Pouches today: 0, limit 10'],
+  ['Add 10 puffs', DEVICE_USAGE, 'Puffs today: 11, limit 172'],
+  ['Add 0.1 ml', LIQUID_USAGE, 'Milliliters today: 1.1, limit 2'],
+])('"%s" changes the total', async (buttonName, usage, expected) => {
+  await renderTaperApp({ usage, doses: [1] });
+
+  await pressButton(buttonName);
+
+  expect(getTotalButton()).toHaveAccessibleName(expected);
+});
+
+test('counts single puffs once the limit is low', async () => {
+  await renderTaperApp({ usage: DEVICE_USAGE, elapsedDays: 19 });
+
+  expect(screen.getByRole('button', { name: 'Add 1 puff' })).toBeOnTheScreen();
+});
+
+test('shows the time since the last dose', async () => {
+  const app = await renderTaperApp();
+  await pressButton('Add 1 pouch');
+
+  await app.suspendApp(160 * MS_PER_MINUTE);
+
+  expect(screen.getByText('Last one 2 h 40 min ago')).toBeOnTheScreen();
+});
+
+test('starts the next date unlogged with its own limit', async () => {
+  const app = await renderTaperApp({ elapsedDays: 1, doses: [null, 8] });
+
+  await app.suspendApp(MS_PER_DAY);
+
+  expect(getTotalButton()).toHaveAccessibleName('Pouches today: not logged, limit 9');
+});
+
+describe('typed total', () => {
+  async function typeTotal(text) {
+    const app = await renderTaperApp({ usage: LIQUID_USAGE });
+    await pressButton(/^Milliliters today/);
+    await enterText('Milliliters in total', text);
+    return app;
+  }
+
+  test('accepts a decimal comma', async () => {
+    await typeTotal('1,5');
+
+    await pressButton('Save');
+
+    expect(getTotalButton()).toHaveAccessibleName('Milliliters today: 1.5, limit 2');
+  });
+
+  test('explains a negative number', async () => {
+    await typeTotal('-1');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('This can’t be negative.');
+  });
+
+  test('keeps the input after a failed save', async () => {
+    const app = await typeTotal('1,5');
+    app.services.storage.failWrites();
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Milliliters in total')).toHaveDisplayValue('1,5');
+  });
+
+  test.each([
+    ['I used none', 'Pouches today: 0, limit 10'],
+    ['Mark as not logged', 'Pouches today: not logged, limit 10'],
+  ])('"%s" replaces the total', async (buttonName, expected) => {
+    await renderTaperApp({ doses: [1] });
+    await pressButton(/^Pouches today/);
+
+    await pressButton(buttonName);
+
+    expect(getTotalButton()).toHaveAccessibleName(expected);
+  });
+});
+
+test('shows a tip once the dose exceeds the limit', async () => {
+  await renderTaperApp({ doses: [10] });
+
+  await pressButton('Add 1 pouch');
+
+  expect(screen.getByText('Above plan today. Your taper continues.')).toBeOnTheScreen();
+});
+
+test('logs a dose from the Log tab', async () => {
+  const app = await renderTaperApp();
+  await pressTab('Log');
+  await pressButton('Log a dose');
+
+  await pressButton('Add 1 pouch');
+
+  expect((await app.readRecords()).taperDays).toMatchObject([{ date: '2027-01-08', actual: 1 }]);
+});
+
+test('shows the increased dose after "I used" in SOS', async () => {
+  const app = await renderTaperApp({ doses: [3] });
+  await startSosMission('Withdrawal wave');
+  await completeSosSteps(app);
+
+  await pressButton('I used');
+
+  expect(getTotalButton()).toHaveAccessibleName('Pouches today: 4, limit 10');
+});

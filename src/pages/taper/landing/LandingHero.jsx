@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../../shared/components/Button';
+import { Row } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { colors, sizes, spacing } from '../../../shared/theme';
+import { LandingScene } from './LandingScene';
+
+export function LandingHero({ quitDate, isLate, onOpenSos }) {
+  const insets = useSafeAreaInsets();
+  const { formatDate } = useFormatters();
+
+  return (
+    <LandingScene>
+      <View style={[styles.heading, { paddingTop: insets.top + spacing.xs }]}>
+        <Row justify="space-between">
+          <Text variant="label" color="primary">
+            Approach complete
+          </Text>
+          <Button
+            isCompact
+            label="SOS"
+            variant="secondary"
+            onPress={onOpenSos}
+            style={styles.sosButton}
+          />
+        </Row>
+        <Text role="heading" variant="display">
+          Landfall
+        </Text>
+        <Text>
+          {isLate
+            ? `Day 0 was ${formatDate(quitDate, 'long')}.\nYour days off count from then.`
+            : 'This is Day 0.\nYour days off count from here.'}
+        </Text>
+      </View>
+    </LandingScene>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: sizes.screenMargin },
+  // Opaque, so that no star shows through the label.
+  sosButton: { backgroundColor: colors.surfaceRaised },
+});

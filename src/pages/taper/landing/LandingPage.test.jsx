@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../../test/factories/time';
+import { openTaperPage, renderTaperApp } from '../../../../test/flows/openTaper';
+import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/userActions';
+import { MS_PER_DAY } from '../../../shared/domain/calendar';
+
+const LAST_DAY = { elapsedDays: 19 };
+
+const queryLandingHeading = () => screen.queryByRole('heading', { name: 'Landfall' });
+
+async function reachEndDate() {
+  const app = await renderTaperApp(LAST_DAY);
+  await app.suspendApp(MS_PER_DAY);
+  return app;
+}
+
+test('opens on the end date', async () => {
+  await reachEndDate();
+
+  expect(screen.getByText(/^This is Day 0/)).toBeOnTheScreen();
+});
+
+test('names the past date when the app was closed for a week', async () => {
+  const app = await renderTaperApp(LAST_DAY);
+
+  await app.restartApp(8 * MS_PER_DAY);
+
+  expect(screen.getByText(/^Day 0 was Saturday, January 9/)).toBeOnTheScreen();
+});
+
+test('replaces an open Taper page', async () => {
+  const app = await openTaperPage(LAST_DAY);
+
+  await app.suspendApp(MS_PER_DAY);
+
+  expect(queryLandingHeading()).toBeOnTheScreen();
+});
+
+test('does not open again after it is dismissed', async () => {
+  const app = await reachEndDate();
+  await pressButton('Continue');
+
+  await app.restartApp();
+
+  expect(queryLandingHeading()).toBeNull();
+});
+
+test('continues to Bridge even if the dismissal cannot be saved', async () => {
+  const app = await reachEndDate();
+  app.services.storage.failWrites();
+
+  await pressButton('Continue');
+
+  expect(queryLandingHeading()).toBeNull();
+});
+
+describe('when the end date arrives during SOS', () => {
+  async function reachEndDateInSos() {
+    const app = await renderTaperApp(LAST_DAY);
+    await pressButton('SOS');
+    await app.suspendApp(MS_PER_DAY);
+  }
+
+  test('leaves SOS on top', async () => {
+    await reachEndDateInSos();
+
+    expect(screen.getByRole('heading', { name: 'What’s pulling at you?' })).toBeOnTheScreen();
+  });
+
+  test('opens after SOS is closed', async () => {
+    await reachEndDateInSos();
+
+    await pressButton('Close');
+
+    expect(queryLandingHeading()).toBeOnTheScreen();
+  });
+});
+
+describe('"I need more time"', () => {
+  async function startSecondPlan() {
+    const app = await reachEndDate();
+    await pressButton('I need more time');
+    await pressButton('Start new plan');
+    return app;
+  }
+
+  test('returns to Bridge with the last limit', async () => {
+    await startSecondPlan();
+
+    expect(screen.getByLabelText('Pouches today: not logged, limit 1')).toBeOnTheScreen();
+  });
+
+  test('opens the page again at the end of the new plan', async () => {
+    const app = await startSecondPlan();
+
+    await app.suspendApp(7 * MS_PER_DAY);
+
+    expect(queryLandingHeading()).toBeOnTheScreen();
+  });
+});
+
+describe('cold turkey', () => {
+  async function reachQuitDate() {
+    const app = await renderApp({
+      records: { profile: buildProfile({ quitAt: getTimestampDaysAgo(-1) }) },
+    });
+    await app.suspendApp(MS_PER_DAY);
+  }
+
+  test('opens when a future quit date arrives', async () => {
+    await reachQuitDate();
+
+    expect(queryLandingHeading()).toBeOnTheScreen();
+  });
+
+  test('does not offer more time', async () => {
+    await reachQuitDate();
+
+    expect(screen.queryByRole('button', { name: 'I need more time' })).toBeNull();
+  });
+
+  test('does not open for a user who quit during setup', async () => {
+    await renderApp({ records: { profile: buildProfile() } });
+
+    expect(queryLandingHeading()).toBeNull();
+  });
+});

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { completeOnboarding } from '../flows/completeOnboarding';
+import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
+
+describe('a pouch user who tapers from 10 over 20 days with a step every 2 days', () => {
+  async function setUpTaper() {
+    const app = await renderApp();
+    await completeOnboarding({
+      nicotineType: 'pouch',
+      amount: '10',
+      method: 'taper',
+      taperEndDate: '2027-01-28',
+      stepDays: 2,
+    });
+    return app;
+  }
+
+  test('starts on Day −20', async () => {
+    await setUpTaper();
+
+    expect(screen.getByRole('heading', { name: 'Day −20' })).toBeOnTheScreen();
+  });
+
+  test('has a limit of 10 today', async () => {
+    await setUpTaper();
+
+    expect(screen.getByLabelText('Pouches today: not logged, limit 10')).toBeOnTheScreen();
+  });
+
+  test('sees a chart that reaches 0 on the end date', async () => {
+    await setUpTaper();
+
+    await pressButton(/^Your taper/);
+
+    expect(
+      screen.getByRole('img', {
+        name: 'Chart of the daily limit, from 10 pouches on Jan 8 to 0 pouches on Jan 28.',
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps the schedule after a restart', async () => {
+    const app = await setUpTaper();
+
+    await app.restartApp();
+
+    expect(screen.getByRole('button', { name: /^Next step down/ })).toHaveTextContent(
+      /In 2 days.*to 9 pouches/,
+    );
+  });
+});

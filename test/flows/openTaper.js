@@ -1,0 +1,14 @@
+import { buildTaperRecords } from '../factories/taper';
+import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
+
+/** Launches the app on Bridge with the records of `buildTaperRecords(options)`. */
+export function renderTaperApp(options) {
+  return renderApp({ records: buildTaperRecords(options) });
+}
+
+export async function openTaperPage(options) {
+  const app = await renderTaperApp(options);
+  await pressButton(/^Your taper/);
+  return app;
+}
