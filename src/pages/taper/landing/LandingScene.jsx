@@ -23,6 +23,8 @@ const TOUCHDOWN = 0.88;
 const DESCENT_HEIGHT = 420;
 const PAD = { x: 244, y: 186 };
 const LANDER_SCALE = 1.9;
+/** A layer extends below the landscape, so the glow of the flame is not clipped in flight. */
+const LAYER_HEIGHT_RATIO = 1.2;
 const FIRST_LIGHT = getLighting(6);
 
 const Landscape = memo(function Landscape() {
@@ -47,11 +49,10 @@ const Landscape = memo(function Landscape() {
 function AnimatedLayer({ style, children }) {
   return (
     <Animated.View aria-hidden style={[styles.layer, style]}>
-      {/* The extra height keeps the glow of the flame from being clipped during the descent. */}
       <Svg
         width="100%"
-        height="120%"
-        viewBox={`0 0 ${SCENE_WIDTH} ${LANDSCAPE_HEIGHT * 1.2}`}
+        height={`${LAYER_HEIGHT_RATIO * 100}%`}
+        viewBox={`0 0 ${SCENE_WIDTH} ${LANDSCAPE_HEIGHT * LAYER_HEIGHT_RATIO}`}
         style={styles.drawing}
       >
         {children}
@@ -65,10 +66,15 @@ export function LandingScene({ children }) {
   const progress = useEntranceProgress(DURATION_MS);
   const interpolateProgress = (inputRange, outputRange) =>
     progress.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
-  const descent = [{ translateY: interpolateProgress([0, TOUCHDOWN], [-DESCENT_HEIGHT, 0]) }];
+  // The lander arrives from the right, clear of the heading.
+  const descent = [
+    { translateX: interpolateProgress([0, 0.6, 0.72, 0.8, TOUCHDOWN], [200, 48, 19, 6, 0]) },
+    { translateY: interpolateProgress([0, TOUCHDOWN], [-DESCENT_HEIGHT, 0]) },
+    { rotate: interpolateProgress([0.55, TOUCHDOWN], ['22deg', '0deg']) },
+  ];
   const nightStyle = { opacity: interpolateProgress([0.4, 1], [0.6, 0]) };
   const flameStyle = {
-    opacity: interpolateProgress([TOUCHDOWN, 0.94], [1, 0]),
+    opacity: interpolateProgress([0.78, 0.86], [1, 0]),
     transform: descent,
   };
   const dustStyle = {

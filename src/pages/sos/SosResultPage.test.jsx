@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../../../test/factories/records';
+import { renderApp } from '../../../test/renderApp';
+import { completeSosSteps, pressProtocolTile } from '../../../test/sosActions';
+import { pressButton } from '../../../test/userActions';
+
+async function openResultPage(profile) {
+  const app = await renderApp({ records: { profile } });
+  await pressButton(profile === null ? /Open SOS$/ : 'SOS');
+  await pressProtocolTile('Withdrawal wave');
+  await completeSosSteps(app);
+  await pressButton('It passed');
+}
+
+test('links to the games', async () => {
+  await openResultPage(buildProfile());
+
+  await pressButton('Play a game');
+
+  expect(screen.getByRole('heading', { name: 'Games' })).toBeOnTheScreen();
+});
+
+test('does not link to the games before onboarding', async () => {
+  await openResultPage(null);
+
+  expect(screen.queryByRole('button', { name: 'Play a game' })).toBeNull();
+});
