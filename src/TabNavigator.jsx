@@ -4,6 +4,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Orbit from 'lucide-react-native/icons/orbit';
 import Route from 'lucide-react-native/icons/route';
 
+import { BadgeCelebration } from './pages/common/badges/BadgeCelebration';
 import { TabBar } from './pages/common/TabBar';
 import { renderWithErrorBoundary } from './pages/error/renderWithErrorBoundary';
 import { HomePage } from './pages/home/HomePage';
@@ -34,14 +35,17 @@ function renderTabBar(props) {
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator
-      tabBar={renderTabBar}
-      screenOptions={{ headerShown: false }}
-      screenLayout={renderWithErrorBoundary}
-    >
-      {TAB_ROUTES.map(route => (
-        <Tab.Screen key={route.name} {...route} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderWithErrorBoundary}
+      >
+        {TAB_ROUTES.map(route => (
+          <Tab.Screen key={route.name} {...route} />
+        ))}
+      </Tab.Navigator>
+      <BadgeCelebration />
+    </>
   );
 }

@@ -1,3 +1,73 @@
-export function reconcileBadges(records) {
-  return records;
+import { weakMapMemoize } from 'reselect';
+
+import { BADGES } from '../content/badges';
+import { rankIndexes } from './arrays';
+import { BADGE_METRICS } from './badgeMetrics';
+
+const indexUnlocks = weakMapMemoize(
+  badgeUnlocks => new Map(badgeUnlocks.map(unlock => [unlock.badgeId, unlock])),
+);
+
+/** Returns `[metric, badges]` for each metric that has a locked badge. */
+const groupLockedBadges = weakMapMemoize(badgeUnlocks => {
+  const unlocksById = indexUnlocks(badgeUnlocks);
+  const badgesByMetric = {};
+  for (const badge of BADGES.filter(({ id }) => !unlocksById.has(id))) {
+    badgesByMetric[badge.metric] ??= [];
+    badgesByMetric[badge.metric].push(badge);
+  }
+  return Object.entries(badgesByMetric);
+});
+
+/** Stores an unlock for each badge whose threshold is reached. It never removes one. */
+export function reconcileBadges(records, now) {
+  const newUnlocks = groupLockedBadges(records.badgeUnlocks).flatMap(([metric, badges]) => {
+    const { value, getReachedAt } = BADGE_METRICS[metric](records, now);
+    return badges
+      .filter(({ threshold }) => value >= threshold)
+      .map(({ id, threshold }) => ({
+        badgeId: id,
+        unlockedAt: Math.min(getReachedAt(threshold), now),
+        isSeen: false,
+      }));
+  });
+
+  if (newUnlocks.length === 0) {
+    return records;
+  }
+  return { ...records, badgeUnlocks: [...records.badgeUnlocks, ...newUnlocks] };
+}
+
+/**
+ * Returns the badges with `isEarned`, plus `unlockedAt` if earned and the metric's `value` if not.
+ * The taper family is listed only for a user who has had a taper plan.
+ */
+export function listBadges(records, now) {
+  const unlocksById = indexUnlocks(records.badgeUnlocks);
+  const hasTapered = records.taperPlans.length > 0;
+
+  return BADGES.filter(badge => badge.familyId !== 'taper' || hasTapered).map(badge =>
+    unlocksById.has(badge.id)
+      ? createEarnedBadge(badge, unlocksById.get(badge.id))
+      : { ...badge, isEarned: false, value: BADGE_METRICS[badge.metric](records, now).value },
+  );
+}
+
+function createEarnedBadge(badge, { unlockedAt }) {
+  return { ...badge, isEarned: true, unlockedAt };
+}
+
+/** Returns the locked item of `listBadges` with the most progress, or undefined if all are earned. */
+export function findNextBadge(badges) {
+  const lockedBadges = badges.filter(badge => !badge.isEarned);
+  const [nextIndex] = rankIndexes(lockedBadges.map(badge => badge.value / badge.threshold));
+  return lockedBadges[nextIndex];
+}
+
+/** Returns the earned badges that have not been celebrated, most recent first. */
+export function listUnseenBadges(badgeUnlocks) {
+  const unlocksById = indexUnlocks(badgeUnlocks);
+  return BADGES.filter(badge => unlocksById.get(badge.id)?.isSeen === false)
+    .map(badge => createEarnedBadge(badge, unlocksById.get(badge.id)))
+    .sort((first, second) => second.unlockedAt - first.unlockedAt);
 }

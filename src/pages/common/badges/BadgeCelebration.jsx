@@ -1,3 +1,50 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { selectUnseenBadges } from '../../../services/store/badgeSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { BadgeBanner } from './BadgeBanner';
+import { BadgeSheet } from './BadgeSheet';
+
+/** Celebrates unseen badges while its route is focused, so it never covers a page above the tabs. */
 export function BadgeCelebration() {
-  return null;
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const badges = useAppStore(selectUnseenBadges);
+  const markBadgesSeen = useAppStore(state => state.markBadgesSeen);
+  // Hides the banner without waiting for the write, and even if the write fails.
+  const [dismissedBadges, setDismissedBadges] = useState(null);
+  const [openBadge, setOpenBadge] = useState(null);
+
+  const dismissBanner = useCallback(() => {
+    setDismissedBadges(badges);
+    markBadgesSeen(badges.map(badge => badge.id));
+  }, [badges, markBadgesSeen]);
+
+  function showBadges() {
+    dismissBanner();
+    if (badges.length === 1) {
+      setOpenBadge(badges[0]);
+    } else {
+      navigation.navigate('Tabs', { screen: 'Timeline', params: { section: 'badges' } });
+    }
+  }
+
+  if (!isFocused) {
+    return null;
+  }
+  if (openBadge !== null) {
+    return <BadgeSheet badge={openBadge} onClose={() => setOpenBadge(null)} />;
+  }
+  if (badges.length === 0 || badges === dismissedBadges) {
+    return null;
+  }
+  return (
+    <BadgeBanner
+      key={badges[0].id}
+      badges={badges}
+      onPress={showBadges}
+      onDismiss={dismissBanner}
+    />
+  );
 }

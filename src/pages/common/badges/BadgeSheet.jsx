@@ -1,0 +1,66 @@
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../../shared/components/Card';
+import { RowContent } from '../../../shared/components/ListRow';
+import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { Sheet } from '../../../shared/components/Sheet';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { BADGE_FAMILIES } from '../../../shared/content/badges';
+import { toLocalDate } from '../../../shared/domain/calendar';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useIsViewportShort } from '../../../shared/hooks/useIsViewportShort';
+import { colors, gradients, spacing } from '../../../shared/theme';
+import { AnimatedEmblem } from './AnimatedEmblem';
+import { BadgeEmblem } from './BadgeEmblem';
+import { formatProgress, formatRequirement } from './badgeTexts';
+
+const EMBLEM_SIZE = 184;
+const COMPACT_EMBLEM_SIZE = 132;
+
+function formatStatus(badge, formatters) {
+  if (badge.isEarned) {
+    return `Earned ${formatters.formatDate(toLocalDate(badge.unlockedAt), 'full')}`;
+  }
+  return badge.threshold > 1 ? formatProgress(badge, formatters) : 'Not earned yet';
+}
+
+/** The details of an item of `listBadges`. */
+export function BadgeSheet({ badge, onClose }) {
+  const formatters = useFormatters();
+  const emblemSize = useIsViewportShort() ? COMPACT_EMBLEM_SIZE : EMBLEM_SIZE;
+  const family = BADGE_FAMILIES.find(({ id }) => id === badge.familyId);
+  const Emblem = badge.isEarned ? AnimatedEmblem : BadgeEmblem;
+
+  return (
+    <Sheet title={badge.name} onClose={onClose}>
+      <Card gradient={badge.isEarned ? gradients.mission : undefined} style={styles.card}>
+        <Stack gap="sm" align="center" style={styles.presentation}>
+          <Emblem badge={badge} size={emblemSize} />
+          <Text align="center">{badge.description}</Text>
+        </Stack>
+      </Card>
+      <Card accessible style={styles.card}>
+        <RowContent
+          icon={badge.isEarned ? Check : Lock}
+          iconColor={badge.isEarned ? 'primary' : 'amber'}
+          title={formatRequirement(badge, formatters)}
+          description={formatStatus(badge, formatters)}
+        />
+        {!badge.isEarned && badge.threshold > 1 && (
+          <ProgressBar fraction={badge.value / badge.threshold} color="amber" />
+        )}
+      </Card>
+      <Text variant="caption" color="textSecondary">
+        {family.note}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: colors.background },
+  presentation: { paddingBottom: spacing.sm },
+});

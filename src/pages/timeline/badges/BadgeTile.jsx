@@ -1,0 +1,52 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { toLocalDate } from '../../../shared/domain/calendar';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { sizes, spacing } from '../../../shared/theme';
+import { BadgeEmblem } from '../../common/badges/BadgeEmblem';
+import { formatProgress, formatRequirement } from '../../common/badges/badgeTexts';
+
+const MAX_EMBLEM_SIZE = 108;
+
+function formatCaption(badge, formatters) {
+  if (badge.isEarned) {
+    return formatters.formatDate(toLocalDate(badge.unlockedAt), 'medium');
+  }
+  return badge.threshold > 1
+    ? formatProgress(badge, formatters)
+    : formatRequirement(badge, formatters);
+}
+
+export function BadgeTile({ badge, columnCount, onPress }) {
+  const caption = formatCaption(badge, useFormatters());
+  const columnWidth = (useWindowDimensions().width - 2 * sizes.screenMargin) / columnCount;
+
+  return (
+    <Touchable
+      aria-label={`${badge.name}, ${badge.isEarned ? 'earned' : 'not earned'}, ${caption}`}
+      onPress={onPress}
+      style={[styles.tile, { width: `${100 / columnCount}%` }]}
+    >
+      <BadgeEmblem badge={badge} size={Math.min(columnWidth - spacing.xs, MAX_EMBLEM_SIZE)} />
+      <Text variant="captionStrong" align="center">
+        {badge.name}
+      </Text>
+      <Text variant="tiny" color="textSecondary" align="center">
+        {caption}
+      </Text>
+      {!badge.isEarned && badge.value > 0 && (
+        <View style={styles.progress}>
+          <ProgressBar fraction={badge.value / badge.threshold} color="amber" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingBottom: spacing.md },
+  progress: { width: 48, marginTop: spacing.xs },
+});
