@@ -128,10 +128,10 @@ function isTaggedCraving(entry) {
 /** Returns the first craving of each trigger. A craving with two new triggers appears twice. */
 function listFirstCravingsOfTriggers(entries) {
   const cravingsByTriggerId = new Map();
-  for (const craving of entries.filter(isTaggedCraving)) {
-    for (const triggerId of craving.triggerIds) {
-      if (!cravingsByTriggerId.has(triggerId)) {
-        cravingsByTriggerId.set(triggerId, craving);
+  for (const entry of entries) {
+    for (const triggerId of entry.triggerIds) {
+      if (entry.kind === 'craving' && !cravingsByTriggerId.has(triggerId)) {
+        cravingsByTriggerId.set(triggerId, entry);
       }
     }
   }

@@ -38,6 +38,10 @@ export function reconcileBadges(records, now) {
   return { ...records, badgeUnlocks: [...records.badgeUnlocks, ...newUnlocks] };
 }
 
+function createEarnedBadge(badge, { unlockedAt }) {
+  return { ...badge, isEarned: true, unlockedAt };
+}
+
 /**
  * Returns the badges with `isEarned`, plus `unlockedAt` if earned and the metric's `value` if not.
  * The taper family is listed only for a user who has had a taper plan.
@@ -53,10 +57,6 @@ export function listBadges(records, now) {
   );
 }
 
-function createEarnedBadge(badge, { unlockedAt }) {
-  return { ...badge, isEarned: true, unlockedAt };
-}
-
 /** Returns the locked item of `listBadges` with the most progress, or undefined if all are earned. */
 export function findNextBadge(badges) {
   const lockedBadges = badges.filter(badge => !badge.isEarned);
@@ -64,10 +64,16 @@ export function findNextBadge(badges) {
   return lockedBadges[nextIndex];
 }
 
+/** Returns the earned items of `listBadges`, most recent first. */
+export function listEarnedBadges(badges) {
+  return badges
+    .filter(badge => badge.isEarned)
+    .sort((first, second) => second.unlockedAt - first.unlockedAt);
+}
+
 /** Returns the earned badges that have not been celebrated, most recent first. */
 export function listUnseenBadges(badgeUnlocks) {
   const unlocksById = indexUnlocks(badgeUnlocks);
-  return BADGES.filter(badge => unlocksById.get(badge.id)?.isSeen === false)
-    .map(badge => createEarnedBadge(badge, unlocksById.get(badge.id)))
-    .sort((first, second) => second.unlockedAt - first.unlockedAt);
+  const badges = BADGES.filter(badge => unlocksById.get(badge.id)?.isSeen === false);
+  return listEarnedBadges(badges.map(badge => createEarnedBadge(badge, unlocksById.get(badge.id))));
 }

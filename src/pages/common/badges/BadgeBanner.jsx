@@ -12,7 +12,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
-import { colors, gradients, radii, spacing } from '../../../shared/theme';
+import { applyOpacity, colors, gradients, radii, spacing } from '../../../shared/theme';
 import { AnimatedEmblem } from './AnimatedEmblem';
 import { formatRequirement } from './badgeTexts';
 
@@ -84,6 +84,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     boxShadow: `0 6px 24px ${colors.scrim}`,
   },
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderColor: applyOpacity(colors.amber, 0.6),
+  },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -6,12 +6,12 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { findNextBadge, listBadges } from '../../../shared/domain/badges';
+import { findNextBadge, listBadges, listEarnedBadges } from '../../../shared/domain/badges';
 import { useClockValue } from '../../../shared/hooks/useNow';
 import { useServices } from '../../../shared/hooks/useServices';
 import { sizes, spacing } from '../../../shared/theme';
 import { BadgeSheet } from '../../common/badges/BadgeSheet';
-import { buildBadgeSections } from './badgeSections';
+import { buildBadgeSections, formatEarnedCount } from './badgeSections';
 import { BadgeTile } from './BadgeTile';
 
 const TWO_COLUMN_FONT_SCALE = 1.3;
@@ -22,14 +22,6 @@ function useBadges() {
   const records = useAppStore(state => state.records);
   useClockValue(now => listBadges(records, now).map(badge => badge.value));
   return listBadges(records, clock.getTimestamp());
-}
-
-function countEarned(badges) {
-  return badges.filter(badge => badge.isEarned).length;
-}
-
-function formatEarnedCount(badges) {
-  return `${countEarned(badges)} of ${badges.length}`;
 }
 
 function BadgeSummary({ badges, onOpenBadge }) {
@@ -47,25 +39,29 @@ function BadgeSummary({ badges, onOpenBadge }) {
           </Touchable>
         )}
       </Row>
-      <ProgressBar fraction={countEarned(badges) / badges.length} color="amber" />
+      <ProgressBar fraction={listEarnedBadges(badges).length / badges.length} color="amber" />
     </View>
   );
 }
 
-function renderFamilyHeader({ section: { family, badges } }) {
+function renderSectionHeader({ section: { title, countText, note } }) {
   return (
-    <Stack gap="none" style={styles.familyHeader}>
+    <Stack gap="none" style={styles.sectionHeader}>
       <Row>
-        <Text role="heading" variant="headline" style={styles.familyTitle}>
-          {family.title}
+        <Text role="heading" variant="headline" style={styles.sectionTitle}>
+          {title}
         </Text>
-        <Text variant="captionStrong" color="textSecondary">
-          {formatEarnedCount(badges)}
-        </Text>
+        {countText && (
+          <Text variant="captionStrong" color="textSecondary">
+            {countText}
+          </Text>
+        )}
       </Row>
-      <Text variant="caption" color="textSecondary">
-        {family.note}
-      </Text>
+      {note && (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      )}
     </Stack>
   );
 }
@@ -95,11 +91,11 @@ export function BadgeList(listProps) {
       <SectionList
         {...listProps}
         sections={buildBadgeSections(badges, columnCount)}
-        renderSectionHeader={renderFamilyHeader}
+        renderSectionHeader={renderSectionHeader}
         renderItem={renderRow}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={6}
-        windowSize={5}
+        initialNumToRender={7}
+        windowSize={7}
       />
       {openBadge && <BadgeSheet badge={openBadge} onClose={() => setOpenId(null)} />}
     </>
@@ -110,6 +106,6 @@ const styles = StyleSheet.create({
   summary: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
   summaryRow: { minHeight: sizes.touchTarget },
   nextButton: { flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  familyHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  familyTitle: { flex: 1 },
+  sectionHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  sectionTitle: { flex: 1 },
 });

@@ -1,18 +1,42 @@
 import { BADGE_FAMILIES } from '../../../shared/content/badges';
 import { createRange } from '../../../shared/domain/arrays';
+import { listEarnedBadges } from '../../../shared/domain/badges';
 
-/** Returns a SectionList section for each family in `badges`, with rows of `columnCount` badges. */
+const RECENT_BADGE_COUNT = 6;
+
+export function formatEarnedCount(badges) {
+  return `${listEarnedBadges(badges).length} of ${badges.length}`;
+}
+
+function splitIntoRows(badges, columnCount) {
+  return createRange(Math.ceil(badges.length / columnCount)).map(rowIndex => ({
+    badges: badges.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  }));
+}
+
+/** Returns no badges while all earned ones are of one family, whose section they would repeat. */
+function listRecentBadges(badges) {
+  const earnedBadges = listEarnedBadges(badges);
+  const familyCount = new Set(earnedBadges.map(badge => badge.familyId)).size;
+  return familyCount > 1 ? earnedBadges.slice(0, RECENT_BADGE_COUNT) : [];
+}
+
+/** Returns the SectionList sections for `badges`: the recent ones, then each family. */
 export function buildBadgeSections(badges, columnCount) {
-  return BADGE_FAMILIES.map(family => {
-    const familyBadges = badges.filter(badge => badge.familyId === family.id);
-    const rows = createRange(Math.ceil(familyBadges.length / columnCount)).map(rowIndex =>
-      familyBadges.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-    );
+  const recentSection = {
+    key: 'recent',
+    title: 'Recently earned',
+    data: splitIntoRows(listRecentBadges(badges), columnCount),
+  };
+  const familySections = BADGE_FAMILIES.map(({ id, title, note }) => {
+    const familyBadges = badges.filter(badge => badge.familyId === id);
     return {
-      key: family.id,
-      family,
-      badges: familyBadges,
-      data: rows.map(rowBadges => ({ key: rowBadges[0].id, badges: rowBadges })),
+      key: id,
+      title,
+      note,
+      countText: formatEarnedCount(familyBadges),
+      data: splitIntoRows(familyBadges, columnCount),
     };
-  }).filter(section => section.badges.length > 0);
+  });
+  return [recentSection, ...familySections].filter(section => section.data.length > 0);
 }

@@ -1,7 +1,7 @@
 export const CHAPTER_FAMILY = {
   id: 'chapters',
   title: 'The story',
-  note: 'For completing a chapter. Its missions wait as long as you need.',
+  note: 'For completing a chapter, at your own pace.',
   series: [
     {
       metric: 'chapter-1',

@@ -1,7 +1,7 @@
 export const DAY_FAMILY = {
   id: 'days',
   title: 'Days on the ground',
-  note: 'Counted from Day 0. A logged slip never delays them.',
+  note: 'Counted from Day 0. Logging a slip costs no days here.',
   series: [
     {
       metric: 'landings',

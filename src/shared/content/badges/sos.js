@@ -80,7 +80,7 @@ export const SOS_FAMILY = {
     },
     {
       metric: 'morningSosSessions',
-      requirement: 'Finish an SOS between 5 and 9 in the morning',
+      requirement: 'Finish an SOS from 5 to 9 am',
       badges: [
         {
           threshold: 1,
@@ -92,7 +92,7 @@ export const SOS_FAMILY = {
     },
     {
       metric: 'nightSosSessions',
-      requirement: 'Finish an SOS between 10 at night and 5 in the morning',
+      requirement: 'Finish an SOS from 10 pm to 5 am',
       badges: [
         {
           threshold: 1,

@@ -1,7 +1,7 @@
 export const TAPER_FAMILY = {
   id: 'taper',
   title: 'The descent',
-  note: 'A logged day counts whether you were over or under its limit.',
+  note: 'Any logged day counts, over or under its limit.',
   series: [
     {
       metric: 'taperPlans',

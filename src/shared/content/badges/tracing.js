@@ -1,7 +1,7 @@
 export const TRACING_FAMILY = {
   id: 'tracing',
   title: 'Flight school',
-  note: 'For the courses in Tracing. The last three are part of Premium.',
+  note: 'For Tracing. Its three advanced courses are part of Premium.',
   series: [
     {
       metric: 'clearedCourses',
@@ -24,6 +24,7 @@ export const TRACING_FAMILY = {
         {
           threshold: 6,
           name: 'Ace',
+          tier: 3,
           iconName: 'crown',
           description: 'Asteroids, pulsar and wormhole. Nothing shook you off.',
         },

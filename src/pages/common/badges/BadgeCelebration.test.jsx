@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { addBadgeUnlocks } from '../../../../test/factories/badges';
+import { buildProfile } from '../../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../../test/factories/time';
+import { advanceTimers, renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/userActions';
+import { MS_PER_DAY } from '../../../shared/domain/calendar';
+
+function launchOnDay(daysOff) {
+  return renderApp({
+    records: { profile: buildProfile({ quitAt: getTimestampDaysAgo(daysOff) }) },
+  });
+}
+
+function countBanners() {
+  return screen.queryAllByLabelText(/^View new badge/, { includeHiddenElements: true }).length;
+}
+
+async function unlockBadgeDuringSos() {
+  const app = await renderApp({ records: addBadgeUnlocks({ profile: buildProfile() }) });
+  await pressButton(/^SOS/);
+  await app.suspendApp(MS_PER_DAY);
+  return app;
+}
+
+test('announces a new badge', async () => {
+  await launchOnDay(0);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'New badge: Touchdown, Reach Day 0',
+  );
+});
+
+test('gives one summary to a user who quit 200 days before installing', async () => {
+  const { services } = await launchOnDay(200);
+
+  expect(services.haptics.playedEffects).toEqual(['success']);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '22 new badges: Half a world, and 21 more',
+  );
+});
+
+test.each([
+  [5999, 1],
+  [6000, 0],
+])('after %i ms the banner count is %i', async (elapsedMs, expectedCount) => {
+  await launchOnDay(200);
+
+  await advanceTimers(elapsedMs);
+
+  expect(countBanners()).toBe(expectedCount);
+});
+
+test('a dismissed banner does not return after a restart', async () => {
+  const app = await launchOnDay(0);
+  await pressButton('Hide badge banner');
+
+  await app.restartApp();
+
+  expect(countBanners()).toBe(0);
+});
+
+test('the banner closes even if the write fails', async () => {
+  const { services } = await launchOnDay(0);
+  services.storage.failWrites();
+
+  await pressButton('Hide badge banner');
+
+  expect(countBanners()).toBe(0);
+});
+
+test('pressing the banner opens the badge', async () => {
+  await launchOnDay(0);
+
+  await pressButton('View new badge');
+
+  expect(screen.getByRole('heading', { name: 'Touchdown' })).toBeOnTheScreen();
+});
+
+test('pressing a summary opens the badge grid', async () => {
+  await launchOnDay(200);
+
+  await pressButton('View new badges');
+
+  expect(screen.getByText('22 of 129 earned')).toBeOnTheScreen();
+});
+
+test('an unlock does not interrupt SOS', async () => {
+  const { services } = await unlockBadgeDuringSos();
+
+  expect(countBanners()).toBe(0);
+  expect(services.haptics.playedEffects).not.toContain('success');
+});
+
+test('an unlock during SOS is celebrated on return to the tabs', async () => {
+  await unlockBadgeDuringSos();
+
+  await pressButton('Close');
+
+  expect(countBanners()).toBe(1);
+});

@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { addBadgeUnlocks, buildCompleteHistory } from '../../../../test/factories/badges';
+import { buildProfile } from '../../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../../test/factories/time';
+import { renderApp } from '../../../../test/renderApp';
+import { pressButton, pressRadio, pressTab } from '../../../../test/userActions';
+import { MS_PER_DAY } from '../../../shared/domain/calendar';
+
+async function openBadges(records) {
+  const app = await renderApp({ records: addBadgeUnlocks(records) });
+  await pressTab('Journey');
+  await pressRadio('Badges');
+  return app;
+}
+
+function openBadgesOnDay(daysOff) {
+  return openBadges({ profile: buildProfile({ quitAt: getTimestampDaysAgo(daysOff) }) });
+}
+
+test('shows the earned count', async () => {
+  await openBadgesOnDay(12);
+
+  expect(screen.getByText('9 of 129 earned')).toBeOnTheScreen();
+});
+
+test('an earned badge opens with its requirement and date', async () => {
+  await openBadgesOnDay(2);
+
+  await pressButton('First dawn, earned, Jan 7, 2027');
+
+  expect(screen.getByText('Reach Day 1')).toBeOnTheScreen();
+  expect(screen.getByText('Earned January 7, 2027')).toBeOnTheScreen();
+});
+
+test('the next badge opens from the summary', async () => {
+  await openBadgesOnDay(12);
+
+  await pressButton('Next: Two weeks in');
+
+  expect(screen.getByText('Reach Day 14')).toBeOnTheScreen();
+});
+
+test('the progress of a locked badge follows the clock', async () => {
+  const app = await openBadgesOnDay(1);
+
+  await app.suspendApp(MS_PER_DAY);
+
+  expect(
+    screen.getByRole('button', { name: 'Over the peak, not earned, 2 of 3 days' }),
+  ).toBeOnTheScreen();
+});
+
+test('does not render the rows far below the viewport', async () => {
+  await openBadgesOnDay(12);
+
+  expect(screen.queryByText('First signal')).toBeNull();
+});
+
+test('names no next badge once all are earned', async () => {
+  await openBadges(buildCompleteHistory({ nicotineType: 'vape', isPremium: true }));
+
+  expect(screen.getByText('135 of 135 earned')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Next: / })).toBeNull();
+});
