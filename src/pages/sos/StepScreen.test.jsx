@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { addBadgeUnlocks } from '../../../test/factories/badges';
 import { buildProfile } from '../../../test/factories/records';
 import { NOW } from '../../../test/factories/time';
 import { advanceTimers, renderApp } from '../../../test/renderApp';
@@ -12,7 +13,7 @@ const PROTOCOL_TITLE = 'Stress spike';
 const REFRAME_START_MS = 155_000;
 
 function renderHomePage(profileOverrides) {
-  return renderApp({ records: { profile: buildProfile(profileOverrides) } });
+  return renderApp({ records: addBadgeUnlocks({ profile: buildProfile(profileOverrides) }) });
 }
 
 async function openMission(profileOverrides) {
