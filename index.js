@@ -3,7 +3,14 @@ import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import * as pickerModule from '@react-native-documents/picker';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { AppRegistry, AppState, Linking } from 'react-native';
+import {
+  AppRegistry,
+  AppState,
+  Linking,
+  NativeEventEmitter,
+  NativeModules,
+  Platform,
+} from 'react-native';
 import * as fileAccessModule from 'react-native-file-access';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import hapticModule from 'react-native-haptic-feedback';
@@ -18,6 +25,7 @@ import { name as appName } from './app.json';
 import { beaconUrl, supportEmail } from './buildSettings.json';
 import { App } from './src/App';
 import { createBeaconClient } from './src/services/beacon/createBeaconClient';
+import { createBilling } from './src/services/billing/createBilling';
 import { createFileSystem } from './src/services/device/createFileSystem';
 import { createHaptics } from './src/services/device/createHaptics';
 import { DatePicker } from './src/services/device/DatePicker';
@@ -26,10 +34,16 @@ import { PanGestureView } from './src/services/device/PanGestureView';
 import { readLocale } from './src/services/device/readLocale';
 import { systemClock } from './src/services/device/systemClock';
 import { createPushGateway } from './src/services/reminders/createPushGateway';
+import { createWidget } from './src/services/widget/createWidget';
 
 const services = {
   appState: AppState,
   beaconClient: createBeaconClient({ baseUrl: beaconUrl }),
+  billing: createBilling({
+    billingModule: NativeModules.LandfallBilling,
+    billingEvents: new NativeEventEmitter(NativeModules.LandfallBilling),
+    platform: Platform.OS,
+  }),
   clock: systemClock,
   fileSystem: createFileSystem({ pickerModule, fileAccessModule }),
   generateId: generateUuid,
@@ -40,6 +54,7 @@ const services = {
   pushGateway: createPushGateway({ notificationModule }),
   storage: createAsyncStorage('landfall'),
   supportEmail,
+  widget: createWidget({ widgetModule: NativeModules.LandfallWidget }),
 };
 
 const nativeComponents = { DatePicker, LinearGradient, OptionPicker, PagerView, PanGestureView };

@@ -4,16 +4,20 @@ import { DIAGNOSTICS_ROUTES } from './pages/diagnostics/routes';
 import { GAME_ROUTES } from './pages/games/routes';
 import { HELPLINE_ROUTES } from './pages/helplines/routes';
 import { IF_THEN_PLAN_ROUTES } from './pages/ifThenPlans/routes';
+import { LEGAL_ROUTES } from './pages/legal/routes';
 import { LOG_ROUTES } from './pages/log/routes';
 import { MISSION_ROUTES } from './pages/mission/routes';
 import { ONBOARDING_ROUTES } from './pages/onboarding/routes';
+import { PREMIUM_ROUTES } from './pages/premium/routes';
 import { REASONS_ROUTES } from './pages/reasons/routes';
 import { RECOVERY_ROUTES } from './pages/recovery/routes';
+import { REMINDER_ROUTES } from './pages/reminders/routes';
 import { SAVINGS_GOAL_ROUTES } from './pages/savingsGoal/routes';
 import { SETTINGS_ROUTES } from './pages/settings/routes';
 import { SLIP_REVIEW_ROUTES } from './pages/slipReview/routes';
 import { SOS_ROUTES } from './pages/sos/routes';
 import { TAPER_ROUTES } from './pages/taper/routes';
+import { WIDGET_ROUTES } from './pages/widgets/routes';
 import { TabNavigator } from './TabNavigator';
 
 // A route holds the props of a Stack.Screen. With Metro's inline requires,
@@ -39,6 +43,10 @@ export const ROUTES_BY_MODE = {
     ...DIAGNOSTICS_ROUTES,
     ...GAME_ROUTES,
     ...BEACON_ROUTES,
+    ...WIDGET_ROUTES,
+    ...REMINDER_ROUTES,
+    ...PREMIUM_ROUTES,
+    ...LEGAL_ROUTES,
     ...SETTINGS_ROUTES,
   ],
 };

@@ -1,10 +1,12 @@
 import { createFakeAppState } from './createFakeAppState';
 import { createFakeBeaconClient } from './createFakeBeaconClient';
+import { createFakeBilling } from './createFakeBilling';
 import { createFakeClock } from './createFakeClock';
 import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeLinking } from './createFakeLinking';
 import { createFakePushGateway } from './createFakePushGateway';
 import { createFakeStorage } from './createFakeStorage';
+import { createFakeWidget } from './createFakeWidget';
 
 const US_LOCALE = {
   languageTag: 'en-US',
@@ -37,6 +39,7 @@ export function createFakeServices({ now, ...overrides }) {
   return {
     appState: createFakeAppState(),
     beaconClient: createFakeBeaconClient(clock),
+    billing: createFakeBilling(),
     clock,
     fileSystem: createFakeFileSystem(),
     generateId: () => crypto.randomUUID(),
@@ -47,6 +50,7 @@ export function createFakeServices({ now, ...overrides }) {
     pushGateway: createFakePushGateway(),
     storage: createFakeStorage(),
     supportEmail: null,
+    widget: createFakeWidget(),
     ...overrides,
   };
 }

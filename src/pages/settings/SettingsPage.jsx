@@ -1,5 +1,8 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Heart from 'lucide-react-native/icons/heart';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Phone from 'lucide-react-native/icons/phone';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 
 import { selectSettings } from '../../services/store/settingsSlice';
@@ -37,6 +40,13 @@ export function SettingsPage({ navigation }) {
       </Section>
       <Section title="On this phone">
         <ListGroup>
+          <ListRow icon={Bell} title="Reminders" onPress={() => navigation.navigate('Reminders')} />
+          <ListRow
+            icon={LayoutGrid}
+            title="Widgets"
+            onPress={() => navigation.navigate('Widgets')}
+          />
+          <ListRow icon={Sparkles} title="Premium" onPress={() => navigation.navigate('Paywall')} />
           <SwitchRow
             icon={Vibrate}
             title="Haptics"

@@ -10,7 +10,9 @@ import { createGameSlice } from './gameSlice';
 import { createInsightSlice } from './insightSlice';
 import { createLogSlice } from './logSlice';
 import { createMissionSlice } from './missionSlice';
+import { createPremiumSlice } from './premiumSlice';
 import { createProfileSlice } from './profileSlice';
+import { createReminderSlice } from './reminderSlice';
 import { createSavingsGoalSlice } from './savingsGoalSlice';
 import { createSettingsSlice } from './settingsSlice';
 import { createSosSlice } from './sosSlice';
@@ -52,6 +54,8 @@ export function createAppStore(services) {
       ...createGameSlice(sliceContext),
       ...createBeaconSlice(sliceContext),
       ...createBadgeSlice(sliceContext),
+      ...createReminderSlice(sliceContext),
+      ...createPremiumSlice(sliceContext),
     };
   });
 }

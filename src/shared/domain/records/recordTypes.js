@@ -6,7 +6,9 @@ import { INSIGHT_RECORD_TYPES } from './insightRecords';
 import { LOG_RECORD_TYPES } from './logRecords';
 import { MILESTONE_RECORD_TYPES } from './milestoneRecords';
 import { MISSION_RECORD_TYPES } from './missionRecords';
+import { PREMIUM_RECORD_TYPES } from './premiumRecords';
 import { PROFILE_RECORD_TYPES } from './profileRecords';
+import { REMINDER_RECORD_TYPES } from './reminderRecords';
 import { SAVINGS_GOAL_RECORD_TYPES } from './savingsGoalRecords';
 import { SETTINGS_RECORD_TYPES } from './settingsRecords';
 import { SOS_RECORD_TYPES } from './sosRecords';
@@ -37,6 +39,8 @@ export const RECORD_TYPES = {
   ...GAME_RECORD_TYPES,
   ...BEACON_RECORD_TYPES,
   ...BADGE_RECORD_TYPES,
+  ...REMINDER_RECORD_TYPES,
+  ...PREMIUM_RECORD_TYPES,
 };
 
 export const DEFAULT_RECORDS = Object.fromEntries(
