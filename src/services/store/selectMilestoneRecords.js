@@ -1,0 +1,18 @@
+import { createStructuredSelector, lruMemoize } from 'reselect';
+import { shallow } from 'zustand/shallow';
+
+import { getSlips } from '../../shared/domain/slips';
+import { selectLogEntries } from './logSlice';
+import { selectProfile } from './profileSlice';
+
+const getStableSlips = lruMemoize(getSlips, { resultEqualityCheck: shallow });
+
+/**
+ * Returns the records that `listMilestones` reads. `logEntries` holds only the slips, so saving a
+ * craving or a win leaves the result identical.
+ */
+export const selectMilestoneRecords = createStructuredSelector({
+  profile: selectProfile,
+  logEntries: state => getStableSlips(selectLogEntries(state)),
+  milestoneUnlocks: state => state.records.milestoneUnlocks,
+});
