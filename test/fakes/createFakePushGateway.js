@@ -1,5 +1,9 @@
+import { createListenerSet } from './createListenerSet';
+
 /** An in-memory PushGateway. After `failCalls()`, each of its methods rejects. */
 export function createFakePushGateway() {
+  const urlListeners = createListenerSet();
+  let initialUrl = null;
   let permissionStatus = 'undetermined';
   let isFailing = false;
 
@@ -20,7 +24,18 @@ export function createFakePushGateway() {
       permissionStatus = permissionStatus === 'denied' ? 'denied' : 'granted';
       return permissionStatus;
     },
+    async getInitialUrl() {
+      throwIfFailing('getInitialUrl');
+      return initialUrl;
+    },
+    addUrlListener: urlListeners.addListener,
 
+    /** Taps a notification with `url` while the app is running. */
+    tapNotification: urlListeners.emitEvent,
+    /** Sets the `url` of the notification whose tap launches the app. */
+    setInitialUrl(url) {
+      initialUrl = url;
+    },
     setPermissionStatus(status) {
       permissionStatus = status;
     },

@@ -3,6 +3,7 @@ import { createPushGateway } from './createPushGateway';
 function createGateway({ currentStatus, statusAfterRequest }) {
   return createPushGateway({
     notificationModule: {
+      onBackgroundEvent: () => {},
       getNotificationSettings: async () => ({ authorizationStatus: currentStatus }),
       requestPermission: async () => ({ authorizationStatus: statusAfterRequest }),
     },
