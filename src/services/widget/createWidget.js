@@ -1,3 +1,4 @@
-export function createWidget() {
-  return {};
+/** Adapts the LandfallWidget native module, which stores the snapshot and reloads the widgets. */
+export function createWidget({ widgetModule }) {
+  return { setSnapshot: snapshot => widgetModule.setSnapshot(JSON.stringify(snapshot)) };
 }

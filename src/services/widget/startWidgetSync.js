@@ -1,3 +1,18 @@
-export function startWidgetSync() {
-  return () => {};
+import { createDateFormatters } from '../../shared/format/dateFormatters';
+import { createNumberFormatters } from '../../shared/format/numberFormatters';
+import { subscribeToRecords } from '../store/subscribeToRecords';
+import { buildWidgetSnapshot } from './buildWidgetSnapshot';
+import { selectWidgetRecords } from './selectWidgetRecords';
+
+/** Keeps the widgets' snapshot current. Returns a function that stops it. */
+export function startWidgetSync({ store, services }) {
+  const { locale, widget } = services;
+  const formatters = { ...createNumberFormatters(locale), ...createDateFormatters(locale) };
+
+  return subscribeToRecords({
+    store,
+    services,
+    selectValues: selectWidgetRecords,
+    onChange: (records, now) => widget.setSnapshot(buildWidgetSnapshot(records, now, formatters)),
+  });
 }

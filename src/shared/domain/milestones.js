@@ -28,6 +28,14 @@ const getMilestoneTimestamp = weakMapMemoize((logEntries, quitAt, milestone) => 
     : getCleanDayTimestamp(attempt, milestone.durationMs / MS_PER_DAY);
 });
 
+/** Returns the progress from 0 to 1 toward a `milestone` that is expected in `remainingMs`. */
+export function getMilestoneFraction(milestone, { remainingMs, progressDays }) {
+  // A slip increases `remainingMs`, but the days in `progressDays` stay counted.
+  const retainedMs = isIntervalMilestone(milestone) ? 0 : progressDays * MS_PER_DAY;
+  const completedMs = Math.max(retainedMs, milestone.durationMs - remainingMs);
+  return clampNumber(completedMs / milestone.durationMs, 0, 1);
+}
+
 function listCurrentUnlocks({ profile, milestoneUnlocks }) {
   return milestoneUnlocks.filter(unlock => unlock.quitAt === profile.quitAt);
 }
@@ -41,22 +49,15 @@ function listCurrentUnlocks({ profile, milestoneUnlocks }) {
 export function listMilestones(records, now) {
   const { profile, logEntries } = records;
   const unlocks = listCurrentUnlocks(records);
-  const progressMs = calculateQuitProgress(records, now).progressDays * MS_PER_DAY;
+  const { progressDays } = calculateQuitProgress(records, now);
 
   return MILESTONES_BY_NICOTINE_TYPE[profile.nicotineType].map(milestone => {
     const at =
       unlocks.find(unlock => unlock.milestoneId === milestone.id)?.reachedAt ??
       getMilestoneTimestamp(logEntries, profile.quitAt, milestone);
-    // A slip delays `at`, but the days in `progressDays` stay counted.
-    const retainedMs = isIntervalMilestone(milestone) ? 0 : progressMs;
-    const completedMs = Math.max(retainedMs, milestone.durationMs - (at - now));
-    const isReached = completedMs >= milestone.durationMs;
-    return {
-      ...milestone,
-      isReached,
-      at: isReached ? Math.min(at, now) : at,
-      fraction: clampNumber(completedMs / milestone.durationMs, 0, 1),
-    };
+    const fraction = getMilestoneFraction(milestone, { remainingMs: at - now, progressDays });
+    const isReached = fraction === 1;
+    return { ...milestone, isReached, at: isReached ? Math.min(at, now) : at, fraction };
   });
 }
 
