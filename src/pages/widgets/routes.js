@@ -1,1 +1,3 @@
-export const WIDGET_ROUTES = [];
+import { WidgetsPage } from './WidgetsPage';
+
+export const WIDGET_ROUTES = [{ name: 'Widgets', getComponent: () => WidgetsPage }];

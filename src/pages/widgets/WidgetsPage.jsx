@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { useAppStore } from '../../services/store/StoreContext';
+import { formatWidgetEntry } from '../../services/widget/formatWidgetEntry';
+import { selectWidgetRecords } from '../../services/widget/selectWidgetRecords';
+import { Button } from '../../shared/components/Button';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Section } from '../../shared/components/Section';
+import { Row, Stack } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { listWidgetPeriods } from '../../shared/domain/widgetPeriods';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useNow } from '../../shared/hooks/useNow';
+import { InstructionsSheet } from './InstructionsSheet';
+import { LockScreenPreview, MediumWidgetPreview, SmallWidgetPreview } from './widgetPreviews';
+
+/** Returns the first entry of a snapshot built now. */
+function useWidgetEntry() {
+  const records = useAppStore(selectWidgetRecords);
+  const now = useNow();
+  const formatters = useFormatters();
+  const [period] = listWidgetPeriods(records, now, now);
+  return formatWidgetEntry(period, formatters);
+}
+
+export function WidgetsPage() {
+  const entry = useWidgetEntry();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Widgets" />}
+      footer={<Button label="How to add a widget" onPress={() => setIsSheetOpen(true)} />}
+    >
+      <Text color="textSecondary">
+        Your day count at a glance, and SOS one tap from your home screen.
+      </Text>
+      <Section title="Medium">
+        <MediumWidgetPreview entry={entry} />
+      </Section>
+      <Section title="Small">
+        <Row wrap gap="lg">
+          <SmallWidgetPreview entry={entry} />
+          <Stack gap="xs" style={styles.sosNote}>
+            <Text variant="bodyStrong">Help in one tap</Text>
+            <Text variant="caption" color="textSecondary">
+              SOS starts guiding you right away, with nothing to choose first.
+            </Text>
+          </Stack>
+        </Row>
+      </Section>
+      {Platform.OS !== 'android' && (
+        <Section title="Lock Screen">
+          <LockScreenPreview entry={entry} />
+          <Text variant="caption" color="textSecondary">
+            Discreet: they don’t show what you’re counting.
+          </Text>
+        </Section>
+      )}
+      {isSheetOpen && <InstructionsSheet onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sosNote: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { buildProfile } from '../../../test/factories/records';
+import { buildTaperRecords } from '../../../test/factories/taper';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+import { MS_PER_DAY } from '../../shared/domain/calendar';
+
+const DAY_12_RECORDS = { profile: buildProfile({ quitAt: getTimestampDaysAgo(12) }) };
+
+const queryPreview = name => screen.queryByRole('img', { name });
+
+async function openWidgets(records) {
+  const app = await renderApp({ records });
+  await pressButton('Settings');
+  await pressButton('Widgets');
+  return app;
+}
+
+test('previews the day count and the next milestone', async () => {
+  await openWidgets(DAY_12_RECORDS);
+
+  expect(
+    queryPreview('Medium widget: Day 12 off nicotine. Next milestone: 2 weeks, in 2 days.'),
+  ).toBeOnTheScreen();
+});
+
+test('previews the dose during a taper', async () => {
+  await openWidgets(buildTaperRecords({ doses: [3] }));
+
+  expect(queryPreview(/^Small widget/)).toHaveTextContent(/3 of 10 today/);
+});
+
+test('follows the clock', async () => {
+  const app = await openWidgets(DAY_12_RECORDS);
+
+  await app.suspendApp(MS_PER_DAY);
+
+  expect(queryPreview(/^Small widget/)).toHaveTextContent(/2 weeks tomorrow/);
+});
+
+test('does not display the word "nicotine" on the Lock Screen', async () => {
+  await openWidgets(DAY_12_RECORDS);
+
+  expect(queryPreview(/^Lock Screen/)).not.toHaveTextContent(/nicotine/);
+});
+
+test('explains how to add a widget on iOS', async () => {
+  await openWidgets(DAY_12_RECORDS);
+
+  await pressButton('How to add a widget');
+
+  expect(screen.getByText(/^Tap Edit, then Add Widget/)).toBeOnTheScreen();
+});
+
+describe('on Android', () => {
+  let replacedProperty;
+  beforeEach(() => {
+    replacedProperty = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterEach(() => replacedProperty.restore());
+
+  test('has no Lock Screen preview', async () => {
+    await openWidgets(DAY_12_RECORDS);
+
+    expect(queryPreview(/^Lock Screen/)).toBeNull();
+  });
+
+  test('explains how to add a widget', async () => {
+    await openWidgets(DAY_12_RECORDS);
+
+    await pressButton('How to add a widget');
+
+    expect(screen.getByText('Tap Widgets and find Landfall.')).toBeOnTheScreen();
+  });
+});
