@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 
+import { useLinkRoute } from './linking';
 import { RootNavigator } from './RootNavigator';
 import { startSubscriptions } from './services/startSubscriptions';
 import { createAppStore } from './services/store/createAppStore';
@@ -32,13 +33,14 @@ function AppContent() {
   const isHydrated = useAppStore(state => state.isHydrated);
   const isHapticsEnabled = useAppStore(state => selectSettings(state).isHapticsEnabled);
   const isMotionReduced = useSystemReducedMotion();
+  const linkRoute = useLinkRoute();
 
   return (
     <HapticsEnabledContext value={isHapticsEnabled}>
       <ReducedMotionContext value={isMotionReduced}>
         <ToastProvider>
           <SaveErrorToast />
-          {isHydrated && <RootNavigator />}
+          {isHydrated && <RootNavigator linkRoute={linkRoute} />}
         </ToastProvider>
       </ReducedMotionContext>
     </HapticsEnabledContext>

@@ -1,10 +1,17 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 
+import { openLinkRoute } from './linking';
 import { renderWithErrorBoundary } from './pages/error/renderWithErrorBoundary';
 import { ROUTES_BY_MODE } from './routes';
 import { selectProfile } from './services/store/profileSlice';
 import { useAppStore } from './services/store/StoreContext';
+import { LazyPage } from './shared/components/LazyPage';
 import { colors } from './shared/theme';
 
 const Stack = createNativeStackNavigator();
@@ -21,15 +28,36 @@ function selectNavigationMode(state) {
   return selectProfile(state) === null ? 'onboarding' : 'main';
 }
 
-export function RootNavigator() {
+/** A launch from the SOS link starts on the mission, so the page beneath it renders only later. */
+function getInitialState(mode, linkRoute) {
+  if (linkRoute?.name !== 'SosMission') {
+    return undefined;
+  }
+  return { routes: [{ name: ROUTES_BY_MODE[mode][0].name }, linkRoute] };
+}
+
+function renderPageLayout(layoutProps) {
+  return <LazyPage>{renderWithErrorBoundary(layoutProps)}</LazyPage>;
+}
+
+/** `linkRoute` is the result of `useLinkRoute`. */
+export function RootNavigator({ linkRoute }) {
   const mode = useAppStore(selectNavigationMode);
+  const navigationRef = useNavigationContainerRef();
+
+  useEffect(() => {
+    if (linkRoute !== null) {
+      openLinkRoute(navigationRef, linkRoute);
+    }
+  }, [navigationRef, linkRoute]);
 
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={renderWithErrorBoundary}
-      >
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+      initialState={getInitialState(mode, linkRoute)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderPageLayout}>
         {/* navigationKey closes the pages that two modes share when the mode changes. */}
         <Stack.Group navigationKey={mode}>
           {ROUTES_BY_MODE[mode].map(route => (

@@ -38,6 +38,9 @@ export async function renderApp({ nativeComponents, ...serviceOptions } = {}) {
     services,
     readRecords: () => readStoredRecords(services.storage),
 
+    /** Delivers `url` to the running app, as a tap on a widget does. */
+    openLink: url => act(async () => services.linking.receiveUrl(url)),
+
     /** Quits the app and launches it again `closedDurationMs` later. */
     async restartApp(closedDurationMs = 0) {
       await screen.unmount();

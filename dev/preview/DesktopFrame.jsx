@@ -12,6 +12,9 @@ const COMMAND_GROUPS = {
     '1 day': controls => controls.advanceClock(MS_PER_DAY),
     '30 days': controls => controls.advanceClock(30 * MS_PER_DAY),
   },
+  Widget: {
+    'Tap SOS': controls => controls.services.linking.receiveUrl('landfall://sos?source=widget'),
+  },
   Beacon: {
     'Go offline': controls => controls.services.beaconClient.setOnline(false),
     'Go online': controls => controls.services.beaconClient.setOnline(true),

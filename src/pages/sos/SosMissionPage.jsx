@@ -1,4 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 
 import { OutcomeScreen } from './OutcomeScreen';
 import { StepScreen } from './StepScreen';
@@ -17,10 +18,23 @@ function replaceSosRoutes(navigation, route) {
   });
 }
 
-/** Params: `source`, and `protocolId`, without which the default protocol starts. */
+/**
+ * Params: `source`; `protocolId`, without which the default protocol starts; and `linkId`, which
+ * differs for each opened link. A link resumes a running mission and replaces a finished one.
+ */
 export function SosMissionPage({ navigation, route }) {
   const { session, protocol, updateSession, saveOutcome } = useSosSession(route.params);
   const { currentStep, skipStep } = useStepTimeline(protocol.steps, session.startedAt);
+  const { source, linkId } = route.params;
+
+  const replaceFinishedMission = useEffectEvent(() => {
+    if (currentStep === null) {
+      navigation.replace('SosMission', { source });
+    }
+  });
+  useEffect(() => {
+    replaceFinishedMission();
+  }, [linkId]);
 
   async function submitOutcome(outcome) {
     const { ok, slipEntryId } = await saveOutcome(outcome);

@@ -7,8 +7,8 @@ import { chooseDefaultProtocol, countRecentTriggers } from '../../shared/domain/
 import { createSosSession, findRunningSession } from '../../shared/domain/sosSessions';
 import { useServices } from '../../shared/hooks/useServices';
 
-/** Returns the session that a widget link resumes, or a new one. */
-function getInitialSession({ state, services, protocolId, source }) {
+/** Returns the session that a link resumes, or a new one. */
+function getInitialSession({ state, services, protocolId, source, linkId }) {
   const now = services.clock.getTimestamp();
   const catalog = selectProtocolCatalog(state);
   const { protocols } = catalog;
@@ -16,7 +16,7 @@ function getInitialSession({ state, services, protocolId, source }) {
     { sosSessions: selectSosSessions(state), protocols },
     now,
   );
-  if (source === 'widget' && runningSession !== undefined) {
+  if (linkId !== undefined && runningSession !== undefined) {
     return runningSession;
   }
   const protocol =
@@ -29,7 +29,7 @@ function getInitialSession({ state, services, protocolId, source }) {
  * Starts one session on mount and ends it as abandoned if the page is removed without an outcome.
  * The session is component state, so the page never waits for storage.
  */
-export function useSosSession({ protocolId, source }) {
+export function useSosSession({ protocolId, source, linkId }) {
   const navigation = useNavigation();
   const services = useServices();
   const store = useContext(StoreContext);
@@ -37,7 +37,7 @@ export function useSosSession({ protocolId, source }) {
   const startSosSession = useAppStore(state => state.startSosSession);
   const endSosSession = useAppStore(state => state.endSosSession);
   const [initialSession] = useState(() =>
-    getInitialSession({ state: store.getState(), services, protocolId, source }),
+    getInitialSession({ state: store.getState(), services, protocolId, source, linkId }),
   );
   const [session, setSession] = useState(initialSession);
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,8 +18,13 @@ import { ToastOutlet } from './Toast';
 export function Sheet({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
 
+  // A Modal would cover a page that opens above its own, such as SOS from the widget.
+  if (!isFocused) {
+    return null;
+  }
   return (
     <Modal
       transparent

@@ -1,0 +1,270 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { addBadgeUnlocks } from '../test/factories/badges';
+import { buildProfile, buildSosSession } from '../test/factories/records';
+import { buildTaperRecords } from '../test/factories/taper';
+import { getTimestampDaysAgo, NOW } from '../test/factories/time';
+import { createFakeLinking } from '../test/fakes/createFakeLinking';
+import { createFakePushGateway } from '../test/fakes/createFakePushGateway';
+import { createFakeStorage } from '../test/fakes/createFakeStorage';
+import { openNewEntry } from '../test/flows/openLog';
+import { advanceTimers, renderApp } from '../test/renderApp';
+import { completeSosSteps, startSosMission } from '../test/sosActions';
+import { enterText, pressButton, pressTab } from '../test/userActions';
+
+const SOS_URL = 'landfall://sos?source=widget';
+const DELAY_MS = 3000;
+
+const queryHeading = name => screen.queryByRole('heading', { name });
+const queryDefaultMission = () => queryHeading('Withdrawal wave');
+const queryHomePage = options => screen.queryByText('Days off nicotine', options);
+const resolveAfterDelay = value => new Promise(resolve => setTimeout(resolve, DELAY_MS, value));
+
+function launchApp({ initialUrl, records, ...services } = {}) {
+  const profile = buildProfile({ quitAt: getTimestampDaysAgo(10) });
+  return renderApp({
+    records: addBadgeUnlocks({ profile, ...records }),
+    linking: createFakeLinking({ initialUrl }),
+    ...services,
+  });
+}
+
+describe('SOS link on a cold start', () => {
+  test('starts the default protocol without rendering the Home page', async () => {
+    await launchApp({ initialUrl: SOS_URL });
+
+    expect(queryDefaultMission()).toBeOnTheScreen();
+    expect(queryHomePage({ includeHiddenElements: true })).toBeNull();
+  });
+
+  test('closes to the Home page', async () => {
+    await launchApp({ initialUrl: SOS_URL });
+
+    await pressButton('Close');
+
+    expect(queryHomePage()).toBeOnTheScreen();
+  });
+
+  test('opens the tiles in one press', async () => {
+    await launchApp({ initialUrl: SOS_URL });
+
+    await pressButton('Pick another');
+
+    expect(queryHeading('What’s pulling at you?')).toBeOnTheScreen();
+  });
+
+  test('resumes a session that was running when the app was terminated', async () => {
+    const session = buildSosSession({
+      protocolId: 'stress-spike',
+      startedAt: NOW - 70_000,
+      endedAt: null,
+      outcome: 'abandoned',
+    });
+
+    await launchApp({ initialUrl: SOS_URL, records: { sosSessions: [session] } });
+
+    expect(screen.getByText('Step 2 of 4 · 1:50 left')).toBeOnTheScreen();
+  });
+
+  test('works before onboarding', async () => {
+    await renderApp({ linking: createFakeLinking({ initialUrl: SOS_URL }) });
+
+    expect(queryDefaultMission()).toBeOnTheScreen();
+  });
+
+  test('works when the stored data is unreadable', async () => {
+    await renderApp({
+      linking: createFakeLinking({ initialUrl: SOS_URL }),
+      storage: createFakeStorage({ initialValues: { profile: '{' } }),
+    });
+
+    expect(queryDefaultMission()).toBeOnTheScreen();
+  });
+
+  test('works when the initial URL is slow', async () => {
+    await launchApp({ linking: createFakeLinking({ initialUrl: resolveAfterDelay(SOS_URL) }) });
+
+    await advanceTimers(DELAY_MS);
+
+    expect(queryDefaultMission()).toBeOnTheScreen();
+  });
+
+  test('works when the link arrives while storage is loading', async () => {
+    const storage = { ...createFakeStorage(), getAllKeys: () => resolveAfterDelay([]) };
+    const app = await renderApp({ storage });
+
+    await app.openLink(SOS_URL);
+    await advanceTimers(DELAY_MS);
+
+    expect(queryDefaultMission()).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['never resolves', () => new Promise(() => {})],
+    ['rejects', () => Promise.reject(new Error('No activity'))],
+  ])('shows the Home page when the initial URL %s', async (_, getInitialURL) => {
+    await launchApp({ linking: { ...createFakeLinking(), getInitialURL } });
+
+    expect(queryHomePage()).toBeOnTheScreen();
+  });
+});
+
+describe('SOS link on a warm start', () => {
+  test('resumes the session on a second tap', async () => {
+    const app = await launchApp();
+    await app.openLink(SOS_URL);
+    await app.suspendApp(70_000);
+
+    await app.openLink(SOS_URL);
+
+    expect((await app.readRecords()).sosSessions).toMatchObject([
+      { startedAt: NOW, endedAt: null },
+    ]);
+  });
+
+  test('keeps a mission that was started in the app', async () => {
+    const app = await launchApp();
+    await startSosMission('Stress spike');
+
+    await app.openLink(SOS_URL);
+
+    expect(queryHeading('Stress spike')).toBeOnTheScreen();
+  });
+
+  test('replaces a finished mission that has no outcome', async () => {
+    const app = await launchApp({ initialUrl: SOS_URL });
+    await completeSosSteps(app);
+
+    await app.openLink(SOS_URL);
+
+    expect(screen.getByText(/^Step 1 of/)).toBeOnTheScreen();
+    expect((await app.readRecords()).sosSessions).toMatchObject([
+      { endedAt: expect.any(Number) },
+      { endedAt: null, source: 'widget' },
+    ]);
+  });
+
+  test('returns to a half-filled form afterward', async () => {
+    const app = await openNewEntry('win');
+    await enterText('Your win', 'Ran 5 km');
+
+    await app.openLink(SOS_URL);
+    await completeSosSteps(app);
+    await pressButton('It passed');
+    await pressButton('Done');
+
+    expect(screen.getByLabelText('Your win')).toHaveDisplayValue('Ran 5 km');
+  });
+
+  describe('with an open sheet', () => {
+    async function openLinkAboveSheet() {
+      const app = await launchApp();
+      await pressButton(/^Why are you quitting/);
+      await pressButton('Write your own');
+      await enterText('Why you’re quitting', 'To run again');
+      await app.openLink(SOS_URL);
+    }
+
+    test('hides the sheet during SOS', async () => {
+      await openLinkAboveSheet();
+
+      expect(
+        screen.queryByDisplayValue('To run again', { includeHiddenElements: true }),
+      ).toBeNull();
+    });
+
+    test('restores the sheet with its text afterward', async () => {
+      await openLinkAboveSheet();
+
+      await pressButton('Close');
+
+      expect(screen.getByDisplayValue('To run again')).toBeOnTheScreen();
+    });
+  });
+});
+
+describe('unexpected URLs', () => {
+  test.each([
+    'landfall://sos',
+    'landfall://sos/?source=watch',
+    'landfall://sos?source=%&protocolId=x',
+  ])('records %s with source "app"', async initialUrl => {
+    const app = await launchApp({ initialUrl });
+
+    expect((await app.readRecords()).sosSessions).toMatchObject([{ source: 'app' }]);
+  });
+
+  test.each(['landfall://', 'landfall://unknown', 'landfall://sos/extra', 'other://sos'])(
+    'ignores %s',
+    async initialUrl => {
+      await launchApp({ initialUrl });
+
+      expect(queryHomePage()).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('notification taps', () => {
+  const tapNotification = (app, url) =>
+    act(async () => app.services.pushGateway.tapNotification(url));
+
+  function launchFromNotification(url, records) {
+    const pushGateway = createFakePushGateway();
+    pushGateway.setInitialUrl(url);
+    return launchApp({ pushGateway, records });
+  }
+
+  test('opens the milestones on a cold start', async () => {
+    await launchFromNotification('landfall://milestones');
+
+    expect(screen.getByRole('radio', { name: 'Milestones' })).toBeChecked();
+  });
+
+  test('opens the milestones again after the user has left them', async () => {
+    const app = await launchFromNotification('landfall://milestones');
+    await pressTab('Log');
+
+    await tapNotification(app, 'landfall://milestones');
+
+    expect(screen.getByRole('radio', { name: 'Milestones' })).toBeChecked();
+  });
+
+  test('opens the if-then plans', async () => {
+    const app = await launchApp();
+
+    await tapNotification(app, 'landfall://plans');
+
+    expect(queryHeading('If-then plans')).toBeOnTheScreen();
+  });
+
+  test('returns to the Home page from a page above another tab', async () => {
+    const app = await openNewEntry('win');
+
+    await tapNotification(app, 'landfall://bridge');
+
+    expect(queryHomePage()).toBeOnTheScreen();
+  });
+
+  test('asks before leaving a half-filled form', async () => {
+    const app = await openNewEntry('win');
+    await enterText('Your win', 'Ran 5 km');
+
+    await tapNotification(app, 'landfall://bridge');
+
+    expect(queryHeading('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('does not dismiss the Day 0 page', async () => {
+    await launchFromNotification('landfall://bridge', buildTaperRecords({ elapsedDays: 20 }));
+
+    expect(screen.getByRole('button', { name: 'I need more time' })).toBeOnTheScreen();
+  });
+
+  test('stays on the welcome page before onboarding', async () => {
+    const app = await renderApp();
+
+    await tapNotification(app, 'landfall://plans');
+
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { SYNC_DELAY_MS } from '../../src/services/store/subscribeToRecords';
+import { toTimestamp } from '../../src/shared/domain/calendar';
+import { buildProfile } from '../factories/records';
+import { createFakeLinking } from '../fakes/createFakeLinking';
+import { advanceTimers, renderApp } from '../renderApp';
+import { completeSosSteps } from '../sosActions';
+import { pressButton } from '../userActions';
+import { findCurrentEntry } from '../widgetEntries';
+
+function launchFromWidget() {
+  return renderApp({
+    records: { profile: buildProfile() },
+    linking: createFakeLinking({ initialUrl: 'landfall://sos?source=widget' }),
+  });
+}
+
+test('SOS from the widget starts a mission for a free user, with no paywall', async () => {
+  await launchFromWidget();
+
+  expect(screen.getByText(/^Step 1 of/)).toBeOnTheScreen();
+  expect(screen.queryByText(/premium/i)).toBeNull();
+});
+
+test('SOS from the widget is recorded with source "widget"', async () => {
+  const app = await launchFromWidget();
+
+  await completeSosSteps(app);
+  await pressButton('It passed');
+
+  expect((await app.readRecords()).sosSessions).toMatchObject([
+    { source: 'widget', outcome: 'passed' },
+  ]);
+});
+
+test.each([
+  ['08:00', 'Day 3'],
+  ['21:01', 'Day 4'],
+])('after four days closed, app and widget at %s both show %s', async (time, expectedTitle) => {
+  const quitAt = toTimestamp('2027-03-01', '21:00');
+  const reopenedAt = toTimestamp('2027-03-05', time);
+  const app = await renderApp({ records: { profile: buildProfile({ quitAt }) }, now: quitAt });
+  await advanceTimers(SYNC_DELAY_MS);
+  const snapshot = app.services.widget.snapshots.at(-1);
+
+  await app.restartApp(reopenedAt - quitAt);
+
+  expect(findCurrentEntry(snapshot, reopenedAt).title).toBe(expectedTitle);
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
