@@ -59,8 +59,12 @@ describe.each(TARGET_NAMES)('target %s', targetName => {
     expect(listBuildFilePaths(targetName, 'Resources')).toContain(privacyManifestPath);
   });
 
-  test('declares the privacy reason for App Group UserDefaults', () => {
-    expect(readValues(privacyManifestPath, /<string>(.+)</)).toContain('1C8F.1');
+  test('stores nothing in UserDefaults, which system backups include', () => {
+    const sourcePaths = listBuildFilePaths(targetName, 'Sources');
+
+    const usages = sourcePaths.flatMap(sourcePath => readValues(sourcePath, /(UserDefaults[.(])/));
+
+    expect(usages).toEqual([]);
   });
 });
 
