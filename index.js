@@ -36,9 +36,11 @@ import { systemClock } from './src/services/device/systemClock';
 import { createPushGateway } from './src/services/reminders/createPushGateway';
 import { createWidget } from './src/services/widget/createWidget';
 
+const beaconClient = createBeaconClient({ baseUrl: beaconUrl });
+
 const services = {
   appState: AppState,
-  beaconClient: createBeaconClient({ baseUrl: beaconUrl }),
+  beaconClient,
   billing: createBilling({
     billingModule: NativeModules.LandfallBilling,
     billingEvents: new NativeEventEmitter(NativeModules.LandfallBilling),
@@ -51,7 +53,12 @@ const services = {
   keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
   linking: Linking,
   locale: readLocale({ localizeModule }),
-  pushGateway: createPushGateway({ notificationModule }),
+  pushGateway: createPushGateway({
+    notificationModule,
+    beaconClient,
+    clock: systemClock,
+    linking: Linking,
+  }),
   storage: createAsyncStorage('landfall'),
   supportEmail,
   widget: createWidget({ widgetModule: NativeModules.LandfallWidget }),

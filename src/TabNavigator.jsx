@@ -10,6 +10,7 @@ import { renderWithErrorBoundary } from './pages/error/renderWithErrorBoundary';
 import { HomePage } from './pages/home/HomePage';
 import { InsightsPage } from './pages/insights/InsightsPage';
 import { LogPage } from './pages/log/LogPage';
+import { ReminderBanner } from './pages/reminders/ReminderBanner';
 import { TimelinePage } from './pages/timeline/TimelinePage';
 
 const Tab = createBottomTabNavigator();
@@ -45,7 +46,7 @@ export function TabNavigator() {
           <Tab.Screen key={route.name} {...route} />
         ))}
       </Tab.Navigator>
-      <BadgeCelebration />
+      <BadgeCelebration fallback={<ReminderBanner />} />
     </>
   );
 }

@@ -10,9 +10,9 @@ const FLAG_THRESHOLD = 3;
  */
 export function createFakeBeaconClient(clock) {
   const calls = [];
-  const rows = [];
   const blocks = [];
   const registeredIds = new Set();
+  let rows = [];
   let injectedFailure = null;
   let latencyMs = 0;
 
@@ -40,6 +40,12 @@ export function createFakeBeaconClient(clock) {
 
   function registerDevice(anonId) {
     registeredIds.add(anonId);
+    return { ok: true };
+  }
+
+  function deleteDevice(anonId) {
+    registeredIds.delete(anonId);
+    rows = rows.filter(row => row.authorId !== anonId);
     return { ok: true };
   }
 
@@ -76,6 +82,7 @@ export function createFakeBeaconClient(clock) {
 
   const handlers = {
     registerDevice,
+    deleteDevice,
     listSignals,
     postSignal,
     supportSignal: createSignalWrite((row, anonId) => row.supporterIds.add(anonId)),

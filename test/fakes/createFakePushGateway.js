@@ -1,35 +1,52 @@
 import { createListenerSet } from './createListenerSet';
 
-/** An in-memory PushGateway. After `failCalls()`, each of its methods rejects. */
-export function createFakePushGateway() {
+/**
+ * An in-memory PushGateway that registers with `beaconClient`. Each asynchronous method records its
+ * arguments, and rejects after `failCalls`.
+ */
+export function createFakePushGateway(beaconClient) {
+  const calls = [];
   const urlListeners = createListenerSet();
   let initialUrl = null;
   let permissionStatus = 'undetermined';
-  let isFailing = false;
+  let scheduledNotifications = [];
+  let failingMethodNames = [];
 
-  function throwIfFailing(methodName) {
-    if (isFailing) {
-      throw new Error(`Injected failure in pushGateway.${methodName}`);
-    }
-  }
-
-  return {
-    async getPermissionStatus() {
-      throwIfFailing('getPermissionStatus');
-      return permissionStatus;
+  const handlers = {
+    schedule(notifications) {
+      scheduledNotifications = notifications;
     },
+    register: (anonId, pushToken, reminderTimes) =>
+      beaconClient.registerDevice(anonId, { pushToken, reminderTimes }),
+    unregister: anonId => beaconClient.deleteDevice(anonId),
+    getPermissionStatus: () => permissionStatus,
     /** Grants the permission unless it has been denied. */
-    async requestPermission() {
-      throwIfFailing('requestPermission');
+    requestPermission() {
       permissionStatus = permissionStatus === 'denied' ? 'denied' : 'granted';
       return permissionStatus;
     },
-    async getInitialUrl() {
-      throwIfFailing('getInitialUrl');
-      return initialUrl;
-    },
+    openSettings() {},
+    getInitialUrl: () => initialUrl,
+  };
+
+  function createMethod(methodName) {
+    return async (...args) => {
+      calls.push({ methodName, args });
+      if (failingMethodNames.includes(methodName)) {
+        throw new Error(`Injected failure in pushGateway.${methodName}`);
+      }
+      return handlers[methodName](...args);
+    };
+  }
+
+  return {
+    ...Object.fromEntries(Object.keys(handlers).map(name => [name, createMethod(name)])),
     addUrlListener: urlListeners.addListener,
 
+    /** Returns the argument array of each call of `methodName`. */
+    listCalls: methodName =>
+      calls.filter(call => call.methodName === methodName).map(call => call.args),
+    listScheduledNotifications: () => scheduledNotifications,
     /** Taps a notification with `url` while the app is running. */
     tapNotification: urlListeners.emitEvent,
     /** Sets the `url` of the notification whose tap launches the app. */
@@ -39,8 +56,11 @@ export function createFakePushGateway() {
     setPermissionStatus(status) {
       permissionStatus = status;
     },
-    failCalls() {
-      isFailing = true;
+    failCalls(methodNames = Object.keys(handlers)) {
+      failingMethodNames = methodNames;
+    },
+    clearFailures() {
+      failingMethodNames = [];
     },
   };
 }

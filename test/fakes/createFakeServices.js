@@ -36,9 +36,10 @@ function createFakeKeepAwake() {
 /** Returns a stand-in for each service of index.js, with the clock at `now`. */
 export function createFakeServices({ now, ...overrides }) {
   const clock = createFakeClock(now);
+  const beaconClient = overrides.beaconClient ?? createFakeBeaconClient(clock);
   return {
     appState: createFakeAppState(),
-    beaconClient: createFakeBeaconClient(clock),
+    beaconClient,
     billing: createFakeBilling(),
     clock,
     fileSystem: createFakeFileSystem(),
@@ -47,7 +48,7 @@ export function createFakeServices({ now, ...overrides }) {
     keepAwake: createFakeKeepAwake(),
     linking: createFakeLinking(),
     locale: US_LOCALE,
-    pushGateway: createFakePushGateway(),
+    pushGateway: createFakePushGateway(beaconClient),
     storage: createFakeStorage(),
     supportEmail: null,
     widget: createFakeWidget(),

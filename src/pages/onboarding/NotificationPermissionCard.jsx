@@ -2,11 +2,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 
-import { Button } from '../../shared/components/Button';
-import { Card } from '../../shared/components/Card';
-import { RowContent } from '../../shared/components/ListRow';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
-import { useNotificationPermission } from './useNotificationPermission';
+import { PermissionCard } from '../common/notifications/PermissionCard';
+import { useNotificationPermission } from '../common/notifications/useNotificationPermission';
 
 const CONTENT_BY_STATUS = {
   undetermined: {
@@ -38,22 +36,11 @@ const CONTENT_BY_STATUS = {
 };
 
 export function NotificationPermissionCard() {
-  const { status, isRequesting, requestPermission } = useNotificationPermission();
-  const { actionLabel, ...contentProps } = CONTENT_BY_STATUS[status];
-  useAnnouncement(status === 'undetermined' ? null : contentProps.title);
+  const { status, requestResult, isRequesting, requestPermission } = useNotificationPermission();
+  // Android reports 'denied' before the first request, so until then only 'granted' is conclusive.
+  const displayedStatus = status === 'granted' ? status : (requestResult ?? 'undetermined');
+  const content = CONTENT_BY_STATUS[displayedStatus];
+  useAnnouncement(displayedStatus === 'undetermined' ? null : content.title);
 
-  return (
-    <Card>
-      <RowContent {...contentProps} />
-      {actionLabel !== undefined && (
-        <Button
-          label={actionLabel}
-          variant="secondary"
-          isCompact
-          isLoading={isRequesting}
-          onPress={requestPermission}
-        />
-      )}
-    </Card>
-  );
+  return <PermissionCard {...content} isLoading={isRequesting} onAction={requestPermission} />;
 }

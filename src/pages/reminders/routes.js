@@ -1,1 +1,3 @@
-export const REMINDER_ROUTES = [];
+import { RemindersPage } from './RemindersPage';
+
+export const REMINDER_ROUTES = [{ name: 'Reminders', getComponent: () => RemindersPage }];

@@ -48,12 +48,11 @@ export function createBeaconClient({ baseUrl }) {
   }
 
   return {
-    registerDevice: anonId =>
-      sendRequest(anonId, {
-        method: 'POST',
-        url: '/devices',
-        data: { pushToken: null, reminderTimes: [] },
-      }),
+    registerDevice: (anonId, { pushToken, reminderTimes }) =>
+      sendRequest(anonId, { method: 'POST', url: '/devices', data: { pushToken, reminderTimes } }),
+
+    deleteDevice: anonId =>
+      sendRequest(anonId, { method: 'DELETE', url: `/devices/${encodeURIComponent(anonId)}` }),
 
     /** A null `cursor` requests the first page. */
     listSignals: (anonId, cursor) =>

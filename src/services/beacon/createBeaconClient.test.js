@@ -39,6 +39,7 @@ describe('requests', () => {
     ['flagSignal', '7', 'POST', '/signals/7/flag'],
     ['blockAuthor', '7', 'POST', '/signals/7/block'],
     ['deleteSignal', '7', 'DELETE', '/signals/7'],
+    ['deleteDevice', undefined, 'DELETE', '/devices/anon'],
   ])('%s(%p) sends %s %s with the bearer', async (methodName, argument, method, url) => {
     const { client, requests } = await startServer({ status: 204 });
 
@@ -47,10 +48,10 @@ describe('requests', () => {
     expect(requests).toMatchObject([{ method, url, headers: { authorization: 'Bearer anon' } }]);
   });
 
-  test('registerDevice sends no push token and no reminder times', async () => {
+  test('registerDevice sends pushToken and reminderTimes in the body', async () => {
     const { client, requests } = await startServer({ status: 204 });
 
-    await client.registerDevice('anon');
+    await client.registerDevice('anon', { pushToken: null, reminderTimes: [] });
 
     expect(requests).toMatchObject([
       { url: '/devices', body: '{"pushToken":null,"reminderTimes":[]}' },
@@ -150,6 +151,8 @@ describe('the reason is "unreachable"', () => {
   test('when baseUrl is null', async () => {
     const client = createBeaconClient({ baseUrl: null });
 
-    expect((await client.registerDevice('anon')).reason).toBe('unreachable');
+    expect(
+      (await client.registerDevice('anon', { pushToken: null, reminderTimes: [] })).reason,
+    ).toBe('unreachable');
   });
 });

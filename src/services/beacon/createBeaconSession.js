@@ -23,7 +23,8 @@ export function createBeaconSession({ getState, services, updateRecords }) {
   }
 
   async function registerDevice() {
-    const result = await sendRequest(anonId => services.beaconClient.registerDevice(anonId));
+    // Reminders are local notifications, so the server needs no push token and no reminder times.
+    const result = await sendRequest(anonId => services.pushGateway.register(anonId, null, []));
     if (result.ok) {
       await updateRecords(({ beaconDevice }) => ({
         beaconDevice: { ...beaconDevice, isRegistered: true },

@@ -1,18 +1,9 @@
-import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Card } from '../../../shared/components/Card';
-import { FadeIn } from '../../../shared/components/FadeIn';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
+import { Banner } from '../../../shared/components/Banner';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
-import { applyOpacity, colors, gradients, radii, spacing } from '../../../shared/theme';
 import { AnimatedEmblem } from './AnimatedEmblem';
 import { formatRequirement } from './badgeTexts';
 
@@ -36,7 +27,6 @@ function getBannerTexts([badge, ...otherBadges], formatters) {
 
 /** Presents the first of `badges` and counts the rest. Calls `onDismiss` after DURATION_MS. */
 export function BadgeBanner({ badges, onPress, onDismiss }) {
-  const insets = useSafeAreaInsets();
   const playHaptic = useHaptics();
   const [badge] = badges;
   const { heading, detail, label } = getBannerTexts(badges, useFormatters());
@@ -51,45 +41,17 @@ export function BadgeBanner({ badges, onPress, onDismiss }) {
   }, [onDismiss]);
 
   return (
-    <FadeIn offsetY={-24} style={[styles.banner, { top: insets.top + spacing.xs }]}>
-      <Card gap="none" gradient={gradients.mission} style={styles.card}>
-        <Touchable
-          aria-label={label}
-          accessibilityHint={badge.name}
-          onPress={onPress}
-          style={styles.button}
-        >
-          <AnimatedEmblem badge={badge} size={EMBLEM_SIZE} />
-          <Stack aria-hidden fill gap="none">
-            <Text variant="label" color="amber">
-              {heading}
-            </Text>
-            <Text variant="headline">{badge.name}</Text>
-            <Text variant="caption" color="textOnGradient">
-              {detail}
-            </Text>
-          </Stack>
-        </Touchable>
-        <IconButton icon={X} label="Hide badge banner" variant="plain" onPress={onDismiss} />
-      </Card>
-    </FadeIn>
+    <Banner
+      color="amber"
+      artwork={<AnimatedEmblem badge={badge} size={EMBLEM_SIZE} />}
+      heading={heading}
+      title={badge.name}
+      detail={detail}
+      aria-label={label}
+      accessibilityHint={badge.name}
+      onPress={onPress}
+      dismissLabel="Hide badge banner"
+      onDismiss={onDismiss}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    borderRadius: radii.card,
-    boxShadow: `0 6px 24px ${colors.scrim}`,
-  },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: spacing.sm,
-    borderWidth: 1,
-    borderColor: applyOpacity(colors.amber, 0.6),
-  },
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-});

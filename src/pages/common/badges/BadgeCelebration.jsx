@@ -6,8 +6,11 @@ import { useAppStore } from '../../../services/store/StoreContext';
 import { BadgeBanner } from './BadgeBanner';
 import { BadgeSheet } from './BadgeSheet';
 
-/** Celebrates unseen badges while its route is focused, so it never covers a page above the tabs. */
-export function BadgeCelebration() {
+/**
+ * Celebrates unseen badges, and renders `fallback` when there are none. It renders nothing unless its
+ * route is focused, so it never covers a page above the tabs.
+ */
+export function BadgeCelebration({ fallback }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const badges = useAppStore(selectUnseenBadges);
@@ -37,7 +40,7 @@ export function BadgeCelebration() {
     return <BadgeSheet badge={openBadge} onClose={() => setOpenBadge(null)} />;
   }
   if (badges.length === 0 || badges === dismissedBadges) {
-    return null;
+    return fallback;
   }
   return (
     <BadgeBanner

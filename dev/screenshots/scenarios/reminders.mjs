@@ -1,0 +1,51 @@
+function setPermission(app, status) {
+  return app.page.evaluate(
+    value => window.previewControls.setNotificationPermission(value),
+    status,
+  );
+}
+
+async function openReminders(app, permissionStatus) {
+  await app.pressButton('Settings');
+  await app.pressButton(/^Reminders/);
+  await setPermission(app, permissionStatus);
+}
+
+async function addSuggestedTime(app) {
+  await app.pressButton('Add a time');
+  await app.pressButton('Set time');
+}
+
+export const SCENARIOS = [
+  { name: 'reminders-granted', run: app => openReminders(app, 'granted') },
+  { name: 'reminders-undetermined', run: app => openReminders(app, 'undetermined') },
+  { name: 'reminders-denied', run: app => openReminders(app, 'denied') },
+  { name: 'reminders-banner', run: app => setPermission(app, 'denied') },
+  {
+    name: 'reminders-maximum',
+    async run(app) {
+      await openReminders(app, 'granted');
+      await addSuggestedTime(app);
+      await addSuggestedTime(app);
+      await addSuggestedTime(app);
+    },
+  },
+  {
+    name: 'reminders-empty',
+    async run(app) {
+      await openReminders(app, 'granted');
+      await app.getByRole('switch', 'Milestones').click();
+      await app.pressButton(/^Remove /);
+    },
+  },
+  {
+    name: 'reminders-scheduling-failed',
+    async run(app) {
+      await app.page.evaluate(() =>
+        window.previewControls.services.pushGateway.failCalls(['schedule']),
+      );
+      await openReminders(app, 'granted');
+      await app.waitForText('Couldn’t schedule notifications');
+    },
+  },
+].map(scenario => ({ ...scenario, fixture: 'vape-day-12' }));

@@ -1,0 +1,76 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+
+import { useAppStore } from '../../services/store/StoreContext';
+import { useToast } from '../../shared/components/Toast';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { useServices } from '../../shared/hooks/useServices';
+import { PermissionCard } from '../common/notifications/PermissionCard';
+import { useNotificationPermission } from '../common/notifications/useNotificationPermission';
+
+const CONTENT_BY_STATUS = {
+  undetermined: {
+    icon: Bell,
+    iconColor: 'violet',
+    title: 'Notifications aren’t on yet',
+    description: 'Allow them to get reminders while Landfall is closed.',
+    actionLabel: 'Turn on notifications',
+  },
+  denied: {
+    icon: BellOff,
+    iconColor: 'amber',
+    title: 'Notifications are off',
+    description: 'Check-ins appear inside Landfall until you allow notifications.',
+    actionLabel: 'Open phone settings',
+  },
+  unknown: {
+    icon: BellOff,
+    iconColor: 'amber',
+    title: 'Couldn’t turn on notifications',
+    description: 'Your phone didn’t respond. Your reminder times are saved.',
+    actionLabel: 'Try again',
+  },
+  schedulingFailed: {
+    icon: BellOff,
+    iconColor: 'amber',
+    title: 'Couldn’t schedule notifications',
+    description: 'Landfall keeps trying. Until it works, check-ins appear inside the app.',
+  },
+};
+
+function getDeliveryStatus({ status, requestResult, hasSchedulingFailed }) {
+  if (status === 'granted' && hasSchedulingFailed) {
+    return 'schedulingFailed';
+  }
+  return status === 'undetermined' && requestResult === 'failed' ? 'unknown' : status;
+}
+
+/** Explains why the system cannot deliver notifications. Renders nothing while it can. */
+export function DeliveryStatus() {
+  const { pushGateway } = useServices();
+  const showToast = useToast();
+  const { status, requestResult, isRequesting, requestPermission } = useNotificationPermission();
+  const hasSchedulingFailed = useAppStore(state => state.hasSchedulingFailed);
+  const content =
+    CONTENT_BY_STATUS[getDeliveryStatus({ status, requestResult, hasSchedulingFailed })];
+  useAnnouncement(content?.title);
+
+  async function openSettings() {
+    try {
+      await pushGateway.openSettings();
+    } catch {
+      showToast({ message: 'Couldn’t open settings. Find Landfall in your phone’s Settings app.' });
+    }
+  }
+
+  if (content === undefined) {
+    return null;
+  }
+  return (
+    <PermissionCard
+      {...content}
+      isLoading={isRequesting}
+      onAction={status === 'denied' ? openSettings : requestPermission}
+    />
+  );
+}

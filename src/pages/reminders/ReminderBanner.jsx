@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  selectIsReminderBannerEnabled,
+  selectReminderSettings,
+  selectRemindersSeenAt,
+} from '../../services/store/reminderSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Banner } from '../../shared/components/Banner';
+import { Button } from '../../shared/components/Button';
+import { IconTile } from '../../shared/components/IconTile';
+import { toLocalTime } from '../../shared/domain/calendar';
+import { findDueCheckIn } from '../../shared/domain/checkIns';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useClockValue } from '../../shared/hooks/useNow';
+import { spacing } from '../../shared/theme';
+
+function CheckInBanner({ checkIn: { at, title, body } }) {
+  const navigation = useNavigation();
+  const { formatTime } = useFormatters();
+  const dismissBanner = useAppStore(state => state.dismissReminderBanner);
+  const heading = `${formatTime(toLocalTime(at))} reminder`;
+  const label = `${heading}: ${title}`;
+  useAnnouncement(label);
+
+  function openPage(routeName, params) {
+    dismissBanner();
+    navigation.navigate(routeName, params);
+  }
+
+  return (
+    <Banner
+      color="primary"
+      artwork={
+        <View style={styles.icon}>
+          <IconTile icon={BellRing} />
+        </View>
+      }
+      heading={heading}
+      title={title}
+      detail={body}
+      aria-label={label}
+      accessibilityHint={body}
+      onPress={() => openPage('Tabs', { screen: 'Home' })}
+      dismissLabel="Dismiss reminder"
+      onDismiss={dismissBanner}
+      footer={
+        <Button
+          label="Notification settings"
+          variant="secondary"
+          isCompact
+          onPress={() => openPage('Reminders')}
+        />
+      }
+    />
+  );
+}
+
+/** Shows the most recent check-in that the system could not deliver, until it is dismissed. */
+export function ReminderBanner() {
+  const isEnabled = useAppStore(selectIsReminderBannerEnabled);
+  const { times } = useAppStore(selectReminderSettings);
+  const seenAt = useAppStore(selectRemindersSeenAt);
+  const checkIn = useClockValue(now => (isEnabled ? findDueCheckIn({ times, seenAt }, now) : null));
+
+  return checkIn && <CheckInBanner key={checkIn.id} checkIn={checkIn} />;
+}
+
+const styles = StyleSheet.create({
+  icon: { padding: spacing.sm },
+});

@@ -1,0 +1,50 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Radar from 'lucide-react-native/icons/radar';
+
+import { selectReminderSettings } from '../../services/store/reminderSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { ListGroup } from '../../shared/components/ListGroup';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Section } from '../../shared/components/Section';
+import { SwitchRow } from '../../shared/components/SwitchRow';
+import { WARNING_LEAD_MINUTES } from '../../shared/domain/notificationSchedule';
+import { CheckInTimes } from './CheckInTimes';
+import { DeliveryStatus } from './DeliveryStatus';
+import { NotificationPreview } from './NotificationPreview';
+
+export function RemindersPage() {
+  const { times, areMilestonesEnabled, areForecastWarningsEnabled } =
+    useAppStore(selectReminderSettings);
+  const updateSettings = useAppStore(state => state.updateReminderSettings);
+
+  return (
+    <Screen header={<ScreenHeader title="Reminders" />}>
+      <DeliveryStatus />
+      <NotificationPreview />
+      <Section title="Daily check-ins">
+        <CheckInTimes times={times} />
+      </Section>
+      <Section title="Along the way">
+        <ListGroup>
+          <SwitchRow
+            icon={Flag}
+            iconColor="amber"
+            title="Milestones"
+            description="As you reach them, but never at night."
+            value={areMilestonesEnabled}
+            onChange={isEnabled => updateSettings({ areMilestonesEnabled: isEnabled })}
+          />
+          <SwitchRow
+            icon={Radar}
+            iconColor="violet"
+            title="Forecast warnings"
+            description={`${WARNING_LEAD_MINUTES} minutes before a likely craving, once your log shows a pattern.`}
+            value={areForecastWarningsEnabled}
+            onChange={isEnabled => updateSettings({ areForecastWarningsEnabled: isEnabled })}
+          />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { applyOpacity, colors, gradients, radii, spacing } from '../theme';
+import { Card } from './Card';
+import { FadeIn } from './FadeIn';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A dismissible button that floats at the top of the screen. `color` is a key of `colors`. */
+export function Banner({
+  color,
+  artwork,
+  heading,
+  title,
+  detail,
+  footer,
+  dismissLabel,
+  onDismiss,
+  ...touchableProps
+}) {
+  const insets = useSafeAreaInsets();
+  const borderColor = applyOpacity(colors[color], 0.6);
+
+  return (
+    <FadeIn offsetY={-24} style={[styles.banner, { top: insets.top + spacing.xs }]}>
+      <Card gap="sm" gradient={gradients.mission} style={[styles.card, { borderColor }]}>
+        <Row gap="none">
+          <Touchable style={styles.button} {...touchableProps}>
+            {artwork}
+            <Stack aria-hidden fill gap="none">
+              <Text variant="label" color={color}>
+                {heading}
+              </Text>
+              <Text variant="headline">{title}</Text>
+              <Text variant="caption" color="textOnGradient">
+                {detail}
+              </Text>
+            </Stack>
+          </Touchable>
+          <IconButton icon={X} label={dismissLabel} variant="plain" onPress={onDismiss} />
+        </Row>
+        {footer}
+      </Card>
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    borderRadius: radii.card,
+    boxShadow: `0 6px 24px ${colors.scrim}`,
+  },
+  card: { padding: spacing.sm, borderWidth: 1 },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,79 @@
+import { FORECAST_WARNING_TEXTS, getMilestoneText } from '../content/reminderTexts';
+import {
+  addDays,
+  convertDateToEpochDay,
+  MS_PER_MINUTE,
+  toLocalDate,
+  toLocalTime,
+  toTimestamp,
+} from './calendar';
+import { listCheckIns } from './checkIns';
+import { forecastCravings } from './forecast';
+import { listMilestones } from './milestones';
+
+export const WARNING_LEAD_MINUTES = 15;
+
+const MAX_MILESTONE_COUNT = 10;
+const MIN_WARNING_START_HOUR = 7;
+const QUIET_HOURS = { startTime: '22:00', endTime: '08:00' };
+
+function compareByTimestamp(first, second) {
+  return first.at - second.at;
+}
+
+function deferPastQuietHours(timestamp) {
+  const date = toLocalDate(timestamp);
+  const time = toLocalTime(timestamp);
+  if (time >= QUIET_HOURS.startTime) {
+    return toTimestamp(addDays(date, 1), QUIET_HOURS.endTime);
+  }
+  return time < QUIET_HOURS.endTime ? toTimestamp(date, QUIET_HOURS.endTime) : timestamp;
+}
+
+/** Of several milestones that are deferred to one timestamp, only the last has a notification. */
+function listMilestoneNotifications(records, now) {
+  return listMilestones(records, now)
+    .map(milestone => ({
+      id: `milestone-${milestone.id}`,
+      at: deferPastQuietHours(milestone.at),
+      url: 'landfall://milestones',
+      ...getMilestoneText(milestone),
+    }))
+    .sort(compareByTimestamp)
+    .filter(({ at }, index, notifications) => at > now && at !== notifications[index + 1]?.at)
+    .slice(0, MAX_MILESTONE_COUNT);
+}
+
+function listForecastWarnings(records, date) {
+  const epochDay = convertDateToEpochDay(date);
+  const { periods } = forecastCravings(records, date);
+  return periods
+    .filter(({ startHour }) => startHour >= MIN_WARNING_START_HOUR)
+    .map(({ startHour }, periodIndex) => ({
+      id: `forecast-${date}-${startHour}`,
+      at: toTimestamp(date, `${startHour}:00`) - WARNING_LEAD_MINUTES * MS_PER_MINUTE,
+      url: 'landfall://plans',
+      ...FORECAST_WARNING_TEXTS[(epochDay + periodIndex) % FORECAST_WARNING_TEXTS.length],
+    }));
+}
+
+/**
+ * Returns the notifications after `now` as `{ id, at, url, title, body }`, soonest first. At most 44
+ * check-ins, 10 milestones and 6 forecast warnings stay under iOS's limit of 64 pending requests.
+ */
+export function listNotifications(records, now) {
+  if (records.profile === null) {
+    return [];
+  }
+  const { times, areMilestonesEnabled, areForecastWarningsEnabled } = records.reminderSettings;
+  const today = toLocalDate(now);
+  const forecastDates = areForecastWarningsEnabled ? [today, addDays(today, 1)] : [];
+
+  return [
+    ...listCheckIns(times, today),
+    ...(areMilestonesEnabled ? listMilestoneNotifications(records, now) : []),
+    ...forecastDates.flatMap(date => listForecastWarnings(records, date)),
+  ]
+    .filter(({ at }) => at > now)
+    .sort(compareByTimestamp);
+}
