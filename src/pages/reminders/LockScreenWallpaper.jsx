@@ -11,10 +11,10 @@ const PALETTE = { farRidge: '#45357F', nearRidge: '#231E55' };
 export function LockScreenWallpaper() {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 350 220" preserveAspectRatio="xMidYMax slice">
+      <Svg width="100%" height="100%" viewBox="0 0 350 220" preserveAspectRatio="xMaxYMin slice">
         <StarField width={350} height={130} opacity={0.7} />
         <Glow x={175} y={150} radiusX={260} radiusY={90} color={colors.rose} opacity={0.75} />
-        <G transform="translate(126 24) scale(0.55)">
+        <G transform="translate(132 18) scale(0.55)">
           <RingedPlanet shadowColor={gradients.mission[0]} />
         </G>
         <Path

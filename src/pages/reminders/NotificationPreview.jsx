@@ -85,7 +85,7 @@ export function NotificationPreview() {
 }
 
 const styles = StyleSheet.create({
-  lockScreen: { padding: spacing.md },
+  lockScreen: { minHeight: 224, justifyContent: 'space-between', padding: spacing.md },
   clock: { paddingTop: spacing.lg, paddingBottom: spacing.xxl },
   notification: {
     padding: spacing.md,

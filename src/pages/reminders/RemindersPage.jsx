@@ -31,7 +31,7 @@ export function RemindersPage() {
             icon={Flag}
             iconColor="amber"
             title="Milestones"
-            description="As you reach them, but never at night."
+            description="As you reach them. Any at night wait until morning."
             value={areMilestonesEnabled}
             onChange={isEnabled => updateSettings({ areMilestonesEnabled: isEnabled })}
           />

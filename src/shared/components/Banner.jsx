@@ -31,7 +31,7 @@ export function Banner({
         <Row gap="none">
           <Touchable style={styles.button} {...touchableProps}>
             {artwork}
-            <Stack aria-hidden fill gap="none">
+            <Stack aria-hidden fill gap="none" style={styles.texts}>
               <Text variant="label" color={color}>
                 {heading}
               </Text>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     boxShadow: `0 6px 24px ${colors.scrim}`,
   },
   card: { padding: spacing.sm, borderWidth: 1 },
+  texts: { paddingVertical: spacing.sm },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -6,7 +6,7 @@ export const CHECK_IN_TEXTS = [
   { title: 'A minute for you', body: 'Take a breath and see where you are.' },
   { title: 'Status check', body: 'Your bridge is ready when you are.' },
   { title: 'One day at a time', body: 'See what today has in store.' },
-  { title: 'A quick pause', body: 'Drop your shoulders. Breathe out slowly.' },
+  { title: 'A quick pause', body: 'Drop your shoulders and exhale.' },
   { title: 'Anything to note?', body: 'Small wins belong in your log too.' },
   { title: 'View from the bridge', body: 'Take a look at the route ahead.' },
   { title: 'Remember why', body: 'Think of one reason you started.' },
