@@ -83,7 +83,9 @@ export function SmallWidgetPreview({ entry }) {
     >
       <Stack gap="xs">
         <View>
-          <PreviewText variant="title">{entry.title}</PreviewText>
+          <PreviewText variant="title" style={styles.smallTitle}>
+            {entry.title}
+          </PreviewText>
           <SummaryText entry={entry} numberOfLines={2} />
         </View>
         <ProgressBar fraction={entry.progress} />
@@ -113,7 +115,8 @@ export function LockScreenPreview({ entry }) {
 
 const styles = StyleSheet.create({
   widget: { minHeight: SMALL_WIDGET_SIZE, justifyContent: 'space-between' },
-  smallWidget: { width: SMALL_WIDGET_SIZE, paddingHorizontal: spacing.md + 2 },
+  smallWidget: { width: SMALL_WIDGET_SIZE },
+  smallTitle: { fontSize: 26 },
   mediumTitle: { fontSize: 42, lineHeight: 52 },
   sosPill: {
     alignSelf: 'flex-start',
