@@ -1,6 +1,7 @@
 import { getCountry, getCurrencies, getLocales, uses24HourClock } from 'react-native-localize';
 
 import { readLocale } from '../../src/services/device/readLocale';
+import { buildPurchase } from '../../test/factories/premium';
 import { NOW } from '../../test/factories/time';
 import { createFakeLinking } from '../../test/fakes/createFakeLinking';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
@@ -9,6 +10,7 @@ import { writeStoredRecords } from '../../test/storedRecords';
 import { browserFileSystem } from './browserFileSystem';
 import { readClockOffset, saveClockOffset } from './clockOffset';
 import { createPreviewBeaconClient } from './createPreviewBeaconClient';
+import { createPreviewBilling } from './createPreviewBilling';
 import { FIXTURES } from './fixtureRegistry';
 import { takeFixtureName } from './takeFixtureName';
 
@@ -25,12 +27,18 @@ function createBrowserLinking() {
   return { ...createFakeLinking(), openURL: async url => window.open(url, '_blank', 'noopener') };
 }
 
-/** Returns stand-in services whose data and clock survive a reload. A fixture resets both. */
+/** Returns the app store purchases that agree with the fixture's `cachedEntitlement`. */
+function listFixturePurchases({ cachedEntitlement }) {
+  return cachedEntitlement ? [buildPurchase({ productId: cachedEntitlement.productId })] : [];
+}
+
+/** Returns stand-ins whose data, purchases and clock survive a reload. A fixture resets them. */
 export async function createPreviewServices() {
   const fixtureName = takeFixtureName();
   const services = createFakeServices({
     now: fixtureName === null ? Date.now() + readClockOffset() : NOW,
     beaconClient: createPreviewBeaconClient(),
+    billing: createPreviewBilling(),
     fileSystem: browserFileSystem,
     linking: createBrowserLinking(),
     locale: readLocale({
@@ -43,7 +51,9 @@ export async function createPreviewServices() {
     if (!(fixtureName in FIXTURES)) {
       throw new Error(`Unknown fixture "${fixtureName}"; use one of ${Object.keys(FIXTURES)}`);
     }
-    await writeStoredRecords(services.storage, FIXTURES[fixtureName]());
+    const records = FIXTURES[fixtureName]();
+    await writeStoredRecords(services.storage, records);
+    services.billing.setPurchases(listFixturePurchases(records));
     saveClockOffset(services.clock);
   }
   return services;

@@ -1,3 +1,29 @@
-export function startEntitlementSync() {
-  return () => {};
+import { selectProfile } from '../store/profileSlice';
+
+const selectIsSetUp = state => state.isHydrated && selectProfile(state) !== null;
+
+/**
+ * Refreshes the cached entitlement after launch or onboarding, on return to the foreground and on
+ * app store events. Returns a function that stops the refreshes.
+ */
+export function startEntitlementSync({ store, services }) {
+  const { refreshEntitlement } = store.getState();
+
+  const unsubscribeFromStore = store.subscribe((state, previousState) => {
+    if (selectIsSetUp(state) && !selectIsSetUp(previousState)) {
+      refreshEntitlement();
+    }
+  });
+  const appStateSubscription = services.appState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      refreshEntitlement();
+    }
+  });
+  const billingSubscription = services.billing.addChangeListener(refreshEntitlement);
+
+  return () => {
+    unsubscribeFromStore();
+    appStateSubscription.remove();
+    billingSubscription.remove();
+  };
 }
