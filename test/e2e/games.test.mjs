@@ -55,7 +55,10 @@ test('clears the first Mind Clear level by pressing its tiles', async () => {
 });
 
 test('fits the largest board on a 320-point screen with tiles of 44 points or more', async () => {
-  const app = await preview.openApp({ fixture: 'day-0', viewport: { width: 320, height: 568 } });
+  const app = await preview.openApp({
+    fixture: 'premium-day-0',
+    viewport: { width: 320, height: 568 },
+  });
   await openGame(app, 'Mind Clear');
   await app.pressRadio('46–60');
 

@@ -4,7 +4,7 @@ import { listProtocols } from '../../src/shared/content/protocols';
 import { TRACING_COURSES } from '../../src/shared/content/tracingCourses';
 import { BUILT_IN_TRIGGERS } from '../../src/shared/content/triggers';
 import { createRange } from '../../src/shared/domain/arrays';
-import { LEVEL_COUNT } from '../../src/shared/domain/games/mindClearLevels';
+import { FREE_LEVEL_COUNT, LEVEL_COUNT } from '../../src/shared/domain/games/mindClearLevels';
 import { isTaperAvailable } from '../../src/shared/domain/quitMethods';
 import { reconcileState } from '../../src/shared/domain/reconcileState';
 import { DEFAULT_RECORDS } from '../../src/shared/domain/records/recordTypes';
@@ -17,7 +17,6 @@ import { buildSavingsGoal } from './savingsGoals';
 import { buildTaperRecords } from './taper';
 import { getTimestampDaysAgo, NOW } from './time';
 
-const FREE_LEVEL_COUNT = 15;
 const DAYS_OFF = 1000;
 const TAPER_DAY_COUNT = 20;
 

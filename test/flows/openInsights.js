@@ -2,9 +2,9 @@ import { buildInsightRecords } from '../factories/insights';
 import { renderApp } from '../renderApp';
 import { pressTab } from '../userActions';
 
-/** Launches the app with `buildInsightRecords(records)` and opens the Insights tab. */
-export async function openInsights(records) {
-  const app = await renderApp({ records: buildInsightRecords(records) });
+/** Opens the Insights tab with `buildInsightRecords(records)`. `options` go to renderApp. */
+export async function openInsights(records, options) {
+  const app = await renderApp({ records: buildInsightRecords(records), ...options });
   await pressTab('Insights');
   return app;
 }

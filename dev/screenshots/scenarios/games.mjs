@@ -35,7 +35,11 @@ export const SCENARIOS = [
   { name: 'games-hub', fixture: 'games-played', run: app => app.pressButton('Games') },
   { name: 'games-hub-first-use', fixture: 'day-0', run: app => app.pressButton('Games') },
   { name: 'games-tracing-courses', fixture: 'games-played', run: app => openGame(app, 'Tracing') },
-  { name: 'games-tracing-start', fixture: 'day-0', run: app => openCourse(app, 'Wormhole') },
+  {
+    name: 'games-tracing-start',
+    fixture: 'premium-day-0',
+    run: app => openCourse(app, 'Wormhole'),
+  },
   {
     name: 'games-tracing-running',
     fixture: 'day-0',
@@ -57,7 +61,11 @@ export const SCENARIOS = [
     run: app => openGame(app, 'Mind Clear'),
   },
   { name: 'games-mind-clear-tutorial', fixture: 'day-0', run: app => openLevel(app, '1–15', 1) },
-  { name: 'games-mind-clear-largest', fixture: 'day-0', run: app => openLevel(app, '46–60', 60) },
+  {
+    name: 'games-mind-clear-largest',
+    fixture: 'premium-day-0',
+    run: app => openLevel(app, '46–60', 60),
+  },
   {
     name: 'games-mind-clear-paused',
     fixture: 'day-0',

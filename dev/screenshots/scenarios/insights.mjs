@@ -27,7 +27,11 @@ export const SCENARIOS = [
   { name: 'insights-triggers', fixture, run: openInsights, scrollToText: /^Arrows compare/ },
   { name: 'insights-protocols', fixture, run: openInsights, scrollToText: 'Not tried yet' },
   { name: 'insights-4-weeks', fixture, run: app => openRange(app, '4 weeks') },
-  { name: 'insights-all-time', fixture: 'five-years', run: app => openRange(app, 'All time') },
+  {
+    name: 'insights-all-time',
+    fixture: 'premium-five-years',
+    run: app => openRange(app, 'All time'),
+  },
   { name: 'insights-forecast-card', fixture, scrollToText: FORECAST_TITLE },
   { name: 'insights-forecast-sheet', fixture, run: app => app.pressButton(FORECAST_TITLE) },
   {

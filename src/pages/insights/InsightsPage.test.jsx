@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDailyCravings, buildPastCraving } from '../../../test/factories/insights';
+import { createSubscribedBilling } from '../../../test/factories/premium';
 import {
   buildCraving,
   buildProfile,
@@ -13,6 +14,9 @@ import { pressButton, pressRadio } from '../../../test/userActions';
 import { createRange } from '../../shared/domain/arrays';
 
 const getHeading = name => screen.getByRole('heading', { name });
+
+const openPremiumInsights = records =>
+  openInsights(records, { billing: createSubscribedBilling() });
 
 describe('without a craving', () => {
   test('the next step opens the craving form', async () => {
@@ -42,7 +46,7 @@ describe('with 1 entry', () => {
   });
 
   test('the long range claims no pattern', async () => {
-    await openInsights(records);
+    await openPremiumInsights(records);
 
     await pressRadio('All time');
 
@@ -100,7 +104,7 @@ test('with 10,000 entries the long range counts all of them', async () => {
   const logEntries = createRange(10_000).map(index =>
     buildCraving({ at: getTimestampDaysAgo(index / 5) }),
   );
-  await openInsights({ logEntries });
+  await openPremiumInsights({ logEntries });
 
   await pressRadio('All time');
 
@@ -113,7 +117,7 @@ test.each([
 ])(
   'the weekday map states its finding for cravings on %s',
   async (description, dayOffsets, expectedTitle) => {
-    await openInsights({
+    await openPremiumInsights({
       logEntries: dayOffsets.map(daysAgo => buildPastCraving(daysAgo, '09:00')),
     });
 

@@ -1,1 +1,6 @@
-export const LEGAL_ROUTES = [];
+import { PrivacyPage, TermsPage } from './LegalPages';
+
+export const LEGAL_ROUTES = [
+  { name: 'Terms', getComponent: () => TermsPage },
+  { name: 'Privacy', getComponent: () => PrivacyPage },
+];

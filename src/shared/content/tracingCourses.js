@@ -71,6 +71,10 @@ export const TRACING_COURSES = [
   },
 ];
 
+export const BASIC_COURSES = TRACING_COURSES.filter(course => !course.isAdvanced);
+/** These need Premium. */
+export const ADVANCED_COURSES = TRACING_COURSES.filter(course => course.isAdvanced);
+
 export function findCourse(level) {
   return TRACING_COURSES.find(course => course.level === level);
 }

@@ -1,24 +1,24 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/theme';
 import { formatStarCount, StarRating } from '../StarRating';
-import { useOpenLevel } from './useOpenLevel';
 
 const SIZE = 54;
+const LOCK_MARK_SIZE = 22;
 
 /** A level on the map, centered on `position`. `best` is undefined until the level is cleared. */
-export function LevelButton({ level, best, isSuggested, position, color }) {
-  const openLevel = useOpenLevel();
+export function LevelButton({ level, best, isSuggested, isLocked, position, color, onPress }) {
   const status = best
     ? `${formatStarCount(best.starCount)}, best ${best.score} moves`
     : 'not cleared';
 
   return (
     <Touchable
-      aria-label={`Level ${level}, ${status}`}
-      onPress={() => openLevel(level)}
+      aria-label={`Level ${level}, ${status}${isLocked ? ', needs Premium' : ''}`}
+      onPress={onPress}
       style={[styles.button, { left: position.x - SIZE / 2, top: position.y - SIZE / 2 }]}
     >
       <View
@@ -31,6 +31,11 @@ export function LevelButton({ level, best, isSuggested, position, color }) {
         <Text variant="headline" color={isSuggested ? 'background' : 'text'}>
           {level}
         </Text>
+        {isLocked && (
+          <View style={styles.lockMark}>
+            <Lock size={12} strokeWidth={2.5} color={colors.amber} />
+          </View>
+        )}
       </View>
       {best && <StarRating starCount={best.starCount} size={13} />}
     </Touchable>
@@ -48,5 +53,16 @@ const styles = StyleSheet.create({
     borderRadius: SIZE / 2,
     borderColor: colors.track,
     backgroundColor: colors.surface,
+  },
+  lockMark: {
+    position: 'absolute',
+    right: -spacing.sm,
+    bottom: -spacing.xs,
+    width: LOCK_MARK_SIZE,
+    height: LOCK_MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: LOCK_MARK_SIZE / 2,
+    backgroundColor: colors.track,
   },
 });

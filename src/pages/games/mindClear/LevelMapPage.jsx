@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 
 import { Button } from '../../../shared/components/Button';
@@ -19,11 +20,11 @@ const SECTOR_OPTIONS = SECTORS.map(({ firstLevel, lastLevel }) => ({
   label: `${firstLevel}–${lastLevel}`,
 }));
 
-export function LevelMapPage() {
+export function LevelMapPage({ navigation }) {
   const { bestByLevel } = useGameSummary('mindclear');
-  const openLevel = useOpenLevel();
+  const { openLevel, isLevelLocked, unlockedLevelCount } = useOpenLevel();
   const [selectedFirstLevel, setSelectedFirstLevel] = useState(null);
-  const suggestedLevel = getSuggestedLevel(bestByLevel);
+  const suggestedLevel = getSuggestedLevel(bestByLevel, unlockedLevelCount);
   const { name, firstLevel, lastLevel, color } = findSector(selectedFirstLevel ?? suggestedLevel);
   const levels = createRange(lastLevel - firstLevel + 1).map(index => firstLevel + index);
   const starCount = sumBy(levels, level => bestByLevel[level]?.starCount ?? 0);
@@ -33,7 +34,18 @@ export function LevelMapPage() {
       glow="blue"
       header={<ScreenHeader title="Mind Clear" />}
       footer={
-        <Button label={`Play level ${suggestedLevel}`} onPress={() => openLevel(suggestedLevel)} />
+        isLevelLocked(firstLevel) ? (
+          <Button
+            icon={Lock}
+            label="Unlock with Premium"
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        ) : (
+          <Button
+            label={`Play level ${suggestedLevel}`}
+            onPress={() => openLevel(suggestedLevel)}
+          />
+        )
       }
     >
       <SegmentedControl

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildGameScore } from '../../../../test/factories/gameScores';
+import { createSubscribedBilling } from '../../../../test/factories/premium';
 import { openGames } from '../../../../test/flows/openGames';
 import { advanceTimers } from '../../../../test/renderApp';
 import { pressButton, pressRadio } from '../../../../test/userActions';
@@ -154,7 +155,7 @@ describe('result', () => {
 });
 
 test('opens the last level from the map', async () => {
-  await openGames();
+  await openGames({ billing: createSubscribedBilling() });
   await pressButton(/^Mind Clear, /);
   await pressRadio('46–60');
 

@@ -5,13 +5,14 @@ import { Stat } from '../../../shared/components/StatGroup';
 import { findSector } from '../../../shared/content/mindClear';
 import { LEVEL_COUNT } from '../../../shared/domain/games/mindClearLevels';
 import { colors } from '../../../shared/theme';
+import { NextButton } from '../NextButton';
 import { ResultScreen } from '../ResultScreen';
 import { BoardDrawing } from './BoardDrawing';
 import { useOpenLevel } from './useOpenLevel';
 
 export function PuzzleResultScreen({ level, result, saveState, onRestart }) {
   const navigation = useNavigation();
-  const openLevel = useOpenLevel();
+  const { openLevel, isLevelLocked } = useOpenLevel();
   const { board, score, moveTarget } = result;
 
   return (
@@ -29,7 +30,11 @@ export function PuzzleResultScreen({ level, result, saveState, onRestart }) {
       actions={
         <>
           {level < LEVEL_COUNT ? (
-            <Button label="Next level" onPress={() => openLevel(level + 1)} />
+            <NextButton
+              label="Next level"
+              isLocked={isLevelLocked(level + 1)}
+              onPress={() => openLevel(level + 1)}
+            />
           ) : (
             <Button label="Back to the map" onPress={navigation.goBack} />
           )}

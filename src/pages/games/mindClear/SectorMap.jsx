@@ -7,6 +7,7 @@ import { Drawing } from '../Drawing';
 import { StarBackdrop } from '../StarBackdrop';
 import { LevelButton } from './LevelButton';
 import { Planet } from './Planet';
+import { useOpenLevel } from './useOpenLevel';
 
 const COLUMN_FRACTIONS = [0.2, 0.5, 0.8];
 const COLUMN_COUNT = COLUMN_FRACTIONS.length;
@@ -38,12 +39,14 @@ function buildLinksPath(links) {
 
 /** A winding conduit through `levels`, powered after each cleared level. */
 export function SectorMap({ levels, bestByLevel, suggestedLevel, color }) {
+  const { openLevel, isLevelLocked } = useOpenLevel();
   const mapWidth = useWindowDimensions().width - 2 * sizes.screenMargin;
   const mapHeight = Math.ceil(levels.length / COLUMN_COUNT) * ROW_HEIGHT;
   const nodes = levels.map((level, index) => ({
     level,
     best: bestByLevel[level],
     isSuggested: level === suggestedLevel,
+    isLocked: isLevelLocked(level),
     position: getLevelPosition(index, mapWidth),
   }));
   const links = nodes.slice(0, -1).map((node, index) => ({
@@ -83,7 +86,12 @@ export function SectorMap({ levels, bestByLevel, suggestedLevel, color }) {
           ))}
       </Drawing>
       {nodes.map(node => (
-        <LevelButton key={node.level} color={color} {...node} />
+        <LevelButton
+          key={node.level}
+          color={color}
+          onPress={() => openLevel(node.level)}
+          {...node}
+        />
       ))}
     </View>
   );

@@ -1,7 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** Returns `openLevel(level)`, the only way into a Mind Clear level. */
+import { useIsPremium } from '../../../services/store/premiumHooks';
+import { FREE_LEVEL_COUNT, LEVEL_COUNT } from '../../../shared/domain/games/mindClearLevels';
+
+/** `openLevel(level)` is the only way into a Mind Clear level. A locked one opens the paywall. */
 export function useOpenLevel() {
   const navigation = useNavigation();
-  return level => navigation.navigate('MindClear', { level });
+  const unlockedLevelCount = useIsPremium() ? LEVEL_COUNT : FREE_LEVEL_COUNT;
+  const isLevelLocked = level => level > unlockedLevelCount;
+
+  function openLevel(level) {
+    if (isLevelLocked(level)) {
+      navigation.navigate('Paywall');
+    } else {
+      navigation.navigate('MindClear', { level });
+    }
+  }
+
+  return { openLevel, isLevelLocked, unlockedLevelCount };
 }

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../shared/components/Card';
@@ -8,7 +9,7 @@ import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Section } from '../../../shared/components/Section';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { TRACING_COURSES } from '../../../shared/content/tracingCourses';
+import { ADVANCED_COURSES, BASIC_COURSES } from '../../../shared/content/tracingCourses';
 import { MS_PER_SECOND } from '../../../shared/domain/calendar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, radii, sizes, spacing } from '../../../shared/theme';
@@ -17,21 +18,20 @@ import { useGameSummary } from '../useGameSummary';
 import { CourseDrawing } from './CourseDrawing';
 import { useOpenCourse } from './useOpenCourse';
 
-const BASIC_COURSES = TRACING_COURSES.filter(course => !course.isAdvanced);
-const ADVANCED_COURSES = TRACING_COURSES.filter(course => course.isAdvanced);
-
 function CourseCard({ course }) {
   const best = useGameSummary('tracing').bestByLevel[course.level];
-  const openCourse = useOpenCourse();
+  const { openCourse, isCourseLocked } = useOpenCourse();
   const { formatCount, formatNumber } = useFormatters();
+  const isLocked = isCourseLocked(course);
   const starCount = best?.starCount ?? 0;
   const status = best
     ? `Best ${formatNumber(best.score)}`
     : formatCount(course.durationMs / MS_PER_SECOND, 'second');
+  const label = `${course.name}, ${course.description}, ${status}, ${formatStarCount(starCount)}`;
 
   return (
     <Card
-      aria-label={`${course.name}, ${course.description}, ${status}, ${formatStarCount(starCount)}`}
+      aria-label={isLocked ? `${label}, needs Premium` : label}
       onPress={() => openCourse(course)}
       style={styles.card}
     >
@@ -39,6 +39,11 @@ function CourseCard({ course }) {
         <CourseDrawing course={course} isPreview />
       </View>
       <Stack fill gap="xs">
+        {isLocked && (
+          <Text variant="label" color="amber">
+            Premium
+          </Text>
+        )}
         <Text variant="headline">{course.name}</Text>
         <Text variant="caption" color="textSecondary">
           {course.description}
@@ -50,7 +55,11 @@ function CourseCard({ course }) {
           </Text>
         </Row>
       </Stack>
-      <ChevronRight size={sizes.smallIcon} color={colors.textSecondary} />
+      {isLocked ? (
+        <Lock size={sizes.smallIcon} color={colors.amber} />
+      ) : (
+        <ChevronRight size={sizes.smallIcon} color={colors.textSecondary} />
+      )}
     </Card>
   );
 }
@@ -75,6 +84,11 @@ export function CourseListPage() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+  },
   preview: { width: '26%', height: 96, borderRadius: radii.sm, backgroundColor: colors.background },
 });

@@ -2,6 +2,7 @@ import { Button } from '../../../shared/components/Button';
 import { Stat } from '../../../shared/components/StatGroup';
 import { findCourse } from '../../../shared/content/tracingCourses';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { NextButton } from '../NextButton';
 import { ResultScreen } from '../ResultScreen';
 import { CourseDrawing } from './CourseDrawing';
 import { useOpenCourse } from './useOpenCourse';
@@ -15,7 +16,7 @@ function getAdvice({ starCount, nextStarPercentage }) {
 
 export function RunResultScreen({ level, result, saveState, onRestart }) {
   const { formatNumber } = useFormatters();
-  const openCourse = useOpenCourse();
+  const { openCourse, isCourseLocked } = useOpenCourse();
   const course = findCourse(level);
   const nextCourse = findCourse(level + 1);
 
@@ -31,7 +32,12 @@ export function RunResultScreen({ level, result, saveState, onRestart }) {
         <>
           <Button label="Play again" onPress={onRestart} />
           {nextCourse && (
-            <Button label="Next course" variant="text" onPress={() => openCourse(nextCourse)} />
+            <NextButton
+              label="Next course"
+              variant="text"
+              isLocked={isCourseLocked(nextCourse)}
+              onPress={() => openCourse(nextCourse)}
+            />
           )}
         </>
       }

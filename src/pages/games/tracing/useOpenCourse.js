@@ -1,7 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** Returns `openCourse(course)`, the only way into a Tracing course. */
+import { useIsPremium } from '../../../services/store/premiumHooks';
+
+/** `openCourse(course)` is the only way into a Tracing course. A locked one opens the paywall. */
 export function useOpenCourse() {
   const navigation = useNavigation();
-  return course => navigation.navigate('Tracing', { level: course.level });
+  const isPremium = useIsPremium();
+  const isCourseLocked = course => course.isAdvanced && !isPremium;
+
+  function openCourse(course) {
+    if (isCourseLocked(course)) {
+      navigation.navigate('Paywall');
+    } else {
+      navigation.navigate('Tracing', { level: course.level });
+    }
+  }
+
+  return { openCourse, isCourseLocked };
 }

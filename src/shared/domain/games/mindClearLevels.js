@@ -36,6 +36,8 @@ const MOVES_PER_SPARE_MOVE = 8;
 
 export const TUTORIAL_LEVEL = 1;
 export const LEVEL_COUNT = TIERS.at(-1).lastLevel;
+/** The levels above this number need Premium. */
+export const FREE_LEVEL_COUNT = 15;
 
 /** Returns the starting board of `level`. The number of scrambled tiles rises with `level`. */
 export function createLevelBoard(level) {
@@ -56,8 +58,10 @@ export function getMoveTarget(startingBoard) {
   return moveCount + Math.floor(moveCount / MOVES_PER_SPARE_MOVE);
 }
 
-/** Returns the first level with the fewest stars, which is the first uncleared one if any exists. */
-export function getSuggestedLevel(bestByLevel) {
-  const starCounts = createRange(LEVEL_COUNT).map(index => bestByLevel[index + 1]?.starCount ?? 0);
+/** Returns the first unlocked level with the fewest stars. An uncleared level has none. */
+export function getSuggestedLevel(bestByLevel, unlockedLevelCount) {
+  const starCounts = createRange(unlockedLevelCount).map(
+    index => bestByLevel[index + 1]?.starCount ?? 0,
+  );
   return starCounts.indexOf(Math.min(...starCounts)) + 1;
 }

@@ -73,11 +73,15 @@ test.each([
 });
 
 test('suggests the first uncleared level', () => {
-  expect(getSuggestedLevel({ 1: { starCount: 1 }, 3: { starCount: 3 } })).toBe(2);
+  expect(getSuggestedLevel({ 1: { starCount: 1 }, 3: { starCount: 3 } }, 60)).toBe(2);
 });
 
 test('suggests the level with the fewest stars once all are cleared', () => {
   const bestByLevel = Object.fromEntries(LEVELS.map(level => [level, { starCount: 3 }]));
 
-  expect(getSuggestedLevel({ ...bestByLevel, 41: { starCount: 2 } })).toBe(41);
+  expect(getSuggestedLevel({ ...bestByLevel, 41: { starCount: 2 } }, 60)).toBe(41);
+});
+
+test('suggests no locked level', () => {
+  expect(getSuggestedLevel({ 1: { starCount: 3 }, 2: { starCount: 2 } }, 2)).toBe(2);
 });

@@ -1,0 +1,7 @@
+import { useIsPremium } from '../../services/store/premiumHooks';
+import { OfferScreen } from './OfferScreen';
+import { SubscriptionScreen } from './SubscriptionScreen';
+
+export function PaywallPage() {
+  return useIsPremium() ? <SubscriptionScreen /> : <OfferScreen />;
+}

@@ -1,0 +1,189 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import {
+  buildCachedEntitlement,
+  buildPurchase,
+  createSubscribedBilling,
+} from '../../../test/factories/premium';
+import { buildProfile } from '../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { createFakeBilling } from '../../../test/fakes/createFakeBilling';
+import { openPaywall } from '../../../test/flows/openPaywall';
+import { pressButton, pressLink, pressRadio } from '../../../test/userActions';
+
+const queryActiveHeading = () => screen.queryByRole('heading', { name: 'Premium is active' });
+const createUnsettledPromise = () => new Promise(() => {});
+
+let billing;
+
+beforeEach(() => {
+  billing = createFakeBilling();
+});
+
+describe('plans', () => {
+  test.each(['Yearly, $24.99 a year, Save 47%', 'Monthly, $3.99 a month'])(
+    'offers “%s”',
+    async name => {
+      await openPaywall();
+
+      expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
+    },
+  );
+
+  test('states the renewal terms of the selected plan', async () => {
+    await openPaywall();
+
+    await pressRadio(/^Monthly/);
+
+    expect(screen.getByText(/^Renews automatically at \$3\.99 a month until/)).toBeOnTheScreen();
+  });
+
+  test('shows that the prices are loading', async () => {
+    billing.getProducts = createUnsettledPromise;
+
+    await openPaywall({ billing });
+
+    expect(screen.getByRole('button', { name: 'Loading plans' })).toBeBusy();
+  });
+
+  test('says when the plans are unavailable', async () => {
+    billing.setOnline(false);
+
+    await openPaywall({ billing });
+
+    expect(screen.getByText(/^Plans aren’t available/)).toBeOnTheScreen();
+  });
+
+  test('reloads the plans', async () => {
+    billing.setOnline(false);
+    await openPaywall({ billing });
+    billing.setOnline(true);
+
+    await pressButton('Reload plans');
+
+    expect(screen.getByRole('radio', { name: /^Yearly/ })).toBeChecked();
+  });
+});
+
+describe('purchase', () => {
+  test('activates the selected plan', async () => {
+    await openPaywall();
+    await pressRadio(/^Monthly/);
+
+    await pressButton('Subscribe monthly');
+
+    expect(screen.getByText(/cancel your monthly plan/)).toBeOnTheScreen();
+  });
+
+  test('starts once on a double tap', async () => {
+    jest.spyOn(billing, 'purchase').mockImplementation(createUnsettledPromise);
+    await openPaywall({ billing });
+    const button = screen.getByRole('button', { name: 'Subscribe yearly' });
+
+    await userEvent.press(button);
+    await userEvent.press(button);
+
+    expect(billing.purchase).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['pending', /^Your purchase is pending/],
+    ['cancelled', 'Canceled. Nothing has changed.'],
+  ])('explains the result %s', async (result, expectedMessage) => {
+    billing.setPurchaseResult(result);
+    await openPaywall({ billing });
+
+    await pressButton('Subscribe yearly');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('explains a failure', async () => {
+    billing.failPrompts('unverified');
+    await openPaywall({ billing });
+
+    await pressButton('Subscribe yearly');
+
+    expect(screen.getByText(/^The purchase didn’t finish/)).toBeOnTheScreen();
+  });
+
+  test('explains a failed save', async () => {
+    const { services } = await openPaywall();
+    services.storage.failWrites();
+
+    await pressButton('Subscribe yearly');
+
+    expect(screen.getByText(/^You’re subscribed, but this phone/)).toBeOnTheScreen();
+  });
+});
+
+describe('with a purchase pending since an earlier launch', () => {
+  beforeEach(async () => {
+    billing.setPurchases([buildPurchase({ state: 'pending' })]);
+    await openPaywall({ billing });
+  });
+
+  test('says that it is pending', () => {
+    expect(screen.getByText(/^Your purchase is pending/)).toBeOnTheScreen();
+  });
+
+  test('activates Premium when the app store approves it', async () => {
+    billing.setPurchases([buildPurchase()]);
+
+    await act(async () => billing.emitPurchasesChanged());
+
+    expect(queryActiveHeading()).toBeOnTheScreen();
+  });
+});
+
+describe('restore', () => {
+  beforeEach(() => openPaywall({ billing }));
+
+  test('activates an existing subscription', async () => {
+    billing.setPurchases([buildPurchase()]);
+
+    await pressButton('Restore purchases');
+
+    expect(queryActiveHeading()).toBeOnTheScreen();
+  });
+
+  test('says when there is no subscription', async () => {
+    await pressButton('Restore purchases');
+
+    expect(screen.getByText(/no active subscription to restore/)).toBeOnTheScreen();
+  });
+
+  test('says when the app store is unreachable', async () => {
+    billing.setOnline(false);
+
+    await pressButton('Restore purchases');
+
+    expect(screen.getByText(/^Couldn’t reach the store/)).toBeOnTheScreen();
+  });
+});
+
+test('tells a subscriber why Premium locked while offline', async () => {
+  const cachedEntitlement = buildCachedEntitlement({ premiumCheckedAt: getTimestampDaysAgo(15) });
+  billing.setOnline(false);
+
+  await openPaywall({ billing, records: { profile: buildProfile(), cachedEntitlement } });
+
+  expect(screen.getByText(/^Premium is locked until the store confirms/)).toBeOnTheScreen();
+});
+
+test('offers no plan to a subscriber', async () => {
+  await openPaywall({ billing: createSubscribedBilling() });
+
+  expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
+});
+
+test.each([
+  ['ios', 'https://apps.apple.com/account/subscriptions'],
+  ['android', 'https://play.google.com/store/account/subscriptions'],
+])('opens the subscription settings on %s', async (platform, expectedUrl) => {
+  const { services } = await openPaywall({ billing: createFakeBilling({ platform }) });
+
+  await pressLink('Manage subscription');
+
+  expect(services.linking.openedUrls).toEqual([expectedUrl]);
+});

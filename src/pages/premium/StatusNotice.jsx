@@ -1,0 +1,50 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+
+import { Notice } from '../../shared/components/Notice';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+
+const NOTICES_BY_STATUS = {
+  pending: {
+    icon: Hourglass,
+    color: 'blue',
+    message: 'Your purchase is pending. Premium unlocks once the store approves it.',
+  },
+  cancelled: { message: 'Canceled. Nothing has changed.' },
+  failed: {
+    icon: CircleAlert,
+    color: 'amber',
+    message: 'The purchase didn’t finish. Try again, or choose Restore if you were charged.',
+  },
+  saveFailed: {
+    icon: CircleAlert,
+    color: 'amber',
+    message:
+      'You’re subscribed, but this phone couldn’t save it. Free up space, then choose Restore.',
+  },
+  inactive: { message: 'This store account has no active subscription to restore.' },
+  unknown: {
+    icon: CloudOff,
+    color: 'amber',
+    message: 'Couldn’t reach the store. Check your connection and try again.',
+  },
+  cacheExpired: {
+    icon: CloudOff,
+    color: 'blue',
+    message:
+      'Premium is locked until the store confirms your subscription. Go online, then choose Restore.',
+  },
+  unavailable: {
+    icon: CloudOff,
+    color: 'amber',
+    message: 'Plans aren’t available right now. Check your connection and try again.',
+  },
+};
+
+/** Shows and announces the message for `status`, if it has one. */
+export function StatusNotice({ status }) {
+  const notice = NOTICES_BY_STATUS[status];
+  useAnnouncement(notice?.message);
+  return notice ? <Notice {...notice} /> : null;
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { selectCachedEntitlement } from '../../services/store/premiumSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { PLANS_BY_PRODUCT_ID } from '../../shared/content/premium';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { useServices } from '../../shared/hooks/useServices';
+import { BenefitList } from './BenefitList';
+import { PaywallLinks } from './PaywallLinks';
+import { PremiumScreen } from './PremiumScreen';
+
+const TITLE = 'Premium is active';
+const CONTENT_HEIGHT = 500;
+
+export function SubscriptionScreen() {
+  const navigation = useNavigation();
+  const { storeName } = useServices().billing;
+  const { productId } = useAppStore(selectCachedEntitlement);
+  const planName = PLANS_BY_PRODUCT_ID[productId].name.toLowerCase();
+  useAnnouncement(TITLE);
+
+  return (
+    <PremiumScreen
+      title={TITLE}
+      description={`Thank you. You can manage or cancel your ${planName} plan in your ${storeName} account.`}
+      contentHeight={CONTENT_HEIGHT}
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
+      <BenefitList />
+      <PaywallLinks />
+    </PremiumScreen>
+  );
+}
