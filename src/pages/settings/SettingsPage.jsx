@@ -13,6 +13,7 @@ import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
 import { SwitchRow } from '../../shared/components/SwitchRow';
+import { DataSection } from './data/DataSection';
 
 export function SettingsPage({ navigation }) {
   const settings = useAppStore(selectSettings);
@@ -56,6 +57,7 @@ export function SettingsPage({ navigation }) {
           />
         </ListGroup>
       </Section>
+      <DataSection />
     </Screen>
   );
 }
