@@ -27,4 +27,7 @@ export const browserFileSystem = {
     URL.revokeObjectURL(href);
     return { status: 'saved' };
   },
+
+  // A download leaves no temporary file.
+  async clearCache() {},
 };

@@ -1,4 +1,4 @@
-import { buildBackupText } from '../../test/factories/backups';
+import { exportBackup } from '../../src/services/backup/backupFiles';
 import { readStoredRecords } from '../../test/storedRecords';
 import { saveClockOffset } from './clockOffset';
 import { scaleFonts } from './scaleFonts';
@@ -24,12 +24,7 @@ export function createPreviewControls(services) {
       location.reload();
     },
     async downloadBackup() {
-      const records = await readStoredRecords(services.storage);
-      await services.fileSystem.saveTextFile({
-        fileName: 'landfall-backup.json',
-        mimeType: 'application/json',
-        text: buildBackupText(records, { exportedAt: services.clock.getTimestamp() }),
-      });
+      await exportBackup(services, await readStoredRecords(services.storage));
     },
     setNotificationPermission(status) {
       runInBackground(() => services.pushGateway.setPermissionStatus(status));

@@ -1,3 +1,4 @@
+import { startUnregistrationRetry } from './beacon/startUnregistrationRetry';
 import { startEntitlementSync } from './billing/startEntitlementSync';
 import { startReminderSync } from './reminders/startReminderSync';
 import { startReconcileTimer } from './store/startReconcileTimer';
@@ -9,6 +10,7 @@ const SUBSCRIPTION_STARTERS = [
   startWidgetSync,
   startReminderSync,
   startEntitlementSync,
+  startUnregistrationRetry,
 ];
 
 /** Starts the work that runs for as long as the app does. Returns a function that stops it. */

@@ -6,6 +6,13 @@ function toPath(pathOrUri) {
   return pathOrUri.startsWith('file://') ? decodeURI(pathOrUri.slice('file://'.length)) : pathOrUri;
 }
 
+/** Drops a leading byte-order mark from text, as React Native does on iOS. */
+function decodeData(data, encoding) {
+  return encoding === 'base64'
+    ? Buffer.from(data, 'base64').toString()
+    : data.replace(/^\uFEFF/, '');
+}
+
 /** The error with which the picker rejects when the user closes its dialog. */
 export function createCancellationError() {
   return Object.assign(new Error('user canceled the document picker'), {
@@ -42,8 +49,12 @@ export function createFakeFileModules({ documentText }) {
     FileSystem: {
       readFile: jest.fn(async path => readEntry(path)),
       stat: async path => ({ size: Buffer.byteLength(readEntry(path)) }),
-      async writeFile(path, text) {
-        cacheEntries.set(toPath(path), text);
+      ls: async path => [...cacheEntries.keys()].map(entryPath => entryPath.slice(path.length + 1)),
+      async writeFile(path, data, encoding) {
+        cacheEntries.set(toPath(path), decodeData(data, encoding));
+      },
+      async appendFile(path, data, encoding) {
+        cacheEntries.set(toPath(path), readEntry(path) + decodeData(data, encoding));
       },
       unlink: jest.fn(async path => {
         [...cacheEntries.keys()]

@@ -7,6 +7,7 @@ export function createFakeFileSystem() {
   let pickedFile = null;
   let isSavingCancelled = false;
   let isFailing = false;
+  let isCacheCleared = false;
 
   function throwIfFailing(methodName) {
     if (isFailing) {
@@ -31,8 +32,12 @@ export function createFakeFileSystem() {
       savedFiles.push(file);
       return { status: 'saved' };
     },
+    async clearCache() {
+      isCacheCleared = true;
+    },
 
     savedFiles,
+    isCacheCleared: () => isCacheCleared,
     /** `file` is `{ text, byteCount? }`. */
     setPickedFile(file) {
       pickedFile = file;

@@ -1,51 +1,53 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileDown from 'lucide-react-native/icons/file-down';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
+import { exportRawValues } from '../../services/backup/backupFiles';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
-import { colors } from '../../shared/theme';
-import { useRestoreFlow } from '../common/useRestoreFlow';
-import { ResetSheet } from './ResetSheet';
-import { useRawExport } from './useRawExport';
+import { useServices } from '../../shared/hooks/useServices';
+import { DeleteAllSheet } from '../common/userData/DeleteAllSheet';
+import { FileActionRow } from '../common/userData/FileActionRow';
+import { RestoreBackupRow } from '../common/userData/RestoreBackupRow';
+import { useFileExport } from '../common/userData/useFileExport';
 
 export function RecoveryOptions() {
-  const [startExport, isExporting] = useRawExport();
-  const { startRestore, isPicking, restoreSheet } = useRestoreFlow();
-  const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
+  const services = useServices();
+  const [startExport, isExporting] = useFileExport(
+    () => exportRawValues(services),
+    'Data exported.',
+  );
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
   return (
     <>
       <ListGroup>
-        <ListRow
+        <FileActionRow
           icon={FileDown}
           title="Export your data"
           description="Keep an exact copy"
+          isLoading={isExporting}
           onPress={startExport}
-        >
-          {isExporting && <ActivityIndicator color={colors.textSecondary} />}
-        </ListRow>
-        <ListRow
-          icon={ArchiveRestore}
-          iconColor="violet"
-          title="Restore from a backup"
-          description="Use a file you saved earlier"
-          onPress={startRestore}
-        >
-          {isPicking && <ActivityIndicator color={colors.textSecondary} />}
-        </ListRow>
+        />
+        <RestoreBackupRow />
         <ListRow
           icon={RotateCcw}
           iconColor="textSecondary"
           title="Start over"
           description="Only if nothing else works"
-          onPress={() => setIsResetSheetOpen(true)}
+          onPress={() => setIsDeleteSheetOpen(true)}
         />
       </ListGroup>
-      {restoreSheet}
-      {isResetSheetOpen && <ResetSheet onCancel={() => setIsResetSheetOpen(false)} />}
+      {isDeleteSheetOpen && (
+        <DeleteAllSheet
+          title="Start over?"
+          confirmLabel="Erase and start over"
+          exportMessage="Landfall can’t restore this export, but you can enter your original quit date during setup."
+          isExporting={isExporting}
+          onExport={startExport}
+          onCancel={() => setIsDeleteSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -114,6 +114,16 @@ describe('reset', () => {
     expect(app.services.storage.getValues()).toEqual({});
   });
 
+  test('unregisters a readable Beacon device', async () => {
+    const beaconDevice = '{"version":1,"data":{"anonId":"stored","isRegistered":true}}';
+    const app = await launchWithValues({ ...UNREADABLE_VALUES, beaconDevice });
+
+    await pressButton(/^Start over/);
+    await pressButton('Erase and start over');
+
+    expect(app.services.pushGateway.listCalls('unregister')).toEqual([['stored']]);
+  });
+
   test('opens the welcome page after confirmation', async () => {
     await launchWithValues(UNREADABLE_VALUES);
 

@@ -1,11 +1,16 @@
 import * as v from 'valibot';
 
 import { TimestampSchema } from '../../shared/domain/records/fieldSchemas';
+import { areRecordsConsistent, repairRecords } from '../../shared/domain/records/recordConsistency';
 import { FORMAT_VERSION, RECORD_TYPES } from '../../shared/domain/records/recordTypes';
 
 const BACKUP_FORMAT = 'landfall-backup';
 const RAW_EXPORT_FORMAT = 'landfall-raw-export';
 const LEADING_BYTE_ORDER_MARK = /^\uFEFF/;
+
+const BACKUP_RECORD_NAMES = Object.keys(RECORD_TYPES).filter(
+  name => !RECORD_TYPES[name].isDeviceOnly,
+);
 
 function hasUniqueIds(value) {
   const ids = Array.isArray(value) ? value.flatMap(item => item?.id ?? []) : [];
@@ -24,14 +29,26 @@ function createValueSchema({ schema, defaultValue, partitionField }) {
 }
 
 function createBackupSchema() {
-  const recordSchemas = Object.entries(RECORD_TYPES)
-    .filter(([, recordType]) => !recordType.isDeviceOnly)
-    .map(([name, recordType]) => [name, createValueSchema(recordType)]);
+  const recordSchemas = BACKUP_RECORD_NAMES.map(name => [
+    name,
+    createValueSchema(RECORD_TYPES[name]),
+  ]);
   return v.object({
     version: v.literal(FORMAT_VERSION),
     exportedAt: TimestampSchema,
     records: v.object(Object.fromEntries(recordSchemas)),
   });
+}
+
+export function serializeBackup(records, exportedAt) {
+  const backup = {
+    // First, so that a truncated file is still recognized as a backup.
+    format: BACKUP_FORMAT,
+    version: FORMAT_VERSION,
+    exportedAt,
+    records: Object.fromEntries(BACKUP_RECORD_NAMES.map(name => [name, records[name]])),
+  };
+  return JSON.stringify(backup, null, 2);
 }
 
 export function createRefusal(reason) {
@@ -56,8 +73,11 @@ export function parseBackup(text) {
   if (content.version > FORMAT_VERSION) {
     return createRefusal('newerVersion');
   }
-  const result = v.safeParse(createBackupSchema(), content, { abortEarly: true });
-  return result.success ? { status: 'valid', backup: result.output } : createRefusal('invalid');
+  const { success, output } = v.safeParse(createBackupSchema(), content, { abortEarly: true });
+  if (!success || !areRecordsConsistent(output.records)) {
+    return createRefusal('invalid');
+  }
+  return { status: 'valid', backup: { ...output, records: repairRecords(output.records) } };
 }
 
 /** `values` are the stored texts by key. They stay unparsed, so damaged ones are preserved. */

@@ -1,32 +1,45 @@
 import { createFailure } from './createFailure';
 
 /**
- * Owns the `beaconDevice` record. `callClient(anonId)` is a call of the Beacon client, and each
- * method resolves to that client's result.
+ * Owns the `beaconDevice` and `anonIdsToUnregister` records. `callClient(anonId)` is a call of the
+ * Beacon client, and a method that takes it resolves to that client's result.
  */
 export function createBeaconSession({ getState, services, updateRecords }) {
+  const pendingRequests = new Set();
   const getDevice = () => getState().records.beaconDevice;
 
   function storeDeviceIfMissing() {
-    return updateRecords(({ beaconDevice }) =>
-      beaconDevice === null
+    return updateRecords(({ profile, beaconDevice }) =>
+      profile !== null && beaconDevice === null
         ? { beaconDevice: { anonId: services.generateId(), isRegistered: false } }
         : null,
     );
+  }
+
+  /** `updateRecords` for a response. It changes nothing if a delete-all was queued before it. */
+  function saveResponse(getChanges) {
+    return updateRecords(records => (records.beaconDevice === null ? null : getChanges(records)));
   }
 
   async function sendRequest(callClient) {
     // An anonId that was sent but not stored could never delete its data from the server.
     await storeDeviceIfMissing();
     const device = getDevice();
-    return device === null ? createFailure('unreachable') : callClient(device.anonId);
+    if (device === null) {
+      return createFailure('unreachable');
+    }
+    const request = callClient(device.anonId);
+    pendingRequests.add(request);
+    const result = await request.finally(() => pendingRequests.delete(request));
+    // After a delete-all, the response belongs to the deleted profile.
+    return getDevice()?.anonId === device.anonId ? result : createFailure('unreachable');
   }
 
   async function registerDevice() {
     // Reminders are local notifications, so the server needs no push token and no reminder times.
     const result = await sendRequest(anonId => services.pushGateway.register(anonId, null, []));
     if (result.ok) {
-      await updateRecords(({ beaconDevice }) => ({
+      await saveResponse(({ beaconDevice }) => ({
         beaconDevice: { ...beaconDevice, isRegistered: true },
       }));
     }
@@ -49,5 +62,21 @@ export function createBeaconSession({ getState, services, updateRecords }) {
     return registration.ok ? sendRequest(callClient) : registration;
   }
 
-  return { ensureRegistration, sendRequest, sendWrite };
+  async function unregisterDevice(anonId) {
+    // A registration that reached the server after the deletion would recreate the device.
+    await Promise.allSettled([...pendingRequests]);
+    const result = await services.pushGateway.unregister(anonId);
+    if (result.ok) {
+      await updateRecords(({ anonIdsToUnregister }) => ({
+        anonIdsToUnregister: anonIdsToUnregister.filter(id => id !== anonId),
+      }));
+    }
+  }
+
+  /** Never rejects: an anonId whose call fails stays stored for the next attempt. */
+  async function unregisterDeletedDevices() {
+    await Promise.allSettled(getState().records.anonIdsToUnregister.map(unregisterDevice));
+  }
+
+  return { ensureRegistration, saveResponse, sendRequest, sendWrite, unregisterDeletedDevices };
 }

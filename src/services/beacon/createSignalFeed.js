@@ -13,7 +13,7 @@ export const INITIAL_FEED = {
 export const selectSignals = state => state.beaconFeed.signals ?? state.records.cachedSignals;
 
 /** Owns the store's `beaconFeed` and copies its newest signals to the `cachedSignals` record. */
-export function createSignalFeed({ getState, setState, services, updateRecords }, session) {
+export function createSignalFeed({ getState, setState, services }, session) {
   let latestRequestId = 0;
 
   function updateFeed(changes) {
@@ -23,7 +23,9 @@ export function createSignalFeed({ getState, setState, services, updateRecords }
   function updateSignals(getSignals) {
     const signals = getSignals(selectSignals(getState()));
     updateFeed({ signals });
-    return updateRecords(() => ({ cachedSignals: signals.slice(0, MAX_CACHED_SIGNAL_COUNT) }));
+    return session.saveResponse(() => ({
+      cachedSignals: signals.slice(0, MAX_CACHED_SIGNAL_COUNT),
+    }));
   }
 
   async function applyPage({ signals, nextCursor }, isFirstPage) {

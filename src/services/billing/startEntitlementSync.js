@@ -7,7 +7,13 @@ const selectIsSetUp = state => state.isHydrated && selectProfile(state) !== null
  * app store events. Returns a function that stops the refreshes.
  */
 export function startEntitlementSync({ store, services }) {
-  const { refreshEntitlement } = store.getState();
+  // Without a profile nothing is cached, so storage stays empty after a delete-all.
+  function refreshEntitlement() {
+    const state = store.getState();
+    if (selectIsSetUp(state)) {
+      state.refreshEntitlement();
+    }
+  }
 
   const unsubscribeFromStore = store.subscribe((state, previousState) => {
     if (selectIsSetUp(state) && !selectIsSetUp(previousState)) {

@@ -1,9 +1,11 @@
 const LOCAL_COPY_NAME = 'picked-file';
+const BYTE_ORDER_MARK = '\uFEFF';
+const BYTE_ORDER_MARK_BASE64 = '77u/';
 
 /**
  * Adapts @react-native-documents/picker (`pickerModule`) and react-native-file-access
- * (`fileAccessModule`). Both methods open a system dialog, resolve to `{ status: 'cancelled' }` if
- * the user closes it, and reject on an I/O failure.
+ * (`fileAccessModule`). `pickTextFile` and `saveTextFile` open a system dialog, resolve to
+ * `{ status: 'cancelled' }` if the user closes it, and reject on an I/O failure.
  */
 export function createFileSystem({ pickerModule, fileAccessModule }) {
   const { Dirs, FileSystem } = fileAccessModule;
@@ -18,6 +20,22 @@ export function createFileSystem({ pickerModule, fileAccessModule }) {
   /** Ignores a failure, because the system eventually clears the cache directory. */
   function removeFromCache(path) {
     return FileSystem.unlink(path).catch(() => {});
+  }
+
+  /** Never rejects. An export stays in the cache if the app is terminated during its dialog. */
+  async function clearCache() {
+    const names = await FileSystem.ls(Dirs.CacheDir).catch(() => []);
+    await Promise.all(names.map(name => removeFromCache(`${Dirs.CacheDir}/${name}`)));
+  }
+
+  async function writeText(path, text) {
+    if (text.startsWith(BYTE_ORDER_MARK)) {
+      // On iOS, React Native drops a leading byte-order mark from a string argument.
+      await FileSystem.writeFile(path, BYTE_ORDER_MARK_BASE64, 'base64');
+      await FileSystem.appendFile(path, text.slice(BYTE_ORDER_MARK.length));
+    } else {
+      await FileSystem.writeFile(path, text);
+    }
   }
 
   async function copyToCache(uri) {
@@ -54,7 +72,7 @@ export function createFileSystem({ pickerModule, fileAccessModule }) {
   async function saveTextFile({ fileName, mimeType, text }) {
     const path = `${Dirs.CacheDir}/${fileName}`;
     try {
-      await FileSystem.writeFile(path, text);
+      await writeText(path, text);
       const [{ error }] = await pickerModule.saveDocuments({
         sourceUris: [encodeURI(`file://${path}`)],
         fileName,
@@ -71,6 +89,7 @@ export function createFileSystem({ pickerModule, fileAccessModule }) {
   }
 
   return {
+    clearCache,
     pickTextFile: options => pickTextFile(options).catch(handleCancellation),
     saveTextFile: file => saveTextFile(file).catch(handleCancellation),
   };

@@ -89,6 +89,14 @@ describe('saveTextFile', () => {
     expect(savedDocuments).toEqual([FILE]);
   });
 
+  test('keeps a leading byte-order mark', async () => {
+    const { fileSystem, savedDocuments } = createTestFileSystem();
+
+    await fileSystem.saveTextFile({ ...FILE, text: '\uFEFFcafé' });
+
+    expect(savedDocuments[0].text).toBe('\uFEFFcafé');
+  });
+
   test('passes a percent-encoded file URI to saveDocuments', async () => {
     const { fileSystem, pickerModule } = createTestFileSystem();
 
@@ -128,5 +136,23 @@ describe('saveTextFile', () => {
     await fileSystem.saveTextFile(FILE);
 
     expect(cacheEntries.size).toBe(0);
+  });
+});
+
+describe('clearCache', () => {
+  test('removes the file of an interrupted export', async () => {
+    const { fileSystem, cacheEntries } = createTestFileSystem();
+    cacheEntries.set('/data/app cache/data.json', '{}');
+
+    await fileSystem.clearCache();
+
+    expect(cacheEntries.size).toBe(0);
+  });
+
+  test('resolves when the directory cannot be listed', async () => {
+    const { fileSystem, fileAccessModule } = createTestFileSystem();
+    fileAccessModule.FileSystem.ls = () => Promise.reject(new Error('Injected failure in ls'));
+
+    await expect(fileSystem.clearCache()).resolves.toBeUndefined();
   });
 });

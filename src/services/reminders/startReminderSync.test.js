@@ -68,7 +68,7 @@ test('a time zone change reschedules at local time', async () => {
 test('a null profile cancels everything', async () => {
   const { pushGateway, actions } = await startSync();
 
-  await actions.resetRecords();
+  await actions.deleteAllData();
   await waitForSync();
 
   expect(pushGateway.listScheduledNotifications()).toEqual([]);

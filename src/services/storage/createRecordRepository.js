@@ -18,19 +18,29 @@ function getRecordName(key) {
   return key.split('/')[0];
 }
 
+/** A default or an empty collection loads as an absent key does, so its key is removed. */
+function serializeOrTombstone(value, { schema, defaultValue }) {
+  const isEmpty = value === defaultValue || (Array.isArray(value) && value.length === 0);
+  return isEmpty ? TOMBSTONE : serializeValue(value, schema);
+}
+
 /** Returns serialized values by storage key for whatever differs between the two record sets. */
 function serializeChanges(previousRecords, nextRecords) {
   const entries = Object.entries(RECORD_TYPES)
     .filter(([name]) => previousRecords[name] !== nextRecords[name])
-    .flatMap(([name, { schema, partitionField }]) => {
+    .flatMap(([name, recordType]) => {
+      const { partitionField } = recordType;
       if (partitionField === undefined) {
-        return [[name, serializeValue(nextRecords[name], schema)]];
+        return [[name, serializeOrTombstone(nextRecords[name], recordType)]];
       }
       return findChangedPartitions({
         previousItems: previousRecords[name],
         nextItems: nextRecords[name],
         partitionField,
-      }).map(({ monthName, items }) => [`${name}/${monthName}`, serializeValue(items, schema)]);
+      }).map(({ monthName, items }) => [
+        `${name}/${monthName}`,
+        serializeOrTombstone(items, recordType),
+      ]);
     });
   return Object.fromEntries(entries);
 }
@@ -87,22 +97,29 @@ export function createRecordRepository(storage) {
     return Object.fromEntries(await Promise.all(entries));
   }
 
+  async function writeEntries(entries) {
+    const keys = Object.keys(entries);
+    if (keys.length === 0) {
+      return;
+    }
+    await storage.setMany(entries);
+    // No transaction spans a set and a remove. A failed removal leaves only tombstones.
+    const obsoleteKeys = keys.filter(key => entries[key] === TOMBSTONE);
+    await Promise.allSettled(
+      splitIntoBatches(obsoleteKeys).map(batch => storage.removeMany(batch)),
+    );
+  }
+
   /** Writes the values that differ by identity, in one atomic call. */
   async function saveChanges(previousRecords, nextRecords) {
-    const entries = serializeChanges(previousRecords, nextRecords);
-    if (Object.keys(entries).length > 0) {
-      await storage.setMany(entries);
-    }
+    await writeEntries(serializeChanges(previousRecords, nextRecords));
   }
 
   /** Atomically replaces everything in storage, readable or not, with `records`. */
   async function replaceRecords(records) {
-    const entries = serializeChanges(DEFAULT_RECORDS, records);
-    const obsoleteKeys = (await storage.getAllKeys()).filter(key => !(key in entries));
-    const tombstones = Object.fromEntries(obsoleteKeys.map(key => [key, TOMBSTONE]));
-    await storage.setMany({ ...tombstones, ...entries });
-    // No transaction spans a set and a remove. A failed removal leaves only tombstones.
-    await Promise.allSettled(splitIntoBatches(obsoleteKeys).map(keys => storage.removeMany(keys)));
+    const keys = await storage.getAllKeys();
+    const tombstones = Object.fromEntries(keys.map(key => [key, TOMBSTONE]));
+    await writeEntries({ ...tombstones, ...serializeChanges(DEFAULT_RECORDS, records) });
   }
 
   return { readExportableValues, loadRecords, loadReadableRecords, saveChanges, replaceRecords };

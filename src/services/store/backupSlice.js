@@ -1,4 +1,7 @@
 import { DEFAULT_RECORDS, RECORD_TYPES } from '../../shared/domain/records/recordTypes';
+import { exportBackup, exportLog } from '../backup/backupFiles';
+import { selectLogEntries } from './logSlice';
+import { selectTriggerLabels } from './triggerSlice';
 
 function pickDeviceOnlyRecords(records) {
   return Object.fromEntries(
@@ -6,16 +9,34 @@ function pickDeviceOnlyRecords(records) {
   );
 }
 
-/** Both actions also end a failed load, and both keep the `isDeviceOnly` records. */
-export function createBackupSlice({ replaceRecords }) {
-  function replaceUserRecords(nextRecords) {
-    return replaceRecords(records => ({ ...nextRecords, ...pickDeviceOnlyRecords(records) }));
-  }
+/** Ignores `isRegistered`, because a registration that timed out may have reached the server. */
+function getRecordsAfterDeletion({ beaconDevice, anonIdsToUnregister }) {
+  const currentAnonIds = beaconDevice === null ? [] : [beaconDevice.anonId];
+  return { ...DEFAULT_RECORDS, anonIdsToUnregister: [...anonIdsToUnregister, ...currentAnonIds] };
+}
 
+/** `restoreBackup` and `deleteAllData` also end a failed load. */
+export function createBackupSlice({ getState, services, replaceRecords }) {
   return {
-    /** `backup` comes from `parseBackup`. */
-    restoreBackup: backup => replaceUserRecords(backup.records),
+    exportBackup: () => exportBackup(services, getState().records),
 
-    resetRecords: () => replaceUserRecords(DEFAULT_RECORDS),
+    exportLog: () =>
+      exportLog(services, selectLogEntries(getState()), selectTriggerLabels(getState())),
+
+    /** `backup` comes from `parseBackup`. The `isDeviceOnly` records keep their values. */
+    restoreBackup: backup =>
+      replaceRecords(records => ({ ...backup.records, ...pickDeviceOnlyRecords(records) })),
+
+    /** Resolves without waiting for the Beacon server. */
+    async deleteAllData() {
+      const { clearBeaconState, unregisterDeletedDevices } = getState();
+      const result = await replaceRecords(getRecordsAfterDeletion);
+      if (result.ok) {
+        clearBeaconState();
+        unregisterDeletedDevices();
+        await services.fileSystem.clearCache();
+      }
+      return result;
+    },
   };
 }

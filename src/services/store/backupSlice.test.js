@@ -69,13 +69,32 @@ describe('restoreBackup', () => {
   });
 });
 
-describe('resetRecords', () => {
-  test('removes readable and unreadable user data', async () => {
-    const { actions, storage } = await createUnreadableStore();
+describe('deleteAllData', () => {
+  test('removes readable and unreadable values, except the anonId to unregister', async () => {
+    const { actions, services, storage } = await createUnreadableStore();
+    services.beaconClient.failCalls('unreachable');
 
-    await actions.resetRecords();
+    await actions.deleteAllData();
 
-    expect(await storage.getAllKeys()).toEqual(['beaconDevice']);
+    expect(storage.getValues()).toEqual({ anonIdsToUnregister: '{"version":1,"data":["stored"]}' });
+  });
+
+  test('clears the file cache', async () => {
+    const { actions, services } = await createPopulatedStore();
+
+    await actions.deleteAllData();
+
+    expect(services.fileSystem.isCacheCleared()).toBe(true);
+  });
+
+  test('does not unregister the device when the write fails', async () => {
+    const { actions, services, storage } = await createPopulatedStore();
+    storage.failWrites();
+
+    await actions.deleteAllData();
+    await actions.unregisterDeletedDevices();
+
+    expect(services.pushGateway.listCalls('unregister')).toEqual([]);
   });
 });
 
@@ -98,14 +117,6 @@ describe('an isDeviceOnly record type', () => {
     const { actions, backup, storage } = await createUnreadableStore();
 
     await actions.restoreBackup(backup);
-
-    expect((await readStoredRecords(storage)).beaconDevice.anonId).toBe('stored');
-  });
-
-  test('keeps its value through resetRecords', async () => {
-    const { actions, storage } = await createUnreadableStore();
-
-    await actions.resetRecords();
 
     expect((await readStoredRecords(storage)).beaconDevice.anonId).toBe('stored');
   });

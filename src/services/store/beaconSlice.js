@@ -7,6 +7,8 @@ export const selectFeedStatus = state => state.beaconFeed.status;
 
 export const selectBeaconActivity = state => state.records.beaconActivity;
 
+export const selectIsUnregistrationPending = state => state.records.anonIdsToUnregister.length > 0;
+
 /** An action that writes to the server resolves to the Beacon client's result. */
 export function createBeaconSlice(sliceContext) {
   const { services, updateRecords } = sliceContext;
@@ -17,7 +19,7 @@ export function createBeaconSlice(sliceContext) {
   let unconfirmedPost = null;
 
   function incrementActivity(countName) {
-    return updateRecords(({ beaconActivity }) => ({
+    return session.saveResponse(({ beaconActivity }) => ({
       beaconActivity: { ...beaconActivity, [countName]: beaconActivity[countName] + 1 },
     }));
   }
@@ -45,7 +47,7 @@ export function createBeaconSlice(sliceContext) {
   }
 
   async function recordFlag(signalId) {
-    await updateRecords(({ flaggedSignalIds }) => ({
+    await session.saveResponse(({ flaggedSignalIds }) => ({
       flaggedSignalIds: [...flaggedSignalIds, signalId],
     }));
     await removeSignal(signalId);
@@ -68,6 +70,13 @@ export function createBeaconSlice(sliceContext) {
 
     loadOlderSignals: feed.loadOlderSignals,
     resetBeaconFeed: feed.resetFeed,
+    unregisterDeletedDevices: session.unregisterDeletedDevices,
+
+    /** Discards what Beacon holds in memory, outside the records. */
+    clearBeaconState() {
+      unconfirmedPost = null;
+      feed.resetFeed();
+    },
 
     async postSignal({ day, nicotineType, text }) {
       if (unconfirmedPost?.text !== text) {

@@ -47,8 +47,17 @@ export function subscribeToRecords({ store, services, selectValues, onChange }) 
     }
   }
 
+  function handleStoreChange({ records }, { records: previousRecords }) {
+    const isProfileDeleted = records.profile === null && previousRecords.profile !== null;
+    if (isProfileDeleted) {
+      enqueueCheck();
+    } else {
+      scheduleCheck();
+    }
+  }
+
   scheduleCheck();
-  const unsubscribeFromStore = store.subscribe(scheduleCheck);
+  const unsubscribeFromStore = store.subscribe(handleStoreChange);
   const unsubscribeFromClock = subscribeToClock(services, MS_PER_MINUTE, scheduleCheck);
   const appStateSubscription = services.appState.addEventListener('change', scheduleCheck);
 

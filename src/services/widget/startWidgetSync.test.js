@@ -55,7 +55,7 @@ test('does not write after a craving', async () => {
 test('writes an empty snapshot after all data is deleted', async () => {
   const { actions, widget } = await startSync(DAY_1_RECORDS);
 
-  await actions.resetRecords();
+  await actions.deleteAllData();
   await waitForSync();
 
   expect(widget.snapshots.at(-1).entries).toEqual([]);

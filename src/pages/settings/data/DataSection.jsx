@@ -1,3 +1,70 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import { selectIsUnregistrationPending } from '../../../services/store/beaconSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Section } from '../../../shared/components/Section';
+import { Text } from '../../../shared/components/Text';
+import { DeleteAllSheet } from '../../common/userData/DeleteAllSheet';
+import { FileActionRow } from '../../common/userData/FileActionRow';
+import { PendingDeletionNotice } from '../../common/userData/PendingDeletionNotice';
+import { RestoreBackupRow } from '../../common/userData/RestoreBackupRow';
+import { useFileExport } from '../../common/userData/useFileExport';
+
 export function DataSection() {
-  return null;
+  const exportBackup = useAppStore(state => state.exportBackup);
+  const exportLog = useAppStore(state => state.exportLog);
+  const isUnregistrationPending = useAppStore(selectIsUnregistrationPending);
+  const [startBackupExport, isExportingBackup] = useFileExport(exportBackup, 'Backup saved.');
+  const [startLogExport, isExportingLog] = useFileExport(exportLog, 'Log exported.');
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+
+  return (
+    <Section title="Your data">
+      {isUnregistrationPending && <PendingDeletionNotice />}
+      <ListGroup>
+        <FileActionRow
+          icon={FileDown}
+          title="Export a backup"
+          description="To keep, or for a new phone"
+          isLoading={isExportingBackup}
+          onPress={startBackupExport}
+        />
+        <RestoreBackupRow />
+        <FileActionRow
+          icon={FileSpreadsheet}
+          iconColor="blue"
+          title="Export your log"
+          description="A CSV file for spreadsheets"
+          isLoading={isExportingLog}
+          onPress={startLogExport}
+        />
+        <ListRow
+          icon={Trash}
+          iconColor="rose"
+          title="Delete all data"
+          description="From this phone and Beacon"
+          onPress={() => setIsDeleteSheetOpen(true)}
+        />
+      </ListGroup>
+      <Text variant="caption" color="textSecondary">
+        Landfall has no account, so a backup is the only way to move your progress. Exported files
+        aren’t encrypted.
+      </Text>
+      {isDeleteSheetOpen && (
+        <DeleteAllSheet
+          title="Delete all data?"
+          confirmLabel="Delete everything"
+          exportMessage="With a backup, you can bring your progress back later."
+          isExporting={isExportingBackup}
+          onExport={startBackupExport}
+          onCancel={() => setIsDeleteSheetOpen(false)}
+        />
+      )}
+    </Section>
+  );
 }

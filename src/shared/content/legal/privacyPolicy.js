@@ -6,7 +6,7 @@ export const PRIVACY_POLICY = {
     {
       title: 'On your phone',
       paragraphs: [
-        'Your quit plan, log, reasons, reflections, test results, scores and settings are stored on this phone and left out of its system backups. A file that you export goes only where you save it, and isn’t encrypted.',
+        'Your quit plan, log, reasons, reflections, test results, scores and settings are stored on this phone and left out of its system backups. A file that you export goes only where you save it, and isn’t encrypted. A backup leaves out your Beacon ID and your Premium status.',
         'Reminders are scheduled on the phone. If you add a widget, anyone who can see your screen can read it.',
       ],
     },
@@ -27,7 +27,8 @@ export const PRIVACY_POLICY = {
     {
       title: 'Deleting your data',
       paragraphs: [
-        'You can delete your own Beacon posts at any time. Deleting all data in Settings erases the records on this phone and, once you’re online, your Beacon registration, posts, supports and blocks. Removing the app alone leaves those on the server.',
+        'You can delete your own Beacon posts at any time. Deleting all data in Settings erases the records, reminders and widget data on this phone and, once you’re online, your Beacon registration, posts, supports and blocks. Removing the app alone leaves those on the server.',
+        'Until the server confirms, the app keeps only your old Beacon ID, and uses it for nothing else. Deleting your data doesn’t cancel a subscription or remove files that you exported.',
         'To prevent abuse, the server keeps a few hashed records afterward: your reports, until the reported post is deleted; the times of your last posts and reports, for about 70 minutes; other people’s blocks of you; and any ban.',
       ],
     },

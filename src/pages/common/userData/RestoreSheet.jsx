@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import { MAX_BACKUP_MEGABYTES } from '../../services/backup/backupFiles';
-import { ConfirmSheet } from '../../shared/components/ConfirmSheet';
-import { Notice } from '../../shared/components/Notice';
+import { MAX_BACKUP_MEGABYTES } from '../../../services/backup/backupFiles';
+import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
+import { Notice } from '../../../shared/components/Notice';
 import { BackupSummary } from './BackupSummary';
 
 const REFUSALS = {
@@ -21,7 +21,8 @@ const REFUSALS = {
   },
   invalid: {
     title: 'Damaged backup',
-    message: 'Some records in this file aren’t valid. Try an unedited copy or an earlier backup.',
+    message:
+      'Some records in this file are missing or invalid. Try an unedited copy or an earlier backup.',
   },
   newerVersion: {
     title: 'Update Landfall first',

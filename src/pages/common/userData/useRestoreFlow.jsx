@@ -1,11 +1,16 @@
 import { useState } from 'react';
 
-import { pickBackup } from '../../services/backup/backupFiles';
-import { useAppStore } from '../../services/store/StoreContext';
-import { useToast } from '../../shared/components/Toast';
-import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { useServices } from '../../shared/hooks/useServices';
+import { pickBackup } from '../../../services/backup/backupFiles';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { useToast } from '../../../shared/components/Toast';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useServices } from '../../../shared/hooks/useServices';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { RestoreSheet } from './RestoreSheet';
+
+function hasReminders({ times, areMilestonesEnabled, areForecastWarningsEnabled }) {
+  return times.length > 0 || areMilestonesEnabled || areForecastWarningsEnabled;
+}
 
 /**
  * `startRestore()` opens the file dialog. Render `restoreSheet` in the page: it summarizes the
@@ -14,6 +19,7 @@ import { RestoreSheet } from './RestoreSheet';
 export function useRestoreFlow() {
   const services = useServices();
   const restoreBackup = useAppStore(state => state.restoreBackup);
+  const permission = useNotificationPermission();
   const showToast = useToast();
   const [pickResult, setPickResult] = useState(null);
 
@@ -26,10 +32,16 @@ export function useRestoreFlow() {
   });
 
   const [confirmRestore, isRestoring] = useAsyncAction(async () => {
-    const result = await restoreBackup(pickResult.backup);
-    if (result.ok) {
-      setPickResult(null);
-      showToast({ message: 'Backup restored.' });
+    const { backup } = pickResult;
+    const result = await restoreBackup(backup);
+    if (!result.ok) {
+      return;
+    }
+    setPickResult(null);
+    showToast({ message: 'Backup restored.' });
+    // A restore on a new phone skips onboarding, which is where the permission is requested.
+    if (permission.status === 'undetermined' && hasReminders(backup.records.reminderSettings)) {
+      await permission.requestPermission();
     }
   });
 

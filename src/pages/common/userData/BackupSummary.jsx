@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../shared/components/Card';
-import { Row } from '../../shared/components/Stack';
-import { Text } from '../../shared/components/Text';
-import { NICOTINE_TYPE_DETAILS } from '../../shared/content/nicotineTypes';
-import { toLocalDate } from '../../shared/domain/calendar';
-import { useFormatters } from '../../shared/hooks/useFormatters';
-import { colors } from '../../shared/theme';
+import { Card } from '../../../shared/components/Card';
+import { Row } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { NICOTINE_TYPE_DETAILS } from '../../../shared/content/nicotineTypes';
+import { toLocalDate } from '../../../shared/domain/calendar';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { colors } from '../../../shared/theme';
 
 function SummaryRow({ label, value }) {
   return (
@@ -25,12 +25,8 @@ export function BackupSummary({ backup }) {
   return (
     <Card style={styles.card}>
       <SummaryRow label="Backed up" value={formatTimestamp(backup.exportedAt)} />
-      {profile !== null && (
-        <>
-          <SummaryRow label="Quitting" value={NICOTINE_TYPE_DETAILS[profile.nicotineType].title} />
-          <SummaryRow label="Quit date" value={formatTimestamp(profile.quitAt)} />
-        </>
-      )}
+      <SummaryRow label="Quitting" value={NICOTINE_TYPE_DETAILS[profile.nicotineType].title} />
+      <SummaryRow label="Quit date" value={formatTimestamp(profile.quitAt)} />
       <SummaryRow label="Log entries" value={formatNumber(logEntries.length)} />
       <SummaryRow label="SOS missions" value={formatNumber(sosSessions.length)} />
     </Card>

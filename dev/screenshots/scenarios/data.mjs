@@ -1,0 +1,53 @@
+const openSettings = app => app.pressButton('Settings');
+
+async function openDeleteSheet(app) {
+  await openSettings(app);
+  await app.pressButton(/^Delete all data/);
+}
+
+async function confirmDeletion(app) {
+  await app.pressButton('Delete everything');
+  await app.waitForText('Get started');
+}
+
+async function deleteOffline(app) {
+  await app.page.evaluate(() => window.previewControls.services.beaconClient.setOnline(false));
+  await app.pressButton('Beacon');
+  await app.pressButton('Back');
+  await openDeleteSheet(app);
+  await confirmDeletion(app);
+}
+
+/** Exports a backup from the open delete-all sheet and returns its path. */
+async function exportBackup(app) {
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.pressButton('Export first'),
+  ]);
+  return download.path();
+}
+
+async function pickBackupAfterDeletion(app) {
+  await openDeleteSheet(app);
+  const path = await exportBackup(app);
+  await confirmDeletion(app);
+  const [fileChooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.pressButton('Restore backup'),
+  ]);
+  await fileChooser.setFiles(path);
+  await app.waitForText('Restore this backup?');
+  await app.page.getByRole('alert').waitFor({ state: 'detached' });
+}
+
+export const SCENARIOS = [
+  {
+    name: 'data-section',
+    fixture: 'vape-day-12',
+    run: openSettings,
+    scrollToText: 'Export your log',
+  },
+  { name: 'data-delete', fixture: 'vape-day-12', run: openDeleteSheet },
+  { name: 'data-deletion-pending', fixture: 'vape-day-12', run: deleteOffline },
+  { name: 'data-restore', fixture: 'vape-day-12', run: pickBackupAfterDeletion },
+];

@@ -1,0 +1,22 @@
+import { MS_PER_MINUTE } from '../../shared/domain/calendar';
+import { subscribeToClock } from '../../shared/hooks/subscribeToClock';
+
+/**
+ * Retries `anonIdsToUnregister` after launch, on return to the foreground and each minute.
+ * Returns a function that stops the retries.
+ */
+export function startUnregistrationRetry({ store, services }) {
+  const { unregisterDeletedDevices } = store.getState();
+
+  const unsubscribeFromStore = store.subscribe((state, previousState) => {
+    if (state.isHydrated && !previousState.isHydrated) {
+      unregisterDeletedDevices();
+    }
+  });
+  const unsubscribeFromClock = subscribeToClock(services, MS_PER_MINUTE, unregisterDeletedDevices);
+
+  return () => {
+    unsubscribeFromStore();
+    unsubscribeFromClock();
+  };
+}

@@ -1,0 +1,72 @@
+import { BUILT_IN_TRIGGERS } from '../../content/triggers';
+import { addDays } from '../calendar';
+import { getActivePlan } from '../taper';
+import { UNITS_BY_NICOTINE_TYPE } from '../units';
+
+const UNKNOWN_TRIGGER_LABEL = 'Unknown trigger';
+
+function isUnitOfProfile(unit, profile) {
+  return UNITS_BY_NICOTINE_TYPE[profile.nicotineType].includes(unit);
+}
+
+function arePlansConsistent({ profile, taperPlans }) {
+  const activePlan = getActivePlan({ taperPlans });
+  return (
+    taperPlans.slice(0, -1).every(plan => plan.status !== 'active') &&
+    (activePlan === null ||
+      (profile.method === 'taper' && isUnitOfProfile(activePlan.unit, profile)))
+  );
+}
+
+/** DateSchema checks only the pattern, which '2027-02-31' and '0001-01-01' match. */
+function isSupportedDate(date) {
+  return Date.parse(date) >= 0 && addDays(date, 0) === date;
+}
+
+function listDates({ taperPlans, taperDays, diagnosticRuns }) {
+  return [
+    ...taperPlans.flatMap(plan => [plan.startDate, plan.endDate, plan.lastEditDate]),
+    ...[...taperDays, ...diagnosticRuns].map(record => record.date),
+  ].filter(date => date !== null);
+}
+
+/** Checks the invariants that the store's actions maintain and that no single schema enforces. */
+export function areRecordsConsistent(records) {
+  const { profile } = records;
+  return (
+    profile !== null &&
+    isUnitOfProfile(profile.unit, profile) &&
+    arePlansConsistent(records) &&
+    listDates(records).every(isSupportedDate)
+  );
+}
+
+function listUnknownTriggerIds({ logEntries, sosSessions, ifThenPlans, customTriggers }) {
+  const knownIds = new Set([...BUILT_IN_TRIGGERS, ...customTriggers].map(trigger => trigger.id));
+  const referencedIds = new Set([
+    ...[...logEntries, ...sosSessions].flatMap(record => record.triggerIds),
+    ...ifThenPlans.map(plan => plan.triggerId),
+  ]);
+  return [...referencedIds].filter(id => !knownIds.has(id));
+}
+
+/** Sorts the prices and taper days, and adds an archived trigger for each unknown trigger ID. */
+export function repairRecords(records) {
+  const { profile, taperDays, customTriggers } = records;
+  const prices = [...profile.prices].sort(
+    (first, second) => first.effectiveAt - second.effectiveAt,
+  );
+  const unknownTriggers = listUnknownTriggerIds(records).map(id => ({
+    id,
+    label: UNKNOWN_TRIGGER_LABEL,
+    isArchived: true,
+  }));
+  return {
+    ...records,
+    profile: { ...profile, prices },
+    taperDays: [...taperDays].sort(
+      (first, second) => Date.parse(first.date) - Date.parse(second.date),
+    ),
+    customTriggers: [...customTriggers, ...unknownTriggers],
+  };
+}
