@@ -13,40 +13,54 @@ import { RestoreBackupButton } from '../common/userData/RestoreBackupButton';
 import { OnboardingHeading } from './OnboardingHeading';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
-function PrivacyNote() {
+const TITLE = 'Life after nicotine\nstarts here.';
+
+function WelcomeText() {
+  const isUnregistrationPending = useAppStore(selectIsUnregistrationPending);
+
+  if (isUnregistrationPending) {
+    // Below the title, the toast that confirms the deletion would cover the notice.
+    return (
+      <>
+        <PendingDeletionNotice />
+        <OnboardingHeading title={TITLE} />
+      </>
+    );
+  }
   return (
-    <Row gap="sm">
-      <View aria-hidden>
-        <Lock size={sizes.smallIcon} color={colors.primary} />
-      </View>
-      <Text variant="caption" color="primary" style={styles.privacyNote}>
-        No account. Data stays on your phone.
-      </Text>
-    </Row>
+    <>
+      <OnboardingHeading
+        title={TITLE}
+        description="For adults quitting cigarettes, vapes, snus or pouches, one craving at a time."
+      />
+      <Row gap="sm">
+        <View aria-hidden>
+          <Lock size={sizes.smallIcon} color={colors.primary} />
+        </View>
+        <Text variant="caption" color="primary" style={styles.privacyNote}>
+          No account. Data stays on your phone.
+        </Text>
+      </Row>
+    </>
   );
 }
 
 // Screen is not used, because the illustration extends under the status bar.
 export function WelcomePage({ navigation }) {
   const insets = useSafeAreaInsets();
-  const isUnregistrationPending = useAppStore(selectIsUnregistrationPending);
 
   return (
     <View style={[styles.page, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={[styles.hero, { paddingTop: insets.top + spacing.xs }]}>
           <WelcomeIllustration />
-          <Row wrap justify="space-between">
+          <Row wrap justify="space-between" style={styles.header}>
             <Text variant="subtitle">Landfall</Text>
             <RestoreBackupButton />
           </Row>
         </View>
         <Stack gap="sm" style={styles.text}>
-          <OnboardingHeading
-            title={'Life after nicotine\nstarts here.'}
-            description="For adults quitting cigarettes, vapes, snus or pouches, one craving at a time."
-          />
-          {isUnregistrationPending ? <PendingDeletionNotice /> : <PrivacyNote />}
+          <WelcomeText />
         </Stack>
       </ScrollView>
       <Stack gap="xs" style={styles.footer}>
@@ -65,6 +79,8 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, minHeight: 240, paddingHorizontal: sizes.screenMargin },
+  // Aligns the label of the text button with the screen margin.
+  header: { marginRight: -spacing.lg },
   text: {
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.md,

@@ -18,7 +18,7 @@ export function DeleteAllSheet({ exportMessage, isExporting, onExport, ...sheetP
   const [confirmDeletion, isDeleting] = useAsyncAction(async () => {
     const result = await deleteAllData();
     if (result.ok) {
-      showToast({ message: 'Your data is deleted from this phone.' });
+      showToast({ message: 'Data deleted from this phone.' });
     }
   });
 

@@ -17,7 +17,8 @@ const REFUSALS = {
   },
   truncated: {
     title: 'Incomplete backup',
-    message: 'Part of this file is missing. Download or copy it again, then choose the new copy.',
+    message:
+      'Part of this file is missing or damaged. Download or copy it again, then choose the new copy.',
   },
   invalid: {
     title: 'Damaged backup',

@@ -30,7 +30,7 @@ export function DataSection() {
         <FileActionRow
           icon={FileDown}
           title="Export a backup"
-          description="To keep, or for a new phone"
+          description="Your progress in one file"
           isLoading={isExportingBackup}
           onPress={startBackupExport}
         />
@@ -39,7 +39,7 @@ export function DataSection() {
           icon={FileSpreadsheet}
           iconColor="blue"
           title="Export your log"
-          description="A CSV file for spreadsheets"
+          description="CSV, for spreadsheets"
           isLoading={isExportingLog}
           onPress={startLogExport}
         />
@@ -47,19 +47,19 @@ export function DataSection() {
           icon={Trash}
           iconColor="rose"
           title="Delete all data"
-          description="From this phone and Beacon"
+          description="Here and on Beacon"
           onPress={() => setIsDeleteSheetOpen(true)}
         />
       </ListGroup>
       <Text variant="caption" color="textSecondary">
-        Landfall has no account, so a backup is the only way to move your progress. Exported files
+        Landfall has no account, so a backup is the only way to move to a new phone. Exported files
         aren’t encrypted.
       </Text>
       {isDeleteSheetOpen && (
         <DeleteAllSheet
           title="Delete all data?"
           confirmLabel="Delete everything"
-          exportMessage="With a backup, you can bring your progress back later."
+          exportMessage="If you change your mind, only a backup file can bring your progress back."
           isExporting={isExportingBackup}
           onExport={startBackupExport}
           onCancel={() => setIsDeleteSheetOpen(false)}
