@@ -143,6 +143,18 @@ test.each([
     'a date that does not exist',
     { taperDays: [{ date: '2027-02-31', actual: 1, recentDoseTimestamps: [] }] },
   ],
+  [
+    'a plan that never reaches 0',
+    { ...TAPER_RECORDS, taperPlans: [{ ...TAPER_PLAN, limits: Array(21).fill(5) }] },
+  ],
+  [
+    'a plan that reaches 0 before its end',
+    { ...TAPER_RECORDS, taperPlans: [{ ...TAPER_PLAN, limits: Array(21).fill(0) }] },
+  ],
+  [
+    'a plan whose limit increases',
+    { ...TAPER_RECORDS, taperPlans: [{ ...TAPER_PLAN, limits: TAPER_PLAN.limits.with(2, 11) }] },
+  ],
 ])('refuses a backup with %s', (description, records) => {
   expect(parseBackup(buildBackupText(records))).toEqual({ status: 'refused', reason: 'invalid' });
 });

@@ -9,9 +9,16 @@ function isUnitOfProfile(unit, profile) {
   return UNITS_BY_NICOTINE_TYPE[profile.nicotineType].includes(unit);
 }
 
+function hasValidLimits({ limits }) {
+  const isNonIncreasing = limits.slice(1).every((limit, index) => limit <= limits[index]);
+  const isOnlyLastZero = limits.indexOf(0) === limits.length - 1;
+  return isNonIncreasing && isOnlyLastZero;
+}
+
 function arePlansConsistent({ profile, taperPlans }) {
   const activePlan = getActivePlan({ taperPlans });
   return (
+    taperPlans.every(hasValidLimits) &&
     taperPlans.slice(0, -1).every(plan => plan.status !== 'active') &&
     (activePlan === null ||
       (profile.method === 'taper' && isUnitOfProfile(activePlan.unit, profile)))
