@@ -1,8 +1,9 @@
-import { toLocalDate } from '../../shared/domain/calendar';
-import { createTaperPlan, getFirstPlanStart } from '../../shared/domain/taper';
-import { getPlanStartChanges } from '../../shared/domain/taperCompletion';
+import { getProfileEditChanges } from '../../shared/domain/profileEdits';
+import { getTaperStartChanges } from '../../shared/domain/taperCompletion';
 
 export const selectProfile = state => state.records.profile;
+
+export const selectQuitAttempts = state => state.records.quitAttempts;
 
 /** Returns null before onboarding. */
 export const selectNicotineType = state => state.records.profile?.nicotineType ?? null;
@@ -18,7 +19,7 @@ export function createProfileSlice({ services, updateRecords }) {
      * 'taper', `taper` is `{ endDate, stepDays }` and determines `quitAt`.
      */
     createProfile: ({ price, taper, ...fields }) =>
-      updateRecords(({ taperPlans }, now) => {
+      updateRecords((records, now) => {
         const profile = {
           ...fields,
           id: services.generateId(),
@@ -31,10 +32,18 @@ export function createProfileSlice({ services, updateRecords }) {
         if (profile.method === 'cold') {
           return { profile };
         }
-        const start = getFirstPlanStart(profile, toLocalDate(now));
-        const plan = createTaperPlan({ id: services.generateId(), ...start, ...taper });
-        return getPlanStartChanges({ profile, taperPlans }, plan);
+        return getTaperStartChanges(
+          { ...records, profile },
+          { id: services.generateId(), ...taper },
+          now,
+        );
       }),
+
+    /** Takes the `edit` of `getProfileEditChanges`. */
+    editProfile: edit =>
+      updateRecords((records, now) =>
+        getProfileEditChanges(records, edit, { now, generateId: services.generateId }),
+      ),
 
     setReasons: reasons => updateProfile(() => ({ reasons })),
 

@@ -4,13 +4,13 @@ import { calculateQuitProgress } from '../../shared/domain/progress';
 import { calculateSavings } from '../../shared/domain/savings';
 import { useClockValue } from '../../shared/hooks/useNow';
 import { selectLogEntries } from './logSlice';
-import { selectProfile } from './profileSlice';
+import { selectProfile, selectQuitAttempts } from './profileSlice';
 import { useAppStore } from './StoreContext';
 
 const selectProgressRecords = createStructuredSelector({
   profile: selectProfile,
   logEntries: selectLogEntries,
-  quitAttempts: state => state.records.quitAttempts,
+  quitAttempts: selectQuitAttempts,
   milestoneUnlocks: state => state.records.milestoneUnlocks,
 });
 

@@ -1,21 +1,34 @@
 import { createSelector, createStructuredSelector } from 'reselect';
 
 import { toLocalDate } from '../../shared/domain/calendar';
-import { createTaperPlan, getActivePlan, replaceLastPlan } from '../../shared/domain/taper';
+import {
+  createTaperPlan,
+  getActivePlan,
+  listCurrentPlans,
+  replaceLastPlan,
+} from '../../shared/domain/taper';
 import {
   getCompletedPlan,
   getEarlyQuitChanges,
   getNextPlanStart,
   getPlanStartChanges,
 } from '../../shared/domain/taperCompletion';
-import { listTaperDays } from '../../shared/domain/taperDays';
+import { listLoggedDays, listTaperDays } from '../../shared/domain/taperDays';
 import { getDoseChanges, setDayTotal } from '../../shared/domain/taperDoses';
 import { applyPlanEdit } from '../../shared/domain/taperEdits';
-import { selectProfile } from './profileSlice';
+import { selectProfile, selectQuitAttempts } from './profileSlice';
 
-const selectTaperPlans = state => state.records.taperPlans;
-const selectLoggedDays = state => state.records.taperDays;
+const selectTaperPlans = createSelector(
+  [state => state.records.taperPlans, selectQuitAttempts],
+  (taperPlans, quitAttempts) => listCurrentPlans({ taperPlans, quitAttempts }),
+);
 
+const selectLoggedDays = createSelector(
+  [selectTaperPlans, state => state.records.taperDays],
+  (taperPlans, taperDays) => listLoggedDays({ taperPlans, taperDays }),
+);
+
+/** Returns the records of the current taper, without the plans and days of earlier ones. */
 export const selectTaperRecords = createStructuredSelector({
   profile: selectProfile,
   taperPlans: selectTaperPlans,

@@ -13,6 +13,10 @@ const RECENT_ENTRY_COUNT = 100;
 
 export const selectCustomTriggers = state => state.records.customTriggers;
 
+export const selectActiveCustomTriggers = createSelector([selectCustomTriggers], customTriggers =>
+  customTriggers.filter(trigger => !trigger.isArchived),
+);
+
 /** Returns the triggers on offer, those of the most recent entries first. */
 export const selectTriggers = createSelector(
   [selectNicotineType, selectCustomTriggers, selectLogEntries],
@@ -28,20 +32,43 @@ export const selectTriggerLabels = createSelector([selectCustomTriggers], custom
   Object.fromEntries([...BUILT_IN_TRIGGERS, ...customTriggers].map(({ id, label }) => [id, label])),
 );
 
-export function createTriggerSlice({ services, updateRecords }) {
+function getTriggerChanges({ customTriggers }, id, fields) {
   return {
-    /** The result carries the `id` of the new trigger, or of an existing one with `label`. */
+    customTriggers: customTriggers.map(trigger =>
+      trigger.id === id ? { ...trigger, ...fields } : trigger,
+    ),
+  };
+}
+
+export function createTriggerSlice({ services, updateRecords }) {
+  function updateTrigger(id, fields) {
+    return updateRecords(records => getTriggerChanges(records, id, fields));
+  }
+
+  return {
+    /**
+     * The result carries the `id` of the new trigger, or of an existing one with `label`, which is
+     * restored if it was archived.
+     */
     async addCustomTrigger(label) {
       let id;
       const result = await updateRecords(({ profile, customTriggers }) => {
         const nicotineType = profile?.nicotineType ?? null;
-        const existing = findTriggerByLabel(listTriggers({ nicotineType, customTriggers }), label);
+        const triggers = [...listTriggers({ nicotineType, customTriggers }), ...customTriggers];
+        const existing = findTriggerByLabel(triggers, label);
         id = existing?.id ?? services.generateId();
-        return existing
-          ? null
-          : { customTriggers: [...customTriggers, { id, label, isArchived: false }] };
+        if (existing === undefined) {
+          return { customTriggers: [...customTriggers, { id, label, isArchived: false }] };
+        }
+        return existing.isArchived
+          ? getTriggerChanges({ customTriggers }, id, { label, isArchived: false })
+          : null;
       });
       return { ...result, id };
     },
+
+    renameCustomTrigger: (id, label) => updateTrigger(id, { label }),
+    archiveCustomTrigger: id => updateTrigger(id, { isArchived: true }),
+    restoreCustomTrigger: id => updateTrigger(id, { isArchived: false }),
   };
 }

@@ -43,6 +43,15 @@ export function calculateProgress({ quitAt, now, slipTimestamps }) {
   };
 }
 
+/** Returns the highest `streakDays` from `quitAt` to `now`. `slipTimestamps` must be ascending. */
+export function calculateBestStreak({ quitAt, now, slipTimestamps }) {
+  const starts = [quitAt, ...slipTimestamps.filter(at => at >= quitAt && at <= now)];
+  return starts.reduce(
+    (best, start, index) => Math.max(best, countElapsedDays(start, starts[index + 1] ?? now)),
+    0,
+  );
+}
+
 /**
  * Returns the counters of `calculateProgress` for the stored records, plus:
  * - `progressDays`, the count behind the base and missions, which no slip can lower;

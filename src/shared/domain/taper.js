@@ -98,6 +98,16 @@ export function getActivePlan({ taperPlans }) {
   return plan?.status === 'active' ? plan : null;
 }
 
+/** Returns the last plan and the completed plans of the same attempt and unit that it extends. */
+export function listCurrentPlans({ taperPlans, quitAttempts }) {
+  const previousAttemptEndedAt = quitAttempts.at(-1)?.endedAt ?? 0;
+  const isFromEarlierTaper = plan =>
+    plan.status === 'abandoned' ||
+    plan.unit !== taperPlans.at(-1).unit ||
+    plan.completedAt <= previousAttemptEndedAt;
+  return taperPlans.slice(taperPlans.slice(0, -1).findLastIndex(isFromEarlierTaper) + 1);
+}
+
 export function replaceLastPlan(taperPlans, plan) {
   return [...taperPlans.slice(0, -1), plan];
 }

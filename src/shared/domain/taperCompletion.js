@@ -1,5 +1,5 @@
-import { getStartOfDate } from './calendar';
-import { getActivePlan, replaceLastPlan } from './taper';
+import { getStartOfDate, toLocalDate } from './calendar';
+import { createTaperPlan, getActivePlan, getFirstPlanStart, replaceLastPlan } from './taper';
 
 /** Returns the plan whose completion set the current `quitAt`, or null. */
 export function getCompletedPlan({ profile, taperPlans }) {
@@ -62,6 +62,22 @@ export function getPlanStartChanges({ profile, taperPlans }, plan) {
   return {
     profile: { ...profile, quitAt: getStartOfDate(plan.endDate), maxCleanDays: 0 },
     taperPlans: [...taperPlans, plan],
+  };
+}
+
+/** Returns the record changes that start a taper from `profile.baselineDaily` today. */
+export function getTaperStartChanges(
+  { profile, taperPlans, taperDays },
+  { id, endDate, stepDays },
+  now,
+) {
+  const start = getFirstPlanStart(profile, toLocalDate(now));
+  const plan = createTaperPlan({ id, ...start, endDate, stepDays });
+  const isUnitUnchanged = taperPlans.at(-1)?.unit === plan.unit;
+  return {
+    ...getPlanStartChanges({ profile: { ...profile, method: 'taper' }, taperPlans }, plan),
+    // A day stores no unit, so today's dose of the previous plan would be read in `plan.unit`.
+    taperDays: isUnitUnchanged ? taperDays : taperDays.filter(day => day.date < plan.startDate),
   };
 }
 

@@ -48,6 +48,11 @@ export function listTaperDays({ taperPlans, taperDays }) {
   );
 }
 
+/** Returns the `taperDays` from the start of the first of `taperPlans`. */
+export function listLoggedDays({ taperPlans: [firstPlan], taperDays }) {
+  return firstPlan === undefined ? [] : taperDays.filter(day => day.date >= firstPlan.startDate);
+}
+
 /** Returns the items of `listTaperDays` before `today` that can be logged, newest first. */
 export function listEarlierDays(days, today) {
   return days.filter(day => day.date < today && day.planned > 0).reverse();

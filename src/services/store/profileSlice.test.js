@@ -1,0 +1,215 @@
+import { createTestStore } from '../../../test/createTestStore';
+import { buildProfile, buildSlip } from '../../../test/factories/records';
+import { buildTaperRecords } from '../../../test/factories/taper';
+import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
+import { getBaseDayCount } from '../../shared/domain/baseModules';
+import { getStartOfDate } from '../../shared/domain/calendar';
+import { calculateLifetimeTotals } from '../../shared/domain/quitAttempts';
+import { calculateSavings } from '../../shared/domain/savings';
+import { isLandingDue } from '../../shared/domain/taperCompletion';
+
+const SNUS_EDIT = {
+  kind: 'usage',
+  nicotineType: 'snus',
+  unit: 'portion',
+  baselineDaily: 8,
+  puffsPerUnit: null,
+  currency: 'USD',
+  price: { packagePrice: 6, packageSize: 24 },
+};
+const PRICE_EDIT = {
+  kind: 'price',
+  currency: 'USD',
+  price: { packagePrice: 12, packageSize: 20 },
+  isCorrection: false,
+};
+const TAPER = { endDate: '2027-01-28', stepDays: 2 };
+
+/** Returns the records after `editProfile` applies each of `edits` at NOW. */
+async function applyEdits(records, ...edits) {
+  const { actions, getRecords } = await createTestStore({ records });
+  for (const edit of edits) {
+    expect(await actions.editProfile(edit)).toEqual({ ok: true });
+  }
+  return getRecords();
+}
+
+function buildRecords({ quitDaysAgo, slipDaysAgo = [], ...profileFields }) {
+  return {
+    profile: buildProfile({ quitAt: getTimestampDaysAgo(quitDaysAgo), ...profileFields }),
+    logEntries: slipDaysAgo.map(daysAgo => buildSlip({ at: getTimestampDaysAgo(daysAgo) })),
+  };
+}
+
+describe('price edit', () => {
+  test('saves 80.00 over 10 days at 0.50 and 5 days at 0.60', async () => {
+    const profile = buildProfile({ quitAt: getStartOfDate('2026-12-29') });
+
+    const records = await applyEdits({ profile }, PRICE_EDIT);
+
+    expect(calculateSavings(records, getStartOfDate('2027-01-13'))).toBeCloseTo(80);
+  });
+
+  test('replaces a price set on the same date', async () => {
+    const secondEdit = { ...PRICE_EDIT, price: { packagePrice: 13, packageSize: 20 } };
+
+    const { profile } = await applyEdits(buildRecords({ quitDaysAgo: 10 }), PRICE_EDIT, secondEdit);
+
+    expect(profile.prices.map(price => price.packagePrice)).toEqual([10, 13]);
+  });
+
+  test.each([{ isCorrection: true }, { currency: 'EUR' }])(
+    'applies from the start with %j',
+    async fields => {
+      const records = await applyEdits(buildRecords({ quitDaysAgo: 10 }), {
+        ...PRICE_EDIT,
+        ...fields,
+      });
+
+      expect(calculateSavings(records, NOW)).toBeCloseTo(60);
+    },
+  );
+});
+
+describe('usage edit', () => {
+  test('abandons the taper for another unit', async () => {
+    const records = await applyEdits(buildTaperRecords(), SNUS_EDIT);
+
+    expect(records).toMatchObject({
+      profile: { method: 'cold' },
+      taperPlans: [{ status: 'abandoned' }],
+    });
+  });
+
+  test('keeps the taper for another amount of the same unit', async () => {
+    const edit = {
+      kind: 'usage',
+      nicotineType: 'pouch',
+      unit: 'pouch',
+      baselineDaily: 12,
+      puffsPerUnit: null,
+    };
+
+    const { taperPlans } = await applyEdits(buildTaperRecords(), edit);
+
+    expect(taperPlans).toMatchObject([{ status: 'active' }]);
+  });
+});
+
+describe('quit date edit', () => {
+  test('recalculates maxCleanDays without the slips before the new date', async () => {
+    const records = buildRecords({ quitDaysAgo: 40, slipDaysAgo: [20.5, 2.5] });
+
+    const { profile } = await applyEdits(records, {
+      kind: 'quitDate',
+      quitAt: getTimestampDaysAgo(5),
+    });
+
+    expect(profile.maxCleanDays).toBe(4);
+  });
+
+  test('keeps the days credited before backdated slips', async () => {
+    const records = buildRecords({ quitDaysAgo: 10.5, slipDaysAgo: [7, 3], maxCleanDays: 10 });
+
+    const { profile } = await applyEdits(records, {
+      kind: 'quitDate',
+      quitAt: getTimestampDaysAgo(10.4),
+    });
+
+    expect(profile.maxCleanDays).toBe(10);
+  });
+
+  test('closes no attempt', async () => {
+    const records = await applyEdits(buildRecords({ quitDaysAgo: 40 }), {
+      kind: 'quitDate',
+      quitAt: NOW,
+    });
+
+    expect(records.quitAttempts).toEqual([]);
+  });
+
+  test('abandons an active taper', async () => {
+    const { taperPlans } = await applyEdits(buildTaperRecords(), { kind: 'quitDate', quitAt: NOW });
+
+    expect(taperPlans).toMatchObject([{ status: 'abandoned' }]);
+  });
+
+  test.each([
+    { quitDaysAgo: -5, newDaysAgo: 0, expected: true },
+    { quitDaysAgo: -5, newDaysAgo: 30, expected: false },
+    { quitDaysAgo: 5, newDaysAgo: 0, expected: false },
+  ])(
+    'isLandingDue is $expected after a move from $quitDaysAgo to $newDaysAgo days ago',
+    async ({ quitDaysAgo, newDaysAgo, expected }) => {
+      const edit = { kind: 'quitDate', quitAt: getTimestampDaysAgo(newDaysAgo) };
+
+      const records = await applyEdits(buildRecords({ quitDaysAgo }), edit);
+
+      expect(isLandingDue(records, NOW)).toBe(expected);
+    },
+  );
+
+  test("drops today's dose when a taper starts in another unit", async () => {
+    const vapeEdit = { ...SNUS_EDIT, nicotineType: 'vape', unit: 'puff', puffsPerUnit: 1 };
+    const records = buildTaperRecords({ elapsedDays: 1, doses: [9, 4] });
+
+    const { taperDays } = await applyEdits(records, vapeEdit, { kind: 'quitDate', taper: TAPER });
+
+    expect(taperDays.map(day => day.date)).toEqual(['2027-01-07']);
+  });
+});
+
+describe('new attempt', () => {
+  const edit = { kind: 'newAttempt', quitAt: NOW };
+
+  test('stores the results of the closed attempt', async () => {
+    const records = buildRecords({ quitDaysAgo: 40, slipDaysAgo: [2.5, 1.5] });
+
+    const { quitAttempts } = await applyEdits(records, edit);
+
+    expect(quitAttempts).toMatchObject([
+      {
+        quitAt: getTimestampDaysAgo(40),
+        endedAt: NOW,
+        maxProgressDays: 38,
+        bestStreakDays: 37,
+        savings: 199,
+        currency: 'USD',
+      },
+    ]);
+  });
+
+  test('keeps the best streak with a backdated quitAt', async () => {
+    const backdatedEdit = { ...edit, quitAt: getTimestampDaysAgo(3) };
+
+    const { quitAttempts } = await applyEdits(buildRecords({ quitDaysAgo: 40 }), backdatedEdit);
+
+    expect(quitAttempts).toMatchObject([{ bestStreakDays: 40 }]);
+  });
+
+  test('resets maxCleanDays and the milestones', async () => {
+    const records = await applyEdits(buildRecords({ quitDaysAgo: 40 }), edit);
+
+    expect(records).toMatchObject({ profile: { maxCleanDays: 0 }, milestoneUnlocks: [] });
+  });
+
+  test.each([3, 0, -3])('keeps the base with a quitAt %d days ago', async daysAgo => {
+    const records = await applyEdits(buildRecords({ quitDaysAgo: 40 }), {
+      ...edit,
+      quitAt: getTimestampDaysAgo(daysAgo),
+    });
+
+    expect(getBaseDayCount(records, NOW)).toBe(40);
+  });
+
+  test.each([3, 0, -3])('keeps the total savings with a quitAt %d days ago', async daysAgo => {
+    const records = await applyEdits(buildRecords({ quitDaysAgo: 40, slipDaysAgo: [1] }), {
+      ...edit,
+      quitAt: getTimestampDaysAgo(daysAgo),
+    });
+
+    expect(calculateLifetimeTotals(records, NOW).savings).toEqual([
+      { amount: 199.5, currency: 'USD' },
+    ]);
+  });
+});
