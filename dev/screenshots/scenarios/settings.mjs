@@ -1,3 +1,43 @@
+/** Opens Settings, presses the buttons `buttonNames` in order, then runs `finish`. */
+function createScenario(name, fixture, buttonNames, finish) {
+  return {
+    name: `settings-${name}`,
+    fixture,
+    async run(app) {
+      for (const buttonName of ['Settings', ...buttonNames]) {
+        await app.pressButton(buttonName);
+      }
+      await finish?.(app);
+    },
+  };
+}
+
+const NEW_DATE_BUTTONS = [/^Start again/, 'Choose a new Day 0'];
+
 export const SCENARIOS = [
-  { name: 'settings', fixture: 'vape-day-12', run: app => app.pressButton('Settings') },
+  createScenario('top', 'vape-day-12', []),
+  createScenario('about', 'vape-day-12', ['Terms', 'Back']),
+  createScenario('product', 'vape-day-12', [/^Product/]),
+  createScenario('product-error', 'vape-day-12', [/^Product/], async app => {
+    await app.pickOption('What you’re quitting', 'Snus');
+    await app.pressButton('Continue');
+  }),
+  createScenario('price', 'pouch-day-41', [/^Price/]),
+  createScenario('date-correction', 'vape-day-12', [/^Quit date/]),
+  createScenario('date-effect', 'vape-day-12', [/^Quit date/], async app => {
+    await app.pickDate('Quit date', '2027-01-03');
+    await app.pressButton('Continue');
+  }),
+  createScenario('date-taper', 'settings-second-attempt', [/^Quit date/], app =>
+    app.pressRadio(/^Taper/),
+  ),
+  createScenario('attempt-intro', 'settings-daily-slips', [/^Start again/]),
+  createScenario('attempt-date', 'settings-daily-slips', NEW_DATE_BUTTONS),
+  createScenario('attempt-effect', 'settings-daily-slips', [...NEW_DATE_BUTTONS, 'Continue']),
+  createScenario('attempt-countdown', 'settings-second-attempt', ['Back']),
+  createScenario('record', 'settings-second-attempt', [/^Your record/]),
+  createScenario('protocols', 'settings-daily-slips', [/^Pinned protocols/]),
+  createScenario('triggers-empty', 'day-0', [/^Custom triggers/]),
+  createScenario('triggers-edit', 'settings-daily-slips', [/^Custom triggers/, 'Night shift']),
+  createScenario('sources', 'day-0', ['Sources']),
 ];

@@ -3,22 +3,47 @@ import * as v from 'valibot';
 import { FormSheet } from '../../shared/components/FormSheet';
 import { TextField } from '../../shared/components/TextField';
 import { MAX_TRIGGER_LABEL_LENGTH } from '../../shared/domain/records/logRecords';
+import { findTriggerByLabel } from '../../shared/domain/triggers';
 import { createTextInputSchema } from '../../shared/format/inputSchemas';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 
-const TriggerFormSchema = v.object({
-  label: v.pipe(
-    createTextInputSchema({
-      maxLength: MAX_TRIGGER_LABEL_LENGTH,
-      emptyMessage: 'Name the trigger.',
-    }),
-    v.transform(label => label.replace(/\s+/g, ' ')),
-  ),
-});
+function describeDuplicate({ label, isArchived }) {
+  return isArchived
+    ? `You removed “${label}” earlier. Add it again, or choose another name.`
+    : `“${label}” is already one of your triggers.`;
+}
 
-/** Asks for a custom trigger's label and passes `{ label }` to `onSubmit`. */
-export function TriggerLabelSheet({ initialLabel = '', onSubmit, ...sheetProps }) {
-  const form = useSchemaForm({ schema: TriggerFormSchema, defaultValues: { label: initialLabel } });
+function createLabelFormSchema(reservedTriggers) {
+  return v.object({
+    label: v.pipe(
+      createTextInputSchema({
+        maxLength: MAX_TRIGGER_LABEL_LENGTH,
+        emptyMessage: 'Name the trigger.',
+      }),
+      v.transform(label => label.replace(/\s+/g, ' ')),
+      v.check(
+        label => findTriggerByLabel(reservedTriggers, label) === undefined,
+        ({ input }) => describeDuplicate(findTriggerByLabel(reservedTriggers, input)),
+      ),
+    ),
+  });
+}
+
+/**
+ * Asks for a custom trigger's label and passes `{ label }` to `onSubmit`. It rejects the labels of
+ * `reservedTriggers`. `children` follow the field.
+ */
+export function TriggerLabelSheet({
+  initialLabel = '',
+  reservedTriggers = [],
+  onSubmit,
+  children,
+  ...sheetProps
+}) {
+  const form = useSchemaForm({
+    schema: createLabelFormSchema(reservedTriggers),
+    defaultValues: { label: initialLabel },
+  });
 
   return (
     <FormSheet form={form} onSubmit={onSubmit} {...sheetProps}>
@@ -32,6 +57,7 @@ export function TriggerLabelSheet({ initialLabel = '', onSubmit, ...sheetProps }
         enterKeyHint="done"
         onSubmitEditing={form.handleSubmit(onSubmit)}
       />
+      {children}
     </FormSheet>
   );
 }

@@ -11,7 +11,7 @@ export function HomeHero() {
 
   if (!progress.hasQuit) {
     return (
-      <ApproachScene remainingDays={-progress.dayNumber}>
+      <ApproachScene remainingDays={-progress.dayNumber} dayCount={baseDayCount}>
         <CountdownHeading dayNumber={progress.dayNumber} />
       </ApproachScene>
     );

@@ -1,14 +1,17 @@
-import { selectProfile } from '../../services/store/profileSlice';
+import { selectProfile, selectQuitAttempts } from '../../services/store/profileSlice';
 import { useProgress, useProgressValue, useSavings } from '../../services/store/progressHooks';
 import { useAppStore } from '../../services/store/StoreContext';
 import { StatCard } from '../../shared/components/StatCard';
 import { calculateYearlySavings } from '../../shared/domain/savings';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useLifetimeTexts } from '../common/useLifetimeTexts';
 
 export function SavingsCard() {
   const currency = useAppStore(state => selectProfile(state).currency);
   const { hasQuit } = useProgress();
   const savings = useSavings();
+  const hasEarlierAttempts = useAppStore(state => selectQuitAttempts(state).length > 0);
+  const { savingsText: lifetimeSavingsText } = useLifetimeTexts();
   const yearlySavings = useProgressValue(calculateYearlySavings);
   const { formatMoney, formatWholeMoney } = useFormatters();
   const yearlyText = formatWholeMoney(yearlySavings, currency);
@@ -18,10 +21,10 @@ export function SavingsCard() {
   }
   return (
     <StatCard
-      label="Saved so far"
+      label={hasEarlierAttempts ? 'Saved this time' : 'Saved so far'}
       value={formatMoney(savings, currency)}
       valueColor="amber"
-      caption={`${yearlyText} a year`}
+      caption={hasEarlierAttempts ? `${lifetimeSavingsText} in total` : `${yearlyText} a year`}
     />
   );
 }

@@ -13,7 +13,7 @@ import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 import { useServices } from '../../shared/hooks/useServices';
-import { createSetupValues } from './setupForm';
+import { createScheduleFormValues } from '../common/profileForm/scheduleForm';
 import { SetupPager } from './SetupPager';
 import { createSetupSchema, SETUP_STEPS } from './setupSteps';
 import { useStepPager } from './useStepPager';
@@ -25,7 +25,7 @@ export function SetupPage({ navigation }) {
   const pager = useStepPager();
   const { stepIndex, maxVisitedIndex, isTransitioning, showStep } = pager;
   const [defaultValues] = useState(() =>
-    createSetupValues({ currency: locale.currency, now: clock.getTimestamp() }),
+    createScheduleFormValues({ currency: locale.currency, now: clock.getTimestamp() }),
   );
   const form = useSchemaForm({ schema: createSetupSchema({ stepIndex, clock }), defaultValues });
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;

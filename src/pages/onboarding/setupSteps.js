@@ -5,7 +5,7 @@ import {
   NicotineTypeSchema,
   PriceSchema,
 } from '../common/profileForm/profileFormSchemas';
-import { createScheduleSchema, MethodSchema } from './setupForm';
+import { createScheduleSchema, MethodSchema } from '../common/profileForm/scheduleForm';
 import { AmountStep } from './steps/AmountStep';
 import { MethodStep } from './steps/MethodStep';
 import { NicotineTypeStep } from './steps/NicotineTypeStep';

@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/factories/records';
-import { renderApp } from '../../../test/renderApp';
+import packageConfig from '../../../package.json';
+import { buildTaperRecords } from '../../../test/factories/taper';
+import { openSettings } from '../../../test/flows/openSettings';
 import { pressButton, setSwitch } from '../../../test/userActions';
-
-async function openSettings() {
-  const app = await renderApp({ records: { profile: buildProfile() } });
-  await pressButton('Settings');
-  return app;
-}
 
 test('keeps haptics disabled after a restart', async () => {
   const app = await openSettings();
@@ -29,10 +24,36 @@ test('shows an error when a write fails', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
 });
 
-test.each(['Your reasons', 'Talk to a person'])('opens the page "%s"', async title => {
+test.each(['Your reasons', 'Talk to a person', 'If-then plans', 'Sources'])(
+  'opens the page "%s"',
+  async rowTitle => {
+    await openSettings({ rowTitle });
+
+    expect(screen.getByRole('heading', { name: rowTitle })).toBeVisible();
+  },
+);
+
+test.each([
+  'Product Cigarettes',
+  'Amount 10 cigarettes a day',
+  'Price $10.00 per pack',
+  'Quit date Jan 8, 2027',
+  'Reminders 9:00 am',
+  'Premium Not active',
+])('shows the current value in the row "%s"', async name => {
   await openSettings();
 
-  await pressButton(new RegExp(`^${title}`));
+  expect(screen.getByRole('button', { name })).toBeVisible();
+});
 
-  expect(screen.getByRole('heading', { name: title })).toBeVisible();
+test('shows the version of package.json', async () => {
+  await openSettings();
+
+  expect(screen.getByText(packageConfig.version)).toBeVisible();
+});
+
+test('offers no new attempt before quitAt', async () => {
+  await openSettings({ records: buildTaperRecords() });
+
+  expect(screen.queryByRole('button', { name: /^Start again/ })).toBeNull();
 });

@@ -16,6 +16,7 @@ import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { TriggerPicker } from '../common/TriggerPicker';
 import { AdjustmentCard } from './AdjustmentCard';
+import { NewAttemptPrompt } from './NewAttemptPrompt';
 import { PlanPrompt } from './PlanPrompt';
 import { RetainedProgress } from './RetainedProgress';
 import { SlipDetails } from './SlipDetails';
@@ -63,6 +64,7 @@ function ReviewScreen({ entry }) {
       </Section>
       <AdjustmentCard adjustment={adjustment} />
       <PlanPrompt triggerId={triggerIds[0] ?? null} />
+      <NewAttemptPrompt />
       <Notice message={MEDICATION_NOTE} />
       {isViewportShort && buttons}
       {discardSheet}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCraving, buildProfile } from '../../../test/factories/records';
+import { buildCraving, buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { renderApp } from '../../../test/renderApp';
 import { completeSosSteps, startSosMission } from '../../../test/sosActions';
@@ -42,6 +42,24 @@ test('keeps the selected triggers when the page is closed', async () => {
   await pressButton('Close');
 
   expect((await app.readRecords()).logEntries[0].triggerIds).toEqual(['alcohol', 'stress']);
+});
+
+test('offers no new quit date after one slip', async () => {
+  await openSlipReview();
+
+  expect(screen.queryByRole('button', { name: /^Choose a new quit date/ })).not.toBeOnTheScreen();
+});
+
+test('leads to a new attempt after slips on three consecutive days', async () => {
+  const logEntries = [2, 1].map(daysAgo => buildSlip({ at: getTimestampDaysAgo(daysAgo) }));
+  const app = await openSlipReview({ logEntries });
+
+  await pressButton(/^Choose a new quit date/);
+  await pressButton('Choose a new Day 0');
+  await pressButton('Continue');
+  await pressButton('Set new quit date');
+
+  expect((await app.readRecords()).quitAttempts).toHaveLength(1);
 });
 
 describe('adjustment', () => {

@@ -22,8 +22,13 @@ export function PriceFields({ form }) {
 
   function selectCurrency(code) {
     currency.onChange(code);
-    // The maximum of packagePrice depends on the currency.
-    if (form.getValues('packagePrice') !== '') {
+    const { defaultValues } = form.formState;
+    const packagePrice = form.getValues('packagePrice');
+    if (code !== defaultValues.currency && packagePrice === defaultValues.packagePrice) {
+      // The stored packagePrice is valid only in the stored currency.
+      form.setValue('packagePrice', '', { shouldValidate: true });
+    } else if (packagePrice !== '') {
+      // The maximum of packagePrice depends on the currency.
       form.trigger('packagePrice');
     }
   }

@@ -1,6 +1,8 @@
 import { addDays, toLocalDate, toLocalTime } from '../../../shared/domain/calendar';
+import { getPriceAt } from '../../../shared/domain/savings';
 import { DEFAULT_PUFFS_PER_UNIT, UNITS_BY_NICOTINE_TYPE } from '../../../shared/domain/units';
-import { PRICE_INPUTS } from './unitInputs';
+import { toDecimalText } from '../../../shared/format/parseDecimal';
+import { AMOUNT_INPUTS, PRICE_INPUTS } from './unitInputs';
 
 /** Returns the initial values of the fields whose meaning depends on `unit`. */
 function getUnitDefaults(unit) {
@@ -26,6 +28,32 @@ export function createBlankFormValues({ currency, now }) {
     pastTime: toLocalTime(now),
     futureDate: addDays(today, 1),
   };
+}
+
+/** Returns the values of the type, amount and price fields for `profile` at `now`. */
+export function createUsageFormValues(profile, now) {
+  const { nicotineType, unit, currency, baselineDaily, puffsPerUnit } = profile;
+  const { packagePrice, packageSize } = getPriceAt(profile, now);
+  const { priceBases, defaultSize } = PRICE_INPUTS[unit];
+  const isPricedPerUnit = packageSize === 1 && priceBases.includes('single');
+  return {
+    nicotineType,
+    unit,
+    unitDrafts: [],
+    currency,
+    amount: toDecimalText(baselineDaily * AMOUNT_INPUTS[unit].period.dayCount),
+    puffsPerUnit: String(puffsPerUnit ?? ''),
+    priceBasis: isPricedPerUnit ? 'single' : 'package',
+    packagePrice: toDecimalText(packagePrice),
+    packageSize: toDecimalText(isPricedPerUnit ? defaultSize : packageSize),
+  };
+}
+
+/** Returns the values of the quit date fields that show `quitAt`. */
+export function createQuitDateFormValues(quitAt, now) {
+  return quitAt > now
+    ? { quitTiming: 'future', futureDate: toLocalDate(quitAt) }
+    : { quitTiming: 'past', pastDate: toLocalDate(quitAt), pastTime: toLocalTime(quitAt) };
 }
 
 /** Returns the input for each unit selected so far, with the current unit last. */

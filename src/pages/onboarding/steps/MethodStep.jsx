@@ -1,47 +1,24 @@
-import Flag from 'lucide-react-native/icons/flag';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Pill from 'lucide-react-native/icons/pill';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
-import { OptionCard } from '../../../shared/components/OptionCard';
 import { Section } from '../../../shared/components/Section';
-import { Stack } from '../../../shared/components/Stack';
 import { NICOTINE_TYPE_DETAILS } from '../../../shared/content/nicotineTypes';
 import { isTaperAvailable } from '../../../shared/domain/quitMethods';
-import { useHaptics } from '../../../shared/hooks/useHaptics';
+import { MethodField } from '../../common/profileForm/MethodField';
 import { OnboardingHeading } from '../OnboardingHeading';
-import { getQuitMethod } from '../setupForm';
-
-const COLD_OPTION = {
-  method: 'cold',
-  icon: Flag,
-  iconColor: 'blue',
-  title: 'Cold turkey',
-  description: 'Stop all at once',
-};
-
-const TAPER_OPTION = {
-  method: 'taper',
-  icon: TrendingDown,
-  iconColor: 'violet',
-  title: 'Taper',
-  description: 'Step down to zero',
-};
 
 const CONTENT_WITH_TAPER = {
   title: 'How will you land?',
   description: 'Both routes lead to Day 0, your first day off.',
-  options: [COLD_OPTION, TAPER_OPTION],
 };
 
 const CONTENT_WITHOUT_TAPER = {
   title: 'Your flight plan',
   description: 'You make one clean stop on Day 0, with support for each day that follows.',
-  options: [COLD_OPTION],
 };
 
 function SupportSummary({ nicotineType }) {
@@ -71,34 +48,15 @@ function SupportSummary({ nicotineType }) {
 }
 
 export function MethodStep({ form }) {
-  const { control } = form;
-  const nicotineType = useWatch({ control, name: 'nicotineType' });
-  const { field } = useController({ control, name: 'preferredMethod' });
-  const playHaptic = useHaptics();
-  const selectedMethod = getQuitMethod({ nicotineType, preferredMethod: field.value });
-  const { title, description, options } = isTaperAvailable(nicotineType)
+  const nicotineType = useWatch({ control: form.control, name: 'nicotineType' });
+  const { title, description } = isTaperAvailable(nicotineType)
     ? CONTENT_WITH_TAPER
     : CONTENT_WITHOUT_TAPER;
-
-  function selectMethod(method) {
-    playHaptic('selection');
-    field.onChange(method);
-  }
 
   return (
     <>
       <OnboardingHeading title={title} description={description} />
-      <Stack role="radiogroup" aria-label="Method">
-        {options.map(({ method, ...contentProps }) => (
-          <OptionCard
-            key={method}
-            titleVariant="headline"
-            isSelected={method === selectedMethod}
-            onPress={() => selectMethod(method)}
-            {...contentProps}
-          />
-        ))}
-      </Stack>
+      <MethodField form={form} />
       <SupportSummary nicotineType={nicotineType} />
     </>
   );

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
+import { getQuitMethod } from '../../common/profileForm/scheduleForm';
 import { NotificationPermissionCard } from '../NotificationPermissionCard';
-import { getQuitMethod } from '../setupForm';
 import { QuitDateStep } from './QuitDateStep';
 import { TaperStep } from './TaperStep';
 

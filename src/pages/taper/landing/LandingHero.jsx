@@ -1,19 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useProgressValue } from '../../../services/store/progressHooks';
 import { Button } from '../../../shared/components/Button';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
+import { getBaseDayCount } from '../../../shared/domain/baseModules';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, sizes, spacing } from '../../../shared/theme';
 import { LandingScene } from './LandingScene';
 
 export function LandingHero({ quitDate, isLate, onOpenSos }) {
   const insets = useSafeAreaInsets();
+  const baseDayCount = useProgressValue(getBaseDayCount);
   const { formatDate } = useFormatters();
 
   return (
-    <LandingScene>
+    <LandingScene dayCount={baseDayCount}>
       <View style={[styles.heading, { paddingTop: insets.top + spacing.xs }]}>
         <Row justify="space-between">
           <Text variant="label" color="primary">

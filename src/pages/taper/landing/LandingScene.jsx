@@ -27,7 +27,7 @@ const LANDER_SCALE = 1.9;
 const LAYER_HEIGHT_RATIO = 1.2;
 const FIRST_LIGHT = getLighting(6);
 
-const Landscape = memo(function Landscape() {
+const Landscape = memo(function Landscape({ dayCount }) {
   return (
     <>
       <Sky lighting={FIRST_LIGHT} />
@@ -35,7 +35,7 @@ const Landscape = memo(function Landscape() {
       <Mountains lighting={FIRST_LIGHT} />
       <Valley lighting={FIRST_LIGHT} />
       <G transform="translate(4 76) scale(0.5)">
-        <Outpost dayCount={0} />
+        <Outpost dayCount={dayCount} />
       </G>
       <G transform={`translate(${PAD.x} ${PAD.y}) scale(${LANDER_SCALE})`}>
         <LandingPad x={0} y={0} />
@@ -62,7 +62,7 @@ function AnimatedLayer({ style, children }) {
 }
 
 /** The lander touches down while night turns to first light. `children` are placed on the sky. */
-export function LandingScene({ children }) {
+export function LandingScene({ dayCount, children }) {
   const progress = useEntranceProgress(DURATION_MS);
   const interpolateProgress = (inputRange, outputRange) =>
     progress.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
@@ -84,7 +84,7 @@ export function LandingScene({ children }) {
 
   return (
     <SceneFrame
-      drawing={<Landscape />}
+      drawing={<Landscape dayCount={dayCount} />}
       label="Your lander has touched down beside the outpost at first light."
       skyColor={FIRST_LIGHT.zenith}
     >

@@ -7,7 +7,7 @@ import { calculateTaperSavings } from '../../../shared/domain/taperCosts';
 import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 
-/** The totals of all plans, once the last one is completed. */
+/** The totals of the current taper's plans, once the last one is completed. */
 export function TaperSummary() {
   const records = useAppStore(selectTaperRecords);
   const { formatAmount, formatMoney, formatNumber } = useFormatters();

@@ -15,14 +15,14 @@ import { Valley } from './Valley';
 
 const NIGHT_LIGHTING = getLighting(0);
 
-const ApproachDrawing = memo(function ApproachDrawing({ remainingDays }) {
+const ApproachDrawing = memo(function ApproachDrawing({ remainingDays, dayCount }) {
   return (
     <>
       <Sky lighting={NIGHT_LIGHTING} />
       <Mountains lighting={NIGHT_LIGHTING} />
       <Valley lighting={NIGHT_LIGHTING} />
       <G transform="translate(14 64) scale(0.6)">
-        <Outpost dayCount={0} />
+        <Outpost dayCount={dayCount} />
       </G>
       <LandingPad {...LANDING_PAD} />
       <Path
@@ -39,12 +39,12 @@ const ApproachDrawing = memo(function ApproachDrawing({ remainingDays }) {
   );
 });
 
-/** The lander `remainingDays` before Day 0, with `children` on the sky. */
-export function ApproachScene({ remainingDays, children }) {
+/** The lander `remainingDays` before Day 0 and the base at `dayCount`, with `children` on the sky. */
+export function ApproachScene({ remainingDays, dayCount, children }) {
   return (
     <SceneFrame
-      drawing={<ApproachDrawing remainingDays={remainingDays} />}
-      label="Your lander, descending toward a dark outpost."
+      drawing={<ApproachDrawing remainingDays={remainingDays} dayCount={dayCount} />}
+      label={`Your lander, descending toward ${dayCount === 0 ? 'a dark outpost' : 'the base you built'}.`}
       skyColor={NIGHT_LIGHTING.zenith}
     >
       {children}

@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 
-import { toLocalDate } from '../../shared/domain/calendar';
-import { isTaperAvailable } from '../../shared/domain/quitMethods';
-import { createQuitDateSchema } from '../common/profileForm/profileFormSchemas';
-import { createBlankFormValues } from '../common/profileForm/profileFormValues';
-import { createNewPlanSchema, createNewPlanValues } from '../common/taper/newPlanForm';
+import { toLocalDate } from '../../../shared/domain/calendar';
+import { isTaperAvailable } from '../../../shared/domain/quitMethods';
+import { createNewPlanSchema, createNewPlanValues } from '../taper/newPlanForm';
+import { createQuitDateSchema } from './profileFormSchemas';
+import { createBlankFormValues } from './profileFormValues';
 
 const DEFAULT_TAPER = { durationDays: 28, stepDays: 3 };
 
-export function createSetupValues({ currency, now }) {
+export function createScheduleFormValues({ currency, now }) {
   return {
     ...createBlankFormValues({ currency, now }),
     preferredMethod: 'cold',

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { NOW } from '../../../test/factories/time';
-import { createFakeClock } from '../../../test/fakes/createFakeClock';
-import { createScheduleSchema, getQuitMethod } from './setupForm';
+import { NOW } from '../../../../test/factories/time';
+import { createFakeClock } from '../../../../test/fakes/createFakeClock';
+import { createScheduleSchema, getQuitMethod } from './scheduleForm';
 
 test.each([
   ['vape', 'taper'],

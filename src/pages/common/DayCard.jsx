@@ -5,22 +5,11 @@ import { Card } from '../../shared/components/Card';
 import { Lander } from '../../shared/components/scene/Lander';
 import { StarField } from '../../shared/components/scene/StarField';
 import { Text } from '../../shared/components/Text';
-import { calculateQuitProgress } from '../../shared/domain/progress';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useClockValue } from '../../shared/hooks/useNow';
 import { colors, gradients } from '../../shared/theme';
 
 const ILLUSTRATION_WIDTH = 150;
 const ILLUSTRATION_HEIGHT = 140;
-
-function getCaption({ hasQuit, dayNumber }) {
-  if (!hasQuit) {
-    return 'Counting down,\nwith time to prepare.';
-  }
-  return dayNumber === 0
-    ? 'This is landfall.\nYour base starts here.'
-    : 'Every day behind you already counts.';
-}
 
 function LandingIllustration({ hasLanded }) {
   return (
@@ -58,22 +47,19 @@ function LandingIllustration({ hasLanded }) {
   );
 }
 
-/** Previews the day count that Bridge opens on for `quitAt`. */
-export function StartingDayCard({ quitAt }) {
+/** Shows "Day N" beside the lander. `progress` is the result of `calculateQuitProgress`. */
+export function DayCard({ overline, progress, caption }) {
   const { formatDayNumber } = useFormatters();
-  const progress = useClockValue(now =>
-    calculateQuitProgress({ profile: { quitAt, maxCleanDays: 0 }, logEntries: [] }, now),
-  );
 
   return (
     <Card accessible gap="xs" gradient={gradients.mission} style={styles.card}>
       <LandingIllustration hasLanded={progress.hasQuit} />
       <Text variant="label" color="textOnGradient">
-        You start on
+        {overline}
       </Text>
       <Text variant="largeTitle">{formatDayNumber(progress.dayNumber)}</Text>
       <Text variant="caption" color="textOnGradient" style={styles.caption}>
-        {getCaption(progress)}
+        {caption}
       </Text>
     </Card>
   );

@@ -1,0 +1,34 @@
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+
+import { calculateQuitProgress } from '../../../shared/domain/progress';
+import { useClockValue } from '../../../shared/hooks/useNow';
+import { useServices } from '../../../shared/hooks/useServices';
+import { DayCard } from '../DayCard';
+import { createQuitDateSchema } from './profileFormSchemas';
+
+function getCaption({ hasQuit, dayNumber }) {
+  if (!hasQuit) {
+    return 'Counting down,\nwith time to prepare.';
+  }
+  return dayNumber === 0
+    ? 'This is landfall.\nYour days count from here.'
+    : 'Every day behind you already counts.';
+}
+
+function DayPreview({ quitAt }) {
+  const progress = useClockValue(now =>
+    calculateQuitProgress({ profile: { quitAt, maxCleanDays: 0 }, logEntries: [] }, now),
+  );
+
+  return <DayCard overline="You start on" progress={progress} caption={getCaption(progress)} />;
+}
+
+/** Previews the day count that Bridge opens on, while the quit date fields of `form` are valid. */
+export function StartingDayCard({ form }) {
+  const { clock } = useServices();
+  const values = useWatch({ control: form.control });
+  const { success, output } = v.safeParse(createQuitDateSchema(clock), values);
+
+  return success ? <DayPreview quitAt={output.quitAt} /> : null;
+}

@@ -1,0 +1,71 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Rocket from 'lucide-react-native/icons/rocket';
+
+import { selectProfile, selectQuitAttempts } from '../../../services/store/profileSlice';
+import { useProgress, useSavings } from '../../../services/store/progressHooks';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { Section } from '../../../shared/components/Section';
+import { toLocalDate } from '../../../shared/domain/calendar';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { LifetimeSummary } from './LifetimeSummary';
+
+function AttemptRow({ attempt }) {
+  const { formatCount, formatDate, formatMoney } = useFormatters();
+  const { quitAt, endedAt, bestStreakDays, savings, currency } = attempt;
+
+  return (
+    <ListRow
+      icon={Flag}
+      iconColor="violet"
+      title={[quitAt, endedAt].map(at => formatDate(toLocalDate(at), 'medium')).join(' – ')}
+      description={`Best streak ${formatCount(bestStreakDays, 'day')} · ${formatMoney(savings, currency)} saved`}
+    />
+  );
+}
+
+function CurrentAttemptRow() {
+  const { quitAt, currency } = useAppStore(selectProfile);
+  const { hasQuit, cleanDays } = useProgress();
+  const savings = useSavings();
+  const { formatCount, formatDate, formatMoney } = useFormatters();
+  const dateText = formatDate(toLocalDate(quitAt), 'medium');
+
+  if (!hasQuit) {
+    return <ListRow icon={Rocket} title={`Starts ${dateText}`} />;
+  }
+  return (
+    <ListRow
+      icon={Rocket}
+      title={`Since ${dateText}`}
+      description={`${formatCount(cleanDays, 'clean day')} · ${formatMoney(savings, currency)} saved`}
+    />
+  );
+}
+
+export function AttemptsPage() {
+  const quitAttempts = useAppStore(selectQuitAttempts);
+
+  return (
+    <Screen header={<ScreenHeader title="Your record" />}>
+      <LifetimeSummary />
+      <Section title="This attempt">
+        <ListGroup>
+          <CurrentAttemptRow />
+        </ListGroup>
+      </Section>
+      {quitAttempts.length > 0 && (
+        <Section title="Earlier attempts">
+          <ListGroup>
+            {[...quitAttempts].reverse().map(attempt => (
+              <AttemptRow key={attempt.id} attempt={attempt} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}

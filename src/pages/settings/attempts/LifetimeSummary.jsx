@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+import { useProgressValue } from '../../../services/store/progressHooks';
+import { Card } from '../../../shared/components/Card';
+import { BaseScene } from '../../../shared/components/scene/BaseScene';
+import { Row } from '../../../shared/components/Stack';
+import { Stat } from '../../../shared/components/StatGroup';
+import { getBaseDayCount } from '../../../shared/domain/baseModules';
+import { colors, spacing } from '../../../shared/theme';
+import { useLifetimeTexts } from '../../common/useLifetimeTexts';
+
+/** The base, best streak and savings of all attempts together. */
+export function LifetimeSummary() {
+  const baseDayCount = useProgressValue(getBaseDayCount);
+  const { bestStreakText, savingsText } = useLifetimeTexts();
+
+  return (
+    <Card gap="none" style={styles.card}>
+      <BaseScene dayCount={baseDayCount} />
+      <Row wrap style={styles.totals}>
+        <Stat value={bestStreakText} label="best streak" color="primary" />
+        <Stat value={savingsText} label="saved in total" color="amber" />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The foreground of the scene ends in `colors.background`.
+  card: { padding: 0, backgroundColor: colors.background },
+  totals: { padding: spacing.lg, paddingTop: 0 },
+});

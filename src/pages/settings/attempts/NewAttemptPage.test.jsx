@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../../../../test/factories/records';
+import { buildTaperRecords } from '../../../../test/factories/taper';
+import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
+import { openSettings } from '../../../../test/flows/openSettings';
+import { pickDate, pressButton, pressRadio } from '../../../../test/userActions';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../../shared/domain/calendar';
+
+async function openSchedulePage(
+  records = { profile: buildProfile({ quitAt: getTimestampDaysAgo(40) }) },
+) {
+  const app = await openSettings({ records, rowTitle: 'Start again' });
+  await pressButton('Choose a new Day 0');
+  return app;
+}
+
+async function confirmNewAttempt() {
+  await pressButton('Continue');
+  await pressButton('Set new quit date');
+}
+
+test('lists the closed attempt with its best streak and savings', async () => {
+  await openSchedulePage();
+
+  await confirmNewAttempt();
+  await pressButton('Settings');
+  await pressButton(/^Your record/);
+
+  expect(screen.getByText('Nov 29, 2026 – Jan 8, 2027')).toBeVisible();
+  expect(screen.getByText('Best streak 40 days · $200.00 saved')).toBeVisible();
+});
+
+test('shows the savings of all attempts on the home page', async () => {
+  await openSchedulePage();
+
+  await confirmNewAttempt();
+
+  expect(screen.getByText('$200.00 in total')).toBeVisible();
+});
+
+test('sets quitAt to the time of confirmation', async () => {
+  const app = await openSchedulePage();
+  await pressButton('Continue');
+  await app.suspendApp(MS_PER_HOUR);
+
+  await pressButton('Set new quit date');
+
+  expect((await app.readRecords()).profile.quitAt).toBe(NOW + MS_PER_HOUR);
+});
+
+test('shows the retained base before the new quitAt', async () => {
+  await openSchedulePage();
+
+  await pressRadio('Pick a day');
+  await confirmNewAttempt();
+
+  expect(screen.getByRole('img', { name: /toward the base you built/ })).toBeVisible();
+});
+
+test('rejects a date before the current attempt', async () => {
+  await openSchedulePage();
+
+  await pressRadio('Already quit');
+  await pickDate('Quit date', '2026-11-01');
+
+  expect(screen.getByText(/when this attempt began/)).toBeVisible();
+});
+
+test('summarizes only the second taper on its Day 0 page', async () => {
+  const app = await openSchedulePage({ ...buildTaperRecords({ elapsedDays: 60 }), landing: null });
+  await pressRadio(/^Taper/);
+  await confirmNewAttempt();
+
+  await app.restartApp(28 * MS_PER_DAY);
+
+  expect(screen.getByLabelText('28 days')).toBeOnTheScreen();
+});

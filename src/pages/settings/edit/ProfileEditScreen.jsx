@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { StoreContext, useAppStore } from '../../../services/store/StoreContext';
+import { Button } from '../../../shared/components/Button';
+import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { Stack } from '../../../shared/components/Stack';
+import { previewProfileEdit } from '../../../shared/domain/profileEditPreview';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useServices } from '../../../shared/hooks/useServices';
+import { EditEffects } from './EditEffects';
+import { listEditEffects } from './listEditEffects';
+
+const DEFAULT_CONFIRMATION = {
+  title: 'Here’s what changes',
+  message: 'Your log and badges stay as they are.',
+  confirmLabel: 'Save changes',
+};
+
+/** Returns a function from an edit to the props of EditEffects. */
+function useEditPreview() {
+  const store = useContext(StoreContext);
+  const { clock, generateId } = useServices();
+  const formatters = useFormatters();
+
+  return edit => {
+    const context = { now: clock.getTimestamp(), generateId };
+    const preview = previewProfileEdit(store.getState().records, edit, context);
+    return {
+      effects: listEditEffects(preview, formatters),
+      isTaperEnding: preview.before.isTapering && !preview.after.isTapering,
+    };
+  };
+}
+
+/**
+ * The frame of a `form` that outputs the fields of a `getProfileEditChanges` edit of `kind`. It asks
+ * for confirmation if the edit has an effect, which `Effects` displays. After saving, it calls
+ * `onSaved` or else goes back.
+ */
+export function ProfileEditScreen({
+  title,
+  kind,
+  form,
+  canSubmitDefaults = false,
+  confirmation = DEFAULT_CONFIRMATION,
+  Effects = EditEffects,
+  onSaved,
+  children,
+}) {
+  const navigation = useNavigation();
+  const editProfile = useAppStore(state => state.editProfile);
+  const previewEdit = useEditPreview();
+  const [preview, setPreview] = useState(null);
+  const { isDirty } = form.formState;
+  const { discardSheet, disableGuard } = useDiscardGuard(isDirty);
+  const leavePage = onSaved ?? navigation.goBack;
+  const closePreview = () => setPreview(null);
+
+  async function saveEdit(fields) {
+    const { ok } = await editProfile({ kind, ...fields });
+    closePreview();
+    if (ok && navigation.isFocused()) {
+      disableGuard();
+      leavePage();
+    }
+  }
+
+  async function reviewEdit(fields) {
+    Keyboard.dismiss();
+    const nextPreview = previewEdit({ kind, ...fields });
+    if (nextPreview.effects.length === 0) {
+      await saveEdit(fields);
+    } else {
+      setPreview(nextPreview);
+    }
+  }
+
+  const [submitForm, isSubmitting] = useAsyncAction(form.handleSubmit(reviewEdit));
+  // Validates again, so that "Right now" is the time of confirmation.
+  const [confirmEdit, isConfirming] = useAsyncAction(form.handleSubmit(saveEdit, closePreview));
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} />}
+      footer={
+        <Button
+          label="Continue"
+          disabled={!isDirty && !canSubmitDefaults}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Stack gap="xl">{children}</Stack>
+      {preview && (
+        <ConfirmSheet
+          {...confirmation}
+          isLoading={isConfirming}
+          onConfirm={confirmEdit}
+          onCancel={closePreview}
+        >
+          <Effects {...preview} />
+        </ConfirmSheet>
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,146 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildQuitAttempt } from '../../../../test/factories/quitAttempts';
+import { buildProfile } from '../../../../test/factories/records';
+import { buildTaperRecords } from '../../../../test/factories/taper';
+import { getTimestampDaysAgo } from '../../../../test/factories/time';
+import { openSettings } from '../../../../test/flows/openSettings';
+import {
+  enterText,
+  pickDate,
+  pickOption,
+  pressButton,
+  pressRadio,
+} from '../../../../test/userActions';
+
+function openEditPage(
+  rowTitle,
+  records = { profile: buildProfile({ quitAt: getTimestampDaysAgo(10) }) },
+) {
+  return openSettings({ records, rowTitle });
+}
+
+async function reviewPriceCorrection() {
+  await enterText('Price per pack', '12,00');
+  await pressRadio(/^Correct a mistake/);
+  await pressButton('Continue');
+}
+
+describe('price', () => {
+  test('previews the effect of a correction on savings', async () => {
+    await openEditPage('Price');
+
+    await reviewPriceCorrection();
+
+    expect(screen.getByLabelText('Saved since Day 0: from $50.00 to $60.00')).toBeOnTheScreen();
+  });
+
+  test('shows the new value in Settings after confirmation', async () => {
+    await openEditPage('Price');
+    await reviewPriceCorrection();
+
+    await pressButton('Save changes');
+
+    expect(screen.getByRole('button', { name: 'Price $12.00 per pack' })).toBeVisible();
+  });
+
+  test('stores nothing when the confirmation is cancelled', async () => {
+    const app = await openEditPage('Price');
+    await reviewPriceCorrection();
+
+    await pressButton('Cancel');
+
+    expect((await app.readRecords()).profile.prices).toMatchObject([{ packagePrice: 10 }]);
+  });
+
+  test('keeps the input when the write fails', async () => {
+    const app = await openEditPage('Price');
+    await reviewPriceCorrection();
+    app.services.storage.failWrites();
+
+    await pressButton('Save changes');
+
+    expect(screen.getByLabelText('Price per pack')).toHaveDisplayValue('12,00');
+  });
+
+  test('asks before discarding the input', async () => {
+    await openEditPage('Price');
+    await enterText('Price per pack', '12');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /^Discard/ })).toBeOnTheScreen();
+  });
+
+  test('requires the price again in another currency', async () => {
+    await openEditPage('Price');
+
+    await pickOption('Currency', /EUR/);
+
+    expect(screen.getByText('Enter what you pay.')).toBeVisible();
+  });
+});
+
+describe('usage', () => {
+  test('previews the effect of a new amount on savings', async () => {
+    await openEditPage('Amount');
+
+    await enterText('Cigarettes a day', '20');
+    await pressButton('Continue');
+
+    expect(screen.getByLabelText('Saved since Day 0: from $50.00 to $100.00')).toBeOnTheScreen();
+  });
+
+  test('requires the price again for another unit', async () => {
+    await openEditPage('Amount', { profile: buildProfile({ nicotineType: 'vape' }) });
+
+    await pressRadio('Liquid');
+    await enterText('Milliliters a week', '14');
+    await pressButton('Continue');
+
+    expect(screen.getByText('Enter what you pay.')).toBeVisible();
+  });
+
+  test('warns that another product ends the taper', async () => {
+    await openEditPage('Product', buildTaperRecords());
+
+    await pickOption('What you’re quitting', 'Snus');
+    await enterText('Portions a day', '8');
+    await enterText('Price per can', '6');
+    await pressButton('Continue');
+
+    expect(screen.getByText('This ends your taper')).toBeOnTheScreen();
+  });
+});
+
+describe('quit date', () => {
+  test('previews the day number of a corrected date', async () => {
+    await openEditPage('Quit date');
+
+    await pickDate('Quit date', '2027-01-05');
+    await pressButton('Continue');
+
+    expect(screen.getByLabelText('Today: from Day 10 to Day 3')).toBeOnTheScreen();
+  });
+
+  test('rejects a date within an earlier attempt', async () => {
+    await openEditPage('Quit date', { quitAttempts: [buildQuitAttempt()] });
+
+    await pickDate('Quit date', '2026-11-01');
+
+    expect(screen.getByText(/when your last attempt ended/)).toBeVisible();
+  });
+
+  test('starts a taper before quitAt', async () => {
+    const profile = buildProfile({ nicotineType: 'pouch', quitAt: getTimestampDaysAgo(-5) });
+    const app = await openEditPage('Quit date', { profile });
+
+    await pressRadio(/^Taper/);
+    await pressButton('Continue');
+    await pressButton('Save changes');
+
+    expect((await app.readRecords()).taperPlans).toMatchObject([
+      { status: 'active', startDate: '2027-01-08', endDate: '2027-02-05' },
+    ]);
+  });
+});

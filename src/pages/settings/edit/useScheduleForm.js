@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+
+import { selectProfile } from '../../../services/store/profileSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { toLocalDate, toLocalTime } from '../../../shared/domain/calendar';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
+import { useServices } from '../../../shared/hooks/useServices';
+import { createQuitDateFormValues } from '../../common/profileForm/profileFormValues';
+import {
+  createScheduleFormValues,
+  createScheduleSchema,
+} from '../../common/profileForm/scheduleForm';
+
+/**
+ * Returns a form that outputs `{ quitAt }` or `{ taper }`. It starts on `initialQuitAt`, if given,
+ * and rejects a `quitAt` before `minimumQuitAt`, for which `minimumReason` is the explanation.
+ */
+export function useScheduleForm({ initialQuitAt, minimumQuitAt, minimumReason }) {
+  const { nicotineType, currency } = useAppStore(selectProfile);
+  const { clock } = useServices();
+  const { formatDate, formatTime } = useFormatters();
+  const now = clock.getTimestamp();
+
+  function describeMinimum() {
+    const dateText = formatDate(toLocalDate(minimumQuitAt), 'medium');
+    return `Choose a time after ${dateText}, ${formatTime(toLocalTime(minimumQuitAt))}, ${minimumReason}.`;
+  }
+
+  return useSchemaForm({
+    schema: v.pipe(
+      createScheduleSchema(clock),
+      v.forward(
+        v.check(({ quitAt }) => quitAt === undefined || quitAt >= minimumQuitAt, describeMinimum),
+        ['pastTime'],
+      ),
+    ),
+    defaultValues: {
+      ...createScheduleFormValues({ currency, now }),
+      ...(initialQuitAt !== undefined && createQuitDateFormValues(initialQuitAt, now)),
+      nicotineType,
+    },
+  });
+}

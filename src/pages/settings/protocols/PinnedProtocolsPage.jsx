@@ -1,0 +1,102 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+
+import { useAppStore } from '../../../services/store/StoreContext';
+import { IconButton } from '../../../shared/components/IconButton';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { Section } from '../../../shared/components/Section';
+import { Row } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { getTotalDurationMs } from '../../../shared/domain/sosTimeline';
+import { formatDuration } from '../../../shared/format/durations';
+import { PROTOCOL_ICONS } from '../../common/protocolIcons';
+import { usePinnedProtocols } from './usePinnedProtocols';
+
+function ProtocolRow({ protocol, children }) {
+  const { icon, color } = PROTOCOL_ICONS[protocol.id];
+
+  return (
+    <ListRow
+      icon={icon}
+      iconColor={color}
+      title={protocol.title}
+      description={formatDuration(getTotalDurationMs(protocol.steps))}
+    >
+      <Row gap="none">{children}</Row>
+    </ListRow>
+  );
+}
+
+function PinnedSection({ protocols }) {
+  const pinProtocols = useAppStore(state => state.pinProtocols);
+  const unpinProtocol = useAppStore(state => state.unpinProtocol);
+
+  function moveProtocolUp(index) {
+    const leadingProtocols = [...protocols.slice(0, index - 1), protocols[index]];
+    return pinProtocols(leadingProtocols.map(protocol => protocol.id));
+  }
+
+  return (
+    <Section title="Pinned">
+      <ListGroup>
+        {protocols.length === 0 && (
+          <ListRow
+            icon={Pin}
+            title="Nothing pinned yet"
+            description="Pin the ones that help you most."
+          />
+        )}
+        {protocols.map((protocol, index) => (
+          <ProtocolRow key={protocol.id} protocol={protocol}>
+            {index > 0 && (
+              <IconButton
+                icon={ArrowUp}
+                variant="plain"
+                label={`Move ${protocol.title} up`}
+                onPress={() => moveProtocolUp(index)}
+              />
+            )}
+            <IconButton
+              icon={PinOff}
+              variant="plain"
+              label={`Unpin ${protocol.title}`}
+              onPress={() => unpinProtocol(protocol.id)}
+            />
+          </ProtocolRow>
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+export function PinnedProtocolsPage() {
+  const { pinnedProtocols, unpinnedProtocols } = usePinnedProtocols();
+  const pinProtocols = useAppStore(state => state.pinProtocols);
+  const pinnedIds = pinnedProtocols.map(protocol => protocol.id);
+
+  return (
+    <Screen header={<ScreenHeader title="Pinned protocols" />}>
+      <Text color="textSecondary">SOS shows these first, in this order.</Text>
+      <PinnedSection protocols={pinnedProtocols} />
+      {unpinnedProtocols.length > 0 && (
+        <Section title="More protocols">
+          <ListGroup>
+            {unpinnedProtocols.map(protocol => (
+              <ProtocolRow key={protocol.id} protocol={protocol}>
+                <IconButton
+                  icon={Pin}
+                  label={`Pin ${protocol.title}`}
+                  onPress={() => pinProtocols([...pinnedIds, protocol.id])}
+                />
+              </ProtocolRow>
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}

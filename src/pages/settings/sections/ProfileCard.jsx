@@ -1,0 +1,22 @@
+import { selectProfile } from '../../../services/store/profileSlice';
+import { useProgress } from '../../../services/store/progressHooks';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { DayCard } from '../../common/DayCard';
+
+export function ProfileCard() {
+  const { method } = useAppStore(selectProfile);
+  const progress = useProgress();
+  const { formatCount } = useFormatters();
+  const { hasQuit, cleanDays } = progress;
+  const progressText =
+    cleanDays === 0 ? 'One day at a time' : `${formatCount(cleanDays, 'clean day')} so far`;
+
+  return (
+    <DayCard
+      overline={method === 'taper' ? 'Taper' : 'Cold turkey'}
+      progress={progress}
+      caption={hasQuit ? progressText : 'Counting down to landfall'}
+    />
+  );
+}

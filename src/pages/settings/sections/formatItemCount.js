@@ -1,0 +1,3 @@
+export function formatItemCount(items) {
+  return items.length === 0 ? 'None' : String(items.length);
+}

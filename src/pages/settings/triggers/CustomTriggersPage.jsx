@@ -1,0 +1,68 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState } from 'react';
+
+import { useAppStore } from '../../../services/store/StoreContext';
+import { selectActiveCustomTriggers } from '../../../services/store/triggerSlice';
+import { Button } from '../../../shared/components/Button';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { Text } from '../../../shared/components/Text';
+import { NewTriggerSheet, TriggerEditSheet } from './TriggerSheets';
+
+function TriggerList({ onEdit }) {
+  const triggers = useAppStore(selectActiveCustomTriggers);
+
+  if (triggers.length === 0) {
+    return (
+      <EmptyState
+        icon={Tag}
+        color="amber"
+        title="What sets it off for you?"
+        message="Name a place, person or moment that the built-in triggers miss. You can then pick it whenever you log."
+      />
+    );
+  }
+  return (
+    <>
+      <Text color="textSecondary">
+        These appear beside the built-in triggers when you log. If you remove one, past entries keep
+        it.
+      </Text>
+      <ListGroup>
+        {triggers.map(trigger => (
+          <ListRow
+            key={trigger.id}
+            icon={Tag}
+            iconColor="amber"
+            title={trigger.label}
+            trailingIcon={Pencil}
+            onPress={() => onEdit(trigger)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+export function CustomTriggersPage() {
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedTrigger, setEditedTrigger] = useState(null);
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Custom triggers" />}
+      footer={<Button label="Add a trigger" icon={Plus} onPress={() => setIsAdding(true)} />}
+    >
+      <TriggerList onEdit={setEditedTrigger} />
+      {isAdding && <NewTriggerSheet onClose={() => setIsAdding(false)} />}
+      {editedTrigger && (
+        <TriggerEditSheet trigger={editedTrigger} onClose={() => setEditedTrigger(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useAppStore } from '../../../services/store/StoreContext';
+import { selectCustomTriggers, selectTriggers } from '../../../services/store/triggerSlice';
+import { Button } from '../../../shared/components/Button';
+import { useToast } from '../../../shared/components/Toast';
+import { TriggerLabelSheet } from '../../common/TriggerLabelSheet';
+
+export function NewTriggerSheet({ onClose }) {
+  const triggers = useAppStore(selectTriggers);
+  const addCustomTrigger = useAppStore(state => state.addCustomTrigger);
+
+  async function addTrigger({ label }) {
+    const { ok } = await addCustomTrigger(label);
+    if (ok) {
+      onClose();
+    }
+  }
+
+  return (
+    <TriggerLabelSheet
+      title="New trigger"
+      reservedTriggers={triggers}
+      onSubmit={addTrigger}
+      onClose={onClose}
+    />
+  );
+}
+
+export function TriggerEditSheet({ trigger, onClose }) {
+  const triggers = useAppStore(selectTriggers);
+  const customTriggers = useAppStore(selectCustomTriggers);
+  const renameCustomTrigger = useAppStore(state => state.renameCustomTrigger);
+  const archiveCustomTrigger = useAppStore(state => state.archiveCustomTrigger);
+  const restoreCustomTrigger = useAppStore(state => state.restoreCustomTrigger);
+  const showToast = useToast();
+  // Archived labels stay reserved, because the log still shows them.
+  const reservedTriggers = [...triggers, ...customTriggers].filter(({ id }) => id !== trigger.id);
+
+  async function renameTrigger({ label }) {
+    const { ok } = await renameCustomTrigger(trigger.id, label);
+    if (ok) {
+      onClose();
+    }
+  }
+
+  async function archiveTrigger() {
+    const { ok } = await archiveCustomTrigger(trigger.id);
+    if (ok) {
+      onClose();
+      showToast({
+        message: 'Trigger removed',
+        actionLabel: 'Undo',
+        onAction: () => restoreCustomTrigger(trigger.id),
+      });
+    }
+  }
+
+  return (
+    <TriggerLabelSheet
+      title="Edit trigger"
+      initialLabel={trigger.label}
+      reservedTriggers={reservedTriggers}
+      onSubmit={renameTrigger}
+      onClose={onClose}
+    >
+      <Button isCompact label="Remove trigger" variant="destructive" onPress={archiveTrigger} />
+    </TriggerLabelSheet>
+  );
+}

@@ -1,0 +1,13 @@
+import { buildProfile } from '../factories/records';
+import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
+
+/** Launches the app on `records` and opens Settings, then the row titled `rowTitle`, if given. */
+export async function openSettings({ records, rowTitle } = {}) {
+  const app = await renderApp({ records: { profile: buildProfile(), ...records } });
+  await pressButton('Settings');
+  if (rowTitle !== undefined) {
+    await pressButton(new RegExp(`^${rowTitle}`));
+  }
+  return app;
+}
