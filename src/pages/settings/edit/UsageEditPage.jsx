@@ -64,7 +64,7 @@ export function UsageEditPage() {
   const { form, isUnitChanged } = useUsageForm();
 
   return (
-    <ProfileEditScreen title="Product and amount" kind="usage" form={form}>
+    <ProfileEditScreen title="What you used" kind="usage" form={form}>
       <Text color="textSecondary">
         Savings are counted from what you used before quitting or cutting down.
       </Text>

@@ -131,6 +131,14 @@ describe('quit date', () => {
     expect(screen.getByText(/when your last attempt ended/)).toBeVisible();
   });
 
+  test('links to a new attempt after quitAt', async () => {
+    await openEditPage('Quit date');
+
+    await pressButton(/^Start again instead/);
+
+    expect(screen.getByRole('heading', { name: 'Your base is still standing' })).toBeVisible();
+  });
+
   test('starts a taper before quitAt', async () => {
     const profile = buildProfile({ nicotineType: 'pouch', quitAt: getTimestampDaysAgo(-5) });
     const app = await openEditPage('Quit date', { profile });
