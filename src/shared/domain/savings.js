@@ -13,7 +13,7 @@ export function getPriceAt({ prices }, timestamp) {
 }
 
 /** Returns the price of one `profile.unit` at `timestamp`. */
-export function getUnitPriceAt(profile, timestamp) {
+function getUnitPriceAt(profile, timestamp) {
   return getUnitPrice(getPriceAt(profile, timestamp));
 }
 
