@@ -8,6 +8,8 @@ import { Button } from '../../shared/components/Button';
 import { Notice } from '../../shared/components/Notice';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
+import { SourceLink } from '../../shared/components/SourceLink';
+import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { TECHNIQUE_NAMES } from '../../shared/content/missions/techniques';
 import { getChapterForDay } from '../../shared/domain/missions';
@@ -63,7 +65,10 @@ export function MissionPage({ navigation, route }) {
         overline={`${formatDayNumber(day)} · ${TECHNIQUE_NAMES[mission.technique]}`}
         title={mission.title}
       />
-      <Text style={styles.body}>{mission.body}</Text>
+      <Stack gap="none">
+        <Text style={styles.body}>{mission.body}</Text>
+        {mission.source && <SourceLink source={mission.source} />}
+      </Stack>
       <ActionCard mission={mission} />
       {hasReflectionField && (
         <ReflectionField control={form.control} prompt={mission.reflectionPrompt} />

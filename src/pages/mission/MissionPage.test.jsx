@@ -5,13 +5,12 @@ import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { renderApp } from '../../../test/renderApp';
-import { enterText, pressButton } from '../../../test/userActions';
-import { listChapterMissions } from '../../shared/content/missions';
-import { CHAPTERS } from '../../shared/content/missions/chapters';
+import { enterText, pressButton, pressLink } from '../../../test/userActions';
+import { listAllMissions } from '../../shared/content/missions';
 import { FEATURE_LINKS } from './missionFeatures';
 
 const FIELD_LABEL = 'Your reflection (optional)';
-const MISSIONS = CHAPTERS.flatMap(chapter => listChapterMissions(chapter.id, 'cigarette'));
+const MISSIONS = listAllMissions('cigarette');
 const COMPLETED_RECORDS = {
   missionCompletions: [buildMissionCompletion({ day: 0 })],
   missionReflections: [buildMissionReflection({ day: 0, text: 'Ready.' })],
@@ -32,6 +31,20 @@ test('offers a preparation mission five days before the quit date', async () => 
   await openMission({ day: -5 });
 
   expect(screen.getByText(/^Day −5 · /)).toBeOnTheScreen();
+});
+
+test('opens the source of a health claim', async () => {
+  const app = await openMission({ day: 3 });
+
+  await pressLink('Source: Nicotine withdrawal review, PubMed');
+
+  expect(app.services.linking.openedUrls).toEqual(['https://pubmed.ncbi.nlm.nih.gov/25638335/']);
+});
+
+test('shows no source for a mission without a health claim', async () => {
+  await openMission({ day: 0 });
+
+  expect(screen.queryByRole('link', { name: /^Source/ })).not.toBeOnTheScreen();
 });
 
 test('stores a completion with its trimmed reflection', async () => {

@@ -56,8 +56,8 @@ export const HELPLINE_COUNTRIES = [
       name: 'Suicide Crisis Helpline',
       phoneNumber: '988',
       source: {
-        name: 'Government of Canada',
-        url: 'https://www.newswire.ca/news-releases/government-of-canada-launches-three-digit-suicide-crisis-helpline-896472116.html',
+        name: 'Canadian Mental Health Association',
+        url: 'https://cmhakelowna.com/blog/canadas-9-8-8-suicide-crisis-helpline-launches',
       },
     },
   },
@@ -166,11 +166,9 @@ export const HELPLINE_COUNTRIES = [
     },
     crisisLine: {
       name: 'Självmordslinjen',
-      phoneNumber: '90101',
-      source: {
-        name: 'Mind',
-        url: 'https://newsroom.notified.com/mind-1/posts/pressreleases/vasterbotten-har-bast-psykisk-halsa-enligt-mi',
-      },
+      description:
+        'If you feel hopeless or think about suicide, someone will listen. The number and a chat are on their website. If it can’t wait, call 112.',
+      website: { name: 'mind.se', url: 'https://mind.se/' },
     },
   },
   {

@@ -4,6 +4,7 @@ import { SAFETY_NOTES } from './safetyNotes';
 const ALLOWED_HOSTS = [
   // Governments and health bodies
   'cdc.gov',
+  'cmhakelowna.com',
   'helsedirektoratet.no',
   'hsehealthandwellbeingnews.com',
   'myhealth.alberta.ca',
@@ -22,15 +23,13 @@ const ALLOWED_HOSTS = [
   'www.vindafjord.kommune.no',
   // Helpline operators
   'lifelineh2h.org.au',
+  'mind.se',
   'quit.org.au',
   'rauchfrei-info.de',
   'slutta.no',
   'www.livslinien.dk',
   'www.samaritans.org',
   'www.telefonseelsorge.de',
-  // Hosts of a press release issued by the operator or the government
-  'newsroom.notified.com',
-  'www.newswire.ca',
 ];
 
 const HELPLINES = HELPLINE_COUNTRIES.flatMap(country => [country.quitline, country.crisisLine]);

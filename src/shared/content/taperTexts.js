@@ -2,7 +2,7 @@ export const TAPER_UNIT_LABELS = { ml: 'Milliliters', puff: 'Puffs', pouch: 'Pou
 
 const VAPE_TIPS = [
   'Try keeping your vape in another room, so each use is a decision.',
-  'Try waiting ten minutes when the next urge comes. Many fade by then.',
+  'Try waiting ten minutes when the next urge comes. It may fade by then.',
   'Pick one place to keep vape-free tomorrow, such as your bed or your car.',
 ];
 

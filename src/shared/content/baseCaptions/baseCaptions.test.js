@@ -1,6 +1,6 @@
 import { NICOTINE_TYPES } from '../../domain/units';
 import { BASE_MODULES } from '../baseModules';
-import { SOURCES } from '../milestones/sources';
+import { SOURCES } from '../sources';
 import { BASE_CAPTIONS } from '.';
 
 function listCaptions(nicotineType) {

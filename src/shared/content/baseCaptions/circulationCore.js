@@ -1,4 +1,4 @@
-import { SOURCES } from '../milestones/sources';
+import { SOURCES } from '../sources';
 
 const CLEARANCE_CAPTION = {
   text: 'Nicotine in the blood halves about every two hours, so a full day clears almost all of the last dose. Nicotine replacement keeps some there on purpose.',

@@ -1,4 +1,4 @@
-import { SOURCES } from '../milestones/sources';
+import { SOURCES } from '../sources';
 
 // Nothing is inhaled with oral products, so their captions are about pauses and air.
 const ORAL_CAPTIONS = [

@@ -1,4 +1,4 @@
-import { SOURCES } from '../milestones/sources';
+import { SOURCES } from '../sources';
 
 // These findings concern nicotine itself, and each names the people in whom it was measured.
 const CAPTIONS_FROM_LEVEL_1 = [
@@ -15,11 +15,11 @@ const CAPTIONS_FROM_LEVEL_1 = [
     source: SOURCES.withdrawalSymptoms,
   },
   {
-    text: 'In a small imaging study of smokers, the brain’s nicotine receptors were at non-smoker levels 6 to 12 weeks after quitting.',
+    text: 'In a small imaging study of smokers, the brain’s nicotine receptors were at nonsmoker levels 6 to 12 weeks after quitting.',
     source: SOURCES.receptors,
   },
   {
-    text: 'Across 26 studies, smokers who quit reported less anxiety and stress on average than those who kept going.',
+    text: 'In a review of 26 studies, smokers who quit reported better mental health on average than those who kept going.',
     source: SOURCES.mood,
   },
 ];

@@ -1,4 +1,4 @@
-import { SOURCES } from '../milestones/sources';
+import { SOURCES } from '../sources';
 
 const LEVEL_1_TO_3_CAPTIONS = [
   {

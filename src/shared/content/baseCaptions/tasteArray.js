@@ -1,4 +1,4 @@
-import { SOURCES } from '../milestones/sources';
+import { SOURCES } from '../sources';
 
 export const TASTE_ARRAY_CAPTIONS = {
   cigarette: [

@@ -1,5 +1,5 @@
 import { DAYS_PER_YEAR, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/calendar';
-import { SOURCES } from './sources';
+import { SOURCES } from '../sources';
 
 const MS_PER_YEAR = DAYS_PER_YEAR * MS_PER_DAY;
 
@@ -21,7 +21,8 @@ export const COMMON_MILESTONES = [
     name: '2 hours',
     durationMs: 2 * MS_PER_HOUR,
     headline: 'Nicotine down by half',
-    description: 'Without a new dose, the nicotine in your blood halves about every two hours.',
+    description:
+      'Without a new dose or nicotine replacement, the level in your blood halves about every two hours.',
     source: SOURCES.nicotineClearance,
   },
   {
@@ -130,7 +131,7 @@ export const COMMON_MILESTONES = [
     durationMs: 90 * MS_PER_DAY,
     headline: 'The brain readjusts',
     description:
-      'In a small imaging study of smokers, nicotine receptors were at non-smoker levels 6 to 12 weeks after quitting.',
+      'In a small imaging study of smokers, nicotine receptors were at nonsmoker levels 6 to 12 weeks after quitting.',
     source: SOURCES.receptors,
   },
   {
@@ -139,7 +140,7 @@ export const COMMON_MILESTONES = [
     durationMs: 120 * MS_PER_DAY,
     headline: 'Mood is often steadier',
     description:
-      'Across 26 studies, smokers who quit reported less anxiety and stress on average than those who kept going.',
+      'In a review of 26 studies, smokers who quit reported better mental health on average than those who kept going.',
     source: SOURCES.mood,
   },
   {

@@ -1,4 +1,4 @@
-import { SOURCES } from './sources';
+import { SOURCES } from '../sources';
 
 // Claims about carbon monoxide, lungs and disease risk were measured in smokers and stay with them.
 const CIGARETTE_TEXTS = {

@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_11_MISSIONS = [
   {
     day: 301,
@@ -40,15 +42,17 @@ export const CHAPTER_11_MISSIONS = [
     variants: {
       cigarette: {
         title: 'Interest that keeps accruing',
-        body: 'Some benefits of stopping smoking take years to arrive. Health bodies put the risk of lung cancer at about half a smoker’s after ten to fifteen years, and coronary risk close to a nonsmoker’s after fifteen. All you have to do to collect is carry on.',
+        body: 'Some benefits of stopping smoking take years to arrive. The American Cancer Society puts the risk of lung cancer at about half a smoker’s after ten to fifteen years, and coronary risk close to a nonsmoker’s after fifteen. Those are averages, and they build while you think about other things.',
         action:
           'Work out how old you’ll be fifteen years after Day 0, and picture an ordinary good day at that age.',
+        source: SOURCES.acsTimeline,
       },
       vape: {
         title: 'Leaving the experiment',
         body: 'Vaping affects the airways, and what decades of it do is still unknown, because nobody has yet vaped for that long. The results will come in over your lifetime. Whatever they say, you’ll be reading them as someone whose exposure stopped adding up.',
         action:
           'Calculate how many years you’d have vaped by seventy, and set that beside your real total.',
+        source: SOURCES.vapingAirways,
       },
       oral: {
         title: 'Hours off the gum',

@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_12_MISSIONS = [
   {
     day: 331,
@@ -32,7 +34,7 @@ export const CHAPTER_12_MISSIONS = [
     variants: {
       cigarette: {
         title: 'A morning, observed',
-        body: 'Once, the time between waking and lighting up could be counted in minutes, and clinicians use that very number to gauge dependence. Something else fills that stretch now, and it came together so gradually that you may never have looked at it.',
+        body: 'Once, the time between waking and lighting up may have been a matter of minutes, with one eye still shut. Something else fills that stretch now, and it came together so gradually that you may never have looked at it.',
         action:
           'Tomorrow, note the first five things you do, and pick the one you’d least like to trade back.',
       },
@@ -101,9 +103,10 @@ export const CHAPTER_12_MISSIONS = [
     variants: {
       cigarette: {
         title: 'The same stairs, a year on',
-        body: 'Health bodies differ on the timing, but several put the added risk of heart disease at about half a smoker’s after one year. You can’t feel a risk falling. You can feel a staircase, though, and you may have tested one back on Day 42.',
+        body: 'Health bodies differ on the timing, but Britain’s NHS puts the risk of a heart attack at about half a smoker’s after one year. You can’t feel a risk falling. You can feel a staircase, though, and you may have tested one back on Day 42.',
         action: 'Take that route again at an easy pace and compare.',
         reflectionPrompt: 'What can your body do now that it couldn’t?',
+        source: SOURCES.nhsTimeline,
       },
       vape: {
         title: 'Repeat the readings',

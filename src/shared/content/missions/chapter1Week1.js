@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_1_WEEK_1_MISSIONS = [
   {
     day: 1,
@@ -34,6 +36,7 @@ export const CHAPTER_1_WEEK_1_MISSIONS = [
         body: 'Around two days after the last cigarette, taste and smell start to improve. It’s easy to miss when you feel this scratchy. Go looking for it, because an early piece of good news is useful right now.',
         action:
           'Smell three things in your kitchen with your eyes shut, and eat the best one if you can.',
+        source: SOURCES.nhsTimeline,
       },
       vape: {
         title: 'Where did the flavor go?',
@@ -52,6 +55,7 @@ export const CHAPTER_1_WEEK_1_MISSIONS = [
     day: 3,
     technique: 'acceptance',
     minutes: 5,
+    source: SOURCES.withdrawalCourse,
     variants: {
       cigarette: {
         title: 'One cigarette’s worth of time',
@@ -78,6 +82,7 @@ export const CHAPTER_1_WEEK_1_MISSIONS = [
     day: 4,
     technique: 'planning',
     minutes: 4,
+    source: SOURCES.withdrawalSymptoms,
     variants: {
       cigarette: {
         title: 'Flying in fog',
@@ -109,17 +114,20 @@ export const CHAPTER_1_WEEK_1_MISSIONS = [
         body: 'Moving is one of the best-tested ways to turn down a cigarette craving in the moment. Moderate effort does considerably more than a stroll. You’re after the pace where you could still talk but wouldn’t want to sing.',
         action:
           'Move briskly for five minutes in any way your body allows, away from your old smoking spot.',
+        source: SOURCES.exercise,
       },
       vape: {
         title: 'Spend the restlessness',
         body: 'Jiggling knee, drumming fingers, a third lap of the kitchen: withdrawal often shows up as energy with no address. In studies of smokers, short bouts of exercise lowered cravings. It costs five minutes to see if yours respond too.',
         action: 'Rate your urge out of ten, move hard enough to get warm, then rate it again.',
+        source: SOURCES.exercise,
       },
       oral: {
         title: 'A workout nobody can see',
         body: 'You could use in meetings and on buses, so cravings now arrive where you can’t go for a walk. Pushing muscles against something that won’t move has eased cravings in studies of smokers, and it’s every bit as discreet.',
         action:
           'Press your palms together for ten seconds, breathing normally. Rest, then repeat with other muscles that feel comfortable.',
+        source: SOURCES.isometrics,
       },
     },
   },
@@ -127,6 +135,7 @@ export const CHAPTER_1_WEEK_1_MISSIONS = [
     day: 6,
     technique: 'body',
     minutes: 4,
+    source: SOURCES.withdrawalSymptoms,
     variants: {
       cigarette: {
         title: 'If the night breaks up',

@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_1_WEEK_2_MISSIONS = [
   {
     day: 8,
@@ -6,9 +8,10 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
     variants: {
       cigarette: {
         title: 'Your coffee got stronger',
-        body: 'Smoke makes the body clear caffeine faster. About a week after stopping, the same coffee, tea or cola hangs around noticeably longer. Some of the jitters and bad sleep you’re blaming on withdrawal could be coming from the cup.',
+        body: 'Smoke makes the body clear caffeine faster. In one study, people who quit and kept drinking it had double their usual level three weeks later. Some of the jitters and bad sleep you’re blaming on withdrawal could be coming from the cup.',
         action:
           'If you drink caffeine, make your next one smaller or decaf, and choose a cutoff time.',
+        source: SOURCES.caffeine,
       },
       vape: {
         title: 'Sip, puff, sip',
@@ -30,8 +33,9 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
     variants: {
       cigarette: {
         title: 'Keep the long exhale',
-        body: 'Smoking had you stop, draw a slow breath and let it out at length, many times a day. That part was worth having. Paced breathing has lowered cravings in the short term in studies, and you’ve had years of rehearsal.',
+        body: 'Smoking had you stop, draw a slow breath and let it out at length, many times a day. That part was worth having. In one study, breathing exercises lowered cravings for a short while, and you’ve had years of rehearsal.',
         action: 'Breathe in for four and out for six through pursed lips, twenty times.',
+        source: SOURCES.pacedBreathing,
       },
       vape: {
         title: 'The draw, minus the device',
@@ -56,12 +60,14 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
         title: 'Is your support strong enough?',
         body: 'If cravings are still flattening you, ask about more help. For people quitting smoking, a patch combined with a fast-acting form works better than either alone, and technique matters too. It isn’t too late to start if you began with nothing.',
         action: 'Note when your worst cravings hit, and take that to a pharmacist or clinician.',
+        source: SOURCES.combinedReplacement,
       },
       vape: {
         title: 'If you’re barely hanging on',
         body: 'Ten days is long enough to know whether your plan is holding. If it’s a fight every hour, a pharmacist or clinician can talk through treatment. Never let a cigarette fill the gap. Staying away from smoke matters even more than quitting vaping.',
         action:
           'Score the last three days out of ten for difficulty. If the number worries you, call a pharmacy today.',
+        source: SOURCES.vapingToSmoking,
       },
       oral: {
         title: 'Gum is a different tool',
@@ -111,6 +117,7 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
         body: 'Irritability is among the most common withdrawal symptoms. You used to meet each small annoyance with a puff, which also delayed your reply by about three seconds. People around you may be missing those seconds as much as you are.',
         action:
           'Tell someone who’s caught your temper that it’s withdrawal, and agree on a word that means “give me a minute.”',
+        source: SOURCES.withdrawalSymptoms,
       },
       oral: {
         title: 'Explain the short fuse',
@@ -152,6 +159,7 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
         body: 'In one study, sensitivity at the tip of the tongue had recovered two weeks after people stopped smoking. The back took about nine. Your Taste Array is coming online from front to rear, so give it something to work on.',
         action: 'Eat a few bites of a favorite food with no screen on, before adding any salt.',
         reflectionPrompt: 'What tastes or smells different so far?',
+        source: SOURCES.taste,
       },
       vape: {
         title: 'Meet the original flavor',
@@ -161,16 +169,18 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
       },
       snus: {
         title: 'Look where the snus sat',
-        body: 'Snus can leave the lining of the lip wrinkled or white. In one study of smokeless tobacco users, nearly all such patches healed within six weeks of stopping. Receded gum doesn’t grow back. Show a dentist anything sore or slow to heal.',
+        body: 'Snus can leave the lining of the lip wrinkled or white. In one study of young men who stopped smokeless tobacco, nearly all white patches healed within six weeks. Don’t wait that long to show a dentist a lump, a lasting sore or anything that worries you.',
         action: 'Lift your lip in good light and take a photo to compare at six weeks.',
         reflectionPrompt: 'How does your mouth feel compared with two weeks ago?',
+        source: SOURCES.oralLesions,
       },
       pouch: {
         title: 'Check the pouch’s parking spot',
-        body: 'Pouches can irritate the lining of the mouth where they rest. Healing after quitting hasn’t been studied much, so your own record is worth having. Mouth ulcers can also turn up during withdrawal. Anything that lingers deserves a dentist’s opinion.',
+        body: 'Pouches can irritate the lining of the mouth where they rest. Healing after quitting hasn’t been studied much, so your own record is worth having. Any sore, lump or patch that lingers deserves a dentist’s opinion.',
         action:
           'Photograph the inside of your lip on the side you used most, and keep it for Day 42.',
         reflectionPrompt: 'What have you noticed about that spot since you stopped?',
+        source: SOURCES.pouchLesions,
       },
     },
   },

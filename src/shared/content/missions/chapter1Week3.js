@@ -100,7 +100,7 @@ export const CHAPTER_1_WEEK_3_MISSIONS = [
     variants: {
       cigarette: {
         title: 'The first night out',
-        body: 'Alcohol brings on the wish for a cigarette and then weakens the part of you that objects. Even without it, there’s the moment when everyone heads outside. Skipping a few evenings is reasonable. If you go, have that moment planned.',
+        body: 'If you drink, a glass or two can bring on the wish for a cigarette and then hush the part of you that objects. Even sober, there’s the moment when everyone heads outside. Skipping a few evenings is reasonable. If you go, have that moment planned.',
         action: 'Write an if-then plan for when the smokers stand up.',
         feature: 'ifThenPlans',
       },

@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_1_WEEK_4_MISSIONS = [
   {
     day: 22,
@@ -167,6 +169,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
         body: 'Cigarettes were there for the breakups, the night shifts and the good news. Feeling sad about them doesn’t mean you chose wrong. Withdrawal has usually faded by about now, so if your mood is staying low, tell a clinician.',
         action: 'Write down one thing you miss about smoking and let it stand without arguing.',
         reflectionPrompt: 'What do you miss, and what are you glad to be rid of?',
+        source: SOURCES.withdrawalCourse,
       },
       vape: {
         title: 'The comfort object',
@@ -174,6 +177,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
         action:
           'Spend five minutes with something else that comforts you, such as a pet, a blanket or a familiar voice.',
         reflectionPrompt: 'When do you most feel its absence?',
+        source: SOURCES.withdrawalCourse,
       },
       oral: {
         title: 'A private thing, gone',

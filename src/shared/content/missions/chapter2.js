@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_2_MISSIONS = [
   {
     day: 31,
@@ -106,8 +108,9 @@ export const CHAPTER_2_MISSIONS = [
     technique: 'body',
     minutes: 4,
     title: 'A word about plumbing',
-    body: 'Nobody mentions this at the send-off, but some people get constipated after quitting. It’s especially noticeable if nicotine was part of the morning schedule. Fluids, fiber and moving around are the usual first steps. If things still haven’t settled, ask a pharmacist, who has heard far worse today.',
+    body: 'Nobody mentions this at the send-off, but constipation may be part of withdrawal for some people. It’s especially noticeable if nicotine was part of the morning schedule. Fluids, fiber and moving around are the usual first steps. If things still haven’t settled, ask a pharmacist, who has heard far worse today.',
     action: 'Drink a glass of water now and add fruit, beans or oats to one meal.',
+    source: SOURCES.withdrawalSymptoms,
   },
   {
     day: 42,
@@ -120,6 +123,7 @@ export const CHAPTER_2_MISSIONS = [
         action:
           'Take a familiar staircase, slope or hallway at an easy pace and note how your breathing feels.',
         reflectionPrompt: 'Which route did you test, and how did it go?',
+        source: SOURCES.nhsTimeline,
       },
       vape: {
         title: 'Take your own readings',
@@ -127,19 +131,22 @@ export const CHAPTER_2_MISSIONS = [
         action:
           'Sit quietly, count your pulse for a minute, then rate your throat, sleep and mood out of ten.',
         reflectionPrompt: 'What are today’s readings?',
+        source: SOURCES.vapingAirways,
       },
       snus: {
         title: 'Six weeks under the lip',
         body: 'This is the point at which, in a study of young men who stopped smokeless tobacco, nearly all white patches in the mouth had healed. So it’s a sensible day to look. Any patch, lump or sore that’s still there needs a dentist or doctor.',
         action: 'Check the old spot in a mirror, against your earlier photo if you took one.',
         reflectionPrompt: 'What looks or feels different?',
+        source: SOURCES.oralLesions,
       },
       pouch: {
         title: 'The second photograph',
-        body: 'Marks left by smokeless tobacco mostly heal within six weeks. It’s plausible that pouch irritation does the same, though studies haven’t confirmed it. See what your own mouth has done, and book a dentist for anything that’s still white, red or tender.',
+        body: 'In one study, nearly all white patches left by smokeless tobacco healed within six weeks. It’s plausible that pouch irritation does the same, though nobody has confirmed it. See what your own mouth has done, and book a dentist for anything that’s still white, red or tender.',
         action:
           'Take a new picture inside your lip and compare it with the other side or an earlier one.',
         reflectionPrompt: 'What did you find?',
+        source: SOURCES.oralLesions,
       },
     },
   },

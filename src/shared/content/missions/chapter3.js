@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_3_MISSIONS = [
   {
     day: 61,
@@ -23,10 +25,11 @@ export const CHAPTER_3_MISSIONS = [
     technique: 'review',
     minutes: 5,
     title: 'Time the pass',
-    body: 'You would have sworn the recall signal lasted an hour. Timed against the galley clock, it’s gone before your tea is cool. Research on cravings suggests people overestimate how much an urge will grow, and the surest way to believe that is to measure your own.',
+    body: 'You would have sworn the recall signal lasted an hour. Timed against the galley clock, it’s gone before your tea is cool. Research on tobacco cravings suggests people overestimate how much an urge will grow, and the surest way to believe that is to measure your own.',
     action:
       'Guess how long your next urge will last, time it, then log it while the details are fresh.',
     feature: 'logCraving',
+    source: SOURCES.urgeForecast,
   },
   {
     day: 64,
@@ -78,7 +81,7 @@ export const CHAPTER_3_MISSIONS = [
     technique: 'identity',
     minutes: 4,
     title: 'Mind your tone',
-    body: 'When Spare gets stuck on the same doorsill for the ninth time, you say “come on, you’ll get it” and give it a nudge. Compare that with how you address yourself after a wobble. Confidence matters after a lapse, and being scolded rarely builds any.',
+    body: 'When Spare gets stuck on the same doorsill for the ninth time, you say “come on, you’ll get it” and give it a nudge. Compare that with how you address yourself after a wobble. You’ll want your confidence the next morning, and being scolded rarely builds any.',
     action:
       'Write down the last harsh thing you told yourself, then reword it for someone you like.',
     reflectionPrompt: 'What’s the fair version?',
@@ -126,9 +129,10 @@ export const CHAPTER_3_MISSIONS = [
     variants: {
       cigarette: {
         title: 'Did it calm you down?',
-        body: 'A cigarette reliably relieved one kind of tension, the kind that built up since the previous cigarette. Across many studies, people who stopped smoking reported modestly less anxiety from about six weeks on than those who continued. See whether that matches your own experience.',
+        body: 'A cigarette reliably relieved one kind of tension, the kind that built up since the previous cigarette. In a review of studies, people who had stopped for six weeks or more reported less anxiety, on average, than those still smoking. See whether that matches your own experience.',
         action: 'Compare an ordinary afternoon now with one when you were overdue for a cigarette.',
         reflectionPrompt: 'Which stresses left with the smoking?',
+        source: SOURCES.mood,
       },
       vape: {
         title: 'The stress it supplied',
@@ -142,6 +146,7 @@ export const CHAPTER_3_MISSIONS = [
         action:
           'Recall a time you ran out unexpectedly, and compare that feeling with this minute.',
         reflectionPrompt: 'How steady are you now, without topping up?',
+        source: SOURCES.nicotineClearance,
       },
     },
   },
@@ -158,7 +163,7 @@ export const CHAPTER_3_MISSIONS = [
     technique: 'planning',
     minutes: 3,
     title: 'Crowd out the picture',
-    body: 'In one small study, three minutes of a visual puzzle game took the edge off cravings of several kinds. One theory is that the mind’s eye has limited space. While it’s tracking shapes, it has trouble also showing you a commercial.',
+    body: 'A craving likes to work in pictures, and the mind’s eye has only the one screen. Try booking it for something else. While it’s busy tracking shapes, you may find it has trouble also showing you a commercial.',
     action:
       'Play a quick visual game for three minutes and decide whether it belongs in your toolkit.',
     feature: 'games',
@@ -191,6 +196,7 @@ export const CHAPTER_3_MISSIONS = [
     action:
       'Count the mostly bad days in the past two weeks. If the number gives you pause, book an appointment.',
     feature: 'helplines',
+    source: SOURCES.withdrawalCourse,
   },
   {
     day: 78,
@@ -234,9 +240,10 @@ export const CHAPTER_3_MISSIONS = [
     technique: 'planning',
     minutes: 4,
     title: 'Watch past the trailer',
-    body: 'An urge shows you ten seconds and cuts to black. In laboratory studies, thinking about the longer consequences lowered craving. So keep the film rolling: the purchase, the second one, the explaining, the choosing of another quit date. Then screen the version where you didn’t.',
+    body: 'An urge shows you ten seconds and cuts to black. In a laboratory study, thinking about long-term consequences lowered tobacco cravings. So keep the film rolling: the purchase, the second one, the explaining, the choosing of another quit date. Then screen the version where you didn’t.',
     action: 'Narrate both versions up to one week later, in plain, unexcited detail.',
     reflectionPrompt: 'How does each version end?',
+    source: SOURCES.reappraisal,
   },
   {
     day: 83,
@@ -248,6 +255,7 @@ export const CHAPTER_3_MISSIONS = [
         body: 'Once it’s clear you can stop, regret may ask why you didn’t sooner. You were up against a highly addictive product, with what you knew at the time. The risks from smoking keep falling for years after quitting, and that clock is already running.',
         action: 'Write two kind sentences to the person who lit your first cigarette, meaning you.',
         reflectionPrompt: 'What was that person looking for?',
+        source: SOURCES.acsTimeline,
       },
       vape: {
         title: 'You didn’t sign up for that',

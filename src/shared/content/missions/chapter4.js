@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_4_MISSIONS = [
   {
     day: 91,
@@ -22,7 +24,7 @@ export const CHAPTER_4_MISSIONS = [
     technique: 'planning',
     minutes: 3,
     title: 'Who’s flying after two drinks?',
-    body: 'The person who makes your plans is sober and rested. The one who has to carry them out at midnight may be neither. Alcohol is behind a great many slips, and plain exhaustion does similar work, so leave that person very simple orders.',
+    body: 'The person who makes your plans is sober and rested. The one who has to carry them out at midnight may be neither. A drink can loosen a plan, and plain exhaustion does similar work, so leave that person very simple orders.',
     action:
       'Set a drink limit or a going-home time for your next evening out, and put it in a phone reminder.',
     reflectionPrompt: 'At what point in an evening do your plans get shaky?',
@@ -197,12 +199,13 @@ export const CHAPTER_4_MISSIONS = [
       },
       vape: {
         title: '“It’s not a vape, though”',
-        body: 'Sooner or later you’ll be offered a pouch, a hookah or a cigarette, with the argument that those weren’t what you quit. They all carry nicotine, and anything burned adds harms that vaping never had. Treatment from a pharmacist is a separate matter.',
+        body: 'Sooner or later you’ll be offered a pouch, a hookah or a cigarette, with the argument that those weren’t what you quit. They all carry nicotine, and smoke is the one to stay farthest from. Treatment from a pharmacist is a separate matter.',
         action: 'Practice an answer that covers the lot: “No thanks, I’m off nicotine altogether.”',
+        source: SOURCES.vapingToSmoking,
       },
       snus: {
         title: 'The all-white loophole',
-        body: 'Tobacco-free pouches get pitched to former snus users as hardly the same thing. They go in the same place and deliver the same drug, sometimes more of it. Your lip would pick up exactly where it left off.',
+        body: 'Tobacco-free pouches get pitched to former snus users as hardly the same thing. They go in the same place and deliver the same drug in a cleaner shirt. Your lip would pick up exactly where it left off.',
         action: 'Decide what you’ll say when someone tells you there’s no tobacco in theirs.',
       },
       pouch: {

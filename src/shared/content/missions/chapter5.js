@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_5_MISSIONS = [
   {
     day: 121,
@@ -95,6 +97,7 @@ export const CHAPTER_5_MISSIONS = [
     action:
       'Use an SOS session to settle, then plant your feet and say the opening sentence of your next nervous occasion.',
     feature: 'sos',
+    source: SOURCES.heartRate,
   },
   {
     day: 130,

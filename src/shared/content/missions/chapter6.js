@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_6_MISSIONS = [
   {
     day: 151,
@@ -13,7 +15,7 @@ export const CHAPTER_6_MISSIONS = [
     technique: 'body',
     minutes: 5,
     title: 'Follow your nose',
-    body: 'Smell goes straight to memory, which is why a whiff of your old brand can still stop you in the street. The same wiring is available for better uses. A scent you keep for calm moments will, with repetition, start to bring a little of the calm along.',
+    body: 'Smells keep their memories well, which is why a whiff of your old brand can still stop you in the street. The same wiring is available for better uses. A scent you keep for calm moments may, with repetition, start to bring a little of the calm along.',
     action:
       'Pick a soap, spice or leaf you love, and breathe it in during a peaceful minute today.',
   },
@@ -36,6 +38,7 @@ export const CHAPTER_6_MISSIONS = [
         body: 'Coughing tends to ease over the first nine months after smoking, and many people find they have more wind than they’re using. Habits formed around the old limit, like always taking the elevator or mouthing the words, can outlast it. Find out where the edge is now.',
         action:
           'Sing a whole song at full volume, or take a hill you usually avoid at a comfortable pace.',
+        source: SOURCES.nhsTimeline,
       },
       vape: {
         title: 'The cooldown',
@@ -108,11 +111,13 @@ export const CHAPTER_6_MISSIONS = [
         title: 'Put vaping on the record',
         body: 'Medical forms often ask only about smoking, so your clinician may never have known that you vaped. The long-term effects are still being studied, which is a good reason to have the dates in your file. Bring up any chest or throat symptom that has hung around.',
         action: 'Note when you started and stopped vaping, and save it for your next appointment.',
+        source: SOURCES.vapingAirways,
       },
       oral: {
         title: 'Roll up a sleeve',
         body: 'You might assume blood pressure drops after quitting. In one small study of people who stopped snus or pouches, it rose slightly, as did weight. That’s no reason to go back, and it is a good reason to know your own number.',
         action: 'Find a pharmacy or clinic where you can have your blood pressure taken this week.',
+        source: SOURCES.bloodPressure,
       },
     },
   },
@@ -212,6 +217,7 @@ export const CHAPTER_6_MISSIONS = [
         title: 'Have the gumline measured',
         body: 'Where snus has pushed the gum back, it won’t regrow, but a dentist can record where it stands and help you protect what’s there. They can also take off old stains, which now have no way of returning. Tell them which side you used.',
         action: 'Book a dental visit, or find a low-cost clinic, and mention your years of snus.',
+        source: SOURCES.gumRecession,
       },
       pouch: {
         title: 'Tell the dentist where',
@@ -261,7 +267,7 @@ export const CHAPTER_6_MISSIONS = [
     technique: 'body',
     minutes: 4,
     title: 'Curtains closed, volume up',
-    body: 'Exercise has a way of turning into homework. Dancing in the kitchen counts as moderate effort, needs no shoes and can be done from a chair. A song also happens to last about as long as the sharp part of many cravings.',
+    body: 'Exercise has a way of turning into homework. Dancing in the kitchen counts all the same, needs no shoes and can be done from a chair. A song is also a handy length of time to keep a craving waiting.',
     action: 'Put on something you loved at fifteen and move until it ends.',
   },
   {

@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_7_MISSIONS = [
   {
     day: 181,
@@ -98,7 +100,7 @@ export const CHAPTER_7_MISSIONS = [
     technique: 'medication',
     minutes: 4,
     title: 'When something hurts',
-    body: 'A bad back or a throbbing tooth wears down patience by the hour, and any distraction starts to look good. Putting up with pain uses the same reserves you rely on for staying quit. Getting it looked at is a more direct solution than being brave.',
+    body: 'A bad back or a throbbing tooth wears down patience by the hour, and any distraction starts to look good. It’s a lot to ask of yourself to put up with pain and turn down nicotine too. Getting it looked at is a more direct solution than being brave.',
     action:
       'If you’ve been ignoring an ache, ask a pharmacist or clinician about it. If not, save your clinic’s after-hours number.',
   },
@@ -128,6 +130,7 @@ export const CHAPTER_7_MISSIONS = [
     body: 'A surge of anxiety can feel like a craving with the volume doubled, and a stimulant would only push your pulse higher. Slow breathing gives you something to hold while it passes. Tell a clinician if surges keep coming, and treat chest pain or trouble breathing as an emergency.',
     action:
       'Trace up and down each finger of one hand, breathing in on the way up and slowly out on the way down.',
+    source: SOURCES.heartRate,
   },
   {
     day: 194,
@@ -151,7 +154,7 @@ export const CHAPTER_7_MISSIONS = [
       },
       vape: {
         title: 'Don’t wait for it to die',
-        body: 'After a slip, the tempting plan is to quit again when this device runs out. That could be a couple of weeks, which is plenty to bring withdrawal back. Stopping the same night costs you a nearly full vape and very little else.',
+        body: 'After a slip, the tempting plan is to quit again when this device runs out. That could be a couple of weeks, which is plenty of time for the habit to unpack. Stopping the same night costs you a nearly full vape and very little else.',
         action:
           'Save a plan naming who you’d hand a vape to, or where you’d drop it off, within twelve hours.',
         feature: 'ifThenPlans',
@@ -197,7 +200,7 @@ export const CHAPTER_7_MISSIONS = [
     technique: 'body',
     minutes: 3,
     title: 'Running on no sleep',
-    body: 'The wind howled all night, and today you put your gloves in the fridge. After bad sleep, urges are louder and the brakes are soft. It can feel like months of progress have vanished. Treat it as a temporary condition, with reduced duties and no major decisions.',
+    body: 'The wind howled all night, and today you put your gloves in the fridge. After bad sleep, urges can seem louder and the brakes softer. It can feel like months of progress have vanished. Treat it as a temporary condition, with reduced duties and no major decisions.',
     action:
       'Write your rules for an exhausted day, including what gets canceled and when you go to bed.',
     reflectionPrompt: 'What are your rules for a day without sleep?',
@@ -252,7 +255,7 @@ export const CHAPTER_7_MISSIONS = [
     variants: {
       cigarette: {
         title: 'The pharmacy comes first',
-        body: 'If a crisis ever has you truly about to smoke, remember that nicotine replacement comes without tar or carbon monoxide and doesn’t count as a slip. Needing help again after months is common. A pharmacist can tell you whether it makes sense for you.',
+        body: 'If a crisis ever has you truly about to smoke, remember that nicotine replacement comes without the smoke and doesn’t count as a slip. Needing help again after months is common. A pharmacist can tell you whether it makes sense for you.',
         action: 'Find the pharmacy near you with the longest hours and save it in your map.',
       },
       vape: {
@@ -260,6 +263,7 @@ export const CHAPTER_7_MISSIONS = [
         body: 'On a desperate night, the nearest nicotine might be someone’s pack. Of all the outcomes, starting to smoke is the one to steer hardest away from. If you feel close to that, talk to a pharmacist about safer ways through, however long it’s been.',
         action:
           'Save the number of a late-opening pharmacy, with “never cigarettes” in the contact’s notes.',
+        source: SOURCES.vapingToSmoking,
       },
       oral: {
         title: 'Don’t prescribe yourself a can',

@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const CHAPTER_9_MISSIONS = [
   {
     day: 241,
@@ -203,8 +205,9 @@ export const CHAPTER_9_MISSIONS = [
     variants: {
       cigarette: {
         title: 'When a smoker asks how',
-        body: 'It’s usually said offhand, mid-cigarette, and it took some nerve. “I just decided” is tempting and leaves them thinking they lack something you have. Mention the help you used or wish you had, and that medication with support improves the odds.',
+        body: 'It’s usually said offhand, mid-cigarette, and it took some nerve. “I just decided” is tempting and leaves them thinking they lack something you have. Mention the help you used or wish you had, and that medication improves the odds.',
         action: 'Write three honest lines you could text to a smoker who asks.',
+        source: SOURCES.quitMedicines,
       },
       vape: {
         title: 'The guide you couldn’t find',

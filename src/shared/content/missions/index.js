@@ -10,6 +10,7 @@ import { CHAPTER_9_MISSIONS } from './chapter9';
 import { CHAPTER_10_MISSIONS } from './chapter10';
 import { CHAPTER_11_MISSIONS } from './chapter11';
 import { CHAPTER_12_MISSIONS } from './chapter12';
+import { CHAPTERS } from './chapters';
 import { MAINTENANCE_MISSIONS } from './maintenance';
 import { PREPARATION_MISSIONS } from './preparation';
 
@@ -38,9 +39,14 @@ function resolveVariant({ variants, ...mission }, nicotineType) {
 /**
  * Lists the missions of `chapterId` in day order, with the variant for `nicotineType` merged in.
  * A mission is `{ day, technique, minutes, title, body, action, reflectionPrompt?, feature? }`.
+ * One that states a health or research fact also has a `source`.
  * The `oral` variant applies to both 'snus' and 'pouch'.
  */
 export function listChapterMissions(chapterId, nicotineType) {
   const missions = MISSION_LOADERS_BY_CHAPTER_ID[chapterId]();
   return missions.map(mission => resolveVariant(mission, nicotineType));
+}
+
+export function listAllMissions(nicotineType) {
+  return CHAPTERS.flatMap(chapter => listChapterMissions(chapter.id, nicotineType));
 }

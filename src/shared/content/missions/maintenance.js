@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const MAINTENANCE_MISSIONS = [
   {
     day: 366,
@@ -269,7 +271,7 @@ export const MAINTENANCE_MISSIONS = [
     technique: 'planning',
     minutes: 3,
     title: 'The late-night exception',
-    body: 'Ask people who went back after years how it happened, and a great many of the stories start at a party, after midnight, with a drink in hand. They weren’t craving. It just seemed, for a moment, as though it couldn’t possibly matter anymore.',
+    body: 'Ask someone who went back after years how it happened, and the story may well start at a party, after midnight, with a drink in hand. They weren’t even craving. It just seemed, for a moment, as though it couldn’t possibly matter anymore.',
     action: 'Say your one-sentence policy aloud, so that it’s fresh for the next late night.',
   },
   {
@@ -310,9 +312,10 @@ export const MAINTENANCE_MISSIONS = [
     technique: 'acceptance',
     minutes: 3,
     title: 'If there’s been one',
-    body: 'Perhaps somewhere in these months there was a slip that you never logged, and nothing came of it. The risk in getting away with one is the lesson it seems to teach. Second ones tend to follow sooner, and third ones sooner still.',
+    body: 'Perhaps somewhere in these months there was a slip that you never logged, and nothing came of it. The risk in getting away with one is the lesson it seems to teach. One often leads to another, and it’s easiest to stop while there’s only one to talk about.',
     action:
       'If there was one, record it and tell somebody. If there wasn’t, decide who you’d tell.',
+    source: SOURCES.lapses,
   },
   {
     day: 597,

@@ -1,5 +1,6 @@
 import { NICOTINE_TYPES } from '../../domain/units';
-import { listChapterMissions } from '.';
+import { SOURCES } from '../sources';
+import { listAllMissions, listChapterMissions } from '.';
 import { CHAPTERS } from './chapters';
 import { TECHNIQUE_NAMES } from './techniques';
 
@@ -36,13 +37,12 @@ const CROSS_PRODUCT_DAYS = {
   pouch: [-7, 5, 26, 108, 160, 305],
 };
 
+const RESEARCH_CLAIM_PATTERN =
+  /\bin (\w+ ){0,3}stud(y|ies)\b|\bresearch\b|in the blood|cancer|heart attack/i;
+
 function listDays(firstDay, lastDay, interval = 1) {
   const length = (lastDay - firstDay) / interval + 1;
   return Array.from({ length }, (_, index) => firstDay + index * interval);
-}
-
-function listAllMissions(nicotineType) {
-  return CHAPTERS.flatMap(chapter => listChapterMissions(chapter.id, nicotineType));
 }
 
 function findMission(day, nicotineType) {
@@ -87,6 +87,7 @@ describe('variants', () => {
       body: expect.any(String),
       action: expect.any(String),
       feature: 'sos',
+      source: SOURCES.withdrawalCourse,
     });
   });
 
@@ -158,6 +159,12 @@ describe.each(NICOTINE_TYPES)('missions for nicotineType %s', nicotineType => {
     expect(new Set(features)).toEqual(new Set(FEATURES));
   });
 
+  test('cite a source for every research claim', () => {
+    const days = listDaysWhere(({ body, source }) => RESEARCH_CLAIM_PATTERN.test(body) && !source);
+
+    expect(days).toEqual([]);
+  });
+
   test('use typographic quotes', () => {
     expect(listDaysWhere(mission => /['"]/.test(joinText(mission)))).toEqual([]);
   });
@@ -174,3 +181,16 @@ describe.each(NICOTINE_TYPES)('missions for nicotineType %s', nicotineType => {
     expect(days).toEqual(CROSS_PRODUCT_DAYS[nicotineType]);
   });
 });
+
+test.each(['vape', 'snus', 'pouch'])(
+  'no %s mission cites a smoking recovery timeline',
+  nicotineType => {
+    const smokingSources = [SOURCES.nhsTimeline, SOURCES.acsTimeline, SOURCES.taste];
+
+    const missions = listAllMissions(nicotineType).filter(({ source }) =>
+      smokingSources.includes(source),
+    );
+
+    expect(missions).toEqual([]);
+  },
+);

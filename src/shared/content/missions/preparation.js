@@ -1,3 +1,5 @@
+import { SOURCES } from '../sources';
+
 export const PREPARATION_MISSIONS = [
   {
     day: -20,
@@ -38,15 +40,17 @@ export const PREPARATION_MISSIONS = [
     variants: {
       cigarette: {
         title: 'Talk to a pharmacist early',
-        body: 'Nicotine replacement and several prescription medicines improve the odds of stopping smoking, and some are started before quit day. Stopping can also raise the levels of certain medicines you already take, so your prescriber needs to know your date.',
+        body: 'Ask about nicotine replacement and prescription medicines now, while there’s time to start before quit day, and say so if you could be pregnant. Stopping smoking can raise the levels of certain medicines you already take, so your prescriber needs to know your date.',
         action:
           'Contact a pharmacist or clinician with your quit date and a list of your medicines.',
+        source: SOURCES.drugInteractions,
       },
       vape: {
         title: 'Ask what helps with vaping',
-        body: 'Research on quitting vapes is young, but early studies suggest a prescription medicine and text support programs may help. A clinician can say what suits you. If you used to smoke, mention it, since staying off cigarettes comes first.',
+        body: 'Research on quitting vapes is young, but early studies suggest a prescription medicine and text support programs may help. A clinician can say what suits you. Tell them if you could be pregnant, or if you used to smoke, since staying off cigarettes comes first.',
         action:
           'Photograph the strength on your vape’s label and ask a pharmacist or clinician about options.',
+        source: SOURCES.vapingTreatment,
       },
       oral: {
         title: 'Take the can to an expert',
@@ -122,6 +126,7 @@ export const PREPARATION_MISSIONS = [
     body: 'No week is perfectly flat, and waiting for one can keep you in orbit for years. Keep your date and clear what rocks you can. Withdrawal tends to peak around the third day, so look hardest there.',
     action:
       'Open your calendar at Day 0 and move, shrink or hand off one demanding thing that week.',
+    source: SOURCES.withdrawalCourse,
   },
   {
     day: -11,
@@ -132,6 +137,7 @@ export const PREPARATION_MISSIONS = [
     action:
       'When you next want nicotine, wait five minutes by the clock and watch what the urge does.',
     reflectionPrompt: 'What did you expect, and what happened?',
+    source: SOURCES.urgeForecast,
   },
   {
     day: -10,
@@ -184,6 +190,7 @@ export const PREPARATION_MISSIONS = [
     body: 'In studies of quitting smoking, people who made if-then plans were more likely to succeed, and the method suits any habit. The trick is being exact. “If I finish dinner, then I’ll run the dishwater” leaves nothing to work out in the moment.',
     action: 'Write an if-then plan for the time of day you’re most worried about.',
     feature: 'ifThenPlans',
+    source: SOURCES.ifThenPlans,
   },
   {
     day: -6,
@@ -193,6 +200,7 @@ export const PREPARATION_MISSIONS = [
     body: 'Withdrawal usually starts within a day, peaks near the third and fades over three or four weeks. You may be irritable, foggy, restless or awake at odd hours. If you’ve had depression or anxiety, tell your clinician what you’re planning.',
     action: 'Put a kind note to yourself in your calendar for Day 3.',
     reflectionPrompt: 'Which part worries you most, and what would make it easier?',
+    source: SOURCES.withdrawalCourse,
   },
   {
     day: -5,
@@ -242,6 +250,7 @@ export const PREPARATION_MISSIONS = [
     body: 'Aim for none at all, since one often leads to more. If it does happen, the next hour matters a great deal: get rid of the rest, log it and carry on that same day. Your base keeps everything you’ve built.',
     action: 'Write two sentences you’d want to read in the ten minutes after a slip.',
     reflectionPrompt: 'If I slip, what do I want to remember and do?',
+    source: SOURCES.lapses,
   },
   {
     day: -1,
@@ -259,6 +268,7 @@ export const PREPARATION_MISSIONS = [
         body: 'By tomorrow night, an almost empty vape from the back of a drawer will look like treasure. Round up all of them, plus pods, bottles and chargers. Batteries don’t belong in household trash, and the liquid is poisonous to children and pets.',
         action:
           'Seal everything in a bag and take it to a drop-off, or hand it to an adult who will.',
+        source: SOURCES.poisoning,
       },
       oral: {
         title: 'Every can, even the empties',

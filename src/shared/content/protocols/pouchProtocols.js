@@ -183,7 +183,7 @@ export const POUCH_PROTOCOLS = [
         type: 'reframe',
         seconds: 30,
         title: 'The skill is yours',
-        text: 'Poor focus is a common part of withdrawal, and it usually fades within weeks. What you know never came from a can.',
+        text: 'A foggy hour is no measure of what you can do. What you know never came from a can.',
       },
     ],
   },

@@ -183,7 +183,7 @@ export const SNUS_PROTOCOLS = [
         type: 'reframe',
         seconds: 30,
         title: 'Slow still counts',
-        text: 'A thick head is common in withdrawal, and it usually clears within weeks. Work done at half speed is still done.',
+        text: 'You don’t have to feel sharp to get started. Work done at half speed is still done.',
       },
     ],
   },
