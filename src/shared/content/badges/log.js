@@ -1,7 +1,7 @@
 export const LOG_FAMILY = {
   id: 'log',
   title: 'The logbook',
-  note: 'A day counts when you log a craving or a win. They needn’t be in a row.',
+  note: 'A day counts when you log a craving or a win. They don’t have to be in a row.',
   series: [
     {
       metric: 'loggedDays',

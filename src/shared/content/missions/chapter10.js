@@ -130,7 +130,7 @@ export const CHAPTER_10_MISSIONS = [
     variants: {
       cigarette: {
         title: 'Butts that never landed',
-        body: 'Cigarette filters are made of plastic, and they’re among the most commonly collected litter on earth. Once you start noticing them along a curb, it’s hard to stop. Your own contribution has been missing for nine months, and by now it would fill a fair-sized bucket.',
+        body: 'Cigarette filters are made of plastic, and they’re among the most commonly collected litter on earth. Once you start noticing them along a curb, it’s hard to stop. The ones you’ve skipped in nine months might well fill a bucket by now.',
         action:
           'Multiply your old daily count by 282, then pick up one piece of litter in its honor.',
       },
@@ -214,7 +214,7 @@ export const CHAPTER_10_MISSIONS = [
     technique: 'body',
     minutes: 4,
     title: 'The hour you steal at night',
-    body: 'The Sleep Quarters are finished, with real blankets, and still you sit up late in the corridor because it’s the only time nobody wants you. Staying up to get some life back is understandable. It’s paid for the next afternoon, when you’re frayed and easier to tempt.',
+    body: 'The Sleep Quarters have real blankets now, and still you sit up late in the corridor because it’s the only time nobody wants you. Staying up to get some life back is understandable. It’s paid for the next afternoon, when you’re frayed and easier to tempt.',
     action:
       'Take the thing you stay up late to do, and give it fifteen minutes earlier in the day.',
   },
@@ -248,7 +248,7 @@ export const CHAPTER_10_MISSIONS = [
         title: 'Grin with the whole face',
         body: 'Keeping something tucked out of sight teaches a careful upper lip. People learn to smile small, angle away from cameras and turn down a snack because they’ve only just put one in. Your face may still be following rules that were repealed months ago.',
         action:
-          'Take a photo of yourself laughing properly, and say yes to the next bite you’re offered.',
+          'Take a photo of yourself really laughing, and say yes to the next bite you’re offered.',
       },
     },
   },
@@ -257,7 +257,7 @@ export const CHAPTER_10_MISSIONS = [
     technique: 'acceptance',
     minutes: 5,
     title: 'What it helped you put up with',
-    body: 'Nicotine can make a bad arrangement just bearable, ten minutes at a time, for years. With it gone, you may have noticed that a job, a commute or a standing obligation really doesn’t suit you. That discomfort is information, and it needn’t be acted on all at once.',
+    body: 'Nicotine can make a bad arrangement just bearable, ten minutes at a time, for years. With it gone, you may have noticed that a job, a commute or a standing obligation really doesn’t suit you. That discomfort is information, and you don’t have to act on it all at once.',
     action:
       'Name one thing you used to endure with nicotine’s help, and one small change you could ask for.',
     reflectionPrompt: 'What would you change if you stopped putting up with it?',

@@ -189,7 +189,7 @@ export const CHAPTER_11_MISSIONS = [
     day: 318,
     technique: 'medication',
     minutes: 3,
-    title: 'If you get ill anyway',
+    title: 'If you get sick anyway',
     body: 'Quitting comes with no guarantee, and a diagnosis after all this effort would feel like being cheated. “What was the point?” is a natural thing to think. Put that very question to your clinician before acting on it, since nicotine and tobacco can matter to treatment.',
     action:
       'If there’s a symptom or a screening you’ve been putting off, make the call. Otherwise, note when your next check is due.',
@@ -314,7 +314,7 @@ export const CHAPTER_11_MISSIONS = [
     technique: 'review',
     minutes: 4,
     title: 'Sunlight by cable',
-    body: 'You walk into the settlement paying out the last of the line, and plug it in. The Energy Grid fills to the top on light from a morning that hasn’t reached the valley yet. Looking ahead can work like that, with a good future supplying some power to the present.',
+    body: 'You walk into the settlement paying out the last of the line, and plug it in. The Energy Grid hums with light from a morning that hasn’t reached the valley yet. Looking ahead can work like that, with a good future supplying some power to the present.',
     action: 'Add a reason that’s about something at least five years away.',
     feature: 'reasons',
   },

@@ -172,7 +172,7 @@ export const CHAPTER_12_MISSIONS = [
     technique: 'reward',
     minutes: 4,
     title: 'It’s funny now',
-    body: 'At dinner the pilots compete over who was most ridiculous in their first week. One wept at a jar. You offer the time you accused Spare of breathing too loudly. Enough time has passed for your own worst moments to have turned into material.',
+    body: 'At dinner the pilots compete over who was most ridiculous in their first month. One wept at a jar. You offer the time you accused Spare of breathing too loudly. Enough time has passed for your own worst moments to have turned into material.',
     action:
       'Let your earliest badges jog your memory, then tell someone the most absurd thing you did while quitting.',
     reflectionPrompt: 'What’s the story?',
@@ -373,8 +373,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 5,
     title: 'Morning',
     body: 'The sun clears the ridge, and the valley turns out to be green. Nobody says much. You plant the pear tree in open ground, Spare waters it and some of your boot, and you climb the mast to switch off the lamp. Then you think of who might be landing, and leave it on.',
-    action:
-      'Go and stand in the daylight for a few minutes. You’ve done a year. Then write today’s entry.',
+    action: 'Spend a few minutes in the daylight. You’ve done a year. Then write today’s entry.',
     reflectionPrompt: 'Day 365. What goes in the logbook?',
   },
 ];

@@ -119,7 +119,8 @@ export const CHAPTER_1_WEEK_1_MISSIONS = [
       vape: {
         title: 'Spend the restlessness',
         body: 'Jiggling knee, drumming fingers, a third lap of the kitchen: withdrawal often shows up as energy with no address. In studies of smokers, short bouts of exercise lowered cravings. It costs five minutes to see if yours respond too.',
-        action: 'Rate your urge out of ten, move hard enough to get warm, then rate it again.',
+        action:
+          'Rate your urge out of ten, move briskly in any way that’s safe for you, then rate it again.',
         source: SOURCES.exercise,
       },
       oral: {

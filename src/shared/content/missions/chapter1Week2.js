@@ -73,7 +73,7 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
         title: 'Gum is a different tool',
         body: 'Medicinal nicotine gum and lozenges can look like cousins of what you quit, but they come with instructions and a plan for stopping. They’re easy to use wrongly out of habit. If having something in your mouth feels too familiar, other forms exist.',
         action:
-          'Reread the leaflet of anything you’re taking, or write down one question for a pharmacist.',
+          'Reread the directions for anything you’re taking, or write down one question for a pharmacist.',
       },
     },
   },

@@ -6,14 +6,14 @@ export const CHAPTER_1_WEEK_3_MISSIONS = [
     variants: {
       cigarette: {
         title: 'Hungry all of a sudden',
-        body: 'Under a tarp you find a three-wheeled rover marked SPARE. It wakes up and heads straight for the power socket. You may sympathize. With no cigarettes between meals, food gets more interesting, and this is a poor month for a strict diet.',
+        body: 'Under a tarp you find a three-wheeled rover marked SPARE. It wakes up and heads straight for the nearest outlet. You may sympathize. With no cigarettes between meals, food gets more interesting, and this is a poor month for a strict diet.',
         action:
           'Prepare a snack that comes in many small pieces and put it at the front of the fridge or cupboard.',
       },
       vape: {
         title: 'Grazing where you puffed',
-        body: 'A small rover stenciled SPARE has rolled out of storage and now visits every outlet in the building. All-day vaping can turn into all-day nibbling in the same aimless way. Eat when you’re hungry, and give each snack an end.',
-        action: 'Put your next snack in a bowl, close the package and sit down to eat it.',
+        body: 'A small rover stenciled SPARE has rolled out of storage and now visits every outlet in the building. All-day vaping can turn into all-day nibbling in the same aimless way. Eat whenever you’re hungry, and stop what you’re doing long enough to enjoy it.',
+        action: 'Put your next snack on a plate and sit down somewhere pleasant to eat it.',
       },
       oral: {
         title: 'The meal you used to skip',
@@ -77,7 +77,7 @@ export const CHAPTER_1_WEEK_3_MISSIONS = [
     variants: {
       cigarette: {
         title: 'A trip measured in cigarettes',
-        body: 'There was one for the walk to the stop, or one that got lit at the same traffic light. Regular journeys are full of these invisible markers. Something absorbing in your ears can carry you past several before you notice.',
+        body: 'There was one for the walk to the stop, or one that got lit at the same traffic light. Regular trips are full of these invisible markers. Something absorbing in your ears can carry you past several before you notice.',
         action: 'Download something you’ll only let yourself listen to on your most familiar trip.',
       },
       vape: {

@@ -141,7 +141,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
     variants: {
       cigarette: {
         title: 'When the credits roll',
-        body: 'An episode ends and your legs start for the door. Smoking chopped the evening into segments, and the joins still tug. It helps to have a small errand saved up, so that getting off the couch leads somewhere.',
+        body: 'An episode ends and your legs start for the door. Smoking chopped the evening into segments, and the seams still tug. It helps to have a small errand saved up, so that getting off the couch leads somewhere.',
         action:
           'Line up two tiny intermission jobs for tonight, like watering a plant or packing tomorrow’s lunch.',
       },

@@ -36,7 +36,7 @@ export const CHAPTER_2_MISSIONS = [
       cigarette: {
         title: 'Keys, phone, and…',
         body: 'The pat-down at the front door had two extra beats in it, for the pack and the lighter. Without them you may leave home with a nagging sense of having forgotten something. Teach your hands the new count so they stop raising the matter.',
-        action: 'Stand at your door and run the new check five times, naming each item aloud.',
+        action: 'Go to your door and run the new check five times, naming each item aloud.',
       },
       vape: {
         title: 'One less battery',
@@ -73,9 +73,8 @@ export const CHAPTER_2_MISSIONS = [
     technique: 'environment',
     minutes: 4,
     title: 'The candy has moved in',
-    body: 'Sweets may have got you through the first month, and they deserve thanks for it. If they’re now showing up on nicotine’s old timetable, a bit of distance will do more than a ban. People mostly eat whatever is nearest and already open.',
-    action:
-      'Move your most automatic snack to a high shelf, and put something you’re happy to graze on in its place.',
+    body: 'Candy may have gotten you through the first month, and it deserves thanks for that. If it now shows up on nicotine’s old schedule, nothing needs banning. Hunger should always be fed. Sometimes, though, it’s only your hands asking, and they’d be as happy with a deck of cards.',
+    action: 'Put something to fiddle with beside your usual snack, so that you have a choice.',
   },
   {
     day: 38,
@@ -142,7 +141,7 @@ export const CHAPTER_2_MISSIONS = [
       },
       pouch: {
         title: 'The second photograph',
-        body: 'In one study, nearly all white patches left by smokeless tobacco healed within six weeks. It’s plausible that pouch irritation does the same, though nobody has confirmed it. See what your own mouth has done, and book a dentist for anything that’s still white, red or tender.',
+        body: 'In one study, nearly all white patches left by smokeless tobacco healed within six weeks. It’s plausible that pouch irritation does the same, though nobody has confirmed it. See what your own mouth has done, and see a dentist about anything that’s still white, red or tender.',
         action:
           'Take a new picture inside your lip and compare it with the other side or an earlier one.',
         reflectionPrompt: 'What did you find?',
@@ -173,7 +172,7 @@ export const CHAPTER_2_MISSIONS = [
     technique: 'reward',
     minutes: 4,
     title: 'Make the savings real',
-    body: 'The figure in this app is only arithmetic until some of it is somewhere you can point to. If it has all gone on bills, that’s real too, and worth knowing. Otherwise, separate a little before it blends in with the rest.',
+    body: 'The figure in this app is only arithmetic until some of it is somewhere you can point to. If it has all gone to bills, that’s real too, and worth knowing. Otherwise, separate a little before it blends in with the rest.',
     action:
       'Move a day’s worth of savings to a jar or another account, or name the bill it helped pay.',
     feature: 'savingsGoal',
@@ -209,8 +208,8 @@ export const CHAPTER_2_MISSIONS = [
     day: 49,
     technique: 'acceptance',
     minutes: 4,
-    title: 'If your waistband has opinions',
-    body: 'Some people gain weight after quitting, and the thought that follows is that nicotine would take care of it. You’d only have the original problem back. Weight can be handled in its own time, with a clinician if it troubles you, and you should be comfortable meanwhile.',
+    title: 'If your body has changed',
+    body: 'If your clothes fit differently since quitting, nicotine may offer its services. You’d only have the original problem back. Your body is doing something hard and deserves regular meals and a comfortable pair of pants. If thoughts about food or weight are taking up a lot of room, tell a clinician.',
     action: 'Put away anything that pinches and move the clothes you feel good in to the front.',
     reflectionPrompt: 'What would you say to a friend whose body changed after quitting?',
   },
@@ -315,7 +314,7 @@ export const CHAPTER_2_MISSIONS = [
     technique: 'planning',
     minutes: 3,
     title: 'The low-power version',
-    body: 'Every system at the outpost has a setting for when the batteries are nearly flat. Your new routines need one too, or the first exhausting week will switch them off altogether. A walk can shrink to opening the door, and still be there to grow back.',
+    body: 'Every system at the outpost has a setting for when the batteries are nearly dead. Your new routines need one too, or the first exhausting week will switch them off altogether. A walk can shrink to opening the door, and still be there to grow back.',
     action: 'Take your most helpful routine, define its sixty-second version and try that now.',
     reflectionPrompt: 'What’s the smallest version that still counts?',
   },
@@ -323,7 +322,7 @@ export const CHAPTER_2_MISSIONS = [
     day: 60,
     technique: 'review',
     minutes: 5,
-    title: 'Rub out the chalk',
+    title: 'Wipe off the chalk',
     body: 'You go around with a damp rag, wiping off the marks beside everything that works now. In the galley, a green loop has pushed up through the soil in the mug. Repairs are easy to forget once they’re made, so count yours before they turn into normal life.',
     action: 'Think of a moment that snagged a month ago and now passes unnoticed. Log it as a win.',
     feature: 'logWin',

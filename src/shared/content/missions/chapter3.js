@@ -81,7 +81,7 @@ export const CHAPTER_3_MISSIONS = [
     technique: 'identity',
     minutes: 4,
     title: 'Mind your tone',
-    body: 'When Spare gets stuck on the same doorsill for the ninth time, you say “come on, you’ll get it” and give it a nudge. Compare that with how you address yourself after a wobble. You’ll want your confidence the next morning, and being scolded rarely builds any.',
+    body: 'When Spare gets stuck on the same doorsill for the ninth time, you say “come on, you’ll get it” and give it a nudge. Compare that with how you address yourself after a shaky day. You’ll want your confidence the next morning, and being scolded rarely builds any.',
     action:
       'Write down the last harsh thing you told yourself, then reword it for someone you like.',
     reflectionPrompt: 'What’s the fair version?',
@@ -109,7 +109,7 @@ export const CHAPTER_3_MISSIONS = [
     technique: 'identity',
     minutes: 2,
     title: 'Nobody is stopping you',
-    body: '“I can’t have any” makes you a prisoner, and prisoners think about escape all day. The truth is that you could, this afternoon, and for ten weeks you’ve been preferring something else. Let yourself hear that, particularly if you hate being told what to do.',
+    body: '“I can’t have any” makes you a prisoner, and prisoners think about escape all day. The truth is that you could, this afternoon, and again and again for ten weeks you’ve preferred something else. Let yourself hear that, particularly if you hate being told what to do.',
     action: 'Say aloud, “I could, and I’d rather…” and finish the sentence three different ways.',
     reflectionPrompt: 'What would you rather?',
   },
@@ -118,7 +118,7 @@ export const CHAPTER_3_MISSIONS = [
     technique: 'reward',
     minutes: 5,
     title: 'When everything is a bit gray',
-    body: 'Some people hit a flat stretch after the drama of the first weeks. Waiting until you feel like doing things can keep it going, because the feeling often comes second. Start something you used to enjoy, without enthusiasm if need be, and let your mood catch up.',
+    body: 'Some people hit a flat stretch after the drama of the first weeks. Waiting until you feel like doing things can keep it going, because the feeling often comes second. Start something you used to enjoy, without enthusiasm if need be, and let your mood catch up. If the gray has lasted two weeks, tell a clinician too.',
     action:
       'Predict out of ten how much you’ll enjoy a small activity, do it for five minutes and score it again.',
   },
@@ -142,10 +142,10 @@ export const CHAPTER_3_MISSIONS = [
       },
       oral: {
         title: 'Topping up to normal',
-        body: 'Nicotine in the blood halves about every two hours, so each fresh one under the lip was partly repairing the dip from the last. That can feel a lot like being steadied. The evenness you have on a good day now needs no upkeep.',
+        body: 'Nicotine in the blood halves about every two hours, so each fresh one under the lip was partly repairing the dip from the last. That can feel a lot like being steadied. The evenness you have on a good day now doesn’t come out of a can.',
         action:
           'Recall a time you ran out unexpectedly, and compare that feeling with this minute.',
-        reflectionPrompt: 'How steady are you now, without topping up?',
+        reflectionPrompt: 'How steady are you now, without the can?',
         source: SOURCES.nicotineClearance,
       },
     },
@@ -277,7 +277,7 @@ export const CHAPTER_3_MISSIONS = [
     technique: 'medication',
     minutes: 4,
     title: 'The twelve-week handover',
-    body: 'Many treatments and coaching programs wind up at about this point. Losing a support can bring a wobble even when it’s planned, so it’s better done in a quiet week. If you take anything, a pharmacist or clinician can advise on whether and how to stop.',
+    body: 'Many treatments and coaching programs wrap up at about this point. Losing a support can unsettle you even when it’s planned, so it’s better done in a quiet week. If you take anything, a pharmacist or clinician can advise on whether and how to stop.',
     action:
       'Note any support that’s about to end and who you’ll ask about it. If none is, name who you’d call to start one.',
   },

@@ -23,10 +23,10 @@ export const CHAPTER_4_MISSIONS = [
     day: 93,
     technique: 'planning',
     minutes: 3,
-    title: 'Who’s flying after two drinks?',
+    title: 'Who’s flying at midnight?',
     body: 'The person who makes your plans is sober and rested. The one who has to carry them out at midnight may be neither. A drink can loosen a plan, and plain exhaustion does similar work, so leave that person very simple orders.',
     action:
-      'Set a drink limit or a going-home time for your next evening out, and put it in a phone reminder.',
+      'Set a going-home time for your next evening out, and a limit if you drink. Put it in a phone reminder.',
     reflectionPrompt: 'At what point in an evening do your plans get shaky?',
   },
   {
@@ -89,7 +89,7 @@ export const CHAPTER_4_MISSIONS = [
       },
       oral: {
         title: 'Packing without the math',
-        body: 'Days away times cans per day, plus one in case: you could do that sum in your sleep. And since you could use in your seat, long flights and train rides are a cue for you in a way other quitters may not expect.',
+        body: 'Days away times cans per day, plus one in case: you could do that math in your sleep. And since you could use in your seat, long flights and train rides are a cue for you in a way other quitters may not expect.',
         action:
           'Put gum and a refillable bottle in your travel bag now, in the pocket where the cans went.',
       },
@@ -119,7 +119,7 @@ export const CHAPTER_4_MISSIONS = [
     technique: 'reward',
     minutes: 5,
     title: 'Build a cairn',
-    body: 'On a rise above the base you pile up a hundred stones, one for each day. It takes much longer than you expected, which is rather the point. Spare contributes a bolt. A number on a screen is easy to shrug at until you see it as a heap.',
+    body: 'On a rise above the base you pile up a hundred stones, one for each day. It takes much longer than you expected, which is the point. Spare contributes a bolt. A number on a screen is easy to shrug at until you see it as a heap.',
     action: 'Count out a hundred of something, like rice grains or coins, and photograph the pile.',
     reflectionPrompt: 'Which of the hundred days was the heaviest?',
   },
@@ -200,7 +200,7 @@ export const CHAPTER_4_MISSIONS = [
       vape: {
         title: '“It’s not a vape, though”',
         body: 'Sooner or later you’ll be offered a pouch, a hookah or a cigarette, with the argument that those weren’t what you quit. They all carry nicotine, and smoke is the one to stay farthest from. Treatment from a pharmacist is a separate matter.',
-        action: 'Practice an answer that covers the lot: “No thanks, I’m off nicotine altogether.”',
+        action: 'Practice an answer that covers them all: “No thanks, I’m done with all of those.”',
         source: SOURCES.vapingToSmoking,
       },
       snus: {
@@ -240,7 +240,7 @@ export const CHAPTER_4_MISSIONS = [
     technique: 'reward',
     minutes: 5,
     title: 'Invent your usual',
-    body: 'It’s easier to skip or space out alcohol when the alternative is something you’d choose anyway. The good ones have some bite, from ginger, tonic, citrus or even a little chili, and that slows you down. They also give your hand something cold to hold all night.',
+    body: 'Whether you drink sometimes or never, it helps to have an alcohol-free order you’d choose on its merits. The good ones have some bite, from ginger, tonic, citrus or even a little chili, and that slows you down. They also give your hand something cold to hold all night.',
     action:
       'Mix a sharp alcohol-free drink from what you have, and give it a name you could order it by.',
   },
@@ -306,7 +306,7 @@ export const CHAPTER_4_MISSIONS = [
     technique: 'environment',
     minutes: 10,
     title: 'A place with no history',
-    body: 'Past the end of the keeper’s map you hear water, and follow it to a river nobody has named. There are spots like that within ten minutes of your door, where you have never once used nicotine. They’re restful in a way you have to feel to believe.',
+    body: 'Taking a new way home, you hear water, and follow it to a river nobody has named. There are spots like that within ten minutes of your door, where you have never once used nicotine. They’re restful in a way you have to feel to believe.',
     action:
       'Go down a street or into a building you’ve never tried, or find one on a map for tomorrow.',
   },

@@ -39,7 +39,7 @@ export const CHAPTER_5_MISSIONS = [
         title: 'Who did the good work?',
         body: 'If you had something under your lip for every exam, repair and tricky spreadsheet, it’s natural to give it a share of the credit. It was also present for all your mistakes. Four months on, you have results that can only be yours.',
         action:
-          'Find one piece of difficult work you’ve done since quitting and look it over properly.',
+          'Find one piece of difficult work you’ve done since quitting and take a good look at it.',
       },
     },
   },

@@ -44,7 +44,7 @@ export const CHAPTER_6_MISSIONS = [
         title: 'The cooldown',
         body: 'If you used to vape between sets or the second a workout ended, exertion may still finish with a question mark. There’s a pleasant glow that comes a few minutes after effort, and you were always talking over it. See what it’s like by itself.',
         action:
-          'Get slightly out of breath, then sit and pay attention until your pulse has settled.',
+          'Move in any way that’s safe for you until you feel warm, then sit and pay attention until your pulse has settled.',
       },
       oral: {
         title: 'Game day, empty lip',
@@ -59,7 +59,7 @@ export const CHAPTER_6_MISSIONS = [
     technique: 'reward',
     minutes: 5,
     title: 'Radishes',
-    body: 'The first crop is up, and it’s radishes. After months of ration bars, the heat of one makes your eyes water. If you miss having a small jolt in your day, the produce aisle and the spice rack are full of legal ones you’ve never tried.',
+    body: 'Things grow absurdly fast in this soil, and the first crop is radishes. After months of ration bars, the heat of one makes your eyes water. If you miss having a small jolt in your day, the produce aisle and the spice rack are full of legal ones you’ve never tried.',
     action: 'Taste something sharp, bitter or fiery that you’d normally pass over.',
   },
   {
@@ -103,7 +103,7 @@ export const CHAPTER_6_MISSIONS = [
     variants: {
       cigarette: {
         title: 'A checkup with good news',
-        body: 'If you used to put off the doctor to avoid the smoking conversation, it goes very differently now. Your history still matters, and depending on your age and how long you smoked, there may be checks worth having. Any regular medicines might be due a review too.',
+        body: 'If you used to put off the doctor to avoid the smoking conversation, it goes very differently now. Your history still matters, and depending on your age and how long you smoked, there may be checks worth having. Any regular medicines might be due for a review too.',
         action:
           'Write down how many years you smoked and how much, and request a routine appointment.',
       },
@@ -194,7 +194,7 @@ export const CHAPTER_6_MISSIONS = [
     minutes: 5,
     title: 'The warmest room',
     body: 'You’ve started taking your breaks in the greenhouse just for the heat on your neck. Comfort is physical before it’s anything else. When you want soothing and can’t say why, warmth or weight will often reach the place that reasoning can’t.',
-    action: 'Try a hot shower, a warm cloth over your eyes or the heaviest blanket you own.',
+    action: 'Try a warm shower, a warm cloth over your eyes or the heaviest blanket you own.',
   },
   {
     day: 170,
@@ -240,7 +240,7 @@ export const CHAPTER_6_MISSIONS = [
     technique: 'review',
     minutes: 4,
     title: 'Thin the seedlings',
-    body: 'Everything you sowed came up, and the mint is making a bid for the whole bench. Of the habits you planted to replace nicotine, one may have spread further than you meant, whether that’s caffeine, snacks, shopping or a game. It can be cut back without being pulled up.',
+    body: 'Everything you sowed came up, and the mint is making a bid for the whole bench. Of the habits you planted to replace nicotine, one may have spread further than you meant, whether that’s caffeine, scrolling, shopping or a game. It can be cut back without being pulled up.',
     action: 'Pick the substitute that has grown most and set it one boundary for this week.',
     reflectionPrompt: 'Which replacements do you want to keep?',
   },
@@ -249,7 +249,7 @@ export const CHAPTER_6_MISSIONS = [
     technique: 'support',
     minutes: 3,
     title: 'Close range',
-    body: 'Using often comes with small evasions, like turning your head, keeping a hug short or slipping off just when things got cozy. You may still be keeping that distance out of habit. There’s nothing to hide or go and attend to now, so you can stay put.',
+    body: 'Using often comes with small evasions, like turning your head, keeping a hug short or slipping off just when things got cozy. You may still be keeping that distance out of habit. There’s nothing to hide or go take care of now, so you can stay put.',
     action: 'Give a person or an animal who’d welcome it a longer hug or a closer seat than usual.',
   },
   {
@@ -276,14 +276,14 @@ export const CHAPTER_6_MISSIONS = [
     minutes: 4,
     title: 'Use the good one',
     body: 'Most homes have a candle too nice to burn, a notebook too nice to write in or a shirt waiting for an occasion. You spent freely on nicotine every ordinary day without asking if the day deserved it. Extend the same generosity to things you actually like.',
-    action: 'Get out something you’ve been saving for best and use it today.',
+    action: 'Get out something you’ve been saving for a special occasion and use it today.',
   },
   {
     day: 177,
     technique: 'identity',
     minutes: 2,
     title: 'Just say thank you',
-    body: 'When someone says well done, you may hear yourself reply that you should never have started, or that it’s early days. It feels like modesty, or like not tempting fate. But you’re listening too, and you keep hearing that this doesn’t count.',
+    body: 'When someone says well done, you may hear yourself reply that you should never have started, or that it’s too soon to say. It feels like modesty, or like not tempting fate. But you’re listening too, and you keep hearing that this doesn’t count.',
     action: 'Practice aloud: “Thanks. It was hard, and I’m pleased.” Then add nothing.',
     reflectionPrompt: 'What are you proud of, with no disclaimers?',
   },
@@ -300,9 +300,9 @@ export const CHAPTER_6_MISSIONS = [
     technique: 'planning',
     minutes: 4,
     title: 'Set the table',
-    body: 'Half a year is a few days off. Milestones that aren’t planned for tend to pass in a blur of errands, leaving a faint feeling that all this effort goes unpaid. It needn’t be grand, so long as it wouldn’t have happened otherwise.',
+    body: 'Half a year since landing is almost here. Milestones that aren’t planned for tend to pass in a blur of errands, leaving a faint feeling that all this effort goes unpaid. It doesn’t have to be grand, as long as it wouldn’t have happened otherwise.',
     action:
-      'See how close the six-month milestone is, decide how you’ll mark it and do the first bit of arranging.',
+      'Look over your milestones, decide how you’ll mark half a year and make the first arrangement.',
     feature: 'milestones',
   },
   {
@@ -310,7 +310,7 @@ export const CHAPTER_6_MISSIONS = [
     technique: 'reward',
     minutes: 5,
     title: 'First harvest',
-    body: 'Dinner is a salad you grew yourself, and the Taste Array lights its last panel. The first seedling has produced nothing at all. It has a woody stem now, and you finally match its leaf in the manual: a pear tree, years from fruit. Apparently you’re staying.',
+    body: 'Dinner is a salad you grew yourself, eaten under the lamps of the Taste Array. The first seedling has produced nothing at all. It has a woody stem now, and you finally match its leaf in the manual: a pear tree, years from fruit. Apparently you’re staying.',
     action:
       'Eat something fresh and think of one thing you’ve begun that will take years to pay off.',
     reflectionPrompt: 'What do you enjoy now that you didn’t six months ago?',

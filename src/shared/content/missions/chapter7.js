@@ -15,7 +15,7 @@ export const CHAPTER_7_MISSIONS = [
     technique: 'planning',
     minutes: 5,
     title: 'Instructions for a terrible day',
-    body: 'In a real crisis you won’t be browsing for techniques. You’ll be able to follow about three short lines, if they’re somewhere obvious. Write them for a reader who’s shaking and not very bright: where to go, what to do with your body, whom to call.',
+    body: 'In a real crisis you won’t be browsing for techniques. You’ll be able to follow about three short lines, if they’re somewhere obvious. Write them for a reader who’s shaking and can’t think straight: where to go, what to do with your body, whom to call.',
     action: 'Put three lines on a card and keep it in front of whatever you pay with.',
   },
   {
@@ -74,7 +74,7 @@ export const CHAPTER_7_MISSIONS = [
     technique: 'planning',
     minutes: 4,
     title: 'Sick days',
-    body: 'Being ill is boring, and it suspends all the routines that keep you steady. The odd part is that the urge often waits until you’re on the mend, because using again was how you knew you were better. Plan a different way to mark your return to the living.',
+    body: 'Being sick is boring, and it suspends all the routines that keep you steady. The odd part is that the urge often waits until you’re on the mend, because using again was how you knew you were better. Plan a different way to mark your return to the living.',
     action:
       'Check that you have tea, soup and tissues, and decide on your first treat for getting well.',
   },
@@ -149,7 +149,7 @@ export const CHAPTER_7_MISSIONS = [
       cigarette: {
         title: 'The other nineteen',
         body: 'If a bad night ever ends with a cigarette, the rest of the pack is the real danger. It will argue that it’s paid for and that you can stop when it’s finished. The money is gone either way, and soaking them is the cheapest outcome left.',
-        action: 'Save a plan: if I ever buy a pack, then it goes under the tap before I sleep.',
+        action: 'Save a plan: if I ever buy a pack, then it goes under the faucet before I sleep.',
         feature: 'ifThenPlans',
       },
       vape: {
@@ -161,7 +161,7 @@ export const CHAPTER_7_MISSIONS = [
       },
       oral: {
         title: 'A slip nobody can see',
-        body: 'You could be back to a can a day for a month before anyone noticed, and that privacy is what lets one slip grow. The countermeasure is to make it known quickly, while it’s still a small and slightly embarrassing story.',
+        body: 'You could be back to a can a day for a month before anyone noticed, and that privacy is what lets one slip grow. The countermeasure is to make it known quickly, while it’s still a short story with an easy ending.',
         action:
           'Save a plan: if I ever take one, then I empty the can into the trash and tell this person that day.',
         feature: 'ifThenPlans',
@@ -173,7 +173,7 @@ export const CHAPTER_7_MISSIONS = [
     technique: 'acceptance',
     minutes: 3,
     title: 'When you just don’t care',
-    body: 'Some urges skip the arguments. You know all your reasons and, for the moment, feel nothing about them. Not caring is a mood, and it lifts like other moods, usually after sleep. Until then you’re minding the place for someone who’ll be back tomorrow and cares very much.',
+    body: 'Some urges skip the arguments. You know all your reasons and, for the moment, feel nothing about them. That mood often lifts after sleep, and until then you’re watching the place for someone who cares very much. If it stays for days or spreads to everything, tell a clinician or call a crisis line.',
     action: 'Add a reason written for that mood, such as “You don’t have to care. Just go to bed.”',
     feature: 'reasons',
   },
@@ -262,12 +262,12 @@ export const CHAPTER_7_MISSIONS = [
         title: 'If only cigarettes are around',
         body: 'On a desperate night, the nearest nicotine might be someone’s pack. Of all the outcomes, starting to smoke is the one to steer hardest away from. If you feel close to that, talk to a pharmacist about safer ways through, however long it’s been.',
         action:
-          'Save the number of a late-opening pharmacy, with “never cigarettes” in the contact’s notes.',
+          'Save the number of a late-night pharmacy, with “never cigarettes” in the contact’s notes.',
         source: SOURCES.vapingToSmoking,
       },
       oral: {
         title: 'Don’t prescribe yourself a can',
-        body: 'In a brutal month it may occur to you that a few mild ones would be practically medicine. Real treatment comes with someone to check on you and a date for finishing. If cravings have come back that hard, you qualify for a proper conversation.',
+        body: 'In a brutal month it may occur to you that a few mild ones would be practically medicine. Treatment comes with someone to check on you and a date for finishing. If cravings have come back that hard, you qualify for a real conversation.',
         action:
           'Write the sentence you’d say to a pharmacist, starting with “I quit months ago, and lately…”',
       },

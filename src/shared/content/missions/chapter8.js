@@ -205,7 +205,7 @@ export const CHAPTER_8_MISSIONS = [
     technique: 'planning',
     minutes: 4,
     title: 'Plans past their date',
-    body: 'The emergency chart by the airlock still shows a corridor you sealed months ago. Your own plans may be just as dated, all about mornings and mealtimes that stopped being a problem long since. The risks that remain are rarer and further from home.',
+    body: 'The emergency chart by the airlock still shows a corridor you sealed months ago. Your own plans may be just as dated, all about mornings and mealtimes that stopped being a problem long since. The risks that remain are rarer and farther from home.',
     action: 'Review your if-then plans, and replace one you’ve outgrown with one you might need.',
     feature: 'ifThenPlans',
   },
@@ -241,8 +241,9 @@ export const CHAPTER_8_MISSIONS = [
     technique: 'body',
     minutes: 4,
     title: 'Check the other dials',
-    body: 'With one gauge pinned at zero, it’s easy not to look at its neighbors. Some people find their drinking, caffeine or something else has crept up since quitting, slowly enough to escape notice. If a number surprises you, a clinician will be glad you mentioned it early.',
-    action: 'Count last week’s alcoholic and caffeinated drinks, and compare with a year ago.',
+    body: 'With one gauge pinned at zero, it’s easy not to look at its neighbors. Some people find their drinking, caffeine or something else has crept up since quitting, slowly enough to escape notice. If a number surprises you, talk to a clinician before making any sudden change.',
+    action:
+      'Count last week’s caffeinated drinks, and alcoholic ones if you have them, and compare with a year ago.',
   },
   {
     day: 233,

@@ -11,7 +11,7 @@ export const CHAPTERS = [
     id: 'chapter-1',
     title: 'Landfall',
     story:
-      'The outpost is dark, and the carrier’s recall signal sounds every time it passes overhead. You find a penciled logbook, an envelope of seeds and a three-wheeled rover with SPARE stenciled on its side. First you need heat.',
+      'The outpost is dark, and the carrier’s recall signal sounds every time it passes overhead. Somebody kept this place before you, and left things in the drawers and under the tarps. Those can wait. First you need heat.',
     firstDay: 1,
     lastDay: 30,
   },
@@ -27,7 +27,7 @@ export const CHAPTERS = [
     id: 'chapter-3',
     title: 'First Light',
     story:
-      'With the rattles fixed, it’s quiet enough to hear yourself think. You take to sitting in the radio room, learning the recall signal’s habits. Outside, a gray line is forming along the ridge.',
+      'With the rattles fixed, it’s quiet enough to hear yourself think. You take to sitting in the radio room, learning the recall signal’s habits. Now and then you catch yourself checking the window.',
     firstDay: 61,
     lastDay: 90,
   },
@@ -51,7 +51,7 @@ export const CHAPTERS = [
     id: 'chapter-6',
     title: 'The Greenhouse',
     story:
-      'For the first time you have more power than you need. You run a cable to the greenhouse, carry in your one seedling and sow the rest of the envelope. Some of it will be food, and some is only there to smell good.',
+      'For the first time you have more power than you need. You run a cable to the greenhouse and sweep off the benches. Some of what grows there will be food, and some will only smell good.',
     firstDay: 151,
     lastDay: 180,
   },
@@ -67,7 +67,7 @@ export const CHAPTERS = [
     id: 'chapter-8',
     title: 'The Long Calm',
     story:
-      'Every gauge reads normal, week after week. You begin skipping your rounds, and the carrier starts to look rather pretty up there. Only Spare keeps checking the seals.',
+      'Every gauge reads normal, week after week. You begin skipping your rounds, and the carrier starts to look almost pretty up there. Only Spare keeps checking the seals.',
     firstDay: 211,
     lastDay: 240,
   },
@@ -75,7 +75,7 @@ export const CHAPTERS = [
     id: 'chapter-9',
     title: 'Other Ships',
     story:
-      'Someone saw your lamp through the storms. Landers come down one after another, full of tired people with their own ways of doing things. One of them seems to know where everything is.',
+      'You are about to have neighbors. Landers come down one after another, full of tired people with their own ways of doing things. One of them seems to know where everything is.',
     firstDay: 241,
     lastDay: 270,
   },
@@ -91,7 +91,7 @@ export const CHAPTERS = [
     id: 'chapter-11',
     title: 'The High Pass',
     story:
-      'Sunlight has touched the top of the ridge. You and the keeper set out to put a solar panel there, with Spare hauling cable. From that height you should be able to see years of country.',
+      'Sunlight has touched the top of the ridge. Two of you set out to put a solar panel there, with Spare hauling cable. From that height you should be able to see years of country.',
     firstDay: 301,
     lastDay: 330,
   },
@@ -99,7 +99,7 @@ export const CHAPTERS = [
     id: 'chapter-12',
     title: 'Morning',
     story:
-      'The light comes a little farther down the valley wall each day. The logbook has a few blank pages left, and the keeper has handed you the pencil. You write down what you know.',
+      'The light comes a little farther down the valley wall each day. The logbook still has all those blank pages, and it’s your turn with the pencil. You write down what you know.',
     firstDay: 331,
     lastDay: 365,
   },
@@ -107,7 +107,7 @@ export const CHAPTERS = [
     id: 'maintenance',
     title: 'Daylight',
     story:
-      'The sun is up and the pear tree is in the ground. Once a week you walk the rounds with Spare, tighten whatever has worked loose and get on with living here.',
+      'The sun is up and your first seedling is in the ground. Once a week you walk the rounds with Spare, tighten whatever has worked loose and get on with living here.',
     firstDay: 366,
     lastDay: 723,
   },

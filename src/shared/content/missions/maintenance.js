@@ -57,7 +57,7 @@ export const MAINTENANCE_MISSIONS = [
     technique: 'body',
     minutes: 4,
     title: 'Sleeping in daylight',
-    body: 'With the sun up for good, everyone in the settlement is sewing curtains. Conditions change, and a sleep routine that suited you a year ago may have come apart. Tiredness is still the state in which old ideas sound best.',
+    body: 'With the sun up around the clock, everyone in the settlement is sewing curtains. Conditions change, and a sleep routine that suited you a year ago may have come apart. Tiredness is still the state in which old ideas sound best.',
     action:
       'Compare last week’s bedtimes with the one you’d choose, and move tonight’s fifteen minutes closer.',
   },
@@ -108,7 +108,7 @@ export const MAINTENANCE_MISSIONS = [
     technique: 'review',
     minutes: 4,
     title: 'What you do with stress now',
-    body: 'Something has taken over the job of getting you through a bad afternoon. It was never interviewed. It could be a walk and a phone call, or it could be clenching your teeth and ordering things online, and it’s due a performance review.',
+    body: 'Something has taken over the job of getting you through a bad afternoon. It was never interviewed. It could be a walk and a phone call, or it could be clenching your teeth and ordering things online, and it’s due for a performance review.',
     action: 'Recall your last three stressful days and what you reached for on each.',
     reflectionPrompt: 'Would you hire it again?',
   },
@@ -134,7 +134,7 @@ export const MAINTENANCE_MISSIONS = [
     technique: 'reward',
     minutes: 3,
     title: 'Fifteen months of prices',
-    body: 'Your savings are calculated from what you used to pay. Prices rarely fall and habits rarely shrink, so the version of you who carried on is probably spending more than that by now. Spare a thought for them.',
+    body: 'Your savings are calculated from what you used to pay. Prices rarely fall and habits rarely shrink, so the version of you who kept buying is probably spending more than that by now. Spare a thought for them.',
     action: 'Check your savings goal, and choose a new one if it’s been reached or gone stale.',
     feature: 'savingsGoal',
   },
@@ -244,8 +244,8 @@ export const MAINTENANCE_MISSIONS = [
     technique: 'body',
     minutes: 5,
     title: 'The postponed item',
-    body: 'Early on, you were told to leave weight, diet and other projects for later. If one of them still bothers you, your quit is sturdy enough now to share the stage. Go gently, with a clinician’s advice if it’s a big change, and leave nicotine off the list of methods.',
-    action: 'Choose one small addition to your meals or your week, and start it today.',
+    body: 'Early on, quitting took all the effort you had, and other kinds of upkeep had to wait: the stiff shoulder, the swimming, learning to cook a real dinner. Your quit may be sturdy enough now to share the stage. Go gently, with a clinician’s advice if it’s a big change.',
+    action: 'Choose one small, kind addition to your week, and start it today.',
   },
   {
     day: 541,
@@ -333,7 +333,8 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 5,
     title: 'Spare gets a fourth wheel',
     body: 'The machine shop presents it with some ceremony. Spare drives in circles for a day, then goes back to holding the new wheel slightly off the ground. Workarounds can outlast the problem. You might have a few from early quitting that now only cost you time or money.',
-    action: 'Go without one leftover substitute for a day, and see whether you miss it.',
+    action:
+      'Go without one leftover substitute for a day, and see whether you miss it. Leave any medication as it is.',
   },
   {
     day: 611,

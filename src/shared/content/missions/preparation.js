@@ -164,13 +164,13 @@ export const PREPARATION_MISSIONS = [
     variants: {
       cigarette: {
         title: 'No more cartons',
-        body: 'Leftover cigarettes make a persuasive case for moving a quit date, since it seems a shame to waste them. Arrange to run out on time. That includes the friend who brings you cheap packs and the tobacco in the cupboard.',
+        body: 'Leftover cigarettes make a persuasive case for moving a quit date, since it seems a shame to waste them. Arrange to run out on time. That includes the friend who brings you cheap packs and the spares in the closet.',
         action:
           'Work out the most you’ll need before Day 0 and write that limit on your current pack.',
       },
       vape: {
         title: 'Cancel the resupply',
-        body: 'A box of pods or liquid landing on the doormat on Day 4 would be rotten luck, and it’s avoidable. Stores make reordering effortless on purpose. Spend a few minutes making it a nuisance again while you’re feeling decisive.',
+        body: 'A box of pods or liquid landing on the doormat on Day 4 would be terrible timing, and it’s avoidable. Stores make reordering effortless on purpose. Spend a few minutes making it a nuisance again while you’re feeling decisive.',
         action:
           'Cancel any repeat vape order and remove your saved card, or throw out the shop’s loyalty card.',
       },
@@ -187,7 +187,7 @@ export const PREPARATION_MISSIONS = [
     technique: 'planning',
     minutes: 5,
     title: 'Decide it in advance',
-    body: 'In studies of quitting smoking, people who made if-then plans were more likely to succeed, and the method suits any habit. The trick is being exact. “If I finish dinner, then I’ll run the dishwater” leaves nothing to work out in the moment.',
+    body: 'In studies of quitting smoking, people who made if-then plans were more likely to succeed, and the method suits any habit. The trick is being exact. “If I finish dinner, then I’ll start the dishes” leaves nothing to work out in the moment.',
     action: 'Write an if-then plan for the time of day you’re most worried about.',
     feature: 'ifThenPlans',
     source: SOURCES.ifThenPlans,
@@ -240,7 +240,7 @@ export const PREPARATION_MISSIONS = [
     minutes: 5,
     title: 'Stock the galley',
     body: 'Prepare for the first few days the way you would for a cold. You won’t feel much like cooking, and hunger is easy to mistake for a craving. Future you would like something crunchy and a dinner that only needs heating.',
-    action: 'Write a short list of easy meals, snacks and drinks to have in by Day 0.',
+    action: 'Write a short list of easy meals, snacks and drinks to have on hand by Day 0.',
   },
   {
     day: -2,

@@ -22,7 +22,7 @@ export const CIGARETTE_PROTOCOLS = [
         seconds: 66,
         iconName: 'walk',
         title: 'Get your pulse up',
-        text: 'Walk fast or take some stairs. If moving hurts, press your palms together for five seconds, rest, and repeat.',
+        text: 'Walk fast or take some stairs. If you can’t or it hurts, press your palms together for five seconds, rest, and repeat.',
       },
       {
         type: 'reframe',

@@ -21,7 +21,7 @@ export const NEUTRAL_PROTOCOLS = [
         seconds: 66,
         iconName: 'walk',
         title: 'Move a little',
-        text: 'Walk briskly, even if it’s only around the room. If moving hurts, tense your arms for five seconds, rest, and repeat.',
+        text: 'Walk briskly, even if it’s only around the room. If you can’t or it hurts, tense your arms for five seconds, rest, and repeat.',
       },
       {
         type: 'reframe',

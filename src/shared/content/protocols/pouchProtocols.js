@@ -22,7 +22,7 @@ export const POUCH_PROTOCOLS = [
         seconds: 66,
         iconName: 'walk',
         title: 'Move through it',
-        text: 'Walk fast or do a few slow squats. If moving hurts, press your feet into the floor for five seconds, rest, and repeat.',
+        text: 'Walk fast or do a few slow squats. If you can’t or it hurts, press your feet into the floor for five seconds, rest, and repeat.',
       },
       {
         type: 'reframe',
@@ -272,7 +272,7 @@ export const POUCH_PROTOCOLS = [
         seconds: 42,
         iconName: 'candy',
         title: 'Clear the console',
-        text: 'Move every can to the trunk, empties too. Put gum or sunflower seeds within easy reach.',
+        text: 'Move every can to the trunk, empties too. Put gum or water within easy reach.',
       },
       {
         type: 'reframe',

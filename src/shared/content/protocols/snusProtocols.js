@@ -22,7 +22,7 @@ export const SNUS_PROTOCOLS = [
         seconds: 66,
         iconName: 'walk',
         title: 'Get some air',
-        text: 'Walk briskly, outside if you can. If moving hurts, lift your shoulders for five seconds, drop them, and repeat.',
+        text: 'Walk briskly, outside if you can. If you can’t or it hurts, lift your shoulders for five seconds, drop them, and repeat.',
       },
       {
         type: 'reframe',
@@ -272,7 +272,7 @@ export const SNUS_PROTOCOLS = [
         seconds: 42,
         iconName: 'water',
         title: 'Empty the door pocket',
-        text: 'Old cans and used portions go in the trunk for now. Put water and toothpicks in their place.',
+        text: 'Old cans and used portions go in the trunk for now. Put water and gum in their place.',
       },
       {
         type: 'reframe',

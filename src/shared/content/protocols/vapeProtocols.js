@@ -22,7 +22,7 @@ export const VAPE_PROTOCOLS = [
         seconds: 66,
         iconName: 'walk',
         title: 'Burn off the static',
-        text: 'Walk fast or take some stairs. If moving hurts, squeeze both fists for five seconds, let go, and repeat.',
+        text: 'Walk fast or take some stairs. If you can’t or it hurts, squeeze both fists for five seconds, let go, and repeat.',
       },
       {
         type: 'reframe',
