@@ -1,16 +1,33 @@
 const NETWORK = '(whatsapp|telegram|snapchat|instagram|insta|discord|tiktok|facebook|kik)';
+const NETWORK_OR_NICKNAME = `(${NETWORK}|snap|ig)`;
+
+/** Excludes the words before which "@" means "at", as in "@work". */
+const NOT_BEFORE_PLACE_OR_TIME = '(?!(work|home|night|school|lunch|dinner|bedtime|the)\\b)';
 
 const ADDRESS_PATTERNS = [
   /\w@[a-z][\w-]*\.[a-z]{2}/i,
   /(@|\bat )(gmail|hotmail|yahoo|icloud|protonmail)\b/i,
-  /(?<!\w)@(?!(work|home|night|school|lunch)\b)[a-z_]\w{2}/i,
+  new RegExp(`(?<!\\w)@${NOT_BEFORE_PLACE_OR_TIME}[a-z_]\\w{2}`, 'i'),
   new RegExp(`\\b(dm|${NETWORK}) me\\b`, 'i'),
-  new RegExp(`\\b(add|message|follow|find|contact) me on (${NETWORK}|snap|ig)\\b`, 'i'),
-  new RegExp(`\\b${NETWORK}( ?:| is [a-z]+[\\d_])`, 'i'),
+  new RegExp(`\\b((add|message|follow|find|contact) me|hmu) on ${NETWORK_OR_NICKNAME}\\b`, 'i'),
+  new RegExp(`(?<!(quit|deleted) )\\b${NETWORK} ?:`, 'i'),
+  new RegExp(`\\b${NETWORK_OR_NICKNAME}(:| is| me) [a-z]+[\\d_]`, 'i'),
+  /(?<!\d ?)\bpm me\b/i,
 ];
+
+/** The app's helplines that are long enough to match PHONE_NUMBER_PATTERNS. */
+const HELPLINE_PATTERNS = [
+  '800 784 8669',
+  '800 222 1222',
+  '866 366 3667',
+  '0300 123 1044',
+  '0800 778 778',
+  '020 84 00 00',
+].map(number => new RegExp(`\\b${number.replaceAll(' ', '[ .-]?')}\\b`, 'g'));
 
 /** Dates, time ranges and prices, which can have as many digits as a phone number. */
 const OTHER_NUMBER_PATTERNS = [
+  /\b20[0-3]\d(0[1-9]|1[0-2])[0-3]\d\b/g,
   /\b(19|20)\d\d([-./])\d\d?\2\d\d?\b/g,
   /(?<!\d[-./])\b\d\d?([-./])\d\d?\1(19|20)?\d\d\b(?!\1\d)/g,
   /\b[0-2]\d\.?[0-5]\d ?- ?[0-2]\d\.?[0-5]\d\b/g,
@@ -28,7 +45,7 @@ const PHONE_NUMBER_PATTERNS = [
 ];
 
 function hasPhoneNumber(text) {
-  const remainder = OTHER_NUMBER_PATTERNS.reduce(
+  const remainder = [...HELPLINE_PATTERNS, ...OTHER_NUMBER_PATTERNS].reduce(
     (result, pattern) => result.replace(pattern, '#'),
     text,
   );
