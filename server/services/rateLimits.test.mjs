@@ -29,6 +29,16 @@ describeEachRepository('rate limits', startApi => {
     assert.equal(response.headers.get('retry-after'), '600');
   });
 
+  test('Retry-After rounds a fraction of a second up', async () => {
+    const { devices, advanceClock } = await startApi({ environment: { POSTS_PER_HOUR: '1' } });
+    await devices[0].postSignal();
+    advanceClock(60 * MS_PER_MINUTE - 1);
+
+    const { headers } = await devices[0].postSignal();
+
+    assert.equal(headers.get('retry-after'), '1');
+  });
+
   test('a post succeeds after Retry-After', async () => {
     const { devices, advanceClock } = await startApi({ environment: { POSTS_PER_HOUR: '1' } });
     await devices[0].postSignal();

@@ -34,6 +34,12 @@ describe('reconcileBadges', () => {
     ]);
   });
 
+  test('limits unlockedAt to now for an entry with a later timestamp', () => {
+    const logEntries = [buildWin({ at: getTimestampDaysAgo(-1) })];
+
+    expect(getBadge('wins:1', { logEntries }).unlockedAt).toBe(NOW);
+  });
+
   test('returns records itself when nothing unlocks', () => {
     const records = buildReconciledRecords();
 
@@ -177,4 +183,15 @@ describe('findNextBadge', () => {
 
     expect(findNextBadge(badges).name).toBe(expectedName);
   });
+});
+
+test.each([
+  ['04:59', false],
+  ['05:00', true],
+  ['08:59', true],
+  ['09:00', false],
+])('for an SOS session at %s, isEarned of the morning badge is %s', (time, expected) => {
+  const sosSessions = [buildSosSession({ startedAt: getPastTimestamp(1, time) })];
+
+  expect(getBadge('morningSosSessions:1', { sosSessions }).isEarned).toBe(expected);
 });

@@ -63,3 +63,7 @@ test('does not advance calibration for a practice run', () => {
     calibrationCount: 7,
   });
 });
+
+test('limits the accuracy range to 1', () => {
+  expect(evaluateRun(buildDiagnosticRun(), HISTORY).ranges.accuracy.max).toBe(1);
+});

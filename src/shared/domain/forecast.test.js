@@ -138,6 +138,18 @@ describe('periods', () => {
     ).toEqual([{ startHour: 15, endHour: 18, triggerId: 'coffee' }]);
   });
 
+  test.each([
+    [1, null],
+    [2, 'coffee'],
+  ])('with %i tagged events have the triggerId %p', (taggedCount, expected) => {
+    const { periods } = forecastEntries([
+      ...buildDailyCravings(13, '16:00'),
+      ...buildDailyCravings(taggedCount, '16:30', { triggerIds: ['coffee'] }),
+    ]);
+
+    expect(periods[0].triggerId).toBe(expected);
+  });
+
   test('end at midnight', () => {
     expect(forecastEntries(buildDailyCravings(13, '23:00')).periods).toEqual([
       { startHour: 0, endHour: 1, triggerId: null },

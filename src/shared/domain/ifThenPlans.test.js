@@ -47,6 +47,15 @@ describe('calculatePlanResult', () => {
     },
   );
 
+  test.each([
+    ['10:00', 1],
+    ['10:01', 2],
+  ])('for cravings at 09:00 and %s has a totalCount of %i', (time, expected) => {
+    const logEntries = [craving, buildPastCraving(1, time, { triggerIds })];
+
+    expect(calculateResult({ logEntries }).totalCount).toBe(expected);
+  });
+
   test('counts a craving and the session after it once', () => {
     const session = buildSosSession({ startedAt: getPastTimestamp(1, '09:05'), triggerIds });
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
-import { MS_PER_MINUTE } from './calendar';
+import { MS_PER_DAY, MS_PER_MINUTE } from './calendar';
 import { getNextMilestone, listMilestones } from './milestones';
 import { calculateQuitProgress } from './progress';
 import { reconcileState } from './reconcileState';
@@ -160,4 +160,10 @@ describe('reconcileState', () => {
 
     expect(getNextMilestone(records, getTimestampOnDay(4)).id).toBe('5-days');
   });
+});
+
+test('a slip exactly at 24 hours does not delay the 24-hour milestone', () => {
+  const milestones = listMilestones(buildRecords([1]), getTimestampOnDay(1));
+
+  expect(milestones.find(({ durationMs }) => durationMs === MS_PER_DAY).isReached).toBe(true);
 });

@@ -113,3 +113,10 @@ describe('getUnlockTimestamp', () => {
     expect(getUnlockTimestamp(records, 4)).toBe(Date.parse('2027-01-09T15:00-05:00'));
   });
 });
+
+test('a backdated slip does not delay the unlock of the day at maxCleanDays', () => {
+  const logEntries = [buildSlip({ at: getTimestampDaysAgo(5) })];
+  const records = buildRecords({ daysOff: 10, maxCleanDays: 10, logEntries });
+
+  expect(getUnlockTimestamp(records, 10)).toBe(NOW);
+});

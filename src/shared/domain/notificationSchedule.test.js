@@ -149,6 +149,18 @@ describe('milestones', () => {
     });
   });
 
+  test.each([
+    ['21:39', '2027-01-08 21:59'],
+    ['21:40', '2027-01-09 08:00'],
+  ])('after quitting at %s, the first notification is at %s', (time, expected) => {
+    const quitAt = toTimestamp('2027-01-08', time);
+    const records = buildRecords({ quitAt, areMilestonesEnabled: true });
+
+    const [notification] = listNotifications(records, quitAt);
+
+    expect(formatWallClock(notification)).toBe(expected);
+  });
+
   test.each(['2027-01-08T23:00-05:00', '2027-01-09T07:30-05:00'])(
     'at %s, the milestones of one night are a single notification at 08:00',
     dateTime => {
@@ -178,6 +190,15 @@ describe('forecast warnings', () => {
       '2027-01-08 16:45',
       '2027-01-09 16:45',
     ]);
+  });
+
+  test('include a period that starts at 07:00', () => {
+    const records = buildRecords({
+      logEntries: buildDailyCravings(20, '08:00'),
+      areForecastWarningsEnabled: true,
+    });
+
+    expect(listNotifications(records, NOW).map(formatWallClock)).toEqual(['2027-01-09 06:45']);
   });
 
   test.each([

@@ -4,7 +4,7 @@ import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { NOW } from '../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, toTimestamp } from './calendar';
-import { calculateProgress, calculateQuitProgress } from './progress';
+import { calculateBestStreak, calculateProgress, calculateQuitProgress } from './progress';
 
 const QUIT_AT = NOW;
 
@@ -23,6 +23,7 @@ describe('calculateProgress', () => {
       expected: { daysOff: 10, cleanDays: 8, streakDays: 3 },
     },
     { day: -5, slipDays: [], expected: { daysOff: 0, cleanDays: 0, streakDays: 0 } },
+    { day: 4, slipDays: [0], expected: { daysOff: 4, cleanDays: 3, streakDays: 4 } },
     { day: 4, slipDays: [-0.5], expected: { daysOff: 4, cleanDays: 4, streakDays: 4 } },
   ])('returns $expected on day $day with slips on $slipDays', ({ day, slipDays, expected }) => {
     const progress = calculateProgress({
@@ -102,4 +103,20 @@ describe('calculateQuitProgress', () => {
 
     expect(calculateQuitProgress({ profile, logEntries: [] }, NOW).hasQuit).toBe(false);
   });
+});
+
+test('hasQuit is true exactly at quitAt', () => {
+  const records = { profile: buildProfile({ quitAt: QUIT_AT }), logEntries: [] };
+
+  expect(calculateQuitProgress(records, QUIT_AT).hasQuit).toBe(true);
+});
+
+test('calculateBestStreak ignores a slip after now', () => {
+  const bestStreak = calculateBestStreak({
+    quitAt: QUIT_AT,
+    now: getTimestampOnDay(3),
+    slipTimestamps: [getTimestampOnDay(10)],
+  });
+
+  expect(bestStreak).toBe(3);
 });

@@ -1,6 +1,11 @@
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
-import { calculateAmountAvoided, calculateSavings, calculateYearlyCost } from './savings';
+import {
+  calculateAmountAvoided,
+  calculateSavings,
+  calculateYearlyCost,
+  getPriceAt,
+} from './savings';
 
 function buildRecords({ daysOff, slips = [], ...profileFields }) {
   return {
@@ -66,4 +71,8 @@ test('calculateYearlyCost prices 365 days of the baseline', () => {
   const price = { packagePrice: 10, packageSize: 20 };
 
   expect(calculateYearlyCost({ baselineDaily: 10, price })).toBe(1825);
+});
+
+test('getPriceAt applies a price exactly from its effectiveAt', () => {
+  expect(getPriceAt({ prices: RISING_PRICES }, getTimestampDaysAgo(5)).packagePrice).toBe(0.6);
 });

@@ -1,5 +1,13 @@
 import { buildTaperRecords } from '../../../test/factories/taper';
-import { buildTaperLimits, createTaperPlan, getFirstPlanStart, listUpcomingSteps } from './taper';
+import { NOW } from '../../../test/factories/time';
+import {
+  buildTaperLimits,
+  createTaperPlan,
+  getFirstPlanStart,
+  listCurrentPlans,
+  listUpcomingSteps,
+  roundUpToMultiple,
+} from './taper';
 
 describe('buildTaperLimits', () => {
   test.each([
@@ -81,4 +89,22 @@ test('listUpcomingSteps skips the steps that rounding makes equal', () => {
     { date: '2027-01-18', limit: 1 },
     { date: '2027-01-28', limit: 0 },
   ]);
+});
+
+test('roundUpToMultiple ignores floating-point error above a multiple', () => {
+  expect(roundUpToMultiple(0.1 + 0.2, 0.1)).toBe(0.3);
+});
+
+test.each([
+  ['pouch', ['completed', 'active']],
+  ['cigarette', ['active']],
+])('for a pouch plan after a completed %s plan, listCurrentPlans lists %j', (unit, expected) => {
+  const taperPlans = [
+    { status: 'completed', unit, completedAt: NOW },
+    { status: 'active', unit: 'pouch', completedAt: null },
+  ];
+
+  const plans = listCurrentPlans({ taperPlans, quitAttempts: [] });
+
+  expect(plans.map(plan => plan.status)).toEqual(expected);
 });

@@ -68,3 +68,16 @@ describe('shouldOfferHold', () => {
     },
   );
 });
+
+test.each([
+  ['2027-01-04', true],
+  ['2027-01-05', false],
+])(
+  'over the limit from 5 to 7 January with an edit on %s, shouldOfferHold is %s',
+  (lastEditDate, expected) => {
+    const records = buildTaperRecords({ elapsedDays: 4, doses: [null, 12, 12, 12] });
+    const plan = { ...records.taperPlans[0], lastEditDate };
+
+    expect(shouldOfferHold({ plan, days: listTaperDays(records) }, TODAY)).toBe(expected);
+  },
+);
