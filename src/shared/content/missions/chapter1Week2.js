@@ -8,7 +8,7 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
     variants: {
       cigarette: {
         title: 'Your coffee got stronger',
-        body: 'Smoke makes the body clear caffeine faster. In one study, people who quit and kept drinking it had double their usual level three weeks later. Some of the jitters and bad sleep you’re blaming on withdrawal could be coming from the cup.',
+        body: 'Smoking hurries caffeine out of the body. In one study, people who quit and still drank caffeine had twice as much of it in their system after three weeks. Some of the jitters and bad sleep you’re blaming on withdrawal could be coming from the cup.',
         action:
           'If you drink caffeine, make your next one smaller or decaf, and choose a cutoff time.',
         source: SOURCES.caffeine,
