@@ -17,13 +17,18 @@ function hasUniqueIds(value) {
   return new Set(ids).size === ids.length;
 }
 
-function createValueSchema({ schema, defaultValue, partitionField }) {
+function pickFields(item, fieldNames) {
+  return Object.fromEntries(fieldNames.map(name => [name, item[name]]));
+}
+
+function createValueSchema({ schema, defaultValue, partitionField, fieldNames }) {
   const valueSchema = v.pipe(v.optional(schema, defaultValue), v.check(hasUniqueIds));
   if (partitionField === undefined) {
     return valueSchema;
   }
   return v.pipe(
     valueSchema,
+    v.mapItems(item => pickFields(item, fieldNames)),
     v.sortItems((first, second) => first[partitionField] - second[partitionField]),
   );
 }

@@ -52,6 +52,12 @@ test('omits an unknown record type', () => {
   expect(parseRecords({ unknownType: [1] })).not.toHaveProperty('unknownType');
 });
 
+test('omits an unknown field of a log entry', () => {
+  const { logEntries } = parseRecords({ logEntries: [{ ...NEWER_ENTRY, unknownField: 1 }] });
+
+  expect(logEntries).toEqual([NEWER_ENTRY]);
+});
+
 test('sorts a partitioned collection oldest first', () => {
   const { logEntries } = parseRecords({ logEntries: [NEWER_ENTRY, OLDER_ENTRY] });
 

@@ -62,7 +62,8 @@ function deserializeRecords(textsByKey) {
     if (parts.length === 0) {
       return [name, defaultValue];
     }
-    return [name, partitionField === undefined ? parts[0] : parts.flat()];
+    // concat copies whole arrays, where flat visits each item.
+    return [name, partitionField === undefined ? parts[0] : [].concat(...parts)];
   });
   return Object.fromEntries(entries);
 }

@@ -114,7 +114,7 @@ describe('saveChanges', () => {
     const { repository } = await createPopulatedRepository();
     const invalidRecords = { ...RECORDS, logEntries: [buildCraving({ intensity: 11 })] };
 
-    await expect(repository.saveChanges(RECORDS, invalidRecords)).rejects.toThrow('<=10');
+    await expect(repository.saveChanges(RECORDS, invalidRecords)).rejects.toThrow('isLogEntry');
   });
 });
 

@@ -37,5 +37,8 @@ export function deserializeValue({ key, text, schema }) {
   if (version > FORMAT_VERSION) {
     throw new StoredValueError({ key, reason: 'newerVersion' });
   }
-  return parseOrThrow(key, () => v.parse(v.optional(schema), data, { abortEarly: true }));
+  if (data === undefined) {
+    return undefined;
+  }
+  return parseOrThrow(key, () => v.parse(schema, data, { abortEarly: true }));
 }

@@ -1,26 +1,23 @@
-import * as v from 'valibot';
-
-import {
-  DateSchema,
-  IdSchema,
-  NonNegativeNumberSchema,
-  PositiveNumberSchema,
-  TimestampSchema,
-} from './fieldSchemas';
+import { createCollectionType } from './createCollectionType';
+import { isDate, isId, isPositiveNumber, isTimestamp } from './fieldSchemas';
 
 /** A counted run: the first one completed on its local `date`. Practice runs are not stored. */
-const DiagnosticRunSchema = v.object({
-  id: IdSchema,
-  completedAt: TimestampSchema,
-  date: DateSchema,
-  meanReactionMs: PositiveNumberSchema,
-  accuracy: v.pipe(NonNegativeNumberSchema, v.maxValue(1)),
-});
+function isDiagnosticRun({ id, completedAt, date, meanReactionMs, accuracy }) {
+  return (
+    isId(id) &&
+    isTimestamp(completedAt) &&
+    isDate(date) &&
+    isPositiveNumber(meanReactionMs) &&
+    typeof accuracy === 'number' &&
+    accuracy >= 0 &&
+    accuracy <= 1
+  );
+}
 
 export const DIAGNOSTIC_RECORD_TYPES = {
-  diagnosticRuns: {
-    schema: v.array(DiagnosticRunSchema),
-    defaultValue: [],
+  diagnosticRuns: createCollectionType({
+    isValidItem: isDiagnosticRun,
+    fieldNames: ['id', 'completedAt', 'date', 'meanReactionMs', 'accuracy'],
     partitionField: 'completedAt',
-  },
+  }),
 };

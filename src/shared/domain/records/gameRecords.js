@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
-import { CountSchema, IdSchema, TimestampSchema } from './fieldSchemas';
+import { createCollectionType } from './createCollectionType';
+import { isCount, isId, isTimestamp } from './fieldSchemas';
 
 export const MAX_STAR_COUNT = 3;
 
@@ -9,15 +8,23 @@ export const MAX_STAR_COUNT = 3;
  * `score` is the points in Tracing and the move count in Mind Clear. A level or course is cleared
  * when `starCount` is at least 1.
  */
-const GameScoreSchema = v.object({
-  id: IdSchema,
-  game: v.picklist(['tracing', 'mindclear']),
-  level: v.pipe(CountSchema, v.minValue(1)),
-  score: CountSchema,
-  starCount: v.pipe(CountSchema, v.maxValue(MAX_STAR_COUNT)),
-  at: TimestampSchema,
-});
+function isGameScore({ id, game, level, score, starCount, at }) {
+  return (
+    isId(id) &&
+    (game === 'tracing' || game === 'mindclear') &&
+    isCount(level) &&
+    level >= 1 &&
+    isCount(score) &&
+    isCount(starCount) &&
+    starCount <= MAX_STAR_COUNT &&
+    isTimestamp(at)
+  );
+}
 
 export const GAME_RECORD_TYPES = {
-  gameScores: { schema: v.array(GameScoreSchema), defaultValue: [], partitionField: 'at' },
+  gameScores: createCollectionType({
+    isValidItem: isGameScore,
+    fieldNames: ['id', 'game', 'level', 'score', 'starCount', 'at'],
+    partitionField: 'at',
+  }),
 };

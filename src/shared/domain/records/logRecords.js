@@ -1,34 +1,37 @@
 import * as v from 'valibot';
 
 import { UNITS } from '../units';
+import { createCollectionType } from './createCollectionType';
 import {
   IdSchema,
-  IntensitySchema,
-  PositiveNumberSchema,
-  TimestampSchema,
-  UtcOffsetSchema,
+  isId,
+  isIdList,
+  isIntensityOrNull,
+  isPositiveNumber,
+  isText,
+  isTimestamp,
+  isUtcOffset,
 } from './fieldSchemas';
 
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_TRIGGER_LABEL_LENGTH = 30;
 
-const LogEntrySchema = v.pipe(
-  v.object({
-    id: IdSchema,
-    kind: v.picklist(['craving', 'win', 'slip']),
-    at: TimestampSchema,
-    utcOffsetMinutes: UtcOffsetSchema,
-    intensity: v.nullable(IntensitySchema),
-    triggerIds: v.array(IdSchema),
-    amount: v.nullable(PositiveNumberSchema),
-    unit: v.nullable(v.picklist(UNITS)),
-    note: v.pipe(v.string(), v.maxCodePoints(MAX_NOTE_LENGTH)),
-  }),
-  v.check(
-    entry => entry.kind !== 'slip' || (entry.amount !== null && entry.unit !== null),
-    'amount and unit are required when kind is "slip"',
-  ),
-);
+/** `amount` and `unit` are required for a slip. */
+function isLogEntry(entry) {
+  const { kind, amount, unit } = entry;
+  const isSlip = kind === 'slip';
+  return (
+    isId(entry.id) &&
+    (kind === 'craving' || kind === 'win' || isSlip) &&
+    isTimestamp(entry.at) &&
+    isUtcOffset(entry.utcOffsetMinutes) &&
+    isIntensityOrNull(entry.intensity) &&
+    isIdList(entry.triggerIds) &&
+    (amount === null ? !isSlip : isPositiveNumber(amount)) &&
+    (unit === null ? !isSlip : UNITS.includes(unit)) &&
+    isText(entry.note, MAX_NOTE_LENGTH)
+  );
+}
 
 /** An archived trigger is no longer offered, and still labels the entries that reference it. */
 const CustomTriggerSchema = v.object({
@@ -38,6 +41,20 @@ const CustomTriggerSchema = v.object({
 });
 
 export const LOG_RECORD_TYPES = {
-  logEntries: { schema: v.array(LogEntrySchema), defaultValue: [], partitionField: 'at' },
+  logEntries: createCollectionType({
+    isValidItem: isLogEntry,
+    fieldNames: [
+      'id',
+      'kind',
+      'at',
+      'utcOffsetMinutes',
+      'intensity',
+      'triggerIds',
+      'amount',
+      'unit',
+      'note',
+    ],
+    partitionField: 'at',
+  }),
   customTriggers: { schema: v.array(CustomTriggerSchema), defaultValue: [] },
 };

@@ -1,35 +1,38 @@
-import * as v from 'valibot';
-
-import { CountSchema, IdSchema, TimestampSchema } from './fieldSchemas';
+import { createCollectionType } from './createCollectionType';
+import { isCount, isId, isText, isTimestamp } from './fieldSchemas';
 
 export const MAX_REFLECTION_LENGTH = 1000;
 
 // `attemptIndex` is the length of `quitAttempts` when the record was written. Unlike `quitAt`, it
 // does not change when the date of the same attempt moves.
-const MISSION_KEY_FIELDS = {
-  id: IdSchema,
-  attemptIndex: CountSchema,
-  day: v.pipe(v.number(), v.safeInteger()),
-};
+function hasMissionKey({ id, attemptIndex, day }) {
+  return isId(id) && isCount(attemptIndex) && Number.isSafeInteger(day);
+}
 
-const MissionCompletionSchema = v.object({ ...MISSION_KEY_FIELDS, completedAt: TimestampSchema });
+function isMissionCompletion(completion) {
+  return hasMissionKey(completion) && isTimestamp(completion.completedAt);
+}
 
 /** Stored apart from the completion, so that undoing a completion keeps the text. */
-const MissionReflectionSchema = v.object({
-  ...MISSION_KEY_FIELDS,
-  text: v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_REFLECTION_LENGTH)),
-  createdAt: TimestampSchema,
-});
+function isMissionReflection(reflection) {
+  const { text, createdAt } = reflection;
+  return (
+    hasMissionKey(reflection) &&
+    text !== '' &&
+    isText(text, MAX_REFLECTION_LENGTH) &&
+    isTimestamp(createdAt)
+  );
+}
 
 export const MISSION_RECORD_TYPES = {
-  missionCompletions: {
-    schema: v.array(MissionCompletionSchema),
-    defaultValue: [],
+  missionCompletions: createCollectionType({
+    isValidItem: isMissionCompletion,
+    fieldNames: ['id', 'attemptIndex', 'day', 'completedAt'],
     partitionField: 'completedAt',
-  },
-  missionReflections: {
-    schema: v.array(MissionReflectionSchema),
-    defaultValue: [],
+  }),
+  missionReflections: createCollectionType({
+    isValidItem: isMissionReflection,
+    fieldNames: ['id', 'attemptIndex', 'day', 'text', 'createdAt'],
     partitionField: 'createdAt',
-  },
+  }),
 };

@@ -23,6 +23,7 @@ export const FORMAT_VERSION = 1;
  * - `defaultValue`, used while nothing is stored;
  * - `partitionField` (optional), the timestamp field by which a growing collection is sorted and
  *   split into one stored value per UTC month;
+ * - `fieldNames` (with `partitionField`), the fields of an item;
  * - `isDeviceOnly` (optional), which excludes the value from backups.
  */
 export const RECORD_TYPES = {

@@ -1,20 +1,37 @@
-import * as v from 'valibot';
+import { createCollectionType } from './createCollectionType';
+import { isId, isIdList, isIntensityOrNull, isTimestamp, isUtcOffset } from './fieldSchemas';
 
-import { IdSchema, IntensitySchema, TimestampSchema, UtcOffsetSchema } from './fieldSchemas';
-
-const SosSessionSchema = v.object({
-  id: IdSchema,
-  protocolId: IdSchema,
-  startedAt: TimestampSchema,
-  endedAt: v.nullable(TimestampSchema),
-  utcOffsetMinutes: UtcOffsetSchema,
-  before: v.nullable(IntensitySchema),
-  after: v.nullable(IntensitySchema),
-  triggerIds: v.array(IdSchema),
-  outcome: v.picklist(['passed', 'slipped', 'abandoned']),
-  source: v.picklist(['app', 'widget']),
-});
+function isSosSession(session) {
+  const { endedAt, outcome, source } = session;
+  return (
+    isId(session.id) &&
+    isId(session.protocolId) &&
+    isTimestamp(session.startedAt) &&
+    (endedAt === null || isTimestamp(endedAt)) &&
+    isUtcOffset(session.utcOffsetMinutes) &&
+    isIntensityOrNull(session.before) &&
+    isIntensityOrNull(session.after) &&
+    isIdList(session.triggerIds) &&
+    (outcome === 'passed' || outcome === 'slipped' || outcome === 'abandoned') &&
+    (source === 'app' || source === 'widget')
+  );
+}
 
 export const SOS_RECORD_TYPES = {
-  sosSessions: { schema: v.array(SosSessionSchema), defaultValue: [], partitionField: 'startedAt' },
+  sosSessions: createCollectionType({
+    isValidItem: isSosSession,
+    fieldNames: [
+      'id',
+      'protocolId',
+      'startedAt',
+      'endedAt',
+      'utcOffsetMinutes',
+      'before',
+      'after',
+      'triggerIds',
+      'outcome',
+      'source',
+    ],
+    partitionField: 'startedAt',
+  }),
 };
