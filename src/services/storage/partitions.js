@@ -1,3 +1,5 @@
+import { findLowerBound } from '../../shared/domain/arrays';
+
 /** Returns the UTC month that contains `timestamp`: its 'YYYY-MM' name and its time range. */
 function getMonth(timestamp) {
   const date = new Date(timestamp);
@@ -30,13 +32,24 @@ function hasSameItems(first, second) {
   return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
+/** Counts the leading items that both arrays share and whose month precedes every difference. */
+function countUnchangedItems({ previousItems, nextItems, partitionField }) {
+  const differenceIndex = nextItems.findIndex((item, index) => item !== previousItems[index]);
+  const sharedCount = differenceIndex === -1 ? nextItems.length : differenceIndex;
+  const firstChangedItems = [previousItems[sharedCount], nextItems[sharedCount]].filter(Boolean);
+  const monthStarts = firstChangedItems.map(item => getMonth(item[partitionField]).start);
+  return findLowerBound(nextItems.slice(0, sharedCount), partitionField, Math.min(...monthStarts));
+}
+
 /**
  * Returns `{ monthName, items }` for each month in which `nextItems` differs from
  * `previousItems`, comparing items by identity. `items` is empty for a month that was cleared.
+ * Both arrays must be in ascending order by `partitionField`.
  */
 export function findChangedPartitions({ previousItems, nextItems, partitionField }) {
-  const previousPartitions = groupByMonth(previousItems, partitionField);
-  const nextPartitions = groupByMonth(nextItems, partitionField);
+  const startIndex = countUnchangedItems({ previousItems, nextItems, partitionField });
+  const previousPartitions = groupByMonth(previousItems.slice(startIndex), partitionField);
+  const nextPartitions = groupByMonth(nextItems.slice(startIndex), partitionField);
   const monthNames = new Set([...previousPartitions.keys(), ...nextPartitions.keys()]);
   return [...monthNames]
     .map(monthName => ({ monthName, items: nextPartitions.get(monthName) ?? [] }))

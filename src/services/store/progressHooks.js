@@ -1,18 +1,17 @@
-import { createStructuredSelector } from 'reselect';
+import { createSelector } from 'reselect';
 
 import { calculateQuitProgress } from '../../shared/domain/progress';
 import { calculateSavings } from '../../shared/domain/savings';
 import { useClockValue } from '../../shared/hooks/useNow';
-import { selectLogEntries } from './logSlice';
-import { selectProfile, selectQuitAttempts } from './profileSlice';
+import { selectQuitAttempts } from './profileSlice';
+import { selectMilestoneRecords } from './selectMilestoneRecords';
 import { useAppStore } from './StoreContext';
 
-const selectProgressRecords = createStructuredSelector({
-  profile: selectProfile,
-  logEntries: selectLogEntries,
-  quitAttempts: selectQuitAttempts,
-  milestoneUnlocks: state => state.records.milestoneUnlocks,
-});
+/** `logEntries` holds only the slips, so saving a craving or a win re-renders no progress. */
+export const selectProgressRecords = createSelector(
+  [selectMilestoneRecords, selectQuitAttempts],
+  (milestoneRecords, quitAttempts) => ({ ...milestoneRecords, quitAttempts }),
+);
 
 /**
  * Returns `getValue(records, now)` for the records that progress depends on. The minute timer

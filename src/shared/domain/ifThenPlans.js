@@ -1,4 +1,3 @@
-import { findLowerBound } from './arrays';
 import { MS_PER_HOUR } from './calendar';
 import { listCravingEvents, sliceRecordsFrom } from './cravingEvents';
 
@@ -20,16 +19,23 @@ export function calculatePlanResult(records, plan) {
   const { logEntries, sosSessions } = sliceRecordsFrom(records, plan.effectiveAt);
   const events = listCravingEvents({
     logEntries: logEntries.filter(entry => entry.kind === 'slip' || hasTrigger(entry)),
-    sosSessions: sosSessions.filter(session => session.outcome !== 'abandoned'),
+    sosSessions: sosSessions.filter(
+      session =>
+        session.outcome === 'slipped' || (session.outcome === 'passed' && hasTrigger(session)),
+    ),
   });
   const slips = events.filter(event => event.outcome === 'slipped');
   const result = { passedCount: 0, totalCount: 0 };
   let episodeEndsAt = -Infinity;
+  let slipIndex = 0;
 
   for (const { at } of events.filter(hasTrigger)) {
     if (at > episodeEndsAt) {
       episodeEndsAt = at + EPISODE_DURATION_MS;
-      const nextSlipAt = slips[findLowerBound(slips, 'at', at)]?.at ?? Infinity;
+      while (slipIndex < slips.length && slips[slipIndex].at < at) {
+        slipIndex += 1;
+      }
+      const nextSlipAt = slips[slipIndex]?.at ?? Infinity;
       result.totalCount += 1;
       result.passedCount += nextSlipAt > episodeEndsAt ? 1 : 0;
     }

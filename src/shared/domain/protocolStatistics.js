@@ -26,11 +26,11 @@ export function calculateSessionStatistics(sessions) {
 
 /** Returns `protocols`, each with the `statistics` of its sessions. */
 export function attachStatistics(protocols, sosSessions) {
+  const sessionsByProtocolId = new Map(protocols.map(protocol => [protocol.id, []]));
+  sosSessions.forEach(session => sessionsByProtocolId.get(session.protocolId)?.push(session));
   return protocols.map(protocol => ({
     ...protocol,
-    statistics: calculateSessionStatistics(
-      sosSessions.filter(session => session.protocolId === protocol.id),
-    ),
+    statistics: calculateSessionStatistics(sessionsByProtocolId.get(protocol.id)),
   }));
 }
 
