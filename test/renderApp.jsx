@@ -4,12 +4,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/App';
 import { createTestServices } from './createTestStore';
 import { fakeNativeComponents } from './fakes/fakeNativeComponents';
+import { SAFE_AREA_METRICS } from './fakes/safeAreaMetrics';
 import { readStoredRecords } from './storedRecords';
-
-const SAFE_AREA_METRICS = {
-  frame: { x: 0, y: 0, width: 390, height: 844 },
-  insets: { top: 47, right: 0, bottom: 34, left: 0 },
-};
 
 /** Runs the timers due within `durationMs`, as time passing in the foreground does. */
 export function advanceTimers(durationMs) {
