@@ -1,13 +1,13 @@
 import { createCollectionType } from './createCollectionType';
-import { isDate, isId, isPositiveNumber, isTimestamp } from './fieldSchemas';
+import * as fields from './fieldSchemas';
 
 /** A counted run: the first one completed on its local `date`. Practice runs are not stored. */
 function isDiagnosticRun({ id, completedAt, date, meanReactionMs, accuracy }) {
   return (
-    isId(id) &&
-    isTimestamp(completedAt) &&
-    isDate(date) &&
-    isPositiveNumber(meanReactionMs) &&
+    fields.isId(id) &&
+    fields.isTimestamp(completedAt) &&
+    fields.isDate(date) &&
+    fields.isPositiveNumber(meanReactionMs) &&
     typeof accuracy === 'number' &&
     accuracy >= 0 &&
     accuracy <= 1

@@ -5,6 +5,9 @@ const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
 export const MAX_INTENSITY = 10;
 
+// Import the predicates through a namespace: Metro turns each use of a named import into a
+// `require` call, which would double the time of validating a collection.
+
 export const isId = value => typeof value === 'string' && value !== '';
 
 export const isIdList = value => Array.isArray(value) && value.every(isId);

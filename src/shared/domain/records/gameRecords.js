@@ -1,5 +1,5 @@
 import { createCollectionType } from './createCollectionType';
-import { isCount, isId, isTimestamp } from './fieldSchemas';
+import * as fields from './fieldSchemas';
 
 export const MAX_STAR_COUNT = 3;
 
@@ -10,14 +10,14 @@ export const MAX_STAR_COUNT = 3;
  */
 function isGameScore({ id, game, level, score, starCount, at }) {
   return (
-    isId(id) &&
+    fields.isId(id) &&
     (game === 'tracing' || game === 'mindclear') &&
-    isCount(level) &&
+    fields.isCount(level) &&
     level >= 1 &&
-    isCount(score) &&
-    isCount(starCount) &&
+    fields.isCount(score) &&
+    fields.isCount(starCount) &&
     starCount <= MAX_STAR_COUNT &&
-    isTimestamp(at)
+    fields.isTimestamp(at)
   );
 }
 

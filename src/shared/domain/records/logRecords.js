@@ -2,16 +2,7 @@ import * as v from 'valibot';
 
 import { UNITS } from '../units';
 import { createCollectionType } from './createCollectionType';
-import {
-  IdSchema,
-  isId,
-  isIdList,
-  isIntensityOrNull,
-  isPositiveNumber,
-  isText,
-  isTimestamp,
-  isUtcOffset,
-} from './fieldSchemas';
+import * as fields from './fieldSchemas';
 
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_TRIGGER_LABEL_LENGTH = 30;
@@ -21,21 +12,21 @@ function isLogEntry(entry) {
   const { kind, amount, unit } = entry;
   const isSlip = kind === 'slip';
   return (
-    isId(entry.id) &&
+    fields.isId(entry.id) &&
     (kind === 'craving' || kind === 'win' || isSlip) &&
-    isTimestamp(entry.at) &&
-    isUtcOffset(entry.utcOffsetMinutes) &&
-    isIntensityOrNull(entry.intensity) &&
-    isIdList(entry.triggerIds) &&
-    (amount === null ? !isSlip : isPositiveNumber(amount)) &&
+    fields.isTimestamp(entry.at) &&
+    fields.isUtcOffset(entry.utcOffsetMinutes) &&
+    fields.isIntensityOrNull(entry.intensity) &&
+    fields.isIdList(entry.triggerIds) &&
+    (amount === null ? !isSlip : fields.isPositiveNumber(amount)) &&
     (unit === null ? !isSlip : UNITS.includes(unit)) &&
-    isText(entry.note, MAX_NOTE_LENGTH)
+    fields.isText(entry.note, MAX_NOTE_LENGTH)
   );
 }
 
 /** An archived trigger is no longer offered, and still labels the entries that reference it. */
 const CustomTriggerSchema = v.object({
-  id: IdSchema,
+  id: fields.IdSchema,
   label: v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_TRIGGER_LABEL_LENGTH)),
   isArchived: v.boolean(),
 });

@@ -1,16 +1,16 @@
 import { createCollectionType } from './createCollectionType';
-import { isCount, isId, isText, isTimestamp } from './fieldSchemas';
+import * as fields from './fieldSchemas';
 
 export const MAX_REFLECTION_LENGTH = 1000;
 
 // `attemptIndex` is the length of `quitAttempts` when the record was written. Unlike `quitAt`, it
 // does not change when the date of the same attempt moves.
 function hasMissionKey({ id, attemptIndex, day }) {
-  return isId(id) && isCount(attemptIndex) && Number.isSafeInteger(day);
+  return fields.isId(id) && fields.isCount(attemptIndex) && Number.isSafeInteger(day);
 }
 
 function isMissionCompletion(completion) {
-  return hasMissionKey(completion) && isTimestamp(completion.completedAt);
+  return hasMissionKey(completion) && fields.isTimestamp(completion.completedAt);
 }
 
 /** Stored apart from the completion, so that undoing a completion keeps the text. */
@@ -19,8 +19,8 @@ function isMissionReflection(reflection) {
   return (
     hasMissionKey(reflection) &&
     text !== '' &&
-    isText(text, MAX_REFLECTION_LENGTH) &&
-    isTimestamp(createdAt)
+    fields.isText(text, MAX_REFLECTION_LENGTH) &&
+    fields.isTimestamp(createdAt)
   );
 }
 

@@ -1,17 +1,17 @@
 import { createCollectionType } from './createCollectionType';
-import { isId, isIdList, isIntensityOrNull, isTimestamp, isUtcOffset } from './fieldSchemas';
+import * as fields from './fieldSchemas';
 
 function isSosSession(session) {
   const { endedAt, outcome, source } = session;
   return (
-    isId(session.id) &&
-    isId(session.protocolId) &&
-    isTimestamp(session.startedAt) &&
-    (endedAt === null || isTimestamp(endedAt)) &&
-    isUtcOffset(session.utcOffsetMinutes) &&
-    isIntensityOrNull(session.before) &&
-    isIntensityOrNull(session.after) &&
-    isIdList(session.triggerIds) &&
+    fields.isId(session.id) &&
+    fields.isId(session.protocolId) &&
+    fields.isTimestamp(session.startedAt) &&
+    (endedAt === null || fields.isTimestamp(endedAt)) &&
+    fields.isUtcOffset(session.utcOffsetMinutes) &&
+    fields.isIntensityOrNull(session.before) &&
+    fields.isIntensityOrNull(session.after) &&
+    fields.isIdList(session.triggerIds) &&
     (outcome === 'passed' || outcome === 'slipped' || outcome === 'abandoned') &&
     (source === 'app' || source === 'widget')
   );
