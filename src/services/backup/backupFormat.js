@@ -17,8 +17,10 @@ function hasUniqueIds(value) {
   return new Set(ids).size === ids.length;
 }
 
-function pickFields(item, fieldNames) {
-  return Object.fromEntries(fieldNames.map(name => [name, item[name]]));
+/** `item` must have every field in `fieldNames`. */
+function omitUnknownFields(item, fieldNames) {
+  const hasUnknownFields = Object.keys(item).length > fieldNames.length;
+  return hasUnknownFields ? Object.fromEntries(fieldNames.map(name => [name, item[name]])) : item;
 }
 
 function createValueSchema({ schema, defaultValue, partitionField, fieldNames }) {
@@ -28,7 +30,7 @@ function createValueSchema({ schema, defaultValue, partitionField, fieldNames })
   }
   return v.pipe(
     valueSchema,
-    v.mapItems(item => pickFields(item, fieldNames)),
+    v.mapItems(item => omitUnknownFields(item, fieldNames)),
     v.sortItems((first, second) => first[partitionField] - second[partitionField]),
   );
 }
