@@ -63,6 +63,17 @@ module.exports = [
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__', 'document', 'localStorage', 'window'],
       'no-restricted-properties': ['error', ...HERMES_UNSUPPORTED_PROPERTIES],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+          message: 'iOS ignores live regions. Use useAnnouncement.',
+        },
+        {
+          selector: 'Property[key.name=/^outline(Style|Width)$/]',
+          message: 'Reset browser focus rings in dev/preview/preview.css.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         { name: 'lucide-react-native', message: 'Import from lucide-react-native/icons/<name>.' },

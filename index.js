@@ -4,6 +4,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import * as pickerModule from '@react-native-documents/picker';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import {
+  AccessibilityInfo,
   AppRegistry,
   AppState,
   Linking,
@@ -39,6 +40,7 @@ import { createWidget } from './src/services/widget/createWidget';
 const beaconClient = createBeaconClient({ baseUrl: beaconUrl });
 
 const services = {
+  accessibilityInfo: AccessibilityInfo,
   appState: AppState,
   beaconClient,
   billing: createBilling({

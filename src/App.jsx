@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 
 import { useLinkRoute } from './linking';
 import { RootNavigator } from './RootNavigator';
@@ -7,11 +7,13 @@ import { startSubscriptions } from './services/startSubscriptions';
 import { createAppStore } from './services/store/createAppStore';
 import { selectSettings } from './services/store/settingsSlice';
 import { StoreContext, useAppStore } from './services/store/StoreContext';
+import { OverlayLayoutProvider } from './shared/components/OverlayLayout';
 import { ToastProvider, useToast } from './shared/components/Toast';
+import { createPressFilter, PressFilterContext } from './shared/hooks/useDoubleTapGuard';
 import { HapticsEnabledContext } from './shared/hooks/useHaptics';
 import { NativeComponentsContext } from './shared/hooks/useNativeComponents';
 import { ReducedMotionContext, useSystemReducedMotion } from './shared/hooks/useReducedMotion';
-import { ServicesContext } from './shared/hooks/useServices';
+import { ServicesContext, useServices } from './shared/hooks/useServices';
 import { colors } from './shared/theme';
 
 function SaveErrorToast() {
@@ -20,9 +22,10 @@ function SaveErrorToast() {
 
   useEffect(() => {
     if (saveError !== null) {
-      // The keyboard would cover the toast.
-      Keyboard.dismiss();
-      showToast({ message: 'Couldn’t save. Check your phone’s free space and try again.' });
+      showToast({
+        message: 'Couldn’t save. Check your phone’s free space and try again.',
+        isError: true,
+      });
     }
   }, [saveError, showToast]);
 
@@ -34,14 +37,20 @@ function AppContent() {
   const isHapticsEnabled = useAppStore(state => selectSettings(state).isHapticsEnabled);
   const isMotionReduced = useSystemReducedMotion();
   const linkRoute = useLinkRoute();
+  const { clock } = useServices();
+  const [acceptPress] = useState(() => createPressFilter(clock));
 
   return (
     <HapticsEnabledContext value={isHapticsEnabled}>
       <ReducedMotionContext value={isMotionReduced}>
-        <ToastProvider>
-          <SaveErrorToast />
-          {isHydrated && <RootNavigator linkRoute={linkRoute} />}
-        </ToastProvider>
+        <PressFilterContext value={acceptPress}>
+          <OverlayLayoutProvider>
+            <ToastProvider>
+              <SaveErrorToast />
+              {isHydrated && <RootNavigator linkRoute={linkRoute} />}
+            </ToastProvider>
+          </OverlayLayoutProvider>
+        </PressFilterContext>
       </ReducedMotionContext>
     </HapticsEnabledContext>
   );

@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
@@ -7,13 +8,20 @@ import { fakeNativeComponents } from './fakes/fakeNativeComponents';
 import { SAFE_AREA_METRICS } from './fakes/safeAreaMetrics';
 import { readStoredRecords } from './storedRecords';
 
+const DEFAULT_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+export const SMALL_WINDOW = { width: 320, height: 568 };
+
 /** Runs the timers due within `durationMs`, as time passing in the foreground does. */
 export function advanceTimers(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Launches the whole app on fake services. Takes the options of createTestServices. */
-export async function renderApp({ nativeComponents, ...serviceOptions } = {}) {
+/**
+ * Launches the whole app on fake services. `window` overrides fields of DEFAULT_WINDOW; the other
+ * options are those of createTestServices.
+ */
+export async function renderApp({ nativeComponents, window, ...serviceOptions } = {}) {
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, ...window } });
   const services = await createTestServices(serviceOptions);
 
   async function launchApp() {

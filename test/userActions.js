@@ -1,9 +1,31 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { DOUBLE_TAP_RADIUS } from '../src/shared/theme/doubleTap.mjs';
 
 // Each action finds its control as a screen reader would. `name` is a string or a RegExp.
 
-function pressByRole(role, name) {
-  return fireEvent.press(screen.getByRole(role, { name }));
+let lastPageX = 0;
+
+/** Returns a press event far enough from the previous one not to form a double tap with it. */
+function createPressEvent() {
+  lastPageX += DOUBLE_TAP_RADIUS;
+  return { nativeEvent: { pageX: lastPageX, pageY: 0 } };
+}
+
+function pressByRole(role, name, event = createPressEvent()) {
+  return fireEvent.press(screen.getByRole(role, { name }), event);
+}
+
+/** Taps one position twice: the button `firstName`, then the button `secondName` that replaced it. */
+export async function doubleTapButtons(firstName, secondName) {
+  const event = createPressEvent();
+  await pressByRole('button', firstName, event);
+  await pressByRole('button', secondName, event);
+}
+
+/** Unlike pressButton, resolves while the promise of the button's handler is still pending. */
+export function pressButtonWithoutWaiting(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 export const pressButton = name => pressByRole('button', name);

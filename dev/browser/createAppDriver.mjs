@@ -1,3 +1,5 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/shared/theme/doubleTap.mjs';
+
 /** Wraps a Playwright `page` in the actions of test/userActions.js. `name` is a string or RegExp. */
 export function createAppDriver(page) {
   const pageErrors = [];
@@ -5,11 +7,17 @@ export function createAppDriver(page) {
 
   const getByRole = (role, name) => page.getByRole(role, { name, exact: true }).last();
   const getByText = text => page.getByText(text, { exact: true }).filter({ visible: true }).last();
-  const pressButton = name => getByRole('button', name).click();
-  const pressRadio = name => getByRole('radio', name).click();
+  const pressButton = name => pressByRole('button', name);
+  const pressRadio = name => pressByRole('radio', name);
   const enterText = (label, text) => getByRole('textbox', label).fill(text);
   const openPicker = label => pressButton(new RegExp(`^${label}, `));
   const waitForLaunch = () => page.getByRole('button').first().waitFor();
+
+  /** Resolves once the next press can no longer form a double tap with this one. */
+  async function pressByRole(role, name) {
+    await getByRole(role, name).click();
+    await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  }
 
   return {
     page,
@@ -21,8 +29,8 @@ export function createAppDriver(page) {
     pressRadio,
     enterText,
     waitForLaunch,
-    pressCheckbox: name => getByRole('checkbox', name).click(),
-    pressTab: name => getByRole('tab', name).click(),
+    pressCheckbox: name => pressByRole('checkbox', name),
+    pressTab: name => pressByRole('tab', name),
     waitForText: text => getByText(text).waitFor(),
 
     async pickDate(label, date) {

@@ -17,6 +17,18 @@
   scrollbar-width: none;
 }
 
+/* A native input has no intrinsic width, and neither it nor a sheet's backdrop has a focus ring. */
+input,
+textarea {
+  min-width: 0;
+}
+
+input,
+textarea,
+[aria-hidden='true'] {
+  outline: none;
+}
+
 html,
 body,
 #root {

@@ -2,15 +2,17 @@ import { createListenerSet } from './createListenerSet';
 
 /** React Native's AppState. `setState` takes 'active', 'inactive' or 'background'. */
 export function createFakeAppState() {
-  const { addListener, emitEvent } = createListenerSet();
+  const listenerSets = { change: createListenerSet(), blur: createListenerSet() };
 
   return {
     currentState: 'active',
-    addEventListener: (eventName, listener) => addListener(listener),
+    addEventListener: (eventName, listener) => listenerSets[eventName].addListener(listener),
 
     setState(state) {
       this.currentState = state;
-      emitEvent(state);
+      listenerSets.change.emitEvent(state);
     },
+    /** Emits the event of Android's notification shade. */
+    emitBlur: () => listenerSets.blur.emitEvent(),
   };
 }

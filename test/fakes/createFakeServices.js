@@ -1,3 +1,4 @@
+import { createFakeAccessibilityInfo } from './createFakeAccessibilityInfo';
 import { createFakeAppState } from './createFakeAppState';
 import { createFakeBeaconClient } from './createFakeBeaconClient';
 import { createFakeBilling } from './createFakeBilling';
@@ -38,6 +39,7 @@ export function createFakeServices({ now, ...overrides }) {
   const clock = createFakeClock(now);
   const beaconClient = overrides.beaconClient ?? createFakeBeaconClient(clock);
   return {
+    accessibilityInfo: createFakeAccessibilityInfo(),
     appState: createFakeAppState(),
     beaconClient,
     billing: createFakeBilling(),

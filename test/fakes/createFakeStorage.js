@@ -7,6 +7,7 @@ const MAX_KEYS_PER_BATCH = 999;
 export function createFakeStorage({ initialValues = {}, onChange = () => {} } = {}) {
   const values = { ...initialValues };
   let shouldFailCall = () => false;
+  let writeLatencyMs = 0;
 
   function throwIfFailing(methodName, keys = []) {
     if (shouldFailCall(methodName)) {
@@ -27,6 +28,9 @@ export function createFakeStorage({ initialValues = {}, onChange = () => {} } = 
       return Object.fromEntries(keys.map(key => [key, values[key] ?? null]));
     },
     async setMany(entries) {
+      if (writeLatencyMs > 0) {
+        await new Promise(resolve => setTimeout(resolve, writeLatencyMs));
+      }
       throwIfFailing('setMany');
       Object.assign(values, entries);
       onChange(values);
@@ -38,6 +42,9 @@ export function createFakeStorage({ initialValues = {}, onChange = () => {} } = 
     },
 
     getValues: () => ({ ...values }),
+    setWriteLatency(latencyMs) {
+      writeLatencyMs = latencyMs;
+    },
     failCalls(shouldFail) {
       shouldFailCall = shouldFail;
     },

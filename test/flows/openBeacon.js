@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../factories/records';
 import { getTimestampDaysAgo } from '../factories/time';
@@ -19,11 +19,6 @@ export async function openBeacon(options) {
   const app = await renderAppWithBeacon(options);
   await pressButton('Beacon');
   return app;
-}
-
-/** Unlike pressButton, resolves while the request of the button's handler is still pending. */
-export function pressButtonWithoutWaiting(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 export function pullToRefresh() {

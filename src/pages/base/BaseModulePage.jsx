@@ -1,11 +1,11 @@
 import { useProgress, useProgressValue } from '../../services/store/progressHooks';
+import { HeaderSpacer } from '../../shared/components/HeaderSpacer';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { MAX_MODULE_LEVEL } from '../../shared/content/baseModules';
 import { getBaseDayCount, listBaseModules } from '../../shared/domain/baseModules';
-import { HeaderSpacer } from './HeaderSpacer';
 import { LevelHistory } from './LevelHistory';
 import { ModuleScene } from './ModuleScene';
 import { NextUnlockCard } from './NextUnlockCard';

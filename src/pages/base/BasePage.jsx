@@ -1,4 +1,5 @@
 import { useProgress, useProgressValue } from '../../services/store/progressHooks';
+import { HeaderSpacer } from '../../shared/components/HeaderSpacer';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { BaseScene } from '../../shared/components/scene/BaseScene';
 import { Screen } from '../../shared/components/Screen';
@@ -9,7 +10,6 @@ import { getBaseDayCount, listBaseModules } from '../../shared/domain/baseModule
 import { calculateMean } from '../../shared/domain/numbers';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { BaseNotice } from './BaseNotice';
-import { HeaderSpacer } from './HeaderSpacer';
 import { ModuleCard } from './ModuleCard';
 import { ModuleTargets } from './ModuleTargets';
 

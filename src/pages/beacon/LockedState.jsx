@@ -8,7 +8,7 @@ import { RowContent } from '../../shared/components/ListRow';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { BEACON_LOCK_DURATION_MS, getBeaconUnlockTimestamp } from '../../shared/domain/beacon';
 import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
-import { formatRemainingTime } from '../../shared/format/remainingTime';
+import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useNow } from '../../shared/hooks/useNow';
 import { TowerIllustration } from './TowerIllustration';

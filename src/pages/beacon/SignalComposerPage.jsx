@@ -30,7 +30,7 @@ const SignalFormSchema = v.object({
   text: createTextInputSchema({ maxLength: MAX_SIGNAL_LENGTH, emptyMessage: 'Write a few words.' }),
 });
 
-export function SignalComposerPage({ navigation }) {
+export function SignalComposerPage() {
   const postSignal = useAppStore(state => state.postSignal);
   const nicotineType = useAppStore(selectNicotineType);
   const { dayNumber } = useProgress();
@@ -38,25 +38,17 @@ export function SignalComposerPage({ navigation }) {
   const playHaptic = useHaptics();
   const showToast = useToast();
   const form = useSchemaForm({ schema: SignalFormSchema, defaultValues: { text: '' } });
-  const { discardSheet, disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { discardSheet, leavePage } = useDiscardGuard(form.formState.isDirty);
   const [failureMessage, setFailureMessage] = useState(null);
   useAnnouncement(failureMessage);
-
-  function closeAfterPost() {
-    playHaptic('success');
-    showToast({ message: 'Signal sent.' });
-    disableGuard();
-    // The user may have left during the request.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   async function submitSignal({ text }) {
     setFailureMessage(null);
     const result = await postSignal({ day: dayNumber, nicotineType, text });
     if (result.ok) {
-      closeAfterPost();
+      playHaptic('success');
+      leavePage();
+      showToast({ message: 'Signal sent.' });
       return;
     }
     // On a small phone, the keyboard would cover the error.

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { openBeacon, pressButtonWithoutWaiting } from '../../../test/flows/openBeacon';
+import { openBeacon } from '../../../test/flows/openBeacon';
 import { advanceTimers } from '../../../test/renderApp';
-import { enterText, pressButton } from '../../../test/userActions';
+import { enterText, pressButton, pressButtonWithoutWaiting } from '../../../test/userActions';
 
 async function openComposer(records) {
   const app = await openBeacon({ records: { hasAcceptedBeaconRules: true, ...records } });

@@ -1,4 +1,4 @@
-import { formatRemainingTime } from '../../shared/format/remainingTime';
+import { formatRemainingTime } from '../../shared/format/durations';
 
 /** Returns the text that tells the user why a Beacon write failed and what to do next. */
 export function describeFailure({ reason, message, retryAfterMs }, formatters) {

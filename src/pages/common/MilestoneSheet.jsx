@@ -11,7 +11,7 @@ import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
 import { isIntervalMilestone } from '../../shared/domain/milestones';
-import { formatRemainingTime } from '../../shared/format/remainingTime';
+import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { colors } from '../../shared/theme';
 import { useMilestone } from './useMilestone';

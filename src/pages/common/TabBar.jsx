@@ -1,15 +1,13 @@
 import { Platform, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientFill } from '../../shared/components/GradientFill';
 import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
-import { applyOpacity, colors, gradients, spacing } from '../../shared/theme';
+import { useBottomInset } from '../../shared/hooks/useBottomInset';
+import { applyOpacity, colors, gradients, sizes, spacing } from '../../shared/theme';
 
-const TAB_HEIGHT = 52;
 const SOS_BUTTON_SIZE = 70;
 const SOS_RING_WIDTH = 5;
-const SOS_RAISE = 20;
 const MAX_FONT_SCALE = 1.2;
 // VoiceOver has no trait for the tab role.
 const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
@@ -46,7 +44,7 @@ function SosButton({ onPress }) {
 
 /** The tabs of the navigator, with the raised SOS button in their middle. */
 export function TabBar({ state, descriptors, navigation }) {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
 
   function selectTab(route) {
     // A page listens for tabPress to scroll to its top.
@@ -65,10 +63,7 @@ export function TabBar({ state, descriptors, navigation }) {
   const middleIndex = tabs.length / 2;
 
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
-    >
+    <View role="tablist" style={[styles.bar, { paddingBottom: bottomInset }]}>
       {tabs.slice(0, middleIndex)}
       <SosButton onPress={() => navigation.navigate('Sos')} />
       {tabs.slice(middleIndex)}
@@ -85,10 +80,10 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.tabBar,
   },
-  tab: { flex: 1, height: TAB_HEIGHT, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  tab: { flex: 1, height: sizes.tabBar, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
   sosRing: {
-    marginTop: -SOS_RAISE,
-    marginBottom: TAB_HEIGHT + SOS_RAISE - SOS_BUTTON_SIZE - 2 * SOS_RING_WIDTH,
+    marginTop: -sizes.sosButtonRaise,
+    marginBottom: sizes.tabBar + sizes.sosButtonRaise - SOS_BUTTON_SIZE - 2 * SOS_RING_WIDTH,
     padding: SOS_RING_WIDTH,
     borderRadius: SOS_BUTTON_SIZE,
     backgroundColor: colors.background,

@@ -5,11 +5,12 @@ import { TextField } from '../../shared/components/TextField';
 import { MAX_TRIGGER_LABEL_LENGTH } from '../../shared/domain/records/logRecords';
 import { findTriggerByLabel } from '../../shared/domain/triggers';
 import { createTextInputSchema } from '../../shared/format/inputSchemas';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 
 function describeDuplicate({ label, isArchived }) {
   return isArchived
-    ? `You removed “${label}” earlier. Add it again, or choose another name.`
+    ? `You deleted “${label}” earlier. Add it again, or choose another name.`
     : `“${label}” is already one of your triggers.`;
 }
 
@@ -19,8 +20,8 @@ function createLabelFormSchema(reservedTriggers) {
       createTextInputSchema({
         maxLength: MAX_TRIGGER_LABEL_LENGTH,
         emptyMessage: 'Name the trigger.',
+        isSingleLine: true,
       }),
-      v.transform(label => label.replace(/\s+/g, ' ')),
       v.check(
         label => findTriggerByLabel(reservedTriggers, label) === undefined,
         ({ input }) => describeDuplicate(findTriggerByLabel(reservedTriggers, input)),
@@ -31,22 +32,23 @@ function createLabelFormSchema(reservedTriggers) {
 
 /**
  * Asks for a custom trigger's label and passes `{ label }` to `onSubmit`. It rejects the labels of
- * `reservedTriggers`. `children` follow the field.
+ * `reservedTriggers`.
  */
 export function TriggerLabelSheet({
   initialLabel = '',
   reservedTriggers = [],
   onSubmit,
-  children,
   ...sheetProps
 }) {
   const form = useSchemaForm({
     schema: createLabelFormSchema(reservedTriggers),
     defaultValues: { label: initialLabel },
   });
+  // The Save button and the keyboard's return key share this lock.
+  const [submitLabel] = useAsyncAction(onSubmit);
 
   return (
-    <FormSheet form={form} onSubmit={onSubmit} {...sheetProps}>
+    <FormSheet form={form} onSubmit={submitLabel} {...sheetProps}>
       <TextField
         control={form.control}
         name="label"
@@ -55,9 +57,8 @@ export function TriggerLabelSheet({
         characterLimit={MAX_TRIGGER_LABEL_LENGTH}
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={form.handleSubmit(onSubmit)}
+        onSubmitEditing={form.handleSubmit(submitLabel)}
       />
-      {children}
     </FormSheet>
   );
 }

@@ -73,7 +73,7 @@ export function DiagnosticsPage({ navigation }) {
           <RecentRuns countedRuns={countedRuns} today={today} />
         </>
       )}
-      <Notice color="blue" message={DIAGNOSTICS_DISCLAIMER} />
+      <Notice message={DIAGNOSTICS_DISCLAIMER} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { FULL_SCREEN_ROUTE_OPTIONS } from '../common/routeOptions';
 import { DiagnosticRunPage } from './DiagnosticRunPage';
 import { DiagnosticsPage } from './DiagnosticsPage';
 
@@ -7,6 +8,6 @@ export const DIAGNOSTICS_ROUTES = [
     name: 'DiagnosticRun',
     getComponent: () => DiagnosticRunPage,
     // A fast tap that slides could start the back gesture.
-    options: { animation: 'fade', gestureEnabled: false },
+    options: FULL_SCREEN_ROUTE_OPTIONS,
   },
 ];

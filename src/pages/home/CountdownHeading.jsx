@@ -1,7 +1,7 @@
 import { selectProfile } from '../../services/store/profileSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
-import { formatRemainingTime } from '../../shared/format/remainingTime';
+import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useNow } from '../../shared/hooks/useNow';
 import { DurationSuffix, HeroHeading } from './HeroHeading';

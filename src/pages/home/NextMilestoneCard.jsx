@@ -4,7 +4,7 @@ import { useProgress, useProgressValue } from '../../services/store/progressHook
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { StatCard } from '../../shared/components/StatCard';
 import { getNextMilestone, listMilestones } from '../../shared/domain/milestones';
-import { formatRemainingTime } from '../../shared/format/remainingTime';
+import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { MilestoneSheet } from '../common/MilestoneSheet';
 

@@ -38,8 +38,8 @@ export function IfThenPlanEditorPage({ route }) {
     schema: PlanFormSchema,
     defaultValues: { triggerId: plan?.triggerId ?? triggerId, action: plan?.action ?? '' },
   });
-  const { disableGuard, discardSheet } = useDiscardGuard(formState.isDirty);
-  const { savePlan, deletePlan } = usePlanActions({ plan, onBeforeLeave: disableGuard });
+  const { leavePage, discardSheet } = useDiscardGuard(formState.isDirty);
+  const { savePlan, deletePlan } = usePlanActions({ plan, leavePage });
   const [handleSave, isSaving] = useAsyncAction(handleSubmit(savePlan, scrollToTriggerError));
   const [handleDelete, isDeleting] = useAsyncAction(deletePlan);
 

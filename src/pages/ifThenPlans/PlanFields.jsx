@@ -58,8 +58,7 @@ export function ActionField({ control }) {
     if (previousText.trim() !== '' && !suggestions.includes(previousText)) {
       showToast({
         message: 'Your text was replaced.',
-        actionLabel: 'Undo',
-        onAction: () => field.onChange(previousText),
+        onUndo: () => field.onChange(previousText),
       });
     }
   }

@@ -7,10 +7,10 @@ import { selectHasCravingEvents } from '../../services/store/insightSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
 import { EmptyState } from '../../shared/components/EmptyState';
-import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { Section } from '../../shared/components/Section';
 import { SegmentedControl } from '../../shared/components/SegmentedControl';
+import { TabHeading } from '../../shared/components/TabHeading';
 import { Text } from '../../shared/components/Text';
 import { ProtocolResultsCard } from './cards/ProtocolResultsCard';
 import { LongRangeInsights } from './LongRangeInsights';
@@ -44,7 +44,7 @@ export function InsightsPage({ navigation }) {
 
   return (
     <Screen>
-      <PageHeading
+      <TabHeading
         title="Insights"
         action={
           <Button

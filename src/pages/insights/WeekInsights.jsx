@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useInsightValue } from '../../services/store/insightHooks';
 import { IconButton } from '../../shared/components/IconButton';
@@ -27,13 +28,20 @@ export function WeekInsights() {
     useCallback((records, epochHour) => buildWeekTrend(records, epochHour, weeksAgo), [weeksAgo]),
   );
 
+  function formatWeekLabel(weekCount) {
+    return weekCount === 0 ? 'Last 7 days' : `${formatCount(weekCount, 'week')} earlier`;
+  }
+
+  function selectWeek(nextWeeksAgo) {
+    setSelectedWeeksAgo(nextWeeksAgo);
+    AccessibilityInfo.announceForAccessibility(formatWeekLabel(nextWeeksAgo));
+  }
+
   return (
     <>
       <Row gap="sm">
-        <Stack accessible fill gap="none" aria-live="polite">
-          <Text variant="bodyStrong">
-            {weeksAgo === 0 ? 'Last 7 days' : `${formatCount(weeksAgo, 'week')} earlier`}
-          </Text>
+        <Stack accessible fill gap="none">
+          <Text variant="bodyStrong">{formatWeekLabel(weeksAgo)}</Text>
           <Text variant="caption" color="textSecondary">
             {`${formatDate(trend.firstDate, 'short')} – ${formatDate(trend.lastDate, 'short')}`}
           </Text>
@@ -42,13 +50,13 @@ export function WeekInsights() {
           icon={ChevronLeft}
           label="Previous week"
           disabled={weeksAgo === maxWeeksAgo}
-          onPress={() => setSelectedWeeksAgo(weeksAgo + 1)}
+          onPress={() => selectWeek(weeksAgo + 1)}
         />
         <IconButton
           icon={ChevronRight}
           label="Next week"
           disabled={weeksAgo === 0}
-          onPress={() => setSelectedWeeksAgo(weeksAgo - 1)}
+          onPress={() => selectWeek(weeksAgo - 1)}
         />
       </Row>
       <TrendCards trend={trend} />

@@ -2,10 +2,10 @@ import { SectionList } from 'react-native';
 
 import { selectLogEntries } from '../../services/store/logSlice';
 import { useAppStore } from '../../services/store/StoreContext';
-import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { SegmentedControl } from '../../shared/components/SegmentedControl';
 import { Stack } from '../../shared/components/Stack';
+import { TabHeading } from '../../shared/components/TabHeading';
 import { DayHeader } from './list/DayHeader';
 import { EntryRow } from './list/EntryRow';
 import { LogEmptyState } from './list/LogEmptyState';
@@ -43,8 +43,8 @@ export function LogPage({ navigation }) {
   }
 
   const listHeader = (
-    <Stack gap="sm">
-      <PageHeading title="Log" />
+    <Stack>
+      <TabHeading title="Log" />
       {hasEntries && (
         <SegmentedControl
           label="Show"
@@ -58,21 +58,19 @@ export function LogPage({ navigation }) {
 
   return (
     <Screen
+      footer={<QuickActions onSelect={openNewEntry} />}
       renderList={listProps => (
-        <>
-          <SectionList
-            {...listProps}
-            sections={sections}
-            renderSectionHeader={renderDayHeader}
-            renderItem={renderEntryRow}
-            stickySectionHeadersEnabled={false}
-            ListHeaderComponent={listHeader}
-            ListEmptyComponent={<LogEmptyState kind={hasEntries ? kind : null} />}
-            windowSize={RENDERED_SCREEN_COUNT}
-            onEndReached={loadOlderDays}
-          />
-          <QuickActions onSelect={openNewEntry} />
-        </>
+        <SectionList
+          {...listProps}
+          sections={sections}
+          renderSectionHeader={renderDayHeader}
+          renderItem={renderEntryRow}
+          stickySectionHeadersEnabled={false}
+          ListHeaderComponent={listHeader}
+          ListEmptyComponent={<LogEmptyState kind={hasEntries ? kind : null} />}
+          windowSize={RENDERED_SCREEN_COUNT}
+          onEndReached={loadOlderDays}
+        />
       )}
     />
   );

@@ -1,16 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChapterArtwork } from '../../shared/components/chapterArtwork/ChapterArtwork';
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { HeaderSpacer } from '../../shared/components/HeaderSpacer';
 
 export function MissionHero({ chapter }) {
-  const insets = useSafeAreaInsets();
-
   return (
-    <View style={{ paddingTop: insets.top }}>
+    <View>
       <ChapterArtwork chapterId={chapter.id} style={StyleSheet.absoluteFill} />
-      <ScreenHeader title={chapter.title} />
+      <HeaderSpacer />
       <View style={styles.landscape} />
     </View>
   );

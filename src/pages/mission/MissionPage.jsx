@@ -8,6 +8,7 @@ import { Button } from '../../shared/components/Button';
 import { Notice } from '../../shared/components/Notice';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { SourceLink } from '../../shared/components/SourceLink';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
@@ -30,8 +31,9 @@ export function MissionPage({ navigation, route }) {
   const mission = useMission(day);
   const isCompleted = useIsMissionCompleted(day);
   const undoMissionCompletion = useAppStore(state => state.undoMissionCompletion);
-  const { form, isNewlyCompleted, submitCompletion, submitReflection } = useMissionForm(day);
-  const { isDirty, isSubmitting, defaultValues } = form.formState;
+  const { form, isNewlyCompleted, isSaving, submitCompletion, submitReflection } =
+    useMissionForm(day);
+  const { isDirty, defaultValues } = form.formState;
   const { discardSheet } = useDiscardGuard(isDirty);
   const { formatDayNumber } = useFormatters();
   // Saved text stays editable if the prompt is gone, as it can be after a change of nicotine type.
@@ -43,13 +45,13 @@ export function MissionPage({ navigation, route }) {
         <Button
           label="Complete mission"
           icon={Check}
-          isLoading={isSubmitting}
+          isLoading={isSaving}
           onPress={submitCompletion}
         />
       );
     }
     if (isDirty) {
-      return <Button label="Save reflection" isLoading={isSubmitting} onPress={submitReflection} />;
+      return <Button label="Save reflection" isLoading={isSaving} onPress={submitReflection} />;
     }
     return (
       <CompletionSummary day={day} isNewlyCompleted={isNewlyCompleted} onDone={navigation.goBack} />
@@ -57,7 +59,11 @@ export function MissionPage({ navigation, route }) {
   }
 
   return (
-    <Screen hero={<MissionHero chapter={chapter} />} footer={renderFooter()}>
+    <Screen
+      header={<ScreenHeader title={chapter.title} />}
+      hero={<MissionHero chapter={chapter} />}
+      footer={renderFooter()}
+    >
       {day === chapter.firstDay && (
         <Notice icon={BookOpen} title={getChapterLabel(chapter)} message={chapter.story} />
       )}
@@ -66,7 +72,9 @@ export function MissionPage({ navigation, route }) {
         title={mission.title}
       />
       <Stack gap="none">
-        <Text style={styles.body}>{mission.body}</Text>
+        <Text variant="bodyLarge" style={styles.body}>
+          {mission.body}
+        </Text>
         {mission.source && <SourceLink source={mission.source} />}
       </Stack>
       <ActionCard mission={mission} />
@@ -91,5 +99,5 @@ export function MissionPage({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  body: { fontSize: 17, lineHeight: 26, opacity: 0.88 },
+  body: { opacity: 0.88 },
 });

@@ -7,6 +7,7 @@ import { useAppStore } from '../../services/store/StoreContext';
 import { useToast } from '../../shared/components/Toast';
 import { MAX_REFLECTION_LENGTH } from '../../shared/domain/records/missionRecords';
 import { createTextInputSchema } from '../../shared/format/inputSchemas';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 
@@ -35,15 +36,21 @@ export function useMissionForm(day) {
     });
   }
 
-  return {
-    form,
-    isNewlyCompleted,
-    submitCompletion: createSubmitHandler(completeMission, () => {
+  const [submitCompletion, isCompleting] = useAsyncAction(
+    createSubmitHandler(completeMission, () => {
       playHaptic('success');
       setIsNewlyCompleted(true);
     }),
-    submitReflection: createSubmitHandler(saveMissionReflection, () =>
-      showToast({ message: 'Reflection saved' }),
-    ),
+  );
+  const [submitReflection, isSavingReflection] = useAsyncAction(
+    createSubmitHandler(saveMissionReflection, () => showToast({ message: 'Reflection saved.' })),
+  );
+
+  return {
+    form,
+    isNewlyCompleted,
+    isSaving: isCompleting || isSavingReflection,
+    submitCompletion,
+    submitReflection,
   };
 }

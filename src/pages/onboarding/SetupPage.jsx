@@ -14,6 +14,7 @@ import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 import { useServices } from '../../shared/hooks/useServices';
 import { createScheduleFormValues } from '../common/profileForm/scheduleForm';
+import { SosPill } from '../common/SosPill';
 import { SetupPager } from './SetupPager';
 import { createSetupSchema, SETUP_STEPS } from './setupSteps';
 import { useStepPager } from './useStepPager';
@@ -30,12 +31,15 @@ export function SetupPage({ navigation }) {
   const form = useSchemaForm({ schema: createSetupSchema({ stepIndex, clock }), defaultValues });
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
 
-  const [saveProfile, isSaving] = useAsyncAction(async profileFields => {
+  async function saveProfile(profileFields) {
     const { ok } = await createProfile(profileFields);
     if (ok) {
       playHaptic('success');
     }
-  });
+  }
+
+  const [handleSave, isSaving] = useAsyncAction(form.handleSubmit(saveProfile));
+  const handleContinue = form.handleSubmit(() => showStep(stepIndex + 1));
 
   // Clears isSubmitted, which would validate the next step's fields from the first keystroke.
   const { reset } = form;
@@ -46,9 +50,7 @@ export function SetupPage({ navigation }) {
   const { discardSheet } = useDiscardGuard(stepIndex === 0 && maxVisitedIndex > 0);
   useAnnouncement(`Step ${stepIndex + 1} of ${SETUP_STEPS.length}`);
 
-  const sosButton = (
-    <Button label="SOS" variant="secondary" isCompact onPress={() => navigation.navigate('Sos')} />
-  );
+  const sosButton = <SosPill onPress={() => navigation.navigate('Sos')} />;
 
   return (
     <>
@@ -66,7 +68,7 @@ export function SetupPage({ navigation }) {
           <Button
             label={isLastStep ? 'Finish setup' : 'Continue'}
             isLoading={isSaving}
-            onPress={form.handleSubmit(isLastStep ? saveProfile : () => showStep(stepIndex + 1))}
+            onPress={isLastStep ? handleSave : handleContinue}
             style={isTransitioning && styles.nonInteractive}
           />
         }

@@ -1,11 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash';
 import * as v from 'valibot';
 
-import { Button } from '../../shared/components/Button';
 import { FormSheet } from '../../shared/components/FormSheet';
 import { TextField } from '../../shared/components/TextField';
 import { createTextInputSchema } from '../../shared/format/inputSchemas';
-import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 import { useReasonActions } from './useReasonActions';
 
@@ -14,8 +11,11 @@ const MAX_REASON_LENGTH = 120;
 function createReasonFormSchema(otherReasons) {
   return v.object({
     text: v.pipe(
-      createTextInputSchema({ maxLength: MAX_REASON_LENGTH, emptyMessage: 'Write a few words.' }),
-      v.transform(text => text.replace(/\s+/g, ' ')),
+      createTextInputSchema({
+        maxLength: MAX_REASON_LENGTH,
+        emptyMessage: 'Write a few words.',
+        isSingleLine: true,
+      }),
       v.check(
         text => otherReasons.every(reason => reason.toLowerCase() !== text.toLowerCase()),
         'That’s already one of your reasons.',
@@ -24,7 +24,7 @@ function createReasonFormSchema(otherReasons) {
   });
 }
 
-/** Edits or removes `reason`, one of `reasons`. Without `reason` it adds one. */
+/** Edits or deletes `reason`, one of `reasons`. Without `reason` it adds one. */
 export function ReasonSheet({ reason, reasons, onClose }) {
   const isNew = reason === undefined;
   const { addReason, replaceReason, removeReason } = useReasonActions();
@@ -40,13 +40,13 @@ export function ReasonSheet({ reason, reasons, onClose }) {
     }
   }
 
-  const [handleRemove, isRemoving] = useAsyncAction(() => closeOnSuccess(removeReason(reason)));
-
   return (
     <FormSheet
       form={form}
       title={isNew ? 'Add a reason' : 'Edit reason'}
       onSubmit={({ text }) => closeOnSuccess(isNew ? addReason(text) : replaceReason(reason, text))}
+      deleteLabel="Delete reason"
+      onDelete={isNew ? undefined : () => closeOnSuccess(removeReason(reason))}
       onClose={onClose}
     >
       <TextField
@@ -58,16 +58,6 @@ export function ReasonSheet({ reason, reasons, onClose }) {
         multiline
         autoFocus={isNew}
       />
-      {!isNew && (
-        <Button
-          label="Remove reason"
-          icon={Trash}
-          variant="destructive"
-          isCompact
-          isLoading={isRemoving}
-          onPress={handleRemove}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -20,7 +20,7 @@ async function submitReason(buttonName, text) {
 
 async function removeReason(reason) {
   await pressButton(reason);
-  await pressButton('Remove reason');
+  await pressButton('Delete reason');
 }
 
 test('adds a suggestion for the nicotine type in one press', async () => {

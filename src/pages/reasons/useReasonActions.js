@@ -34,9 +34,8 @@ export function useReasonActions() {
       const result = await saveReasons(getReasons().filter(other => other !== reason));
       if (result.ok) {
         showToast({
-          message: 'Reason removed',
-          actionLabel: 'Undo',
-          onAction: () => insertReason(reason, index),
+          message: 'Reason deleted.',
+          onUndo: () => insertReason(reason, index),
         });
       }
       return result;

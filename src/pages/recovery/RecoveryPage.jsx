@@ -42,7 +42,7 @@ export function RecoveryPage({ navigation }) {
   const [retryLoad] = useAsyncAction(async () => {
     const result = await loadRecords();
     if (!result.ok) {
-      showToast({ message: 'Still can’t open your data. It hasn’t been changed.' });
+      showToast({ message: 'Still can’t open your data. It hasn’t been changed.', isError: true });
     }
   });
 

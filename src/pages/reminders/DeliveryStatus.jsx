@@ -59,7 +59,10 @@ export function DeliveryStatus() {
     try {
       await pushGateway.openSettings();
     } catch {
-      showToast({ message: 'Couldn’t open settings. Find Landfall in your phone’s Settings app.' });
+      showToast({
+        message: 'Couldn’t open settings. Find Landfall in your phone’s Settings app.',
+        isError: true,
+      });
     }
   }
 

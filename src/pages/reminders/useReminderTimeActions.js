@@ -14,7 +14,10 @@ export function useReminderTimeActions(times) {
     /** Replaces `previousTime` with `time`, or adds `time` if `previousTime` is null. */
     async saveTime(previousTime, time) {
       if (time !== previousTime && times.includes(time)) {
-        showToast({ message: `You already have a check-in at ${formatTime(time)}.` });
+        showToast({
+          message: `You already have a check-in at ${formatTime(time)}.`,
+          isError: true,
+        });
       } else if (previousTime === null) {
         await addReminderTime(time);
       } else {
@@ -26,9 +29,8 @@ export function useReminderTimeActions(times) {
       const result = await removeReminderTime(time);
       if (result.ok) {
         showToast({
-          message: 'Check-in removed',
-          actionLabel: 'Undo',
-          onAction: () => addReminderTime(time),
+          message: 'Check-in deleted.',
+          onUndo: () => addReminderTime(time),
         });
       }
     },

@@ -1,10 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash';
 import * as v from 'valibot';
 
 import { selectProfile } from '../../services/store/profileSlice';
 import { useProgressValue } from '../../services/store/progressHooks';
 import { useAppStore } from '../../services/store/StoreContext';
-import { Button } from '../../shared/components/Button';
 import { FormSheet } from '../../shared/components/FormSheet';
 import { NumberField, TextField } from '../../shared/components/TextField';
 import { useToast } from '../../shared/components/Toast';
@@ -12,7 +10,6 @@ import { MAX_GOAL_NAME_LENGTH } from '../../shared/domain/records/savingsGoalRec
 import { calculateYearlySavings } from '../../shared/domain/savings';
 import { createNumberInputSchema, createTextInputSchema } from '../../shared/format/inputSchemas';
 import { toDecimalText } from '../../shared/format/parseDecimal';
-import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 
@@ -31,40 +28,14 @@ const GoalFormSchema = v.object({
   }),
 });
 
-function RemoveGoalButton({ goal, onRemoved }) {
-  const deleteSavingsGoal = useAppStore(state => state.deleteSavingsGoal);
-  const restoreSavingsGoal = useAppStore(state => state.restoreSavingsGoal);
-  const showToast = useToast();
-
-  const [removeGoal, isRemoving] = useAsyncAction(async () => {
-    const result = await deleteSavingsGoal(goal.id);
-    if (result.ok) {
-      onRemoved();
-      showToast({
-        message: 'Goal removed',
-        actionLabel: 'Undo',
-        onAction: () => restoreSavingsGoal(goal),
-      });
-    }
-  });
-
-  return (
-    <Button
-      label="Remove goal"
-      icon={Trash}
-      variant="destructive"
-      isCompact
-      isLoading={isRemoving}
-      onPress={removeGoal}
-    />
-  );
-}
-
-/** Edits or removes `goal`. Without `goal` it starts a new one. */
+/** Edits or deletes `goal`. Without `goal` it starts a new one. */
 export function GoalSheet({ goal, onClose }) {
   const currency = useAppStore(state => selectProfile(state).currency);
   const startSavingsGoal = useAppStore(state => state.startSavingsGoal);
   const updateSavingsGoal = useAppStore(state => state.updateSavingsGoal);
+  const deleteSavingsGoal = useAppStore(state => state.deleteSavingsGoal);
+  const restoreSavingsGoal = useAppStore(state => state.restoreSavingsGoal);
+  const showToast = useToast();
   const monthlySavings = useProgressValue(calculateYearlySavings) / MONTHS_PER_YEAR;
   const { formatWholeMoney } = useFormatters();
   const form = useSchemaForm({
@@ -83,15 +54,22 @@ export function GoalSheet({ goal, onClose }) {
     }
   }
 
-  // A second `startSavingsGoal` from a double tap would complete the goal that the first created.
-  const [handleSubmit] = useAsyncAction(saveGoal);
+  async function deleteGoal() {
+    const result = await deleteSavingsGoal(goal.id);
+    if (result.ok) {
+      onClose();
+      showToast({ message: 'Goal deleted.', onUndo: () => restoreSavingsGoal(goal) });
+    }
+  }
 
   return (
     <FormSheet
       form={form}
       title={goal ? 'Edit goal' : 'New goal'}
       submitLabel="Save goal"
-      onSubmit={handleSubmit}
+      deleteLabel="Delete goal"
+      onSubmit={saveGoal}
+      onDelete={goal && deleteGoal}
       onClose={onClose}
     >
       <TextField
@@ -112,7 +90,6 @@ export function GoalSheet({ goal, onClose }) {
         suffix={currency}
         hint={monthlySavings > 0 ? savingsHint : undefined}
       />
-      {goal && <RemoveGoalButton goal={goal} onRemoved={onClose} />}
     </FormSheet>
   );
 }

@@ -23,7 +23,7 @@ async function submitGoal(buttonName, { name = 'Headphones', price }) {
 
 async function removeGoal() {
   await pressButton('Edit goal');
-  await pressButton('Remove goal');
+  await pressButton('Delete goal');
 }
 
 test('saves a goal typed with spaces and a decimal comma', async () => {

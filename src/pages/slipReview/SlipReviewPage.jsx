@@ -31,13 +31,12 @@ function ReviewScreen({ entry }) {
   const isViewportShort = useIsViewportShort();
   const { triggerIds, hasSaveFailed, saveTriggerIds } = useSlipTriggers(entry);
   const { adjustment, applyAdjustment } = useAdjustment(triggerIds);
-  const { discardSheet, disableGuard } = useDiscardGuard(hasSaveFailed);
+  const { discardSheet, leavePage } = useDiscardGuard(hasSaveFailed);
 
   const [confirmAdjustment, isConfirming] = useAsyncAction(async () => {
     const results = await Promise.all([saveTriggerIds(triggerIds), applyAdjustment()]);
-    if (results.every(result => result.ok) && navigation.isFocused()) {
-      disableGuard();
-      navigation.goBack();
+    if (results.every(result => result.ok)) {
+      leavePage();
     }
   });
 

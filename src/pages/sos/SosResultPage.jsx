@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { selectSosSessions } from '../../services/store/sosSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
+import { CenteredHeading } from '../../shared/components/CenteredHeading';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Screen } from '../../shared/components/Screen';
 import { Row, Stack } from '../../shared/components/Stack';
@@ -12,7 +13,6 @@ import { calculateSessionStatistics } from '../../shared/domain/protocolStatisti
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { DoseCard } from '../common/taper/DoseCard';
 import { useActiveTaper } from '../common/taper/useActiveTaper';
-import { CenteredMessage } from './CenteredMessage';
 import { useCue } from './useCue';
 import { StarClusterVisual } from './visuals/StarClusterVisual';
 
@@ -26,9 +26,10 @@ function PassedResult({ session: { before, after } }) {
   return (
     <Stack gap="lg" justify="center" style={styles.result}>
       <StarClusterVisual starCount={passedCount} />
-      <CenteredMessage
+      <CenteredHeading
         title="You rode it out"
-        text={
+        messageVariant="bodyLarge"
+        message={
           isUnrelieved
             ? 'It didn’t ease, and you still didn’t act on it. That’s the whole skill.'
             : 'It rose, it fell, and you stayed. Each craving you outlast adds a star.'

@@ -1,8 +1,8 @@
 import { selectProfile } from '../../services/store/profileSlice';
 import { useAppStore } from '../../services/store/StoreContext';
+import { CenteredHeading } from '../../shared/components/CenteredHeading';
 import { BREATH_CYCLE_MS, getBreathPhase } from '../../shared/domain/sosTimeline';
 import { useClockValue } from '../../shared/hooks/useNow';
-import { CenteredMessage } from './CenteredMessage';
 import { ReasonsCard } from './ReasonsCard';
 import { useCue } from './useCue';
 import { TICK_INTERVAL_MS } from './useStepTimeline';
@@ -21,7 +21,7 @@ function BreathingInstruction({ step }) {
   const title = BREATH_PHASE_TITLES[phaseName];
   useCue(isFirstCycle && phaseName === 'inhale' ? `${title}. ${step.text}` : title, phaseName);
 
-  return <CenteredMessage title={title} text={step.text} />;
+  return <CenteredHeading title={title} messageVariant="bodyLarge" message={step.text} />;
 }
 
 /** Cues the step once. A reframe also presents the user's reasons for quitting. */
@@ -32,7 +32,7 @@ function StaticInstruction({ step }) {
 
   return (
     <>
-      <CenteredMessage title={step.title} text={step.text} />
+      <CenteredHeading title={step.title} messageVariant="bodyLarge" message={step.text} />
       {reasons.length > 0 && <ReasonsCard reasons={reasons} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { MODAL_ROUTE_OPTIONS } from '../common/routeOptions';
+import { FULL_SCREEN_ROUTE_OPTIONS, MODAL_ROUTE_OPTIONS } from '../common/routeOptions';
 import { SosMissionPage } from './SosMissionPage';
 import { SosPage } from './SosPage';
 import { SosResultPage } from './SosResultPage';
@@ -10,7 +10,7 @@ export const SOS_ROUTES = [
     getComponent: () => SosMissionPage,
     initialParams: { source: 'app' },
     // A user with closed eyes could start the back gesture by accident.
-    options: { animation: 'fade', animationDuration: 200, gestureEnabled: false },
+    options: { ...FULL_SCREEN_ROUTE_OPTIONS, animationDuration: 200 },
   },
   { name: 'SosResult', getComponent: () => SosResultPage, options: { animation: 'fade' } },
 ];

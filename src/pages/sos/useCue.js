@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 
 /** Announces `message` and plays the haptic `effectName`, on mount and when `message` changes. */
@@ -8,8 +8,9 @@ export function useCue(message, effectName) {
   const playHaptic = useHaptics();
   const playEffect = useEffectEvent(() => playHaptic(effectName));
 
-  useAnnouncement(message);
   useEffect(() => {
+    // Not queued as in useAnnouncement, because a breathing cue must be on time.
+    AccessibilityInfo.announceForAccessibility(message);
     playEffect();
   }, [message]);
 }

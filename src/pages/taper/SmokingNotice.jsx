@@ -6,7 +6,6 @@ export function SmokingNotice() {
   return (
     <Notice
       icon={CigaretteOff}
-      color="blue"
       title="Not smoking comes first"
       message="Staying away from cigarettes matters more than this plan. If cutting down makes you want to smoke, hold your step and ask a pharmacist about nicotine replacement."
     />

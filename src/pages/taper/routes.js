@@ -1,4 +1,4 @@
-import { MODAL_ROUTE_OPTIONS } from '../common/routeOptions';
+import { FULL_SCREEN_ROUTE_OPTIONS, MODAL_ROUTE_OPTIONS } from '../common/routeOptions';
 import { TaperEditPage } from './edit/TaperEditPage';
 import { LandingPage } from './landing/LandingPage';
 import { TaperExtensionPage } from './landing/TaperExtensionPage';
@@ -17,7 +17,7 @@ export const TAPER_ROUTES = [
   {
     name: 'Landing',
     getComponent: () => LandingPage,
-    options: { animation: 'fade', gestureEnabled: false },
+    options: FULL_SCREEN_ROUTE_OPTIONS,
   },
   { name: 'TaperExtension', getComponent: () => TaperExtensionPage },
 ];

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { SegmentedControl } from '../../shared/components/SegmentedControl';
 import { Stack } from '../../shared/components/Stack';
+import { TabHeading } from '../../shared/components/TabHeading';
 import { sizes, spacing } from '../../shared/theme';
 import { BadgeList } from './badges/BadgeList';
 import { MilestoneList } from './milestones/MilestoneList';
@@ -21,8 +21,8 @@ export function TimelinePage({ navigation, route }) {
     SECTIONS.find(section => section.value === route.params?.section) ?? SECTIONS[0];
 
   const header = (
-    <Stack gap="sm" style={styles.header}>
-      <PageHeading title="Journey" />
+    <Stack style={styles.header}>
+      <TabHeading title="Journey" />
       <SegmentedControl
         label="Show"
         options={SECTIONS}

@@ -11,15 +11,15 @@ import { calculateQuitProgress } from '../../shared/domain/progress';
 import { reconcileState } from '../../shared/domain/reconcileState';
 import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
 import { getTaperDay } from '../../shared/domain/taperDays';
-import { createDateFormatters } from '../../shared/format/dateFormatters';
-import { createNumberFormatters } from '../../shared/format/numberFormatters';
-import { formatRemainingTime } from '../../shared/format/remainingTime';
+import { createFormatters } from '../../shared/format/createFormatters';
+import { formatRemainingTime } from '../../shared/format/durations';
 import { buildWidgetSnapshot } from './buildWidgetSnapshot';
 
-const FORMATTERS = {
-  ...createNumberFormatters({ languageTag: 'en-US' }),
-  ...createDateFormatters({ countryCode: 'US', uses24HourClock: false }),
-};
+const FORMATTERS = createFormatters({
+  languageTag: 'en-US',
+  countryCode: 'US',
+  uses24HourClock: false,
+});
 
 function buildSnapshot(records, now = NOW) {
   const storedRecords = reconcileState({ ...DEFAULT_RECORDS, ...records }, now);

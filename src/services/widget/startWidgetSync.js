@@ -1,5 +1,4 @@
-import { createDateFormatters } from '../../shared/format/dateFormatters';
-import { createNumberFormatters } from '../../shared/format/numberFormatters';
+import { createFormatters } from '../../shared/format/createFormatters';
 import { subscribeToRecords } from '../store/subscribeToRecords';
 import { buildWidgetSnapshot } from './buildWidgetSnapshot';
 import { selectWidgetRecords } from './selectWidgetRecords';
@@ -7,7 +6,7 @@ import { selectWidgetRecords } from './selectWidgetRecords';
 /** Keeps the widgets' snapshot current. Returns a function that stops it. */
 export function startWidgetSync({ store, services }) {
   const { locale, widget } = services;
-  const formatters = { ...createNumberFormatters(locale), ...createDateFormatters(locale) };
+  const formatters = createFormatters(locale);
 
   return subscribeToRecords({
     store,

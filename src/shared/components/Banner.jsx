@@ -1,16 +1,19 @@
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { applyOpacity, colors, gradients, radii, spacing } from '../theme';
 import { Card } from './Card';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
+import { useOverlayLayout } from './OverlayLayout';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A dismissible button that floats at the top of the screen. `color` is a key of `colors`. */
+const MARGIN = spacing.md;
+
+/** A dismissible button that floats above the tab bar. `color` is a key of `colors`. */
 export function Banner({
   color,
   artwork,
@@ -22,11 +25,17 @@ export function Banner({
   onDismiss,
   ...touchableProps
 }) {
-  const insets = useSafeAreaInsets();
+  const { footerHeight, setBannerHeight } = useOverlayLayout();
   const borderColor = applyOpacity(colors[color], 0.6);
 
+  useEffect(() => () => setBannerHeight(0), [setBannerHeight]);
+
   return (
-    <FadeIn offsetY={-24} style={[styles.banner, { top: insets.top + spacing.xs }]}>
+    <FadeIn
+      offsetY={24}
+      onLayout={event => setBannerHeight(event.nativeEvent.layout.height + MARGIN)}
+      style={[styles.banner, { bottom: footerHeight + MARGIN }]}
+    >
       <Card gap="sm" gradient={gradients.mission} style={[styles.card, { borderColor }]}>
         <Row gap="none">
           <Touchable style={styles.button} {...touchableProps}>
@@ -52,8 +61,8 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: MARGIN,
+    right: MARGIN,
     borderRadius: radii.card,
     boxShadow: `0 6px 24px ${colors.scrim}`,
   },

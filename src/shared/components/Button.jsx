@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { backgroundColor: colors.primary, color: 'textOnPrimary' },
-  secondary: { backgroundColor: colors.overlay, color: 'text' },
+  secondary: { backgroundColor: colors.track, color: 'text' },
   destructive: { backgroundColor: applyOpacity(colors.rose, 0.16), color: 'rose' },
   sos: { gradient: gradients.sos, color: 'textOnSos' },
   text: { color: 'textSecondary' },

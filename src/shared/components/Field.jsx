@@ -25,7 +25,10 @@ export function FieldError({ message }) {
   );
 }
 
-/** The label above a control, and its error or hint below. `labelAccessory` ends the label row. */
+/**
+ * A control with its label and hint. `error` is above the control, where the keyboard cannot cover
+ * it. `labelAccessory` ends the label row.
+ */
 export function Field({ label, labelAccessory, hint, error, style, children }) {
   return (
     <Stack gap="sm" style={style}>
@@ -35,8 +38,8 @@ export function Field({ label, labelAccessory, hint, error, style, children }) {
         </Text>
         {labelAccessory}
       </Row>
-      {children}
       <FieldError message={error} />
+      {children}
       {!error && hint !== undefined && (
         <Text variant="caption" color="textSecondary">
           {hint}

@@ -6,7 +6,9 @@ const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
 
 /** Fills its parent, which clips it with `overflow: 'hidden'`. */
-export function GradientFill({ colors, start = TOP_LEFT, end = BOTTOM_RIGHT }) {
+export function GradientFill({ colors, end = BOTTOM_RIGHT }) {
   const { LinearGradient } = useNativeComponents();
-  return <LinearGradient colors={colors} start={start} end={end} style={StyleSheet.absoluteFill} />;
+  return (
+    <LinearGradient colors={colors} start={TOP_LEFT} end={end} style={StyleSheet.absoluteFill} />
+  );
 }

@@ -7,11 +7,19 @@ import { colors, spacing } from '../theme';
  * Scrolls a full-width `hero`, which starts under the status bar, and then `children`. A backdrop
  * fades in behind the status bar and the optional fixed `header` before any text reaches them.
  */
-export function HeroScrollView({ hero, header, contentContainerStyle, children, ...scrollProps }) {
+export function HeroScrollView({
+  hero,
+  header,
+  contentContainerStyle,
+  onScroll,
+  children,
+  ...scrollProps
+}) {
   const insets = useSafeAreaInsets();
   const scrollY = useAnimatedValue(0);
   const handleScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
     useNativeDriver: true,
+    listener: onScroll,
   });
   const opacity = scrollY.interpolate({
     inputRange: [0, spacing.xxl],
@@ -35,5 +43,9 @@ export function HeroScrollView({ hero, header, contentContainerStyle, children, 
 
 const styles = StyleSheet.create({
   topBar: { position: 'absolute', top: 0, left: 0, right: 0 },
-  backdrop: { backgroundColor: colors.background },
+  backdrop: {
+    backgroundColor: colors.background,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.overlay,
+  },
 });

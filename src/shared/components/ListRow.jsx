@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 const LIST_ICON_SIZE = 36;
 
-/** An optional icon tile, a title with an optional description, and trailing `children`. */
+/** An optional icon tile, a title with an optional description, `children` and `trailingIcon`. */
 export function RowContent({
   icon,
   iconColor,
@@ -17,6 +17,7 @@ export function RowContent({
   title,
   titleVariant,
   description,
+  trailingIcon: TrailingIcon,
   children,
 }) {
   return (
@@ -31,6 +32,7 @@ export function RowContent({
         )}
       </Stack>
       {children}
+      {TrailingIcon && <TrailingIcon size={18} color={colors.textSecondary} />}
     </Row>
   );
 }
@@ -40,19 +42,18 @@ export function ListRow({
   value,
   role,
   onPress,
-  trailingIcon: TrailingIcon = ChevronRight,
+  trailingIcon = ChevronRight,
   children,
   ...contentProps
 }) {
   const content = (
-    <RowContent iconSize={LIST_ICON_SIZE} {...contentProps}>
+    <RowContent iconSize={LIST_ICON_SIZE} trailingIcon={onPress && trailingIcon} {...contentProps}>
       {value !== undefined && (
         <Text color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>
       )}
       {children}
-      {onPress && <TrailingIcon size={18} color={colors.textSecondary} />}
     </RowContent>
   );
 

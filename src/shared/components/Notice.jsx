@@ -5,12 +5,15 @@ import { applyOpacity, colors, radii, spacing } from '../theme';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
-/** A tinted note. `children` are optional actions below the message. */
+/**
+ * A note whose `color` is violet for information, amber for attention or primary for reassurance.
+ * `children` are optional actions below the message.
+ */
 export function Notice({ icon: Icon = Info, color = 'violet', title, message, children }) {
   return (
     <Row
       align="flex-start"
-      style={[styles.notice, { backgroundColor: applyOpacity(colors[color], 0.1) }]}
+      style={[styles.notice, { borderColor: applyOpacity(colors[color], 0.35) }]}
     >
       <View aria-hidden>
         <Icon size={18} color={colors[color]} />
@@ -29,6 +32,11 @@ export function Notice({ icon: Icon = Info, color = 'violet', title, message, ch
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: spacing.md + 2, borderRadius: radii.md },
+  notice: {
+    padding: spacing.md + 2,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    backgroundColor: colors.surface,
+  },
   actions: { marginTop: spacing.sm },
 });

@@ -35,6 +35,11 @@ export function SegmentedProgressBar({ filledCount, segmentCount, color = 'prima
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 6, borderRadius: radii.pill, backgroundColor: colors.track, overflow: 'hidden' },
+  bar: {
+    height: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.progressTrack,
+    overflow: 'hidden',
+  },
   segment: { flex: 1 },
 });

@@ -1,12 +1,16 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
-import { useContext, useRef } from 'react';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useIsInTabs } from '../hooks/useIsInTabs';
+import { useIsScrolled } from '../hooks/useIsScrolled';
 import { colors, sizes, spacing } from '../theme';
 import { HeroScrollView } from './HeroScrollView';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenGlow } from './ScreenGlow';
+import { ScrollDivider, ScrollFade } from './ScrollEdges';
 import { Stack } from './Stack';
 
 // Lets the last item scroll clear of the raised SOS button.
@@ -28,19 +32,24 @@ export function Screen({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInTabs = useIsInTabs();
+  const bottomInset = useBottomInset();
+  const [isScrolled, handleScroll] = useIsScrolled();
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
 
   const Scroller = hero ? HeroScrollView : ScrollView;
   const heroProps = hero && { hero, header };
-  const bottomInset = Math.max(insets.bottom, spacing.md);
   const edgePadding = isInTabs ? TAB_CONTENT_BOTTOM_PADDING : bottomInset + spacing.md;
   const listProps = {
     ref: scrollRef,
     keyboardShouldPersistTaps: 'handled',
-    keyboardDismissMode: 'interactive',
-    contentContainerStyle: [styles.content, { paddingBottom: footer ? spacing.lg : edgePadding }],
+    keyboardDismissMode: 'on-drag',
+    onScroll: handleScroll,
+    contentContainerStyle: [
+      styles.content,
+      { paddingBottom: footer ? sizes.scrollFade : edgePadding },
+    ],
   };
 
   return (
@@ -52,18 +61,18 @@ export function Screen({
         style={styles.body}
       >
         {!hero && header}
-        {renderList ? (
-          renderList(listProps)
-        ) : (
-          <Scroller scrollEnabled={isScrollEnabled} {...heroProps} {...listProps}>
-            <Stack style={styles.children}>{children}</Stack>
-          </Scroller>
-        )}
-        {footer && (
-          <Stack gap="xs" style={[styles.footer, { paddingBottom: bottomInset }]}>
-            {footer}
-          </Stack>
-        )}
+        <View style={styles.body}>
+          {renderList ? (
+            renderList(listProps)
+          ) : (
+            <Scroller scrollEnabled={isScrollEnabled} {...heroProps} {...listProps}>
+              <Stack style={styles.children}>{children}</Stack>
+            </Scroller>
+          )}
+          {!hero && isScrolled && <ScrollDivider />}
+          {footer && <ScrollFade color="background" />}
+        </View>
+        <ScreenFooter>{footer}</ScreenFooter>
       </KeyboardAvoidingView>
     </View>
   );
@@ -74,5 +83,4 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm },
   children: { flexGrow: 1 },
-  footer: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md },
 });

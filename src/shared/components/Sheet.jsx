@@ -1,24 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { createContext, useContext } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+import { useIsScrolled } from '../hooks/useIsScrolled';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { colors, radii, sizes, spacing } from '../theme';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
+import { ScrollDivider, ScrollFade } from './ScrollEdges';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
 
+const IsInSheetContext = createContext(false);
+
 /**
  * A modal panel at the bottom of the screen, open while mounted. iOS presents one Modal per parent:
- * nest a second Sheet in the first one's children instead of rendering it as a sibling.
+ * nest a second Sheet in the first one's children instead of rendering it as a sibling. `action`
+ * is an optional IconButton in the header.
  */
-export function Sheet({ title, footer, onClose, children }) {
+export function Sheet({ title, action, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isFocused = useIsFocused();
+  const isNested = useContext(IsInSheetContext);
+  const [isScrolled, handleScroll] = useIsScrolled();
+  const handleBackdropPress = useDoubleTapGuard(() => onClose());
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
 
   // A Modal would cover a page that opens above its own, such as SOS from the widget.
@@ -30,7 +40,8 @@ export function Sheet({ title, footer, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // A nested Sheet can unmount with its parent, and iOS animates one dismissal at a time.
+      animationType={isMotionReduced || isNested ? 'none' : 'fade'}
       onRequestClose={() => onClose()}
     >
       <KeyboardAvoidingView
@@ -42,7 +53,7 @@ export function Sheet({ title, footer, onClose, children }) {
           aria-hidden
           accessible={false}
           focusable={false}
-          onPress={() => onClose()}
+          onPress={handleBackdropPress}
           style={[styles.backdrop, { minHeight: insets.top + spacing.sm }]}
         />
         <FadeIn
@@ -54,15 +65,23 @@ export function Sheet({ title, footer, onClose, children }) {
             <Text role="heading" variant="subtitle" style={styles.title}>
               {title}
             </Text>
+            {action}
             <IconButton icon={X} label="Dismiss" onPress={onClose} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <View style={styles.viewport}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              alwaysBounceVertical={false}
+              onScroll={handleScroll}
+              contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
+            >
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </ScrollView>
+            {isScrolled && <ScrollDivider />}
+            {footer && <ScrollFade color="surface" />}
+            <ToastOutlet bottom={0} />
+          </View>
           {footer && (
             <Stack gap="xs" style={styles.footer}>
               {footer}
@@ -70,22 +89,32 @@ export function Sheet({ title, footer, onClose, children }) {
           )}
         </FadeIn>
       </KeyboardAvoidingView>
-      <ToastOutlet />
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, backgroundColor: colors.scrim },
-  backdrop: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  backdrop: { flex: 1 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  header: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.xl },
+  header: {
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },
-  footer: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm },
+  viewport: { flexShrink: 1 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  contentAboveFooter: { paddingBottom: sizes.scrollFade },
+  footer: { paddingHorizontal: sizes.screenMargin },
 });

@@ -88,16 +88,12 @@ export function NumberField(props) {
 }
 
 const styles = StyleSheet.create({
-  // FieldBox draws the focus indicator.
   input: {
     flex: 1,
-    minWidth: 0,
     alignSelf: 'stretch',
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   textInput: { fontFamily: fonts.regular, fontSize: 16 },
   numberInput: { fontFamily: fonts.display, fontSize: 22 },

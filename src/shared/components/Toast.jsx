@@ -1,27 +1,28 @@
-import { createContext, useContext, useEffect, useId, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { createContext, useCallback, useContext, useEffect, useId, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAutoDismiss } from '../hooks/useAutoDismiss';
 import { colors, radii, sizes, spacing } from '../theme';
 import { FadeIn } from './FadeIn';
+import { useOverlayLayout } from './OverlayLayout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DURATION_MS = 4000;
-const DURATION_WITH_ACTION_MS = 8000;
-// Clears the tab bar with a row of actions above it, and a footer of two buttons.
-const BOTTOM_OFFSET = 148;
+const DURATION_WITH_UNDO_MS = 8000;
 
-const SetToastContext = createContext(null);
+const ShowToastContext = createContext(null);
 const ToastStateContext = createContext(null);
 
 /**
- * Returns `showToast({ message, actionLabel?, onAction? })`, which replaces the current toast. If
- * `onAction` resolves to `{ ok: false }`, its toast returns after the error's, for another attempt.
+ * Returns `showToast({ message, isError?, onUndo? })`, which replaces the current toast. If
+ * `onUndo` resolves to `{ ok: false }`, its toast returns after the error's, for another attempt.
  */
 export function useToast() {
-  return useContext(SetToastContext);
+  return useContext(ShowToastContext);
 }
 
 export function ToastProvider({ children }) {
@@ -30,42 +31,45 @@ export function ToastProvider({ children }) {
   const [outletIds, setOutletIds] = useState([]);
   const toast = latestToast ?? retryToast;
   const setVisibleToast = latestToast === null ? setRetryToast : setLatestToast;
+  const { footerHeight, bannerHeight } = useOverlayLayout();
 
-  async function runAction() {
+  const showToast = useCallback(nextToast => {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
+    setLatestToast(nextToast);
+  }, []);
+
+  async function runUndo() {
     setVisibleToast(null);
-    const result = await toast.onAction();
+    const result = await toast.onUndo();
     if (result?.ok === false) {
       setRetryToast(toast);
     }
   }
 
-  useAnnouncement(toast?.message);
-  useEffect(() => {
-    if (toast === null) {
-      return undefined;
-    }
-    const durationMs = toast.onAction ? DURATION_WITH_ACTION_MS : DURATION_MS;
-    const timeoutId = setTimeout(() => setVisibleToast(null), durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [toast, setVisibleToast]);
+  useAnnouncement(toast?.onUndo ? `${toast.message} Undo is available.` : toast?.message);
+  useAutoDismiss({
+    content: toast,
+    durationMs: toast?.onUndo ? DURATION_WITH_UNDO_MS : DURATION_MS,
+    onDismiss: () => setVisibleToast(null),
+  });
 
   return (
-    <SetToastContext value={setLatestToast}>
-      <ToastStateContext value={{ toast, runAction, topOutletId: outletIds.at(-1), setOutletIds }}>
+    <ShowToastContext value={showToast}>
+      <ToastStateContext value={{ toast, runUndo, topOutletId: outletIds.at(-1), setOutletIds }}>
         {children}
-        <ToastOutlet />
+        <ToastOutlet bottom={footerHeight + bannerHeight} />
       </ToastStateContext>
-    </SetToastContext>
+    </ShowToastContext>
   );
 }
 
 /**
- * Displays the current toast. A native Modal covers the root outlet, so each Modal has its own, and
- * only the most recently mounted outlet renders.
+ * Displays the current toast above the offset `bottom` of its parent. A native Modal covers the root
+ * outlet, so each Modal has its own, and only the most recently mounted outlet renders.
  */
-export function ToastOutlet() {
-  const { toast, runAction, topOutletId, setOutletIds } = useContext(ToastStateContext);
-  const insets = useSafeAreaInsets();
+export function ToastOutlet({ bottom }) {
+  const { toast, runUndo, topOutletId, setOutletIds } = useContext(ToastStateContext);
   const outletId = useId();
 
   useEffect(() => {
@@ -78,20 +82,21 @@ export function ToastOutlet() {
   }
 
   return (
-    <FadeIn
-      style={[
-        styles.toast,
-        !toast.onAction && styles.nonInteractive,
-        { bottom: Math.max(insets.bottom, spacing.md) + BOTTOM_OFFSET },
-      ]}
-    >
+    <FadeIn style={[styles.toast, !toast.onUndo && styles.nonInteractive, { bottom }]}>
+      <View aria-hidden>
+        {toast.isError ? (
+          <CircleAlert size={sizes.icon} color={colors.amber} />
+        ) : (
+          <CircleCheck size={sizes.icon} color={colors.primary} />
+        )}
+      </View>
       <Text role="alert" style={styles.message}>
         {toast.message}
       </Text>
-      {toast.onAction && (
-        <Touchable onPress={runAction} style={styles.action}>
+      {toast.onUndo && (
+        <Touchable onPress={runUndo} style={styles.action}>
           <Text variant="bodyStrong" color="primary">
-            {toast.actionLabel}
+            Undo
           </Text>
         </Touchable>
       )}
@@ -106,11 +111,15 @@ const styles = StyleSheet.create({
     right: sizes.screenMargin,
     flexDirection: 'row',
     alignItems: 'center',
+    marginBottom: spacing.md,
+    paddingLeft: spacing.lg,
     borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.track,
     boxShadow: `0 2px 14px ${colors.scrim}`,
   },
   nonInteractive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md + 2 },
+  message: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.md + 2 },
   action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

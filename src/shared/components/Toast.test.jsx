@@ -23,7 +23,7 @@ async function renderToast(toast) {
 }
 
 function renderUndoToast(onAction = jest.fn()) {
-  return renderToast({ message: 'Deleted.', actionLabel: 'Undo', onAction });
+  return renderToast({ message: 'Deleted.', onUndo });
 }
 
 test('hides a message after 4 seconds', async () => {
@@ -79,7 +79,7 @@ test('offers a failed action again after its error message', async () => {
   const showToast = await renderUndoToast(async () => ({ ok: false }));
   await pressButton('Undo');
 
-  await act(async () => showToast({ message: 'Couldn’t save.' }));
+  await act(async () => showToast({ message: 'Couldn’t save.', isError: true }));
   await advanceTimers(4000);
 
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();

@@ -20,3 +20,23 @@ export function formatCountdown(remainingMs) {
   const seconds = Math.max(0, Math.ceil(remainingMs / MS_PER_SECOND));
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
+
+/** Formats the largest whole unit of `elapsedMs`: "just now", "4 min ago", "1 h ago", "3 d ago". */
+export function formatElapsedTime(elapsedMs) {
+  const largestUnitMs = [MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE].find(
+    unitMs => elapsedMs >= unitMs,
+  );
+  if (largestUnitMs === undefined) {
+    return 'just now';
+  }
+  return `${formatDuration(elapsedMs - (elapsedMs % largestUnitMs))} ago`;
+}
+
+/** "5 min", "1 d 4 h", or whole days from 2 days. Minutes round up, so it never reads "0 min". */
+export function formatRemainingTime(remainingMs, { formatCount }) {
+  const roundedMs = Math.ceil(remainingMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+  if (roundedMs >= 2 * MS_PER_DAY) {
+    return formatCount(Math.round(roundedMs / MS_PER_DAY), 'day');
+  }
+  return formatDuration(roundedMs);
+}

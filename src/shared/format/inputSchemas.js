@@ -2,11 +2,16 @@ import * as v from 'valibot';
 
 import { isAmbiguousDecimal, parseDecimal } from './parseDecimal';
 
-function describeInvalidNumber({ input }) {
-  if (isAmbiguousDecimal(input)) {
-    return `“${input}” can be read two ways. Leave out the thousands separator, or use up to two decimals.`;
+function describeInvalidNumber(text, isInteger) {
+  if (isAmbiguousDecimal(text)) {
+    return isInteger
+      ? `Leave out the separator, like ${text.replace(/[.,]/, '')}.`
+      : `“${text}” can be read two ways. Leave out the thousands separator, or use up to two decimals.`;
   }
-  return /^\D*[-−–]\D*\d/.test(input) ? 'This can’t be negative.' : 'Use digits, like 12 or 6.50.';
+  if (/^\D*[-−–]\D*\d/.test(text)) {
+    return 'This can’t be negative.';
+  }
+  return 'Use digits, like 12.';
 }
 
 /**
@@ -18,7 +23,10 @@ export function createNumberInputSchema({ emptyMessage, minimum, maximum, isInte
     v.string(),
     v.trim(),
     v.nonEmpty(emptyMessage),
-    v.check(text => parseDecimal(text) !== null, describeInvalidNumber),
+    v.check(
+      text => parseDecimal(text) !== null,
+      ({ input }) => describeInvalidNumber(input, isInteger),
+    ),
     v.transform(parseDecimal),
     v.minValue(minimum, `Enter at least ${minimum}.`),
     v.maxValue(maximum, `That looks too high. Enter ${maximum} or less.`),
@@ -32,12 +40,13 @@ export function countCodePoints(text) {
 
 /**
  * Returns a schema for trimmed text of at most `maxLength` code points. The text is required when
- * `emptyMessage` is given.
+ * `emptyMessage` is given. `isSingleLine` replaces each run of whitespace with one space.
  */
-export function createTextInputSchema({ maxLength, emptyMessage }) {
+export function createTextInputSchema({ maxLength, emptyMessage, isSingleLine = false }) {
   return v.pipe(
     v.string(),
     v.trim(),
+    v.transform(text => (isSingleLine ? text.replace(/\s+/g, ' ') : text)),
     v.check(text => emptyMessage === undefined || text !== '', emptyMessage),
     v.maxCodePoints(
       maxLength,

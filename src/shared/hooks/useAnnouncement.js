@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Announces `message` to screen readers whenever it changes to a non-empty string. */
+/** Queues `message` for screen readers whenever it changes to a non-empty string. */
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }
   }, [message]);
 }

@@ -1,14 +1,15 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { DiscardSheet } from '../components/DiscardSheet';
 
 /**
  * Asks before the screen is removed (back button, gesture or header) while `hasUnsavedChanges`.
- * Render `discardSheet` in the page, and call `disableGuard()` before leaving after a save.
+ * Render `discardSheet` in the page, and call `leavePage()` after a save.
  */
 export function useDiscardGuard(hasUnsavedChanges) {
   const navigation = useNavigation();
+  const route = useRoute();
   const isGuardDisabled = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -25,10 +26,15 @@ export function useDiscardGuard(hasUnsavedChanges) {
     navigation.dispatch(blockedAction);
   }
 
+  /** Applies the stack `action` to this page without asking, also while another page covers it. */
+  function leavePage(action = StackActions.pop()) {
+    isGuardDisabled.current = true;
+    // The stack router honors `source` only together with `target`.
+    navigation.dispatch({ ...action, source: route.key, target: navigation.getState().key });
+  }
+
   return {
-    disableGuard() {
-      isGuardDisabled.current = true;
-    },
+    leavePage,
     discardSheet: blockedAction && (
       <DiscardSheet onDiscard={discardChanges} onCancel={() => setBlockedAction(null)} />
     ),

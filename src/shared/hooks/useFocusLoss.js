@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
 
 import { useServices } from './useServices';
 
-/** Calls `onFocusLoss` when the app leaves the foreground or another page covers this one. */
+/** Calls `onFocusLoss` when the app loses focus or another page covers this one. */
 export function useFocusLoss(onFocusLoss) {
   const { appState } = useServices();
   const navigation = useNavigation();
@@ -15,6 +16,15 @@ export function useFocusLoss(onFocusLoss) {
         handleFocusLoss();
       }
     });
+    return () => subscription.remove();
+  }, [appState]);
+
+  // On Android, the notification shade emits 'blur' and leaves the state 'active'. iOS has no 'blur'.
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = appState.addEventListener('blur', () => handleFocusLoss());
     return () => subscription.remove();
   }, [appState]);
 

@@ -1,13 +1,9 @@
 import { weakMapMemoize } from 'reselect';
 
-import { createDateFormatters } from '../format/dateFormatters';
-import { createNumberFormatters } from '../format/numberFormatters';
+import { createFormatters } from '../format/createFormatters';
 import { useServices } from './useServices';
 
-const getFormatters = weakMapMemoize(locale => ({
-  ...createNumberFormatters(locale),
-  ...createDateFormatters(locale),
-}));
+const getFormatters = weakMapMemoize(createFormatters);
 
 /** Returns the number and date formatters for the device locale. */
 export function useFormatters() {

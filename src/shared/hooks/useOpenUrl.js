@@ -10,7 +10,7 @@ export function useOpenUrl() {
     try {
       await linking.openURL(url);
     } catch {
-      showToast({ message: failureMessage });
+      showToast({ message: failureMessage, isError: true });
     }
   };
 }

@@ -7,6 +7,7 @@ export const colors = {
   border: 'rgba(255, 255, 255, 0.07)',
   outline: '#6B74A8',
   overlay: 'rgba(255, 255, 255, 0.1)',
+  progressTrack: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(3, 5, 16, 0.72)',
   transparent: 'transparent',
 
@@ -18,6 +19,7 @@ export const colors = {
   textOnSos: '#2A0B12',
 
   primary: '#5EEAD4',
+  sos: '#FF9A76',
   amber: '#FFC56B',
   violet: '#B39DFF',
   rose: '#FF8FA0',
@@ -26,7 +28,7 @@ export const colors = {
 };
 
 export const gradients = {
-  sos: ['#FF9A76', '#FF6B81'],
+  sos: [colors.sos, '#FF6B81'],
   mission: ['#3A2C86', '#1B2358'],
 };
 

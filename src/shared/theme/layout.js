@@ -8,4 +8,7 @@ export const sizes = {
   button: 56,
   icon: 22,
   smallIcon: 16,
+  scrollFade: spacing.xxl,
+  tabBar: 52,
+  sosButtonRaise: 20,
 };

@@ -11,6 +11,7 @@ export const typography = {
   title: { fontFamily: fonts.display, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
   subtitle: { fontFamily: fonts.display, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
   headline: { fontFamily: fonts.display, fontSize: 18, lineHeight: 24 },
+  bodyLarge: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 25 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 21 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Text } from '../../../shared/components/Text';
-import { formatElapsedTime } from '../../../shared/format/elapsedTime';
+import { formatElapsedTime } from '../../../shared/format/durations';
 import { useClockValue } from '../../../shared/hooks/useNow';
 import { spacing } from '../../../shared/theme';
 import { SignalByline } from '../SignalByline';

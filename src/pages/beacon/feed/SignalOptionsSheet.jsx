@@ -19,7 +19,10 @@ function OptionConfirmSheet({ option, signalId, onCancel, onFinish }) {
 
   const [handleConfirm, isRunning] = useAsyncAction(async () => {
     const result = await runAction(signalId);
-    showToast({ message: result.ok ? option.successMessage : describeFailure(result, formatters) });
+    showToast({
+      message: result.ok ? option.successMessage : describeFailure(result, formatters),
+      isError: !result.ok,
+    });
     onFinish();
   });
 

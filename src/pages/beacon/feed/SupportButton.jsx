@@ -28,7 +28,7 @@ export function SupportButton({ signal }) {
     playHaptic('selection');
     const result = await supportSignal(signal.id);
     if (!result.ok) {
-      showToast({ message: describeFailure(result, formatters) });
+      showToast({ message: describeFailure(result, formatters), isError: true });
     }
   });
 

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSignal } from '../../../../test/factories/signals';
-import {
-  openBeacon,
-  pressButtonWithoutWaiting,
-  pullToRefresh,
-} from '../../../../test/flows/openBeacon';
-import { pressButton } from '../../../../test/userActions';
+import { openBeacon, pullToRefresh } from '../../../../test/flows/openBeacon';
+import { pressButton, pressButtonWithoutWaiting } from '../../../../test/userActions';
 
 const RETRY_MESSAGE = 'Couldn’t reach Beacon. Check your connection and try again.';
 const SIGNAL = buildSignal({ text: 'First', supportCount: 14, authorId: 'author' });

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { Banner } from '../../../shared/components/Banner';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useAutoDismiss } from '../../../shared/hooks/useAutoDismiss';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
 import { AnimatedEmblem } from './AnimatedEmblem';
@@ -35,10 +36,7 @@ export function BadgeBanner({ badges, onPress, onDismiss }) {
   useEffect(() => {
     playHaptic('success');
   }, [playHaptic]);
-  useEffect(() => {
-    const timeoutId = setTimeout(onDismiss, DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [onDismiss]);
+  useAutoDismiss({ content: badges, durationMs: DURATION_MS, onDismiss });
 
   return (
     <Banner

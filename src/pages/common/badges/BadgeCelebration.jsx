@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { selectUnseenBadges } from '../../../services/store/badgeSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
@@ -19,10 +19,10 @@ export function BadgeCelebration({ fallback }) {
   const [dismissedBadges, setDismissedBadges] = useState(null);
   const [openBadge, setOpenBadge] = useState(null);
 
-  const dismissBanner = useCallback(() => {
+  function dismissBanner() {
     setDismissedBadges(badges);
     markBadgesSeen(badges.map(badge => badge.id));
-  }, [badges, markBadgesSeen]);
+  }
 
   function showBadges() {
     dismissBanner();

@@ -28,8 +28,9 @@ async function unlockBadgeDuringSos() {
 test('announces a new badge', async () => {
   await launchOnDay(0);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'New badge: Touchdown, Reach Day 0',
+    { queue: true },
   );
 });
 
@@ -37,8 +38,9 @@ test('gives one summary to a user who quit 200 days before installing', async ()
   const { services } = await launchOnDay(200);
 
   expect(services.haptics.playedEffects).toEqual(['success']);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     '22 new badges: Half a world, and 21 more',
+    { queue: true },
   );
 });
 

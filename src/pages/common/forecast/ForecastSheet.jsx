@@ -57,8 +57,7 @@ function RoutineChangeButton({ onRestart }) {
       onRestart();
       showToast({
         message: 'Forecast restarted. Your log is unchanged.',
-        actionLabel: 'Undo',
-        onAction: () => setRoutineChangedAt(previousChangedAt),
+        onUndo: () => setRoutineChangedAt(previousChangedAt),
       });
     }
   });

@@ -1,6 +1,6 @@
 import { useProgressValue } from '../../../services/store/progressHooks';
 import { getUnlockTimestamp } from '../../../shared/domain/missionSchedule';
-import { formatRemainingTime } from '../../../shared/format/remainingTime';
+import { formatRemainingTime } from '../../../shared/format/durations';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 
 /** The time until the mission of `day` unlocks. It renders a string, so its parent must be a Text. */

@@ -38,7 +38,7 @@ describe('AmountSchema', () => {
     ['0', 'Enter at least 0.1.'],
     ['-5', 'This can’t be negative.'],
     ['201', 'That looks too high. Enter 200 or less.'],
-    ['ten', 'Use digits, like 12 or 6.50.'],
+    ['ten', 'Use digits, like 12.'],
     ['1,250', expect.stringContaining('can be read two ways')],
   ])('rejects amount "%s"', (amount, expectedMessage) => {
     expect(getFieldErrors(AmountSchema, { amount })).toEqual({ amount: [expectedMessage] });

@@ -11,7 +11,10 @@ export function useFileExport(exportFile, successMessage) {
   return useAsyncAction(async () => {
     const { status } = await exportFile();
     if (status !== 'cancelled') {
-      showToast({ message: status === 'saved' ? successMessage : FAILURE_MESSAGE });
+      showToast({
+        message: status === 'saved' ? successMessage : FAILURE_MESSAGE,
+        isError: status !== 'saved',
+      });
     }
   });
 }

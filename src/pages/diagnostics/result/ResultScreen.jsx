@@ -37,7 +37,7 @@ export function ResultScreen({ run, isSaving, onSave }) {
         countedRuns={countedRuns}
       />
       <MetricCards run={run} countedRuns={countedRuns} />
-      <Notice color="blue" message={DIAGNOSTICS_DISCLAIMER} />
+      <Notice message={DIAGNOSTICS_DISCLAIMER} />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { CenteredHeading } from '../../../shared/components/CenteredHeading';
 import { FadeIn } from '../../../shared/components/FadeIn';
 import { evaluateRun } from '../../../shared/domain/diagnostics';
 import { spacing } from '../../../shared/theme';
-import { CenteredHeading } from '../CenteredHeading';
 import { CalibrationDial } from './CalibrationDial';
 import { describeEvaluation } from './describeEvaluation';
 import { VERDICT_STYLES } from './verdictStyles';
@@ -12,7 +12,7 @@ export function StatusHeading({ icon, color, calibrationCount, overline, title, 
   return (
     <FadeIn style={styles.heading}>
       <CalibrationDial icon={icon} color={color} calibrationCount={calibrationCount} />
-      <CenteredHeading overline={overline} color={color} title={title} message={message} />
+      <CenteredHeading overline={overline} overlineColor={color} title={title} message={message} />
     </FadeIn>
   );
 }

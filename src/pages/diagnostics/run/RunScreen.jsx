@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CenteredHeading } from '../../../shared/components/CenteredHeading';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Stack } from '../../../shared/components/Stack';
@@ -9,7 +10,6 @@ import { getCurrentTrial, isCorrectResult, PARTS } from '../../../shared/domain/
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useKeepAwake } from '../../../shared/hooks/useKeepAwake';
 import { sizes } from '../../../shared/theme';
-import { CenteredHeading } from '../CenteredHeading';
 import { Radar } from './Radar';
 import { ResponsePads } from './ResponsePads';
 import { PartCountdown, RunProgress } from './RunTimers';
@@ -40,7 +40,7 @@ function PartHeading({ partIndex }) {
   return (
     <CenteredHeading
       overline={`Part ${partIndex + 1} of ${PARTS.length}`}
-      color="blue"
+      overlineColor="blue"
       title={title}
       message={instruction}
     />

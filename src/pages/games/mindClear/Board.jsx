@@ -4,9 +4,9 @@ import { FadeIn } from '../../../shared/components/FadeIn';
 import { Row } from '../../../shared/components/Stack';
 import { createRange } from '../../../shared/domain/arrays';
 import { clampNumber } from '../../../shared/domain/numbers';
+import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 import { sizes } from '../../../shared/theme';
 import { StarBackdrop } from '../StarBackdrop';
-import { useLayoutSize } from '../useLayoutSize';
 import { describeTile } from './describeTile';
 import { Tile } from './Tile';
 

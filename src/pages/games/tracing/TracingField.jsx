@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { FIELD_SIZE } from '../../../shared/domain/games/tracingPaths';
+import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 import { useNativeComponents } from '../../../shared/hooks/useNativeComponents';
 import { sizes } from '../../../shared/theme';
 import { StarBackdrop } from '../StarBackdrop';
-import { useLayoutSize } from '../useLayoutSize';
 import { CourseDrawing } from './CourseDrawing';
 import { MovingComet } from './MovingComet';
 

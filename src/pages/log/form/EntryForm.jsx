@@ -8,13 +8,13 @@ import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
+import { useScrollToError } from '../../../shared/hooks/useScrollToError';
 import { spacing } from '../../../shared/theme';
 import { AmountField } from './AmountField';
 import { IntensityField, NoteField, TriggersField } from './EntryFields';
 import { EntryTimeField } from './EntryTimeField';
 import { useEntryActions } from './useEntryActions';
 import { useEntryForm } from './useEntryForm';
-import { useScrollToError } from './useScrollToError';
 import { WinField } from './WinField';
 
 /** `fields` holds a component for each form value, in display order. */
@@ -44,8 +44,8 @@ const LAYOUTS_BY_KIND = {
 /** Logs a new entry of `kind`, or edits `entry` when it is given. */
 export function EntryForm({ kind, entry }) {
   const { control, formState, handleSubmit } = useEntryForm({ kind, entry });
-  const { disableGuard, discardSheet } = useDiscardGuard(formState.isDirty);
-  const { saveEntry, deleteEntry } = useEntryActions({ kind, entry, onBeforeLeave: disableGuard });
+  const { leavePage, discardSheet } = useDiscardGuard(formState.isDirty);
+  const { saveEntry, deleteEntry } = useEntryActions({ kind, entry, leavePage });
   const { scrollRef, recordFieldLayout, scrollToError } = useScrollToError();
   const [handleSave, isSaving] = useAsyncAction(handleSubmit(saveEntry, scrollToError));
   const [handleDelete, isDeleting] = useAsyncAction(deleteEntry);

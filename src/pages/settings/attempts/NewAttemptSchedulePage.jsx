@@ -1,10 +1,10 @@
+import { StackActions } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { selectProfile } from '../../../services/store/profileSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
 import { Notice } from '../../../shared/components/Notice';
 import { PageHeading } from '../../../shared/components/PageHeading';
-import { useToast } from '../../../shared/components/Toast';
 import { useLifetimeTexts } from '../../common/useLifetimeTexts';
 import { EditEffects } from '../edit/EditEffects';
 import { ProfileEditScreen } from '../edit/ProfileEditScreen';
@@ -12,7 +12,7 @@ import { ScheduleFields } from '../edit/ScheduleFields';
 import { useScheduleForm } from '../edit/useScheduleForm';
 
 const CONFIRMATION = {
-  title: 'Ready for a new Day 0?',
+  title: 'Ready for a new Day\u00A00?',
   message: 'Your counters start fresh, and this attempt moves to your record.',
   confirmLabel: 'Set new quit date',
 };
@@ -36,15 +36,9 @@ function NewAttemptEffects({ effects }) {
   );
 }
 
-export function NewAttemptSchedulePage({ navigation }) {
+export function NewAttemptSchedulePage() {
   const { quitAt } = useAppStore(selectProfile);
-  const showToast = useToast();
   const form = useScheduleForm({ minimumQuitAt: quitAt, minimumReason: 'when this attempt began' });
-
-  function returnToHome() {
-    navigation.popTo('Tabs', { screen: 'Home' });
-    showToast({ message: 'Your new quit date is set.' });
-  }
 
   return (
     <ProfileEditScreen
@@ -54,11 +48,12 @@ export function NewAttemptSchedulePage({ navigation }) {
       canSubmitDefaults
       confirmation={CONFIRMATION}
       Effects={NewAttemptEffects}
-      onSaved={returnToHome}
+      leaveAction={StackActions.popTo('Tabs', { screen: 'Home' })}
+      successMessage="Your new quit date is set."
     >
       <PageHeading
         variant="subtitle"
-        title="When is your new Day 0?"
+        title={'When is your new Day\u00A00?'}
         description="Start now, or give yourself time to prepare."
       />
       <ScheduleFields form={form} />

@@ -1,34 +1,6 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { StyleSheet } from 'react-native';
-
+import { ChangeRow } from '../../../shared/components/ChangeRow';
 import { Notice } from '../../../shared/components/Notice';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { colors, sizes, spacing } from '../../../shared/theme';
-
-function EffectRow({ label, beforeText, afterText }) {
-  return (
-    <Row
-      accessible
-      aria-label={`${label}: from ${beforeText} to ${afterText}`}
-      wrap
-      gap="xs"
-      justify="space-between"
-      style={styles.row}
-    >
-      <Text>{label}</Text>
-      <Row wrap gap="sm" style={styles.values}>
-        <Text variant="caption" color="textSecondary">
-          {beforeText}
-        </Text>
-        <ArrowRight size={sizes.smallIcon} color={colors.textSecondary} />
-        <Text variant="bodyStrong" color="primary">
-          {afterText}
-        </Text>
-      </Row>
-    </Row>
-  );
-}
+import { Stack } from '../../../shared/components/Stack';
 
 /** `effects` is the result of `listEditEffects`. */
 export function EditEffects({ effects, isTaperEnding }) {
@@ -43,19 +15,9 @@ export function EditEffects({ effects, isTaperEnding }) {
       )}
       <Stack gap="none">
         {effects.map(({ key, ...effect }) => (
-          <EffectRow key={key} {...effect} />
+          <ChangeRow key={key} {...effect} />
         ))}
       </Stack>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    columnGap: spacing.md,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  values: { flexShrink: 1 },
-});

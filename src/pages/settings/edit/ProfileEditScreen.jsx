@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Stack } from '../../../shared/components/Stack';
+import { useToast } from '../../../shared/components/Toast';
 import { previewProfileEdit } from '../../../shared/domain/profileEditPreview';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
@@ -40,8 +41,8 @@ function useEditPreview() {
 
 /**
  * The frame of a `form` that outputs the fields of a `getProfileEditChanges` edit of `kind`. It asks
- * for confirmation if the edit has an effect, which `Effects` displays. After saving, it calls
- * `onSaved` or else goes back.
+ * for confirmation if the edit has an effect, which `Effects` displays. After saving, it shows
+ * `successMessage` and leaves with the stack action `leaveAction`.
  */
 export function ProfileEditScreen({
   title,
@@ -50,7 +51,8 @@ export function ProfileEditScreen({
   canSubmitDefaults = false,
   confirmation = DEFAULT_CONFIRMATION,
   Effects = EditEffects,
-  onSaved,
+  leaveAction = StackActions.pop(),
+  successMessage = 'Changes saved.',
   children,
 }) {
   const navigation = useNavigation();
@@ -58,16 +60,17 @@ export function ProfileEditScreen({
   const previewEdit = useEditPreview();
   const [preview, setPreview] = useState(null);
   const { isDirty } = form.formState;
-  const { discardSheet, disableGuard } = useDiscardGuard(isDirty);
-  const leavePage = onSaved ?? navigation.goBack;
+  const { discardSheet, leavePage } = useDiscardGuard(isDirty);
+  const showToast = useToast();
   const closePreview = () => setPreview(null);
 
   async function saveEdit(fields) {
     const { ok } = await editProfile({ kind, ...fields });
     closePreview();
-    if (ok && navigation.isFocused()) {
-      disableGuard();
-      leavePage();
+    if (ok) {
+      // `leaveAction` could also remove a page that opened during the write, such as SOS.
+      leavePage(navigation.isFocused() ? leaveAction : StackActions.pop());
+      showToast({ message: successMessage });
     }
   }
 

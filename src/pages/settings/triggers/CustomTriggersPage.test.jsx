@@ -43,7 +43,7 @@ test('archives a removed trigger', async () => {
   const app = await openTriggers([CALLS]);
 
   await pressButton('Calls');
-  await pressButton('Remove trigger');
+  await pressButton('Delete trigger');
 
   expect((await app.readRecords()).customTriggers).toEqual([{ ...CALLS, isArchived: true }]);
 });
@@ -51,7 +51,7 @@ test('archives a removed trigger', async () => {
 test('undoes a removal', async () => {
   await openTriggers([CALLS]);
   await pressButton('Calls');
-  await pressButton('Remove trigger');
+  await pressButton('Delete trigger');
 
   await pressButton('Undo');
 

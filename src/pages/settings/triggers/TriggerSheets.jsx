@@ -1,6 +1,5 @@
 import { useAppStore } from '../../../services/store/StoreContext';
 import { selectCustomTriggers, selectTriggers } from '../../../services/store/triggerSlice';
-import { Button } from '../../../shared/components/Button';
 import { useToast } from '../../../shared/components/Toast';
 import { TriggerLabelSheet } from '../../common/TriggerLabelSheet';
 
@@ -47,9 +46,8 @@ export function TriggerEditSheet({ trigger, onClose }) {
     if (ok) {
       onClose();
       showToast({
-        message: 'Trigger removed',
-        actionLabel: 'Undo',
-        onAction: () => restoreCustomTrigger(trigger.id),
+        message: 'Trigger deleted.',
+        onUndo: () => restoreCustomTrigger(trigger.id),
       });
     }
   }
@@ -61,8 +59,8 @@ export function TriggerEditSheet({ trigger, onClose }) {
       reservedTriggers={reservedTriggers}
       onSubmit={renameTrigger}
       onClose={onClose}
-    >
-      <Button isCompact label="Remove trigger" variant="destructive" onPress={archiveTrigger} />
-    </TriggerLabelSheet>
+      deleteLabel="Delete trigger"
+      onDelete={archiveTrigger}
+    />
   );
 }

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../shared/components/Card';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
+import { ChangeRow } from '../../../shared/components/ChangeRow';
+import { Stack } from '../../../shared/components/Stack';
 import { listUpcomingSteps, replaceLastPlan } from '../../../shared/domain/taper';
 import { DOSE_FRACTION_DIGITS, listTaperDays } from '../../../shared/domain/taperDays';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { colors, spacing } from '../../../shared/theme';
+import { spacing } from '../../../shared/theme';
 import { TaperChart } from '../../common/taper/TaperChart';
 import { TaperLegend } from '../TaperLegend';
 
@@ -16,24 +16,6 @@ const EDITED_LEGEND_ITEMS = [
   { label: 'Before', color: 'textSecondary', marker: 'dashes' },
   { label: 'After', color: 'violet', marker: 'line' },
 ];
-
-function ComparisonRow({ label, before, after }) {
-  const isChanged = before !== after;
-  return (
-    <Row
-      accessible
-      aria-label={isChanged ? `${label}: from ${before} to ${after}` : `${label}: ${after}`}
-      wrap
-      gap="xs"
-    >
-      <Text style={styles.label}>{label}</Text>
-      {isChanged && <Text color="textSecondary">{`${before} →`}</Text>}
-      <Text variant="bodyStrong" color={isChanged ? 'primary' : 'text'}>
-        {after}
-      </Text>
-    </Row>
-  );
-}
 
 /** Compares the active plan with `editedPlan`, which is the active plan itself before any change. */
 export function PlanComparison({ taper: { plan, days, currentDay, records }, editedPlan }) {
@@ -59,16 +41,20 @@ export function PlanComparison({ taper: { plan, days, currentDay, records }, edi
         height={CHART_HEIGHT}
       />
       <TaperLegend items={isEdited ? EDITED_LEGEND_ITEMS : CURRENT_LEGEND_ITEMS} />
-      <Stack style={styles.rows}>
-        <ComparisonRow label="Next step" before={before.nextStepDate} after={after.nextStepDate} />
-        <ComparisonRow label="Step size" before={before.stepSize} after={after.stepSize} />
-        <ComparisonRow label="Day 0" before={before.endDate} after={after.endDate} />
+      <Stack gap="none" style={styles.rows}>
+        <ChangeRow
+          label="Next step"
+          beforeText={before.nextStepDate}
+          afterText={after.nextStepDate}
+        />
+        <ChangeRow label="Step size" beforeText={before.stepSize} afterText={after.stepSize} />
+        <ChangeRow label="Day 0" beforeText={before.endDate} afterText={after.endDate} />
       </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
-  label: { flexGrow: 1 },
+  // Offsets the padding of the last row.
+  rows: { marginBottom: -spacing.md },
 });

@@ -34,20 +34,21 @@ function PlanEditForm({ taper, initialKind }) {
   const hasEdit = isHold || isFieldChanged;
   const { success, output } = v.safeParse(schema, values);
   const editedPlan = hasEdit && success ? applyPlanEdit(plan, output, currentDay.date) : plan;
-  const { disableGuard, discardSheet } = useDiscardGuard(isFieldChanged);
+  const { leavePage, discardSheet } = useDiscardGuard(isFieldChanged);
 
-  const [savePlan, isSaving] = useAsyncAction(async edit => {
+  async function savePlan(edit) {
     // A hold is not idempotent, so a second tap while the page closes must be ignored.
     if (!navigation.isFocused()) {
       return;
     }
     const { ok } = await editTaperPlan(edit);
     if (ok) {
-      disableGuard();
-      navigation.goBack();
-      showToast({ message: 'Plan updated' });
+      leavePage();
+      showToast({ message: 'Plan updated.' });
     }
-  });
+  }
+
+  const [handleSave, isSaving] = useAsyncAction(form.handleSubmit(savePlan));
 
   return (
     <Screen
@@ -55,12 +56,7 @@ function PlanEditForm({ taper, initialKind }) {
       header={<ScreenHeader title="Edit plan" leadingButton="close" />}
       footer={
         <>
-          <Button
-            label="Save plan"
-            disabled={!hasEdit}
-            isLoading={isSaving}
-            onPress={form.handleSubmit(savePlan)}
-          />
+          <Button label="Save plan" disabled={!hasEdit} isLoading={isSaving} onPress={handleSave} />
           <QuitNowButton />
         </>
       }

@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useProgressValue } from '../../../services/store/progressHooks';
-import { Button } from '../../../shared/components/Button';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { getBaseDayCount } from '../../../shared/domain/baseModules';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { colors, sizes, spacing } from '../../../shared/theme';
+import { sizes, spacing } from '../../../shared/theme';
+import { SosPill } from '../../common/SosPill';
 import { LandingScene } from './LandingScene';
 
 export function LandingHero({ quitDate, isLate, onOpenSos }) {
@@ -22,13 +22,7 @@ export function LandingHero({ quitDate, isLate, onOpenSos }) {
           <Text variant="label" color="primary">
             Approach complete
           </Text>
-          <Button
-            isCompact
-            label="SOS"
-            variant="secondary"
-            onPress={onOpenSos}
-            style={styles.sosButton}
-          />
+          <SosPill onPress={onOpenSos} />
         </Row>
         <Text role="heading" variant="display">
           Landfall
@@ -45,6 +39,4 @@ export function LandingHero({ quitDate, isLate, onOpenSos }) {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: sizes.screenMargin },
-  // Opaque, so that no star shows through the label.
-  sosButton: { backgroundColor: colors.surfaceRaised },
 });

@@ -6,6 +6,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { MIN_TAPER_DAYS } from '../../../shared/domain/quitMethods';
 import { getCompletedPlan, getNextPlanStart } from '../../../shared/domain/taperCompletion';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useToday } from '../../../shared/hooks/useNow';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { NewPlanFields } from '../../common/taper/NewPlanFields';
@@ -21,18 +22,15 @@ function ExtensionForm({ completedPlan }) {
     schema: createNewPlanSchema(start.startDate),
     defaultValues: createNewPlanValues({ startDate: start.startDate, ...DEFAULT_EXTENSION }),
   });
+  const [handleSave, isSaving] = useAsyncAction(
+    form.handleSubmit(({ taper }) => extendTaper(taper)),
+  );
 
   return (
     <Screen
       glow="violet"
       header={<ScreenHeader title="More time" />}
-      footer={
-        <Button
-          label="Start new plan"
-          isLoading={form.formState.isSubmitting}
-          onPress={form.handleSubmit(({ taper }) => extendTaper(taper))}
-        />
-      }
+      footer={<Button label="Start new plan" isLoading={isSaving} onPress={handleSave} />}
     >
       <PageHeading title="One more orbit" description="You continue from your last limit." />
       <NewPlanFields form={form} start={start} />

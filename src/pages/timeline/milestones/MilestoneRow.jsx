@@ -3,7 +3,7 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { toLocalDate } from '../../../shared/domain/calendar';
-import { formatRemainingTime } from '../../../shared/format/remainingTime';
+import { formatRemainingTime } from '../../../shared/format/durations';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { gradients } from '../../../shared/theme';
 import { useMilestone } from '../../common/useMilestone';

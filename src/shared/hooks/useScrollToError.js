@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { useReducedMotion } from '../../../shared/hooks/useReducedMotion';
+import { useReducedMotion } from './useReducedMotion';
 
 /**
  * Scrolls a form to its first invalid field. Pass `scrollRef` to the ScrollView, and call

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../shared/theme';
+import { sizes, spacing } from '../theme';
 
 const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+import { Text } from '../../shared/components/Text';
+import { Touchable } from '../../shared/components/Touchable';
+import { colors, radii, sizes, spacing } from '../../shared/theme';
+
+/** The SOS button of a page that has no tab bar. */
+export function SosPill({ onPress }) {
+  return (
+    <Touchable
+      accessibilityHint="Opens help for a craving"
+      onPress={() => onPress()}
+      style={styles.pill}
+    >
+      <Text variant="bodyStrong" color="sos">
+        SOS
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.sos,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes } from '../theme';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+/** The title row of a tab, equally high with and without an `action` button. */
+export function TabHeading({ title, action }) {
+  return (
+    <Row style={styles.row}>
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget },
+  title: { flex: 1 },
+});
