@@ -8,6 +8,7 @@ import { createFakeLinking } from '../test/fakes/createFakeLinking';
 import { createFakePushGateway } from '../test/fakes/createFakePushGateway';
 import { createFakeStorage } from '../test/fakes/createFakeStorage';
 import { openNewEntry } from '../test/flows/openLog';
+import { queryHeading } from '../test/queries';
 import { advanceTimers, renderApp } from '../test/renderApp';
 import { completeSosSteps, startSosMission } from '../test/sosActions';
 import { enterText, pressButton, pressTab } from '../test/userActions';
@@ -15,12 +16,11 @@ import { enterText, pressButton, pressTab } from '../test/userActions';
 const SOS_URL = 'landfall://sos?source=widget';
 const DELAY_MS = 3000;
 
-const queryHeading = name => screen.queryByRole('heading', { name });
 const queryDefaultMission = () => queryHeading('Withdrawal wave');
 const queryHomePage = options => screen.queryByText('Days off nicotine', options);
 const resolveAfterDelay = value => new Promise(resolve => setTimeout(resolve, DELAY_MS, value));
 
-function launchApp({ initialUrl, records, ...services } = {}) {
+function renderLinkedApp({ initialUrl, records, ...services } = {}) {
   const profile = buildProfile({ quitAt: getTimestampDaysAgo(10) });
   return renderApp({
     records: addBadgeUnlocks({ profile, ...records }),
@@ -31,14 +31,14 @@ function launchApp({ initialUrl, records, ...services } = {}) {
 
 describe('SOS link on a cold start', () => {
   test('starts the default protocol without rendering the Home page', async () => {
-    await launchApp({ initialUrl: SOS_URL });
+    await renderLinkedApp({ initialUrl: SOS_URL });
 
     expect(queryDefaultMission()).toBeOnTheScreen();
-    expect(queryHomePage({ includeHiddenElements: true })).toBeNull();
+    expect(queryHomePage({ includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
   test('closes to the Home page', async () => {
-    await launchApp({ initialUrl: SOS_URL });
+    await renderLinkedApp({ initialUrl: SOS_URL });
 
     await pressButton('Close');
 
@@ -46,7 +46,7 @@ describe('SOS link on a cold start', () => {
   });
 
   test('opens the tiles in one press', async () => {
-    await launchApp({ initialUrl: SOS_URL });
+    await renderLinkedApp({ initialUrl: SOS_URL });
 
     await pressButton('Pick another');
 
@@ -61,7 +61,7 @@ describe('SOS link on a cold start', () => {
       outcome: 'abandoned',
     });
 
-    await launchApp({ initialUrl: SOS_URL, records: { sosSessions: [session] } });
+    await renderLinkedApp({ initialUrl: SOS_URL, records: { sosSessions: [session] } });
 
     expect(screen.getByText('Step 2 of 4 · 1:50 left')).toBeOnTheScreen();
   });
@@ -82,7 +82,9 @@ describe('SOS link on a cold start', () => {
   });
 
   test('works when the initial URL is slow', async () => {
-    await launchApp({ linking: createFakeLinking({ initialUrl: resolveAfterDelay(SOS_URL) }) });
+    await renderLinkedApp({
+      linking: createFakeLinking({ initialUrl: resolveAfterDelay(SOS_URL) }),
+    });
 
     await advanceTimers(DELAY_MS);
 
@@ -103,7 +105,7 @@ describe('SOS link on a cold start', () => {
     ['never resolves', () => new Promise(() => {})],
     ['rejects', () => Promise.reject(new Error('No activity'))],
   ])('shows the Home page when the initial URL %s', async (_, getInitialURL) => {
-    await launchApp({ linking: { ...createFakeLinking(), getInitialURL } });
+    await renderLinkedApp({ linking: { ...createFakeLinking(), getInitialURL } });
 
     expect(queryHomePage()).toBeOnTheScreen();
   });
@@ -111,7 +113,7 @@ describe('SOS link on a cold start', () => {
 
 describe('SOS link on a warm start', () => {
   test('resumes the session on a second tap', async () => {
-    const app = await launchApp();
+    const app = await renderLinkedApp();
     await app.openLink(SOS_URL);
     await app.suspendApp(70_000);
 
@@ -123,7 +125,7 @@ describe('SOS link on a warm start', () => {
   });
 
   test('keeps a mission that was started in the app', async () => {
-    const app = await launchApp();
+    const app = await renderLinkedApp();
     await startSosMission('Stress spike');
 
     await app.openLink(SOS_URL);
@@ -132,7 +134,7 @@ describe('SOS link on a warm start', () => {
   });
 
   test('replaces a finished mission that has no outcome', async () => {
-    const app = await launchApp({ initialUrl: SOS_URL });
+    const app = await renderLinkedApp({ initialUrl: SOS_URL });
     await completeSosSteps(app);
 
     await app.openLink(SOS_URL);
@@ -158,7 +160,7 @@ describe('SOS link on a warm start', () => {
 
   describe('with an open sheet', () => {
     async function openLinkAboveSheet() {
-      const app = await launchApp();
+      const app = await renderLinkedApp();
       await pressButton(/^Why are you quitting/);
       await pressButton('Write your own');
       await enterText('Why you’re quitting', 'To run again');
@@ -189,7 +191,7 @@ describe('unexpected URLs', () => {
     'landfall://sos/?source=watch',
     'landfall://sos?source=%&protocolId=x',
   ])('records %s with source "app"', async initialUrl => {
-    const app = await launchApp({ initialUrl });
+    const app = await renderLinkedApp({ initialUrl });
 
     expect((await app.readRecords()).sosSessions).toMatchObject([{ source: 'app' }]);
   });
@@ -197,7 +199,7 @@ describe('unexpected URLs', () => {
   test.each(['landfall://', 'landfall://unknown', 'landfall://sos/extra', 'other://sos'])(
     'ignores %s',
     async initialUrl => {
-      await launchApp({ initialUrl });
+      await renderLinkedApp({ initialUrl });
 
       expect(queryHomePage()).toBeOnTheScreen();
     },
@@ -208,20 +210,20 @@ describe('notification taps', () => {
   const tapNotification = (app, url) =>
     act(async () => app.services.pushGateway.tapNotification(url));
 
-  function launchFromNotification(url, records) {
+  function renderFromNotification(url, records) {
     const pushGateway = createFakePushGateway();
     pushGateway.setInitialUrl(url);
-    return launchApp({ pushGateway, records });
+    return renderLinkedApp({ pushGateway, records });
   }
 
   test('opens the milestones on a cold start', async () => {
-    await launchFromNotification('landfall://milestones');
+    await renderFromNotification('landfall://milestones');
 
     expect(screen.getByRole('radio', { name: 'Milestones' })).toBeChecked();
   });
 
   test('opens the milestones again after the user has left them', async () => {
-    const app = await launchFromNotification('landfall://milestones');
+    const app = await renderFromNotification('landfall://milestones');
     await pressTab('Log');
 
     await tapNotification(app, 'landfall://milestones');
@@ -230,7 +232,7 @@ describe('notification taps', () => {
   });
 
   test('opens the if-then plans', async () => {
-    const app = await launchApp();
+    const app = await renderLinkedApp();
 
     await tapNotification(app, 'landfall://plans');
 
@@ -255,7 +257,7 @@ describe('notification taps', () => {
   });
 
   test('does not dismiss the Day 0 page', async () => {
-    await launchFromNotification('landfall://bridge', buildTaperRecords({ elapsedDays: 20 }));
+    await renderFromNotification('landfall://bridge', buildTaperRecords({ elapsedDays: 20 }));
 
     expect(screen.getByRole('button', { name: 'I need more time' })).toBeOnTheScreen();
   });

@@ -12,8 +12,12 @@ function createPressEvent() {
   return { nativeEvent: { pageX: lastPageX, pageY: 0 } };
 }
 
-function pressByRole(role, name, event = createPressEvent()) {
-  return fireEvent.press(screen.getByRole(role, { name }), event);
+export function pressElement(element, event = createPressEvent()) {
+  return fireEvent.press(element, event);
+}
+
+function pressByRole(role, name, event) {
+  return pressElement(screen.getByRole(role, { name }), event);
 }
 
 /** Taps one position twice: the button `firstName`, then the button `secondName` that replaced it. */

@@ -7,6 +7,7 @@ export function createAppDriver(page) {
 
   const getByRole = (role, name) => page.getByRole(role, { name, exact: true }).last();
   const getByText = text => page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  const pressByRole = (role, name) => pressElement(getByRole(role, name));
   const pressButton = name => pressByRole('button', name);
   const pressRadio = name => pressByRole('radio', name);
   const enterText = (label, text) => getByRole('textbox', label).fill(text);
@@ -14,8 +15,8 @@ export function createAppDriver(page) {
   const waitForLaunch = () => page.getByRole('button').first().waitFor();
 
   /** Resolves once the next press can no longer form a double tap with this one. */
-  async function pressByRole(role, name) {
-    await getByRole(role, name).click();
+  async function pressElement(locator) {
+    await locator.click();
     await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
   }
 
@@ -26,6 +27,7 @@ export function createAppDriver(page) {
     getByRole,
     getByText,
     pressButton,
+    pressElement,
     pressRadio,
     enterText,
     waitForLaunch,

@@ -65,7 +65,7 @@ describe('an offline user whose registration was never confirmed deletes all dat
     app = await openDataSettings({
       records: { beaconDevice: { anonId: 'old', isRegistered: false } },
     });
-    app.services.beaconClient.failCalls('unreachable');
+    app.services.beaconClient.setFailure('unreachable');
     await deleteAllData();
   });
 
@@ -97,7 +97,7 @@ describe('an offline user whose registration was never confirmed deletes all dat
     await triggerRetry();
 
     expect(app.services.storage.getValues()).toEqual({});
-    expect(queryPendingNotice()).toBeNull();
+    expect(queryPendingNotice()).not.toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { completeOnboarding, openSetupStep } from '../flows/completeOnboarding';
+import { getHomeTab } from '../queries';
 import { renderApp } from '../renderApp';
 import { pressTab } from '../userActions';
 
@@ -36,7 +37,7 @@ describe('a vape user who quits cold turkey on a fresh install', () => {
 
     await app.restartApp();
 
-    expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
+    expect(getHomeTab()).toBeSelected();
   });
 });
 

@@ -89,7 +89,7 @@ describe('a free user', () => {
 
     await startSosMission('Stress spike');
 
-    expect(screen.queryByText(/premium/i)).toBeNull();
+    expect(screen.queryByText(/premium/i)).not.toBeOnTheScreen();
   });
 
   test('sees no Premium prompt in Slip Review', async () => {
@@ -99,6 +99,6 @@ describe('a free user', () => {
 
     await pressButton('I slipped');
 
-    expect(screen.queryByText(/premium/i)).toBeNull();
+    expect(screen.queryByText(/premium/i)).not.toBeOnTheScreen();
   });
 });

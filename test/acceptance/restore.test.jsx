@@ -55,7 +55,7 @@ describe.each([
   test('updates the widget', () => {
     const snapshot = app.services.widget.snapshots.at(-1);
 
-    expect(findCurrentEntry(snapshot, app.services.clock.getTimestamp()).title).toBe('Day 41');
+    expect(findCurrentEntry(snapshot, app.services.clock.getTimestamp()).title).toBe('Day\u00A041');
   });
 });
 

@@ -9,7 +9,7 @@ import { completeSosSteps } from '../sosActions';
 import { pressButton } from '../userActions';
 import { findCurrentEntry } from '../widgetEntries';
 
-function launchFromWidget() {
+function renderFromWidget() {
   return renderApp({
     records: { profile: buildProfile() },
     linking: createFakeLinking({ initialUrl: 'landfall://sos?source=widget' }),
@@ -17,14 +17,14 @@ function launchFromWidget() {
 }
 
 test('SOS from the widget starts a mission for a free user, with no paywall', async () => {
-  await launchFromWidget();
+  await renderFromWidget();
 
   expect(screen.getByText(/^Step 1 of/)).toBeOnTheScreen();
-  expect(screen.queryByText(/premium/i)).toBeNull();
+  expect(screen.queryByText(/premium/i)).not.toBeOnTheScreen();
 });
 
 test('SOS from the widget is recorded with source "widget"', async () => {
-  const app = await launchFromWidget();
+  const app = await renderFromWidget();
 
   await completeSosSteps(app);
   await pressButton('It passed');
@@ -35,8 +35,8 @@ test('SOS from the widget is recorded with source "widget"', async () => {
 });
 
 test.each([
-  ['08:00', 'Day 3'],
-  ['21:01', 'Day 4'],
+  ['08:00', 'Day\u00A03'],
+  ['21:01', 'Day\u00A04'],
 ])('after four days closed, app and widget at %s both show %s', async (time, expectedTitle) => {
   const quitAt = toTimestamp('2027-03-01', '21:00');
   const reopenedAt = toTimestamp('2027-03-05', time);

@@ -73,7 +73,7 @@ async function postAsNewUser(text) {
 
 /** `verb` is 'Flag', 'Block' or 'Delete'. */
 async function confirmOption(app, text, verb) {
-  await getSignal(app, text).getByRole('button', { name: 'Signal options' }).click();
+  await app.pressElement(getSignal(app, text).getByRole('button', { name: 'Signal options' }));
   await app.pressButton(new RegExp(`^${verb} `));
   await app.pressButton(verb);
   await app.waitForText(/^(Signal flagged|Author blocked|Signal deleted)\./);
@@ -117,7 +117,9 @@ test('shows an author the support of another user', async () => {
   const supporter = await openFeedAsNewUser();
   const pendingResponse = supporter.page.waitForResponse('**/support');
 
-  await getSignal(supporter, text).getByRole('button', { name: 'Send support' }).click();
+  await supporter.pressElement(
+    getSignal(supporter, text).getByRole('button', { name: 'Send support' }),
+  );
   await pendingResponse;
 
   await reopenFeed(author);

@@ -1,4 +1,4 @@
-import { createFailure } from '../../src/services/beacon/createFailure';
+import { createBeaconFailure } from '../../src/services/beacon/createBeaconFailure';
 import { buildSignal } from '../factories/signals';
 
 const PAGE_SIZE = 3;
@@ -59,7 +59,7 @@ export function createFakeBeaconClient(clock) {
 
   function postSignal(anonId, { day, nicotineType, text }) {
     if (!registeredIds.has(anonId)) {
-      return createFailure('notRegistered');
+      return createBeaconFailure('notRegistered');
     }
     const createdAt = clock.getTimestamp();
     rows.unshift(createRow(buildSignal({ authorId: anonId, day, nicotineType, text, createdAt })));
@@ -69,11 +69,11 @@ export function createFakeBeaconClient(clock) {
   function createSignalWrite(applyWrite) {
     return (anonId, signalId) => {
       if (!registeredIds.has(anonId)) {
-        return createFailure('notRegistered');
+        return createBeaconFailure('notRegistered');
       }
       const row = rows.find(({ signal }) => signal.id === signalId);
       if (row === undefined || isHidden(row)) {
-        return createFailure('notFound');
+        return createBeaconFailure('notFound');
       }
       applyWrite(row, anonId);
       return { ok: true };
@@ -111,9 +111,9 @@ export function createFakeBeaconClient(clock) {
     addSignals(signals) {
       rows.unshift(...signals.map(createRow));
     },
-    /** Takes the parameters of createFailure. */
-    failCalls(reason, details) {
-      injectedFailure = createFailure(reason, details);
+    /** Takes the parameters of createBeaconFailure. */
+    setFailure(reason, details) {
+      injectedFailure = createBeaconFailure(reason, details);
     },
     clearFailures() {
       injectedFailure = null;

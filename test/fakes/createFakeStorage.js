@@ -1,8 +1,8 @@
 const MAX_KEYS_PER_BATCH = 999;
 
 /**
- * An in-memory AsyncStorage. `onChange` receives all values after each write. `failCalls` makes the
- * calls for which `shouldFail(methodName)` is true reject without any effect.
+ * An in-memory AsyncStorage. `onChange` receives all values after each write. A call that is made
+ * to fail rejects without any effect.
  */
 export function createFakeStorage({ initialValues = {}, onChange = () => {} } = {}) {
   const values = { ...initialValues };
@@ -45,7 +45,11 @@ export function createFakeStorage({ initialValues = {}, onChange = () => {} } = 
     setWriteLatency(latencyMs) {
       writeLatencyMs = latencyMs;
     },
-    failCalls(shouldFail) {
+    /** Without `methodNames`, every method fails. */
+    failCalls(methodNames) {
+      shouldFailCall = methodName => methodNames?.includes(methodName) ?? true;
+    },
+    failCallsWhen(shouldFail) {
       shouldFailCall = shouldFail;
     },
     failWrites() {

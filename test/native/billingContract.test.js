@@ -62,7 +62,9 @@ describe('rejection codes', () => {
   test.each(SWIFT_CODES.filter(code => code !== CANCELLATION_CODE))(
     'include %s, which JavaScript reports as a failed purchase',
     async code => {
-      expect(await createRejectingBilling(code).purchase(YEARLY_PRODUCT_ID)).toBe('failed');
+      expect(await createRejectingBilling(code).purchase(YEARLY_PRODUCT_ID)).toEqual({
+        status: 'failed',
+      });
     },
   );
 });

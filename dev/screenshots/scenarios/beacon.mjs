@@ -5,7 +5,8 @@ const MS_PER_HOUR = 3_600_000;
 
 const openBeacon = app => app.pressButton('Beacon');
 
-const pressFirstButton = (app, name) => app.page.getByRole('button', { name }).first().click();
+const pressFirstButton = (app, name) =>
+  app.pressElement(app.page.getByRole('button', { name }).first());
 
 function goOffline(app) {
   return app.page.evaluate(() => window.previewControls.services.beaconClient.setOnline(false));

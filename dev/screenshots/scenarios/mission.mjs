@@ -14,7 +14,9 @@ function createChapterScenario(chapterIndex) {
     async run(app) {
       await app.pressTab('Journey');
       await app.pressButton(/^All chapters/);
-      await app.getByRole('radiogroup', 'Chapters').getByRole('radio').nth(chapterIndex).click();
+      await app.pressElement(
+        app.getByRole('radiogroup', 'Chapters').getByRole('radio').nth(chapterIndex),
+      );
     },
   };
 }

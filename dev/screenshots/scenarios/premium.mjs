@@ -18,7 +18,7 @@ async function startPurchase(app, controlName, value) {
 
 async function openLegalPage(app, name) {
   await openPaywall(app);
-  await app.getByRole('link', name).click();
+  await app.pressElement(app.getByRole('link', name));
 }
 
 export const SCENARIOS = [

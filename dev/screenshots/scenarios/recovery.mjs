@@ -12,7 +12,7 @@ async function openNewerVersion(app) {
 
 async function openReadFailed(app) {
   await openUnreadable(app);
-  await app.page.evaluate(() => window.previewControls.services.storage.failCalls(() => true));
+  await app.page.evaluate(() => window.previewControls.services.storage.failCalls());
   await app.pressButton('Try again');
   await app.waitForText('Storage isn’t responding');
 }

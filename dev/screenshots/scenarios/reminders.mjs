@@ -34,7 +34,7 @@ export const SCENARIOS = [
     name: 'reminders-empty',
     async run(app) {
       await openReminders(app, 'granted');
-      await app.getByRole('switch', 'Milestones').click();
+      await app.pressElement(app.getByRole('switch', 'Milestones'));
       await app.pressButton(/^Remove /);
     },
   },

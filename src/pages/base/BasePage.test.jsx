@@ -104,8 +104,8 @@ describe('a module’s detail', () => {
     await pressButton('Lungs Bay, level 2 of 5');
 
     expect(screen.getAllByText(/^Reached/).map(text => text.props.children)).toEqual([
-      'Reached Dec 31, 2026',
-      'Reached Jan 6, 2027',
+      'Reached Dec\u00A031, 2026',
+      'Reached Jan\u00A06',
     ]);
   });
 

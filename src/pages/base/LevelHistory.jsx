@@ -8,17 +8,19 @@ import { Section } from '../../shared/components/Section';
 import { findLevelUnlock } from '../../shared/domain/baseModules';
 import { toLocalDate } from '../../shared/domain/calendar';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useToday } from '../../shared/hooks/useNow';
 
-function describeUnlock({ reachedAt, isFromEarlierAttempt }, { formatDate }) {
+function describeUnlock({ reachedAt, isFromEarlierAttempt }, today, { formatInlineDate }) {
   const text =
     reachedAt === null
       ? 'Reached and kept'
-      : `Reached ${formatDate(toLocalDate(reachedAt), 'medium')}`;
+      : `Reached ${formatInlineDate(toLocalDate(reachedAt), today)}`;
   return isFromEarlierAttempt ? `${text}, earlier attempt` : text;
 }
 
 function LevelRow({ baseModule, level, unlockDay }) {
   const formatters = useFormatters();
+  const today = useToday();
   const unlock = useProgressValue((records, now) => findLevelUnlock(records, now, unlockDay));
   const title = `Level ${level} · ${baseModule.levelNames[level]}`;
 
@@ -33,7 +35,7 @@ function LevelRow({ baseModule, level, unlockDay }) {
       icon={Check}
       iconColor={baseModule.color}
       title={title}
-      description={describeUnlock(unlock, formatters)}
+      description={describeUnlock(unlock, today, formatters)}
     />
   );
 }

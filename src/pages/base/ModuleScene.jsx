@@ -6,12 +6,16 @@ import { Foreground } from '../../shared/components/scene/Foreground';
 import { getLighting } from '../../shared/components/scene/lighting';
 import { ModuleDrawing } from '../../shared/components/scene/ModuleDrawing';
 import { Mountains } from '../../shared/components/scene/Mountains';
-import { RingedPlanet } from '../../shared/components/scene/RingedPlanet';
 import { SceneFrame } from '../../shared/components/scene/SceneFrame';
-import { LANDSCAPE_HEIGHT, SCENE_WIDTH } from '../../shared/components/scene/sceneLayout';
+import {
+  LANDSCAPE_HEIGHT,
+  PLANET_POSITION,
+  SCENE_WIDTH,
+} from '../../shared/components/scene/sceneLayout';
 import { Sky } from '../../shared/components/scene/Sky';
 import { Valley } from '../../shared/components/scene/Valley';
 import { Vegetation } from '../../shared/components/scene/Vegetation';
+import { RingedPlanet } from '../../shared/components/svg/RingedPlanet';
 import { useEntranceProgress } from '../../shared/hooks/useEntranceProgress';
 import { colors } from '../../shared/theme';
 import { getModuleBounds } from './moduleBounds';
@@ -36,7 +40,7 @@ const Backdrop = memo(function Backdrop({ dayCount }) {
   return (
     <>
       <Sky lighting={lighting} />
-      <RingedPlanet shadowColor={lighting.upperSky} />
+      <RingedPlanet {...PLANET_POSITION} shadowColor={lighting.upperSky} />
       <Mountains lighting={lighting} />
       <Valley lighting={lighting} />
       <Vegetation dayCount={dayCount} lighting={lighting} />

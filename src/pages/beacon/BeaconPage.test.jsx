@@ -79,7 +79,7 @@ describe('the feed', () => {
 
   test('reports a page that failed to load', async () => {
     const { beaconClient } = await openBeacon({ signals: buildSignals(5) });
-    beaconClient.failCalls('unreachable');
+    beaconClient.setFailure('unreachable');
 
     await scrollToEnd();
 
@@ -88,7 +88,7 @@ describe('the feed', () => {
 
   test('retries a failed page on request', async () => {
     const { beaconClient } = await openBeacon({ signals: buildSignals(5) });
-    beaconClient.failCalls('unreachable');
+    beaconClient.setFailure('unreachable');
     await scrollToEnd();
     beaconClient.clearFailures();
 
@@ -110,7 +110,7 @@ describe('offline', () => {
   async function reopenOffline(signals) {
     const app = await openBeacon({ signals });
     await app.restartApp();
-    app.beaconClient.failCalls('unreachable');
+    app.beaconClient.setFailure('unreachable');
     await pressButton('Beacon');
     return app;
   }

@@ -3,7 +3,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import Pill from 'lucide-react-native/icons/pill';
 
@@ -17,8 +16,8 @@ import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
 import { BEACON_RULES } from '../../shared/content/beaconRules';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { useOpenUrl } from '../../shared/hooks/useOpenUrl';
 import { useServices } from '../../shared/hooks/useServices';
+import { SupportEmailRow } from '../common/SupportEmailRow';
 
 const RULE_ICONS = {
   'eye-off': EyeOff,
@@ -30,7 +29,6 @@ const RULE_ICONS = {
 /** With the route parameter `requiresAcceptance`, accepting the rules opens the composer. */
 export function BeaconRulesPage({ navigation, route }) {
   const { supportEmail } = useServices();
-  const openUrl = useOpenUrl();
   const acceptBeaconRules = useAppStore(state => state.acceptBeaconRules);
 
   const [handleAccept, isAccepting] = useAsyncAction(async () => {
@@ -81,17 +79,7 @@ export function BeaconRulesPage({ navigation, route }) {
             description="Beacon isn’t a crisis service"
             onPress={() => navigation.navigate('Helplines')}
           />
-          {supportEmail !== null && (
-            <ListRow
-              icon={Mail}
-              role="link"
-              title="Contact support"
-              description={supportEmail}
-              onPress={() =>
-                openUrl(`mailto:${supportEmail}`, `No mail app found. Write to ${supportEmail}.`)
-              }
-            />
-          )}
+          {supportEmail !== null && <SupportEmailRow supportEmail={supportEmail} />}
         </ListGroup>
       </Section>
     </Screen>

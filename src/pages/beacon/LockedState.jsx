@@ -7,7 +7,7 @@ import { EmptyState } from '../../shared/components/EmptyState';
 import { RowContent } from '../../shared/components/ListRow';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { BEACON_LOCK_DURATION_MS, getBeaconUnlockTimestamp } from '../../shared/domain/beacon';
-import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
+import { toLocalDate } from '../../shared/domain/calendar';
 import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useNow } from '../../shared/hooks/useNow';
@@ -18,7 +18,6 @@ function CountdownCard() {
   const formatters = useFormatters();
   const now = useNow();
   const remainingMs = unlockTimestamp - now;
-  const dateText = formatters.formatRelativeDate(toLocalDate(unlockTimestamp), toLocalDate(now));
 
   return (
     <Card accessible>
@@ -27,7 +26,7 @@ function CountdownCard() {
         iconColor="amber"
         title={`Opens in ${formatRemainingTime(remainingMs, formatters)}`}
         titleVariant="headline"
-        description={`${dateText} at ${formatters.formatTime(toLocalTime(unlockTimestamp))}`}
+        description={formatters.formatRelativeDateTime(unlockTimestamp, toLocalDate(now))}
       />
       <ProgressBar fraction={1 - remainingMs / BEACON_LOCK_DURATION_MS} color="amber" />
     </Card>

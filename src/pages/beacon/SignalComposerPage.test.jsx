@@ -69,7 +69,7 @@ test.each([
   ['unreachable', {}, 'Couldn’t reach Beacon. Check your connection and try again.'],
 ])('the failure %s %j is explained and keeps the draft', async (reason, details, message) => {
   const { beaconClient } = await openComposer();
-  beaconClient.failCalls(reason, details);
+  beaconClient.setFailure(reason, details);
 
   await sendSignal('My draft');
 

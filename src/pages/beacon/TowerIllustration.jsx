@@ -2,16 +2,16 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { Glow } from '../../shared/components/scene/Glow';
-import { GradientPath } from '../../shared/components/scene/GradientPath';
 import { PALETTE } from '../../shared/components/scene/palette';
+import { Glow } from '../../shared/components/svg/Glow';
+import { GradientPath } from '../../shared/components/svg/GradientPath';
 import {
   buildArchesPath,
   buildCirclesPath,
   buildRectanglesPath,
-} from '../../shared/components/scene/pathData';
-import { RingedPlanet } from '../../shared/components/scene/RingedPlanet';
-import { StarField } from '../../shared/components/scene/StarField';
+} from '../../shared/components/svg/pathData';
+import { RingedPlanet } from '../../shared/components/svg/RingedPlanet';
+import { StarField } from '../../shared/components/svg/StarField';
 import { clampNumber } from '../../shared/domain/numbers';
 import { colors, glowColors, sizes } from '../../shared/theme';
 
@@ -86,7 +86,7 @@ function Tower({ isTransmitting }) {
 
   return (
     <G transform="translate(350 88)">
-      <Glow y={0} radiusX={isTransmitting ? 86 : 50} color={lampColor} opacity={0.6} />
+      <Glow radiusX={isTransmitting ? 86 : 50} color={lampColor} opacity={0.6} />
       {WAVE_RADII.map((radius, index) => (
         <Circle
           key={radius}
@@ -147,9 +147,7 @@ export const TowerIllustration = memo(function TowerIllustration({ isTransmittin
         preserveAspectRatio="xMidYMid slice"
       >
         <StarField width={WIDTH} height={190} />
-        <G transform="translate(282 32) scale(0.55)">
-          <RingedPlanet shadowColor={glowColors.violet} />
-        </G>
+        <RingedPlanet x={466} y={45} scale={0.55} shadowColor={glowColors.violet} />
         <Landscape />
         <Tower isTransmitting={isTransmitting} />
       </Svg>

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { Card } from '../../shared/components/Card';
-import { Lander } from '../../shared/components/scene/Lander';
-import { StarField } from '../../shared/components/scene/StarField';
+import { Lander } from '../../shared/components/svg/Lander';
+import { StarField } from '../../shared/components/svg/StarField';
 import { Text } from '../../shared/components/Text';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { colors, gradients } from '../../shared/theme';

@@ -9,7 +9,7 @@ import { Sheet } from '../../shared/components/Sheet';
 import { SourceLink } from '../../shared/components/SourceLink';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
+import { toLocalDate } from '../../shared/domain/calendar';
 import { isIntervalMilestone } from '../../shared/domain/milestones';
 import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
@@ -19,14 +19,13 @@ import { useMilestone } from './useMilestone';
 function MilestoneStatus({ milestone, now }) {
   const formatters = useFormatters();
   const { isReached, at, fraction } = milestone;
-  const dateText = formatters.formatRelativeDate(toLocalDate(at), toLocalDate(now));
 
   return (
     <Card accessible style={styles.status}>
       <RowContent
         icon={isReached ? Check : Flag}
         title={isReached ? 'Reached' : `${formatRemainingTime(at - now, formatters)} to go`}
-        description={`${dateText} at ${formatters.formatTime(toLocalTime(at))}`}
+        description={formatters.formatRelativeDateTime(at, toLocalDate(now))}
       />
       {!isReached && (
         <>

@@ -3,12 +3,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../shared/components/Button';
+import { CenteredHeading } from '../../shared/components/CenteredHeading';
 import { Notice } from '../../shared/components/Notice';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Stack } from '../../shared/components/Stack';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
-import { Text } from '../../shared/components/Text';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { StarBackdrop } from './StarBackdrop';
@@ -54,12 +54,11 @@ export function ResultScreen({
       </View>
       <Stack gap="xs" align="center">
         <ResultStars starCount={starCount} />
-        <Text role="heading" variant="title" color={isNewBest ? 'amber' : 'text'} align="center">
-          {headingText}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
+        <CenteredHeading
+          title={headingText}
+          titleColor={isNewBest ? 'amber' : 'text'}
+          message={message}
+        />
       </Stack>
       <StatGroup>
         {children}

@@ -1,5 +1,5 @@
-import { StarField } from '../../shared/components/scene/StarField';
-import { Drawing } from './Drawing';
+import { Drawing } from '../../shared/components/svg/Drawing';
+import { StarField } from '../../shared/components/svg/StarField';
 
 const WIDTH = 390;
 const HEIGHT = 560;

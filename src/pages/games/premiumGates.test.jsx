@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSubscribedBilling } from '../../../test/factories/premium';
 import { openGames } from '../../../test/flows/openGames';
 import { advanceTimers } from '../../../test/renderApp';
-import { pressButton, pressRadio } from '../../../test/userActions';
+import { pressButton, pressElement, pressRadio } from '../../../test/userActions';
 import { listSolutionMoves } from '../../shared/domain/games/mindClearBoard';
 import { createLevelBoard } from '../../shared/domain/games/mindClearLevels';
 
@@ -20,7 +20,7 @@ async function solveLastFreeLevel() {
   await pressButton('Level 15, not cleared');
   const tiles = screen.getAllByLabelText(/^Row \d/);
   for (const tileIndex of listSolutionMoves(createLevelBoard(15))) {
-    await fireEvent.press(tiles[tileIndex]);
+    await pressElement(tiles[tileIndex]);
   }
   await advanceTimers(1000);
 }

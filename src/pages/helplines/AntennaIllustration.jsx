@@ -1,8 +1,9 @@
 import { useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
-import { StarField } from '../../shared/components/scene/StarField';
+import { Gradient } from '../../shared/components/svg/Gradient';
+import { StarField } from '../../shared/components/svg/StarField';
 import { colors, gradients } from '../../shared/theme';
 
 const SIZE = 88;
@@ -11,24 +12,26 @@ const PALETTE = { horizon: '#B4609B', ridge: '#3B2F78', metal: '#E4E8FB', metalS
 
 /** A ground station that transmits into the evening sky. */
 export function AntennaIllustration() {
-  const skyId = useId();
   const clipId = useId();
 
   return (
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE}>
         <Defs>
-          <LinearGradient id={skyId} x2={0} y2={1}>
-            <Stop offset={0} stopColor={gradients.mission[1]} />
-            <Stop offset={0.4} stopColor={gradients.mission[0]} />
-            <Stop offset={0.8} stopColor={PALETTE.horizon} />
-          </LinearGradient>
           <ClipPath id={clipId}>
             <Circle cx={RADIUS} cy={RADIUS} r={RADIUS} />
           </ClipPath>
         </Defs>
         <G clipPath={`url(#${clipId})`}>
-          <Rect width={SIZE} height={SIZE} fill={`url(#${skyId})`} />
+          <Gradient
+            stops={[
+              [0, gradients.mission[1]],
+              [0.4, gradients.mission[0]],
+              [0.8, PALETTE.horizon],
+            ]}
+          >
+            {fill => <Rect width={SIZE} height={SIZE} fill={fill} />}
+          </Gradient>
           <StarField width={SIZE} height={SIZE} />
           <Path d="M0 66l12-9 16 10 18-3 20-9 22 13v20H0z" fill={PALETTE.ridge} />
           <Path d="M0 76q44-11 88 0v12H0z" fill={colors.surfaceRaised} />

@@ -106,7 +106,7 @@ describe('safety notes', () => {
     await openHelplines({ nicotineType: 'vape' });
 
     expect(screen.getByText('Never trade vaping for cigarettes')).toBeOnTheScreen();
-    expect(screen.queryByText('If you take other medicines')).toBeNull();
+    expect(screen.queryByText('If you take other medicines')).not.toBeOnTheScreen();
   });
 
   test('include the poison control number in the United States', async () => {

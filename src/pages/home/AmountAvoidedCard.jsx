@@ -7,9 +7,9 @@ import { useProgress, useProgressValue } from '../../services/store/progressHook
 import { useAppStore } from '../../services/store/StoreContext';
 import { Card } from '../../shared/components/Card';
 import { RowContent } from '../../shared/components/ListRow';
-import { DAYS_PER_WEEK } from '../../shared/domain/calendar';
 import { calculateAmountAvoided } from '../../shared/domain/savings';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { AMOUNT_INPUTS } from '../common/profileForm/unitInputs';
 
 const APPEARANCE_BY_NICOTINE_TYPE = {
   cigarette: { icon: CigaretteOff, suffix: 'not smoked' },
@@ -18,13 +18,9 @@ const APPEARANCE_BY_NICOTINE_TYPE = {
   pouch: { icon: CircleOff, suffix: 'not used' },
 };
 
-function isWeeklyUnit(unit) {
-  return unit === 'device' || unit === 'ml';
-}
-
 /** Rounds down to whole units, or to tenths of a unit that is counted by the week. */
 function getDisplayedAmount(records, now) {
-  const stepsPerUnit = isWeeklyUnit(records.profile.unit) ? 10 : 1;
+  const stepsPerUnit = AMOUNT_INPUTS[records.profile.unit].period.dayCount > 1 ? 10 : 1;
   return Math.floor(calculateAmountAvoided(records, now) * stepsPerUnit) / stepsPerUnit;
 }
 
@@ -39,9 +35,8 @@ export function AmountAvoidedCard() {
   }
 
   const { icon, suffix } = APPEARANCE_BY_NICOTINE_TYPE[nicotineType];
-  const baselineText = isWeeklyUnit(unit)
-    ? `${formatNumber(baselineDaily * DAYS_PER_WEEK)} a week`
-    : `${formatNumber(baselineDaily)} a day`;
+  const { period } = AMOUNT_INPUTS[unit];
+  const baselineText = `${formatNumber(baselineDaily * period.dayCount)} a ${period.name}`;
   return (
     <Card accessible>
       <RowContent

@@ -1,6 +1,5 @@
 import { selectProfile } from '../../services/store/profileSlice';
 import { useAppStore } from '../../services/store/StoreContext';
-import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
 import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useNow } from '../../shared/hooks/useNow';
@@ -15,7 +14,7 @@ function RemainingTime({ quitAt }) {
 /** The heading before `quitAt`. `dayNumber` is negative, or 0 when `quitAt` is later today. */
 export function CountdownHeading({ dayNumber }) {
   const quitAt = useAppStore(state => selectProfile(state).quitAt);
-  const { formatDate, formatDayNumber, formatTime } = useFormatters();
+  const { formatDateAt, formatDayNumber, formatTimeAt } = useFormatters();
 
   if (dayNumber === 0) {
     return (
@@ -23,7 +22,7 @@ export function CountdownHeading({ dayNumber }) {
         overline="Final approach"
         title="Today"
         titleSuffix={<RemainingTime quitAt={quitAt} />}
-        description={`Landfall at ${formatTime(toLocalTime(quitAt))}`}
+        description={`Landfall at ${formatTimeAt(quitAt)}`}
       />
     );
   }
@@ -31,7 +30,7 @@ export function CountdownHeading({ dayNumber }) {
     <HeroHeading
       overline="On approach"
       title={formatDayNumber(dayNumber)}
-      description={`Landfall on ${formatDate(toLocalDate(quitAt), 'long')}`}
+      description={`Landfall on ${formatDateAt(quitAt, 'long')}`}
     />
   );
 }

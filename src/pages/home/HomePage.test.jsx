@@ -88,7 +88,7 @@ describe('before quitAt', () => {
   test('shows no amount avoided', async () => {
     await renderHome({ day: -5 });
 
-    expect(screen.queryByText(/not smoked/)).toBeNull();
+    expect(screen.queryByText(/not smoked/)).not.toBeOnTheScreen();
   });
 });
 
@@ -148,7 +148,7 @@ describe('milestone', () => {
     await pressButton(/Next milestone/);
 
     expect(screen.getByText('Used to an empty lip')).toBeOnTheScreen();
-    expect(screen.queryByRole('link')).toBeNull();
+    expect(screen.queryByRole('link')).not.toBeOnTheScreen();
   });
 
   test('marks the open milestone as reached when its time arrives', async () => {

@@ -25,9 +25,8 @@ export function ReasonsCard() {
         iconColor="rose"
         title={hasReasons ? 'Your reasons' : 'Why are you quitting?'}
         description={hasReasons ? 'What this is all for' : 'Add a reason to see in SOS'}
-      >
-        <ChevronRight size={18} color={colors.textSecondary} />
-      </RowContent>
+        trailingIcon={ChevronRight}
+      />
       {reasons.slice(0, MAX_VISIBLE_COUNT).map(reason => (
         <Text key={reason} style={styles.reason}>
           {reason}

@@ -10,21 +10,26 @@ import { RowContent } from '../../shared/components/ListRow';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { Text } from '../../shared/components/Text';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { colors } from '../../shared/theme';
+import { useToday } from '../../shared/hooks/useNow';
 import { useGoalProgress } from '../common/savingsGoal/useGoalProgress';
 
 function GoalRow({ icon = PiggyBank, title, description }) {
   return (
-    <RowContent icon={icon} iconColor="amber" title={title} description={description}>
-      <ChevronRight size={18} color={colors.textSecondary} />
-    </RowContent>
+    <RowContent
+      icon={icon}
+      iconColor="amber"
+      title={title}
+      description={description}
+      trailingIcon={ChevronRight}
+    />
   );
 }
 
 function GoalSummary({ goal }) {
   const { name, price, currency } = goal;
   const { status, fraction, savedAmount, expectedDate } = useGoalProgress(goal);
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatInlineDate, formatMoney } = useFormatters();
+  const today = useToday();
   const priceText = formatMoney(price, currency);
 
   if (status === 'currencyMismatch') {
@@ -39,7 +44,7 @@ function GoalSummary({ goal }) {
       <ProgressBar fraction={fraction} color="amber" />
       {expectedDate !== undefined && (
         <Text variant="caption" color="textSecondary">
-          {`Expected ${formatDate(expectedDate, 'medium')}`}
+          {`Expected ${formatInlineDate(expectedDate, today)}`}
         </Text>
       )}
     </>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { Row } from '../../shared/components/Stack';
 import { StatCard } from '../../shared/components/StatCard';
@@ -8,7 +7,6 @@ import { countDaysBetween } from '../../shared/domain/calendar';
 import { listUpcomingSteps } from '../../shared/domain/taper';
 import { calculateTaperSavings } from '../../shared/domain/taperCosts';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { colors, sizes } from '../../shared/theme';
 import { NextMilestoneCard } from './NextMilestoneCard';
 
 export function TaperStats({ taper: { plan, currentDay, records } }) {
@@ -42,12 +40,9 @@ export function TaperStats({ taper: { plan, currentDay, records } }) {
           value={`${formatCount(steps.length, 'step')} left`}
           onPress={openTaperPage}
         >
-          <Row gap="xs">
-            <Text variant="captionStrong" color="primary">
-              See the plan
-            </Text>
-            <ChevronRight size={sizes.smallIcon} color={colors.primary} />
-          </Row>
+          <Text variant="captionStrong" color="primary">
+            See the plan
+          </Text>
         </StatCard>
         <NextMilestoneCard />
       </Row>

@@ -28,5 +28,5 @@ test('shows no contact without a support address', async () => {
 
   await pressLink('Privacy policy');
 
-  expect(screen.queryByText('Contact support')).toBeNull();
+  expect(screen.queryByText('Contact support')).not.toBeOnTheScreen();
 });

@@ -3,16 +3,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 
 import { createTestStore } from '../../../test/createTestStore';
-import { StoreContext } from '../../services/store/StoreContext';
+import { PageProviders } from '../../../test/PageProviders';
 import { LogEntryPage } from './LogEntryPage';
 
 const Stack = createNativeStackNavigator();
 
 test('explains that the entry was deleted when entryId is not in the log', async () => {
-  const { store } = await createTestStore();
+  const { store, services } = await createTestStore();
 
   await render(
-    <StoreContext value={store}>
+    <PageProviders store={store} services={services}>
       <NavigationContainer>
         <Stack.Navigator>
           <Stack.Screen
@@ -22,7 +22,7 @@ test('explains that the entry was deleted when entryId is not in the log', async
           />
         </Stack.Navigator>
       </NavigationContainer>
-    </StoreContext>,
+    </PageProviders>,
   );
 
   expect(screen.getByRole('heading', { name: 'This entry was deleted' })).toBeOnTheScreen();

@@ -107,7 +107,7 @@ test('clears a filter that would hide a new entry', async () => {
 test('does not offer a slip before Day 0', async () => {
   await openLog({ profile: buildProfile({ quitAt: NOW + MS_PER_MINUTE }) });
 
-  expect(screen.queryByRole('button', { name: 'Log a slip' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Log a slip' })).not.toBeOnTheScreen();
 });
 
 test('offers a slip once quitAt passes while the page is open', async () => {

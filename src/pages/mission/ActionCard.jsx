@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../shared/components/Button';
 import { Card } from '../../shared/components/Card';
 import { Text } from '../../shared/components/Text';
-import { gradients, spacing } from '../../shared/theme';
+import { fonts, gradients, spacing } from '../../shared/theme';
 import { FEATURE_LINKS } from './missionFeatures';
 
 export function ActionCard({ mission: { action, minutes, feature } }) {
@@ -17,7 +17,7 @@ export function ActionCard({ mission: { action, minutes, feature } }) {
       <Text role="heading" variant="label" color="textOnGradient">
         {`Your mission · ${minutes} min`}
       </Text>
-      <Text variant="bodyStrong" style={styles.action}>
+      <Text variant="bodyLarge" style={styles.action}>
         {action}
       </Text>
       {link && (
@@ -36,6 +36,6 @@ export function ActionCard({ mission: { action, minutes, feature } }) {
 
 const styles = StyleSheet.create({
   card: { marginVertical: spacing.sm },
-  action: { fontSize: 17, lineHeight: 25 },
+  action: { fontFamily: fonts.semiBold },
   link: { marginTop: spacing.sm },
 });

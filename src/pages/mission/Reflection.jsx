@@ -7,7 +7,6 @@ import { Card } from '../../shared/components/Card';
 import { Section } from '../../shared/components/Section';
 import { Text } from '../../shared/components/Text';
 import { TextField } from '../../shared/components/TextField';
-import { toLocalDate } from '../../shared/domain/calendar';
 import { MAX_REFLECTION_LENGTH } from '../../shared/domain/records/missionRecords';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 
@@ -36,7 +35,7 @@ export function EarlierReflections({ day }) {
   const reflections = useAppStore(selectMissionReflections).filter(
     reflection => reflection.day === day && reflection !== currentReflection,
   );
-  const { formatDate } = useFormatters();
+  const { formatDateAt } = useFormatters();
 
   if (reflections.length === 0) {
     return null;
@@ -46,7 +45,7 @@ export function EarlierReflections({ day }) {
       {reflections.reverse().map(({ id, text, createdAt }) => (
         <Card key={id} accessible gap="xs">
           <Text variant="caption" color="textSecondary">
-            {formatDate(toLocalDate(createdAt), 'full')}
+            {formatDateAt(createdAt, 'full')}
           </Text>
           <Text>{text}</Text>
         </Card>

@@ -1,16 +1,8 @@
-import { memo, useId } from 'react';
-import Svg, {
-  Circle,
-  Defs,
-  Ellipse,
-  G,
-  LinearGradient,
-  RadialGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import { memo } from 'react';
+import Svg, { Circle, Ellipse, G, Rect } from 'react-native-svg';
 
-import { StarField } from '../../shared/components/scene/StarField';
+import { Gradient } from '../../shared/components/svg/Gradient';
+import { StarField } from '../../shared/components/svg/StarField';
 import { colors } from '../../shared/theme';
 
 const WIDTH = 390;
@@ -27,7 +19,6 @@ const PALETTE = {
   sunlight: '#FFF6DF',
 };
 
-// Each stop is [offset, color, opacity].
 const SKY_STOPS = [
   [0.15, colors.background, 1],
   [0.5, PALETTE.night, 1],
@@ -75,62 +66,45 @@ const CRATERS = [
   [10, 628, 10, -20],
 ];
 
-function renderStops(stops) {
-  return stops.map(([offset, color, opacity]) => (
-    <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
-  ));
-}
-
-function Glow({ stops, ...ellipseProps }) {
-  const gradientId = useId();
+function GradientEllipse({ stops, ...ellipseProps }) {
   return (
-    <>
-      <Defs>
-        <RadialGradient id={gradientId}>{renderStops(stops)}</RadialGradient>
-      </Defs>
-      <Ellipse {...ellipseProps} fill={`url(#${gradientId})`} />
-    </>
+    <Gradient type="radial" stops={stops}>
+      {fill => <Ellipse {...ellipseProps} fill={fill} />}
+    </Gradient>
   );
 }
 
 /** Fills the scene from `y` to its bottom edge. */
 function VerticalGradient({ stops, y }) {
-  const gradientId = useId();
   return (
-    <>
-      <Defs>
-        <LinearGradient id={gradientId} x2={0} y2={1}>
-          {renderStops(stops)}
-        </LinearGradient>
-      </Defs>
-      <Rect y={y} width={WIDTH} height={HEIGHT - y} fill={`url(#${gradientId})`} />
-    </>
+    <Gradient stops={stops}>
+      {fill => <Rect y={y} width={WIDTH} height={HEIGHT - y} fill={fill} />}
+    </Gradient>
   );
 }
 
 function Planet() {
-  const gradientId = useId();
   return (
     <>
-      <Defs>
-        <RadialGradient
-          id={gradientId}
-          cx={0}
-          cy={0}
-          r={330}
-          gradientUnits="userSpaceOnUse"
-          gradientTransform={`translate(${SUN.cx} ${SUN.cy}) scale(1 0.5)`}
-        >
-          {renderStops(SURFACE_STOPS)}
-        </RadialGradient>
-      </Defs>
-      <Circle
-        {...PLANET}
-        fill={`url(#${gradientId})`}
-        stroke={PALETTE.sunlight}
-        strokeOpacity={0.7}
-        strokeWidth={1.2}
-      />
+      <Gradient
+        type="radial"
+        stops={SURFACE_STOPS}
+        cx={0}
+        cy={0}
+        r={330}
+        gradientUnits="userSpaceOnUse"
+        gradientTransform={`translate(${SUN.cx} ${SUN.cy}) scale(1 0.5)`}
+      >
+        {fill => (
+          <Circle
+            {...PLANET}
+            fill={fill}
+            stroke={PALETTE.sunlight}
+            strokeOpacity={0.7}
+            strokeWidth={1.2}
+          />
+        )}
+      </Gradient>
       {CRATERS.map(([x, y, radius, rotation]) => (
         <G key={x} transform={`translate(${x} ${y}) rotate(${rotation}) scale(1 0.26)`}>
           <Circle cy={5} r={radius} fill={PALETTE.peach} fillOpacity={0.22} />
@@ -162,9 +136,9 @@ export const DawnBackdrop = memo(function DawnBackdrop() {
     >
       <VerticalGradient stops={SKY_STOPS} y={0} />
       <StarField width={WIDTH} height={SUN.cy} />
-      <Glow stops={DAWN_STOPS} {...SUN} rx={400} ry={300} />
-      <Glow stops={ATMOSPHERE_STOPS} cx={PLANET.cx} cy={PLANET.cy} rx={510} ry={510} />
-      <Glow stops={SUN_STOPS} {...SUN} rx={96} ry={86} />
+      <GradientEllipse stops={DAWN_STOPS} {...SUN} rx={400} ry={300} />
+      <GradientEllipse stops={ATMOSPHERE_STOPS} cx={PLANET.cx} cy={PLANET.cy} rx={510} ry={510} />
+      <GradientEllipse stops={SUN_STOPS} {...SUN} rx={96} ry={86} />
       <Circle {...SUN} r={27} fill={PALETTE.sunlight} />
       <Planet />
       <VerticalGradient stops={SHADOW_STOPS} y={590} />

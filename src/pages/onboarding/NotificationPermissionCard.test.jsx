@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openSetupStep } from '../../../test/flows/completeOnboarding';
+import { getHomeTab } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
@@ -59,6 +60,6 @@ describe.each(UNSUCCESSFUL_REQUESTS)('a $outcome request', ({ configureGateway, 
 
     await pressButton('Finish setup');
 
-    expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
+    expect(getHomeTab()).toBeSelected();
   });
 });

@@ -123,7 +123,7 @@ describe('amount and price', () => {
 
     await enterText('Cigarettes a day', '0.');
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   test('shows the error of an invalid amount on Continue', async () => {
@@ -168,7 +168,7 @@ describe('amount and price', () => {
 
     await pickOption('Currency', 'Japanese yen (JPY)');
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   test('stores a weekly amount of liquid with its bottle price', async () => {

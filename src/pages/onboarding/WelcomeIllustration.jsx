@@ -1,8 +1,8 @@
-import { useId } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { Lander } from '../../shared/components/scene/Lander';
+import { Gradient } from '../../shared/components/svg/Gradient';
+import { Lander } from '../../shared/components/svg/Lander';
 import { useEntranceProgress } from '../../shared/hooks/useEntranceProgress';
 import { colors, gradients } from '../../shared/theme';
 import { DawnBackdrop } from './DawnBackdrop';
@@ -10,18 +10,18 @@ import { DawnBackdrop } from './DawnBackdrop';
 const DESCENT_DURATION_MS = 3200;
 
 function RingedMoon() {
-  const gradientId = useId();
   return (
     <Svg width="100%" height="100%" viewBox="-38 -21 76 42">
-      <Defs>
-        <LinearGradient id={gradientId} x2={0} y2={1}>
-          <Stop offset={0.2} stopColor={gradients.mission[0]} />
-          <Stop offset={1} stopColor={colors.rose} />
-        </LinearGradient>
-      </Defs>
       <G transform="rotate(-18)" fill="none" strokeWidth={2} strokeLinecap="round">
         <Path d="M-36 0a36 8 0 0 1 72 0" stroke={colors.violet} strokeOpacity={0.35} />
-        <Circle r={19} fill={`url(#${gradientId})`} />
+        <Gradient
+          stops={[
+            [0.2, gradients.mission[0]],
+            [1, colors.rose],
+          ]}
+        >
+          {fill => <Circle r={19} fill={fill} />}
+        </Gradient>
         <Path d="M-36 0a36 8 0 0 0 72 0" stroke={colors.violet} strokeOpacity={0.8} />
       </G>
     </Svg>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectIsUnregistrationPending } from '../../services/store/beaconSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
+import { ScreenFooter } from '../../shared/components/ScreenFooter';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { colors, sizes, spacing } from '../../shared/theme';
@@ -18,17 +19,10 @@ const TITLE = 'Life after nicotine\nstarts here.';
 function WelcomeText() {
   const isUnregistrationPending = useAppStore(selectIsUnregistrationPending);
 
-  if (isUnregistrationPending) {
-    // Below the title, the toast that confirms the deletion would cover the notice.
-    return (
-      <>
-        <PendingDeletionNotice />
-        <OnboardingHeading title={TITLE} />
-      </>
-    );
-  }
   return (
     <>
+      {/* Below the title, the toast that confirms the deletion would cover the notice. */}
+      {isUnregistrationPending && <PendingDeletionNotice />}
       <OnboardingHeading
         title={TITLE}
         description="For adults quitting cigarettes, vapes, snus or pouches, one craving at a time."
@@ -45,12 +39,12 @@ function WelcomeText() {
   );
 }
 
-// Screen is not used, because the illustration extends under the status bar.
+// Screen is not used, because its `hero` cannot grow to fill the height above the text.
 export function WelcomePage({ navigation }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.page, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
+    <View style={styles.page}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={[styles.hero, { paddingTop: insets.top + spacing.xs }]}>
           <WelcomeIllustration />
@@ -63,14 +57,14 @@ export function WelcomePage({ navigation }) {
           <WelcomeText />
         </Stack>
       </ScrollView>
-      <Stack gap="xs" style={styles.footer}>
+      <ScreenFooter>
         <Button label="Get started" onPress={() => navigation.navigate('Setup')} />
         <Button
           label="Craving right now? Open SOS"
           variant="text"
           onPress={() => navigation.navigate('Sos')}
         />
-      </Stack>
+      </ScreenFooter>
     </View>
   );
 }
@@ -83,9 +77,8 @@ const styles = StyleSheet.create({
   header: { marginRight: -spacing.lg },
   text: {
     paddingHorizontal: sizes.screenMargin,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.lg,
     marginTop: -spacing.xxl,
   },
   privacyNote: { flex: 1 },
-  footer: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md },
 });

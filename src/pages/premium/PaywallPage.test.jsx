@@ -174,7 +174,7 @@ test('tells a subscriber why Premium locked while offline', async () => {
 test('offers no plan to a subscriber', async () => {
   await openPaywall({ billing: createSubscribedBilling() });
 
-  expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Subscribe/ })).not.toBeOnTheScreen();
 });
 
 test.each([

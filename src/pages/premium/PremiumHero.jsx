@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { Glow } from '../../shared/components/scene/Glow';
-import { GradientPath } from '../../shared/components/scene/GradientPath';
-import { Lander } from '../../shared/components/scene/Lander';
-import { RingedPlanet } from '../../shared/components/scene/RingedPlanet';
-import { StarField } from '../../shared/components/scene/StarField';
+import { Glow } from '../../shared/components/svg/Glow';
+import { GradientPath } from '../../shared/components/svg/GradientPath';
+import { Lander } from '../../shared/components/svg/Lander';
+import { RingedPlanet } from '../../shared/components/svg/RingedPlanet';
+import { StarField } from '../../shared/components/svg/StarField';
 import { colors } from '../../shared/theme';
 
 const WIDTH = 390;
@@ -38,9 +38,7 @@ export const PremiumHero = memo(function PremiumHero({ width, height }) {
         <StarField width={WIDTH} height={290} />
         <Glow x={150} y={310} radiusX={240} radiusY={110} color={colors.rose} opacity={0.6} />
         <Glow x={150} y={310} radiusX={110} radiusY={55} color={colors.amber} opacity={0.9} />
-        <G transform="translate(300 238) scale(1.55) translate(-334 -24)">
-          <RingedPlanet shadowColor={HERO_PALETTE.planetShadow} />
-        </G>
+        <RingedPlanet x={300} y={238} scale={1.55} shadowColor={HERO_PALETTE.planetShadow} />
         <Circle cx={116} cy={218} r={5} fill={colors.blue} fillOpacity={0.8} />
         <GradientPath
           d="M0 288l30-20 30 22 18-8 42 24 70 2 38-16 22 10 40-16 30 14 40-22 30 16v36H0z"

@@ -2,37 +2,38 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/factories/records';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { getHomeTab } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
 const UNREADABLE_VALUES = { profile: '{"version":1,"da' };
 
-function launchWithValues(initialValues) {
+function renderWithValues(initialValues) {
   return renderApp({ storage: createFakeStorage({ initialValues }) });
 }
 
-async function launchWithFailingStorage() {
+async function renderWithFailingStorage() {
   const app = await renderApp({ records: { profile: buildProfile() } });
-  app.services.storage.failCalls(() => true);
+  app.services.storage.failCalls();
   await app.restartApp();
   return app;
 }
 
 describe('explanation', () => {
   test('reports an unreadable value', async () => {
-    await launchWithValues(UNREADABLE_VALUES);
+    await renderWithValues(UNREADABLE_VALUES);
 
     expect(screen.getByRole('heading', { name: 'Your data won’t open' })).toBeOnTheScreen();
   });
 
   test('reports a value of a newer version', async () => {
-    await launchWithValues({ profile: '{"version":2,"data":{}}' });
+    await renderWithValues({ profile: '{"version":2,"data":{}}' });
 
     expect(screen.getByRole('heading', { name: 'Landfall needs an update' })).toBeOnTheScreen();
   });
 
   test('reports a failed read', async () => {
-    await launchWithFailingStorage();
+    await renderWithFailingStorage();
 
     expect(screen.getByRole('heading', { name: 'Storage isn’t responding' })).toBeOnTheScreen();
   });
@@ -40,16 +41,16 @@ describe('explanation', () => {
 
 describe('retry', () => {
   test('opens the home page once storage can be read', async () => {
-    const app = await launchWithFailingStorage();
+    const app = await renderWithFailingStorage();
     app.services.storage.clearFailures();
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
+    expect(getHomeTab()).toBeSelected();
   });
 
   test('reports a repeated failure', async () => {
-    await launchWithValues(UNREADABLE_VALUES);
+    await renderWithValues(UNREADABLE_VALUES);
 
     await pressButton('Try again');
 
@@ -59,7 +60,7 @@ describe('retry', () => {
 
 describe('export', () => {
   test('saves the unreadable value', async () => {
-    const app = await launchWithValues(UNREADABLE_VALUES);
+    const app = await renderWithValues(UNREADABLE_VALUES);
 
     await pressButton(/^Export your data/);
 
@@ -68,7 +69,7 @@ describe('export', () => {
   });
 
   test('reports a failure', async () => {
-    const app = await launchWithValues(UNREADABLE_VALUES);
+    const app = await renderWithValues(UNREADABLE_VALUES);
     app.services.fileSystem.failCalls();
 
     await pressButton(/^Export your data/);
@@ -77,18 +78,18 @@ describe('export', () => {
   });
 
   test('reports nothing when the user cancels', async () => {
-    const app = await launchWithValues(UNREADABLE_VALUES);
+    const app = await renderWithValues(UNREADABLE_VALUES);
     app.services.fileSystem.cancelSaving();
 
     await pressButton(/^Export your data/);
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 });
 
 describe('reset', () => {
   test('keeps the stored values when the user cancels', async () => {
-    const app = await launchWithValues(UNREADABLE_VALUES);
+    const app = await renderWithValues(UNREADABLE_VALUES);
 
     await pressButton(/^Start over/);
     await pressButton('Cancel');
@@ -97,7 +98,7 @@ describe('reset', () => {
   });
 
   test('offers an export before erasing', async () => {
-    await launchWithValues(UNREADABLE_VALUES);
+    await renderWithValues(UNREADABLE_VALUES);
 
     await pressButton(/^Start over/);
     await pressButton('Export first');
@@ -106,7 +107,7 @@ describe('reset', () => {
   });
 
   test('erases the stored values after confirmation', async () => {
-    const app = await launchWithValues(UNREADABLE_VALUES);
+    const app = await renderWithValues(UNREADABLE_VALUES);
 
     await pressButton(/^Start over/);
     await pressButton('Erase and start over');
@@ -116,7 +117,7 @@ describe('reset', () => {
 
   test('unregisters a readable Beacon device', async () => {
     const beaconDevice = '{"version":1,"data":{"anonId":"stored","isRegistered":true}}';
-    const app = await launchWithValues({ ...UNREADABLE_VALUES, beaconDevice });
+    const app = await renderWithValues({ ...UNREADABLE_VALUES, beaconDevice });
 
     await pressButton(/^Start over/);
     await pressButton('Erase and start over');
@@ -125,7 +126,7 @@ describe('reset', () => {
   });
 
   test('opens the welcome page after confirmation', async () => {
-    await launchWithValues(UNREADABLE_VALUES);
+    await renderWithValues(UNREADABLE_VALUES);
 
     await pressButton(/^Start over/);
     await pressButton('Erase and start over');

@@ -4,10 +4,10 @@ import Svg, { Rect } from 'react-native-svg';
 import { selectNotificationRecords } from '../../services/store/reminderSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Card } from '../../shared/components/Card';
-import { Lander } from '../../shared/components/scene/Lander';
 import { Row, Stack } from '../../shared/components/Stack';
+import { Lander } from '../../shared/components/svg/Lander';
 import { Text } from '../../shared/components/Text';
-import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
+import { toLocalDate } from '../../shared/domain/calendar';
 import { listNotifications } from '../../shared/domain/notificationSchedule';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useClockValue } from '../../shared/hooks/useNow';
@@ -23,7 +23,7 @@ const EMPTY_PREVIEW_TEXTS = {
 
 function usePreviewTexts() {
   const records = useAppStore(selectNotificationRecords);
-  const { formatRelativeDate, formatTime } = useFormatters();
+  const { formatRelativeDate, formatTimeAt } = useFormatters();
 
   return useClockValue(now => {
     const [notification] = listNotifications(records, now);
@@ -32,7 +32,7 @@ function usePreviewTexts() {
     }
     const { at, title, body } = notification;
     const dateText = formatRelativeDate(toLocalDate(at), toLocalDate(now));
-    return { caption: `Next · ${dateText}`, heading: formatTime(toLocalTime(at)), title, body };
+    return { caption: `Next · ${dateText}`, heading: formatTimeAt(at), title, body };
   });
 }
 

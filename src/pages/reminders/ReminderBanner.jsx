@@ -11,7 +11,6 @@ import { useAppStore } from '../../services/store/StoreContext';
 import { Banner } from '../../shared/components/Banner';
 import { Button } from '../../shared/components/Button';
 import { IconTile } from '../../shared/components/IconTile';
-import { toLocalTime } from '../../shared/domain/calendar';
 import { findDueCheckIn } from '../../shared/domain/checkIns';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { useFormatters } from '../../shared/hooks/useFormatters';
@@ -20,9 +19,9 @@ import { spacing } from '../../shared/theme';
 
 function CheckInBanner({ checkIn: { at, title, body } }) {
   const navigation = useNavigation();
-  const { formatTime } = useFormatters();
+  const { formatTimeAt } = useFormatters();
   const dismissBanner = useAppStore(state => state.dismissReminderBanner);
-  const heading = `${formatTime(toLocalTime(at))} reminder`;
+  const heading = `${formatTimeAt(at)} reminder`;
   const label = `${heading}: ${title}`;
   useAnnouncement(label);
 

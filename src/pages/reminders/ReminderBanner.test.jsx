@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openReminders, renderAppWithReminders } from '../../../test/flows/openReminders';
+import { getHomeTab } from '../../../test/queries';
 import { advanceTimers } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/domain/calendar';
@@ -83,7 +84,9 @@ test('is not mounted during SOS', async () => {
 
   await app.suspendApp(5 * MS_PER_MINUTE);
 
-  expect(screen.queryByLabelText('Dismiss reminder', { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByLabelText('Dismiss reminder', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
 });
 
 test('waits for the badge banner', async () => {
@@ -101,7 +104,7 @@ test('opens the home page', async () => {
 
   await pressButton(/^3:05 pm reminder: /);
 
-  expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
+  expect(getHomeTab()).toBeSelected();
 });
 
 test('links to the notification settings', async () => {

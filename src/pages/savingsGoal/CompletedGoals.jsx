@@ -8,10 +8,12 @@ import { Section } from '../../shared/components/Section';
 import { toLocalDate } from '../../shared/domain/calendar';
 import { listCompletedGoals } from '../../shared/domain/savingsGoals';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useToday } from '../../shared/hooks/useNow';
 
 export function CompletedGoals() {
   const goals = listCompletedGoals(useAppStore(selectSavingsGoals)).reverse();
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatMoney, formatShortDate } = useFormatters();
+  const today = useToday();
 
   if (goals.length === 0) {
     return null;
@@ -25,7 +27,7 @@ export function CompletedGoals() {
             icon={Check}
             iconColor="amber"
             title={name}
-            description={`${formatMoney(price, currency)} · ${formatDate(toLocalDate(completedAt), 'month')}`}
+            description={`${formatMoney(price, currency)} · ${formatShortDate(toLocalDate(completedAt), today)}`}
           />
         ))}
       </ListGroup>

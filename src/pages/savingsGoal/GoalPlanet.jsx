@@ -2,11 +2,11 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
-import { Glow } from '../../shared/components/scene/Glow';
-import { GradientPath } from '../../shared/components/scene/GradientPath';
-import { Lander } from '../../shared/components/scene/Lander';
-import { buildCirclesPath, repeatShape } from '../../shared/components/scene/pathData';
-import { StarField } from '../../shared/components/scene/StarField';
+import { Glow } from '../../shared/components/svg/Glow';
+import { GradientPath } from '../../shared/components/svg/GradientPath';
+import { Lander } from '../../shared/components/svg/Lander';
+import { buildCirclesPath, repeatShape } from '../../shared/components/svg/pathData';
+import { StarField } from '../../shared/components/svg/StarField';
 import { colors, gradients } from '../../shared/theme';
 
 const WIDTH = 350;
@@ -90,7 +90,6 @@ export function GoalPlanet({ fraction }) {
         <StarField width={WIDTH} height={HEIGHT} opacity={0.7} />
         <G transform={`translate(${WIDTH / 2} ${HEIGHT / 2})`} strokeLinecap="round">
           <Glow
-            y={0}
             radiusX={170}
             radiusY={HEIGHT / 2}
             color={colors.amber}

@@ -6,15 +6,14 @@ import { useAppStore } from '../../services/store/StoreContext';
 import { FormSheet } from '../../shared/components/FormSheet';
 import { NumberField, TextField } from '../../shared/components/TextField';
 import { useToast } from '../../shared/components/Toast';
+import { MONTHS_PER_YEAR } from '../../shared/domain/calendar';
 import { MAX_GOAL_NAME_LENGTH } from '../../shared/domain/records/savingsGoalRecords';
 import { calculateYearlySavings } from '../../shared/domain/savings';
 import { createNumberInputSchema, createTextInputSchema } from '../../shared/format/inputSchemas';
-import { toDecimalText } from '../../shared/format/parseDecimal';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 
 const MAX_PRICE = 1_000_000_000;
-const MONTHS_PER_YEAR = 12;
 
 const GoalFormSchema = v.object({
   name: createTextInputSchema({
@@ -37,12 +36,12 @@ export function GoalSheet({ goal, onClose }) {
   const restoreSavingsGoal = useAppStore(state => state.restoreSavingsGoal);
   const showToast = useToast();
   const monthlySavings = useProgressValue(calculateYearlySavings) / MONTHS_PER_YEAR;
-  const { formatWholeMoney } = useFormatters();
+  const { formatInputNumber, formatWholeMoney } = useFormatters();
   const form = useSchemaForm({
     schema: GoalFormSchema,
     defaultValues: {
       name: goal?.name ?? '',
-      price: goal?.currency === currency ? toDecimalText(goal.price) : '',
+      price: goal?.currency === currency ? formatInputNumber(goal.price) : '',
     },
   });
   const savingsHint = `Quitting saves you about ${formatWholeMoney(monthlySavings, currency)} a month.`;

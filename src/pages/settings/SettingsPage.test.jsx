@@ -55,5 +55,5 @@ test('shows the version of package.json', async () => {
 test('offers no new attempt before quitAt', async () => {
   await openSettings({ records: buildTaperRecords() });
 
-  expect(screen.queryByRole('button', { name: /^Start again/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Start again/ })).not.toBeOnTheScreen();
 });

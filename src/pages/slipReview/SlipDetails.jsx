@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../shared/components/Card';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useToday } from '../../shared/hooks/useNow';
 import { spacing } from '../../shared/theme';
@@ -11,10 +10,9 @@ import { spacing } from '../../shared/theme';
 /** The amount, time and note of the slip `entry`, as a button that calls `onEdit`. */
 export function SlipDetails({ entry, onEdit }) {
   const today = useToday();
-  const { formatAmount, formatRelativeDate, formatTime } = useFormatters();
+  const { formatAmount, formatRelativeDateTime } = useFormatters();
   const amountText = formatAmount(entry.amount, entry.unit);
-  const dateText = formatRelativeDate(toLocalDate(entry.at, entry.utcOffsetMinutes), today);
-  const timeText = formatTime(toLocalTime(entry.at, entry.utcOffsetMinutes));
+  const timeText = formatRelativeDateTime(entry.at, today, entry.utcOffsetMinutes);
 
   return (
     <Card
@@ -26,7 +24,9 @@ export function SlipDetails({ entry, onEdit }) {
       <Row>
         <View style={styles.summary}>
           <Text variant="bodyStrong">{amountText}</Text>
-          <Text variant="caption" color="textSecondary">{`${dateText} at ${timeText}`}</Text>
+          <Text variant="caption" color="textSecondary">
+            {timeText}
+          </Text>
         </View>
         <Text variant="bodyStrong" color="primary">
           Edit

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCraving, buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { getHomeTab } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { completeSosSteps, startSosMission } from '../../../test/sosActions';
 import { enterText, pressButton, pressCheckbox } from '../../../test/userActions';
@@ -94,7 +95,7 @@ describe('adjustment', () => {
 
     await pressButton('Pin “Withdrawal wave”');
 
-    expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
+    expect(getHomeTab()).toBeSelected();
   });
 
   test('pins nothing when it is declined', async () => {

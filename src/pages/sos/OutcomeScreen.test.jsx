@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildSosSessions } from '../../../test/factories/protocols';
 import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { getHomeTab } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { completeSosSteps, pressProtocolTile, startSosMission } from '../../../test/sosActions';
 import { pressButton, pressCheckbox, pressRadio } from '../../../test/userActions';
@@ -108,7 +109,7 @@ describe('after a passed session', () => {
 
     await pressButton('Done');
 
-    expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
+    expect(getHomeTab()).toBeSelected();
   });
 
   test('can reopen the tiles', async () => {

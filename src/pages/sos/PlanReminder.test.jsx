@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { buildIfThenPlan, buildInsightRecords } from '../../../test/factories/insights';
 import { renderApp } from '../../../test/renderApp';
@@ -13,8 +12,10 @@ const PLANS = [
 ];
 
 async function startMission(title, viewportHeight = 844) {
-  Dimensions.set({ window: { width: 390, height: viewportHeight, scale: 2, fontScale: 1 } });
-  await renderApp({ records: buildInsightRecords({ ifThenPlans: PLANS }) });
+  await renderApp({
+    records: buildInsightRecords({ ifThenPlans: PLANS }),
+    window: { height: viewportHeight },
+  });
   await startSosMission(title);
 }
 

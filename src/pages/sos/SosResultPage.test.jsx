@@ -24,5 +24,5 @@ test('links to the games', async () => {
 test('does not link to the games before onboarding', async () => {
   await openResultPage(null);
 
-  expect(screen.queryByRole('button', { name: 'Play a game' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Play a game' })).not.toBeOnTheScreen();
 });

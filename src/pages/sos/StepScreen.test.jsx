@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { addBadgeUnlocks } from '../../../test/factories/badges';
@@ -6,7 +6,7 @@ import { buildProfile } from '../../../test/factories/records';
 import { NOW } from '../../../test/factories/time';
 import { advanceTimers, renderApp } from '../../../test/renderApp';
 import { completeSosSteps, startSosMission } from '../../../test/sosActions';
-import { pressButton } from '../../../test/userActions';
+import { pressButton, pressElement } from '../../../test/userActions';
 
 // The steps of this protocol last 60, 45, 50 and 25 seconds.
 const PROTOCOL_TITLE = 'Stress spike';
@@ -114,7 +114,7 @@ describe('cues', () => {
 
   test('plays no haptic after haptics are turned off', async () => {
     const app = await openMission();
-    await fireEvent.press(screen.getByRole('switch', { name: 'Haptics' }));
+    await pressElement(screen.getByRole('switch', { name: 'Haptics' }));
 
     await advanceToExhale();
 

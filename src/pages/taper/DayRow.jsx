@@ -8,11 +8,11 @@ import { useFormatters } from '../../shared/hooks/useFormatters';
 /** An earlier `day` with its logged dose. `onEdit` receives the day. */
 export function DayRow({ day, today, onEdit }) {
   const { date, planned, actual, overLimit } = day;
-  const { formatNumber, formatRelativeDate } = useFormatters();
+  const { formatNumber, formatShortDate } = useFormatters();
 
   return (
     <ListRow
-      title={formatRelativeDate(date, today)}
+      title={formatShortDate(date, today)}
       titleVariant="body"
       value={actual === null ? 'Not logged' : undefined}
       trailingIcon={Pencil}

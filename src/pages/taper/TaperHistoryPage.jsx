@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
-import { listEarlierDays } from '../../shared/domain/taperDays';
+import { countTaperDays, listEarlierDays } from '../../shared/domain/taperDays';
 import { colors, spacing } from '../../shared/theme';
 import { useDoseSheet } from '../common/taper/useDoseSheet';
 import { ActiveTaperGuard } from './ActiveTaperGuard';
@@ -14,16 +14,11 @@ function Separator() {
 }
 
 function DayCounts({ days }) {
-  const unloggedCount = days.filter(day => day.actual === null).length;
-  const overLimitCount = days.filter(day => day.overLimit).length;
+  const { loggedCount, overLimitCount, unloggedCount } = countTaperDays(days);
 
   return (
     <StatGroup>
-      <Stat
-        value={days.length - unloggedCount - overLimitCount}
-        label="within plan"
-        color="primary"
-      />
+      <Stat value={loggedCount - overLimitCount} label="within plan" color="primary" />
       <Stat value={overLimitCount} label="above plan" color="amber" />
       <Stat value={unloggedCount} label="not logged" />
     </StatGroup>

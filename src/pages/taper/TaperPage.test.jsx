@@ -16,7 +16,7 @@ test('describes the logged days in the label of the chart', async () => {
 test('saves the total of an earlier day', async () => {
   const app = await openTaperPage({ elapsedDays: 5 });
   await pressButton('All earlier days');
-  await pressButton(/^Sunday, January 3/);
+  await pressButton(/^Jan 3/);
   await enterText('Pouches in total', '7');
 
   await pressButton('Save');
@@ -42,5 +42,5 @@ test('tells a vape user that not smoking comes first', async () => {
 test('does not mention smoking to a pouch user', async () => {
   await openTaperPage();
 
-  expect(screen.queryByText('Not smoking comes first')).toBeNull();
+  expect(screen.queryByText('Not smoking comes first')).not.toBeOnTheScreen();
 });

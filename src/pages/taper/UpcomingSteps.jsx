@@ -9,7 +9,7 @@ const NEXT_STEP_COUNT = 3;
 
 /** The next steps, followed by Day 0. */
 export function UpcomingSteps({ taper: { plan, currentDay } }) {
-  const { formatNumber, formatRelativeDate } = useFormatters();
+  const { formatNumber, formatShortDate } = useFormatters();
   const steps = listUpcomingSteps(plan, currentDay.date).filter(
     ({ limit }, index) => index < NEXT_STEP_COUNT || limit === 0,
   );
@@ -18,7 +18,7 @@ export function UpcomingSteps({ taper: { plan, currentDay } }) {
     <Section title="Coming up">
       <ListGroup>
         {steps.map(({ date, limit }) => (
-          <ListRow key={date} title={formatRelativeDate(date, currentDay.date)} titleVariant="body">
+          <ListRow key={date} title={formatShortDate(date, currentDay.date)} titleVariant="body">
             <Text variant="bodyStrong" color={limit === 0 ? 'primary' : 'text'}>
               {limit === 0 ? 'Day 0' : `${formatNumber(limit)} a day`}
             </Text>

@@ -5,7 +5,7 @@ import Sparkle from 'lucide-react-native/icons/sparkle';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { Lander } from '../../shared/components/scene/Lander';
+import { Lander } from '../../shared/components/svg/Lander';
 import { applyOpacity, colors, gradients, radii } from '../../shared/theme';
 
 const VARIANTS = {

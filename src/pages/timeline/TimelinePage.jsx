@@ -32,7 +32,10 @@ export function TimelinePage({ navigation, route }) {
     </Stack>
   );
 
-  return <Screen header={header} renderList={listProps => <List {...listProps} />} />;
+  // Each list draws a divider below its own fixed summary, so `onScroll` must not add the header's.
+  return (
+    <Screen header={header} renderList={({ onScroll, ...listProps }) => <List {...listProps} />} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -70,8 +70,8 @@ describe('missions', () => {
 
 describe('milestones', () => {
   test.each([
-    ['reached', /^1 week, .*Reached Jan 3, 2027$/],
-    ['expected', /^2 weeks, .*Expected Jan 10, 2027$/],
+    ['reached', /^1 week, .*Reached Jan 3$/],
+    ['expected', /^2 weeks, .*Expected Jan 10$/],
   ])('shows the date on which a milestone is %s', async (status, name) => {
     await openTimeline();
 
@@ -86,7 +86,7 @@ describe('milestones', () => {
 
     await app.suspendApp(2 * MS_PER_DAY);
 
-    expect(screen.getByText('Reached Jan 10, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Reached today')).toBeOnTheScreen();
   });
 
   test('opens the details of a milestone', async () => {

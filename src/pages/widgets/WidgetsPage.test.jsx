@@ -65,7 +65,7 @@ describe('on Android', () => {
   test('has no Lock Screen preview', async () => {
     await openWidgets(DAY_12_RECORDS);
 
-    expect(queryPreview(/^Lock Screen/)).toBeNull();
+    expect(queryPreview(/^Lock Screen/)).not.toBeOnTheScreen();
   });
 
   test('explains how to add a widget', async () => {

@@ -1,6 +1,6 @@
 import { toLocalDate } from '../../shared/domain/calendar';
 import { createRecordRepository } from '../storage/createRecordRepository';
-import { createRefusal, parseBackup, serializeBackup, serializeRawExport } from './backupFormat';
+import { parseBackup, serializeBackup, serializeRawExport } from './backupFormat';
 import { serializeLog } from './logCsv';
 
 export const MAX_BACKUP_MEGABYTES = 50;
@@ -11,33 +11,31 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 const MIME_TYPES_BY_EXTENSION = { json: 'application/json', csv: 'text/csv' };
 
 /**
- * Asks the user for a file. Resolves to `{ status: 'cancelled' }`, to the result of `parseBackup`,
- * or to a refusal with the reason 'tooLarge' or 'readFailed'.
+ * Asks the user for a file. Resolves to the result of `parseBackup`, or to `{ ok: false, reason }`
+ * with the reason 'cancelled', 'tooLarge' or 'readFailed'.
  */
 export async function pickBackup({ fileSystem }) {
   const file = await fileSystem
     .pickTextFile({ maxByteCount: MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE })
     .catch(() => ({ status: 'readFailed' }));
-  if (file.status === 'cancelled') {
-    return file;
-  }
-  return file.status === 'read' ? parseBackup(file.text) : createRefusal(file.status);
+  return file.status === 'read' ? parseBackup(file.text) : { ok: false, reason: file.status };
 }
 
 /**
- * Saves `getText(now)` where the user chooses. The result's `status` is 'saved', 'cancelled' or
- * 'failed'.
+ * Saves `getText(now)` where the user chooses. Resolves to `{ ok: true }`, or to
+ * `{ ok: false, reason }` with the reason 'cancelled' or 'writeFailed'.
  */
 async function exportFile({ clock, fileSystem }, { baseName, extension, getText }) {
   const now = clock.getTimestamp();
   try {
-    return await fileSystem.saveTextFile({
+    const { status } = await fileSystem.saveTextFile({
       fileName: `landfall-${baseName}-${toLocalDate(now)}.${extension}`,
       mimeType: MIME_TYPES_BY_EXTENSION[extension],
       text: await getText(now),
     });
+    return status === 'saved' ? { ok: true } : { ok: false, reason: status };
   } catch {
-    return { status: 'failed' };
+    return { ok: false, reason: 'writeFailed' };
   }
 }
 

@@ -9,21 +9,21 @@ describe('pickBackup', () => {
     const services = await createTestServices();
     services.fileSystem.setPickedFile({ text: buildBackupText({}), byteCount: 50_000_000 });
 
-    expect(await pickBackup(services)).toMatchObject({ status: 'valid' });
+    expect(await pickBackup(services)).toMatchObject({ ok: true });
   });
 
   test('refuses a backup over 50 MB', async () => {
     const services = await createTestServices();
     services.fileSystem.setPickedFile({ text: buildBackupText({}), byteCount: 50_000_001 });
 
-    expect(await pickBackup(services)).toEqual({ status: 'refused', reason: 'tooLarge' });
+    expect(await pickBackup(services)).toEqual({ ok: false, reason: 'tooLarge' });
   });
 
   test('refuses a file that cannot be read', async () => {
     const services = await createTestServices();
     services.fileSystem.failCalls();
 
-    expect(await pickBackup(services)).toEqual({ status: 'refused', reason: 'readFailed' });
+    expect(await pickBackup(services)).toEqual({ ok: false, reason: 'readFailed' });
   });
 });
 
@@ -51,9 +51,9 @@ describe('exportRawValues', () => {
 
   test.each(['storage', 'fileSystem'])('resolves to "failed" when %s rejects', async name => {
     const services = await createTestServices();
-    services[name].failCalls(() => true);
+    services[name].failCalls();
 
-    expect(await exportRawValues(services)).toEqual({ status: 'failed' });
+    expect(await exportRawValues(services)).toEqual({ ok: false, reason: 'writeFailed' });
   });
 });
 

@@ -58,13 +58,9 @@ export function serializeBackup(records, exportedAt) {
   return JSON.stringify(backup, null, 2);
 }
 
-export function createRefusal(reason) {
-  return { status: 'refused', reason };
-}
-
 /**
- * Validates the whole of `text`. Returns `{ status: 'valid', backup }`, where `backup.records` has
- * every record type that is not `isDeviceOnly`, or `{ status: 'refused', reason }` with the reason
+ * Validates the whole of `text`. Returns `{ ok: true, backup }`, where `backup.records` has
+ * every record type that is not `isDeviceOnly`, or `{ ok: false, reason }` with the reason
  * 'truncated', 'foreign', 'rawExport', 'newerVersion' or 'invalid'.
  */
 export function parseBackup(text) {
@@ -72,19 +68,19 @@ export function parseBackup(text) {
   try {
     content = JSON.parse(text.replace(LEADING_BYTE_ORDER_MARK, ''));
   } catch {
-    return createRefusal(text.includes(`"${BACKUP_FORMAT}"`) ? 'truncated' : 'foreign');
+    return { ok: false, reason: text.includes(`"${BACKUP_FORMAT}"`) ? 'truncated' : 'foreign' };
   }
   if (content?.format !== BACKUP_FORMAT) {
-    return createRefusal(content?.format === RAW_EXPORT_FORMAT ? 'rawExport' : 'foreign');
+    return { ok: false, reason: content?.format === RAW_EXPORT_FORMAT ? 'rawExport' : 'foreign' };
   }
   if (content.version > FORMAT_VERSION) {
-    return createRefusal('newerVersion');
+    return { ok: false, reason: 'newerVersion' };
   }
   const { success, output } = v.safeParse(createBackupSchema(), content, { abortEarly: true });
   if (!success || !areRecordsConsistent(output.records)) {
-    return createRefusal('invalid');
+    return { ok: false, reason: 'invalid' };
   }
-  return { status: 'valid', backup: { ...output, records: repairRecords(output.records) } };
+  return { ok: true, backup: { ...output, records: repairRecords(output.records) } };
 }
 
 /** `values` are the stored texts by key. They stay unparsed, so damaged ones are preserved. */

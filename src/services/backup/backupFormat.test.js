@@ -30,7 +30,7 @@ test('returns the records and the export time of a valid backup', () => {
   const { profile, logEntries, customTriggers, sosSessions } = RECORDS;
 
   expect(parseBackup(BACKUP_TEXT)).toMatchObject({
-    status: 'valid',
+    ok: true,
     backup: { exportedAt: NOW, records: { profile, logEntries, customTriggers, sosSessions } },
   });
 });
@@ -92,7 +92,7 @@ test('adds an archived trigger for an unknown trigger ID', () => {
 test('accepts a closed plan of a previous nicotine type', () => {
   const taperPlans = [{ ...TAPER_PLAN, status: 'abandoned' }];
 
-  expect(parseBackup(buildBackupText({ taperPlans })).status).toBe('valid');
+  expect(parseBackup(buildBackupText({ taperPlans })).ok).toBe(true);
 });
 
 test('refuses a backup truncated anywhere after its format field', () => {
@@ -127,7 +127,7 @@ test.each([
   ],
   ['duplicate trigger IDs', 'invalid', buildBackupText({ customTriggers: [TRIGGER, TRIGGER] })],
 ])('refuses %s with reason "%s"', (description, reason, text) => {
-  expect(parseBackup(text)).toEqual({ status: 'refused', reason });
+  expect(parseBackup(text)).toEqual({ ok: false, reason });
 });
 
 test.each([
@@ -162,5 +162,5 @@ test.each([
     { ...TAPER_RECORDS, taperPlans: [{ ...TAPER_PLAN, limits: TAPER_PLAN.limits.with(2, 11) }] },
   ],
 ])('refuses a backup with %s', (description, records) => {
-  expect(parseBackup(buildBackupText(records))).toEqual({ status: 'refused', reason: 'invalid' });
+  expect(parseBackup(buildBackupText(records))).toEqual({ ok: false, reason: 'invalid' });
 });

@@ -41,7 +41,7 @@ test('a delete-all discards the feed in memory', async () => {
 
 test('the next profile never sends the old anonId', async () => {
   const { actions, beaconClient } = await createBeaconStore();
-  beaconClient.failCalls('unreachable');
+  beaconClient.setFailure('unreachable');
   await actions.deleteAllData();
   await createNextProfile(actions);
 
@@ -52,7 +52,7 @@ test('the next profile never sends the old anonId', async () => {
 
 test('the next profile does not repeat the idempotency key of an unconfirmed post', async () => {
   const { actions, beaconClient } = await createBeaconStore();
-  beaconClient.failCalls('unreachable');
+  beaconClient.setFailure('unreachable');
   await actions.postSignal(POST);
   await actions.deleteAllData();
   await createNextProfile(actions);
@@ -65,7 +65,7 @@ test('the next profile does not repeat the idempotency key of an unconfirmed pos
 
 test('a second delete-all keeps both pending anonIds', async () => {
   const { actions, beaconClient, getRecords } = await createBeaconStore();
-  beaconClient.failCalls('unreachable');
+  beaconClient.setFailure('unreachable');
   await actions.deleteAllData();
   await createNextProfile(actions);
   await actions.refreshSignals();
@@ -141,7 +141,7 @@ describe.each(REQUESTS)('the response to %s', (actionName, argument) => {
 
   test('does not change the records of the next profile', async () => {
     const { actions, beaconClient, getRecords } = await startRequest();
-    beaconClient.failCalls('unreachable');
+    beaconClient.setFailure('unreachable');
     beaconClient.setLatency(0);
     await actions.deleteAllData();
     await createNextProfile(actions);

@@ -3,7 +3,7 @@ import { create as createAxiosInstance, isAxiosError } from 'axios';
 import * as v from 'valibot';
 
 import { SignalSchema } from '../../shared/domain/records/beaconRecords';
-import { createFailure } from './createFailure';
+import { createBeaconFailure } from './createBeaconFailure';
 import { parseResponse } from './parseResponse';
 
 const TIMEOUT_MS = 10_000;
@@ -19,13 +19,13 @@ function getSignalPath(signalId) {
 }
 
 /**
- * Each method resolves to `{ ok: true, data }` or a `createFailure` result. With a null `baseUrl`
+ * Each method resolves to `{ ok: true, data }` or a `createBeaconFailure` result. With a null `baseUrl`
  * nothing is sent and every call is 'unreachable'.
  */
 export function createBeaconClient({ baseUrl }) {
   async function sendRequest(anonId, request, successSchema = EmptyResponseSchema) {
     if (baseUrl === null) {
-      return createFailure('unreachable');
+      return createBeaconFailure('unreachable');
     }
     const httpClient = createAxiosInstance({
       baseURL: baseUrl,
@@ -37,7 +37,7 @@ export function createBeaconClient({ baseUrl }) {
       return parseResponse(await httpClient.request(request), successSchema);
     } catch (error) {
       if (isAxiosError(error)) {
-        return createFailure('unreachable');
+        return createBeaconFailure('unreachable');
       }
       throw error;
     }

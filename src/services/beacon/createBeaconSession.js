@@ -1,4 +1,4 @@
-import { createFailure } from './createFailure';
+import { createBeaconFailure } from './createBeaconFailure';
 
 /**
  * Owns the `beaconDevice` and `anonIdsToUnregister` records. `callClient(anonId)` is a call of the
@@ -26,13 +26,13 @@ export function createBeaconSession({ getState, services, updateRecords }) {
     await storeDeviceIfMissing();
     const device = getDevice();
     if (device === null) {
-      return createFailure('unreachable');
+      return createBeaconFailure('unreachable');
     }
     const request = callClient(device.anonId);
     pendingRequests.add(request);
     const result = await request.finally(() => pendingRequests.delete(request));
     // After a delete-all, the response belongs to the deleted profile.
-    return getDevice()?.anonId === device.anonId ? result : createFailure('unreachable');
+    return getDevice()?.anonId === device.anonId ? result : createBeaconFailure('unreachable');
   }
 
   async function registerDevice() {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { MS_PER_SECOND } from '../../shared/domain/calendar';
-import { createFailure } from './createFailure';
+import { createBeaconFailure } from './createBeaconFailure';
 
 const RATE_LIMITED_STATUS = 429;
 
@@ -32,11 +32,11 @@ export function parseResponse(response, successSchema) {
   }
   if (response.status === RATE_LIMITED_STATUS) {
     const retryAfterMs = parseRetryAfterMs(response.headers['retry-after']);
-    return createFailure('rateLimited', { retryAfterMs });
+    return createBeaconFailure('rateLimited', { retryAfterMs });
   }
   if (v.is(ClientErrorResponseSchema, response)) {
     const { code, message } = response.data;
-    return createFailure(REASONS_BY_ERROR_CODE.get(code) ?? 'refused', { message });
+    return createBeaconFailure(REASONS_BY_ERROR_CODE.get(code) ?? 'refused', { message });
   }
-  return createFailure('unreachable');
+  return createBeaconFailure('unreachable');
 }

@@ -44,11 +44,12 @@ export function createBilling({ billingModule, billingEvents, platform }) {
       return PRODUCT_IDS.flatMap(id => products.filter(product => product.id === id));
     },
 
-    /** Resolves to 'purchased', 'pending', 'cancelled' or 'failed'. */
+    /** Resolves to `{ status }` with 'purchased', 'pending', 'cancelled' or 'failed'. */
     purchase: productId =>
-      billingModule
-        .purchase(productId)
-        .catch(error => (error.code === 'cancelled' ? 'cancelled' : 'failed')),
+      billingModule.purchase(productId).then(
+        status => ({ status }),
+        error => ({ status: error.code === 'cancelled' ? 'cancelled' : 'failed' }),
+      ),
 
     /** May prompt for sign-in. Resolves to an entitlement, or to `{ status: 'cancelled' }`. */
     async restore() {

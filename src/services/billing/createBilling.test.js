@@ -24,7 +24,7 @@ describe('purchase', () => {
     const billing = createFakeBilling();
     billing.setPurchaseResult(result);
 
-    expect(await billing.purchase(YEARLY_ID)).toBe(result);
+    expect(await billing.purchase(YEARLY_ID)).toEqual({ status: result });
   });
 
   test.each([
@@ -36,7 +36,7 @@ describe('purchase', () => {
     const billing = createFakeBilling();
     billing.failPrompts(errorCode);
 
-    expect(await billing.purchase(YEARLY_ID)).toBe(expectedStatus);
+    expect(await billing.purchase(YEARLY_ID)).toEqual({ status: expectedStatus });
   });
 });
 

@@ -155,7 +155,7 @@ describe('registration', () => {
 
   test('unregister reports an unreachable server', async () => {
     const { gateway, beaconClient } = createGateway();
-    beaconClient.failCalls('unreachable');
+    beaconClient.setFailure('unreachable');
 
     expect(await gateway.unregister('anon')).toMatchObject({ ok: false });
   });

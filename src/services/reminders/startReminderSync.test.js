@@ -1,12 +1,10 @@
 import { createTestStore } from '../../../test/createTestStore';
 import { buildProfile } from '../../../test/factories/records';
+import { waitForSync } from '../../../test/waitForSync';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../shared/domain/calendar';
-import { SYNC_DELAY_MS } from '../store/subscribeToRecords';
 import { startReminderSync } from './startReminderSync';
 
 let stopSync;
-
-const waitForSync = () => jest.advanceTimersByTimeAsync(SYNC_DELAY_MS);
 
 async function startSync(configureStore = () => {}) {
   const testStore = await createTestStore({ records: { profile: buildProfile() } });

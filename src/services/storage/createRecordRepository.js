@@ -1,18 +1,12 @@
 import * as v from 'valibot';
 
-import { createRange } from '../../shared/domain/arrays';
+import { splitIntoChunks } from '../../shared/domain/arrays';
 import { DEFAULT_RECORDS, RECORD_TYPES } from '../../shared/domain/records/recordTypes';
 import { findChangedPartitions } from './partitions';
 import { deserializeValue, serializeValue, TOMBSTONE } from './storedValue';
 
 // SQLite's limit on bound parameters, which applies to the key list of getMany and removeMany.
 const MAX_KEYS_PER_BATCH = 999;
-
-function splitIntoBatches(keys) {
-  return createRange(Math.ceil(keys.length / MAX_KEYS_PER_BATCH)).map(index =>
-    keys.slice(index * MAX_KEYS_PER_BATCH, (index + 1) * MAX_KEYS_PER_BATCH),
-  );
-}
 
 function getRecordName(key) {
   return key.split('/')[0];
@@ -71,7 +65,9 @@ function deserializeRecords(textsByKey) {
 /** Reads and writes RECORD_TYPES in `storage`, which has the AsyncStorage interface. */
 export function createRecordRepository(storage) {
   async function readValues(keys) {
-    const batches = await Promise.all(splitIntoBatches(keys).map(batch => storage.getMany(batch)));
+    const batches = await Promise.all(
+      splitIntoChunks(keys, MAX_KEYS_PER_BATCH).map(batch => storage.getMany(batch)),
+    );
     return Object.assign({}, ...batches);
   }
 
@@ -107,7 +103,7 @@ export function createRecordRepository(storage) {
     // No transaction spans a set and a remove. A failed removal leaves only tombstones.
     const obsoleteKeys = keys.filter(key => entries[key] === TOMBSTONE);
     await Promise.allSettled(
-      splitIntoBatches(obsoleteKeys).map(batch => storage.removeMany(batch)),
+      splitIntoChunks(obsoleteKeys, MAX_KEYS_PER_BATCH).map(batch => storage.removeMany(batch)),
     );
   }
 

@@ -72,7 +72,7 @@ describe('loadReadableRecords', () => {
 
   test('returns the defaults when getMany rejects', async () => {
     const { storage, repository } = await createPopulatedRepository();
-    storage.failCalls(methodName => methodName === 'getMany');
+    storage.failCalls(['getMany']);
 
     expect(await repository.loadReadableRecords()).toEqual(DEFAULT_RECORDS);
   });
@@ -129,7 +129,7 @@ describe('replaceRecords', () => {
 
   test('takes effect even if the removal of obsolete keys fails', async () => {
     const { storage, repository } = await createPopulatedRepository();
-    storage.failCalls(methodName => methodName === 'removeMany');
+    storage.failCalls(['removeMany']);
 
     await repository.replaceRecords(DEFAULT_RECORDS);
 

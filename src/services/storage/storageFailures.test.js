@@ -18,8 +18,8 @@ async function runWithFailure(runAction, failingMethodName) {
   const { actions, services, getRecords } = await createTestStore({ records: STORED_RECORDS });
   const previousRecords = getRecords();
   const methodNames = [];
-  services.beaconClient.failCalls('unreachable');
-  services.storage.failCalls(methodName => {
+  services.beaconClient.setFailure('unreachable');
+  services.storage.failCallsWhen(methodName => {
     methodNames.push(methodName);
     return methodName === failingMethodName;
   });

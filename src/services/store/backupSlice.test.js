@@ -51,7 +51,7 @@ describe('restoreBackup', () => {
   test.each(['getAllKeys', 'setMany'])('changes nothing when %s fails', async failingMethod => {
     const { actions, backup, storage } = await createUnreadableStore();
     const previousValues = storage.getValues();
-    storage.failCalls(methodName => methodName === failingMethod);
+    storage.failCalls([failingMethod]);
 
     await actions.restoreBackup(backup);
 
@@ -60,7 +60,7 @@ describe('restoreBackup', () => {
 
   test.each(['getMany', 'removeMany'])('restores everything when %s fails', async failingMethod => {
     const { actions, backup, storage } = await createUnreadableStore();
-    storage.failCalls(methodName => methodName === failingMethod);
+    storage.failCalls([failingMethod]);
 
     await actions.restoreBackup(backup);
 
@@ -72,7 +72,7 @@ describe('restoreBackup', () => {
 describe('deleteAllData', () => {
   test('removes readable and unreadable values, except the anonId to unregister', async () => {
     const { actions, services, storage } = await createUnreadableStore();
-    services.beaconClient.failCalls('unreachable');
+    services.beaconClient.setFailure('unreachable');
 
     await actions.deleteAllData();
 

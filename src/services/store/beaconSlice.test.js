@@ -46,7 +46,7 @@ describe('registration', () => {
 
   test('is repeated at the next refresh after a failure', async () => {
     const { actions, beaconClient, getRecords } = await createBeaconStore();
-    beaconClient.failCalls('unreachable');
+    beaconClient.setFailure('unreachable');
     await actions.refreshSignals();
     beaconClient.clearFailures();
 
@@ -161,7 +161,7 @@ describe('the idempotency key', () => {
 
   test('is reused when a failed post is retried', async () => {
     const { actions, beaconClient } = await createBeaconStore();
-    beaconClient.failCalls('unreachable');
+    beaconClient.setFailure('unreachable');
     await actions.postSignal(POST);
 
     await actions.postSignal(POST);
@@ -171,7 +171,7 @@ describe('the idempotency key', () => {
 
   test('changes with the text', async () => {
     const { actions, beaconClient } = await createBeaconStore();
-    beaconClient.failCalls('unreachable');
+    beaconClient.setFailure('unreachable');
     await actions.postSignal(POST);
 
     await actions.postSignal({ ...POST, text: 'Edited' });
@@ -204,7 +204,7 @@ describe('beaconActivity', () => {
 
   test('ignores failed posts and supports', async () => {
     const { actions, beaconClient, getRecords } = await createBeaconStore();
-    beaconClient.failCalls('unreachable');
+    beaconClient.setFailure('unreachable');
 
     await actions.postSignal(POST);
     await actions.supportSignal('1');

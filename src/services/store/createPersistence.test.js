@@ -74,7 +74,7 @@ test('writes nothing when reconciliation changes nothing', async () => {
 
 test('sets loadStatus to readFailed when storage cannot be read', async () => {
   const storage = createFakeStorage();
-  storage.failCalls(() => true);
+  storage.failCalls();
 
   const { store } = await createTestStore({ storage });
 

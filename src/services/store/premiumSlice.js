@@ -41,7 +41,7 @@ export function createPremiumSlice({ services, setState, updateRecords }) {
 
     /** Resolves to 'active', 'pending', 'cancelled', 'failed' or 'saveFailed'. */
     async purchasePremium(productId) {
-      const status = await services.billing.purchase(productId);
+      const { status } = await services.billing.purchase(productId);
       if (status !== 'purchased') {
         return status;
       }

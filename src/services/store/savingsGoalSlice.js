@@ -1,4 +1,4 @@
-import { removeById } from '../../shared/domain/arrays';
+import { removeById, updateById } from '../../shared/domain/arrays';
 import { findActiveGoal } from '../../shared/domain/savingsGoals';
 
 /** Returns all savings goals, oldest first. */
@@ -26,9 +26,7 @@ export function createSavingsGoalSlice({ services, updateRecords }) {
     /** `fields` is `{ name, price }`, with `price` in the profile's current currency. */
     updateSavingsGoal: (id, fields) =>
       updateRecords(({ profile, savingsGoals }) => ({
-        savingsGoals: savingsGoals.map(goal =>
-          goal.id === id ? { ...goal, ...fields, currency: profile.currency } : goal,
-        ),
+        savingsGoals: updateById(savingsGoals, id, { ...fields, currency: profile.currency }),
       })),
 
     deleteSavingsGoal: id =>

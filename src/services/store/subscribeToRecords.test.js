@@ -1,12 +1,12 @@
 import { createTestServices, createTestStore } from '../../../test/createTestStore';
 import { buildProfile } from '../../../test/factories/records';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { waitForSync } from '../../../test/waitForSync';
 import { MS_PER_HOUR } from '../../shared/domain/calendar';
 import { createAppStore } from './createAppStore';
-import { subscribeToRecords, SYNC_DELAY_MS } from './subscribeToRecords';
+import { subscribeToRecords } from './subscribeToRecords';
 
 const selectValues = state => ({ reasons: state.records.profile?.reasons });
-const waitForSync = () => jest.advanceTimersByTimeAsync(SYNC_DELAY_MS);
 
 /** Subscribes to the reasons at 15:00 and forgets the first call of `onChange`. */
 async function subscribeToReasons() {

@@ -1,6 +1,7 @@
 import { createSelector } from 'reselect';
 
 import { BUILT_IN_TRIGGERS } from '../../shared/content/triggers';
+import { updateById } from '../../shared/domain/arrays';
 import {
   findTriggerByLabel,
   listTriggers,
@@ -33,11 +34,7 @@ export const selectTriggerLabels = createSelector([selectCustomTriggers], custom
 );
 
 function getTriggerChanges({ customTriggers }, id, fields) {
-  return {
-    customTriggers: customTriggers.map(trigger =>
-      trigger.id === id ? { ...trigger, ...fields } : trigger,
-    ),
-  };
+  return { customTriggers: updateById(customTriggers, id, fields) };
 }
 
 export function createTriggerSlice({ services, updateRecords }) {

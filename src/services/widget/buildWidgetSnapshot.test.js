@@ -49,19 +49,19 @@ describe('after quitting', () => {
     expect(entries[0]).toEqual({
       startsAt: NOW,
       label: 'Days off nicotine',
-      title: 'Day 12',
+      title: 'Day\u00A012',
       shortTitle: '12',
       milestoneName: '2 weeks',
       milestoneCountdown: 'in 2 days',
       doseText: null,
       progress: expect.closeTo(0.857),
-      accessibilityLabel: 'Day 12 off nicotine. Next milestone: 2 weeks, in 2 days.',
+      accessibilityLabel: 'Day\u00A012 off nicotine. Next milestone: 2 weeks, in 2 days.',
     });
   });
 
   test.each([
-    ['08:00', 'Day 3'],
-    ['21:01', 'Day 4'],
+    ['08:00', 'Day\u00A03'],
+    ['21:01', 'Day\u00A04'],
   ])('on 5 March at %s shows %s for a quit on 1 March at 21:00', (time, expectedTitle) => {
     const snapshot = buildSnapshotAtQuit('2027-03-01', '21:00');
 
@@ -74,7 +74,7 @@ describe('after quitting', () => {
   ])('rolls over after 24 hours when daylight saving %s', (_, quitDate, date, expectedTime) => {
     const { entries } = buildSnapshotAtQuit(quitDate, '21:00');
 
-    expect(entries.find(({ title }) => title === 'Day 1').startsAt).toBe(
+    expect(entries.find(({ title }) => title === 'Day\u00A01').startsAt).toBe(
       toTimestamp(date, expectedTime),
     );
   });
@@ -112,7 +112,7 @@ describe('after quitting', () => {
     });
 
     expect(entries[0]).toMatchObject({
-      title: 'Day 4,000',
+      title: 'Day\u00A04,000',
       milestoneName: 'All milestones',
       milestoneCountdown: 'reached',
       progress: 1,
@@ -132,10 +132,10 @@ describe('before a quit date', () => {
   test('counts the dates that remain', () => {
     expect(buildSnapshot(records).entries[0]).toMatchObject({
       label: 'On approach',
-      title: 'Day −5',
+      title: 'Day\u00A0−5',
       shortTitle: '−5',
       milestoneName: 'Landfall',
-      milestoneCountdown: 'on Jan 13',
+      milestoneCountdown: 'on Jan\u00A013',
       doseText: null,
     });
   });
@@ -185,7 +185,7 @@ describe('during a taper', () => {
 
     expect(getEntry(snapshot, '2027-01-09', '00:00')).toMatchObject({
       label: 'Days off nicotine',
-      title: 'Day 0',
+      title: 'Day\u00A00',
       milestoneName: '20 min',
       doseText: null,
     });

@@ -1,9 +1,8 @@
-import { toLocalDate, toLocalTime } from '../../shared/domain/calendar';
 import { DOSE_FRACTION_DIGITS } from '../../shared/domain/taperDays';
 
-function formatMilestoneCountdown({ at }, { remainingDays }, { formatCount, formatTime }) {
+function formatMilestoneCountdown({ at }, { remainingDays }, { formatCount, formatTimeAt }) {
   if (remainingDays === 0) {
-    return `at ${formatTime(toLocalTime(at))}`;
+    return `at ${formatTimeAt(at)}`;
   }
   return remainingDays === 1 ? 'tomorrow' : `in ${formatCount(remainingDays, 'day')}`;
 }
@@ -21,20 +20,20 @@ function formatDose(taperDay, { formatNumber }) {
 }
 
 function formatFieldsBeforeQuit({ quitAt, dayNumber, taperDay }, formatters) {
-  const { formatCount, formatDate, formatDayNumber, formatNumber, formatTime } = formatters;
+  const { formatCount, formatDateAt, formatDayNumber, formatNumber, formatTimeAt } = formatters;
   const texts =
     dayNumber === 0
       ? {
           label: 'Final approach',
           title: 'Today',
           shortTitle: formatNumber(0),
-          milestoneCountdown: `at ${formatTime(toLocalTime(quitAt))}`,
+          milestoneCountdown: `at ${formatTimeAt(quitAt)}`,
         }
       : {
           label: 'On approach',
           title: formatDayNumber(dayNumber),
           shortTitle: `−${formatNumber(-dayNumber)}`,
-          milestoneCountdown: `on ${formatDate(toLocalDate(quitAt), 'short')}`,
+          milestoneCountdown: `on ${formatDateAt(quitAt, 'short')}`,
         };
   const dose = formatDose(taperDay, formatters);
   const dueText =

@@ -2,13 +2,11 @@ import { createTestStore } from '../../../test/createTestStore';
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { waitForSync } from '../../../test/waitForSync';
 import { MS_PER_MINUTE } from '../../shared/domain/calendar';
-import { SYNC_DELAY_MS } from '../store/subscribeToRecords';
 import { startWidgetSync } from './startWidgetSync';
 
 const DAY_1_RECORDS = { profile: buildProfile({ quitAt: getTimestampDaysAgo(1) }) };
-
-const waitForSync = () => jest.advanceTimersByTimeAsync(SYNC_DELAY_MS);
 
 async function startSync(records) {
   const { store, services, actions } = await createTestStore({ records });
@@ -20,7 +18,7 @@ async function startSync(records) {
 test('writes a snapshot at launch', async () => {
   const { widget } = await startSync(DAY_1_RECORDS);
 
-  expect(widget.snapshots.map(({ entries }) => entries[0].title)).toEqual(['Day 1']);
+  expect(widget.snapshots.map(({ entries }) => entries[0].title)).toEqual(['Day\u00A01']);
 });
 
 test('writes again after a dose', async () => {

@@ -1,8 +1,9 @@
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { colors, gradients } from '../theme';
+import { getCenteredViewBox } from './svg/Drawing';
+import { Gradient } from './svg/Gradient';
 
 const WIDTH = 220;
 const HEIGHT = 150;
@@ -18,34 +19,34 @@ const STARS = [
 
 /** A ringed planet that carries `icon`. `color` is a key of `colors`. */
 export function OrbitIllustration({ icon: Icon, color = 'primary' }) {
-  const glowId = useId();
-  const planetId = useId();
   const accent = colors[color];
 
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg
-        width={WIDTH}
-        height={HEIGHT}
-        viewBox={`${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`}
-      >
-        <Defs>
-          <RadialGradient id={glowId}>
-            <Stop offset={0.4} stopColor={accent} stopOpacity={0.28} />
-            <Stop offset={1} stopColor={accent} stopOpacity={0} />
-          </RadialGradient>
-          <LinearGradient id={planetId} x2={0.7} y2={1}>
-            <Stop offset={0} stopColor={gradients.mission[0]} />
-            <Stop offset={1} stopColor={colors.surface} />
-          </LinearGradient>
-        </Defs>
+      <Svg width={WIDTH} height={HEIGHT} viewBox={getCenteredViewBox(WIDTH, HEIGHT)}>
         {STARS.map(([x, y, radius]) => (
           <Circle key={x} cx={x} cy={y} r={radius} fill={colors.text} opacity={0.55} />
         ))}
-        <Circle r={74} fill={`url(#${glowId})`} />
+        <Gradient
+          type="radial"
+          stops={[
+            [0.4, accent, 0.28],
+            [1, accent, 0],
+          ]}
+        >
+          {fill => <Circle r={74} fill={fill} />}
+        </Gradient>
         <G transform="rotate(-16)" fill="none" stroke={accent} strokeLinecap="round">
           <Path d="M-84 6a84 24 0 0 1 168 0" strokeOpacity={0.25} strokeWidth={2} />
-          <Circle r={46} fill={`url(#${planetId})`} strokeOpacity={0.35} />
+          <Gradient
+            stops={[
+              [0, gradients.mission[0]],
+              [1, colors.surface],
+            ]}
+            x2={0.7}
+          >
+            {fill => <Circle r={46} fill={fill} strokeOpacity={0.35} />}
+          </Gradient>
           <Path d="M-84 6a84 24 0 0 0 168 0" strokeOpacity={0.8} strokeWidth={2} />
           <Circle cx={66} cy={21} r={5} fill={accent} stroke="none" />
         </G>

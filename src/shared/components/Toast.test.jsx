@@ -1,28 +1,29 @@
 import { act, renderHook, screen } from '@testing-library/react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
+import { createFakeAccessibilityInfo } from '../../../test/fakes/createFakeAccessibilityInfo';
 import { advanceTimers } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
+import { ServicesContext } from '../hooks/useServices';
+import { OverlayLayoutProvider } from './OverlayLayout';
 import { ToastProvider, useToast } from './Toast';
 
-const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
-
-function Providers({ children }) {
-  return (
-    <SafeAreaInsetsContext value={INSETS}>
-      <ToastProvider>{children}</ToastProvider>
-    </SafeAreaInsetsContext>
-  );
-}
-
 /** Shows `toast` and returns `showToast`. */
-async function renderToast(toast) {
-  const { result } = await renderHook(useToast, { wrapper: Providers });
+async function renderToast(toast, accessibilitySettings) {
+  const services = { accessibilityInfo: createFakeAccessibilityInfo(accessibilitySettings) };
+  const wrapper = ({ children }) => (
+    <ServicesContext value={services}>
+      <OverlayLayoutProvider>
+        <ToastProvider>{children}</ToastProvider>
+      </OverlayLayoutProvider>
+    </ServicesContext>
+  );
+  const { result } = await renderHook(useToast, { wrapper });
   await act(async () => result.current(toast));
   return result.current;
 }
 
-function renderUndoToast(onAction = jest.fn()) {
+function renderUndoToast(onUndo = jest.fn()) {
   return renderToast({ message: 'Deleted.', onUndo });
 }
 
@@ -31,7 +32,7 @@ test('hides a message after 4 seconds', async () => {
 
   await advanceTimers(4000);
 
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 test.each([
@@ -48,13 +49,13 @@ test.each([
   },
 );
 
-test('calls onAction when the action is pressed', async () => {
-  const onAction = jest.fn();
-  await renderUndoToast(onAction);
+test('calls onUndo when the action is pressed', async () => {
+  const onUndo = jest.fn();
+  await renderUndoToast(onUndo);
 
   await pressButton('Undo');
 
-  expect(onAction).toHaveBeenCalledTimes(1);
+  expect(onUndo).toHaveBeenCalledTimes(1);
 });
 
 test('hides the toast when the action is pressed', async () => {
@@ -62,7 +63,7 @@ test('hides the toast when the action is pressed', async () => {
 
   await pressButton('Undo');
 
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 test('restarts the timeout for a toast that replaces another', async () => {
@@ -83,4 +84,32 @@ test('offers a failed action again after its error message', async () => {
   await advanceTimers(4000);
 
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+test('dismisses the keyboard when a toast appears', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await renderToast({ message: 'Saved.' });
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test.each([{ isScreenReaderEnabled: true }, { minimumTimeoutMs: 30_000 }])(
+  'keeps Undo for 30 seconds with %o',
+  async accessibilitySettings => {
+    await renderToast({ message: 'Deleted.', onUndo: jest.fn() }, accessibilitySettings);
+
+    await advanceTimers(29_999);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  },
+);
+
+test('queues an announcement that mentions Undo', async () => {
+  await renderUndoToast();
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Deleted. Undo is available.',
+    { queue: true },
+  );
 });

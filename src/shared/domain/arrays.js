@@ -7,9 +7,25 @@ export function createRange(length) {
   return Array.from({ length }, (_, index) => index);
 }
 
+/** Returns the numbers from `first` to at most `last` in increments of `step`. */
+export function createInclusiveRange(first, last, step = 1) {
+  return createRange(Math.floor((last - first) / step) + 1).map(index => first + index * step);
+}
+
+/** Splits `items` into arrays of `size` items. The last one may be shorter. */
+export function splitIntoChunks(items, size) {
+  return createRange(Math.ceil(items.length / size)).map(index =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
 /** Returns `items` without `item` if it is present, and with `item` appended otherwise. */
 export function toggleItem(items, item) {
   return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+}
+
+export function updateById(items, id, changes) {
+  return items.map(item => (item.id === id ? { ...item, ...changes } : item));
 }
 
 export function removeById(items, id) {

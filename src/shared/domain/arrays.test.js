@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
-import { findLowerBound } from './arrays';
+import { createInclusiveRange, findLowerBound, splitIntoChunks } from './arrays';
 
 test('findLowerBound returns the count of items below minimum', () => {
   fc.assert(
@@ -14,4 +14,12 @@ test('findLowerBound returns the count of items below minimum', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test('createInclusiveRange stops at the last step within the bound', () => {
+  expect(createInclusiveRange(1, 8, 3)).toEqual([1, 4, 7]);
+});
+
+test('splitIntoChunks puts the remainder in the last chunk', () => {
+  expect(splitIntoChunks([1, 2, 3], 2)).toEqual([[1, 2], [3]]);
 });

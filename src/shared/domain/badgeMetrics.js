@@ -12,6 +12,7 @@ import {
 } from './calendar';
 import { calculateProgress } from './progress';
 import { MAX_STAR_COUNT } from './records/gameRecords';
+import { isSessionCompleted } from './sosOutcomes';
 
 const MS_PER_PERCENT_OF_YEAR = (DAYS_PER_YEAR * MS_PER_DAY) / 100;
 const MORNING_START_HOUR = 5;
@@ -102,9 +103,7 @@ function createChapterMetric({ firstDay, lastDay }) {
   );
 }
 
-const listFinishedSessions = weakMapMemoize(sessions =>
-  sessions.filter(session => session.outcome !== 'abandoned'),
-);
+const listFinishedSessions = weakMapMemoize(sessions => sessions.filter(isSessionCompleted));
 
 function createSosHourMetric(isHourIncluded) {
   return createCountMetric('sosSessions', sessions =>

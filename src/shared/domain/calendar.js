@@ -10,6 +10,7 @@ export const MS_PER_DAY = 24 * MS_PER_HOUR;
 export const HOURS_PER_DAY = 24;
 export const DAYS_PER_WEEK = 7;
 export const DAYS_PER_YEAR = 365;
+export const MONTHS_PER_YEAR = 12;
 
 const SATURDAY_INDEX = 5;
 

@@ -7,6 +7,7 @@ import {
   toLocalDate,
   toTimestamp,
 } from './calendar';
+import { LINK_URLS } from './links';
 
 const MAX_DAILY_CHECK_IN_COUNT = 32;
 const WEEKLY_CHECK_IN_COUNT = 12;
@@ -20,7 +21,7 @@ function listCheckInsOnDate(times, date) {
   return times.map((time, timeIndex) => ({
     id: `check-in-${date}-${time}`,
     at: toTimestamp(date, time),
-    url: 'landfall://bridge',
+    url: LINK_URLS.home,
     ...CHECK_IN_TEXTS[(firstTextIndex + timeIndex) % CHECK_IN_TEXTS.length],
   }));
 }

@@ -1,5 +1,5 @@
 import { CHAPTERS } from '../content/missions/chapters';
-import { createRange } from './arrays';
+import { createInclusiveRange } from './arrays';
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -12,23 +12,22 @@ import { getChapterForDay, getCompletionsByDay } from './missions';
 import { calculateQuitProgress, getCleanDayTimestamp } from './progress';
 import { getSlipTimestamps } from './slips';
 
-function listDays(firstDay, lastDay, step = 1) {
-  const dayCount = Math.floor((lastDay - firstDay) / step) + 1;
-  return createRange(dayCount).map(index => firstDay + index * step);
-}
-
 const PREPARATION = CHAPTERS[0];
 const MAINTENANCE = CHAPTERS.at(-1);
 
 // These preparation missions do not depend on Day 0 being near, so they are never locked.
-const HEAD_START_DAYS = listDays(PREPARATION.firstDay, -9);
+const HEAD_START_DAYS = createInclusiveRange(PREPARATION.firstDay, -9);
 
 // These missions suit a long-term quitter: they concern neither withdrawal nor the anniversary.
-const REVIEW_DAYS = listDays(91, 330);
+const REVIEW_DAYS = createInclusiveRange(91, 330);
 
 /** Returns the days of `chapter` that have a mission, without loading its content. */
 export function listMissionDays(chapter) {
-  return listDays(chapter.firstDay, chapter.lastDay, chapter === MAINTENANCE ? DAYS_PER_WEEK : 1);
+  return createInclusiveRange(
+    chapter.firstDay,
+    chapter.lastDay,
+    chapter === MAINTENANCE ? DAYS_PER_WEEK : 1,
+  );
 }
 
 export function isMissionUnlocked(day, currentDay) {

@@ -9,6 +9,7 @@ import {
 } from './calendar';
 import { listCheckIns } from './checkIns';
 import { forecastCravings } from './forecast';
+import { LINK_URLS } from './links';
 import { listMilestones } from './milestones';
 
 export const WARNING_LEAD_MINUTES = 15;
@@ -36,7 +37,7 @@ function listMilestoneNotifications(records, now) {
     .map(milestone => ({
       id: `milestone-${milestone.id}`,
       at: deferPastQuietHours(milestone.at),
-      url: 'landfall://milestones',
+      url: LINK_URLS.milestones,
       ...getMilestoneText(milestone),
     }))
     .sort(compareByTimestamp)
@@ -52,7 +53,7 @@ function listForecastWarnings(records, date) {
     .map(({ startHour }, periodIndex) => ({
       id: `forecast-${date}-${startHour}`,
       at: toTimestamp(date, `${startHour}:00`) - WARNING_LEAD_MINUTES * MS_PER_MINUTE,
-      url: 'landfall://plans',
+      url: LINK_URLS.plans,
       ...FORECAST_WARNING_TEXTS[(epochDay + periodIndex) % FORECAST_WARNING_TEXTS.length],
     }));
 }

@@ -13,3 +13,16 @@ export function calculateMedian(values) {
   const middleIndex = (sortedValues.length - 1) / 2;
   return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }
+
+/** Rounds to 6 decimals, so that 0.1 + 0.2 equals 0.3. */
+export function removeFloatError(value) {
+  return Math.round(value * 1e6) / 1e6;
+}
+
+export function roundUpToMultiple(value, multiple) {
+  return removeFloatError(Math.ceil(value / multiple - 1e-9) * multiple);
+}
+
+export function interpolateNumber(start, end, fraction) {
+  return start + (end - start) * fraction;
+}

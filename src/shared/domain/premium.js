@@ -1,6 +1,5 @@
-import { MS_PER_DAY } from './calendar';
-
-const MONTHS_PER_YEAR = 12;
+import { MONTHS_PER_YEAR, MS_PER_DAY } from './calendar';
+import { removeFloatError } from './numbers';
 
 export const MONTHLY_PRODUCT_ID = 'app.landfall.premium.monthly';
 export const YEARLY_PRODUCT_ID = 'app.landfall.premium.yearly';
@@ -28,6 +27,6 @@ export function calculateYearlySavingPercentage(products) {
     return 0;
   }
   const percentage = 100 * (1 - yearlyProduct.price / (monthlyProduct.price * MONTHS_PER_YEAR));
-  // toFixed removes the floating-point error that would floor an exact 20 to 19.
-  return Math.max(0, Math.floor(Number(percentage.toFixed(6))));
+  // Floating-point error would floor an exact 20 to 19.
+  return Math.max(0, Math.floor(removeFloatError(percentage)));
 }

@@ -1,4 +1,5 @@
 import { sumBy } from './arrays';
+import { isSessionCompleted } from './sosOutcomes';
 
 export const MIN_COMPLETED_COUNT_FOR_BEST = 3;
 
@@ -7,7 +8,7 @@ export const MIN_COMPLETED_COUNT_FOR_BEST = 3;
  * without a completed session, and `meanDrop` is null without one that has both ratings.
  */
 export function calculateSessionStatistics(sessions) {
-  const completedSessions = sessions.filter(session => session.outcome !== 'abandoned');
+  const completedSessions = sessions.filter(isSessionCompleted);
   const ratedSessions = completedSessions.filter(
     session => session.before !== null && session.after !== null,
   );

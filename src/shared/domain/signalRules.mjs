@@ -6,5 +6,9 @@ export const SIGNAL_NICOTINE_TYPES = ['cigarette', 'vape', 'snus', 'pouch'];
 
 /** Returns the number of code points in `text` after trimming. A signal has 1 to 140. */
 export function getSignalLength(text) {
-  return Array.from(text.trim()).length;
+  return countCodePoints(text.trim());
+}
+
+export function countCodePoints(text) {
+  return Array.from(text).length;
 }

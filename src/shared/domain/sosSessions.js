@@ -1,6 +1,7 @@
 import { upsertSorted } from './arrays';
 import { getUtcOffsetMinutes } from './calendar';
 import { createLogEntry, upsertLogEntry } from './logEntries';
+import { isSessionCompleted } from './sosOutcomes';
 import { getTotalDurationMs } from './sosTimeline';
 import { getActivePlan } from './taper';
 import { getDoseChanges } from './taperDoses';
@@ -64,7 +65,7 @@ function getSlipChanges(records, session, now) {
 /** Returns the record changes that end `session`, or null if it has already passed or slipped. */
 export function getSessionEndChanges(records, session, now) {
   const storedSession = records.sosSessions.findLast(({ id }) => id === session.id);
-  if (storedSession !== undefined && storedSession.outcome !== 'abandoned') {
+  if (storedSession !== undefined && isSessionCompleted(storedSession)) {
     return null;
   }
   return {

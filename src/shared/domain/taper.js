@@ -1,16 +1,8 @@
 import { createRange } from './arrays';
 import { addDays, countDaysBetween } from './calendar';
+import { roundUpToMultiple } from './numbers';
 import { MAX_TAPER_DAYS, MIN_TAPER_DAYS } from './quitMethods';
 import { DOSE_INCREMENTS } from './units';
-
-/** Rounds to 6 decimals, so that 0.1 + 0.2 equals 0.3. */
-export function removeFloatError(value) {
-  return Math.round(value * 1e6) / 1e6;
-}
-
-export function roundUpToMultiple(value, multiple) {
-  return removeFloatError(Math.ceil(value / multiple - 1e-9) * multiple);
-}
 
 /** Returns the `stepSize` that spreads `startDose` evenly over the steps of `durationDays`. */
 function calculateStepSize({ startDose, durationDays, stepDays }) {

@@ -1,12 +1,12 @@
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { NOW } from '../../../test/factories/time';
+import { roundUpToMultiple } from './numbers';
 import {
   buildTaperLimits,
   createTaperPlan,
   getFirstPlanStart,
   listCurrentPlans,
   listUpcomingSteps,
-  roundUpToMultiple,
 } from './taper';
 
 describe('buildTaperLimits', () => {

@@ -1,7 +1,8 @@
 import { sumBy } from './arrays';
 import { toLocalDate } from './calendar';
+import { roundUpToMultiple } from './numbers';
 import { getUnitPrice } from './savings';
-import { getActivePlan, getDayIndex, roundUpToMultiple } from './taper';
+import { getActivePlan, getDayIndex } from './taper';
 import { getTaperDay } from './taperDays';
 import { convertToProfileUnit, DEFAULT_POUCHES_PER_CAN } from './units';
 

@@ -87,3 +87,10 @@ export function shouldOfferHold({ plan, days }, today) {
     recentDays.length === OVER_LIMIT_DAYS_BEFORE_HOLD && recentDays.every(day => day.overLimit)
   );
 }
+
+/** `days` are items of `listTaperDays`. */
+export function countTaperDays(days) {
+  const loggedCount = days.filter(day => day.actual !== null).length;
+  const overLimitCount = days.filter(day => day.overLimit).length;
+  return { loggedCount, overLimitCount, unloggedCount: days.length - loggedCount };
+}

@@ -1,5 +1,6 @@
 import { toLocalDate } from './calendar';
-import { clampToPlan, getActivePlan, removeFloatError } from './taper';
+import { removeFloatError } from './numbers';
+import { clampToPlan, getActivePlan } from './taper';
 import { DOSE_INCREMENTS } from './units';
 
 // Enough to restore the time of the last dose after several accidental taps are undone.

@@ -1,12 +1,6 @@
 import { addDays, countDaysBetween } from './calendar';
-import {
-  buildSchedule,
-  clampToPlan,
-  getDayIndex,
-  getDurationRange,
-  removeFloatError,
-  roundUpToMultiple,
-} from './taper';
+import { removeFloatError, roundUpToMultiple } from './numbers';
+import { buildSchedule, clampToPlan, getDayIndex, getDurationRange } from './taper';
 
 const STEP_SIZE_PRECISION = 0.01;
 

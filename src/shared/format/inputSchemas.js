@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { countCodePoints } from '../domain/signalRules.mjs';
 import { isAmbiguousDecimal, parseDecimal } from './parseDecimal';
 
 function describeInvalidNumber(text, isInteger) {
@@ -32,10 +33,6 @@ export function createNumberInputSchema({ emptyMessage, minimum, maximum, isInte
     v.maxValue(maximum, `That looks too high. Enter ${maximum} or less.`),
     v.check(value => !isInteger || Number.isInteger(value), 'Enter a whole number.'),
   );
-}
-
-export function countCodePoints(text) {
-  return Array.from(text).length;
 }
 
 /**

@@ -14,6 +14,12 @@ describe('createNumberInputSchema', () => {
     isInteger: true,
   });
 
+  test('reports an ambiguous separator in a field that allows decimals', () => {
+    const decimalSchema = createNumberInputSchema({ minimum: 0, maximum: 5000 });
+
+    expect(getFirstMessage(decimalSchema, '1,250')).toContain('“1,250” can be read two ways.');
+  });
+
   test('outputs the parsed number', () => {
     expect(v.parse(schema, ' 20 ')).toBe(20);
   });
@@ -22,7 +28,7 @@ describe('createNumberInputSchema', () => {
     [' ', 'Enter an amount.'],
     ['-3', 'This can’t be negative.'],
     ['ten', 'Use digits'],
-    ['1,250', '“1,250” can be read two ways.'],
+    ['1,250', 'Leave out the separator, like 1250.'],
     ['0', 'Enter at least 1.'],
     ['201', 'Enter 200 or less.'],
     ['2.5', 'Enter a whole number.'],
@@ -33,6 +39,12 @@ describe('createNumberInputSchema', () => {
 
 describe('createTextInputSchema', () => {
   const schema = createTextInputSchema({ maxLength: 3 });
+
+  test('collapses the whitespace of a single line before it checks the length', () => {
+    const lineSchema = createTextInputSchema({ maxLength: 3, isSingleLine: true });
+
+    expect(v.parse(lineSchema, 'a \n b')).toBe('a b');
+  });
 
   test('counts code points after trimming', () => {
     expect(v.parse(schema, ' 🚀🚀🚀 ')).toBe('🚀🚀🚀');

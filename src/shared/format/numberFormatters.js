@@ -1,5 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 
+import { toDecimalText } from './parseDecimal';
+
 /** Singular and plural names by unit. */
 export const UNIT_NAMES = {
   cigarette: { singular: 'cigarette', plural: 'cigarettes' },
@@ -44,9 +46,14 @@ export function createNumberFormatters({ languageTag }) {
     /** "3 pouches", "1.5 ml". */
     formatAmount: (amount, unit) =>
       formatCount(amount, UNIT_NAMES[unit].singular, UNIT_NAMES[unit].plural),
-    /** "Day 12", "Day −9". */
+    /** "Day 12", "Day −9", with a no-break space. */
     formatDayNumber: dayNumber =>
-      `Day ${dayNumber < 0 ? '−' : ''}${formatNumber(Math.abs(dayNumber))}`,
+      `Day\u00A0${dayNumber < 0 ? '−' : ''}${formatNumber(Math.abs(dayNumber))}`,
+    /** Formats `value` as the text of a NumberField: ungrouped, with a decimal point or comma. */
+    formatInputNumber: value =>
+      formatNumber(0.5).includes(',')
+        ? toDecimalText(value).replace('.', ',')
+        : toDecimalText(value),
     formatPercent: fraction => `${formatNumber(fraction * 100, 0)}%`,
     /** Rounds to the minor unit of `currency`: "$86.40", "¥580". */
     formatMoney: (amount, currency) => getCurrencyFormat(currency).format(amount),

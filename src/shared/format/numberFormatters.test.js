@@ -21,5 +21,15 @@ test.each([
 });
 
 test('formatDayNumber uses a minus sign before Day 0', () => {
-  expect(formatDayNumber(-9)).toBe('Day −9');
+  expect(formatDayNumber(-9)).toBe('Day\u00A0−9');
 });
+
+test.each([
+  ['en-US', '1200.5'],
+  ['de-DE', '1200,5'],
+])(
+  'formatInputNumber uses the decimal separator of %s and no grouping',
+  (languageTag, expected) => {
+    expect(createNumberFormatters({ languageTag }).formatInputNumber(1200.5)).toBe(expected);
+  },
+);

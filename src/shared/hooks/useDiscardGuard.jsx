@@ -28,9 +28,13 @@ export function useDiscardGuard(hasUnsavedChanges) {
 
   /** Applies the stack `action` to this page without asking, also while another page covers it. */
   function leavePage(action = StackActions.pop()) {
-    isGuardDisabled.current = true;
-    // The stack router honors `source` only together with `target`.
-    navigation.dispatch({ ...action, source: route.key, target: navigation.getState().key });
+    const { key: target, routes } = navigation.getState();
+    // The user may have left during the save.
+    if (routes.some(({ key }) => key === route.key)) {
+      isGuardDisabled.current = true;
+      // The stack router honors `source` only together with `target`.
+      navigation.dispatch({ ...action, source: route.key, target });
+    }
   }
 
   return {

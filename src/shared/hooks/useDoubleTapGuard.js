@@ -4,12 +4,13 @@ import { DOUBLE_TAP_RADIUS, DOUBLE_TAP_TIMEOUT_MS } from '../theme/doubleTap.mjs
 
 /**
  * Returns `acceptPress(controlId, position)`, which is false for the second tap of a double tap
- * if another control has replaced the one that received the first.
+ * if another control has replaced the one that received the first. A press without a
+ * `position` is always accepted.
  */
 export function createPressFilter(clock) {
   let lastPress = null;
 
-  return function acceptPress(controlId, { pageX, pageY }) {
+  return function acceptPress(controlId, { pageX, pageY } = {}) {
     const time = clock.getMonotonicTime();
     const isUnintended =
       lastPress !== null &&
@@ -32,6 +33,6 @@ export function useDoubleTapGuard(onPress) {
   const controlId = useId();
 
   return function handlePress(event) {
-    return acceptPress(controlId, event.nativeEvent) ? onPress?.(event) : undefined;
+    return acceptPress(controlId, event?.nativeEvent) ? onPress?.(event) : undefined;
   };
 }

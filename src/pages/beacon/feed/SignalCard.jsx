@@ -5,16 +5,25 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Text } from '../../../shared/components/Text';
+import { MS_PER_DAY, toLocalDate } from '../../../shared/domain/calendar';
 import { formatElapsedTime } from '../../../shared/format/durations';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useClockValue } from '../../../shared/hooks/useNow';
 import { spacing } from '../../../shared/theme';
 import { SignalByline } from '../SignalByline';
 import { ReceivedSupport } from './ReceivedSupport';
 import { SupportButton } from './SupportButton';
 
+const MAX_RELATIVE_AGE_MS = 14 * MS_PER_DAY;
+
 function CardHeader({ signal, onOpenOptions }) {
   const { day, nicotineType, isAuthor, createdAt } = signal;
-  const ageText = useClockValue(now => formatElapsedTime(now - createdAt));
+  const { formatShortDate } = useFormatters();
+  const ageText = useClockValue(now =>
+    now - createdAt < MAX_RELATIVE_AGE_MS
+      ? formatElapsedTime(now - createdAt)
+      : formatShortDate(toLocalDate(createdAt), toLocalDate(now)),
+  );
 
   return (
     <SignalByline day={day} nicotineType={nicotineType} isAuthor={isAuthor} detail={ageText}>

@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildSignal } from '../../../../test/factories/signals';
 import { openBeacon, pullToRefresh } from '../../../../test/flows/openBeacon';
-import { pressButton, pressButtonWithoutWaiting } from '../../../../test/userActions';
+import { pressButton, pressButtonWithoutWaiting, pressElement } from '../../../../test/userActions';
 
 const RETRY_MESSAGE = 'Couldn’t reach Beacon. Check your connection and try again.';
 const SIGNAL = buildSignal({ text: 'First', supportCount: 14, authorId: 'author' });
 
 async function chooseOption(optionName) {
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Signal options' })[0]);
+  await pressElement(screen.getAllByRole('button', { name: 'Signal options' })[0]);
   await pressButton(optionName);
 }
 
@@ -38,7 +38,7 @@ describe('support', () => {
 
   test('is reverted with a retry message while offline', async () => {
     const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
-    beaconClient.failCalls('unreachable');
+    beaconClient.setFailure('unreachable');
 
     await pressButton('Send support, 14 so far');
 
@@ -48,7 +48,7 @@ describe('support', () => {
 
   test('removes a signal that the server no longer has', async () => {
     const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
-    beaconClient.failCalls('notFound');
+    beaconClient.setFailure('notFound');
 
     await pressButton('Send support, 14 so far');
 
@@ -77,7 +77,7 @@ describe('a flag', () => {
 
   test('is refused with a retry message while offline', async () => {
     const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
-    beaconClient.failCalls('unreachable');
+    beaconClient.setFailure('unreachable');
 
     await flagFirstSignal();
 

@@ -8,7 +8,7 @@ import { advanceTimers, renderApp } from '../../../../test/renderApp';
 import { pressButton } from '../../../../test/userActions';
 import { MS_PER_DAY } from '../../../shared/domain/calendar';
 
-function launchOnDay(daysOff) {
+function renderOnDay(daysOff) {
   return renderApp({
     records: { profile: buildProfile({ quitAt: getTimestampDaysAgo(daysOff) }) },
   });
@@ -26,7 +26,7 @@ async function unlockBadgeDuringSos() {
 }
 
 test('announces a new badge', async () => {
-  await launchOnDay(0);
+  await renderOnDay(0);
 
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'New badge: Touchdown, Reach Day 0',
@@ -35,7 +35,7 @@ test('announces a new badge', async () => {
 });
 
 test('gives one summary to a user who quit 200 days before installing', async () => {
-  const { services } = await launchOnDay(200);
+  const { services } = await renderOnDay(200);
 
   expect(services.haptics.playedEffects).toEqual(['success']);
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
@@ -48,7 +48,7 @@ test.each([
   [5999, 1],
   [6000, 0],
 ])('after %i ms the banner count is %i', async (elapsedMs, expectedCount) => {
-  await launchOnDay(200);
+  await renderOnDay(200);
 
   await advanceTimers(elapsedMs);
 
@@ -56,7 +56,7 @@ test.each([
 });
 
 test('a dismissed banner does not return after a restart', async () => {
-  const app = await launchOnDay(0);
+  const app = await renderOnDay(0);
   await pressButton('Hide badge banner');
 
   await app.restartApp();
@@ -65,7 +65,7 @@ test('a dismissed banner does not return after a restart', async () => {
 });
 
 test('the banner closes even if the write fails', async () => {
-  const { services } = await launchOnDay(0);
+  const { services } = await renderOnDay(0);
   services.storage.failWrites();
 
   await pressButton('Hide badge banner');
@@ -74,7 +74,7 @@ test('the banner closes even if the write fails', async () => {
 });
 
 test('pressing the banner opens the badge', async () => {
-  await launchOnDay(0);
+  await renderOnDay(0);
 
   await pressButton('View new badge');
 
@@ -82,7 +82,7 @@ test('pressing the banner opens the badge', async () => {
 });
 
 test('pressing a summary opens the badge grid', async () => {
-  await launchOnDay(200);
+  await renderOnDay(200);
 
   await pressButton('View new badges');
 

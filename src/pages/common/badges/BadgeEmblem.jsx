@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { GradientPath } from '../../../shared/components/scene/GradientPath';
+import { GradientPath } from '../../../shared/components/svg/GradientPath';
 import { colors } from '../../../shared/theme';
 import { BADGE_ICONS } from './badgeIcons';
 import { EmblemOrnaments } from './EmblemOrnaments';

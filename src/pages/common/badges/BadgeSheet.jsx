@@ -9,7 +9,6 @@ import { Sheet } from '../../../shared/components/Sheet';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { BADGE_FAMILIES } from '../../../shared/content/badges';
-import { toLocalDate } from '../../../shared/domain/calendar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useIsViewportShort } from '../../../shared/hooks/useIsViewportShort';
 import { colors, gradients, spacing } from '../../../shared/theme';
@@ -22,7 +21,7 @@ const COMPACT_EMBLEM_SIZE = 132;
 
 function formatStatus(badge, formatters) {
   if (badge.isEarned) {
-    return `Earned ${formatters.formatDate(toLocalDate(badge.unlockedAt), 'full')}`;
+    return `Earned ${formatters.formatDateAt(badge.unlockedAt, 'full')}`;
   }
   return badge.threshold > 1 ? formatProgress(badge, formatters) : 'Not earned yet';
 }

@@ -1,9 +1,10 @@
 import { G, Path } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
-import { GradientPath } from '../../../shared/components/scene/GradientPath';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { GradientPath } from '../../../shared/components/svg/GradientPath';
+import { buildSparklesPath } from '../../../shared/components/svg/pathData';
 import { colors } from '../../../shared/theme';
-import { buildPolygonPath, buildSparklesPath } from './emblemPaths';
+import { buildPolygonPath } from './emblemPaths';
 
 const GOLD = { color: '#FFEDB0', shadeColor: '#D08A34' };
 
@@ -32,7 +33,7 @@ export function EmblemOrnaments({ tier, familyStyle }) {
 
   return (
     <>
-      {tier >= 2 && <Glow y={0} radiusX={56} color={color} opacity={0.7} />}
+      {tier >= 2 && <Glow radiusX={56} color={color} opacity={0.7} />}
       {isGilded && <Path d={RAYS_PATH + SPARKLES_PATH} fill={color} opacity={0.85} />}
       {tier >= 2 && <Wings color={color} shadeColor={shadeColor} />}
       {tier >= 1 && (

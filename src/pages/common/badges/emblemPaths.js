@@ -1,4 +1,5 @@
 import { createRange } from '../../../shared/domain/arrays';
+import { interpolateNumber } from '../../../shared/domain/numbers';
 
 // All paths are centered on the origin. Angles are in turns, clockwise from the top.
 
@@ -13,7 +14,7 @@ function formatPoint([x, y]) {
 
 function movePointToward([x, y], [targetX, targetY], distance) {
   const fraction = distance / Math.hypot(targetX - x, targetY - y);
-  return [x + (targetX - x) * fraction, y + (targetY - y) * fraction];
+  return [interpolateNumber(x, targetX, fraction), interpolateNumber(y, targetY, fraction)];
 }
 
 /** Returns path data for a polygon with rounded corners, whose vertices cycle through `radii`. */
@@ -35,20 +36,4 @@ export function buildRosettePath({ lobeCount, radius, lobeRadius }) {
     formatPoint(getPolarPoint(radius, (index + 0.5) / lobeCount)),
   );
   return `M${joints.join(`A${lobeRadius} ${lobeRadius} 0 0 1 `)}z`;
-}
-
-/** Returns path data for four-pointed `sparkles`, each `[centerX, centerY, radius]`. */
-export function buildSparklesPath(sparkles) {
-  return sparkles
-    .map(([x, y, radius]) => {
-      const tips = [
-        [x, y - radius],
-        [x + radius, y],
-        [x, y + radius],
-        [x - radius, y],
-        [x, y - radius],
-      ];
-      return `M${tips.map(formatPoint).join(`Q${x} ${y} `)}z`;
-    })
-    .join('');
 }

@@ -2,7 +2,7 @@ import {
   buildArchesPath,
   buildCirclesPath,
   buildRectanglesPath,
-} from '../../../shared/components/scene/pathData';
+} from '../../../shared/components/svg/pathData';
 import { colors } from '../../../shared/theme';
 import { buildPolygonPath, buildRosettePath } from './emblemPaths';
 

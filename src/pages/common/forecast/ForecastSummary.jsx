@@ -11,7 +11,6 @@ import { Text } from '../../../shared/components/Text';
 import { MIN_FORECAST_DAY_COUNT } from '../../../shared/domain/forecast';
 import { formatHourRange } from '../../../shared/format/hourRange';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { colors } from '../../../shared/theme';
 import { usePlanLink } from '../plans/usePlanLink';
 import { ForecastSheet } from './ForecastSheet';
 import { describeMissingEvidence, describeUsualTrigger } from './forecastText';
@@ -19,9 +18,13 @@ import { ForecastTimeline } from './ForecastTimeline';
 
 function ForecastHeading({ title, description }) {
   return (
-    <RowContent icon={Radar} iconColor="amber" title={title} description={description}>
-      <ChevronRight size={18} color={colors.textSecondary} />
-    </RowContent>
+    <RowContent
+      icon={Radar}
+      iconColor="amber"
+      title={title}
+      description={description}
+      trailingIcon={ChevronRight}
+    />
   );
 }
 

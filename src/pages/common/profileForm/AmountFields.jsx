@@ -16,10 +16,10 @@ const VAPE_UNIT_OPTIONS = [
 
 function AmountPresets({ form, presets }) {
   const amount = parseDecimal(useWatch({ control: form.control, name: 'amount' }));
-  const { formatNumber } = useFormatters();
+  const { formatInputNumber, formatNumber } = useFormatters();
 
   function selectPreset(preset) {
-    form.setValue('amount', String(preset), { shouldDirty: true, shouldValidate: true });
+    form.setValue('amount', formatInputNumber(preset), { shouldDirty: true, shouldValidate: true });
   }
 
   return (

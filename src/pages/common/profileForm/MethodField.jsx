@@ -4,6 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { OptionCard } from '../../../shared/components/OptionCard';
 import { Stack } from '../../../shared/components/Stack';
+import { METHOD_NAMES } from '../../../shared/content/methodNames';
 import { isTaperAvailable } from '../../../shared/domain/quitMethods';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
 import { getQuitMethod } from './scheduleForm';
@@ -12,7 +13,7 @@ const COLD_OPTION = {
   method: 'cold',
   icon: Flag,
   iconColor: 'blue',
-  title: 'Cold turkey',
+  title: METHOD_NAMES.coldTurkey,
   description: 'Stop all at once',
 };
 
@@ -20,7 +21,7 @@ const TAPER_OPTION = {
   method: 'taper',
   icon: TrendingDown,
   iconColor: 'violet',
-  title: 'Taper',
+  title: METHOD_NAMES.taper,
   description: 'Step down to zero',
 };
 

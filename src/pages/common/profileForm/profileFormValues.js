@@ -1,7 +1,6 @@
 import { addDays, toLocalDate, toLocalTime } from '../../../shared/domain/calendar';
 import { getPriceAt } from '../../../shared/domain/savings';
 import { DEFAULT_PUFFS_PER_UNIT, UNITS_BY_NICOTINE_TYPE } from '../../../shared/domain/units';
-import { toDecimalText } from '../../../shared/format/parseDecimal';
 import { AMOUNT_INPUTS, PRICE_INPUTS } from './unitInputs';
 
 /** Returns the initial values of the fields whose meaning depends on `unit`. */
@@ -31,7 +30,7 @@ export function createBlankFormValues({ currency, now }) {
 }
 
 /** Returns the values of the type, amount and price fields for `profile` at `now`. */
-export function createUsageFormValues(profile, now) {
+export function createUsageFormValues(profile, now, { formatInputNumber }) {
   const { nicotineType, unit, currency, baselineDaily, puffsPerUnit } = profile;
   const { packagePrice, packageSize } = getPriceAt(profile, now);
   const { priceBases, defaultSize } = PRICE_INPUTS[unit];
@@ -41,11 +40,11 @@ export function createUsageFormValues(profile, now) {
     unit,
     unitDrafts: [],
     currency,
-    amount: toDecimalText(baselineDaily * AMOUNT_INPUTS[unit].period.dayCount),
+    amount: formatInputNumber(baselineDaily * AMOUNT_INPUTS[unit].period.dayCount),
     puffsPerUnit: String(puffsPerUnit ?? ''),
     priceBasis: isPricedPerUnit ? 'single' : 'package',
-    packagePrice: toDecimalText(packagePrice),
-    packageSize: toDecimalText(isPricedPerUnit ? defaultSize : packageSize),
+    packagePrice: formatInputNumber(packagePrice),
+    packageSize: formatInputNumber(isPricedPerUnit ? defaultSize : packageSize),
   };
 }
 

@@ -30,10 +30,10 @@ export function DoseSheet({ day, unit, onClose }) {
   const { date, planned, actual } = day;
   const setDoseTotal = useAppStore(state => state.setDoseTotal);
   const today = useToday();
-  const { formatAmount, formatRelativeDate } = useFormatters();
+  const { formatAmount, formatInputNumber, formatRelativeDate } = useFormatters();
   const form = useSchemaForm({
     schema: createTotalSchema({ unit, limit: planned }),
-    defaultValues: { total: actual === null ? '' : String(roundDose(actual)) },
+    defaultValues: { total: actual === null ? '' : formatInputNumber(roundDose(actual)) },
   });
 
   async function saveTotal(total) {

@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
-import { GradientPath } from '../../../shared/components/scene/GradientPath';
-import { buildCirclesPath } from '../../../shared/components/scene/pathData';
-import { clampNumber } from '../../../shared/domain/numbers';
-import { roundUpToMultiple } from '../../../shared/domain/taper';
+import { GradientPath } from '../../../shared/components/svg/GradientPath';
+import { buildCirclesPath } from '../../../shared/components/svg/pathData';
+import { clampNumber, roundUpToMultiple } from '../../../shared/domain/numbers';
+import { countTaperDays } from '../../../shared/domain/taperDays';
 import { DOSE_INCREMENTS } from '../../../shared/domain/units';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 import { colors, gradients, typography } from '../../../shared/theme';
 import {
   buildLoggedPath,
@@ -136,8 +136,7 @@ function describeChart({ days, unit }, { formatAmount, formatCount, formatDate }
   const describeDay = ({ planned, date }) =>
     `${formatAmount(planned, unit)} on ${formatDate(date, 'short')}`;
   const planText = `Chart of the daily limit, from ${describeDay(days[0])} to ${describeDay(days.at(-1))}.`;
-  const loggedCount = days.filter(day => day.actual !== null).length;
-  const overLimitCount = days.filter(day => day.overLimit).length;
+  const { loggedCount, overLimitCount } = countTaperDays(days);
   return loggedCount === 0
     ? planText
     : `${planText} ${formatCount(loggedCount, 'day')} logged, ${overLimitCount} above plan.`;
@@ -149,14 +148,14 @@ function describeChart({ days, unit }, { formatAmount, formatCount, formatDate }
  */
 export function TaperChart(props) {
   const formatters = useFormatters();
-  const [width, setWidth] = useState(0);
+  const [{ width }, handleLayout] = useLayoutSize({ width: 0 });
 
   return (
     <View
       accessible
       role="img"
       aria-label={describeChart(props, formatters)}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onLayout={handleLayout}
       style={{ height: props.height }}
     >
       {width > 0 && <ChartDrawing {...props} width={width} />}

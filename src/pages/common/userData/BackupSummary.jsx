@@ -4,7 +4,6 @@ import { Card } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { NICOTINE_TYPE_DETAILS } from '../../../shared/content/nicotineTypes';
-import { toLocalDate } from '../../../shared/domain/calendar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors } from '../../../shared/theme';
 
@@ -19,8 +18,8 @@ function SummaryRow({ label, value }) {
 
 export function BackupSummary({ backup }) {
   const { profile, logEntries, sosSessions } = backup.records;
-  const { formatDate, formatNumber } = useFormatters();
-  const formatTimestamp = timestamp => formatDate(toLocalDate(timestamp), 'medium');
+  const { formatDateAt, formatNumber } = useFormatters();
+  const formatTimestamp = timestamp => formatDateAt(timestamp, 'medium');
 
   return (
     <Card style={styles.card}>

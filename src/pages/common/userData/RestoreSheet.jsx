@@ -45,7 +45,7 @@ const REFUSALS = {
  * React keeps one Modal: iOS cannot present a Modal while it dismisses another.
  */
 export function RestoreSheet({ pickResult, onRestore, onPickAgain, ...sheetProps }) {
-  if (pickResult.status === 'refused') {
+  if (!pickResult.ok) {
     return (
       <ConfirmSheet
         {...REFUSALS[pickResult.reason]}

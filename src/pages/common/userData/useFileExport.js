@@ -4,16 +4,16 @@ import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 const FAILURE_MESSAGE =
   'Couldn’t export. Check your phone’s free space, or restart it and try again.';
 
-/** Returns `[startExport, isExporting]`. A toast reports the `status` from `exportFile()`. */
+/** Returns `[startExport, isExporting]`. A toast reports the result of `exportFile()`. */
 export function useFileExport(exportFile, successMessage) {
   const showToast = useToast();
 
   return useAsyncAction(async () => {
-    const { status } = await exportFile();
-    if (status !== 'cancelled') {
+    const { ok, reason } = await exportFile();
+    if (reason !== 'cancelled') {
       showToast({
-        message: status === 'saved' ? successMessage : FAILURE_MESSAGE,
-        isError: status !== 'saved',
+        message: ok ? successMessage : FAILURE_MESSAGE,
+        isError: !ok,
       });
     }
   });

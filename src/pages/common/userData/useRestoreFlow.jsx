@@ -26,7 +26,7 @@ export function useRestoreFlow() {
   // An open sheet stays open meanwhile: iOS dismisses a dialog along with the Modal beneath it.
   const [startRestore, isPicking] = useAsyncAction(async () => {
     const result = await pickBackup(services);
-    if (result.status !== 'cancelled') {
+    if (result.reason !== 'cancelled') {
       setPickResult(result);
     }
   });

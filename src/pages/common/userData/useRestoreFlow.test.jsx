@@ -4,6 +4,7 @@ import { buildBackupText } from '../../../../test/factories/backups';
 import { buildCraving, buildProfile, buildSosSession } from '../../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { createFakeStorage } from '../../../../test/fakes/createFakeStorage';
+import { getHomeTab } from '../../../../test/queries';
 import { renderApp } from '../../../../test/renderApp';
 import { pressButton } from '../../../../test/userActions';
 
@@ -53,7 +54,7 @@ test('opens the home page after restoring', async () => {
 
   await pressButton('Restore');
 
-  expect(screen.getByRole('button', { name: 'Bridge' })).toBeSelected();
+  expect(getHomeTab()).toBeSelected();
 });
 
 test('keeps the summary open when the write fails', async () => {
@@ -68,7 +69,7 @@ test('keeps the summary open when the write fails', async () => {
 test('shows no sheet when the user closes the file dialog', async () => {
   await pickFile(null);
 
-  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
 });
 
 test.each([

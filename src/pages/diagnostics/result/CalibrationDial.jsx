@@ -1,17 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
-import { createRange } from '../../../shared/domain/arrays';
+import { getCenteredViewBox } from '../../../shared/components/svg/Drawing';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { SegmentedRing } from '../../../shared/components/svg/SegmentedRing';
 import { CALIBRATION_RUN_COUNT } from '../../../shared/domain/diagnostics';
 import { colors } from '../../../shared/theme';
 
 const SIZE = 120;
-const RADIUS = 52;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const SEGMENT_DEGREES = 360 / CALIBRATION_RUN_COUNT;
-const GAP_DEGREES = 13;
-const ARC_LENGTH = (CIRCUMFERENCE * (SEGMENT_DEGREES - GAP_DEGREES)) / 360;
 
 /** `icon` inside a ring that has one lit segment for each completed calibration run. */
 export function CalibrationDial({ icon: Icon, color, calibrationCount }) {
@@ -19,22 +15,17 @@ export function CalibrationDial({ icon: Icon, color, calibrationCount }) {
 
   return (
     <View aria-hidden style={styles.dial}>
-      <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
-        <Glow y={0} radiusX={SIZE / 2} color={accent} opacity={0.9} />
+      <Svg width={SIZE} height={SIZE} viewBox={getCenteredViewBox(SIZE)}>
+        <Glow radiusX={SIZE / 2} color={accent} opacity={0.9} />
         <Circle r={36} fill={colors.tabBar} stroke={accent} strokeOpacity={0.4} />
-        {createRange(CALIBRATION_RUN_COUNT).map(index => (
-          <Circle
-            key={index}
-            r={RADIUS}
-            fill="none"
-            stroke={accent}
-            strokeOpacity={index < calibrationCount ? 1 : 0.2}
-            strokeWidth={6}
-            strokeLinecap="round"
-            strokeDasharray={[ARC_LENGTH, CIRCUMFERENCE]}
-            transform={`rotate(${index * SEGMENT_DEGREES + GAP_DEGREES / 2 - 90})`}
-          />
-        ))}
+        <SegmentedRing
+          radius={52}
+          segmentCount={CALIBRATION_RUN_COUNT}
+          filledCount={calibrationCount}
+          gapDegrees={13}
+          strokeWidth={6}
+          color={accent}
+        />
       </Svg>
       <View style={styles.icon}>
         <Icon size={34} color={accent} />

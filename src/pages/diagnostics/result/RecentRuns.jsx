@@ -11,7 +11,7 @@ import { VERDICT_STYLES } from './verdictStyles';
 const MAX_ROW_COUNT = 7;
 
 function RunRow({ run, countedRuns, today }) {
-  const { formatDate, formatNumber, formatPercent } = useFormatters();
+  const { formatShortDate, formatNumber, formatPercent } = useFormatters();
   const { kind, title, deviationText } = describeEvaluation(evaluateRun(run, countedRuns));
   const { icon, color } = VERDICT_STYLES[kind];
 
@@ -19,7 +19,7 @@ function RunRow({ run, countedRuns, today }) {
     <ListRow
       icon={icon}
       iconColor={color}
-      title={run.date === today ? 'Today' : formatDate(run.date, 'medium')}
+      title={formatShortDate(run.date, today)}
       description={deviationText ? `Outside: ${deviationText}` : title}
     >
       <Stack accessible gap="none" align="flex-end">

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
-import { buildCirclesPath } from '../../../shared/components/scene/pathData';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { buildCirclesPath } from '../../../shared/components/svg/pathData';
 import { colors } from '../../../shared/theme';
 
 const RINGS_PATH = buildCirclesPath([50, 96].map(radius => [0, 0, radius]));
@@ -17,7 +17,7 @@ export const Radar = memo(function Radar() {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox="-150 -150 300 300">
         <Circle r={149} fill={colors.tabBar} />
-        <Glow y={0} radiusX={149} color={colors.blue} opacity={0.2} />
+        <Glow radiusX={149} color={colors.blue} opacity={0.2} />
         <G fill="none" stroke={colors.blue} strokeOpacity={0.45}>
           <Path d={RINGS_PATH + AXES_PATH} strokeOpacity={0.18} />
           <Circle r={TICK_RADIUS} strokeWidth={5} strokeDasharray={[1, TICK_SPACING - 1]} />

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CenteredHeading } from '../../../shared/components/CenteredHeading';
 import { Screen } from '../../../shared/components/Screen';
@@ -8,8 +8,8 @@ import { Text } from '../../../shared/components/Text';
 import { OUTCOME_TEXTS, PART_TEXTS } from '../../../shared/content/diagnostics';
 import { getCurrentTrial, isCorrectResult, PARTS } from '../../../shared/domain/diagnosticSession';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useContentWidth } from '../../../shared/hooks/useContentWidth';
 import { useKeepAwake } from '../../../shared/hooks/useKeepAwake';
-import { sizes } from '../../../shared/theme';
 import { Radar } from './Radar';
 import { ResponsePads } from './ResponsePads';
 import { PartCountdown, RunProgress } from './RunTimers';
@@ -49,12 +49,11 @@ function PartHeading({ partIndex }) {
 
 export function RunScreen({ onFinish, onInterrupt }) {
   const { session, handleTouchDown } = useDiagnosticSession(onFinish);
-  const { width } = useWindowDimensions();
+  const maxRadarSize = useContentWidth();
   useInterruption(onInterrupt);
   useKeepAwake();
 
   const { phase, phaseEndsAt, partIndex, partEndsAt } = session;
-  const maxRadarSize = width - 2 * sizes.screenMargin;
   const feedback = getFeedback(session);
 
   return (

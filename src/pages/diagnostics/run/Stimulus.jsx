@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
+import { Glow } from '../../../shared/components/svg/Glow';
 import { colors } from '../../../shared/theme';
 
 /** A solid circle, or a hollow triangle if `isDecoy`. It fills its square parent. */
@@ -10,7 +10,7 @@ export const Stimulus = memo(function Stimulus({ isDecoy = false }) {
 
   return (
     <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
-      <Glow y={0} radiusX={50} color={color} opacity={isDecoy ? 0.4 : 1} />
+      <Glow radiusX={50} color={color} opacity={isDecoy ? 0.4 : 1} />
       {isDecoy ? (
         <Path
           d="M0-30L28 19H-28z"

@@ -1,8 +1,8 @@
 import { G, Rect } from 'react-native-svg';
 
+import { Drawing, getCenteredViewBox } from '../../../shared/components/svg/Drawing';
 import { getPowerState, getTilePosition } from '../../../shared/domain/games/mindClearBoard';
 import { colors } from '../../../shared/theme';
-import { Drawing, getCenteredViewBox } from '../Drawing';
 import { Conduit, TILE_UNITS } from './Conduit';
 
 /** A motionless `board`, scaled to fit its parent, or tilted and covering it if `isCropped`. */

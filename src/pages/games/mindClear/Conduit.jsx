@@ -1,6 +1,7 @@
 import { Circle, G, Path } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { buildSparklesPath } from '../../../shared/components/svg/pathData';
 import { DIRECTION_VECTORS, DIRECTIONS } from '../../../shared/domain/games/mindClearBoard';
 import { colors } from '../../../shared/theme';
 
@@ -9,7 +10,7 @@ export const TILE_UNITS = 100;
 
 const HALF_TILE = TILE_UNITS / 2;
 const HEXAGON_PATH = 'M0-29L25-14.5V14.5L0 29L-25 14.5V-14.5z';
-const SPARK_PATH = 'M0-18Q3-3 18 0Q3 3 0 18Q-3 3-18 0Q-3-3 0-18z';
+const SPARK_PATH = buildSparklesPath([[0, 0, 19]]);
 
 function formatEdgePoint(direction) {
   const { x, y } = DIRECTION_VECTORS[direction];
@@ -37,9 +38,9 @@ function Lamp({ isLit }) {
   }
   return (
     <>
-      <Glow y={0} radiusX={HALF_TILE} color={colors.amber} opacity={1} />
+      <Glow radiusX={HALF_TILE} color={colors.amber} opacity={1} />
       <Circle r={22} fill={colors.amber} />
-      <Glow y={0} radiusX={22} color={colors.text} opacity={1} />
+      <Glow radiusX={22} color={colors.text} opacity={1} />
       <Circle r={8} fill={colors.text} />
     </>
   );
@@ -48,7 +49,7 @@ function Lamp({ isLit }) {
 function PowerSource({ color }) {
   return (
     <>
-      <Glow y={0} radiusX={HALF_TILE} color={color} opacity={1} />
+      <Glow radiusX={HALF_TILE} color={color} opacity={1} />
       <Path
         d={HEXAGON_PATH}
         fill={colors.background}

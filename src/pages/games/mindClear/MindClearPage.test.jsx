@@ -4,14 +4,12 @@ import { AccessibilityInfo } from 'react-native';
 import { buildGameScore } from '../../../../test/factories/gameScores';
 import { createSubscribedBilling } from '../../../../test/factories/premium';
 import { openGames } from '../../../../test/flows/openGames';
+import { queryButton, queryHeading } from '../../../../test/queries';
 import { advanceTimers } from '../../../../test/renderApp';
 import { pressButton, pressRadio } from '../../../../test/userActions';
 
 const STARTING_TILE = /^Row 1, column 2, straight, open up and down, no power/;
 const ROTATED_TILE = 'Row 1, column 2, straight, open right and left, powered';
-
-const queryButton = name => screen.queryByRole('button', { name });
-const queryHeading = name => screen.queryByRole('heading', { name });
 
 async function openFirstLevel(options) {
   const app = await openGames(options);
@@ -150,7 +148,7 @@ describe('result', () => {
     await pressButton('Retry saving');
 
     expect((await app.readRecords()).gameScores).toMatchObject([{ score: 4 }]);
-    expect(queryButton('Retry saving')).toBeNull();
+    expect(queryButton('Retry saving')).not.toBeOnTheScreen();
   });
 });
 

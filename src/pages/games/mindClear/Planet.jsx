@@ -1,8 +1,8 @@
 import { Circle, G, Path } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
-import { GradientPath } from '../../../shared/components/scene/GradientPath';
-import { buildCirclesPath } from '../../../shared/components/scene/pathData';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { GradientPath } from '../../../shared/components/svg/GradientPath';
+import { buildCirclesPath } from '../../../shared/components/svg/pathData';
 import { colors, gradients } from '../../../shared/theme';
 
 const UNIT_RADIUS = 100;

@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
-import { colors, sizes } from '../../../shared/theme';
-import { Drawing } from '../Drawing';
+import { Drawing } from '../../../shared/components/svg/Drawing';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { useContentWidth } from '../../../shared/hooks/useContentWidth';
+import { colors } from '../../../shared/theme';
 import { StarBackdrop } from '../StarBackdrop';
 import { LevelButton } from './LevelButton';
 import { Planet } from './Planet';
@@ -40,7 +41,7 @@ function buildLinksPath(links) {
 /** A winding conduit through `levels`, powered after each cleared level. */
 export function SectorMap({ levels, bestByLevel, suggestedLevel, color }) {
   const { openLevel, isLevelLocked } = useOpenLevel();
-  const mapWidth = useWindowDimensions().width - 2 * sizes.screenMargin;
+  const mapWidth = useContentWidth();
   const mapHeight = Math.ceil(levels.length / COLUMN_COUNT) * ROW_HEIGHT;
   const nodes = levels.map((level, index) => ({
     level,

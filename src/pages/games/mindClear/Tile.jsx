@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
+import { Drawing, getCenteredViewBox } from '../../../shared/components/svg/Drawing';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors } from '../../../shared/theme';
-import { Drawing, getCenteredViewBox } from '../Drawing';
 import { Conduit, TILE_UNITS } from './Conduit';
 import { useTransitionValue } from './useTransitionValue';
 

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 
-import { Glow } from '../../../shared/components/scene/Glow';
+import { Drawing, getCenteredViewBox } from '../../../shared/components/svg/Drawing';
+import { Glow } from '../../../shared/components/svg/Glow';
 import { FIELD_SIZE, getPath } from '../../../shared/domain/games/tracingPaths';
 import { colors } from '../../../shared/theme';
-import { Drawing, getCenteredViewBox } from '../Drawing';
 import { StaticComet, Track } from './courseParts';
 
 /** The track of `course`, scaled to fit its parent. `isPreview` adds a comet and a bolder line. */
@@ -14,7 +14,7 @@ export const CourseDrawing = memo(function CourseDrawing({ course, isPreview = f
 
   return (
     <Drawing viewBox={getCenteredViewBox(width, height)}>
-      <Glow y={0} radiusX={width / 2} radiusY={height / 2} color={color} opacity={0.2} />
+      <Glow radiusX={width / 2} radiusY={height / 2} color={color} opacity={0.2} />
       <Track path={path} color={color} lineWidth={isPreview ? 6 : undefined} />
       {isPreview && (
         <StaticComet

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
+import { Glow } from '../../../shared/components/svg/Glow';
 import { createRange } from '../../../shared/domain/arrays';
 import { getPath } from '../../../shared/domain/games/tracingPaths';
 import { colors } from '../../../shared/theme';
@@ -30,7 +30,7 @@ export const MovingComet = memo(function MovingComet({ course, distance, runStor
     <>
       {TRAIL_SPRITES.map(({ offset, radius, opacity }) => (
         <PathSprite key={offset} offset={offset} radius={radius} {...motion}>
-          <Glow y={0} radiusX={radius} color={color} opacity={opacity} />
+          <Glow radiusX={radius} color={color} opacity={opacity} />
         </PathSprite>
       ))}
       {GUIDE_SPRITES.map(({ offset, radius }) => (

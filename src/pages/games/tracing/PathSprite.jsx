@@ -1,6 +1,6 @@
 import { Animated, StyleSheet } from 'react-native';
 
-import { Drawing, getCenteredViewBox } from '../Drawing';
+import { Drawing, getCenteredViewBox } from '../../../shared/components/svg/Drawing';
 
 /**
  * Draws SVG `children` within `radius` of the point on `path` that is `offset` ahead of the

@@ -1,7 +1,7 @@
 import { Circle } from 'react-native-svg';
 import { useStore } from 'zustand';
 
-import { createRange } from '../../../shared/domain/arrays';
+import { SegmentedRing } from '../../../shared/components/svg/SegmentedRing';
 import {
   getMultiplier,
   MAX_MULTIPLIER,
@@ -11,8 +11,7 @@ import { colors } from '../../../shared/theme';
 
 const ARC_RADIUS = TARGET_RADIUS + 8;
 const ARC_WIDTH = 4;
-const ARC_GAP = 14;
-const CIRCUMFERENCE = 2 * Math.PI * ARC_RADIUS;
+const CIRCUMFERENCE = 2 * Math.PI * TARGET_RADIUS;
 
 export const RING_OUTER_RADIUS = ARC_RADIUS + ARC_WIDTH;
 
@@ -32,19 +31,15 @@ export function TargetRing({ runStore, color }) {
         strokeWidth={2}
         strokeDasharray={isOnTarget ? [CIRCUMFERENCE, 0] : [6, 7]}
       />
-      {createRange(MAX_MULTIPLIER).map(index => (
-        <Circle
-          key={index}
-          r={ARC_RADIUS}
-          transform={`rotate(${(360 * index) / MAX_MULTIPLIER - 120})`}
-          fill="none"
-          stroke={color}
-          strokeOpacity={isOnTarget && index < multiplier ? 1 : 0.18}
-          strokeWidth={ARC_WIDTH}
-          strokeLinecap="round"
-          strokeDasharray={[CIRCUMFERENCE / MAX_MULTIPLIER - ARC_GAP, CIRCUMFERENCE]}
-        />
-      ))}
+      <SegmentedRing
+        radius={ARC_RADIUS}
+        segmentCount={MAX_MULTIPLIER}
+        filledCount={isOnTarget ? multiplier : 0}
+        gapDegrees={16}
+        startDegrees={-128}
+        strokeWidth={ARC_WIDTH}
+        color={color}
+      />
     </>
   );
 }

@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { Circle, G } from 'react-native-svg';
 
 import { GradientFill } from '../../../shared/components/GradientFill';
-import { GradientPath } from '../../../shared/components/scene/GradientPath';
-import { buildCirclesPath } from '../../../shared/components/scene/pathData';
-import { RingedPlanet } from '../../../shared/components/scene/RingedPlanet';
+import { Drawing, getCenteredViewBox } from '../../../shared/components/svg/Drawing';
+import { GradientPath } from '../../../shared/components/svg/GradientPath';
+import { buildCirclesPath } from '../../../shared/components/svg/pathData';
+import { RingedPlanet } from '../../../shared/components/svg/RingedPlanet';
 import { getPath, getPointAtDistance } from '../../../shared/domain/games/tracingPaths';
 import { colors, gradients } from '../../../shared/theme';
-import { Drawing, getCenteredViewBox } from '../Drawing';
 import { StarBackdrop } from '../StarBackdrop';
 import { StaticComet, Track } from './courseParts';
 
@@ -23,9 +23,7 @@ export const TracingCover = memo(function TracingCover() {
       <GradientFill colors={gradients.mission} />
       <StarBackdrop />
       <Drawing viewBox={getCenteredViewBox(470, 290)}>
-        <G transform="translate(-118 0) scale(1.4) translate(-334 -24)">
-          <RingedPlanet shadowColor={skyColor} />
-        </G>
+        <RingedPlanet x={-118} y={0} scale={1.4} shadowColor={skyColor} />
         <GradientPath
           d={buildCirclesPath([[124, 4, 24]])}
           topColor={colors.blue}

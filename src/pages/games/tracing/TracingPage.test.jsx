@@ -139,3 +139,11 @@ test('continues to the next course', async () => {
 
   expect(screen.getByLabelText('Time: 0:40')).toBeOnTheScreen();
 });
+
+test('keeps the display on when SOS opens above the game', async () => {
+  const app = await openFirstCourse();
+
+  await app.openLink('landfall://sos');
+
+  expect(app.services.keepAwake.isActive).toBe(true);
+});

@@ -1,6 +1,7 @@
 import { Circle, G, Path } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { buildPolylinePath } from '../../../shared/components/svg/pathData';
 import { createRange } from '../../../shared/domain/arrays';
 import { getPointAtDistance } from '../../../shared/domain/games/tracingPaths';
 import { colors } from '../../../shared/theme';
@@ -9,10 +10,6 @@ import { colors } from '../../../shared/theme';
 
 const TAIL_LAYER_COUNT = 12;
 const TAIL_POINTS_PER_LAYER = 4;
-
-function buildPolylinePath(points) {
-  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
-}
 
 export function Track({ path, color, lineWidth = 1.5 }) {
   const pathData = `${buildPolylinePath(path.points)}z`;

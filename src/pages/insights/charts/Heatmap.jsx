@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { buildRectanglesPath } from '../../../shared/components/scene/pathData';
 import { Row, Stack } from '../../../shared/components/Stack';
+import { buildRectanglesPath } from '../../../shared/components/svg/pathData';
 import { HOURS_PER_DAY } from '../../../shared/domain/calendar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors } from '../../../shared/theme';

@@ -1,8 +1,9 @@
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { Row, Stack } from '../../../shared/components/Stack';
+import { Gradient } from '../../../shared/components/svg/Gradient';
+import { buildPolylinePath } from '../../../shared/components/svg/pathData';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, radii } from '../../../shared/theme';
 import { ChartLabel } from '../../common/ChartLabel';
@@ -19,14 +20,13 @@ const MARKER_SIZE = 8;
  */
 export function LineChart({ values, referenceValue, axisMaximum }) {
   const { formatNumber } = useFormatters();
-  const gradientId = useId();
   const getHeight = value => (value / axisMaximum) * PLOT_HEIGHT;
   const coordinates = values.flatMap((value, index) =>
     value === null
       ? []
       : [{ x: ((index + 0.5) / values.length) * WIDTH, y: HEIGHT - getHeight(value) }],
   );
-  const linePath = `M${coordinates.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+  const linePath = buildPolylinePath(coordinates);
   const areaPath = `${linePath}V${HEIGHT}H${coordinates[0].x}z`;
 
   return (
@@ -37,13 +37,14 @@ export function LineChart({ values, referenceValue, axisMaximum }) {
         viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
         preserveAspectRatio="none"
       >
-        <Defs>
-          <LinearGradient id={gradientId} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.violet} stopOpacity={0.35} />
-            <Stop offset={1} stopColor={colors.violet} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Path d={areaPath} fill={`url(#${gradientId})`} />
+        <Gradient
+          stops={[
+            [0, colors.violet, 0.35],
+            [1, colors.violet, 0],
+          ]}
+        >
+          {fill => <Path d={areaPath} fill={fill} />}
+        </Gradient>
         {referenceValue !== null && (
           <Path
             d={`M0 ${HEIGHT - getHeight(referenceValue)}H${WIDTH}`}

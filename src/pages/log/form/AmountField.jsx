@@ -10,13 +10,13 @@ import { MEDICATION_NOTE } from '../../../shared/content/medicationNote';
 import { clampNumber } from '../../../shared/domain/numbers';
 import { getSlipAmountLimits } from '../../../shared/domain/slipLimits';
 import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
-import { parseDecimal, toDecimalText } from '../../../shared/format/parseDecimal';
+import { parseDecimal } from '../../../shared/format/parseDecimal';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { spacing } from '../../../shared/theme';
 
 /** The amount of a slip, typed or stepped by 1. */
 export function AmountField({ control, name }) {
-  const { formatAmount } = useFormatters();
+  const { formatAmount, formatInputNumber } = useFormatters();
   const { field } = useController({ control, name });
   const unit = useWatch({ control, name: 'unit' });
   const { maximum } = getSlipAmountLimits(unit);
@@ -24,7 +24,7 @@ export function AmountField({ control, name }) {
 
   function stepAmount(step) {
     const nextAmount = clampNumber(amount + step, 1, maximum);
-    field.onChange(toDecimalText(nextAmount));
+    field.onChange(formatInputNumber(nextAmount));
     AccessibilityInfo.announceForAccessibility(formatAmount(nextAmount, unit));
   }
 

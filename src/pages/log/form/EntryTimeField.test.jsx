@@ -80,7 +80,7 @@ describe('a future time', () => {
 
     await pickDate('Date', '2027-01-07');
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 });
 

@@ -1,10 +1,6 @@
 import * as v from 'valibot';
 
-import {
-  resolveEditedTimestamp,
-  resolveNewTimestamp,
-  toDateAndTime,
-} from '../../../shared/domain/entryTime';
+import { resolveEditedTimestamp, resolveNewTimestamp } from '../../../shared/domain/entryTime';
 import { MAX_NOTE_LENGTH } from '../../../shared/domain/records/logRecords';
 import { getSlipAmountLimits, isSlipTimeAllowed } from '../../../shared/domain/slipLimits';
 import {
@@ -52,9 +48,6 @@ function createWinSchema(options) {
 }
 
 function createSlipSchema({ entry, clock, unit, quitAt, formatters }) {
-  const { date, time } = toDateAndTime({ at: quitAt });
-  const quitText = `${formatters.formatDate(date, 'medium')} at ${formatters.formatTime(time)}`;
-
   return v.object({
     amount: createNumberInputSchema({
       emptyMessage: 'Enter an amount. A rough guess is fine.',
@@ -66,7 +59,7 @@ function createSlipSchema({ entry, clock, unit, quitAt, formatters }) {
       createTimeSchema({ entry, clock }),
       v.check(
         at => isSlipTimeAllowed({ at, quitAt, entry }),
-        `Use before Day 0 isn’t a slip. Pick a time after ${quitText}.`,
+        `Use before Day 0 isn’t a slip. Pick a time after ${formatters.formatDateTime(quitAt)}.`,
       ),
     ),
     note: OptionalNoteSchema,

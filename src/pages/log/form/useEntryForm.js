@@ -2,7 +2,6 @@ import { selectProfile } from '../../../services/store/profileSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
 import { toDateAndTime } from '../../../shared/domain/entryTime';
 import { getSlipUnit } from '../../../shared/domain/units';
-import { toDecimalText } from '../../../shared/format/parseDecimal';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -20,7 +19,7 @@ export function useEntryForm({ kind, entry }) {
     schema: createEntrySchema({ kind, entry, clock, unit, quitAt: profile.quitAt, formatters }),
     defaultValues: {
       intensity: entry?.intensity ?? null,
-      amount: toDecimalText(entry?.amount ?? 1),
+      amount: formatters.formatInputNumber(entry?.amount ?? 1),
       unit,
       triggerIds: entry?.triggerIds ?? [],
       at: entry ? toDateAndTime(entry) : { minutesAgo: 0 },

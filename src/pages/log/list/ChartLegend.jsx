@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Card } from '../../../shared/components/Card';
-import { StarField } from '../../../shared/components/scene/StarField';
+import { StarField } from '../../../shared/components/svg/StarField';
 import { Text } from '../../../shared/components/Text';
 import { MS_PER_HOUR } from '../../../shared/domain/calendar';
 import { spacing } from '../../../shared/theme';

@@ -1,8 +1,8 @@
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
+import Svg, { Ellipse, Path } from 'react-native-svg';
 
 import { GradientFill } from '../../../shared/components/GradientFill';
+import { Gradient } from '../../../shared/components/svg/Gradient';
 import { colors } from '../../../shared/theme';
 import { buildDayChartPaths, CHART_HEIGHT, CHART_WIDTH } from './dayChartPaths';
 
@@ -24,7 +24,6 @@ const GROUND_PATH = 'M0 59q60-4 120-1t120 0 120 0V65H0z';
  * the caller states `entries` in text.
  */
 export function DayChart({ entries, isHighlighted, children }) {
-  const daylightId = useId();
   const paths = buildDayChartPaths(entries);
 
   return (
@@ -38,20 +37,24 @@ export function DayChart({ entries, isHighlighted, children }) {
           viewBox={`0 0 ${CHART_WIDTH} ${CHART_HEIGHT}`}
           preserveAspectRatio="none"
         >
-          <Defs>
-            <RadialGradient id={daylightId}>
-              <Stop offset={0} stopColor={PALETTE.daylight} stopOpacity={0.55} />
-              <Stop offset={0.5} stopColor={PALETTE.daylight} stopOpacity={0.14} />
-              <Stop offset={1} stopColor={PALETTE.daylight} stopOpacity={0} />
-            </RadialGradient>
-          </Defs>
-          <Ellipse
-            cx={CHART_WIDTH / 2}
-            cy={CHART_HEIGHT}
-            rx={CHART_WIDTH / 2}
-            ry={CHART_HEIGHT}
-            fill={`url(#${daylightId})`}
-          />
+          <Gradient
+            type="radial"
+            stops={[
+              [0, PALETTE.daylight, 0.55],
+              [0.5, PALETTE.daylight, 0.14],
+              [1, PALETTE.daylight, 0],
+            ]}
+          >
+            {fill => (
+              <Ellipse
+                cx={CHART_WIDTH / 2}
+                cy={CHART_HEIGHT}
+                rx={CHART_WIDTH / 2}
+                ry={CHART_HEIGHT}
+                fill={fill}
+              />
+            )}
+          </Gradient>
           <Path d={RIDGE_PATH} fill={PALETTE.ridge} fillOpacity={0.7} />
           <Path d={paths.peaks} fill={PALETTE.peak} />
           <Path d={paths.peakShades} fill={PALETTE.peakShade} />

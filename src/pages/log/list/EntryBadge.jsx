@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { getCenteredViewBox } from '../../../shared/components/svg/Drawing';
 import { Text } from '../../../shared/components/Text';
 import { MAX_INTENSITY } from '../../../shared/domain/records/fieldSchemas';
 import { applyOpacity, colors, sizes } from '../../../shared/theme';
@@ -17,7 +18,7 @@ function IntensityRing({ intensity, color }) {
       <Svg
         width={SIZE}
         height={SIZE}
-        viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}
+        viewBox={getCenteredViewBox(SIZE)}
         fill="none"
         strokeWidth={RING_WIDTH}
         style={StyleSheet.absoluteFill}

@@ -8,7 +8,6 @@ import { getIntensityName } from '../../../shared/components/RatingScale';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { toLocalTime } from '../../../shared/domain/calendar';
 import { MAX_INTENSITY } from '../../../shared/domain/records/fieldSchemas';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, radii, spacing } from '../../../shared/theme';
@@ -29,10 +28,10 @@ function getEntryTitle({ kind, intensity, amount, unit }, formatAmount) {
 export const EntryRow = memo(function EntryRow({ entry, isLast }) {
   const navigation = useNavigation();
   const labelsById = useAppStore(selectTriggerLabels);
-  const { formatAmount, formatTime } = useFormatters();
+  const { formatAmount, formatTimeAt } = useFormatters();
 
   const title = getEntryTitle(entry, formatAmount);
-  const timeText = formatTime(toLocalTime(entry.at, entry.utcOffsetMinutes));
+  const timeText = formatTimeAt(entry.at, entry.utcOffsetMinutes);
   const triggerLabels = entry.triggerIds.map(id => labelsById[id]);
   const intensityText = entry.intensity === null ? '' : `${entry.intensity} of ${MAX_INTENSITY}`;
   const labelParts = [title, intensityText, timeText, ...triggerLabels, entry.note];

@@ -1,4 +1,4 @@
-import { buildCirclesPath } from '../../../shared/components/scene/pathData';
+import { buildCirclesPath } from '../../../shared/components/svg/pathData';
 import { MS_PER_DAY, toWallClockMs } from '../../../shared/domain/calendar';
 import { clampNumber } from '../../../shared/domain/numbers';
 

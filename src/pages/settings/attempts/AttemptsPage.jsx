@@ -9,19 +9,18 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Section } from '../../../shared/components/Section';
-import { toLocalDate } from '../../../shared/domain/calendar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { LifetimeSummary } from './LifetimeSummary';
 
 function AttemptRow({ attempt }) {
-  const { formatCount, formatDate, formatMoney } = useFormatters();
+  const { formatCount, formatDateAt, formatMoney } = useFormatters();
   const { quitAt, endedAt, bestStreakDays, savings, currency } = attempt;
 
   return (
     <ListRow
       icon={Flag}
       iconColor="violet"
-      title={[quitAt, endedAt].map(at => formatDate(toLocalDate(at), 'medium')).join(' – ')}
+      title={[quitAt, endedAt].map(at => formatDateAt(at, 'medium')).join(' – ')}
       description={`Best streak ${formatCount(bestStreakDays, 'day')} · ${formatMoney(savings, currency)} saved`}
     />
   );
@@ -31,8 +30,8 @@ function CurrentAttemptRow() {
   const { quitAt, currency } = useAppStore(selectProfile);
   const { hasQuit, cleanDays } = useProgress();
   const savings = useSavings();
-  const { formatCount, formatDate, formatMoney } = useFormatters();
-  const dateText = formatDate(toLocalDate(quitAt), 'medium');
+  const { formatCount, formatDateAt, formatMoney } = useFormatters();
+  const dateText = formatDateAt(quitAt, 'medium');
 
   if (!hasQuit) {
     return <ListRow icon={Rocket} title={`Starts ${dateText}`} />;

@@ -6,6 +6,7 @@ import { useAppStore } from '../../../services/store/StoreContext';
 import { Notice } from '../../../shared/components/Notice';
 import { OptionCard } from '../../../shared/components/OptionCard';
 import { Stack } from '../../../shared/components/Stack';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useServices } from '../../../shared/hooks/useServices';
 import { PriceFields } from '../../common/profileForm/PriceFields';
@@ -41,9 +42,13 @@ function PriceScopeField({ control }) {
 export function PriceEditPage() {
   const profile = useAppStore(selectProfile);
   const { clock } = useServices();
+  const formatters = useFormatters();
   const form = useSchemaForm({
     schema: PriceEditSchema,
-    defaultValues: { ...createUsageFormValues(profile, clock.getTimestamp()), isCorrection: false },
+    defaultValues: {
+      ...createUsageFormValues(profile, clock.getTimestamp(), formatters),
+      isCorrection: false,
+    },
   });
   const currency = useWatch({ control: form.control, name: 'currency' });
 

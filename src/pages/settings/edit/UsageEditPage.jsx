@@ -7,6 +7,7 @@ import { Section } from '../../../shared/components/Section';
 import { SelectField } from '../../../shared/components/SelectField';
 import { Text } from '../../../shared/components/Text';
 import { NICOTINE_TYPE_DETAILS } from '../../../shared/content/nicotineTypes';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useServices } from '../../../shared/hooks/useServices';
 import { AmountFields } from '../../common/profileForm/AmountFields';
@@ -32,6 +33,7 @@ const NICOTINE_TYPE_OPTIONS = Object.entries(NICOTINE_TYPE_DETAILS).map(([value,
 function useUsageForm() {
   const profile = useAppStore(selectProfile);
   const { clock } = useServices();
+  const formatters = useFormatters();
   const form = useSchemaForm({
     schema: v.lazy(({ unit }) =>
       v.intersect([
@@ -40,7 +42,7 @@ function useUsageForm() {
         ...(unit === profile.unit ? [] : [PriceSchema]),
       ]),
     ),
-    defaultValues: createUsageFormValues(profile, clock.getTimestamp()),
+    defaultValues: createUsageFormValues(profile, clock.getTimestamp(), formatters),
   });
   const unit = useWatch({ control: form.control, name: 'unit' });
   return { form, isUnitChanged: unit !== profile.unit };

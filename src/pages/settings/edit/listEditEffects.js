@@ -1,4 +1,5 @@
-import { toLocalDate, toLocalTime } from '../../../shared/domain/calendar';
+import { METHOD_NAMES } from '../../../shared/content/methodNames';
+import { toLocalDate } from '../../../shared/domain/calendar';
 
 /** The displayed keys of a `previewProfileEdit` summary, in display order. */
 const EFFECT_FIELDS = [
@@ -22,11 +23,9 @@ const EFFECT_FIELDS = [
 export function listEditEffects({ before, after }, formatters) {
   const isSameQuitDate = toLocalDate(before.quitAt) === toLocalDate(after.quitAt);
   const valueFormatters = {
-    method: isTapering => (isTapering ? 'Taper' : 'Cold turkey'),
+    method: isTapering => (isTapering ? METHOD_NAMES.taper : METHOD_NAMES.coldTurkey),
     timestamp: at =>
-      isSameQuitDate
-        ? formatters.formatTime(toLocalTime(at))
-        : formatters.formatDate(toLocalDate(at), 'medium'),
+      isSameQuitDate ? formatters.formatTimeAt(at) : formatters.formatDateAt(at, 'medium'),
     dayNumber: formatters.formatDayNumber,
     number: value => formatters.formatNumber(value),
     dayCount: value => formatters.formatCount(value, 'day'),

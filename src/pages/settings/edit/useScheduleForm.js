@@ -2,7 +2,6 @@ import * as v from 'valibot';
 
 import { selectProfile } from '../../../services/store/profileSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
-import { toLocalDate, toLocalTime } from '../../../shared/domain/calendar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -19,12 +18,11 @@ import {
 export function useScheduleForm({ initialQuitAt, minimumQuitAt, minimumReason }) {
   const { nicotineType, currency } = useAppStore(selectProfile);
   const { clock } = useServices();
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const now = clock.getTimestamp();
 
   function describeMinimum() {
-    const dateText = formatDate(toLocalDate(minimumQuitAt), 'medium');
-    return `Choose a time after ${dateText}, ${formatTime(toLocalTime(minimumQuitAt))}, ${minimumReason}.`;
+    return `Choose a time after ${formatDateTime(minimumQuitAt)}, ${minimumReason}.`;
   }
 
   return useSchemaForm({

@@ -1,6 +1,7 @@
 import { selectProfile } from '../../../services/store/profileSlice';
 import { useProgress } from '../../../services/store/progressHooks';
 import { useAppStore } from '../../../services/store/StoreContext';
+import { METHOD_NAMES } from '../../../shared/content/methodNames';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { DayCard } from '../../common/DayCard';
 
@@ -14,7 +15,7 @@ export function ProfileCard() {
 
   return (
     <DayCard
-      overline={method === 'taper' ? 'Taper' : 'Cold turkey'}
+      overline={method === 'taper' ? METHOD_NAMES.taper : METHOD_NAMES.coldTurkey}
       progress={progress}
       caption={hasQuit ? progressText : 'Counting down to landfall'}
     />

@@ -9,7 +9,6 @@ import { useAppStore } from '../../../services/store/StoreContext';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { Section } from '../../../shared/components/Section';
 import { NICOTINE_TYPE_DETAILS } from '../../../shared/content/nicotineTypes';
-import { toLocalDate } from '../../../shared/domain/calendar';
 import { getPriceAt } from '../../../shared/domain/savings';
 import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
@@ -61,7 +60,7 @@ export function ProfileSection() {
         <RouteRow
           icon={CalendarDays}
           title="Quit date"
-          description={formatters.formatDate(toLocalDate(quitAt), 'medium')}
+          description={formatters.formatDateAt(quitAt, 'medium')}
           routeName="QuitDateEdit"
         />
         <RouteRow

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
+import { Glow } from '../../../shared/components/svg/Glow';
 import { colors } from '../../../shared/theme';
 import { ACTION_ICONS } from './actionIcons';
 import { Canvas, Layer } from './Canvas';
@@ -58,8 +58,8 @@ export function ActionVisual({ step }) {
   return (
     <Canvas label="Three moons circling a golden planet">
       <Layer>
-        <Glow y={0} radiusX={160} color={colors.violet} opacity={0.5} />
-        <Glow y={0} radiusX={124} color={colors.rose} opacity={1} />
+        <Glow radiusX={160} color={colors.violet} opacity={0.5} />
+        <Glow radiusX={124} color={colors.rose} opacity={1} />
         <Sphere r={72} stopColors={PLANET_COLORS} />
       </Layer>
       {MOONS.map(moon => (

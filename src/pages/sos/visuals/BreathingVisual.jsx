@@ -1,7 +1,7 @@
 import { Easing } from 'react-native';
 import { Circle } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
+import { Glow } from '../../../shared/components/svg/Glow';
 import { Text } from '../../../shared/components/Text';
 import { MS_PER_SECOND } from '../../../shared/domain/calendar';
 import { BREATH_CYCLE_MS, getBreathPhase } from '../../../shared/domain/sosTimeline';
@@ -48,7 +48,7 @@ export function BreathingVisual({ step }) {
   return (
     <Canvas label="A light that grows as you breathe in and shrinks as you breathe out">
       <Layer style={getScaleStyle(0.7)}>
-        <Glow y={0} radiusX={160} color={colors.primary} opacity={1} />
+        <Glow radiusX={160} color={colors.primary} opacity={1} />
         <Circle r={126} fill="none" stroke={colors.primary} strokeOpacity={0.25} />
       </Layer>
       <Layer style={getScaleStyle(0.58)}>

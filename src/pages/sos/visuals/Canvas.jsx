@@ -1,6 +1,8 @@
-import { useState } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
+
+import { getCenteredViewBox } from '../../../shared/components/svg/Drawing';
+import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 
 export const CANVAS_SIZE = 320;
 export const CLIP_RADIUS = 134;
@@ -14,18 +16,15 @@ const MAX_WINDOW_HEIGHT_FRACTION = 0.44;
  */
 export function Canvas({ label, children }) {
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
-  const [scale, setScale] = useState(1);
-
-  function updateScale({ nativeEvent: { layout } }) {
-    setScale(Math.min(CANVAS_SIZE, layout.width, layout.height) / CANVAS_SIZE);
-  }
+  const [size, handleLayout] = useLayoutSize({ width: CANVAS_SIZE, height: CANVAS_SIZE });
+  const scale = Math.min(CANVAS_SIZE, size.width, size.height) / CANVAS_SIZE;
 
   return (
     <View
       accessible
       role="img"
       aria-label={label}
-      onLayout={updateScale}
+      onLayout={handleLayout}
       style={[styles.centered, styles.container, { maxHeight }]}
     >
       <View aria-hidden style={[styles.centered, styles.canvas, { transform: [{ scale }] }]}>
@@ -39,11 +38,7 @@ export function Canvas({ label, children }) {
 export function Layer({ width = CANVAS_SIZE, style, children }) {
   return (
     <Animated.View style={[styles.layer, { width }, style]}>
-      <Svg
-        width={width}
-        height={CANVAS_SIZE}
-        viewBox={`${-width / 2} ${-CANVAS_SIZE / 2} ${width} ${CANVAS_SIZE}`}
-      >
+      <Svg width={width} height={CANVAS_SIZE} viewBox={getCenteredViewBox(width, CANVAS_SIZE)}>
         {children}
       </Svg>
     </Animated.View>

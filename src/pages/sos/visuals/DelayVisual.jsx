@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
-import { GradientPath } from '../../../shared/components/scene/GradientPath';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { GradientPath } from '../../../shared/components/svg/GradientPath';
 import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/theme';
 import { useCountdown } from '../useCountdown';

@@ -1,6 +1,6 @@
 import { G } from 'react-native-svg';
 
-import { StarField } from '../../../shared/components/scene/StarField';
+import { StarField } from '../../../shared/components/svg/StarField';
 import { CLIP_RADIUS, Layer } from './Canvas';
 import { SkyGradient } from './gradients';
 

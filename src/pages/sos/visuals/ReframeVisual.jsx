@@ -1,7 +1,7 @@
 import { Circle, Path } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
-import { GradientPath } from '../../../shared/components/scene/GradientPath';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { GradientPath } from '../../../shared/components/svg/GradientPath';
 import { colors } from '../../../shared/theme';
 import { Canvas, CircularClip, Layer } from './Canvas';
 import { SkyGradient } from './gradients';
@@ -36,7 +36,7 @@ export function ReframeVisual({ step }) {
           <SkyGradient stopColors={PALETTE.dawnSky} />
         </Layer>
         <Layer style={{ transform: [{ translateY }] }}>
-          <Glow y={0} radiusX={110} color={colors.amber} opacity={0.85} />
+          <Glow radiusX={110} color={colors.amber} opacity={0.85} />
           <Circle r={32} fill={PALETTE.sun} />
         </Layer>
         <Layer>

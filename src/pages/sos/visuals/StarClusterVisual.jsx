@@ -1,12 +1,13 @@
 import { Circle, Path } from 'react-native-svg';
 
-import { Glow } from '../../../shared/components/scene/Glow';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { buildSparklesPath } from '../../../shared/components/svg/pathData';
 import { createRange } from '../../../shared/domain/arrays';
 import { useEntranceProgress } from '../../../shared/hooks/useEntranceProgress';
 import { colors } from '../../../shared/theme';
 import { Canvas, Layer } from './Canvas';
 
-const UNIT_STAR_PATH = 'M0 -1Q0 0 1 0Q0 0 0 1Q0 0 -1 0Q0 0 0 -1Z';
+const UNIT_STAR_PATH = buildSparklesPath([[0, 0, 1]]);
 const ORBIT_RADII = [86, 116, 146];
 const STAR_COLORS = [colors.amber, colors.text, colors.violet, colors.blue];
 const STAR_SIZES = [11, 8, 12, 7, 9];
@@ -48,7 +49,7 @@ export function StarClusterVisual({ starCount }) {
         ))}
       </Layer>
       <Layer style={{ opacity: progress, transform: [{ scale: progress }, { rotate }] }}>
-        <Glow y={0} radiusX={120} color={colors.primary} opacity={0.7} />
+        <Glow radiusX={120} color={colors.primary} opacity={0.7} />
         <Path d={UNIT_STAR_PATH} transform="rotate(45) scale(52)" fill={colors.primary} />
         <Path d={UNIT_STAR_PATH} transform="scale(70)" fill={colors.text} />
       </Layer>

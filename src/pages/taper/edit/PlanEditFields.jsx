@@ -32,13 +32,15 @@ function EndDateField({ control, taper: { plan, currentDay } }) {
 }
 
 function StepSizeField({ control, taper: { plan, currentDay } }) {
+  const formatters = useFormatters();
+
   return (
     <NumberField
       control={control}
       name="stepSize"
       label="Each step lowers the limit by"
       suffix={UNIT_NAMES[plan.unit].plural}
-      hint={describeStepSizeRange(plan, currentDay.date)}
+      hint={describeStepSizeRange(plan, currentDay.date, formatters)}
     />
   );
 }

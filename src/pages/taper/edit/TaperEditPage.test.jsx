@@ -90,6 +90,6 @@ describe('accepting the offer after three days over the limit', () => {
   test('removes the offer', async () => {
     await acceptHoldOffer();
 
-    expect(screen.queryByText('Hold this step')).toBeNull();
+    expect(screen.queryByText('Hold this step')).not.toBeOnTheScreen();
   });
 });

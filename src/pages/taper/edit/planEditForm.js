@@ -6,19 +6,19 @@ import { getStepSizeRange } from '../../../shared/domain/taperEdits';
 import { createNumberInputSchema } from '../../../shared/format/inputSchemas';
 import { createEndDateSchema } from '../../common/taper/newPlanForm';
 
-export function createPlanEditValues(plan, kind) {
-  return { kind, endDate: plan.endDate, stepSize: String(roundDose(plan.stepSize)) };
+export function createPlanEditValues(plan, kind, { formatInputNumber }) {
+  return { kind, endDate: plan.endDate, stepSize: formatInputNumber(roundDose(plan.stepSize)) };
 }
 
-export function describeStepSizeRange(plan, today) {
+export function describeStepSizeRange(plan, today, { formatInputNumber }) {
   const { minimum, maximum } = getStepSizeRange(plan, today);
   const { minimumDays, maximumDays } = getDurationRange(plan.stepDays);
-  return `Enter ${minimum} to ${maximum}, which keeps Day 0 between ${minimumDays} and ${maximumDays} days ahead.`;
+  return `Enter ${formatInputNumber(minimum)} to ${formatInputNumber(maximum)}, which keeps Day 0 between ${minimumDays} and ${maximumDays} days ahead.`;
 }
 
-function createStepSizeSchema(plan, today) {
+function createStepSizeSchema(plan, today, formatters) {
   const { minimum, maximum } = getStepSizeRange(plan, today);
-  const message = describeStepSizeRange(plan, today);
+  const message = describeStepSizeRange(plan, today, formatters);
   return v.pipe(
     createNumberInputSchema({ emptyMessage: message, minimum: 0, maximum: Infinity }),
     v.check(stepSize => stepSize >= minimum && stepSize <= maximum, message),
@@ -26,13 +26,16 @@ function createStepSizeSchema(plan, today) {
 }
 
 /** Outputs the `edit` of `applyPlanEdit`. */
-export function createPlanEditSchema(plan, today) {
+export function createPlanEditSchema(plan, today, formatters) {
   return v.variant('kind', [
     v.object({
       kind: v.literal('endDate'),
       endDate: createEndDateSchema({ startDate: today, stepDays: plan.stepDays }),
     }),
-    v.object({ kind: v.literal('stepSize'), stepSize: createStepSizeSchema(plan, today) }),
+    v.object({
+      kind: v.literal('stepSize'),
+      stepSize: createStepSizeSchema(plan, today, formatters),
+    }),
     v.object({ kind: v.literal('hold') }),
   ]);
 }

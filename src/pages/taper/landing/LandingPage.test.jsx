@@ -45,7 +45,7 @@ test('does not open again after it is dismissed', async () => {
 
   await app.restartApp();
 
-  expect(queryLandingHeading()).toBeNull();
+  expect(queryLandingHeading()).not.toBeOnTheScreen();
 });
 
 test('continues to Bridge even if the dismissal cannot be saved', async () => {
@@ -54,7 +54,7 @@ test('continues to Bridge even if the dismissal cannot be saved', async () => {
 
   await pressButton('Continue');
 
-  expect(queryLandingHeading()).toBeNull();
+  expect(queryLandingHeading()).not.toBeOnTheScreen();
 });
 
 describe('when the end date arrives during SOS', () => {
@@ -119,12 +119,12 @@ describe('cold turkey', () => {
   test('does not offer more time', async () => {
     await reachQuitDate();
 
-    expect(screen.queryByRole('button', { name: 'I need more time' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'I need more time' })).not.toBeOnTheScreen();
   });
 
   test('does not open for a user who quit during setup', async () => {
     await renderApp({ records: { profile: buildProfile() } });
 
-    expect(queryLandingHeading()).toBeNull();
+    expect(queryLandingHeading()).not.toBeOnTheScreen();
   });
 });

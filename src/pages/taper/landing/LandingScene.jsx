@@ -3,17 +3,21 @@ import { Animated, StyleSheet } from 'react-native';
 import Svg, { Ellipse, G } from 'react-native-svg';
 
 import { Foreground } from '../../../shared/components/scene/Foreground';
-import { Glow } from '../../../shared/components/scene/Glow';
-import { Lander } from '../../../shared/components/scene/Lander';
 import { LandingPad } from '../../../shared/components/scene/LandingPad';
 import { getLighting } from '../../../shared/components/scene/lighting';
 import { Mountains } from '../../../shared/components/scene/Mountains';
 import { Outpost } from '../../../shared/components/scene/Outpost';
-import { RingedPlanet } from '../../../shared/components/scene/RingedPlanet';
 import { SceneFrame } from '../../../shared/components/scene/SceneFrame';
-import { LANDSCAPE_HEIGHT, SCENE_WIDTH } from '../../../shared/components/scene/sceneLayout';
+import {
+  LANDSCAPE_HEIGHT,
+  PLANET_POSITION,
+  SCENE_WIDTH,
+} from '../../../shared/components/scene/sceneLayout';
 import { Sky } from '../../../shared/components/scene/Sky';
 import { Valley } from '../../../shared/components/scene/Valley';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { Lander } from '../../../shared/components/svg/Lander';
+import { RingedPlanet } from '../../../shared/components/svg/RingedPlanet';
 import { useEntranceProgress } from '../../../shared/hooks/useEntranceProgress';
 import { colors } from '../../../shared/theme';
 
@@ -31,7 +35,7 @@ const Landscape = memo(function Landscape({ dayCount }) {
   return (
     <>
       <Sky lighting={FIRST_LIGHT} />
-      <RingedPlanet shadowColor={FIRST_LIGHT.upperSky} />
+      <RingedPlanet {...PLANET_POSITION} shadowColor={FIRST_LIGHT.upperSky} />
       <Mountains lighting={FIRST_LIGHT} />
       <Valley lighting={FIRST_LIGHT} />
       <G transform="translate(4 76) scale(0.5)">

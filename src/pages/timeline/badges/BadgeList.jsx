@@ -9,7 +9,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { findNextBadge, listBadges, listEarnedBadges } from '../../../shared/domain/badges';
 import { useClockValue } from '../../../shared/hooks/useNow';
 import { useServices } from '../../../shared/hooks/useServices';
-import { sizes, spacing } from '../../../shared/theme';
+import { colors, sizes, spacing } from '../../../shared/theme';
 import { BadgeSheet } from '../../common/badges/BadgeSheet';
 import { buildBadgeSections, formatEarnedCount } from './badgeSections';
 import { BadgeTile } from './BadgeTile';
@@ -103,7 +103,12 @@ export function BadgeList(listProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
+  summary: {
+    paddingHorizontal: sizes.screenMargin,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   summaryRow: { minHeight: sizes.touchTarget },
   nextButton: { flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center' },
   sectionHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },

@@ -27,7 +27,7 @@ test('shows the earned count', async () => {
 test('an earned badge opens with its requirement and date', async () => {
   await openBadgesOnDay(2);
 
-  await pressButton('First dawn, earned, Jan 7, 2027');
+  await pressButton('First dawn, earned, Yesterday');
 
   expect(screen.getByText('Reach Day 1')).toBeOnTheScreen();
   expect(screen.getByText('Earned January 7, 2027')).toBeOnTheScreen();
@@ -54,12 +54,12 @@ test('the progress of a locked badge follows the clock', async () => {
 test('does not render the rows far below the viewport', async () => {
   await openBadgesOnDay(12);
 
-  expect(screen.queryByText('First signal')).toBeNull();
+  expect(screen.queryByText('First signal')).not.toBeOnTheScreen();
 });
 
 test('names no next badge once all are earned', async () => {
   await openBadges(buildCompleteHistory({ nicotineType: 'vape', isPremium: true }));
 
   expect(screen.getByText('135 of 135 earned')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Next: / })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Next: / })).not.toBeOnTheScreen();
 });

@@ -1,19 +1,21 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { toLocalDate } from '../../../shared/domain/calendar';
+import { useContentWidth } from '../../../shared/hooks/useContentWidth';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { sizes, spacing } from '../../../shared/theme';
+import { useToday } from '../../../shared/hooks/useNow';
+import { spacing } from '../../../shared/theme';
 import { BadgeEmblem } from '../../common/badges/BadgeEmblem';
 import { formatProgress, formatRequirement } from '../../common/badges/badgeTexts';
 
 const MAX_EMBLEM_SIZE = 108;
 
-function formatCaption(badge, formatters) {
+function formatCaption(badge, today, formatters) {
   if (badge.isEarned) {
-    return formatters.formatDate(toLocalDate(badge.unlockedAt), 'medium');
+    return formatters.formatShortDate(toLocalDate(badge.unlockedAt), today);
   }
   return badge.threshold > 1
     ? formatProgress(badge, formatters)
@@ -21,8 +23,8 @@ function formatCaption(badge, formatters) {
 }
 
 export function BadgeTile({ badge, columnCount, onPress }) {
-  const caption = formatCaption(badge, useFormatters());
-  const columnWidth = (useWindowDimensions().width - 2 * sizes.screenMargin) / columnCount;
+  const caption = formatCaption(badge, useToday(), useFormatters());
+  const columnWidth = useContentWidth() / columnCount;
 
   return (
     <Touchable

@@ -1,5 +1,5 @@
 import { BADGE_FAMILIES } from '../../../shared/content/badges';
-import { createRange } from '../../../shared/domain/arrays';
+import { splitIntoChunks } from '../../../shared/domain/arrays';
 import { listEarnedBadges } from '../../../shared/domain/badges';
 
 const RECENT_BADGE_COUNT = 6;
@@ -9,9 +9,7 @@ export function formatEarnedCount(badges) {
 }
 
 function splitIntoRows(badges, columnCount) {
-  return createRange(Math.ceil(badges.length / columnCount)).map(rowIndex => ({
-    badges: badges.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  }));
+  return splitIntoChunks(badges, columnCount).map(rowBadges => ({ badges: rowBadges }));
 }
 
 /** Returns no badges while all earned ones are of one family, whose section they would repeat. */

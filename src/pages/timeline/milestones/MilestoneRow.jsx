@@ -5,6 +5,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { toLocalDate } from '../../../shared/domain/calendar';
 import { formatRemainingTime } from '../../../shared/format/durations';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useToday } from '../../../shared/hooks/useNow';
 import { gradients } from '../../../shared/theme';
 import { useMilestone } from '../../common/useMilestone';
 import { CurrentMarker, PathMarker } from '../PathMarker';
@@ -26,8 +27,9 @@ function MilestoneCountdown({ milestoneId }) {
 
 export function MilestoneRow({ milestone, isNext, index, isLast, ...touchableProps }) {
   const { id, name, headline, isReached, at } = milestone;
-  const { formatDate } = useFormatters();
-  const dateText = `${isReached ? 'Reached' : 'Expected'} ${formatDate(toLocalDate(at), 'medium')}`;
+  const { formatInlineDate } = useFormatters();
+  const today = useToday();
+  const dateText = `${isReached ? 'Reached' : 'Expected'} ${formatInlineDate(toLocalDate(at), today)}`;
   const variant = isReached ? 'completed' : 'upcoming';
 
   return (

@@ -9,7 +9,6 @@ import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { isMissionUnlocked } from '../../../shared/domain/missionSchedule';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { colors } from '../../../shared/theme';
 import { FeaturedMissionCard } from '../../common/missions/FeaturedMissionCard';
 import { useIsMissionCompleted } from '../../common/missions/missionHooks';
 import { PHASE_LABELS } from '../../common/missions/missionLabels';
@@ -63,9 +62,7 @@ function UnlockedRow({ mission, schedule, ...pathProps }) {
         isTraveled={day < schedule.missionDay}
         {...pathProps}
       >
-        <RowContent title={title} description={caption}>
-          <ChevronRight size={18} color={colors.textSecondary} />
-        </RowContent>
+        <RowContent title={title} description={caption} trailingIcon={ChevronRight} />
       </PathRow>
     </Touchable>
   );

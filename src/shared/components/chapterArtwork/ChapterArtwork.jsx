@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { colors } from '../../theme';
-import { GradientPath } from '../scene/GradientPath';
 import { SCENE_WIDTH } from '../scene/sceneLayout';
-import { StarField } from '../scene/StarField';
+import { GradientPath } from '../svg/GradientPath';
+import { StarField } from '../svg/StarField';
 import {
   ArrivalScene,
   OrchardScene,

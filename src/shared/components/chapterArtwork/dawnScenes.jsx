@@ -2,12 +2,12 @@ import { Path } from 'react-native-svg';
 
 import { createRange } from '../../domain/arrays';
 import { colors } from '../../theme';
-import { Glow } from '../scene/Glow';
-import { GradientPath } from '../scene/GradientPath';
-import { Lander } from '../scene/Lander';
 import { LungsBay } from '../scene/modules/LungsBay';
 import { PALETTE } from '../scene/palette';
-import { buildCirclesPath } from '../scene/pathData';
+import { Glow } from '../svg/Glow';
+import { GradientPath } from '../svg/GradientPath';
+import { Lander } from '../svg/Lander';
+import { buildCirclesPath } from '../svg/pathData';
 import { Astronaut, Campfire, Habitat, LampTower, PearTree, Rover } from './figures';
 import { Clouds, OUTLINES, Positioned, Sun, Terrain } from './terrain';
 

@@ -1,14 +1,14 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../theme';
-import { Glow } from '../scene/Glow';
 import { PALETTE } from '../scene/palette';
+import { Glow } from '../svg/Glow';
 import {
   buildArchesPath,
   buildCirclesPath,
   buildMirroredCirclesPath,
   repeatShape,
-} from '../scene/pathData';
+} from '../svg/pathData';
 import { Positioned } from './terrain';
 
 // Each figure takes the props of Positioned. Its origin is the center of its base.
@@ -57,7 +57,7 @@ export function Rover(position) {
 export function Habitat({ stripeColor = PALETTE.stripe, ...position }) {
   return (
     <Positioned {...position}>
-      <Glow y={0} radiusX={54} radiusY={14} color={PALETTE.lamp} opacity={0.6} />
+      <Glow radiusX={54} radiusY={14} color={PALETTE.lamp} opacity={0.6} />
       <Path d="M-32 0v-3a32 32 0 0 1 64 0v3z" fill={PALETTE.hull} />
       <Path d="M0-35A32 32 0 0 1 32-3v3H21q1-26-21-35z" fill={PALETTE.hullShade} />
       <Path d="M-21.2-27h42.4l3.8 4h-50z" fill={stripeColor} />

@@ -1,11 +1,11 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { colors } from '../../theme';
-import { Glow } from '../scene/Glow';
-import { Lander } from '../scene/Lander';
 import { LungsBay } from '../scene/modules/LungsBay';
 import { NeuralDeck } from '../scene/modules/NeuralDeck';
 import { PALETTE } from '../scene/palette';
+import { Glow } from '../svg/Glow';
+import { Lander } from '../svg/Lander';
 import { Astronaut, Carrier, Habitat, Rover } from './figures';
 import { OUTLINES, Positioned, Terrain } from './terrain';
 

@@ -1,9 +1,9 @@
 import { Circle, G, Path } from 'react-native-svg';
 
-import { Glow } from '../scene/Glow';
-import { GradientPath } from '../scene/GradientPath';
 import { PALETTE } from '../scene/palette';
-import { repeatShape } from '../scene/pathData';
+import { Glow } from '../svg/Glow';
+import { GradientPath } from '../svg/GradientPath';
+import { repeatShape } from '../svg/pathData';
 
 // A landscape spans x = 0 to 390 and y = 0 to ARTWORK_BOTTOM, with its subject in the middle half.
 export const ARTWORK_BOTTOM = 160;

@@ -2,12 +2,12 @@ import { Path } from 'react-native-svg';
 
 import { createRange } from '../../domain/arrays';
 import { colors } from '../../theme';
-import { Glow } from '../scene/Glow';
-import { GradientPath } from '../scene/GradientPath';
 import { TasteArray } from '../scene/modules/TasteArray';
 import { PALETTE } from '../scene/palette';
-import { repeatShape } from '../scene/pathData';
-import { RingedPlanet } from '../scene/RingedPlanet';
+import { Glow } from '../svg/Glow';
+import { GradientPath } from '../svg/GradientPath';
+import { repeatShape } from '../svg/pathData';
+import { RingedPlanet } from '../svg/RingedPlanet';
 import { Astronaut, Carrier, Habitat, LampTower, Rover, WaterWheel } from './figures';
 import { Clouds, OUTLINES, Positioned, Terrain } from './terrain';
 
@@ -119,9 +119,7 @@ export function StormScene() {
 export function LakeScene() {
   return (
     <>
-      <Positioned x={-84} y={12}>
-        <RingedPlanet shadowColor="#5C4C9E" />
-      </Positioned>
+      <RingedPlanet x={250} y={36} shadowColor="#5C4C9E" />
       <Carrier x={116} y={32} scale={0.42} />
       <Terrain outline={OUTLINES.lowPeaks} colors={['#6A56A6', '#4A3F8E']} />
       <Terrain outline="M0 96h390" colors={['#C595CE', '#2A2868']} />

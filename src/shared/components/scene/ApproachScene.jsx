@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { colors } from '../../theme';
+import { Lander } from '../svg/Lander';
 import { Foreground } from './Foreground';
-import { Lander } from './Lander';
 import { LandingPad } from './LandingPad';
 import { getLighting } from './lighting';
 import { Mountains } from './Mountains';

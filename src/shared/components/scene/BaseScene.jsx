@@ -1,16 +1,17 @@
 import { memo } from 'react';
 
 import { listBaseModules } from '../../domain/baseModules';
+import { Lander } from '../svg/Lander';
+import { RingedPlanet } from '../svg/RingedPlanet';
 import { Footpath } from './Footpath';
 import { Foreground } from './Foreground';
 import { Inhabitants } from './Inhabitants';
 import { Lake } from './Lake';
-import { Lander } from './Lander';
 import { getLighting } from './lighting';
 import { Mountains } from './Mountains';
 import { Outpost } from './Outpost';
-import { RingedPlanet } from './RingedPlanet';
 import { SceneFrame } from './SceneFrame';
+import { PLANET_POSITION } from './sceneLayout';
 import { Sky } from './Sky';
 import { Town } from './Town';
 import { Valley } from './Valley';
@@ -21,7 +22,7 @@ const BaseDrawing = memo(function BaseDrawing({ dayCount }) {
   return (
     <>
       <Sky lighting={lighting} />
-      <RingedPlanet shadowColor={lighting.upperSky} />
+      <RingedPlanet {...PLANET_POSITION} shadowColor={lighting.upperSky} />
       <Mountains lighting={lighting} />
       <Town dayCount={dayCount} lighting={lighting} />
       <Valley lighting={lighting} />

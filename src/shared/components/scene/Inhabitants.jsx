@@ -1,7 +1,7 @@
 import { G, Path } from 'react-native-svg';
 
+import { buildCirclesPath, repeatShape } from '../svg/pathData';
 import { PALETTE } from './palette';
-import { buildCirclesPath, repeatShape } from './pathData';
 
 const BIRDS_DAY = 100;
 const AIRSHIP_DAY = 310;

@@ -1,7 +1,7 @@
 import { G, Path } from 'react-native-svg';
 
 import { clampNumber } from '../../domain/numbers';
-import { GradientPath } from './GradientPath';
+import { GradientPath } from '../svg/GradientPath';
 import { PALETTE } from './palette';
 
 const EMPTY_UNTIL_DAY = 14;

@@ -1,7 +1,7 @@
 import { Ellipse } from 'react-native-svg';
 
 import { colors } from '../../theme';
-import { Glow } from './Glow';
+import { Glow } from '../svg/Glow';
 
 /** SVG part: the lit pad, centered on (`x`, `y`). */
 export function LandingPad({ x, y }) {

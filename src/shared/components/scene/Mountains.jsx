@@ -1,6 +1,6 @@
 import { Path } from 'react-native-svg';
 
-import { GradientPath } from './GradientPath';
+import { GradientPath } from '../svg/GradientPath';
 
 const RANGE_PATH =
   'M0 66L20 48 34 57 60 22 96 62 116 70 140 54 172 80 206 92 250 96 282 84 312 62 336 78 364 60 390 74V150H0z';

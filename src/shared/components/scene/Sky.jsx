@@ -1,12 +1,12 @@
-import { useId } from 'react';
-import { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../theme';
-import { Glow } from './Glow';
+import { Glow } from '../svg/Glow';
+import { Gradient } from '../svg/Gradient';
+import { buildRectanglesPath } from '../svg/pathData';
+import { StarField } from '../svg/StarField';
 import { PALETTE } from './palette';
-import { buildRectanglesPath } from './pathData';
 import { SCENE_WIDTH, SKY_HEIGHT } from './sceneLayout';
-import { StarField } from './StarField';
 
 const ZENITH_Y = -170;
 const LOWER_SKY_Y = 55;
@@ -57,30 +57,25 @@ function Sun({ sunY, glowOpacity }) {
 }
 
 export function Sky({ lighting }) {
-  const gradientId = useId();
   return (
     <>
-      <Defs>
-        <LinearGradient
-          id={gradientId}
-          x1={0}
-          y1={ZENITH_Y}
-          x2={0}
-          y2={HORIZON_Y}
-          gradientUnits="userSpaceOnUse"
-        >
-          <Stop offset={0} stopColor={lighting.zenith} />
-          <Stop offset={getGradientOffset(0)} stopColor={lighting.upperSky} />
-          <Stop offset={getGradientOffset(LOWER_SKY_Y)} stopColor={lighting.lowerSky} />
-          <Stop offset={1} stopColor={lighting.horizon} />
-        </LinearGradient>
-      </Defs>
-      <Rect
-        y={-SKY_HEIGHT}
-        width={SCENE_WIDTH}
-        height={SKY_HEIGHT + HORIZON_Y}
-        fill={`url(#${gradientId})`}
-      />
+      <Gradient
+        stops={[
+          [0, lighting.zenith],
+          [getGradientOffset(0), lighting.upperSky],
+          [getGradientOffset(LOWER_SKY_Y), lighting.lowerSky],
+          [1, lighting.horizon],
+        ]}
+        x1={0}
+        y1={ZENITH_Y}
+        x2={0}
+        y2={HORIZON_Y}
+        gradientUnits="userSpaceOnUse"
+      >
+        {fill => (
+          <Rect y={-SKY_HEIGHT} width={SCENE_WIDTH} height={SKY_HEIGHT + HORIZON_Y} fill={fill} />
+        )}
+      </Gradient>
       {lighting.starOpacity > 0 && <Stars opacity={lighting.starOpacity} />}
       <Sun sunY={lighting.sunY} glowOpacity={lighting.glowOpacity} />
       <Path d={CLOUDS_PATH} fill={lighting.cloud} fillOpacity={0.6} />

@@ -1,8 +1,8 @@
 import { Path } from 'react-native-svg';
 
 import { createRange } from '../../domain/arrays';
-import { GradientPath } from './GradientPath';
-import { buildArchesPath } from './pathData';
+import { GradientPath } from '../svg/GradientPath';
+import { buildArchesPath } from '../svg/pathData';
 
 const FOUNDATION_Y = 122;
 const FLOOR_HEIGHT = 5;

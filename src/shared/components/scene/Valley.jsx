@@ -1,6 +1,6 @@
 import { Path } from 'react-native-svg';
 
-import { GradientPath } from './GradientPath';
+import { GradientPath } from '../svg/GradientPath';
 
 const HILLS_PATH = 'M0 102Q36 90 84 102T190 116 290 110Q340 96 390 101V160H0z';
 const NEAR_HILLS_PATH = 'M0 126Q50 110 120 128T270 128Q330 112 390 120V160H0z';

@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
+import { buildCirclesPath, repeatShape } from '../svg/pathData';
 import { PALETTE } from './palette';
-import { buildCirclesPath, repeatShape } from './pathData';
 import { listPlants } from './plants';
 
 const PETAL_COLORS = [PALETTE.blossom, PALETTE.lamp, PALETTE.hull];

@@ -1,4 +1,4 @@
-import { clampNumber } from '../../domain/numbers';
+import { clampNumber, interpolateNumber } from '../../domain/numbers';
 
 // Night, first light, dawn, sunrise, golden hour, early morning, morning.
 const KEYFRAME_DAYS = [0, 4, 11, 30, 90, 200, 365];
@@ -27,10 +27,6 @@ const NUMBER_KEYFRAMES = {
   glowOpacity: [0, 0.3, 0.7, 0.75, 0.7, 0.55, 0.45],
   sunY: [150, 122, 90, 76, 60, 48, 38],
 };
-
-function interpolateNumber(start, end, fraction) {
-  return start + (end - start) * fraction;
-}
 
 function interpolateColor(startColor, endColor, fraction) {
   const channels = [1, 3, 5].map(offset => {

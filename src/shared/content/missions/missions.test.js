@@ -1,3 +1,4 @@
+import { createInclusiveRange } from '../../domain/arrays';
 import { NICOTINE_TYPES } from '../../domain/units';
 import { SOURCES } from '../sources';
 import { listAllMissions, listChapterMissions } from '.';
@@ -39,11 +40,6 @@ const CROSS_PRODUCT_DAYS = {
 
 const RESEARCH_CLAIM_PATTERN =
   /\bin (\w+ ){0,3}stud(y|ies)\b|\bresearch\b|in the blood|cancer|heart attack/i;
-
-function listDays(firstDay, lastDay, interval = 1) {
-  const length = (lastDay - firstDay) / interval + 1;
-  return Array.from({ length }, (_, index) => firstDay + index * interval);
-}
 
 function findMission(day, nicotineType) {
   return listAllMissions(nicotineType).find(mission => mission.day === day);
@@ -103,7 +99,7 @@ describe('variants', () => {
   });
 
   test('cover days 1 to 30', () => {
-    expect(listTypeSpecificDays('chapter-1')).toEqual(listDays(1, 30));
+    expect(listTypeSpecificDays('chapter-1')).toEqual(createInclusiveRange(1, 30));
   });
 
   test.each(CHAPTERS)('cover at least 3 days of $id', ({ id }) => {
@@ -126,8 +122,8 @@ describe.each(NICOTINE_TYPES)('missions for nicotineType %s', nicotineType => {
 
   test('run daily from day -20 to day 365, then weekly to day 723', () => {
     expect(missions.map(mission => mission.day)).toEqual([
-      ...listDays(-20, 365),
-      ...listDays(366, 723, 7),
+      ...createInclusiveRange(-20, 365),
+      ...createInclusiveRange(366, 723, 7),
     ]);
   });
 

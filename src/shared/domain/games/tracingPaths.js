@@ -1,6 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 
 import { createRange } from '../arrays';
+import { interpolateNumber } from '../numbers';
 
 // Lengths are in field units, with the origin at the center of the field and y pointing down.
 export const FIELD_SIZE = { width: 360, height: 520 };
@@ -63,5 +64,8 @@ export function getPointAtDistance({ points, length }, distance) {
   const start = points[endIndex - 1];
   const end = points[endIndex];
   const fraction = (lapDistance - start.distance) / (end.distance - start.distance);
-  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+  return {
+    x: interpolateNumber(start.x, end.x, fraction),
+    y: interpolateNumber(start.y, end.y, fraction),
+  };
 }

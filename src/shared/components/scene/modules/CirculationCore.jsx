@@ -1,8 +1,8 @@
 import { Circle, G, Path } from 'react-native-svg';
 
-import { Glow } from '../Glow';
+import { Glow } from '../../svg/Glow';
+import { buildCirclesPath, buildRectanglesPath } from '../../svg/pathData';
 import { getHullColors, PALETTE } from '../palette';
-import { buildCirclesPath, buildRectanglesPath } from '../pathData';
 
 const PYLON_HEIGHTS = [32, 32, 40, 48, 60, 72];
 const CORE_SCALES = [0.9, 0.9, 0.95, 1, 1.05, 1.2];
@@ -16,7 +16,7 @@ function Core({ level, color, y }) {
   const { hull, shade } = getHullColors(level);
   return (
     <G transform={`translate(0 ${y}) scale(${CORE_SCALES[level]}) translate(0 -14)`}>
-      {level > 0 && <Glow y={0} radiusX={44} color={color} opacity={0.8} />}
+      {level > 0 && <Glow radiusX={44} color={color} opacity={0.8} />}
       <Circle r={13} fill={PALETTE.recess} stroke={hull} strokeWidth={3.5} />
       <Path d={HEART_PATH} fill={level > 0 ? color : shade} />
       {level >= 2 && (

@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
+import { buildCirclesPath, buildMirroredCirclesPath } from '../../svg/pathData';
 import { PALETTE } from '../palette';
-import { buildCirclesPath, buildMirroredCirclesPath } from '../pathData';
 
 function Seedlings() {
   return (

@@ -1,8 +1,8 @@
 import { Path } from 'react-native-svg';
 
-import { Glow } from '../Glow';
+import { Glow } from '../../svg/Glow';
+import { repeatShape } from '../../svg/pathData';
 import { getHullColors, PALETTE } from '../palette';
-import { repeatShape } from '../pathData';
 
 const CELL_COLOR = '#3560D0';
 const PANEL_SHAPE = 'm-7-16h18l-4 12h-18zm6 0l-4 12m10-12l-4 12m-10-6h18';

@@ -1,8 +1,8 @@
 import { G, Path } from 'react-native-svg';
 
-import { Glow } from '../Glow';
+import { Glow } from '../../svg/Glow';
+import { buildArchesPath, buildMirroredCirclesPath, buildRectanglesPath } from '../../svg/pathData';
 import { getHullColors, PALETTE } from '../palette';
-import { buildArchesPath, buildMirroredCirclesPath, buildRectanglesPath } from '../pathData';
 import { DomePlants } from './DomePlants';
 
 const DOME_SCALES = [0.82, 0.82, 0.88, 0.98, 1.04, 1.2];

@@ -1,8 +1,8 @@
 import { G, Path } from 'react-native-svg';
 
-import { Glow } from '../Glow';
+import { Glow } from '../../svg/Glow';
+import { buildCirclesPath, buildRectanglesPath } from '../../svg/pathData';
 import { getHullColors, PALETTE } from '../palette';
-import { buildCirclesPath, buildRectanglesPath } from '../pathData';
 
 const WINDOW_COLOR = '#8B6CF6';
 const SIGNAL_COLOR = '#E4DAFF';

@@ -1,8 +1,8 @@
 import { G, Path } from 'react-native-svg';
 
-import { Glow } from '../Glow';
+import { Glow } from '../../svg/Glow';
+import { buildCirclesPath, buildRectanglesPath, repeatShape } from '../../svg/pathData';
 import { getHullColors, PALETTE } from '../palette';
-import { buildCirclesPath, buildRectanglesPath, repeatShape } from '../pathData';
 
 const WINDOW_COLOR = '#3F8FE8';
 const UNDERCARRIAGE_SHAPE = 'm-13 10.5h26q-2 3-4 3.2l1 3.3h-3l-1-3h-12l-1 3h-3l1-3.3q-2-.2-4-3.2z';

@@ -1,9 +1,14 @@
 import { G, Path } from 'react-native-svg';
 
 import { createRange } from '../../../domain/arrays';
-import { Glow } from '../Glow';
+import { Glow } from '../../svg/Glow';
+import {
+  buildArchesPath,
+  buildCirclesPath,
+  buildRectanglesPath,
+  repeatShape,
+} from '../../svg/pathData';
 import { getHullColors, PALETTE } from '../palette';
-import { buildArchesPath, buildCirclesPath, buildRectanglesPath, repeatShape } from '../pathData';
 
 const BAY_COUNTS = [4, 4, 4, 6, 6, 8];
 const BAY_WIDTH = 12;

@@ -44,3 +44,24 @@ export function buildArchesPath(arches) {
 export function repeatShape(shape, points) {
   return points.map(({ x, y }) => `M${x} ${y}${shape}`).join('');
 }
+
+/** Returns path data for a line through `points`, each `{ x, y }`. */
+export function buildPolylinePath(points) {
+  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+}
+
+/** Returns path data for four-pointed `sparkles`, each `[centerX, centerY, radius]`. */
+export function buildSparklesPath(sparkles) {
+  return sparkles
+    .map(([x, y, radius]) => {
+      const tips = [
+        [x, y - radius],
+        [x + radius, y],
+        [x, y + radius],
+        [x - radius, y],
+        [x, y - radius],
+      ];
+      return `M${tips.map(tip => tip.join(' ')).join(`Q${x} ${y} `)}z`;
+    })
+    .join('');
+}

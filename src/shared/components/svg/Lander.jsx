@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { colors } from '../../theme';
+import { PALETTE } from '../scene/palette';
 import { Glow } from './Glow';
-import { PALETTE } from './palette';
 
 function EngineFlame() {
   return (

@@ -1,0 +1,1 @@
+export const METHOD_NAMES = { coldTurkey: 'Cold turkey', taper: 'Taper' };

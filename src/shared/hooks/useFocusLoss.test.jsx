@@ -1,0 +1,17 @@
+import { act } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { buildProfile } from '../../../test/factories/records';
+import { startDiagnosticRun } from '../../../test/flows/playDiagnostics';
+import { queryButton } from '../../../test/queries';
+import { renderApp } from '../../../test/renderApp';
+
+test('the Android notification shade interrupts a diagnostic run', async () => {
+  const app = await renderApp({ records: { profile: buildProfile() } });
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await startDiagnosticRun();
+
+  await act(async () => app.services.appState.emitBlur());
+
+  expect(queryButton('Start again')).toBeOnTheScreen();
+});
