@@ -47,7 +47,7 @@ test('keeps the profile and a slip from SOS after a reload', async () => {
 
   await app.restartApp();
 
-  assert.equal(await app.getByRole('heading', /^Day /).textContent(), 'Day 2');
+  assert.equal(await app.getByRole('heading', /^Day /).textContent(), 'Day\u00A02');
   await app.pressTab('Log');
   assert.match(await app.getByRole('button', /1 cigarette/).textContent(), /Coffee/);
   assert.deepEqual(app.pageErrors, []);

@@ -35,7 +35,7 @@ export const SCENARIOS = [
     async run(app) {
       await openReminders(app, 'granted');
       await app.pressElement(app.getByRole('switch', 'Milestones'));
-      await app.pressButton(/^Remove /);
+      await app.pressButton(/^Delete /);
     },
   },
   {

@@ -137,3 +137,9 @@ describe('offline', () => {
     expect(screen.queryByText(OFFLINE_MESSAGE)).not.toBeOnTheScreen();
   });
 });
+
+test('dates a signal that is two weeks old', async () => {
+  await openBeacon({ signals: [buildSignal({ createdAt: getTimestampDaysAgo(14) })] });
+
+  expect(screen.getByText('Vapes · Dec 25, 2026')).toBeOnTheScreen();
+});

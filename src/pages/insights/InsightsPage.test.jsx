@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildDailyCravings, buildPastCraving } from '../../../test/factories/insights';
 import { createSubscribedBilling } from '../../../test/factories/premium';
@@ -78,6 +79,14 @@ describe('with 30 entries', () => {
 
     expect(getHeading('Cravings peak at 9–10 am')).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: 'Cravings by hour. 9 am: 6.' })).toBeOnTheScreen();
+  });
+
+  test('stepping back announces the week', async () => {
+    await openInsights({ logEntries });
+
+    await pressButton('Previous week');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 week earlier');
   });
 
   test('stepping back stops at the fourth week', async () => {

@@ -53,7 +53,7 @@ test.each(['granted', 'undetermined'])(
 
 test('appears with an undetermined permission once the user has changed the times', async () => {
   const app = await openReminders({ permissionStatus: 'undetermined', times: ['09:00', '15:05'] });
-  await pressButton('Remove 9:00 am');
+  await pressButton('Delete 9:00 am');
 
   await app.restartApp(MS_PER_HOUR);
 

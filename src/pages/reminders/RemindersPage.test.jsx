@@ -47,14 +47,14 @@ describe('times', () => {
   test('a time can be removed', async () => {
     const app = await openReminders();
 
-    await pressButton('Remove 3:05 pm');
+    await pressButton('Delete 3:05 pm');
 
     expect(await readTimes(app)).toEqual([]);
   });
 
   test('a removal can be undone', async () => {
     const app = await openReminders();
-    await pressButton('Remove 3:05 pm');
+    await pressButton('Delete 3:05 pm');
 
     await pressButton('Undo');
 

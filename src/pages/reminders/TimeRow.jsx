@@ -34,7 +34,7 @@ export function TimeRow({ time, onEdit, onRemove }) {
           onPress={onEdit}
         />
       </Stack>
-      <IconButton icon={Trash} label={`Remove ${timeText}`} variant="plain" onPress={onRemove} />
+      <IconButton icon={Trash} label={`Delete ${timeText}`} variant="plain" onPress={onRemove} />
     </Row>
   );
 }
