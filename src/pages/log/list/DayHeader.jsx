@@ -2,13 +2,14 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
+import { Landscape } from '../../../shared/components/landscape/Landscape';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useToday } from '../../../shared/hooks/useNow';
 import { colors, radii, spacing } from '../../../shared/theme';
 import { ENTRY_KINDS } from '../entryKinds';
-import { DayChart } from './DayChart';
+import { buildDayLayers } from './buildDayLayers';
 
 const AXIS_HOURS = [6, 12, 18];
 
@@ -49,7 +50,7 @@ export const DayHeader = memo(function DayHeader({ date, entries }) {
 
   return (
     <View style={styles.header}>
-      <DayChart entries={entries} isHighlighted={date === today}>
+      <Landscape {...buildDayLayers(entries)} isHighlighted={date === today}>
         <View
           accessible
           role="heading"
@@ -61,7 +62,7 @@ export const DayHeader = memo(function DayHeader({ date, entries }) {
             {countTexts.join(' · ')}
           </Text>
         </View>
-      </DayChart>
+      </Landscape>
       <HourAxis />
     </View>
   );

@@ -1,0 +1,63 @@
+import { clampNumber } from '../../domain/numbers';
+import { buildCirclesPath } from '../svg/pathData';
+
+export const LANDSCAPE_WIDTH = 360;
+export const LANDSCAPE_HEIGHT = 64;
+
+const EDGE_MARGIN = 8;
+const MIN_PEAK_HEIGHT = 14;
+const PEAK_HEIGHT_PER_INTENSITY = 4.4;
+const STAR_TOP_Y = 7;
+const MARKER_Y = 57;
+const MARKER_RADIUS = 6;
+
+// Each point is `[x, y]` from the summit, as a fraction of the peak's height.
+const PEAK_OUTLINE = [
+  [0, 0],
+  [0.3, 0.42],
+  [0.42, 0.46],
+  [0.95, 1],
+  [-0.95, 1],
+  [-0.5, 0.56],
+  [-0.36, 0.54],
+];
+const PEAK_SHADE = [
+  [0, 0],
+  [0.3, 0.42],
+  [0.42, 0.46],
+  [0.95, 1],
+  [0.24, 1],
+  [-0.06, 0.56],
+  [0.06, 0.32],
+];
+
+function getX(xFraction) {
+  const x = Math.round(xFraction * LANDSCAPE_WIDTH);
+  return clampNumber(x, EDGE_MARGIN, LANDSCAPE_WIDTH - EDGE_MARGIN);
+}
+
+function buildPeakPath({ xFraction, intensity }, points) {
+  const height = MIN_PEAK_HEIGHT + intensity * PEAK_HEIGHT_PER_INTENSITY;
+  const summitX = getX(xFraction);
+  const summitY = LANDSCAPE_HEIGHT - height;
+  const coordinates = points.map(
+    ([x, y]) => `${Math.round(summitX + x * height)} ${Math.round(summitY + y * height)}`,
+  );
+  return `M${coordinates.join('L')}z`;
+}
+
+function buildStarPath({ xFraction }) {
+  return `M${getX(xFraction)} ${STAR_TOP_Y}q1 6 7 7-6 1-7 7-1-6-7-7 6-1 7-7z`;
+}
+
+/** Returns path data by layer. A layer is one path however many items it has. */
+export function buildLandscapePaths({ peaks, stars, markers }) {
+  return {
+    peaks: peaks.map(peak => buildPeakPath(peak, PEAK_OUTLINE)).join(''),
+    peakShades: peaks.map(peak => buildPeakPath(peak, PEAK_SHADE)).join(''),
+    stars: stars.map(buildStarPath).join(''),
+    markers: buildCirclesPath(
+      markers.map(({ xFraction }) => [getX(xFraction), MARKER_Y, MARKER_RADIUS]),
+    ),
+  };
+}
