@@ -3,40 +3,67 @@ import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
+import { CenteredHeading } from '../../shared/components/CenteredHeading';
 import { RowContent } from '../../shared/components/ListRow';
 import { ProgressBar } from '../../shared/components/ProgressBar';
+import { MilestoneScene } from '../../shared/components/scene/MilestoneScene';
 import { Sheet } from '../../shared/components/Sheet';
 import { SourceLink } from '../../shared/components/SourceLink';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { toLocalDate } from '../../shared/domain/calendar';
+import { MS_PER_DAY, toLocalDate } from '../../shared/domain/calendar';
 import { isIntervalMilestone } from '../../shared/domain/milestones';
 import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { colors } from '../../shared/theme';
+import { colors, spacing } from '../../shared/theme';
 import { useMilestone } from './useMilestone';
+
+const TIME_OF_DAY_HORIZON_MS = 2 * MS_PER_DAY;
+
+function formatMilestoneDate({ isReached, at }, now, formatters) {
+  const today = toLocalDate(now);
+  return isReached || at - now > TIME_OF_DAY_HORIZON_MS
+    ? formatters.formatRelativeDate(toLocalDate(at), today)
+    : formatters.formatRelativeDateTime(at, today);
+}
+
+/** Returns an empty string for a reached milestone without a source. */
+function buildFootnote(milestone) {
+  const countingRule = isIntervalMilestone(milestone)
+    ? 'It takes one unbroken stretch, then stays yours.'
+    : 'It counts clean days, so a slip only delays it.';
+  return [
+    !milestone.isReached && countingRule,
+    milestone.source && 'These are typical times. Yours may differ.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function MilestoneOverview({ milestone: { durationMs, fraction, headline, description, source } }) {
+  return (
+    <Card gap="none" style={[styles.card, styles.overview]}>
+      <MilestoneScene dayCount={durationMs / MS_PER_DAY} fraction={fraction} />
+      <Stack gap="none" style={[styles.texts, source && styles.textsWithSource]}>
+        <CenteredHeading variant="subtitle" title={headline} message={description} />
+        {source && <SourceLink source={source} style={styles.source} />}
+      </Stack>
+    </Card>
+  );
+}
 
 function MilestoneStatus({ milestone, now }) {
   const formatters = useFormatters();
   const { isReached, at, fraction } = milestone;
 
   return (
-    <Card accessible style={styles.status}>
+    <Card accessible style={styles.card}>
       <RowContent
         icon={isReached ? Check : Flag}
         title={isReached ? 'Reached' : `${formatRemainingTime(at - now, formatters)} to go`}
-        description={formatters.formatRelativeDateTime(at, toLocalDate(now))}
+        description={formatMilestoneDate(milestone, now, formatters)}
       />
-      {!isReached && (
-        <>
-          <ProgressBar fraction={fraction} />
-          <Text variant="caption" color="textSecondary">
-            {isIntervalMilestone(milestone)
-              ? 'This one takes an unbroken stretch. Once reached, it stays yours.'
-              : 'This one counts clean days. A slip can delay it, but never resets it.'}
-          </Text>
-        </>
-      )}
+      {!isReached && <ProgressBar fraction={fraction} />}
     </Card>
   );
 }
@@ -44,20 +71,15 @@ function MilestoneStatus({ milestone, now }) {
 /** A milestone's description, source and live status. */
 export function MilestoneSheet({ milestoneId, onClose }) {
   const { milestone, now } = useMilestone(milestoneId);
+  const footnote = buildFootnote(milestone);
 
   return (
     <Sheet title={milestone.name} onClose={onClose}>
-      <Stack gap="xs">
-        <Text variant="headline" color="primary">
-          {milestone.headline}
-        </Text>
-        <Text>{milestone.description}</Text>
-        {milestone.source && <SourceLink source={milestone.source} />}
-      </Stack>
+      <MilestoneOverview milestone={milestone} />
       <MilestoneStatus milestone={milestone} now={now} />
-      {milestone.source && (
+      {footnote !== '' && (
         <Text variant="caption" color="textSecondary">
-          These are typical times. Yours may differ.
+          {footnote}
         </Text>
       )}
     </Sheet>
@@ -65,5 +87,9 @@ export function MilestoneSheet({ milestoneId, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  status: { backgroundColor: colors.tabBar },
+  card: { backgroundColor: colors.background },
+  overview: { padding: spacing.none },
+  texts: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  textsWithSource: { paddingBottom: spacing.xs },
+  source: { alignSelf: 'center' },
 });

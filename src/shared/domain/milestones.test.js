@@ -114,8 +114,22 @@ describe('getNextMilestone', () => {
   });
 
   test('returns null when all milestones are reached', () => {
-    expect(getNextMilestone(buildRecords(), getTimestampOnDay(3650))).toBeNull();
+    expect(getNextMilestone(buildRecords(), getTimestampOnDay(3653))).toBeNull();
   });
+});
+
+test.each([
+  { id: '6-months', quitDate: '2026-06-22', expectedDate: '2026-12-22' },
+  { id: '2-years', quitDate: '2026-06-22', expectedDate: '2028-06-22' },
+  { id: '3-years', quitDate: '2026-01-10', expectedDate: '2029-01-10' },
+  { id: '10-years', quitDate: '2026-06-22', expectedDate: '2036-06-22' },
+])('expects $id on the anniversary of $quitDate', ({ id, quitDate, expectedDate }) => {
+  const quitAt = Date.parse(quitDate);
+  const records = { ...DEFAULT_RECORDS, profile: buildProfile({ quitAt }) };
+
+  const milestone = listMilestones(records, quitAt).find(item => item.id === id);
+
+  expect(milestone.at).toBe(Date.parse(expectedDate));
 });
 
 describe('reconcileState', () => {
@@ -125,7 +139,7 @@ describe('reconcileState', () => {
     expect(milestoneUnlocks.at(-1)).toEqual({
       milestoneId: '6-months',
       quitAt: QUIT_AT,
-      reachedAt: getTimestampOnDay(180),
+      reachedAt: getTimestampOnDay(183),
     });
   });
 

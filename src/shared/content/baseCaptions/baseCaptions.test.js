@@ -1,3 +1,7 @@
+import {
+  HEALTH_CLAIM_PATTERN,
+  SMOKING_ONLY_CLAIM_PATTERN,
+} from '../../../../test/healthClaimPatterns';
 import { NICOTINE_TYPES } from '../../domain/units';
 import { BASE_MODULES } from '../baseModules';
 import { SOURCES } from '../sources';
@@ -23,21 +27,16 @@ describe.each(NICOTINE_TYPES)('captions for %s', nicotineType => {
   });
 
   test('give every health claim a source', () => {
-    const claims = findCaptions(
-      nicotineType,
-      /blood|heart|pulse|circulation|lung|airway|breath|cough|brain|\brisk|withdrawal|stud(y|ies)|sleep|mood|anxiety|taste|smell|heal/i,
-    );
+    const claims = findCaptions(nicotineType, HEALTH_CLAIM_PATTERN);
 
+    expect(claims).not.toEqual([]);
     expect(claims.filter(claim => claim.source === undefined)).toEqual([]);
   });
 });
 
 describe.each(['vape', 'snus', 'pouch'])('captions for %s', nicotineType => {
   test('make no smoking-only claim', () => {
-    const pattern =
-      /carbon monoxide|\btar\b|lung|airway|breathing|cough|circulation|blood pressure|\bgums?\b|taste|cancer|stroke|heart attack/i;
-
-    expect(findCaptions(nicotineType, pattern)).toEqual([]);
+    expect(findCaptions(nicotineType, SMOKING_ONLY_CLAIM_PATTERN)).toEqual([]);
   });
 
   test('cite no smoking recovery timeline', () => {

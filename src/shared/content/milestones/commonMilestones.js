@@ -1,11 +1,11 @@
-import { DAYS_PER_YEAR, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/calendar';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/calendar';
 import { SOURCES } from '../sources';
-
-const MS_PER_YEAR = DAYS_PER_YEAR * MS_PER_DAY;
 
 /**
  * Every milestone, shortest first, with text that holds for all nicotine types. Text without a
  * `source` describes the habit and makes no health claim. Stored unlocks reference `id`.
+ * From 6 months, `durationMs` is the mean calendar length rounded up to whole days, except that
+ * 1 year is 365 days, like the last level of the base.
  */
 export const COMMON_MILESTONES = [
   {
@@ -146,14 +146,14 @@ export const COMMON_MILESTONES = [
   {
     id: '6-months',
     name: '6 months',
-    durationMs: 180 * MS_PER_DAY,
+    durationMs: 183 * MS_PER_DAY,
     headline: 'Your new normal',
     description: 'Half a year of good days and hard ones, handled without your old routine.',
   },
   {
     id: '9-months',
     name: '9 months',
-    durationMs: 270 * MS_PER_DAY,
+    durationMs: 274 * MS_PER_DAY,
     headline: 'Three seasons in',
     description:
       'Daily triggers are familiar by now. Plan for the rare ones: a trip, a party, bad news.',
@@ -161,7 +161,7 @@ export const COMMON_MILESTONES = [
   {
     id: '1-year',
     name: '1 year',
-    durationMs: MS_PER_YEAR,
+    durationMs: 365 * MS_PER_DAY,
     headline: 'One full orbit',
     description:
       'A year’s worth of birthdays, deadlines and holidays. Your base is in full daylight.',
@@ -169,35 +169,35 @@ export const COMMON_MILESTONES = [
   {
     id: '18-months',
     name: '18 months',
-    durationMs: MS_PER_YEAR + 180 * MS_PER_DAY,
+    durationMs: 548 * MS_PER_DAY,
     headline: 'The second time around',
     description: 'Most of what the calendar brings, you have already done once without it.',
   },
   {
     id: '2-years',
     name: '2 years',
-    durationMs: 2 * MS_PER_YEAR,
+    durationMs: 731 * MS_PER_DAY,
     headline: 'Known without it',
     description: 'Anyone you met in these two years knows you as someone who has quit.',
   },
   {
     id: '3-years',
     name: '3 years',
-    durationMs: 3 * MS_PER_YEAR,
+    durationMs: 1096 * MS_PER_DAY,
     headline: 'Past a thousand days',
     description: 'If a stray urge turns up, you have years of practice at letting one pass.',
   },
   {
     id: '5-years',
     name: '5 years',
-    durationMs: 5 * MS_PER_YEAR,
+    durationMs: 1827 * MS_PER_DAY,
     headline: 'Something you used to do',
     description: 'Five years of time, money and attention spent on other things.',
   },
   {
     id: '10-years',
     name: '10 years',
-    durationMs: 10 * MS_PER_YEAR,
+    durationMs: 3653 * MS_PER_DAY,
     headline: 'A decade on solid ground',
     description: 'It began with twenty minutes. The count goes on for as long as you like.',
   },

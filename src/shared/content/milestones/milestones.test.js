@@ -1,3 +1,7 @@
+import {
+  HEALTH_CLAIM_PATTERN,
+  SMOKING_ONLY_CLAIM_PATTERN,
+} from '../../../../test/healthClaimPatterns';
 import { NICOTINE_TYPES } from '../../domain/units';
 import { MILESTONES_BY_NICOTINE_TYPE } from '.';
 import { COMMON_MILESTONES } from './commonMilestones';
@@ -22,17 +26,12 @@ test.each(NICOTINE_TYPES)('keys every %s text by an existing milestone ID', nico
 });
 
 test.each(NICOTINE_TYPES)('gives every %s health claim a source', nicotineType => {
-  const claims = findMilestones(
-    nicotineType,
-    /blood|heart|pulse|lung|breath|brain|risk|withdrawal|stud(y|ies)|sleep|mood|taste|heal/i,
-  );
+  const claims = findMilestones(nicotineType, HEALTH_CLAIM_PATTERN);
 
+  expect(claims).not.toEqual([]);
   expect(claims.filter(claim => claim.source === undefined)).toEqual([]);
 });
 
 test.each(['vape', 'snus', 'pouch'])('makes no smoking-only claim for %s', nicotineType => {
-  const pattern =
-    /carbon monoxide|\btar\b|lung|airway|cough|blood pressure|\bgums?\b|cancer|stroke|heart attack/i;
-
-  expect(findMilestones(nicotineType, pattern)).toEqual([]);
+  expect(findMilestones(nicotineType, SMOKING_ONLY_CLAIM_PATTERN)).toEqual([]);
 });
