@@ -9,10 +9,11 @@ import { toLocalDate } from '../../shared/domain/calendar';
 import { listCompletedGoals } from '../../shared/domain/savingsGoals';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useToday } from '../../shared/hooks/useNow';
+import { formatGoalPrice } from '../common/savingsGoal/formatGoalPrice';
 
 export function CompletedGoals() {
   const goals = listCompletedGoals(useAppStore(selectSavingsGoals)).reverse();
-  const { formatMoney, formatShortDate } = useFormatters();
+  const formatters = useFormatters();
   const today = useToday();
 
   if (goals.length === 0) {
@@ -21,13 +22,13 @@ export function CompletedGoals() {
   return (
     <Section title="Already reached">
       <ListGroup>
-        {goals.map(({ id, name, price, currency, completedAt }) => (
+        {goals.map(goal => (
           <ListRow
-            key={id}
+            key={goal.id}
             icon={Check}
             iconColor="amber"
-            title={name}
-            description={`${formatMoney(price, currency)} · ${formatShortDate(toLocalDate(completedAt), today)}`}
+            title={goal.name}
+            description={`${formatGoalPrice(goal, formatters)} · ${formatters.formatShortDate(toLocalDate(goal.completedAt), today)}`}
           />
         ))}
       </ListGroup>

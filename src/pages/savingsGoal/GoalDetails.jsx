@@ -2,6 +2,7 @@ import { Stack } from '../../shared/components/Stack';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
 import { Text } from '../../shared/components/Text';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { formatGoalPrice } from '../common/savingsGoal/formatGoalPrice';
 import { useGoalProgress } from '../common/savingsGoal/useGoalProgress';
 import { GoalForecast } from './GoalForecast';
 import { GoalPlanet } from './GoalPlanet';
@@ -11,10 +12,11 @@ const MAX_PENDING_FRACTION = 0.99;
 
 export function GoalDetails({ goal }) {
   const progress = useGoalProgress(goal);
-  const { formatMoney, formatPercent } = useFormatters();
+  const formatters = useFormatters();
+  const { formatMoney, formatPercent } = formatters;
   const { status, fraction, savedAmount, remainingAmount } = progress;
   const isPending = remainingAmount > 0;
-  const priceText = formatMoney(goal.price, goal.currency);
+  const priceText = formatGoalPrice(goal, formatters);
   const percentText = formatPercent(Math.min(fraction, MAX_PENDING_FRACTION));
 
   return (

@@ -6,10 +6,12 @@ import Telescope from 'lucide-react-native/icons/telescope';
 
 import { Card } from '../../shared/components/Card';
 import { RowContent } from '../../shared/components/ListRow';
-import { countDaysBetween } from '../../shared/domain/calendar';
+import { countDaysBetween, DAYS_PER_YEAR } from '../../shared/domain/calendar';
 import { MAX_FORECAST_YEARS } from '../../shared/domain/savingsGoals';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useToday } from '../../shared/hooks/useNow';
+
+const MAX_EXACT_DAY_COUNT = 2 * DAYS_PER_YEAR;
 
 const CONTENT_BY_STATUS = {
   reached: {
@@ -20,7 +22,7 @@ const CONTENT_BY_STATUS = {
   noSavings: {
     icon: Info,
     title: 'No expected date',
-    description: 'What you used to pay is set to 0, so nothing adds up. Change it in Settings.',
+    description: 'What you used to pay is set to 0, so nothing adds up.',
   },
   beyondForecast: {
     icon: Telescope,
@@ -34,18 +36,24 @@ const CONTENT_BY_STATUS = {
   },
 };
 
+function formatDueText(dayCount, { formatCount }) {
+  if (dayCount > MAX_EXACT_DAY_COUNT) {
+    return `in about ${formatCount(Math.round(dayCount / DAYS_PER_YEAR), 'year')}`;
+  }
+  return dayCount === 0 ? 'later today' : `in ${formatCount(dayCount, 'day')}`;
+}
+
 function ExpectedDate({ date, hasStarted }) {
-  const { formatCount, formatDate } = useFormatters();
-  const dayCount = countDaysBetween(useToday(), date);
-  const dueText = dayCount === 0 ? 'later today' : `in ${formatCount(dayCount, 'day')}`;
+  const formatters = useFormatters();
+  const dueText = formatDueText(countDaysBetween(useToday(), date), formatters);
 
   return (
     <RowContent
       icon={CalendarCheck}
       iconColor="amber"
-      title={formatDate(date, 'full')}
+      title={formatters.formatDate(date, 'full')}
       description={
-        hasStarted ? `Expected ${dueText}` : `Expected ${dueText}. Saving starts on Day 0.`
+        hasStarted ? `Expected ${dueText}` : `Expected ${dueText}. Saving starts on Day\u00A00.`
       }
     />
   );

@@ -1,16 +1,19 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
+import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
+import { Drawing } from '../../shared/components/svg/Drawing';
 import { Glow } from '../../shared/components/svg/Glow';
 import { GradientPath } from '../../shared/components/svg/GradientPath';
 import { Lander } from '../../shared/components/svg/Lander';
-import { buildCirclesPath, repeatShape } from '../../shared/components/svg/pathData';
+import { buildCirclesPath, buildSparklesPath } from '../../shared/components/svg/pathData';
 import { StarField } from '../../shared/components/svg/StarField';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { colors, gradients } from '../../shared/theme';
 
 const WIDTH = 350;
 const HEIGHT = 250;
+const COMPACT_HEIGHT = 160;
 const RADIUS = 78;
 const GOLD = { light: '#FFE7A8', medium: '#F5A93F', dark: '#B8702C' };
 const SPHERE_PATH = buildCirclesPath([[0, 0, RADIUS]]);
@@ -25,14 +28,13 @@ const BUBBLES = [
   [-30, -30, 3],
   [12, -50, 4],
 ];
-const SPARKLE_SHAPE = 'q1 7 8 8-7 1-8 8-1-7-8-8 7-1 8-8z';
-const SPARKLE_POINTS = [
-  { x: -104, y: -62 },
-  { x: -62, y: -104 },
-  { x: 78, y: -96 },
-  { x: 108, y: 40 },
-  { x: -84, y: 66 },
-];
+const SPARKLES_PATH = buildSparklesPath([
+  [-104, -54, 8],
+  [-62, -96, 8],
+  [78, -88, 8],
+  [108, 48, 8],
+  [-84, 74, 8],
+]);
 
 function Liquid({ fraction }) {
   const clipId = useId();
@@ -72,7 +74,7 @@ function Liquid({ fraction }) {
 function Celebration() {
   return (
     <>
-      <Path d={repeatShape(SPARKLE_SHAPE, SPARKLE_POINTS)} fill={GOLD.light} />
+      <Path d={SPARKLES_PATH} fill={GOLD.light} />
       <Lander x={-12} y={-76} scale={0.62} rotation={-9} />
       <G transform="rotate(18)">
         <Path d="M0-77v-32" stroke={colors.text} strokeWidth={2} strokeLinecap="round" />
@@ -84,9 +86,11 @@ function Celebration() {
 
 /** A glass planet that is filled with gold up to `fraction`. The text beside it states the value. */
 export function GoalPlanet({ fraction }) {
+  const isViewportShort = useIsViewportShort();
+
   return (
-    <View aria-hidden style={styles.drawing}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <View style={[styles.drawing, isViewportShort && styles.compactDrawing]}>
+      <Drawing viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <StarField width={WIDTH} height={HEIGHT} opacity={0.7} />
         <G transform={`translate(${WIDTH / 2} ${HEIGHT / 2})`} strokeLinecap="round">
           <Glow
@@ -120,11 +124,12 @@ export function GoalPlanet({ fraction }) {
             <Lander x={-122} y={-52} scale={0.55} rotation={52} hasFlame />
           )}
         </G>
-      </Svg>
+      </Drawing>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   drawing: { width: '100%', aspectRatio: WIDTH / HEIGHT },
+  compactDrawing: { aspectRatio: WIDTH / COMPACT_HEIGHT },
 });

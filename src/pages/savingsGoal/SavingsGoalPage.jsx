@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 
@@ -14,14 +15,20 @@ import { GoalPlanet } from './GoalPlanet';
 import { GoalSheet } from './GoalSheet';
 
 function GoalButtons({ goal, onEdit, onCreate }) {
+  const navigation = useNavigation();
   const { status } = useGoalProgress(goal);
+  const mainAction = {
+    reached: { label: 'Set the next goal', onPress: onCreate },
+    noSavings: { label: 'Enter what you paid', onPress: () => navigation.navigate('PriceEdit') },
+  }[status];
 
-  if (status !== 'reached') {
-    return <Button label="Edit goal" icon={Pencil} variant="secondary" onPress={onEdit} />;
+  if (mainAction === undefined) {
+    const variant = status === 'currencyMismatch' ? 'primary' : 'secondary';
+    return <Button label="Edit goal" icon={Pencil} variant={variant} onPress={onEdit} />;
   }
   return (
     <>
-      <Button label="Set the next goal" onPress={onCreate} />
+      <Button {...mainAction} />
       <Button label="Edit goal" variant="text" onPress={onEdit} />
     </>
   );

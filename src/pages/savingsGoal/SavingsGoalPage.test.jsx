@@ -7,8 +7,8 @@ import { renderApp } from '../../../test/renderApp';
 import { enterText, pressButton } from '../../../test/userActions';
 
 /** The user has saved 50, at 5 a day. */
-async function openGoalPage({ savingsGoals = [], currency = 'USD' } = {}) {
-  const profile = buildProfile({ quitAt: getTimestampDaysAgo(10), currency });
+async function openGoalPage({ savingsGoals = [], ...profileFields } = {}) {
+  const profile = buildProfile({ quitAt: getTimestampDaysAgo(10), ...profileFields });
   const app = await renderApp({ records: { profile, savingsGoals } });
   await pressButton(/^(Set a savings goal|A new bike)/);
   return { ...app, readGoals: async () => (await app.readRecords()).savingsGoals };
@@ -21,7 +21,7 @@ async function submitGoal(buttonName, { name = 'Headphones', price }) {
   await pressButton('Save goal');
 }
 
-async function removeGoal() {
+async function deleteGoal() {
   await pressButton('Edit goal');
   await pressButton('Delete goal');
 }
@@ -40,6 +40,30 @@ test('shows the expected date', async () => {
   await openGoalPage({ savingsGoals: [buildSavingsGoal()] });
 
   expect(screen.getByText('February 7, 2027')).toBeOnTheScreen();
+});
+
+test('rounds a distant expected date to years', async () => {
+  await openGoalPage({ savingsGoals: [buildSavingsGoal({ price: 12500 })] });
+
+  expect(screen.getByText('Expected in about 7 years')).toBeOnTheScreen();
+});
+
+test.each([
+  { price: 200, expected: '25% of $200' },
+  { price: 99.5, expected: '50% of $99.50' },
+])('shows a price of $price as "$expected"', async ({ price, expected }) => {
+  await openGoalPage({ savingsGoals: [buildSavingsGoal({ price })] });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('opens the price editor when the product’s price is 0', async () => {
+  const prices = [{ effectiveAt: 0, packagePrice: 0, packageSize: 20 }];
+  await openGoalPage({ savingsGoals: [buildSavingsGoal()], prices });
+
+  await pressButton('Enter what you paid');
+
+  expect(screen.getByRole('heading', { name: 'Price' })).toBeOnTheScreen();
 });
 
 test('rejects a price of 0 at the field', async () => {
@@ -89,18 +113,18 @@ test('stores an edited goal in the current currency', async () => {
   expect(await app.readGoals()).toMatchObject([{ price: 2000, currency: 'SEK' }]);
 });
 
-test('removes the goal', async () => {
+test('deletes the goal', async () => {
   const app = await openGoalPage({ savingsGoals: [buildSavingsGoal()] });
 
-  await removeGoal();
+  await deleteGoal();
 
   expect(await app.readGoals()).toEqual([]);
 });
 
-test('restores a removed goal on undo', async () => {
+test('restores a deleted goal on undo', async () => {
   const goal = buildSavingsGoal();
   const app = await openGoalPage({ savingsGoals: [goal] });
-  await removeGoal();
+  await deleteGoal();
 
   await pressButton('Undo');
 

@@ -1,5 +1,5 @@
 import { removeById, updateById } from '../../shared/domain/arrays';
-import { findActiveGoal } from '../../shared/domain/savingsGoals';
+import { findActiveGoal, getGoalStartChanges } from '../../shared/domain/savingsGoals';
 
 /** Returns all savings goals, oldest first. */
 export const selectSavingsGoals = state => state.records.savingsGoals;
@@ -10,18 +10,9 @@ export function createSavingsGoalSlice({ services, updateRecords }) {
   return {
     /** Completes the active goal, if there is one. `fields` is `{ name, price }`. */
     startSavingsGoal: fields =>
-      updateRecords(({ profile, savingsGoals }, now) => ({
-        savingsGoals: [
-          ...savingsGoals.map(goal => ({ ...goal, completedAt: goal.completedAt ?? now })),
-          {
-            ...fields,
-            id: services.generateId(),
-            currency: profile.currency,
-            createdAt: now,
-            completedAt: null,
-          },
-        ],
-      })),
+      updateRecords((records, now) =>
+        getGoalStartChanges(records, { ...fields, id: services.generateId() }, now),
+      ),
 
     /** `fields` is `{ name, price }`, with `price` in the profile's current currency. */
     updateSavingsGoal: (id, fields) =>

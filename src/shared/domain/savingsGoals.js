@@ -13,6 +13,16 @@ export function listCompletedGoals(savingsGoals) {
   return savingsGoals.filter(goal => goal.completedAt !== null);
 }
 
+/** Returns the record changes that complete the active goal, if any, and start a new one. */
+export function getGoalStartChanges({ profile, savingsGoals }, { id, name, price }, now) {
+  return {
+    savingsGoals: [
+      ...savingsGoals.map(goal => ({ ...goal, completedAt: goal.completedAt ?? now })),
+      { id, name, price, currency: profile.currency, createdAt: now, completedAt: null },
+    ],
+  };
+}
+
 /**
  * Returns the savings of all attempts minus the prices of completed goals, counting only amounts in
  * `profile.currency`. It is negative if savings were corrected downward after a goal was completed.
