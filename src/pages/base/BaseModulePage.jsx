@@ -6,12 +6,21 @@ import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { MAX_MODULE_LEVEL } from '../../shared/content/baseModules';
 import { getBaseDayCount, listBaseModules } from '../../shared/domain/baseModules';
+import { useFormatters } from '../../shared/hooks/useFormatters';
 import { LevelHistory } from './LevelHistory';
 import { ModuleScene } from './ModuleScene';
 import { NextUnlockCard } from './NextUnlockCard';
 import { RecoveryCaption } from './RecoveryCaption';
 
+function formatOverline({ level, unlockDays }, { formatCount }) {
+  const levelText = `Level ${level} of ${MAX_MODULE_LEVEL}`;
+  return level === 0
+    ? levelText
+    : `${levelText} · At ${formatCount(unlockDays[level - 1], 'clean day')}`;
+}
+
 export function BaseModulePage({ route }) {
+  const formatters = useFormatters();
   const { cleanDays, progressDays } = useProgress();
   const dayCount = useProgressValue(getBaseDayCount);
   const baseModule = listBaseModules(dayCount).find(({ id }) => id === route.params.moduleId);
@@ -29,7 +38,7 @@ export function BaseModulePage({ route }) {
     >
       <Stack gap="xs">
         <Text variant="label" color={color}>
-          {isComplete ? `Level ${level} · Fully built` : `Level ${level} of ${MAX_MODULE_LEVEL}`}
+          {formatOverline(baseModule, formatters)}
         </Text>
         <Text role="heading" variant="title">
           {levelNames[level]}

@@ -2,25 +2,27 @@ import Rocket from 'lucide-react-native/icons/rocket';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sun from 'lucide-react-native/icons/sun';
 
+import { useProgressValue } from '../../services/store/progressHooks';
 import { Notice } from '../../shared/components/Notice';
+import { isBaseFromEarlierAttempt } from '../../shared/domain/baseModules';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 
 /** Explains a base that is complete, ahead of the current clean days, or not yet started. */
 export function BaseNotice({ dayCount, progress, isComplete }) {
   const { formatCount } = useFormatters();
+  const isFromEarlierAttempt = useProgressValue(isBaseFromEarlierAttempt);
 
   if (isComplete) {
     return (
       <Notice
         icon={Sun}
-        color="amber"
+        color="primary"
         title="Your base is complete"
         message="A year of clean days built all of this, and it stays yours."
       />
     );
   }
   if (dayCount > progress.cleanDays) {
-    const isFromEarlierAttempt = dayCount > progress.progressDays;
     return (
       <Notice
         icon={ShieldCheck}

@@ -35,9 +35,8 @@ export function BasePage({ navigation }) {
     >
       <PageHeading
         title="Systems online"
-        variant="subtitle"
         action={
-          <Text variant="headline" color="primary">
+          <Text variant="subtitle" color="primary">
             {formatPercent(builtFraction)}
           </Text>
         }

@@ -42,7 +42,7 @@ describe('the overview', () => {
     await openBase(3, { quitAttempts: [buildQuitAttempt()] });
 
     expect(
-      screen.getByRole('button', { name: 'Lungs Bay, level 3 of 5. Level 4 in 147 clean days' }),
+      screen.getByRole('button', { name: 'Lungs Bay, level 3 of 5. 147 clean days to Level 4' }),
     ).toBeOnTheScreen();
   });
 
@@ -65,7 +65,7 @@ describe('the overview', () => {
 describe('a module’s detail', () => {
   test.each([
     { origin: 'scene', buttonName: 'Lungs Bay, level 2 of 5' },
-    { origin: 'list', buttonName: 'Lungs Bay, level 2 of 5. Level 3 in 19 clean days' },
+    { origin: 'list', buttonName: 'Lungs Bay, level 2 of 5. 19 clean days to Level 3' },
   ])('opens from the $origin', async ({ buttonName }) => {
     await openBase(11);
 
@@ -96,6 +96,14 @@ describe('a module’s detail', () => {
     await pressButton('Lungs Bay, level 3 of 5');
 
     expect(screen.getByText(/^From about the third day without smoke/)).toBeOnTheScreen();
+  });
+
+  test('does not caption a kept module as unbuilt', async () => {
+    await openBase(0, { quitAttempts: [buildQuitAttempt()] });
+
+    await pressButton('Lungs Bay, level 3 of 5');
+
+    expect(screen.getByText(/^Your base is still standing, and this level/)).toBeOnTheScreen();
   });
 
   test('dates each level that is reached', async () => {

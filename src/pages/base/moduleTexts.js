@@ -9,5 +9,5 @@ export function describeNextUnlock({ level, unlockDays }, cleanDays, { formatCou
   if (level === MAX_MODULE_LEVEL) {
     return 'Fully built';
   }
-  return `Level ${level + 1} in ${formatCount(unlockDays[level] - cleanDays, 'clean day')}`;
+  return `${formatCount(unlockDays[level] - cleanDays, 'clean day')} to Level\u00A0${level + 1}`;
 }

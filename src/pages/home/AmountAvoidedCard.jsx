@@ -18,17 +18,25 @@ const APPEARANCE_BY_NICOTINE_TYPE = {
   pouch: { icon: CircleOff, suffix: 'not used' },
 };
 
-/** Rounds down to whole units, or to tenths of a unit that is counted by the week. */
+/**
+ * Returns `{ amount, unit }`, rounded down to whole units, or to tenths of a unit that is counted
+ * by the week. Less than one device is counted in puffs.
+ */
 function getDisplayedAmount(records, now) {
-  const stepsPerUnit = AMOUNT_INPUTS[records.profile.unit].period.dayCount > 1 ? 10 : 1;
-  return Math.floor(calculateAmountAvoided(records, now) * stepsPerUnit) / stepsPerUnit;
+  const { unit, puffsPerUnit } = records.profile;
+  const amount = calculateAmountAvoided(records, now);
+  if (unit === 'device' && amount < 1) {
+    return { amount: Math.floor(amount * puffsPerUnit), unit: 'puff' };
+  }
+  const stepsPerUnit = AMOUNT_INPUTS[unit].period.dayCount > 1 ? 10 : 1;
+  return { amount: Math.floor(amount * stepsPerUnit) / stepsPerUnit, unit };
 }
 
 export function AmountAvoidedCard() {
   const { nicotineType, unit, baselineDaily } = useAppStore(selectProfile);
   const { hasQuit } = useProgress();
-  const amount = useProgressValue(getDisplayedAmount);
-  const { formatAmount, formatNumber } = useFormatters();
+  const avoided = useProgressValue(getDisplayedAmount);
+  const { formatAmount } = useFormatters();
 
   if (!hasQuit) {
     return null;
@@ -36,13 +44,13 @@ export function AmountAvoidedCard() {
 
   const { icon, suffix } = APPEARANCE_BY_NICOTINE_TYPE[nicotineType];
   const { period } = AMOUNT_INPUTS[unit];
-  const baselineText = `${formatNumber(baselineDaily * period.dayCount)} a ${period.name}`;
+  const baselineText = `${formatAmount(baselineDaily * period.dayCount, unit)} a ${period.name}`;
   return (
     <Card accessible>
       <RowContent
         icon={icon}
         iconColor="blue"
-        title={`${formatAmount(amount, unit)} ${suffix}`}
+        title={`${formatAmount(avoided.amount, avoided.unit)} ${suffix}`}
         description={`It used to be ${baselineText}`}
       />
     </Card>

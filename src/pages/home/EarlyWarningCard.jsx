@@ -16,16 +16,18 @@ import { usePlanLink } from '../common/plans/usePlanLink';
 
 function describeWarning({ type, count, previousCount, totalCount }, triggerLabel) {
   if (type === 'dominantTrigger') {
+    const shareText =
+      count === totalCount ? `all ${count} of your` : `${count} of your ${totalCount}`;
     return {
       icon: Crosshair,
       title: `“${triggerLabel}” keeps coming up`,
-      description: `It was behind ${count} of your ${totalCount} cravings in the last 7 days.`,
+      description: `It was behind ${shareText} cravings in the last 7 days.`,
     };
   }
   return {
     icon: TrendingUp,
     title: 'Strong cravings are up',
-    description: `${count} rated ${MIN_STRONG_INTENSITY} or higher in the last ${RISE_WINDOW_DAYS} days, after ${previousCount} in the ${RISE_WINDOW_DAYS} days before.`,
+    description: `${count} rated ${MIN_STRONG_INTENSITY} or higher in the last ${RISE_WINDOW_DAYS} days, up from ${previousCount}.`,
   };
 }
 

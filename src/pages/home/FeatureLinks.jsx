@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
 import Check from 'lucide-react-native/icons/check';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
-import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { selectDiagnosticRuns } from '../../services/store/diagnosticSlice';
@@ -45,7 +45,7 @@ export function FeatureLinks() {
 
   return (
     <Row wrap align="stretch">
-      <FeatureTile name="Base" icon={SatelliteDish} />
+      <FeatureTile name="Base" icon={Warehouse} />
       <FeatureTile name="Diagnostics" icon={Activity} isDoneToday={hasRunToday} />
       <FeatureTile name="Games" icon={Gamepad2} />
     </Row>

@@ -6,18 +6,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../shared/components/IconButton';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { sizes, spacing } from '../../shared/theme';
+import { useContentWidth } from '../../shared/hooks/useContentWidth';
+import { sizes, spacing, typography } from '../../shared/theme';
 import { BeaconButton } from './BeaconButton';
+import { useIsHeadingNarrow } from './useIsHeadingNarrow';
 
-const MAX_FULL_SIZE_LENGTH = 'Day 365'.length;
 const MAX_SUFFIX_FONT_SCALE = 1.4;
-const NO_BREAK_SPACE = '\u00A0';
+/** The width reserved for "+ 23 h 59 min" and for "+ 59 min", including the title's margin. */
+const SUFFIX_WIDTH = 116;
+const NARROW_SUFFIX_WIDTH = 80;
+const TITLE_CHARACTER_WIDTH_EM = 0.55;
 
-/** Wraps between units beside the title, so the heading's height does not vary with `text`. */
+/** Returns the largest font size at which `title` leaves room for a suffix on its line. */
+function useTitleFontSize(title) {
+  const suffixWidth = useIsHeadingNarrow() ? NARROW_SUFFIX_WIDTH : SUFFIX_WIDTH;
+  const titleWidth = useContentWidth() - suffixWidth;
+  return Math.min(
+    typography.display.fontSize,
+    Math.floor(titleWidth / (title.length * TITLE_CHARACTER_WIDTH_EM)),
+  );
+}
+
 export function DurationSuffix({ text }) {
   return (
     <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_SUFFIX_FONT_SCALE} style={styles.suffix}>
-      {text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`)}
+      {text}
     </Text>
   );
 }
@@ -29,6 +42,7 @@ export function DurationSuffix({ text }) {
 export function HeroHeading({ overline, title, titleSuffix, description }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const fontSize = useTitleFontSize(title);
 
   return (
     <View style={[styles.heading, { paddingTop: insets.top + spacing.xs }]}>
@@ -43,12 +57,8 @@ export function HeroHeading({ overline, title, titleSuffix, description }) {
           onPress={() => navigation.navigate('Settings')}
         />
       </Row>
-      <Row wrap gap="none" align="flex-end" style={styles.titleRow}>
-        <Text
-          role="heading"
-          variant="display"
-          style={[styles.title, title.length > MAX_FULL_SIZE_LENGTH && styles.longTitle]}
-        >
+      <Row wrap gap="none" align="baseline" style={styles.titleRow}>
+        <Text role="heading" variant="display" style={[styles.title, { fontSize }]}>
           {title}
         </Text>
         {titleSuffix}
@@ -64,6 +74,5 @@ const styles = StyleSheet.create({
   // The negative margin overlaps the buttons, which must keep their whole touch target.
   titleRow: { marginTop: -spacing.md, pointerEvents: 'none' },
   title: { marginRight: spacing.md },
-  suffix: { flexGrow: 1, flexBasis: 72, marginBottom: 10 },
-  longTitle: { fontSize: 52 },
+  suffix: { marginBottom: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { Screen } from '../../shared/components/Screen';
 import { Row } from '../../shared/components/Stack';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { DoseCard } from '../common/taper/DoseCard';
 import { OverLimitNotice } from '../common/taper/OverLimitNotice';
 import { useActiveTaper } from '../common/taper/useActiveTaper';
@@ -15,6 +16,22 @@ import { SavingsGoalCard } from './SavingsGoalCard';
 import { TaperStats } from './TaperStats';
 import { useLandingRedirect } from './useLandingRedirect';
 
+/** The mission comes first on a short viewport, where the tab bar would otherwise cover it. */
+function StatsAndMission() {
+  const isViewportShort = useIsViewportShort();
+
+  return (
+    <>
+      {isViewportShort && <MissionCard />}
+      <Row wrap align="stretch">
+        <SavingsCard />
+        <NextMilestoneCard />
+      </Row>
+      {!isViewportShort && <MissionCard />}
+    </>
+  );
+}
+
 export function HomePage() {
   const taper = useActiveTaper();
   useLandingRedirect();
@@ -22,18 +39,15 @@ export function HomePage() {
   return (
     <Screen hero={<HomeHero />}>
       {taper === null ? (
-        <Row wrap align="stretch">
-          <SavingsCard />
-          <NextMilestoneCard />
-        </Row>
+        <StatsAndMission />
       ) : (
         <>
           <DoseCard taper={taper} />
           <OverLimitNotice taper={taper} />
+          <MissionCard />
+          <TaperStats taper={taper} />
         </>
       )}
-      <MissionCard />
-      {taper !== null && <TaperStats taper={taper} />}
       <ForecastCard />
       <FeatureLinks />
       <SavingsGoalCard />

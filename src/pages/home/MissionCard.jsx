@@ -2,6 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
+import { useProgress } from '../../services/store/progressHooks';
 import { colors, radii, sizes } from '../../shared/theme';
 import { FeaturedMissionCard } from '../common/missions/FeaturedMissionCard';
 import {
@@ -11,6 +12,10 @@ import {
 } from '../common/missions/missionHooks';
 import { PHASE_LABELS } from '../common/missions/missionLabels';
 import { UnlockCountdown } from '../common/missions/UnlockCountdown';
+
+/** The day on which a slip makes a mission repeat ends within this many days of the slip. */
+const DELAY_NOTE_DAYS = 2;
+const DELAY_NOTE = 'Missions follow clean days.';
 
 function StatusIcon({ icon: Icon, backgroundColor }) {
   return (
@@ -24,14 +29,17 @@ export function MissionCard() {
   const { phase, missionDay, reviewDay } = useMissionSchedule();
   const mission = useMission(reviewDay ?? missionDay);
   const isCompleted = useIsMissionCompleted(mission.day);
+  const { daysOff, progressDays, streakDays } = useProgress();
   const isReview = reviewDay !== null;
+  const isDelayed = phase === 'daily' && progressDays < daysOff && streakDays < DELAY_NOTE_DAYS;
 
   if (isCompleted && !isReview) {
+    const prefix = isDelayed ? `${DELAY_NOTE} Next one in` : 'Next one in';
     return (
       <FeaturedMissionCard
         mission={mission}
         overline="Mission complete"
-        caption={phase === 'daily' && <UnlockCountdown prefix="Next one in" day={missionDay + 1} />}
+        caption={phase === 'daily' && <UnlockCountdown prefix={prefix} day={missionDay + 1} />}
         accessory={<StatusIcon icon={Check} backgroundColor={colors.primary} />}
       />
     );
@@ -39,7 +47,8 @@ export function MissionCard() {
   return (
     <FeaturedMissionCard
       mission={mission}
-      overline={`${isReview ? 'Worth another look' : PHASE_LABELS[phase]} · ${mission.minutes} min`}
+      overline={`${isReview ? 'Worth another look' : PHASE_LABELS[phase]} · ${mission.minutes}\u00A0min`}
+      caption={isDelayed && DELAY_NOTE}
       accessory={<StatusIcon icon={ArrowRight} backgroundColor={colors.text} />}
     />
   );

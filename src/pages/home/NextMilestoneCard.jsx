@@ -1,35 +1,58 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useProgress, useProgressValue } from '../../services/store/progressHooks';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { StatCard } from '../../shared/components/StatCard';
-import { getNextMilestone, listMilestones } from '../../shared/domain/milestones';
+import {
+  getNextMilestone,
+  isIntervalMilestone,
+  listMilestones,
+} from '../../shared/domain/milestones';
 import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { spacing } from '../../shared/theme';
 import { MilestoneSheet } from '../common/MilestoneSheet';
 
-/** Returns the next milestone, or the last one once all are reached, with its `remainingMs`. */
+/**
+ * Returns the next milestone, or the last one once all are reached, with its `remainingMs` and
+ * `isRestarted`, which is true if its interval begins at a slip.
+ */
 function getDisplayedMilestone(records, now) {
   const milestone = getNextMilestone(records, now) ?? listMilestones(records, now).at(-1);
-  return { ...milestone, remainingMs: milestone.at - now };
+  const isRestarted =
+    isIntervalMilestone(milestone) && milestone.at - milestone.durationMs > records.profile.quitAt;
+  return { ...milestone, isRestarted, remainingMs: milestone.at - now };
+}
+
+function formatCaption({ isReached, isRestarted, remainingMs }, formatters) {
+  if (isReached) {
+    return 'All reached';
+  }
+  const remainingText = `${formatRemainingTime(remainingMs, formatters)} to go`;
+  return isRestarted ? `in a row\n${remainingText}` : remainingText;
 }
 
 export function NextMilestoneCard() {
-  const { id, name, isReached, fraction, remainingMs } = useProgressValue(getDisplayedMilestone);
+  const milestone = useProgressValue(getDisplayedMilestone);
+  const { id, name, isReached, fraction } = milestone;
   const { hasQuit } = useProgress();
   const formatters = useFormatters();
   const [openMilestoneId, setOpenMilestoneId] = useState(null);
-  const dueText = hasQuit ? `in ${formatRemainingTime(remainingMs, formatters)}` : 'after landfall';
 
   return (
     <>
       <StatCard
         label={isReached ? 'Milestones' : 'Next milestone'}
         value={name}
-        caption={isReached ? 'All reached' : dueText}
+        caption={hasQuit ? formatCaption(milestone, formatters) : 'after landfall'}
         onPress={() => setOpenMilestoneId(id)}
       >
-        {hasQuit && <ProgressBar fraction={fraction} />}
+        {hasQuit && (
+          <View style={styles.progress}>
+            <ProgressBar fraction={fraction} />
+          </View>
+        )}
       </StatCard>
       {openMilestoneId !== null && (
         <MilestoneSheet milestoneId={openMilestoneId} onClose={() => setOpenMilestoneId(null)} />
@@ -37,3 +60,7 @@ export function NextMilestoneCard() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { marginTop: 'auto', paddingVertical: spacing.xs },
+});

@@ -1,16 +1,24 @@
 import { useProgressValue } from '../../services/store/progressHooks';
-import { MS_PER_DAY } from '../../shared/domain/calendar';
+import { isBaseFromEarlierAttempt } from '../../shared/domain/baseModules';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/domain/calendar';
 import { formatDuration } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { DurationSuffix, HeroHeading } from './HeroHeading';
+import { useIsHeadingNarrow } from './useIsHeadingNarrow';
 
 function ElapsedTime() {
   const elapsedMs = useProgressValue(({ profile }, now) => (now - profile.quitAt) % MS_PER_DAY);
-  return <DurationSuffix text={`+ ${formatDuration(elapsedMs)}`} />;
+  const precisionMs =
+    useIsHeadingNarrow() && elapsedMs >= MS_PER_HOUR ? MS_PER_HOUR : MS_PER_MINUTE;
+  const displayedMs = elapsedMs - (elapsedMs % precisionMs);
+  return displayedMs > 0 && <DurationSuffix text={`+ ${formatDuration(displayedMs)}`} />;
 }
 
 export function ProgressHeading({ progress: { daysOff, cleanDays, streakDays } }) {
   const { formatCount, formatDayNumber, formatNumber } = useFormatters();
+  const baseText = useProgressValue(isBaseFromEarlierAttempt)
+    ? 'Your base is still standing.'
+    : 'Every clean day rebuilds your base.';
   const countersText = `${formatCount(cleanDays, 'clean day')} · ${formatNumber(streakDays)}-day streak`;
 
   return (
@@ -18,7 +26,7 @@ export function ProgressHeading({ progress: { daysOff, cleanDays, streakDays } }
       overline="Days off nicotine"
       title={formatDayNumber(daysOff)}
       titleSuffix={<ElapsedTime />}
-      description={daysOff === 0 ? 'Every clean day rebuilds your base.' : countersText}
+      description={daysOff === 0 ? baseText : countersText}
     />
   );
 }

@@ -17,14 +17,22 @@ export function SavingsCard() {
   const yearlyText = formatWholeMoney(yearlySavings, currency);
 
   if (!hasQuit) {
-    return <StatCard label="You’ll save" value={yearlyText} valueColor="amber" caption="a year" />;
+    const caption = hasEarlierAttempts
+      ? `a year, on top of ${lifetimeSavingsText} saved`
+      : 'a year';
+    return <StatCard label="You’ll save" value={yearlyText} valueColor="amber" caption={caption} />;
   }
   return (
     <StatCard
       label={hasEarlierAttempts ? 'Saved this time' : 'Saved so far'}
       value={formatMoney(savings, currency)}
+      shortValue={formatWholeMoney(Math.floor(savings), currency)}
       valueColor="amber"
-      caption={hasEarlierAttempts ? `${lifetimeSavingsText} in total` : `${yearlyText} a year`}
+      caption={
+        hasEarlierAttempts
+          ? `${lifetimeSavingsText} in total`
+          : `On track for\n${yearlyText} a\u00A0year`
+      }
     />
   );
 }

@@ -11,6 +11,7 @@ import { ProgressBar } from '../../shared/components/ProgressBar';
 import { Text } from '../../shared/components/Text';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useToday } from '../../shared/hooks/useNow';
+import { formatGoalPrice } from '../common/savingsGoal/formatGoalPrice';
 import { useGoalProgress } from '../common/savingsGoal/useGoalProgress';
 
 function GoalRow({ icon = PiggyBank, title, description }) {
@@ -26,11 +27,12 @@ function GoalRow({ icon = PiggyBank, title, description }) {
 }
 
 function GoalSummary({ goal }) {
-  const { name, price, currency } = goal;
+  const { name, currency } = goal;
   const { status, fraction, savedAmount, expectedDate } = useGoalProgress(goal);
-  const { formatInlineDate, formatMoney } = useFormatters();
+  const formatters = useFormatters();
+  const { formatInlineDate, formatMoney } = formatters;
   const today = useToday();
-  const priceText = formatMoney(price, currency);
+  const priceText = formatGoalPrice(goal, formatters);
 
   if (status === 'currencyMismatch') {
     return <GoalRow title={name} description="Price it in your new currency" />;

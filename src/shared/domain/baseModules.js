@@ -8,6 +8,11 @@ export function getBaseDayCount({ profile, logEntries, quitAttempts }, now) {
   return Math.max(progressDays, ...quitAttempts.map(attempt => attempt.maxProgressDays));
 }
 
+/** True until the current attempt reaches the highest `progressDays` of the earlier ones. */
+export function isBaseFromEarlierAttempt(records, now) {
+  return getBaseDayCount(records, now) > calculateQuitProgress(records, now).progressDays;
+}
+
 export function getModuleLevel({ unlockDays }, dayCount) {
   return unlockDays.filter(unlockDay => unlockDay <= dayCount).length;
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
+import { Drawing } from '../svg/Drawing';
 import { LANDSCAPE_HEIGHT, SCENE_WIDTH, SKY_HEIGHT } from './sceneLayout';
 
 const VIEW_BOX = `0 ${-SKY_HEIGHT} ${SCENE_WIDTH} ${SKY_HEIGHT + LANDSCAPE_HEIGHT}`;
@@ -14,11 +14,9 @@ export function SceneFrame({ drawing, label, skyColor, overlay, children }) {
   return (
     <View>
       <View style={[styles.overscroll, { backgroundColor: skyColor }]} />
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMax slice">
-          {drawing}
-        </Svg>
-      </View>
+      <Drawing viewBox={VIEW_BOX} preserveAspectRatio="xMidYMax slice">
+        {drawing}
+      </Drawing>
       {children}
       <View style={styles.landscape}>
         <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill} />

@@ -13,7 +13,7 @@ export const PALETTE = {
   blossom: '#FFC2D4',
 };
 
-const OFFLINE_COLORS = { hull: '#454B7C', shade: '#30355F' };
+const OFFLINE_COLORS = { hull: '#575E96', shade: '#3D4374' };
 const STANDBY_COLORS = { hull: '#9AA2D4', shade: '#656DA6' };
 const ONLINE_COLORS = { hull: '#E6EAFD', shade: '#9AA3D6' };
 
