@@ -2,7 +2,7 @@ import { buildTaperRecords } from '../factories/taper';
 import { renderApp } from '../renderApp';
 import { pressButton } from '../userActions';
 
-/** Launches the app on Bridge with the records of `buildTaperRecords(options)`. */
+/** Launches the app on the home page with the records of `buildTaperRecords(options)`. */
 export function renderTaperApp(options) {
   return renderApp({ records: buildTaperRecords(options) });
 }

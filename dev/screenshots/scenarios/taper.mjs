@@ -11,6 +11,7 @@ export const SCENARIOS = [
   { name: 'taper-home', fixture: 'taper-halfway' },
   { name: 'taper-home-first-day', fixture: 'taper-first-day' },
   { name: 'taper-home-hold-offer', fixture: 'taper-over-limit', scrollToText: 'Hold this step' },
+  { name: 'taper-home-missed-day', fixture: 'taper-missed-day' },
   { name: 'taper-page', fixture: 'taper-halfway', run: openTaperPage },
   { name: 'taper-page-7-days', fixture: 'taper-7-days', run: openTaperPage },
   { name: 'taper-page-180-days', fixture: 'taper-180-days', run: openTaperPage },
@@ -55,6 +56,14 @@ export const SCENARIOS = [
     name: 'taper-edit-hold',
     fixture: 'taper-over-limit',
     run: app => app.pressButton('Hold this step'),
+  },
+  {
+    name: 'taper-edit-quit-now',
+    fixture: 'taper-halfway',
+    async run(app) {
+      await openEditPage(app);
+      await app.pressButton('Start Day 0 now');
+    },
   },
   {
     name: 'taper-log-dose',

@@ -15,10 +15,15 @@ async function renderDueBanner(options) {
   return app;
 }
 
+test('is absent before the reminder time', async () => {
+  await renderAppWithReminders({ permissionStatus: 'denied' });
+
+  expect(queryBanner()).not.toBeOnTheScreen();
+});
+
 test('appears at the reminder time after the permission is revoked', async () => {
   const app = await renderAppWithReminders();
   await app.changePermission('denied');
-  expect(queryBanner()).not.toBeOnTheScreen();
 
   await waitForReminderTime();
 
@@ -89,9 +94,14 @@ test('is not mounted during SOS', async () => {
   ).not.toBeOnTheScreen();
 });
 
-test('waits for the badge banner', async () => {
+test('is absent while the badge banner is shown', async () => {
   await renderDueBanner({ hasUnseenBadges: true });
+
   expect(queryBanner()).not.toBeOnTheScreen();
+});
+
+test('appears once the badge banner is hidden', async () => {
+  await renderDueBanner({ hasUnseenBadges: true });
 
   await pressButton('Hide badge banner');
 

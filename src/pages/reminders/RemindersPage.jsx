@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
 import { SwitchRow } from '../../shared/components/SwitchRow';
 import { WARNING_LEAD_MINUTES } from '../../shared/domain/notificationSchedule';
+import { getActivePlan } from '../../shared/domain/taper';
 import { CheckInTimes } from './CheckInTimes';
 import { DeliveryStatus } from './DeliveryStatus';
 import { NotificationPreview } from './NotificationPreview';
@@ -16,10 +17,11 @@ import { NotificationPreview } from './NotificationPreview';
 export function RemindersPage() {
   const { times, areMilestonesEnabled, areForecastWarningsEnabled } =
     useAppStore(selectReminderSettings);
+  const isTapering = useAppStore(state => getActivePlan(state.records) !== null);
   const updateSettings = useAppStore(state => state.updateReminderSettings);
 
   return (
-    <Screen header={<ScreenHeader title="Reminders" />}>
+    <Screen glow="violet" header={<ScreenHeader title="Reminders" />}>
       <DeliveryStatus />
       <NotificationPreview />
       <Section title="Daily check-ins">
@@ -31,7 +33,11 @@ export function RemindersPage() {
             icon={Flag}
             iconColor="amber"
             title="Milestones"
-            description="As you reach them. Any at night wait until morning."
+            description={
+              isTapering
+                ? 'Each taper step and milestone. Never at night.'
+                : 'As you reach them, but never at night.'
+            }
             value={areMilestonesEnabled}
             onChange={isEnabled => updateSettings({ areMilestonesEnabled: isEnabled })}
           />

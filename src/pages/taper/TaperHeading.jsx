@@ -13,14 +13,14 @@ const STAGES = [
 export function TaperHeading({ taper: { plan, days, currentDay } }) {
   const { formatAmount, formatCount, formatDate, formatNumber } = useFormatters();
   const [firstDay] = days;
-  const startText = `From ${formatAmount(firstDay.planned, plan.unit)} a day`;
   const fraction = 1 - currentDay.planned / firstDay.planned;
 
-  if (fraction === 0) {
+  // A later plan can start above the first one.
+  if (fraction <= 0) {
     return (
       <PageHeading
         title="Your descent begins"
-        description={`${startText} to 0 on ${formatDate(plan.endDate, 'short')}.`}
+        description={`From ${formatAmount(currentDay.planned, plan.unit)} a day to 0 on ${formatDate(plan.endDate, 'short')}.`}
       />
     );
   }
@@ -28,7 +28,7 @@ export function TaperHeading({ taper: { plan, days, currentDay } }) {
   return (
     <PageHeading
       title={STAGES.find(stage => fraction >= stage.minimumFraction).title}
-      description={`${startText} to ${formatNumber(currentDay.planned)}, in ${elapsedText}.`}
+      description={`From ${formatAmount(firstDay.planned, plan.unit)} a day to ${formatNumber(currentDay.planned)}, in ${elapsedText}.`}
     />
   );
 }

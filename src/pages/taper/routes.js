@@ -1,8 +1,8 @@
 import { FULL_SCREEN_ROUTE_OPTIONS, MODAL_ROUTE_OPTIONS } from '../common/routeOptions';
 import { TaperEditPage } from './edit/TaperEditPage';
+import { TaperHistoryPage } from './history/TaperHistoryPage';
 import { LandingPage } from './landing/LandingPage';
 import { TaperExtensionPage } from './landing/TaperExtensionPage';
-import { TaperHistoryPage } from './TaperHistoryPage';
 import { TaperPage } from './TaperPage';
 
 export const TAPER_ROUTES = [

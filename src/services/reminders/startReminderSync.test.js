@@ -22,11 +22,18 @@ function findFirstCheckIn(pushGateway) {
 
 afterEach(() => stopSync());
 
+test('a denied permission schedules nothing', async () => {
+  const { pushGateway } = await startSync(context =>
+    context.pushGateway.setPermissionStatus('denied'),
+  );
+
+  expect(pushGateway.listScheduledNotifications()).toEqual([]);
+});
+
 test('granting the permission schedules the default check-in', async () => {
   const { pushGateway, services } = await startSync(context =>
     context.pushGateway.setPermissionStatus('denied'),
   );
-  expect(pushGateway.listScheduledNotifications()).toEqual([]);
 
   pushGateway.setPermissionStatus('granted');
   services.appState.setState('active');

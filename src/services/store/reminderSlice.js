@@ -1,15 +1,19 @@
 import { createStructuredSelector } from 'reselect';
 
 import { MAX_REMINDER_TIME_COUNT } from '../../shared/domain/records/reminderRecords';
+import { selectLogEntries } from './logSlice';
+import { selectProfile } from './profileSlice';
+import { selectSosSessions } from './sosSlice';
 
 export const selectReminderSettings = state => state.records.reminderSettings;
 
 /** Returns the records that `listNotifications` reads. */
 export const selectNotificationRecords = createStructuredSelector({
-  profile: state => state.records.profile,
+  profile: selectProfile,
   reminderSettings: selectReminderSettings,
-  logEntries: state => state.records.logEntries,
-  sosSessions: state => state.records.sosSessions,
+  logEntries: selectLogEntries,
+  sosSessions: selectSosSessions,
+  taperPlans: state => state.records.taperPlans,
   milestoneUnlocks: state => state.records.milestoneUnlocks,
   routineChangedAt: state => state.records.routineChangedAt,
 });

@@ -40,7 +40,7 @@ describe('addDose', () => {
 
     await actions.addDose(-1);
 
-    expect(getLastDoseTimestamp(getRecords().taperDays)).toBe(NOW);
+    expect(getLastDoseTimestamp(getRecords().taperDays, '2027-01-08')).toBe(NOW);
   });
 });
 
@@ -50,7 +50,7 @@ test('a higher typed total makes the time of the last dose unknown', async () =>
 
   await actions.setDoseTotal({ date: '2027-01-08', actual: 5 });
 
-  expect(getLastDoseTimestamp(getRecords().taperDays)).toBeNull();
+  expect(getLastDoseTimestamp(getRecords().taperDays, '2027-01-08')).toBeNull();
 });
 
 describe('daylight saving', () => {

@@ -26,6 +26,16 @@ export const FORECAST_WARNING_TEXTS = [
   { title: 'Before the next hour', body: 'Decide now what you’ll do if it gets tricky.' },
 ];
 
+export const TAPER_STEP_TEXT = {
+  title: 'A new step starts today',
+  body: 'Take a look at today’s plan.',
+};
+
+export const TAPER_END_TEXT = {
+  title: 'Landfall is tomorrow',
+  body: 'A good evening to get ready.',
+};
+
 export function getMilestoneText(milestone) {
   return { title: `New milestone: ${milestone.name}`, body: 'See how far you’ve come.' };
 }

@@ -1,5 +1,11 @@
 export const TAPER_UNIT_LABELS = { ml: 'Milliliters', puff: 'Puffs', pouch: 'Pouches' };
 
+export const LIMIT_ROUNDING_TEXTS = {
+  ml: 'Limits round up to tenths of a ml.',
+  puff: 'Limits round up to whole puffs.',
+  pouch: 'Limits round up to whole pouches.',
+};
+
 const VAPE_TIPS = [
   'Try keeping your vape in another room, so each use is a decision.',
   'Try waiting ten minutes when the next urge comes. It may fade by then.',

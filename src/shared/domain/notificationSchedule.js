@@ -1,4 +1,9 @@
-import { FORECAST_WARNING_TEXTS, getMilestoneText } from '../content/reminderTexts';
+import {
+  FORECAST_WARNING_TEXTS,
+  getMilestoneText,
+  TAPER_END_TEXT,
+  TAPER_STEP_TEXT,
+} from '../content/reminderTexts';
 import {
   addDays,
   convertDateToEpochDay,
@@ -11,10 +16,13 @@ import { listCheckIns } from './checkIns';
 import { forecastCravings } from './forecast';
 import { LINK_URLS } from './links';
 import { listMilestones } from './milestones';
+import { getActivePlan, listUpcomingSteps } from './taper';
 
 export const WARNING_LEAD_MINUTES = 15;
 
 const MAX_MILESTONE_COUNT = 10;
+const MAX_TAPER_STEP_COUNT = 2;
+const TAPER_END_TIME = '18:00';
 const MIN_WARNING_START_HOUR = 7;
 const QUIET_HOURS = { startTime: '22:00', endTime: '08:00' };
 
@@ -45,6 +53,32 @@ function listMilestoneNotifications(records, now) {
     .slice(0, MAX_MILESTONE_COUNT);
 }
 
+/** Returns one notification on the morning of each next step and one on the evening before Day 0. */
+function listTaperNotifications(records, now) {
+  const plan = getActivePlan(records);
+  if (plan === null) {
+    return [];
+  }
+  // Counting from yesterday includes today's step, whose notification may still be pending.
+  const stepNotifications = listUpcomingSteps(plan, addDays(toLocalDate(now), -1))
+    .filter(({ limit }) => limit > 0)
+    .map(({ date }) => ({
+      id: `step-${date}`,
+      at: toTimestamp(date, QUIET_HOURS.endTime),
+      url: LINK_URLS.home,
+      ...TAPER_STEP_TEXT,
+    }))
+    .filter(({ at }) => at > now)
+    .slice(0, MAX_TAPER_STEP_COUNT);
+  const endNotification = {
+    id: `plan-end-${plan.endDate}`,
+    at: toTimestamp(addDays(plan.endDate, -1), TAPER_END_TIME),
+    url: LINK_URLS.home,
+    ...TAPER_END_TEXT,
+  };
+  return [...stepNotifications, endNotification];
+}
+
 function listForecastWarnings(records, date) {
   const epochDay = convertDateToEpochDay(date);
   const { periods } = forecastCravings(records, date);
@@ -60,7 +94,8 @@ function listForecastWarnings(records, date) {
 
 /**
  * Returns the notifications after `now` as `{ id, at, url, title, body }`, soonest first. At most 44
- * check-ins, 10 milestones and 6 forecast warnings stay under iOS's limit of 64 pending requests.
+ * check-ins, 10 milestones, 3 taper notifications and 6 forecast warnings stay under iOS's limit of
+ * 64 pending requests.
  */
 export function listNotifications(records, now) {
   if (records.profile === null) {
@@ -73,6 +108,7 @@ export function listNotifications(records, now) {
   return [
     ...listCheckIns(times, today),
     ...(areMilestonesEnabled ? listMilestoneNotifications(records, now) : []),
+    ...(areMilestonesEnabled ? listTaperNotifications(records, now) : []),
     ...forecastDates.flatMap(date => listForecastWarnings(records, date)),
   ]
     .filter(({ at }) => at > now)

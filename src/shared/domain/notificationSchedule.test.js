@@ -1,10 +1,13 @@
 import { buildDailyCravings } from '../../../test/factories/insights';
 import { buildProfile } from '../../../test/factories/records';
+import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import {
   CHECK_IN_TEXTS,
   FINAL_CHECK_IN_TEXT,
   FORECAST_WARNING_TEXTS,
+  TAPER_END_TEXT,
+  TAPER_STEP_TEXT,
 } from '../content/reminderTexts';
 import { toLocalDate, toLocalTime, toTimestamp } from './calendar';
 import { listNotifications } from './notificationSchedule';
@@ -53,7 +56,14 @@ test('no text reveals what the app is for', () => {
     NOW,
   );
 
-  const texts = [...CHECK_IN_TEXTS, FINAL_CHECK_IN_TEXT, ...FORECAST_WARNING_TEXTS, ...milestones];
+  const texts = [
+    ...CHECK_IN_TEXTS,
+    FINAL_CHECK_IN_TEXT,
+    ...FORECAST_WARNING_TEXTS,
+    TAPER_STEP_TEXT,
+    TAPER_END_TEXT,
+    ...milestones,
+  ];
 
   expect(JSON.stringify(texts)).not.toMatch(
     /nicotine|smok|cigarette|vap|snus|pouch|crav|quit|slip/i,
@@ -177,6 +187,33 @@ describe('milestones', () => {
       ]);
     },
   );
+});
+
+describe('a taper from January 8 to 28 with a step every 2 days', () => {
+  function listNotificationsBeforeDayZero(now, areMilestonesEnabled = true) {
+    const records = { ...buildRecords({ areMilestonesEnabled }), ...buildTaperRecords() };
+    return listNotifications(records, now).filter(({ at }) => at < records.profile.quitAt);
+  }
+
+  test('announces the next two steps and the end', () => {
+    const notifications = listNotificationsBeforeDayZero(NOW);
+
+    expect(notifications.map(item => [formatWallClock(item), item.title])).toEqual([
+      ['2027-01-10 08:00', 'A new step starts today'],
+      ['2027-01-12 08:00', 'A new step starts today'],
+      ['2027-01-27 18:00', 'Landfall is tomorrow'],
+    ]);
+  });
+
+  test('keeps the notification of a step when rescheduled earlier on its date', () => {
+    const [notification] = listNotificationsBeforeDayZero(toTimestamp('2027-01-10', '00:30'));
+
+    expect(formatWallClock(notification)).toBe('2027-01-10 08:00');
+  });
+
+  test('announces nothing while milestones are disabled', () => {
+    expect(listNotificationsBeforeDayZero(NOW, false)).toEqual([]);
+  });
 });
 
 describe('forecast warnings', () => {

@@ -56,17 +56,17 @@ export function buildSchedule({ unit, ...parameters }) {
   };
 }
 
-/** Returns the `{ unit, startDose, startDate }` of a first plan. Device users taper in puffs. */
-export function getFirstPlanStart({ unit, baselineDaily, puffsPerUnit }, today) {
-  const usage =
-    unit === 'device'
-      ? { unit: 'puff', amount: baselineDaily * puffsPerUnit }
-      : { unit, amount: baselineDaily };
-  return {
-    unit: usage.unit,
-    startDose: roundUpToMultiple(usage.amount, DOSE_INCREMENTS[usage.unit]),
-    startDate: today,
-  };
+/** Returns the unit of a taper for `profile`. Device users taper in puffs. */
+export function getTaperUnit(profile) {
+  return profile.unit === 'device' ? 'puff' : profile.unit;
+}
+
+/** Returns the `{ unit, startDose, startDate }` of a first plan. */
+export function getFirstPlanStart(profile, today) {
+  const { baselineDaily, puffsPerUnit } = profile;
+  const unit = getTaperUnit(profile);
+  const amount = unit === profile.unit ? baselineDaily : baselineDaily * puffsPerUnit;
+  return { unit, startDose: roundUpToMultiple(amount, DOSE_INCREMENTS[unit]), startDate: today };
 }
 
 export function createTaperPlan({ id, unit, startDose, startDate, endDate, stepDays }) {

@@ -1,14 +1,20 @@
 import { sumBy } from './arrays';
-import { toLocalDate } from './calendar';
+import { addDays, toLocalDate } from './calendar';
 import { roundUpToMultiple } from './numbers';
 import { getUnitPrice } from './savings';
-import { getActivePlan, getDayIndex } from './taper';
+import { getActivePlan, getDayIndex, getTaperUnit } from './taper';
 import { getTaperDay } from './taperDays';
 import { convertToProfileUnit, DEFAULT_POUCHES_PER_CAN } from './units';
 
-/** Returns the unrounded money saved on the logged dates before `today`, never below 0. */
+/**
+ * Returns the unrounded money saved on the logged dates before `today`, never below 0. Returns 0
+ * after a change of `profile.unit`, because the baseline and prices of the taper are then unknown.
+ */
 export function calculateTaperSavings({ profile, taperPlans, taperDays }, today) {
   const { unit } = taperPlans.at(-1);
+  if (unit !== getTaperUnit(profile)) {
+    return 0;
+  }
   const prices = profile.prices.map(price => ({ ...price, date: toLocalDate(price.effectiveAt) }));
   const savings = sumBy(
     taperDays.filter(day => day.date < today),
@@ -31,12 +37,16 @@ function getPackageSize({ unit, puffsPerUnit, prices }) {
   return isPricedPerPouch ? DEFAULT_POUCHES_PER_CAN : packageSize;
 }
 
-/** Returns the `{ packageCount, packageSize }` that cover the rest of the active plan. */
+/**
+ * Returns the `{ packageCount, packageSize }` that cover the rest of the active plan. `packageCount`
+ * is 0 on its last day, when most of a new package would be left over on Day 0.
+ */
 export function calculateRequiredSupply(records, today) {
   const plan = getActivePlan(records);
   const { planned, actual } = getTaperDay(records, today);
   const laterLimits = plan.limits.slice(getDayIndex(plan, today) + 1);
   const amount = Math.max(0, planned - (actual ?? 0)) + sumBy(laterLimits, limit => limit);
   const packageSize = getPackageSize(records.profile);
-  return { packageCount: Math.max(0, roundUpToMultiple(amount / packageSize, 1)), packageSize };
+  const isLastDay = addDays(today, 1) === plan.endDate;
+  return { packageCount: isLastDay ? 0 : roundUpToMultiple(amount / packageSize, 1), packageSize };
 }

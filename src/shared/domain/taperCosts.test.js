@@ -38,6 +38,13 @@ describe('calculateTaperSavings', () => {
   });
 });
 
+test('calculateTaperSavings is 0 after the unit of the profile has changed', () => {
+  const { profile } = buildTaperRecords({ usage: LIQUID_USAGE });
+  const records = { ...buildTaperRecords({ elapsedDays: 1, doses: [0] }), profile };
+
+  expect(calculateTaperSavings(records, TODAY)).toBe(0);
+});
+
 describe('calculateRequiredSupply', () => {
   test.each([
     ['110 pouches', undefined, { packageCount: 6, packageSize: 20 }],

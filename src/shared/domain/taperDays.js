@@ -59,6 +59,38 @@ export function listEarlierDays(days, today) {
 }
 
 /**
+ * Returns `listEarlierDays` for a taper that has ended. An abandoned plan does not store when it
+ * ended, so its days run to the last logged date.
+ */
+export function listEndedTaperDays({ taperPlans, taperDays }) {
+  const plan = taperPlans.at(-1);
+  const lastLoggedDate = clampToPlan(plan, taperDays.at(-1)?.date ?? plan.startDate);
+  const endDate = plan.status === 'abandoned' ? addDays(lastLoggedDate, 1) : plan.endDate;
+  return listEarlierDays(listTaperDays({ taperPlans, taperDays }), endDate);
+}
+
+/** Returns the item of `days` for the date before `today` if it has a limit but no dose, or null. */
+export function findUnloggedYesterday(days, today) {
+  const date = addDays(today, -1);
+  return days.find(day => day.date === date && day.planned > 0 && day.actual === null) ?? null;
+}
+
+/** Splits `days` into arrays of consecutive items with the same limit. */
+export function groupDaysByStep(days) {
+  const startIndexes = createRange(days.length).filter(
+    index => days[index].planned !== days[index - 1]?.planned,
+  );
+  return startIndexes.map((startIndex, stepIndex) =>
+    days.slice(startIndex, startIndexes[stepIndex + 1]),
+  );
+}
+
+/** Returns the highest limit or logged dose of `days`. */
+export function getMaxDose(days) {
+  return Math.max(...days.map(day => Math.max(day.planned, day.actual ?? 0)));
+}
+
+/**
  * Returns the item of `listTaperDays` that applies when the local date is `today`, which may be in
  * the future. Returns null if no plan is active on that date.
  */

@@ -1,6 +1,12 @@
 import { buildTaperRecords, LIQUID_USAGE } from '../../../test/factories/taper';
 import { getTaperEndChanges } from './taperCompletion';
-import { getTaperDay, listTaperDays, shouldOfferHold } from './taperDays';
+import {
+  getTaperDay,
+  groupDaysByStep,
+  listEndedTaperDays,
+  listTaperDays,
+  shouldOfferHold,
+} from './taperDays';
 
 const TODAY = '2027-01-08';
 
@@ -81,3 +87,21 @@ test.each([
     expect(shouldOfferHold({ plan, days: listTaperDays(records) }, TODAY)).toBe(expected);
   },
 );
+
+test('groupDaysByStep starts a group at each change of limit', () => {
+  const days = [3, 3, 2, 3].map(planned => ({ planned }));
+
+  expect(groupDaysByStep(days).map(group => group.length)).toEqual([2, 1, 1]);
+});
+
+test.each([
+  ['completed', [10, null, 9], 20],
+  ['abandoned', [10, null, 9], 3],
+  ['abandoned', [], 1],
+])('listEndedTaperDays of a %s plan with the doses %j has %i items', (status, doses, expected) => {
+  const { taperPlans, taperDays } = buildTaperRecords({ doses });
+
+  const days = listEndedTaperDays({ taperPlans: [{ ...taperPlans[0], status }], taperDays });
+
+  expect(days).toHaveLength(expected);
+});

@@ -1,4 +1,4 @@
-import { toLocalDate } from './calendar';
+import { countDaysBetween, toLocalDate } from './calendar';
 import { removeFloatError } from './numbers';
 import { clampToPlan, getActivePlan } from './taper';
 import { DOSE_INCREMENTS } from './units';
@@ -72,7 +72,16 @@ export function setDayTotal(taperDays, { date, actual }) {
   });
 }
 
-/** Returns null if no dose is logged or the time of the latest one is unknown. */
-export function getLastDoseTimestamp(taperDays) {
-  return taperDays.findLast(day => day.actual > 0)?.recentDoseTimestamps.at(-1) ?? null;
+/**
+ * Returns null if no dose is logged or the time of the latest one is unknown, as it is when a date
+ * between that dose and `today` is unlogged.
+ */
+export function getLastDoseTimestamp(taperDays, today) {
+  const doseDay = taperDays.findLast(day => day.actual > 0);
+  if (doseDay === undefined) {
+    return null;
+  }
+  const loggedCount = taperDays.filter(({ date }) => date >= doseDay.date && date < today).length;
+  const hasUnloggedDate = loggedCount < countDaysBetween(doseDay.date, today);
+  return hasUnloggedDate ? null : (doseDay.recentDoseTimestamps.at(-1) ?? null);
 }

@@ -1,8 +1,17 @@
 import { addDays, countDaysBetween } from './calendar';
 import { removeFloatError, roundUpToMultiple } from './numbers';
 import { buildSchedule, clampToPlan, getDayIndex, getDurationRange } from './taper';
+import { DOSE_INCREMENTS } from './units';
 
-const STEP_SIZE_PRECISION = 0.01;
+function getStepSizePrecision(unit) {
+  return DOSE_INCREMENTS[unit] / 10;
+}
+
+/** Rounds the `stepSize` of a plan to the precision at which it is displayed, never to 0. */
+export function roundStepSize({ stepSize, unit }) {
+  const precision = getStepSizePrecision(unit);
+  return removeFloatError(Math.max(1, Math.round(stepSize / precision)) * precision);
+}
 
 /** Returns the `{ minimum, maximum }` step size that gives a valid duration from `today`. */
 export function getStepSizeRange(plan, today) {
@@ -10,10 +19,11 @@ export function getStepSizeRange(plan, today) {
   const { minimumDays, maximumDays } = getDurationRange(plan.stepDays);
   const minStepCount = Math.ceil(minimumDays / plan.stepDays);
   const maxStepCount = Math.floor(maximumDays / plan.stepDays);
-  const exclusiveMaximum = roundUpToMultiple(limit / (minStepCount - 1), STEP_SIZE_PRECISION);
+  const precision = getStepSizePrecision(plan.unit);
+  const exclusiveMaximum = roundUpToMultiple(limit / (minStepCount - 1), precision);
   return {
-    minimum: roundUpToMultiple(limit / maxStepCount, STEP_SIZE_PRECISION),
-    maximum: removeFloatError(exclusiveMaximum - STEP_SIZE_PRECISION),
+    minimum: roundUpToMultiple(limit / maxStepCount, precision),
+    maximum: removeFloatError(exclusiveMaximum - precision),
   };
 }
 

@@ -27,10 +27,13 @@ function DoseBar({ day: { planned, actual, overLimit }, unit }) {
   return <SegmentedProgressBar filledCount={dose} segmentCount={planned} color={color} />;
 }
 
-function describeLastDose({ currentDay: { actual }, records }, now) {
-  const lastDoseAt = getLastDoseTimestamp(records.taperDays);
+function describeLastDose({ plan, currentDay: { date, actual }, records }, now) {
+  if (actual === null && date === plan.startDate) {
+    return 'Include any you’ve already had today.';
+  }
+  const lastDoseAt = getLastDoseTimestamp(records.taperDays, date);
   if (lastDoseAt === null) {
-    return actual === null ? 'Not logged yet. Tap + as you go.' : 'Today’s total is logged.';
+    return actual === null ? 'Not logged yet. Tap + as you go.' : 'Tap + as you go.';
   }
   const elapsedMs = now - lastDoseAt;
   const elapsedText = elapsedMs < MS_PER_MINUTE ? 'just now' : `${formatDuration(elapsedMs)} ago`;
@@ -78,12 +81,15 @@ export function DoseCounter({ taper }) {
             </Text>
             <Pencil size={13} color={colors.textSecondary} />
           </Row>
-          <Text variant="largeTitle" color={getDoseColor(currentDay)}>
-            {doseText ?? formatNumber(0)}
-            <Text variant="headline" color="textSecondary">
-              {` of\u00A0${formatNumber(planned)}`}
+          <Row wrap gap="xs" align="baseline">
+            <Text variant="largeTitle" color={getDoseColor(currentDay)}>
+              {doseText ?? formatNumber(0)}
             </Text>
-          </Text>
+            <Text
+              variant="headline"
+              color="textSecondary"
+            >{`of\u00A0${formatNumber(planned)}`}</Text>
+          </Row>
         </Touchable>
         <DoseButtons day={currentDay} unit={unit} />
       </Row>

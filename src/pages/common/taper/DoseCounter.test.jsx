@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DEVICE_USAGE, LIQUID_USAGE } from '../../../../test/factories/taper';
 import { renderTaperApp } from '../../../../test/flows/openTaper';
+import { queryButton } from '../../../../test/queries';
 import { completeSosSteps, startSosMission } from '../../../../test/sosActions';
 import { enterText, pressButton, pressTab } from '../../../../test/userActions';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../../shared/domain/calendar';
@@ -34,6 +35,24 @@ test('shows the time since the last dose', async () => {
   await app.suspendApp(160 * MS_PER_MINUTE);
 
   expect(screen.getByText('Last one 2 h 40 min ago')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 'Not logged yet · Last one 1 d ago'],
+  [2, 'Not logged yet. Tap + as you go.'],
+])('with dayCount %i since the last logged dose, the hint is "%s"', async (dayCount, expected) => {
+  const app = await renderTaperApp();
+  await pressButton('Add 1 pouch');
+
+  await app.suspendApp(dayCount * MS_PER_DAY);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('asks for earlier doses on the first date of a plan', async () => {
+  await renderTaperApp();
+
+  expect(screen.getByText('Include any you’ve already had today.')).toBeOnTheScreen();
 });
 
 test('starts the next date unlogged with its own limit', async () => {
@@ -79,7 +98,7 @@ describe('typed total', () => {
 
   test.each([
     ['I used none', 'Pouches today: 0, limit 10'],
-    ['Mark as not logged', 'Pouches today: not logged, limit 10'],
+    ['Delete total', 'Pouches today: not logged, limit 10'],
   ])('"%s" replaces the total', async (buttonName, expected) => {
     await renderTaperApp({ doses: [1] });
     await pressButton(/^Pouches today/);
@@ -87,6 +106,37 @@ describe('typed total', () => {
     await pressButton(buttonName);
 
     expect(getTotalButton()).toHaveAccessibleName(expected);
+  });
+
+  test('a deletion can be undone', async () => {
+    await renderTaperApp({ doses: [4] });
+    await pressButton(/^Pouches today/);
+    await pressButton('Delete total');
+
+    await pressButton('Undo');
+
+    expect(getTotalButton()).toHaveAccessibleName('Pouches today: 4, limit 10');
+  });
+});
+
+describe('"Add yesterday’s total"', () => {
+  test('saves the total for the previous date', async () => {
+    const app = await renderTaperApp({ elapsedDays: 1 });
+    await pressButton('Add yesterday’s total');
+    await enterText('Pouches in total', '7');
+
+    await pressButton('Save');
+
+    expect((await app.readRecords()).taperDays).toMatchObject([{ date: '2027-01-07', actual: 7 }]);
+  });
+
+  test.each([
+    ['on the first date', {}],
+    ['after a logged 0', { elapsedDays: 1, doses: [0] }],
+  ])('is absent %s', async (_, options) => {
+    await renderTaperApp(options);
+
+    expect(queryButton('Add yesterday’s total')).not.toBeOnTheScreen();
   });
 });
 

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
 import { useAppStore } from '../../../services/store/StoreContext';
-import { Chip } from '../../../shared/components/Chip';
+import { Button } from '../../../shared/components/Button';
 import { FormSheet } from '../../../shared/components/FormSheet';
-import { Row } from '../../../shared/components/Stack';
 import { NumberField } from '../../../shared/components/TextField';
+import { useToast } from '../../../shared/components/Toast';
 import { TAPER_UNIT_LABELS } from '../../../shared/content/taperTexts';
 import { roundDose } from '../../../shared/domain/taperDays';
 import { createNumberInputSchema } from '../../../shared/format/inputSchemas';
@@ -29,8 +29,9 @@ function createTotalSchema({ unit, limit }) {
 export function DoseSheet({ day, unit, onClose }) {
   const { date, planned, actual } = day;
   const setDoseTotal = useAppStore(state => state.setDoseTotal);
+  const showToast = useToast();
   const today = useToday();
-  const { formatAmount, formatInputNumber, formatRelativeDate } = useFormatters();
+  const { formatAmount, formatInlineDate, formatInputNumber } = useFormatters();
   const form = useSchemaForm({
     schema: createTotalSchema({ unit, limit: planned }),
     defaultValues: { total: actual === null ? '' : formatInputNumber(roundDose(actual)) },
@@ -43,10 +44,20 @@ export function DoseSheet({ day, unit, onClose }) {
     }
   }
 
+  async function deleteTotal() {
+    const { ok } = await setDoseTotal({ date, actual: null });
+    if (ok) {
+      onClose();
+      showToast({ message: 'Total deleted.', onUndo: () => setDoseTotal({ date, actual }) });
+    }
+  }
+
   return (
     <FormSheet
       form={form}
-      title={formatRelativeDate(date, today)}
+      title={`Total for ${formatInlineDate(date, today)}`}
+      deleteLabel="Delete total"
+      onDelete={actual === null ? undefined : deleteTotal}
       onSubmit={({ total }) => saveTotal(total)}
       onClose={onClose}
     >
@@ -58,12 +69,7 @@ export function DoseSheet({ day, unit, onClose }) {
         autoFocus
         selectTextOnFocus
       />
-      <Row wrap gap="sm">
-        <Chip role="button" label="I used none" onPress={() => saveTotal(0)} />
-        {actual !== null && (
-          <Chip role="button" label="Mark as not logged" onPress={() => saveTotal(null)} />
-        )}
-      </Row>
+      <Button isCompact variant="secondary" label="I used none" onPress={() => saveTotal(0)} />
     </FormSheet>
   );
 }

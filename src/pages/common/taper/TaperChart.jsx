@@ -3,8 +3,8 @@ import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
 import { GradientPath } from '../../../shared/components/svg/GradientPath';
 import { buildCirclesPath } from '../../../shared/components/svg/pathData';
-import { clampNumber, roundUpToMultiple } from '../../../shared/domain/numbers';
-import { countTaperDays } from '../../../shared/domain/taperDays';
+import { clampNumber } from '../../../shared/domain/numbers';
+import { countTaperDays, getMaxDose } from '../../../shared/domain/taperDays';
 import { DOSE_INCREMENTS } from '../../../shared/domain/units';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
@@ -14,12 +14,15 @@ import {
   buildPlannedPath,
   CHART_INSETS,
   createScales,
+  listDoseTicks,
   listLoggedPoints,
 } from './chartGeometry';
 
 const TODAY_LABEL_HALF_WIDTH = 17;
+/** Below this `dayWidth`, the dots of consecutive days would overlap. */
+const MIN_DOTTED_DAY_WIDTH = 6;
 
-function ChartLabel({ text, color = 'textSecondary', ...textProps }) {
+function SvgLabel({ text, color = 'textSecondary', ...textProps }) {
   const { fontFamily, fontSize } = typography.tiny;
   return (
     <SvgText fontFamily={fontFamily} fontSize={fontSize} fill={colors[color]} {...textProps}>
@@ -30,12 +33,11 @@ function ChartLabel({ text, color = 'textSecondary', ...textProps }) {
 
 function DoseAxis({ maxDose, unit, width, scales }) {
   const { formatNumber } = useFormatters();
-  const doses = new Set([0, roundUpToMultiple(maxDose / 2, DOSE_INCREMENTS[unit]), maxDose]);
 
-  return [...doses].map(dose => (
+  return listDoseTicks(maxDose, DOSE_INCREMENTS[unit]).map(dose => (
     <G key={dose} transform={`translate(0 ${scales.getY(dose)})`}>
       <Path d={`M${CHART_INSETS.left} 0H${width - CHART_INSETS.right}`} stroke={colors.border} />
-      <ChartLabel text={formatNumber(dose)} y={4} />
+      <SvgLabel text={formatNumber(dose)} y={4} />
     </G>
   ));
 }
@@ -45,7 +47,7 @@ function TodayMarker({ dayIndex, width, scales }) {
   return (
     <>
       <Path d={`M${x} 15V${scales.getY(0)}`} stroke={colors.outline} />
-      <ChartLabel
+      <SvgLabel
         text="Today"
         x={Math.min(x, width - TODAY_LABEL_HALF_WIDTH)}
         y={10}
@@ -56,9 +58,14 @@ function TodayMarker({ dayIndex, width, scales }) {
   );
 }
 
-function LoggedSeries({ days, scales }) {
-  const points = listLoggedPoints(days, scales);
-  const radius = clampNumber(scales.dayWidth * 0.28, 1.2, 4.5);
+/** The dose of `today` is not final, so it is a hollow dot outside the line. */
+function LoggedSeries({ days, today, scales }) {
+  const todayIndex = days.findIndex(day => day.date === today && day.actual !== null);
+  const points = listLoggedPoints(todayIndex === -1 ? days : days.slice(0, todayIndex), scales);
+  const dottedPoints = points.filter(
+    point => scales.dayWidth >= MIN_DOTTED_DAY_WIDTH || !point.isConnected,
+  );
+  const radius = clampNumber(scales.dayWidth * 0.28, 1.5, 4.5);
   const buildDotsPath = (dots, dotRadius) =>
     buildCirclesPath(dots.map(({ x, y }) => [x, y, dotRadius]));
   const overLimitPoints = points.filter(point => point.overLimit);
@@ -72,8 +79,18 @@ function LoggedSeries({ days, scales }) {
         strokeWidth={Math.min(2, radius)}
         strokeLinejoin="round"
       />
-      <Path d={buildDotsPath(points, radius)} fill={colors.primary} />
+      <Path d={buildDotsPath(dottedPoints, radius)} fill={colors.primary} />
       <Path d={buildDotsPath(overLimitPoints, radius + 1)} fill={colors.amber} />
+      {todayIndex !== -1 && (
+        <Circle
+          cx={scales.getX(todayIndex + 0.5)}
+          cy={scales.getY(days[todayIndex].actual)}
+          r={4}
+          fill={colors.surface}
+          stroke={days[todayIndex].overLimit ? colors.amber : colors.primary}
+          strokeWidth={2}
+        />
+      )}
     </>
   );
 }
@@ -81,10 +98,7 @@ function LoggedSeries({ days, scales }) {
 function ChartDrawing({ days, previousDays = [], unit, today, width, height }) {
   const { formatDate } = useFormatters();
   const axisDays = previousDays.length > days.length ? previousDays : days;
-  const maxDose = roundUpToMultiple(
-    Math.max(...days.map(day => Math.max(day.planned, day.actual ?? 0))),
-    DOSE_INCREMENTS[unit],
-  );
+  const maxDose = getMaxDose(days);
   const scales = createScales({ width, height, dayCount: axisDays.length - 1, maxDose });
   const plannedPath = buildPlannedPath(days, scales);
   const dateLabelY = height - 3;
@@ -112,7 +126,7 @@ function ChartDrawing({ days, previousDays = [], unit, today, width, height }) {
           scales={scales}
         />
       )}
-      <LoggedSeries days={days} scales={scales} />
+      <LoggedSeries days={days} today={today} scales={scales} />
       <Circle
         cx={scales.getX(days.length - 1)}
         cy={scales.getY(0)}
@@ -121,8 +135,8 @@ function ChartDrawing({ days, previousDays = [], unit, today, width, height }) {
         stroke={colors.violet}
         strokeWidth={2}
       />
-      <ChartLabel text={formatDate(days[0].date, 'short')} x={CHART_INSETS.left} y={dateLabelY} />
-      <ChartLabel
+      <SvgLabel text={formatDate(days[0].date, 'short')} x={CHART_INSETS.left} y={dateLabelY} />
+      <SvgLabel
         text={formatDate(axisDays.at(-1).date, 'short')}
         x={width}
         y={dateLabelY}

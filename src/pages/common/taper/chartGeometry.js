@@ -1,4 +1,16 @@
+import { createInclusiveRange } from '../../../shared/domain/arrays';
+
 export const CHART_INSETS = { top: 20, right: 6, bottom: 22, left: 32 };
+
+const MAX_TICK_INTERVAL_COUNT = 4;
+
+/** Returns the doses of the axis, at an interval of 1, 2 or 5 times a power of 10. */
+export function listDoseTicks(maxDose, doseIncrement) {
+  const minimumInterval = Math.max(doseIncrement, maxDose / MAX_TICK_INTERVAL_COUNT);
+  const magnitude = 10 ** Math.floor(Math.log10(minimumInterval));
+  const factor = [1, 2, 5, 10].find(candidate => candidate * magnitude >= minimumInterval);
+  return createInclusiveRange(0, maxDose, factor * magnitude);
+}
 
 /** Returns the pixel scales. Day `index` spans `getX(index)` to `getX(index + 1)`. */
 export function createScales({ width, height, dayCount, maxDose }) {

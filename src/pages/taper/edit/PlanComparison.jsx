@@ -5,6 +5,8 @@ import { ChangeRow } from '../../../shared/components/ChangeRow';
 import { Stack } from '../../../shared/components/Stack';
 import { listUpcomingSteps, replaceLastPlan } from '../../../shared/domain/taper';
 import { DOSE_FRACTION_DIGITS, listTaperDays } from '../../../shared/domain/taperDays';
+import { roundStepSize } from '../../../shared/domain/taperEdits';
+import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { spacing } from '../../../shared/theme';
 import { TaperChart } from '../../common/taper/TaperChart';
@@ -27,7 +29,7 @@ export function PlanComparison({ taper: { plan, days, currentDay, records }, edi
   });
   const [before, after] = [plan, editedPlan].map(version => ({
     nextStepDate: formatDate(listUpcomingSteps(version, currentDay.date)[0].date, 'short'),
-    stepSize: formatNumber(version.stepSize, DOSE_FRACTION_DIGITS),
+    stepSize: formatNumber(roundStepSize(version), DOSE_FRACTION_DIGITS),
     endDate: formatDate(version.endDate, 'short'),
   }));
 
@@ -47,7 +49,11 @@ export function PlanComparison({ taper: { plan, days, currentDay, records }, edi
           beforeText={before.nextStepDate}
           afterText={after.nextStepDate}
         />
-        <ChangeRow label="Step size" beforeText={before.stepSize} afterText={after.stepSize} />
+        <ChangeRow
+          label={`Step in ${UNIT_NAMES[plan.unit].plural}`}
+          beforeText={before.stepSize}
+          afterText={after.stepSize}
+        />
         <ChangeRow label="Day 0" beforeText={before.endDate} afterText={after.endDate} />
       </Stack>
     </Card>

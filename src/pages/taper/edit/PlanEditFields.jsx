@@ -5,6 +5,7 @@ import { DateField } from '../../../shared/components/DateTimeFields';
 import { Notice } from '../../../shared/components/Notice';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { NumberField } from '../../../shared/components/TextField';
+import { LIMIT_ROUNDING_TEXTS } from '../../../shared/content/taperTexts';
 import { getEndDateRange } from '../../../shared/domain/taper';
 import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
@@ -40,7 +41,7 @@ function StepSizeField({ control, taper: { plan, currentDay } }) {
       name="stepSize"
       label="Each step lowers the limit by"
       suffix={UNIT_NAMES[plan.unit].plural}
-      hint={describeStepSizeRange(plan, currentDay.date, formatters)}
+      hint={`${describeStepSizeRange(plan, currentDay.date, formatters)} ${LIMIT_ROUNDING_TEXTS[plan.unit]}`}
     />
   );
 }

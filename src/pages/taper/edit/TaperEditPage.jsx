@@ -19,6 +19,7 @@ import { PlanComparison } from './PlanComparison';
 import { PlanEditFields } from './PlanEditFields';
 import { createPlanEditSchema, createPlanEditValues } from './planEditForm';
 import { QuitNowButton } from './QuitNowButton';
+import { StepRestartNotice } from './StepRestartNotice';
 
 function PlanEditForm({ taper, initialKind }) {
   const { plan, currentDay } = taper;
@@ -55,7 +56,7 @@ function PlanEditForm({ taper, initialKind }) {
   return (
     <Screen
       glow="violet"
-      header={<ScreenHeader title="Edit plan" leadingButton="close" />}
+      header={<ScreenHeader title="Edit taper" leadingButton="close" />}
       footer={
         <>
           <Button label="Save plan" disabled={!hasEdit} isLoading={isSaving} onPress={handleSave} />
@@ -65,6 +66,9 @@ function PlanEditForm({ taper, initialKind }) {
     >
       <Stack gap="lg">
         <PlanEditFields control={form.control} taper={taper} />
+        {isFieldChanged && success && (
+          <StepRestartNotice editedPlan={editedPlan} currentDay={currentDay} />
+        )}
         <PlanComparison taper={taper} editedPlan={editedPlan} />
       </Stack>
       {discardSheet}

@@ -26,6 +26,14 @@ test('previews the end date of a new step size', async () => {
   expect(screen.getByLabelText('Day 0: from Jan 22 to Jan 16')).toBeOnTheScreen();
 });
 
+test('explains that an edit restarts the current step', async () => {
+  await typeStepSize('2');
+
+  expect(
+    screen.getByText('Your current step starts again today: 7 pouches a day until Jan 10.'),
+  ).toBeOnTheScreen();
+});
+
 test('saves a new end date', async () => {
   const app = await openEditPage();
   await pickDate('Taper end date', '2027-02-01');
@@ -41,7 +49,7 @@ test('names the allowed range of an invalid step size', async () => {
   await pressButton('Save plan');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
-    'Enter 0.08 to 2.33, which keeps Day 0 between 7 and 180 days ahead.',
+    'Enter 0.1 to 2.3, which keeps Day 0 between 7 and 180 days ahead.',
   );
 });
 

@@ -1,19 +1,18 @@
 import * as v from 'valibot';
 
 import { getDurationRange } from '../../../shared/domain/taper';
-import { roundDose } from '../../../shared/domain/taperDays';
-import { getStepSizeRange } from '../../../shared/domain/taperEdits';
+import { getStepSizeRange, roundStepSize } from '../../../shared/domain/taperEdits';
 import { createNumberInputSchema } from '../../../shared/format/inputSchemas';
 import { createEndDateSchema } from '../../common/taper/newPlanForm';
 
 export function createPlanEditValues(plan, kind, { formatInputNumber }) {
-  return { kind, endDate: plan.endDate, stepSize: formatInputNumber(roundDose(plan.stepSize)) };
+  return { kind, endDate: plan.endDate, stepSize: formatInputNumber(roundStepSize(plan)) };
 }
 
 export function describeStepSizeRange(plan, today, { formatInputNumber }) {
   const { minimum, maximum } = getStepSizeRange(plan, today);
   const { minimumDays, maximumDays } = getDurationRange(plan.stepDays);
-  return `Enter ${formatInputNumber(minimum)} to ${formatInputNumber(maximum)}, which keeps Day 0 between ${minimumDays} and ${maximumDays} days ahead.`;
+  return `Enter ${formatInputNumber(minimum)} to ${formatInputNumber(maximum)}, which keeps Day\u00A00 between ${minimumDays} and ${maximumDays} days ahead.`;
 }
 
 function createStepSizeSchema(plan, today, formatters) {

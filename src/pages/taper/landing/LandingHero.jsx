@@ -6,6 +6,7 @@ import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { getBaseDayCount } from '../../../shared/domain/baseModules';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useIsViewportShort } from '../../../shared/hooks/useIsViewportShort';
 import { sizes, spacing } from '../../../shared/theme';
 import { SosPill } from '../../common/SosPill';
 import { LandingScene } from './LandingScene';
@@ -14,6 +15,7 @@ export function LandingHero({ quitDate, isLate, onOpenSos }) {
   const insets = useSafeAreaInsets();
   const baseDayCount = useProgressValue(getBaseDayCount);
   const { formatDate } = useFormatters();
+  const isViewportShort = useIsViewportShort();
 
   return (
     <LandingScene dayCount={baseDayCount}>
@@ -24,14 +26,11 @@ export function LandingHero({ quitDate, isLate, onOpenSos }) {
           </Text>
           <SosPill onPress={onOpenSos} />
         </Row>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isViewportShort ? 'largeTitle' : 'display'}>
           Landfall
         </Text>
-        <Text>
-          {isLate
-            ? `Day 0 was ${formatDate(quitDate, 'long')}.\nYour days off count from then.`
-            : 'This is Day 0.\nYour days off count from here.'}
-        </Text>
+        <Text>{isLate ? `Day 0 was ${formatDate(quitDate, 'long')}.` : 'This is Day 0.'}</Text>
+        {!isViewportShort && <Text>{`Your days off count from ${isLate ? 'then' : 'here'}.`}</Text>}
       </View>
     </LandingScene>
   );

@@ -3,13 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { openTaperPage, renderTaperApp } from '../../../../test/flows/openTaper';
+import { queryHeading } from '../../../../test/queries';
 import { renderApp } from '../../../../test/renderApp';
 import { pressButton } from '../../../../test/userActions';
 import { MS_PER_DAY } from '../../../shared/domain/calendar';
 
 const LAST_DAY = { elapsedDays: 19 };
-
-const queryLandingHeading = () => screen.queryByRole('heading', { name: 'Landfall' });
 
 async function reachEndDate() {
   const app = await renderTaperApp(LAST_DAY);
@@ -36,7 +35,7 @@ test('replaces an open Taper page', async () => {
 
   await app.suspendApp(MS_PER_DAY);
 
-  expect(queryLandingHeading()).toBeOnTheScreen();
+  expect(queryHeading('Landfall')).toBeOnTheScreen();
 });
 
 test('does not open again after it is dismissed', async () => {
@@ -45,16 +44,16 @@ test('does not open again after it is dismissed', async () => {
 
   await app.restartApp();
 
-  expect(queryLandingHeading()).not.toBeOnTheScreen();
+  expect(queryHeading('Landfall')).not.toBeOnTheScreen();
 });
 
-test('continues to Bridge even if the dismissal cannot be saved', async () => {
+test('continues to the home page even if the dismissal cannot be saved', async () => {
   const app = await reachEndDate();
   app.services.storage.failWrites();
 
   await pressButton('Continue');
 
-  expect(queryLandingHeading()).not.toBeOnTheScreen();
+  expect(queryHeading('Landfall')).not.toBeOnTheScreen();
 });
 
 describe('when the end date arrives during SOS', () => {
@@ -75,7 +74,7 @@ describe('when the end date arrives during SOS', () => {
 
     await pressButton('Close');
 
-    expect(queryLandingHeading()).toBeOnTheScreen();
+    expect(queryHeading('Landfall')).toBeOnTheScreen();
   });
 });
 
@@ -87,7 +86,7 @@ describe('"I need more time"', () => {
     return app;
   }
 
-  test('returns to Bridge with the last limit', async () => {
+  test('returns to the home page with the last limit', async () => {
     await startSecondPlan();
 
     expect(screen.getByLabelText('Pouches today: not logged, limit 1')).toBeOnTheScreen();
@@ -98,14 +97,14 @@ describe('"I need more time"', () => {
 
     await app.suspendApp(7 * MS_PER_DAY);
 
-    expect(queryLandingHeading()).toBeOnTheScreen();
+    expect(queryHeading('Landfall')).toBeOnTheScreen();
   });
 });
 
 describe('cold turkey', () => {
-  async function reachQuitDate() {
+  async function reachQuitDate(records) {
     const app = await renderApp({
-      records: { profile: buildProfile({ quitAt: getTimestampDaysAgo(-1) }) },
+      records: { profile: buildProfile({ quitAt: getTimestampDaysAgo(-1) }), ...records },
     });
     await app.suspendApp(MS_PER_DAY);
   }
@@ -113,7 +112,23 @@ describe('cold turkey', () => {
   test('opens when a future quit date arrives', async () => {
     await reachQuitDate();
 
-    expect(queryLandingHeading()).toBeOnTheScreen();
+    expect(queryHeading('Landfall')).toBeOnTheScreen();
+  });
+
+  test('says that the base of an earlier attempt is retained', async () => {
+    const attempt = {
+      id: crypto.randomUUID(),
+      quitAt: getTimestampDaysAgo(40),
+      endedAt: getTimestampDaysAgo(10),
+      maxProgressDays: 30,
+      bestStreakDays: 30,
+      savings: 100,
+      currency: 'USD',
+    };
+
+    await reachQuitDate({ quitAttempts: [attempt] });
+
+    expect(screen.getByText('Your base is still standing')).toBeOnTheScreen();
   });
 
   test('does not offer more time', async () => {
@@ -125,6 +140,6 @@ describe('cold turkey', () => {
   test('does not open for a user who quit during setup', async () => {
     await renderApp({ records: { profile: buildProfile() } });
 
-    expect(queryLandingHeading()).not.toBeOnTheScreen();
+    expect(queryHeading('Landfall')).not.toBeOnTheScreen();
   });
 });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ListGroup } from '../../shared/components/ListGroup';
-import { ListRow } from '../../shared/components/ListRow';
-import { Section } from '../../shared/components/Section';
-import { listEarlierDays } from '../../shared/domain/taperDays';
-import { useDoseSheet } from '../common/taper/useDoseSheet';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Section } from '../../../shared/components/Section';
+import { getMaxDose, listEarlierDays } from '../../../shared/domain/taperDays';
+import { useDoseSheet } from '../../common/taper/useDoseSheet';
 import { DayRow } from './DayRow';
 
 const VISIBLE_DAY_COUNT = 3;
@@ -13,6 +13,8 @@ export function EarlierDays({ taper: { plan, days, currentDay } }) {
   const navigation = useNavigation();
   const { editDay, doseSheet } = useDoseSheet(plan.unit);
   const earlierDays = listEarlierDays(days, currentDay.date);
+  const visibleDays = earlierDays.slice(0, VISIBLE_DAY_COUNT);
+  const maxDose = getMaxDose(visibleDays);
 
   if (earlierDays.length === 0) {
     return null;
@@ -20,8 +22,14 @@ export function EarlierDays({ taper: { plan, days, currentDay } }) {
   return (
     <Section title="Earlier days">
       <ListGroup>
-        {earlierDays.slice(0, VISIBLE_DAY_COUNT).map(day => (
-          <DayRow key={day.date} day={day} today={currentDay.date} onEdit={editDay} />
+        {visibleDays.map(day => (
+          <DayRow
+            key={day.date}
+            day={day}
+            today={currentDay.date}
+            maxDose={maxDose}
+            onEdit={editDay}
+          />
         ))}
         {earlierDays.length > VISIBLE_DAY_COUNT && (
           <ListRow title="All earlier days" onPress={() => navigation.navigate('TaperHistory')} />

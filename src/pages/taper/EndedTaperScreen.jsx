@@ -1,0 +1,58 @@
+import { useAppStore } from '../../services/store/StoreContext';
+import { selectTaperDays, selectTaperRecords } from '../../services/store/taperSlice';
+import { PageHeading } from '../../shared/components/PageHeading';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Stack } from '../../shared/components/Stack';
+import { listEndedTaperDays } from '../../shared/domain/taperDays';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useToday } from '../../shared/hooks/useNow';
+import { StepList } from './history/StepList';
+import { TaperChartCard } from './TaperChartCard';
+import { TaperSummary } from './TaperSummary';
+
+function EndedTaperHeading({ taperPlans }) {
+  const { formatInlineDate } = useFormatters();
+  const today = useToday();
+  const { status, endDate } = taperPlans.at(-1);
+  const startText = formatInlineDate(taperPlans[0].startDate, today);
+
+  if (status === 'abandoned') {
+    return <PageHeading title="Your descent" description={`Started ${startText}, ended early.`} />;
+  }
+  return (
+    <PageHeading
+      title="All the way down"
+      description={`Started ${startText}, finished ${formatInlineDate(endDate, today)}.`}
+    />
+  );
+}
+
+/** A read-only summary of the last taper. Requires at least one stored plan. */
+export function EndedTaperScreen() {
+  const records = useAppStore(selectTaperRecords);
+  const days = useAppStore(selectTaperDays);
+  const { unit } = records.taperPlans[0];
+  const heading = (
+    <Stack>
+      <EndedTaperHeading taperPlans={records.taperPlans} />
+      <TaperSummary />
+      <TaperChartCard days={days} unit={unit} />
+    </Stack>
+  );
+
+  return (
+    <Screen
+      glow="violet"
+      header={<ScreenHeader title="Taper" />}
+      renderList={listProps => (
+        <StepList
+          listProps={listProps}
+          heading={heading}
+          days={listEndedTaperDays(records)}
+          unit={unit}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useAppStore } from '../../services/store/StoreContext';
+import { selectTaperRecords } from '../../services/store/taperSlice';
+import { Stat, StatGroup } from '../../shared/components/StatGroup';
+import { calculateTaperSavings } from '../../shared/domain/taperCosts';
+import { listEndedTaperDays } from '../../shared/domain/taperDays';
+import { UNIT_NAMES } from '../../shared/format/numberFormatters';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useToday } from '../../shared/hooks/useNow';
+
+/** The totals of the current taper's plans, once the last one has ended. */
+export function TaperSummary() {
+  const records = useAppStore(selectTaperRecords);
+  const { formatAmount, formatMoney, formatNumber } = useFormatters();
+  const today = useToday();
+  const { profile, taperPlans } = records;
+  const { unit, limits } = taperPlans[0];
+  const days = listEndedTaperDays(records);
+  const finalLimit = taperPlans.at(-1).status === 'abandoned' ? days[0].planned : 0;
+  const savings = calculateTaperSavings(records, today);
+
+  return (
+    <StatGroup>
+      <Stat
+        value={`${formatNumber(limits[0])} → ${formatNumber(finalLimit)}`}
+        label={`${UNIT_NAMES[unit].plural} a day`}
+        accessibilityLabel={`From ${formatAmount(limits[0], unit)} a day to ${formatNumber(finalLimit)}`}
+        color="primary"
+      />
+      <Stat value={formatNumber(days.length)} label={days.length === 1 ? 'day' : 'days'} />
+      {savings > 0 && (
+        <Stat value={formatMoney(savings, profile.currency)} label="saved" color="amber" />
+      )}
+    </StatGroup>
+  );
+}

@@ -1,0 +1,55 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+
+import { selectProfile } from '../../../services/store/profileSlice';
+import { useProgress, useProgressValue } from '../../../services/store/progressHooks';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { getBaseDayCount } from '../../../shared/domain/baseModules';
+import { calculateYearlySavings } from '../../../shared/domain/savings';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+
+export function NextSteps({ isLate }) {
+  const { currency } = useAppStore(selectProfile);
+  const { progressDays } = useProgress();
+  const isBaseRetained = useProgressValue(getBaseDayCount) > progressDays;
+  const yearlySavings = useProgressValue(calculateYearlySavings);
+  const { formatWholeMoney } = useFormatters();
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Sunrise}
+        iconColor="violet"
+        title={isBaseRetained ? 'Your base is still standing' : 'Each clean day rebuilds your base'}
+        description="A daily mission guides you."
+      />
+      {isLate ? (
+        <ListRow
+          icon={NotebookPen}
+          iconColor="blue"
+          title={'Used since Day\u00A00?'}
+          description="Log a slip. It won’t reset your days."
+        />
+      ) : (
+        <ListRow
+          icon={LifeBuoy}
+          iconColor="sos"
+          title="SOS is one tap away"
+          description="Open it whenever a craving hits."
+        />
+      )}
+      {yearlySavings > 0 && (
+        <ListRow
+          icon={PiggyBank}
+          iconColor="amber"
+          title={`On course for ${formatWholeMoney(yearlySavings, currency)} a year`}
+          description="Watch your savings grow on Bridge."
+        />
+      )}
+    </ListGroup>
+  );
+}
