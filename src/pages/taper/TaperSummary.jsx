@@ -1,22 +1,23 @@
 import { useAppStore } from '../../services/store/StoreContext';
 import { selectTaperRecords } from '../../services/store/taperSlice';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
+import { toLocalDate } from '../../shared/domain/calendar';
 import { calculateTaperSavings } from '../../shared/domain/taperCosts';
 import { listEndedTaperDays } from '../../shared/domain/taperDays';
 import { UNIT_NAMES } from '../../shared/format/numberFormatters';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useToday } from '../../shared/hooks/useNow';
+import { useClockValue } from '../../shared/hooks/useNow';
 
 /** The totals of the current taper's plans, once the last one has ended. */
 export function TaperSummary() {
   const records = useAppStore(selectTaperRecords);
   const { formatAmount, formatMoney, formatNumber } = useFormatters();
-  const today = useToday();
   const { profile, taperPlans } = records;
   const { unit, limits } = taperPlans[0];
   const days = listEndedTaperDays(records);
   const finalLimit = taperPlans.at(-1).status === 'abandoned' ? days[0].planned : 0;
-  const savings = calculateTaperSavings(records, today);
+  const endDate = useClockValue(now => toLocalDate(Math.min(now, profile.quitAt)));
+  const savings = calculateTaperSavings(records, endDate);
 
   return (
     <StatGroup>
