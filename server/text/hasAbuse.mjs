@@ -6,9 +6,12 @@ import {
   RegExpMatcher,
 } from 'obscenity';
 
-/** Words in obscenity's list that people use about cravings, cigarettes or themselves. */
+/**
+ * Words in obscenity's list that people use about cravings, cigarettes or themselves. "Slut" is
+ * Swedish and Danish for "finished", and the stem of "to quit".
+ */
 const ALLOWED_WORD =
-  /^(anal|arse|ass|bastard|bitch|bollocks|boob|cum|dick|fag|fuck|piss|prick|sex|shit|tit|turd)$/;
+  /^(anal|arse|ass|bastard|bitch|bollocks|boob|cum|dick|fag|fuck|piss|prick|sex|shit|slut|tit|turd)$/;
 
 /** Harmless phrases that contain a refused word. */
 const ALLOWED_PHRASES = [
@@ -21,18 +24,11 @@ const ALLOWED_PHRASES = [
   'rapeseed',
   'retardant',
   'was raped',
-  // Scandinavian for "quit" and "finished".
-  'det slut',
-  'slut med',
-  'sluta',
-  'slutt ',
-  'slutte',
-  'är slut',
 ];
 
 const INTENSIFIERS = '((all|just|such|so|a|an|total|little|fucking|stupid|pathetic) )*';
 const INSULT =
-  '(a(ss|rse)hole|bastard|bitch|dick(head)?|fag|idiot|loser|moron|piece of shit|prick)';
+  '(a(ss|rse)hole|bastard|bitch|dick(head)?|fag|idiot|loser|moron|piece of shit|prick|slut)';
 const BRAND = '(camel|elf ?bar|juul|marlboro|newport|philip morris|velo|vuse|zyn)';
 const PRODUCT = `(nicotine|cig|fags|smok|vap|snus|pouch|craving|addiction|(big )?tobacco|${BRAND})`;
 
