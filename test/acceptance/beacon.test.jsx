@@ -55,13 +55,10 @@ test('Beacon loads on day 2', async () => {
   expect(screen.getByText('The fog does lift.')).toBeOnTheScreen();
 });
 
-test('a signal disappears once three users have flagged it', async () => {
+test('a refresh drops a signal that the server has hidden', async () => {
   const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
-  await flagSignalAs(beaconClient, ['a', 'b']);
-  await pullToRefresh();
-  expect(screen.getByText('The fog does lift.')).toBeOnTheScreen();
+  await flagSignalAs(beaconClient, ['a', 'b', 'c']);
 
-  await flagSignalAs(beaconClient, ['c']);
   await pullToRefresh();
 
   expect(screen.queryByText('The fog does lift.')).not.toBeOnTheScreen();

@@ -66,7 +66,7 @@ async function composeSignal(app, text) {
 async function postAsNewUser(text) {
   const app = await openFeedAsNewUser();
   await composeSignal(app, text);
-  await app.pressButton('Send');
+  await app.pressButton('Send signal');
   await app.waitForText('Signal sent.');
   return app;
 }
@@ -79,7 +79,7 @@ async function confirmOption(app, text, verb) {
   await app.waitForText(/^(Signal flagged|Author blocked|Signal deleted)\./);
 }
 
-test('sends nothing while locked on day 1, and registers and loads on day 2', async () => {
+async function openLockedBeacon() {
   const app = await launchApp('day-0');
   const requestPaths = [];
   await app.page.route('**/beacon/**', route => {
@@ -89,7 +89,17 @@ test('sends nothing while locked on day 1, and registers and loads on day 2', as
   await app.advanceClock(MS_PER_DAY);
   await app.pressButton('Beacon, locked');
   await app.waitForText('Beacon is warming up');
+  return { app, requestPaths };
+}
+
+test('sends nothing while locked on day 1', async () => {
+  const { requestPaths } = await openLockedBeacon();
+
   assert.deepEqual(requestPaths, []);
+});
+
+test('registers and loads on day 2', async () => {
+  const { app, requestPaths } = await openLockedBeacon();
 
   await app.advanceClock(MS_PER_DAY);
   await app.waitForText(LOADED_FEED_TEXT);
@@ -97,19 +107,21 @@ test('sends nothing while locked on day 1, and registers and loads on day 2', as
   assert.deepEqual(requestPaths.toSorted(), ['/beacon/devices', '/beacon/signals']);
 });
 
-test('hides a signal from everyone once three users have flagged it', async () => {
-  const text = 'Nobody ever really quits.';
-  await postAsNewUser(text);
-  await confirmOption(await openFeedAsNewUser(), text, 'Flag');
-  await confirmOption(await openFeedAsNewUser(), text, 'Flag');
-  const reader = await openFeedAsNewUser();
-  assert.equal(await getSignal(reader, text).count(), 1);
+for (const { verb, flagCount, expectedCount } of [
+  { verb: 'shows', flagCount: 2, expectedCount: 1 },
+  { verb: 'hides', flagCount: 3, expectedCount: 0 },
+]) {
+  test(`${verb} a signal that ${flagCount} users have flagged`, async () => {
+    const text = `Nobody lasts ${flagCount} weeks.`;
+    await postAsNewUser(text);
 
-  await confirmOption(await openFeedAsNewUser(), text, 'Flag');
+    for (let index = 0; index < flagCount; index += 1) {
+      await confirmOption(await openFeedAsNewUser(), text, 'Flag');
+    }
 
-  await reopenFeed(reader);
-  assert.equal(await getSignal(reader, text).count(), 0);
-});
+    assert.equal(await getSignal(await openFeedAsNewUser(), text).count(), expectedCount);
+  });
+}
 
 test('shows an author the support of another user', async () => {
   const text = 'Coffee without one today.';
@@ -150,7 +162,7 @@ test('shows the server’s reason for refusing a link', async () => {
   const app = await openFeedAsNewUser();
   await composeSignal(app, 'Read https://example.com');
 
-  await app.pressButton('Send');
+  await app.pressButton('Send signal');
 
   assert.match(await app.page.getByRole('alert').textContent(), /link/i);
 });
@@ -164,10 +176,10 @@ test('posts once when the first response is lost', async () => {
     await route.abort();
   }
   await app.page.route('**/beacon/signals', dropResponse, { times: 1 });
-  await app.pressButton('Send');
+  await app.pressButton('Send signal');
   await app.waitForText(/^Couldn’t reach Beacon/);
 
-  await app.pressButton('Send');
+  await app.pressButton('Send signal');
   await app.waitForText('Signal sent.');
 
   await reopenFeed(app);

@@ -104,6 +104,7 @@ export function createFakeBeaconClient(clock) {
 
   return {
     ...Object.fromEntries(Object.keys(handlers).map(name => [name, createMethod(name)])),
+    isConfigured: true,
 
     calls,
     listCalls: methodName => calls.filter(call => call.methodName === methodName),

@@ -37,7 +37,22 @@ async function sendSignal(app, text, response) {
   await openComposer(app);
   await app.page.route(SIGNALS_URL, route => route.fulfill(response));
   await app.enterText('Your signal', text);
-  await app.pressButton('Send');
+  await app.pressButton('Send signal');
+}
+
+async function sendAcceptedSignal(app) {
+  const json = {
+    id: 'own-signal',
+    day: 12,
+    nicotineType: 'vape',
+    text: DRAFT,
+    supportCount: 0,
+    createdAt: await app.page.evaluate(() => window.previewControls.services.clock.getTimestamp()),
+    isAuthor: true,
+    hasViewerSupported: false,
+  };
+  await sendSignal(app, DRAFT, { status: 201, json });
+  await app.waitForText('Signal sent.');
 }
 
 const UNLOCKED_SCENARIOS = [
@@ -61,6 +76,20 @@ const UNLOCKED_SCENARIOS = [
     async run(app) {
       await openOptions(app);
       await app.pressButton(/^Flag signal/);
+    },
+  },
+  {
+    name: 'beacon-block',
+    async run(app) {
+      await openOptions(app);
+      await app.pressButton(/^Block author/);
+    },
+  },
+  {
+    name: 'beacon-rules-info',
+    async run(app) {
+      await openFeed(app);
+      await app.pressButton('Community rules');
     },
   },
   {
@@ -97,20 +126,15 @@ const UNLOCKED_SCENARIOS = [
   {
     name: 'beacon-sent',
     async run(app) {
-      const json = {
-        id: 'own-signal',
-        day: 12,
-        nicotineType: 'vape',
-        text: DRAFT,
-        supportCount: 0,
-        createdAt: await app.page.evaluate(() =>
-          window.previewControls.services.clock.getTimestamp(),
-        ),
-        isAuthor: true,
-        hasViewerSupported: false,
-      };
-      await sendSignal(app, DRAFT, { status: 201, json });
+      await sendAcceptedSignal(app);
       await pressFirstButton(app, /^Send support/);
+    },
+  },
+  {
+    name: 'beacon-options-own',
+    async run(app) {
+      await sendAcceptedSignal(app);
+      await pressFirstButton(app, 'Signal options');
     },
   },
   {

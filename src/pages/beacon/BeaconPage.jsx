@@ -1,25 +1,16 @@
 import Info from 'lucide-react-native/icons/info';
 
-import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
 import { IconButton } from '../../shared/components/IconButton';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { useIsBeaconUnlocked } from '../common/useIsBeaconUnlocked';
+import { FeedAction } from './feed/FeedAction';
 import { SignalList } from './feed/SignalList';
 import { LockedState } from './LockedState';
 
 export function BeaconPage({ navigation }) {
   const isUnlocked = useIsBeaconUnlocked();
-  const hasAcceptedRules = useAppStore(state => state.records.hasAcceptedBeaconRules);
-
-  function openComposer() {
-    if (hasAcceptedRules) {
-      navigation.navigate('SignalComposer');
-    } else {
-      navigation.navigate('BeaconRules', { requiresAcceptance: true });
-    }
-  }
 
   const openRules = () => navigation.navigate('BeaconRules');
   const openHelplines = () => navigation.navigate('Helplines');
@@ -48,7 +39,7 @@ export function BeaconPage({ navigation }) {
       renderList={listProps => <SignalList {...listProps} />}
       footer={
         <>
-          <Button label="Send a signal" onPress={openComposer} />
+          <FeedAction />
           <Button label="Talk to a person" variant="text" onPress={openHelplines} />
         </>
       }

@@ -4,6 +4,7 @@ import { buildProfile } from '../../../test/factories/records';
 import { buildSignal, buildSignals } from '../../../test/factories/signals';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { openBeacon, pullToRefresh, renderAppWithBeacon } from '../../../test/flows/openBeacon';
+import { queryButton } from '../../../test/queries';
 import { advanceTimers } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 import { MS_PER_MINUTE } from '../../shared/domain/calendar';
@@ -107,7 +108,7 @@ describe('the feed', () => {
 });
 
 describe('offline', () => {
-  async function reopenOffline(signals) {
+  async function reopenBeaconOffline(signals) {
     const app = await openBeacon({ signals });
     await app.restartApp();
     app.beaconClient.setFailure('unreachable');
@@ -116,20 +117,26 @@ describe('offline', () => {
   }
 
   test('shows the signals loaded before a restart', async () => {
-    await reopenOffline(buildSignals(1));
+    await reopenBeaconOffline(buildSignals(1));
 
     expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByText('Signal 1')).toBeOnTheScreen();
   });
 
   test('shows an error state without cached signals', async () => {
-    await reopenOffline([]);
+    await reopenBeaconOffline([]);
 
     expect(screen.getByRole('heading', { name: 'Beacon unreachable' })).toBeOnTheScreen();
   });
 
+  test('does not offer the composer', async () => {
+    await reopenBeaconOffline([]);
+
+    expect(queryButton('Send a signal')).not.toBeOnTheScreen();
+  });
+
   test('removes the notice after a successful retry', async () => {
-    const { beaconClient } = await reopenOffline(buildSignals(1));
+    const { beaconClient } = await reopenBeaconOffline(buildSignals(1));
     beaconClient.clearFailures();
 
     await pressButton('Try again');

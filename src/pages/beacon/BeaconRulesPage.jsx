@@ -11,6 +11,7 @@ import { Button } from '../../shared/components/Button';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
 import { Notice } from '../../shared/components/Notice';
+import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
@@ -48,6 +49,13 @@ export function BeaconRulesPage({ navigation, route }) {
         )
       }
     >
+      <PageHeading title="Pilot to pilot" />
+      <Notice
+        icon={Lock}
+        color="primary"
+        title="What leaves your phone"
+        message="A random ID, your signals with your day and product, and what you support, flag or block. Your log stays on this phone."
+      />
       <ListGroup>
         {BEACON_RULES.map(({ iconName, color, title, description }) => (
           <ListRow
@@ -63,12 +71,6 @@ export function BeaconRulesPage({ navigation, route }) {
         icon={Flag}
         title="If a signal breaks the rules"
         message="Flag it or block its author. Three flags hide it for everyone, and its author can be banned."
-      />
-      <Notice
-        icon={Lock}
-        color="primary"
-        title="What leaves your phone"
-        message="A random ID, your signals with your day and product, and what you support, flag or block. Your log stays on this phone."
       />
       <Section title="Get help">
         <ListGroup>

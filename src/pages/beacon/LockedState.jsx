@@ -36,9 +36,9 @@ function CountdownCard() {
 export function LockedState() {
   return (
     <EmptyState
-      illustration={<TowerIllustration />}
+      illustration={<TowerIllustration lampState="warming" />}
       title="Beacon is warming up"
-      message="Anonymous notes from others who are quitting reach you after two days here."
+      message="Anonymous signals from others who are quitting reach you after two days here."
     >
       <CountdownCard />
     </EmptyState>

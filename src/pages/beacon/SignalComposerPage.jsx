@@ -7,14 +7,14 @@ import { selectNicotineType } from '../../services/store/profileSlice';
 import { useProgress } from '../../services/store/progressHooks';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
-import { Card } from '../../shared/components/Card';
+import { Chip } from '../../shared/components/Chip';
 import { Notice } from '../../shared/components/Notice';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { Section } from '../../shared/components/Section';
-import { Stack } from '../../shared/components/Stack';
-import { TextField } from '../../shared/components/TextField';
+import { Row, Stack } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
 import { useToast } from '../../shared/components/Toast';
+import { SIGNAL_PROMPTS } from '../../shared/content/signalPrompts';
 import { MAX_SIGNAL_LENGTH } from '../../shared/domain/signalRules.mjs';
 import { createTextInputSchema } from '../../shared/format/inputSchemas';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
@@ -23,8 +23,8 @@ import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
-import { describeFailure } from './describeFailure';
-import { SignalByline } from './SignalByline';
+import { DraftCard } from './DraftCard';
+import { describeFailure } from './failureTexts';
 
 const SignalFormSchema = v.object({
   text: createTextInputSchema({ maxLength: MAX_SIGNAL_LENGTH, emptyMessage: 'Write a few words.' }),
@@ -39,6 +39,7 @@ export function SignalComposerPage() {
   const showToast = useToast();
   const form = useSchemaForm({ schema: SignalFormSchema, defaultValues: { text: '' } });
   const { discardSheet, leavePage } = useDiscardGuard(form.formState.isDirty);
+  const [selectedPrompt, setSelectedPrompt] = useState(SIGNAL_PROMPTS[0]);
   const [failureMessage, setFailureMessage] = useState(null);
   useAnnouncement(failureMessage);
 
@@ -71,26 +72,34 @@ export function SignalComposerPage() {
           {failureMessage !== null && (
             <Notice icon={CircleAlert} color="amber" title="Not sent" message={failureMessage} />
           )}
-          <Button label="Send" isLoading={isSending} onPress={handleSend} />
+          <Button label="Send signal" isLoading={isSending} onPress={handleSend} />
         </Stack>
       }
     >
-      <TextField
+      <DraftCard
         control={form.control}
-        name="text"
-        label="Your signal"
-        placeholder="A small win, a hard moment, or something that helped today"
-        hint="Anyone on Beacon can read this. Leave out names, links and contact details."
-        characterLimit={MAX_SIGNAL_LENGTH}
+        day={dayNumber}
+        nicotineType={nicotineType}
+        placeholder={selectedPrompt.placeholder}
         readOnly={isSending}
-        multiline
-        autoFocus
       />
-      <Section title="What others see about you">
-        <Card>
-          <SignalByline day={dayNumber} nicotineType={nicotineType} detail="no name, no profile" />
-        </Card>
-      </Section>
+      {!form.formState.isDirty && (
+        <Row role="radiogroup" aria-label="Ideas" wrap gap="sm">
+          {SIGNAL_PROMPTS.map(prompt => (
+            <Chip
+              key={prompt.label}
+              role="radio"
+              label={prompt.label}
+              isSelected={prompt === selectedPrompt}
+              onPress={() => setSelectedPrompt(prompt)}
+            />
+          ))}
+        </Row>
+      )}
+      <Text variant="caption" color="textSecondary">
+        Anyone on Beacon can read this card, and it’s all they see of you. Leave out names, links
+        and contact details.
+      </Text>
       {discardSheet}
     </Screen>
   );

@@ -4,7 +4,12 @@ import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { openBeacon } from '../../../test/flows/openBeacon';
 import { advanceTimers } from '../../../test/renderApp';
-import { enterText, pressButton, pressButtonWithoutWaiting } from '../../../test/userActions';
+import {
+  enterText,
+  pressButton,
+  pressButtonWithoutWaiting,
+  pressRadio,
+} from '../../../test/userActions';
 
 async function openComposer(records) {
   const app = await openBeacon({ records: { hasAcceptedBeaconRules: true, ...records } });
@@ -14,7 +19,7 @@ async function openComposer(records) {
 
 async function sendSignal(text) {
   await enterText('Your signal', text);
-  await pressButton('Send');
+  await pressButton('Send signal');
 }
 
 test('a sent signal appears in the feed as the user’s own', async () => {
@@ -39,6 +44,25 @@ test('a post carries the trimmed text, the product and a negative day before the
   expect(beaconClient.listCalls('postSignal')).toMatchObject([
     { argument: { day: -5, nicotineType: 'snus', text: 'Getting ready.' } },
   ]);
+});
+
+test('a prompt changes the placeholder', async () => {
+  await openComposer();
+
+  await pressRadio('A tip');
+
+  expect(screen.getByPlaceholderText(/^What helped you/)).toBeOnTheScreen();
+});
+
+test.each([
+  { length: 140, expectedText: '0 left' },
+  { length: 141, expectedText: '1 over' },
+])('the counter shows "$expectedText" for $length emoji', async ({ length, expectedText }) => {
+  await openComposer();
+
+  await enterText('Your signal', '🚀'.repeat(length));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('140 emoji fit in a signal', async () => {
@@ -82,14 +106,14 @@ describe('while a post is pending', () => {
     const { beaconClient } = await openComposer();
     beaconClient.setLatency(5000);
     await enterText('Your signal', 'Slow');
-    await pressButtonWithoutWaiting('Send');
+    await pressButtonWithoutWaiting('Send signal');
     return beaconClient;
   }
 
   test('a second press sends nothing', async () => {
     const beaconClient = await startSlowPost();
 
-    await pressButtonWithoutWaiting('Send');
+    await pressButtonWithoutWaiting('Send signal');
 
     expect(beaconClient.listCalls('postSignal')).toHaveLength(1);
   });

@@ -5,15 +5,11 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { PALETTE } from '../../shared/components/scene/palette';
 import { Glow } from '../../shared/components/svg/Glow';
 import { GradientPath } from '../../shared/components/svg/GradientPath';
-import {
-  buildArchesPath,
-  buildCirclesPath,
-  buildRectanglesPath,
-} from '../../shared/components/svg/pathData';
 import { RingedPlanet } from '../../shared/components/svg/RingedPlanet';
 import { StarField } from '../../shared/components/svg/StarField';
 import { clampNumber } from '../../shared/domain/numbers';
 import { colors, glowColors, sizes } from '../../shared/theme';
+import { Tower } from './Tower';
 
 // Wider than any phone: a short screen shows more of the landscape at a smaller scale.
 const WIDTH = 700;
@@ -21,6 +17,9 @@ const HEIGHT = 300;
 const MIN_DISPLAY_HEIGHT = 140;
 const MAX_DISPLAY_HEIGHT = 350;
 const RESERVED_SCREEN_HEIGHT = 500;
+const BANNER_HEIGHT = 256;
+const BANNER_SKY_COLOR = '#1F1B5C';
+const BANNER_GROUND_PATH = 'M0 236q100-10 200 6q70 8 110-2h80q40 10 110 2q100-16 200-6v24H0z';
 
 const TERRAIN_COLORS = {
   horizon: '#C4679F',
@@ -28,7 +27,6 @@ const TERRAIN_COLORS = {
   nearRidge: '#2F2870',
   hill: '#45468F',
 };
-const WAVE_RADII = [32, 54, 78];
 const DISTANT_TOWERS = [
   { x: 96, y: 190, color: colors.violet },
   { x: 222, y: 176, color: colors.primary },
@@ -47,7 +45,7 @@ function DistantTower({ x, y, color }) {
   );
 }
 
-function Landscape() {
+function Terrain() {
   return (
     <>
       <Glow
@@ -80,62 +78,20 @@ function Landscape() {
   );
 }
 
-/** The origin is the center of the lamp. */
-function Tower({ isTransmitting }) {
-  const lampColor = isTransmitting ? colors.primary : colors.amber;
-
+/** A signal tower on a hill at dusk, with other towers on the ridge behind it. */
+function TowerScene({ lampState }) {
   return (
-    <G transform="translate(350 88)">
-      <Glow radiusX={isTransmitting ? 86 : 50} color={lampColor} opacity={0.6} />
-      {WAVE_RADII.map((radius, index) => (
-        <Circle
-          key={radius}
-          r={radius}
-          fill="none"
-          stroke={lampColor}
-          strokeWidth={1.8}
-          strokeOpacity={0.6 - index * 0.2}
-          strokeLinecap="round"
-          strokeDasharray={isTransmitting ? undefined : '0.1 7'}
-        />
-      ))}
-      <Glow y={156} radiusX={44} radiusY={10} color={PALETTE.lamp} opacity={0.45} />
-      <Path d="M-11 18h22l11 118h-44z" fill={PALETTE.hull} />
-      <Path d="M-13.2 42h26.4l1.4 14h-29.2zM-17.7 90h35.4l1.3 14h-38z" fill={PALETTE.stripe} />
-      <Path d="M4 18h7l11 118H9z" fill={PALETTE.recess} fillOpacity={0.22} />
-      <Path
-        d="M-11-11v24M11-11v24M0-22v-14"
-        stroke={PALETTE.hullShade}
-        strokeWidth={2}
-        strokeLinecap="round"
-      />
-      <Path d="M-15-11a15 13 0 0 1 30 0z" fill={PALETTE.hull} />
-      <Circle cy={1} r={7.5} fill={lampColor} />
-      <Circle cy={1} r={3.5} fill={PALETTE.sun} />
-      <Path
-        d={buildRectanglesPath([
-          [-19, 13, 38, 7, 3.5],
-          [-34, 130, 68, 22, 8],
-        ])}
-        fill={PALETTE.hullShade}
-      />
-      <Circle cy={73} r={5} fill={PALETTE.recess} stroke={PALETTE.frame} strokeWidth={2} />
-      <Path
-        d={
-          buildArchesPath([[0, 152, 6, 10]]) +
-          buildCirclesPath([
-            [-20, 141, 3],
-            [20, 141, 3],
-          ])
-        }
-        fill={PALETTE.lamp}
-      />
-    </G>
+    <>
+      <StarField width={WIDTH} height={190} />
+      <RingedPlanet x={466} y={45} scale={0.55} shadowColor={glowColors.violet} />
+      <Terrain />
+      <Tower x={350} y={88} lampState={lampState} />
+    </>
   );
 }
 
-/** A signal tower on a hill at dusk, with other towers on the ridge behind it. */
-export const TowerIllustration = memo(function TowerIllustration({ isTransmitting = false }) {
+/** The scene across the full width of a screen. */
+export const TowerIllustration = memo(function TowerIllustration({ lampState }) {
   const availableHeight = useWindowDimensions().height - RESERVED_SCREEN_HEIGHT;
 
   return (
@@ -146,15 +102,35 @@ export const TowerIllustration = memo(function TowerIllustration({ isTransmittin
         viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
         preserveAspectRatio="xMidYMid slice"
       >
-        <StarField width={WIDTH} height={190} />
-        <RingedPlanet x={466} y={45} scale={0.55} shadowColor={glowColors.violet} />
-        <Landscape />
-        <Tower isTransmitting={isTransmitting} />
+        <TowerScene lampState={lampState} />
+      </Svg>
+    </View>
+  );
+});
+
+/** The scene as the top strip of a card. */
+export const TowerBanner = memo(function TowerBanner() {
+  return (
+    <View aria-hidden style={styles.banner}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${WIDTH} ${BANNER_HEIGHT}`}
+        preserveAspectRatio="xMidYMid slice"
+      >
+        <GradientPath
+          d={`M0 0h${WIDTH}v230H0z`}
+          topColor={BANNER_SKY_COLOR}
+          bottomColor={TERRAIN_COLORS.farRidge}
+        />
+        <TowerScene lampState="transmitting" />
+        <Path d={BANNER_GROUND_PATH} fill={colors.surface} />
       </Svg>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  banner: { aspectRatio: WIDTH / BANNER_HEIGHT },
   fullWidth: { marginHorizontal: -sizes.screenMargin },
 });

@@ -3,6 +3,7 @@ import { buildBackupText } from '../../../test/factories/backups';
 import { buildProfile } from '../../../test/factories/records';
 import { buildSignal } from '../../../test/factories/signals';
 import { parseBackup } from '../backup/backupFormat';
+import { createBeaconClient } from './createBeaconClient';
 import { selectSignals } from './createSignalFeed';
 
 const LATENCY_MS = 2000;
@@ -86,16 +87,34 @@ test('an anonId stays pending when unregister rejects', async () => {
   expect(getRecords().anonIdsToUnregister).toEqual(['old']);
 });
 
-test('unregister waits for a request in flight', async () => {
-  const { actions, beaconClient, pushGateway } = await createBeaconStore();
-  beaconClient.setLatency(LATENCY_MS);
-  actions.postSignal(POST);
+test('a build without a Beacon address leaves no anonId pending', async () => {
+  const { actions, getRecords } = await createTestStore({
+    records: { profile: buildProfile() },
+    beaconClient: createBeaconClient({ baseUrl: null }),
+  });
+  await actions.refreshSignals();
 
   await actions.deleteAllData();
-  await jest.advanceTimersByTimeAsync(LATENCY_MS - 1);
 
-  expect(pushGateway.listCalls('unregister')).toEqual([]);
+  expect(getRecords().anonIdsToUnregister).toEqual([]);
 });
+
+test.each([
+  { state: 'in flight', elapsedMs: LATENCY_MS - 1, expectedCount: 0 },
+  { state: 'finished', elapsedMs: LATENCY_MS, expectedCount: 1 },
+])(
+  'unregister has $expectedCount calls when a request is $state',
+  async ({ elapsedMs, expectedCount }) => {
+    const { actions, beaconClient, pushGateway } = await createBeaconStore();
+    beaconClient.setLatency(LATENCY_MS);
+    actions.postSignal(POST);
+
+    await actions.deleteAllData();
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(pushGateway.listCalls('unregister')).toHaveLength(expectedCount);
+  },
+);
 
 test('a registration response after a delete-all stores nothing', async () => {
   const { actions, services } = await createTestStore({ records: { profile: buildProfile() } });

@@ -19,8 +19,8 @@ function getSignalPath(signalId) {
 }
 
 /**
- * Each method resolves to `{ ok: true, data }` or a `createBeaconFailure` result. With a null `baseUrl`
- * nothing is sent and every call is 'unreachable'.
+ * Each method resolves to `{ ok: true, data }` or a `createBeaconFailure` result. With a null
+ * `baseUrl`, `isConfigured` is false, nothing is sent and every call is 'unreachable'.
  */
 export function createBeaconClient({ baseUrl }) {
   async function sendRequest(anonId, request, successSchema = EmptyResponseSchema) {
@@ -48,6 +48,8 @@ export function createBeaconClient({ baseUrl }) {
   }
 
   return {
+    isConfigured: baseUrl !== null,
+
     registerDevice: (anonId, { pushToken, reminderTimes }) =>
       sendRequest(anonId, { method: 'POST', url: '/devices', data: { pushToken, reminderTimes } }),
 

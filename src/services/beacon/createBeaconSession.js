@@ -8,9 +8,10 @@ export function createBeaconSession({ getState, services, updateRecords }) {
   const pendingRequests = new Set();
   const getDevice = () => getState().records.beaconDevice;
 
+  /** A build without a Beacon address stores no anonId, because it could never unregister one. */
   function storeDeviceIfMissing() {
     return updateRecords(({ profile, beaconDevice }) =>
-      profile !== null && beaconDevice === null
+      services.beaconClient.isConfigured && profile !== null && beaconDevice === null
         ? { beaconDevice: { anonId: services.generateId(), isRegistered: false } }
         : null,
     );

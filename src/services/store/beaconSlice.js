@@ -1,9 +1,18 @@
 import { removeById } from '../../shared/domain/arrays';
 import { addViewerSupport, mergeSignals } from '../../shared/domain/beacon';
 import { createBeaconSession } from '../beacon/createBeaconSession';
-import { createSignalFeed, INITIAL_FEED } from '../beacon/createSignalFeed';
+import { createSignalFeed, INITIAL_FEED, selectSignals } from '../beacon/createSignalFeed';
 
 export const selectFeedStatus = state => state.beaconFeed.status;
+
+/** True if the first page failed to load, or a later one failed before any signal was shown. */
+export function selectIsFeedUnreachable(state) {
+  const status = selectFeedStatus(state);
+  return (
+    status === 'refreshFailed' ||
+    (status === 'loadOlderFailed' && selectSignals(state).length === 0)
+  );
+}
 
 export const selectBeaconActivity = state => state.records.beaconActivity;
 

@@ -7,17 +7,12 @@ import { Notice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { spacing } from '../../../shared/theme';
-import { RetryButton } from './RetryButton';
 
 const OFFLINE_MESSAGE = 'Beacon unreachable — showing last loaded signals.';
 
 function OfflineNotice() {
   useAnnouncement(OFFLINE_MESSAGE);
-  return (
-    <Notice icon={WifiOff} color="amber" message={OFFLINE_MESSAGE}>
-      <RetryButton />
-    </Notice>
-  );
+  return <Notice icon={WifiOff} color="amber" message={OFFLINE_MESSAGE} />;
 }
 
 export function FeedHeader() {
@@ -28,7 +23,7 @@ export function FeedHeader() {
       {status === 'refreshFailed' ? (
         <OfflineNotice />
       ) : (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary">
           {status === 'refreshing'
             ? 'Checking for new signals…'
             : 'Anonymous signals from other pilots'}

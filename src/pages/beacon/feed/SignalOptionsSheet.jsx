@@ -1,18 +1,19 @@
 import { useState } from 'react';
 
 import { useAppStore } from '../../../services/store/StoreContext';
-import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
+import { Button } from '../../../shared/components/Button';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Text } from '../../../shared/components/Text';
 import { useToast } from '../../../shared/components/Toast';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { describeFailure } from '../describeFailure';
+import { describeFailure } from '../failureTexts';
 import { listSignalOptions } from './signalOptions';
 
-function OptionConfirmSheet({ option, signalId, onCancel, onFinish }) {
+function ConfirmationButtons({ option, signalId, onCancel, onFinish }) {
   const runAction = useAppStore(state => state[option.actionName]);
   const formatters = useFormatters();
   const showToast = useToast();
@@ -27,38 +28,52 @@ function OptionConfirmSheet({ option, signalId, onCancel, onFinish }) {
   });
 
   return (
-    <ConfirmSheet
-      {...option.confirmation}
-      confirmVariant="destructive"
-      isLoading={isRunning}
-      onConfirm={handleConfirm}
-      onCancel={onCancel}
-    />
+    <>
+      <Button
+        label={option.confirmation.confirmLabel}
+        variant="destructive"
+        isLoading={isRunning}
+        onPress={handleConfirm}
+      />
+      <Button label="Cancel" variant="text" disabled={isRunning} onPress={onCancel} />
+    </>
   );
 }
 
+/** Lists the options of `signal`. The confirmation of the selected one replaces the list. */
 export function SignalOptionsSheet({ signal, onClose }) {
   const [selectedOption, setSelectedOption] = useState(null);
+  const confirmation = selectedOption?.confirmation;
+  useAnnouncement(confirmation?.title);
 
   return (
-    <Sheet title="Signal options" onClose={onClose}>
-      <Text color="textSecondary" numberOfLines={3}>{`“${signal.text}”`}</Text>
-      <ListGroup>
-        {listSignalOptions(signal).map(option => (
-          <ListRow
-            key={option.actionName}
-            {...option.row}
-            onPress={() => setSelectedOption(option)}
+    <Sheet
+      title={confirmation?.title ?? 'Signal options'}
+      onClose={onClose}
+      footer={
+        confirmation && (
+          <ConfirmationButtons
+            option={selectedOption}
+            signalId={signal.id}
+            onCancel={() => setSelectedOption(null)}
+            onFinish={onClose}
           />
-        ))}
-      </ListGroup>
-      {selectedOption !== null && (
-        <OptionConfirmSheet
-          option={selectedOption}
-          signalId={signal.id}
-          onCancel={() => setSelectedOption(null)}
-          onFinish={onClose}
-        />
+        )
+      }
+    >
+      <Text numberOfLines={3}>{`“${signal.text}”`}</Text>
+      {confirmation ? (
+        <Text color="textSecondary">{confirmation.message}</Text>
+      ) : (
+        <ListGroup>
+          {listSignalOptions(signal).map(option => (
+            <ListRow
+              key={option.actionName}
+              {...option.row}
+              onPress={() => setSelectedOption(option)}
+            />
+          ))}
+        </ListGroup>
       )}
     </Sheet>
   );

@@ -8,7 +8,7 @@ import { addViewerSupport } from '../../../shared/domain/beacon';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
-import { describeFailure } from '../describeFailure';
+import { describeFailure } from '../failureTexts';
 
 function FilledHeart({ size, color }) {
   return <Heart size={size} color={color} fill={color} />;
