@@ -1,15 +1,15 @@
 import { SectionList } from 'react-native';
 
-import { selectLogEntries } from '../../services/store/logSlice';
-import { useAppStore } from '../../services/store/StoreContext';
 import { Screen } from '../../shared/components/Screen';
 import { SegmentedControl } from '../../shared/components/SegmentedControl';
 import { Stack } from '../../shared/components/Stack';
 import { TabHeading } from '../../shared/components/TabHeading';
 import { DayHeader } from './list/DayHeader';
+import { DoseRow } from './list/DoseRow';
 import { EntryRow } from './list/EntryRow';
 import { LogEmptyState } from './list/LogEmptyState';
 import { QuickActions } from './list/QuickActions';
+import { SessionRow } from './list/SessionRow';
 import { useLogSections } from './list/useLogSections';
 
 // The default of 21 would keep dozens of charts mounted.
@@ -23,16 +23,24 @@ const FILTER_OPTIONS = [
 ];
 
 function renderDayHeader({ section }) {
-  return <DayHeader date={section.key} entries={section.data} />;
+  return <DayHeader date={section.key} items={section.data} />;
 }
 
-function renderEntryRow({ item, index, section }) {
-  return <EntryRow entry={item} isLast={index === section.data.length - 1} />;
+function renderItemRow({ item, index, section }) {
+  const isLast = index === section.data.length - 1;
+  switch (item.kind) {
+    case 'dose':
+      return <DoseRow day={item} isLast={isLast} />;
+    case 'sos':
+      return <SessionRow session={item} isLast={isLast} />;
+    default:
+      return <EntryRow entry={item} isLast={isLast} />;
+  }
 }
 
 export function LogPage({ navigation }) {
-  const hasEntries = useAppStore(state => selectLogEntries(state).length > 0);
   const { sections, kind, selectKind, loadOlderDays } = useLogSections();
+  const isLogEmpty = kind === null && sections.length === 0;
 
   function openNewEntry(newKind) {
     // A filter for another kind would hide the new entry.
@@ -45,7 +53,7 @@ export function LogPage({ navigation }) {
   const listHeader = (
     <Stack>
       <TabHeading title="Log" />
-      {hasEntries && (
+      {!isLogEmpty && (
         <SegmentedControl
           label="Show"
           options={FILTER_OPTIONS}
@@ -64,10 +72,10 @@ export function LogPage({ navigation }) {
           {...listProps}
           sections={sections}
           renderSectionHeader={renderDayHeader}
-          renderItem={renderEntryRow}
+          renderItem={renderItemRow}
           stickySectionHeadersEnabled={false}
           ListHeaderComponent={listHeader}
-          ListEmptyComponent={<LogEmptyState kind={hasEntries ? kind : null} />}
+          ListEmptyComponent={<LogEmptyState kind={kind} />}
           windowSize={RENDERED_SCREEN_COUNT}
           onEndReached={loadOlderDays}
         />

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCraving, buildProfile, buildSlip, buildWin } from '../../../test/factories/records';
+import {
+  buildCraving,
+  buildProfile,
+  buildSlip,
+  buildSosSession,
+  buildWin,
+} from '../../../test/factories/records';
+import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { openLog } from '../../../test/flows/openLog';
 import { advanceTimers } from '../../../test/renderApp';
@@ -8,9 +15,7 @@ import { enterText, pressButton, pressRadio } from '../../../test/userActions';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/domain/calendar';
 
 function listRowLabels() {
-  return screen
-    .queryAllByHintText('Edit or delete this entry')
-    .map(row => row.props.accessibilityLabel);
+  return screen.queryAllByHintText(/or delete this/).map(row => row.props.accessibilityLabel);
 }
 
 test('shows the empty state without entries', async () => {
@@ -116,4 +121,69 @@ test('offers a slip once quitAt passes while the page is open', async () => {
   await advanceTimers(MS_PER_MINUTE);
 
   expect(screen.getByRole('button', { name: 'Log a slip' })).toBeOnTheScreen();
+});
+
+describe('an SOS session', () => {
+  async function deleteSession() {
+    await pressButton(/^SOS mission, /);
+    await pressButton('Delete SOS mission');
+  }
+
+  test.each([
+    { fields: { before: 8, after: 3 }, expectedText: 'It passed, from 8 to 3' },
+    { fields: { before: 4, after: 4 }, expectedText: 'It passed, steady at 4' },
+    { fields: { outcome: 'slipped', after: null }, expectedText: 'You used' },
+  ])('is listed as "$expectedText"', async ({ fields, expectedText }) => {
+    await openLog({ sosSessions: [buildSosSession(fields)] });
+
+    expect(listRowLabels()).toEqual([`SOS mission, 2:57 pm, ${expectedText}`]);
+  });
+
+  test('opens a sheet with its protocol and triggers', async () => {
+    await openLog({ sosSessions: [buildSosSession({ triggerIds: ['coffee', 'stress'] })] });
+
+    await pressButton(/^SOS mission, /);
+
+    expect(screen.getByText('Withdrawal wave')).toBeOnTheScreen();
+    expect(screen.getByText('Coffee, Stress')).toBeOnTheScreen();
+  });
+
+  test('can be deleted', async () => {
+    const app = await openLog({ sosSessions: [buildSosSession()] });
+
+    await deleteSession();
+
+    expect((await app.readRecords()).sosSessions).toEqual([]);
+  });
+
+  test('is restored unchanged by Undo', async () => {
+    const sosSessions = [buildSosSession()];
+    const app = await openLog({ sosSessions });
+    await deleteSession();
+
+    await pressButton('Undo');
+
+    expect((await app.readRecords()).sosSessions).toEqual(sosSessions);
+  });
+});
+
+describe('during a taper', () => {
+  test('lists the total of each logged day', async () => {
+    await openLog(buildTaperRecords({ elapsedDays: 2, doses: [11, null, 4] }));
+
+    expect(listRowLabels()).toEqual([
+      '4 of 9 pouches, Day total, Within plan',
+      '11 of 10 pouches, Day total, Above plan',
+    ]);
+  });
+
+  test('edits a total from its row', async () => {
+    await openLog(buildTaperRecords({ elapsedDays: 1, doses: [11] }));
+
+    await pressButton(/^11 of 10 pouches/);
+    await enterText('Pouches in total', '7');
+    await pressButton(/^Save/);
+
+    expect(listRowLabels()).toEqual(['7 of 10 pouches, Day total, Within plan']);
+  });
 });

@@ -1,4 +1,8 @@
-import { removeById } from '../../shared/domain/arrays';
+import {
+  findItemRecords,
+  getItemDeletionChanges,
+  getItemRestorationChanges,
+} from '../../shared/domain/logDeletion';
 import {
   createLogEntry,
   editLogEntry,
@@ -9,7 +13,7 @@ import {
 /** Returns all log entries, oldest first. */
 export const selectLogEntries = state => state.records.logEntries;
 
-export function createLogSlice({ services, updateRecords }) {
+export function createLogSlice({ getState, services, updateRecords }) {
   return {
     /** The result carries the `id` of the new entry. */
     async addLogEntry(fields) {
@@ -26,11 +30,17 @@ export function createLogSlice({ services, updateRecords }) {
         return { logEntries: upsertLogEntry(logEntries, editLogEntry(entry, changes, now)) };
       }),
 
-    deleteLogEntry: id =>
-      updateRecords(({ logEntries }) => ({ logEntries: removeById(logEntries, id) })),
+    /** Deletes the entry and the SOS session with `id`. The result carries the `deletedRecords`. */
+    async deleteLogEntry(id) {
+      const deletedRecords = findItemRecords(getState().records, id);
+      const result = await updateRecords(records =>
+        getItemDeletionChanges(records, deletedRecords),
+      );
+      return { ...result, deletedRecords };
+    },
 
     /** Undoes `deleteLogEntry`. */
-    restoreLogEntry: entry =>
-      updateRecords(({ logEntries }) => ({ logEntries: upsertLogEntry(logEntries, entry) })),
+    restoreLogEntry: deletedRecords =>
+      updateRecords(records => getItemRestorationChanges(records, deletedRecords)),
   };
 }

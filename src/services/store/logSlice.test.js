@@ -1,5 +1,10 @@
 import { createTestStore } from '../../../test/createTestStore';
-import { buildCraving, buildProfile } from '../../../test/factories/records';
+import {
+  buildCraving,
+  buildProfile,
+  buildSlip,
+  buildSosSession,
+} from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 
 const ENTRY = buildCraving({ at: getTimestampDaysAgo(1) });
@@ -35,9 +40,32 @@ test('updateLogEntry keeps the UTC offset after a time zone change', async () =>
 
 test('restoreLogEntry reverses deleteLogEntry', async () => {
   const { actions, getRecords } = await createStoreWithEntry();
-  await actions.deleteLogEntry(ENTRY.id);
+  const { deletedRecords } = await actions.deleteLogEntry(ENTRY.id);
 
-  await actions.restoreLogEntry(ENTRY);
+  await actions.restoreLogEntry(deletedRecords);
 
   expect(getRecords().logEntries).toEqual([ENTRY]);
+});
+
+describe('a slip from an SOS session', () => {
+  const session = buildSosSession({ outcome: 'slipped' });
+  const slipRecords = { logEntries: [buildSlip({ id: session.id })], sosSessions: [session] };
+  const records = { profile: buildProfile(), ...slipRecords };
+
+  test('is deleted with its session', async () => {
+    const { actions, getRecords } = await createTestStore({ records });
+
+    await actions.deleteLogEntry(session.id);
+
+    expect(getRecords()).toMatchObject({ logEntries: [], sosSessions: [] });
+  });
+
+  test('is restored with its session', async () => {
+    const { actions, getRecords } = await createTestStore({ records });
+    const { deletedRecords } = await actions.deleteLogEntry(session.id);
+
+    await actions.restoreLogEntry(deletedRecords);
+
+    expect(getRecords()).toMatchObject(slipRecords);
+  });
 });

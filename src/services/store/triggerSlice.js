@@ -3,7 +3,8 @@ import { createSelector } from 'reselect';
 import { BUILT_IN_TRIGGERS } from '../../shared/content/triggers';
 import { updateById } from '../../shared/domain/arrays';
 import {
-  findTriggerByLabel,
+  findKnownTrigger,
+  getTriggerAdditionChanges,
   listTriggers,
   sortTriggersByUsage,
 } from '../../shared/domain/triggers';
@@ -33,13 +34,11 @@ export const selectTriggerLabels = createSelector([selectCustomTriggers], custom
   Object.fromEntries([...BUILT_IN_TRIGGERS, ...customTriggers].map(({ id, label }) => [id, label])),
 );
 
-function getTriggerChanges({ customTriggers }, id, fields) {
-  return { customTriggers: updateById(customTriggers, id, fields) };
-}
-
-export function createTriggerSlice({ services, updateRecords }) {
+export function createTriggerSlice({ getState, services, updateRecords }) {
   function updateTrigger(id, fields) {
-    return updateRecords(records => getTriggerChanges(records, id, fields));
+    return updateRecords(({ customTriggers }) => ({
+      customTriggers: updateById(customTriggers, id, fields),
+    }));
   }
 
   return {
@@ -48,20 +47,9 @@ export function createTriggerSlice({ services, updateRecords }) {
      * restored if it was archived.
      */
     async addCustomTrigger(label) {
-      let id;
-      const result = await updateRecords(({ profile, customTriggers }) => {
-        const nicotineType = profile?.nicotineType ?? null;
-        const triggers = [...listTriggers({ nicotineType, customTriggers }), ...customTriggers];
-        const existing = findTriggerByLabel(triggers, label);
-        id = existing?.id ?? services.generateId();
-        if (existing === undefined) {
-          return { customTriggers: [...customTriggers, { id, label, isArchived: false }] };
-        }
-        return existing.isArchived
-          ? getTriggerChanges({ customTriggers }, id, { label, isArchived: false })
-          : null;
-      });
-      return { ...result, id };
+      const trigger = { id: services.generateId(), label };
+      const result = await updateRecords(records => getTriggerAdditionChanges(records, trigger));
+      return { ...result, id: findKnownTrigger(getState().records, label)?.id };
     },
 
     renameCustomTrigger: (id, label) => updateTrigger(id, { label }),

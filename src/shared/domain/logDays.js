@@ -1,35 +1,92 @@
+import { weakMapMemoize } from 'reselect';
+
 import { convertEpochDayToDate, toEpochDay } from './calendar';
+import { findLogEntry } from './logEntries';
+import { getSlips } from './slips';
+import { isSessionCompleted } from './sosOutcomes';
+
+// A log item is a LogEntry, an SOS session (kind 'sos') or a taper day's total (kind 'dose').
+// The conversions are memoized, so an unchanged record keeps its item.
+
+const toSessionItem = weakMapMemoize(session => ({
+  ...session,
+  kind: 'sos',
+  at: session.startedAt,
+  intensity: session.before,
+}));
+
+const toDoseItem = weakMapMemoize(taperDay => ({ ...taperDay, kind: 'dose', id: taperDay.date }));
 
 /**
- * Returns the newest `dayCount` days that have an entry of `kind` (null for any kind), each as
- * `{ date, entries }`. Days and entries are newest first, and an entry's date follows its own UTC
- * offset. The scan stops at the end of those days, so its cost does not grow with older entries.
+ * Returns the `records` that match `isListed` by their own local date, newest first. The scan stops
+ * once `dayCount` dates are complete, so its cost does not grow with older records.
  */
-export function listLogDays({ logEntries, kind, dayCount }) {
-  const entriesByEpochDay = new Map();
+function groupNewestRecords({ records, timestampKey, isListed, dayCount }) {
+  const recordsByEpochDay = new Map();
   let oldestEpochDay = -Infinity;
 
-  for (let index = logEntries.length - 1; index >= 0; index -= 1) {
-    const entry = logEntries[index];
+  for (let index = records.length - 1; index >= 0; index -= 1) {
+    const record = records[index];
     // A local date is at most one day ahead of the UTC date.
-    if (toEpochDay(entry.at, 0) + 1 < oldestEpochDay) {
+    if (toEpochDay(record[timestampKey], 0) + 1 < oldestEpochDay) {
       break;
     }
-    if (kind !== null && entry.kind !== kind) {
+    if (!isListed(record)) {
       continue;
     }
-    const epochDay = toEpochDay(entry.at, entry.utcOffsetMinutes);
-    if (!entriesByEpochDay.has(epochDay)) {
-      entriesByEpochDay.set(epochDay, []);
-      if (entriesByEpochDay.size === dayCount) {
-        oldestEpochDay = Math.min(...entriesByEpochDay.keys());
+    const epochDay = toEpochDay(record[timestampKey], record.utcOffsetMinutes);
+    if (!recordsByEpochDay.has(epochDay)) {
+      recordsByEpochDay.set(epochDay, []);
+      if (recordsByEpochDay.size === dayCount) {
+        oldestEpochDay = Math.min(...recordsByEpochDay.keys());
       }
     }
-    entriesByEpochDay.get(epochDay).push(entry);
+    recordsByEpochDay.get(epochDay).push(record);
+  }
+  return Object.fromEntries(
+    Array.from(recordsByEpochDay, ([epochDay, group]) => [convertEpochDayToDate(epochDay), group]),
+  );
+}
+
+/** A slipped session that has a slip entry is listed as that entry only. */
+function isSessionListed(session, logEntries) {
+  return session.outcome === 'slipped'
+    ? findLogEntry(getSlips(logEntries), session.id) === undefined
+    : isSessionCompleted(session);
+}
+
+/**
+ * Returns the newest `dayCount` days that have a log item of `kind` (null for any kind), each as
+ * `{ date, items }`, newest first. An SOS session counts as a craving, and a day's dose total
+ * precedes its other items. `taperDays` is the result of `listTaperDays`.
+ */
+export function listLogDays({ logEntries, sosSessions, taperDays, kind, dayCount }) {
+  const entriesByDate = groupNewestRecords({
+    records: logEntries,
+    timestampKey: 'at',
+    isListed: entry => kind === null || entry.kind === kind,
+    dayCount,
+  });
+  const sessionsByDate = groupNewestRecords({
+    records: kind === null || kind === 'craving' ? sosSessions : [],
+    timestampKey: 'startedAt',
+    isListed: session => isSessionListed(session, logEntries),
+    dayCount,
+  });
+  const doseDays = kind === null ? taperDays.filter(day => day.actual !== null) : [];
+  const doseDaysByDate = Object.fromEntries(doseDays.map(day => [day.date, [day]]));
+
+  function listItems(date) {
+    const timedItems = [
+      ...(entriesByDate[date] ?? []),
+      ...(sessionsByDate[date] ?? []).map(toSessionItem),
+    ].sort((first, second) => second.at - first.at);
+    return [...(doseDaysByDate[date] ?? []).map(toDoseItem), ...timedItems];
   }
 
-  return [...entriesByEpochDay]
-    .sort(([firstEpochDay], [secondEpochDay]) => secondEpochDay - firstEpochDay)
+  return Object.keys({ ...entriesByDate, ...sessionsByDate, ...doseDaysByDate })
+    .sort()
+    .reverse()
     .slice(0, dayCount)
-    .map(([epochDay, entries]) => ({ date: convertEpochDayToDate(epochDay), entries }));
+    .map(date => ({ date, items: listItems(date) }));
 }

@@ -1,24 +1,36 @@
 import fc from 'fast-check';
 
 import { generateLogHistory } from '../../../test/factories/generateLogHistory';
-import { buildCraving, buildWin } from '../../../test/factories/records';
+import {
+  buildCraving,
+  buildSlip,
+  buildSosSession,
+  buildWin,
+} from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
+import { createRange } from './arrays';
 import { MS_PER_HOUR } from './calendar';
 import { listLogDays } from './logDays';
 
-function listDates(options) {
-  return listLogDays({ kind: null, dayCount: 10, ...options }).map(day => day.date);
+const DOSE_DAY = { date: '2027-01-08', planned: 8, actual: 0, overLimit: false };
+
+function listDays(options) {
+  const emptyRecords = { logEntries: [], sosSessions: [], taperDays: [] };
+  return listLogDays({ ...emptyRecords, kind: null, dayCount: 10, ...options });
 }
+
+const listDates = options => listDays(options).map(day => day.date);
+const listKinds = options => listDays(options).flatMap(day => day.items.map(item => item.kind));
 
 test('orders days and their entries newest first', () => {
   const logEntries = [2, 0.2, 0.1].map(daysAgo =>
     buildCraving({ at: getTimestampDaysAgo(daysAgo) }),
   );
 
-  expect(listLogDays({ logEntries, kind: null, dayCount: 10 })).toEqual([
-    { date: '2027-01-08', entries: [logEntries[2], logEntries[1]] },
-    { date: '2027-01-06', entries: [logEntries[0]] },
+  expect(listDays({ logEntries })).toEqual([
+    { date: '2027-01-08', items: [logEntries[2], logEntries[1]] },
+    { date: '2027-01-06', items: [logEntries[0]] },
   ]);
 });
 
@@ -58,19 +70,70 @@ test('reads fewer than 100 of 10,000 entries for the first 10 days', () => {
 });
 
 test('returns a prefix of the complete list for any dayCount and mix of UTC offsets', () => {
-  const entryArbitrary = fc.record({
+  const timeArbitrary = fc.record({
     at: fc.nat(200).map(hourCount => NOW - hourCount * MS_PER_HOUR),
     utcOffsetMinutes: fc.constantFrom(-720, -300, 0, 345, 840),
   });
-  const entriesArbitrary = fc.array(entryArbitrary, { minLength: 10, maxLength: 40 });
+  const timesArbitrary = fc
+    .array(timeArbitrary, { minLength: 5, maxLength: 40 })
+    .map(times => [...times].sort((first, second) => first.at - second.at));
+  const recordsArbitrary = fc.record({
+    logEntries: timesArbitrary.map(times => times.map(buildCraving)),
+    sosSessions: timesArbitrary.map(times =>
+      times.map(({ at, utcOffsetMinutes }) => buildSosSession({ startedAt: at, utcOffsetMinutes })),
+    ),
+  });
 
   fc.assert(
-    fc.property(entriesArbitrary, fc.integer({ min: 1, max: 6 }), (entries, dayCount) => {
-      const logEntries = entries.map(buildCraving).sort((first, second) => first.at - second.at);
-      const allDays = listLogDays({ logEntries, kind: null, dayCount: Infinity });
+    fc.property(recordsArbitrary, fc.integer({ min: 1, max: 6 }), (records, dayCount) => {
+      const allDays = listDays({ ...records, dayCount: Infinity });
 
-      expect(listLogDays({ logEntries, kind: null, dayCount })).toEqual(allDays.slice(0, dayCount));
+      expect(listDays({ ...records, dayCount })).toEqual(allDays.slice(0, dayCount));
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test.each([
+  { kind: null, expectedKinds: ['dose', 'win', 'sos', 'craving'] },
+  { kind: 'craving', expectedKinds: ['sos', 'craving'] },
+  { kind: 'win', expectedKinds: ['win'] },
+])('lists $expectedKinds for the kind $kind', ({ kind, expectedKinds }) => {
+  const records = {
+    logEntries: [buildCraving({ at: NOW - 2 * MS_PER_HOUR }), buildWin({ at: NOW })],
+    sosSessions: [buildSosSession({ startedAt: NOW - MS_PER_HOUR })],
+    taperDays: [DOSE_DAY],
+  };
+
+  expect(listKinds({ ...records, kind })).toEqual(expectedKinds);
+});
+
+test('omits an unlogged taper day', () => {
+  expect(listDays({ taperDays: [{ ...DOSE_DAY, actual: null }] })).toEqual([]);
+});
+
+test('omits an abandoned session', () => {
+  expect(listDays({ sosSessions: [buildSosSession({ outcome: 'abandoned' })] })).toEqual([]);
+});
+
+test('lists a slipped session only as its slip entry, even after that is backdated', () => {
+  const session = buildSosSession({ outcome: 'slipped' });
+  const logEntries = [buildSlip({ id: session.id, at: getTimestampDaysAgo(3) })];
+
+  expect(listKinds({ logEntries, sosSessions: [session] })).toEqual(['slip']);
+});
+
+test('lists a slipped session that has no slip entry', () => {
+  expect(listKinds({ sosSessions: [buildSosSession({ outcome: 'slipped' })] })).toEqual(['sos']);
+});
+
+test('reads fewer than 20 of 1,000 daily sessions for the first 10 days', () => {
+  const history = createRange(1000).map(index =>
+    buildSosSession({ startedAt: getTimestampDaysAgo(1000 - index) }),
+  );
+  const readProperty = jest.fn(Reflect.get);
+
+  listDays({ sosSessions: new Proxy(history, { get: readProperty }) });
+
+  expect(readProperty.mock.calls.length).toBeLessThan(20);
 });

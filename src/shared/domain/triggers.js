@@ -1,4 +1,5 @@
 import { BUILT_IN_TRIGGERS } from '../content/triggers';
+import { updateById } from './arrays';
 import { NICOTINE_TYPES } from './units';
 
 /** Lists the triggers on offer. A null `nicotineType` selects those that apply to every type. */
@@ -14,6 +15,25 @@ export function listTriggers({ nicotineType, customTriggers }) {
 
 export function findTriggerByLabel(triggers, label) {
   return triggers.find(trigger => trigger.label.toLowerCase() === label.toLowerCase());
+}
+
+/** Finds the trigger with `label` among those on offer, and then among the archived ones. */
+export function findKnownTrigger({ profile, customTriggers }, label) {
+  const nicotineType = profile?.nicotineType ?? null;
+  const triggers = [...listTriggers({ nicotineType, customTriggers }), ...customTriggers];
+  return findTriggerByLabel(triggers, label);
+}
+
+/** Returns the record changes that offer a trigger with `label`, or null if one is on offer. */
+export function getTriggerAdditionChanges(records, { id, label }) {
+  const { customTriggers } = records;
+  const knownTrigger = findKnownTrigger(records, label);
+  if (knownTrigger === undefined) {
+    return { customTriggers: [...customTriggers, { id, label, isArchived: false }] };
+  }
+  return knownTrigger.isArchived
+    ? { customTriggers: updateById(customTriggers, knownTrigger.id, { label, isArchived: false }) }
+    : null;
 }
 
 /** Returns `{ triggerId, count }` for the `triggerIds` of `events`, most frequent first. */

@@ -92,6 +92,6 @@ test('explains why a slip cannot precede quitAt', async () => {
   await pressButton('Save slip');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
-    'Use before Day 0 isn’t a slip. Pick a time after Jan 8, 2027 at 2:30 pm.',
+    'Slips count from Day 0. Pick a time after Jan 8, 2027 at 2:30 pm.',
   );
 });

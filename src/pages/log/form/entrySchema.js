@@ -59,7 +59,7 @@ function createSlipSchema({ entry, clock, unit, quitAt, formatters }) {
       createTimeSchema({ entry, clock }),
       v.check(
         at => isSlipTimeAllowed({ at, quitAt, entry }),
-        `Use before Day 0 isn’t a slip. Pick a time after ${formatters.formatDateTime(quitAt)}.`,
+        `Slips count from Day 0. Pick a time after ${formatters.formatDateTime(quitAt)}.`,
       ),
     ),
     note: OptionalNoteSchema,

@@ -87,7 +87,7 @@ describe('editing', () => {
 
     await pickDate('Date', '2026-12-28');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/^Use before Day 0 isn’t a slip/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Slips count from Day 0/);
   });
 
   test('accepts moving a slip of an earlier attempt', async () => {

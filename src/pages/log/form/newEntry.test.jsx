@@ -143,6 +143,15 @@ describe('slip', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
+  test('stores the puffs of a whole device from its preset', async () => {
+    const app = await openNewEntry('slip', { profile: buildProfile({ nicotineType: 'vape' }) });
+
+    await pressRadio('A whole device');
+    await pressButton('Save slip');
+
+    expect(await app.readLogEntries()).toMatchObject([{ amount: 600, unit: 'puff' }]);
+  });
+
   test.each([
     { button: 'Increase amount', text: '4', expectedText: '5' },
     { button: 'Increase amount', text: '', expectedText: '1' },

@@ -4,6 +4,7 @@ import { useAppStore } from '../../../services/store/StoreContext';
 import { useToast } from '../../../shared/components/Toast';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
 import { ENTRY_KINDS } from '../entryKinds';
+import { useItemDeletion } from '../useItemDeletion';
 
 /** Returns the form's actions. Each leaves the page only if its write succeeds. */
 export function useEntryActions({ kind, entry, leavePage }) {
@@ -11,9 +12,8 @@ export function useEntryActions({ kind, entry, leavePage }) {
   const playHaptic = useHaptics();
   const addLogEntry = useAppStore(state => state.addLogEntry);
   const updateLogEntry = useAppStore(state => state.updateLogEntry);
-  const deleteLogEntry = useAppStore(state => state.deleteLogEntry);
-  const restoreLogEntry = useAppStore(state => state.restoreLogEntry);
   const { label } = ENTRY_KINDS[kind];
+  const deleteItem = useItemDeletion({ label, onDeleted: leavePage });
 
   async function addEntry(fields) {
     const { ok, id } = await addLogEntry({ kind, ...fields });
@@ -37,16 +37,5 @@ export function useEntryActions({ kind, entry, leavePage }) {
     }
   }
 
-  async function deleteEntry() {
-    const { ok } = await deleteLogEntry(entry.id);
-    if (ok) {
-      leavePage();
-      showToast({
-        message: `${label} deleted.`,
-        onUndo: () => restoreLogEntry(entry),
-      });
-    }
-  }
-
-  return { saveEntry: entry ? updateEntry : addEntry, deleteEntry };
+  return { saveEntry: entry ? updateEntry : addEntry, deleteEntry: () => deleteItem(entry.id) };
 }

@@ -8,62 +8,61 @@ import { Text } from '../../../shared/components/Text';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useToday } from '../../../shared/hooks/useNow';
 import { colors, radii, spacing } from '../../../shared/theme';
-import { ENTRY_KINDS } from '../entryKinds';
+import { ChartLabel } from '../../common/ChartLabel';
 import { buildDayLayers } from './buildDayLayers';
+import { SkyHeading } from './SkyHeading';
 
+// Labels are centered on their hour, so one for midnight would cross the card's edge.
 const AXIS_HOURS = [6, 12, 18];
+const NOUNS_BY_KIND = { craving: 'craving', sos: 'SOS mission', win: 'win', slip: 'slip' };
 
-function HourAxis() {
+function DayAxis() {
   const { formatHour } = useFormatters();
   return (
     <Row aria-hidden gap="none" justify="center" style={styles.axis}>
       {AXIS_HOURS.map(hour => (
-        <Text
-          key={hour}
-          variant="tiny"
-          color="textSecondary"
-          align="center"
-          maxFontSizeMultiplier={1.4}
-          style={styles.hour}
-        >
+        <ChartLabel key={hour} align="center" style={styles.hour}>
           {formatHour(hour)}
-        </Text>
+        </ChartLabel>
       ))}
     </Row>
   );
 }
 
-// Regrouping creates new `entries` arrays that hold the same entries.
+// Regrouping creates new `items` arrays that hold the same items.
 function arePropsEqual(previous, next) {
-  return previous.date === next.date && shallow(previous.entries, next.entries);
+  return previous.date === next.date && shallow(previous.items, next.items);
 }
 
-/** The top of a day's card: its date, its counts by kind and its chart. */
-export const DayHeader = memo(function DayHeader({ date, entries }) {
+/**
+ * The top of a day's card: its date, its counts by kind and its chart. An earlier day with only a
+ * dose total has the date alone.
+ */
+export const DayHeader = memo(function DayHeader({ date, items }) {
   const { formatCount, formatRelativeDate } = useFormatters();
   const today = useToday();
   const title = formatRelativeDate(date, today);
-  const countTexts = Object.keys(ENTRY_KINDS).flatMap(kind => {
-    const count = entries.filter(entry => entry.kind === kind).length;
-    return count === 0 ? [] : [formatCount(count, kind)];
+  const countTexts = Object.entries(NOUNS_BY_KIND).flatMap(([kind, noun]) => {
+    const count = items.filter(item => item.kind === kind).length;
+    return count === 0 ? [] : [formatCount(count, noun)];
   });
+  const hasCounts = countTexts.length > 0;
 
+  if (!hasCounts && date !== today) {
+    return (
+      <View style={[styles.header, styles.compactHeader]}>
+        <Text role="heading" variant="headline">
+          {title}
+        </Text>
+      </View>
+    );
+  }
   return (
     <View style={styles.header}>
-      <Landscape {...buildDayLayers(entries)} isHighlighted={date === today}>
-        <View
-          accessible
-          role="heading"
-          aria-label={`${title}: ${countTexts.join(', ')}`}
-          style={styles.text}
-        >
-          <Text variant="headline">{title}</Text>
-          <Text variant="caption" color="textOnGradient">
-            {countTexts.join(' · ')}
-          </Text>
-        </View>
+      <Landscape {...buildDayLayers(items)} isHighlighted={date === today}>
+        <SkyHeading title={title} details={hasCounts ? countTexts : ['No cravings logged']} />
       </Landscape>
-      <HourAxis />
+      <DayAxis />
     </View>
   );
 }, arePropsEqual);
@@ -75,7 +74,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
     overflow: 'hidden',
   },
-  text: { paddingHorizontal: spacing.lg, paddingTop: spacing.md + 2 },
+  compactHeader: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.surface,
+  },
   // The 1-point overlap hides the seam below a chart of fractional height.
   axis: { marginTop: -1, paddingBottom: spacing.sm, backgroundColor: colors.surface },
   hour: { width: '25%' },

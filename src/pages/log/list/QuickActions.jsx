@@ -62,5 +62,5 @@ export function QuickActions({ onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, minHeight: 52, paddingHorizontal: spacing.md },
+  action: { flexGrow: 1, minHeight: 52, paddingHorizontal: spacing.sm },
 });

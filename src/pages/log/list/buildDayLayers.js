@@ -8,8 +8,12 @@ function toLandscapeItem({ at, utcOffsetMinutes, intensity }) {
   };
 }
 
-/** Maps a day's `entries` to the layers of a `Landscape`. */
-export function buildDayLayers(entries) {
-  const buildLayer = kind => entries.filter(entry => entry.kind === kind).map(toLandscapeItem);
-  return { peaks: buildLayer('craving'), stars: buildLayer('win'), markers: buildLayer('slip') };
+/** Maps a day's log `items` to the layers of a `Landscape`. */
+export function buildDayLayers(items) {
+  const buildLayer = kinds => items.filter(item => kinds.includes(item.kind)).map(toLandscapeItem);
+  return {
+    peaks: buildLayer(['craving', 'sos']),
+    stars: buildLayer(['win']),
+    markers: buildLayer(['slip']),
+  };
 }

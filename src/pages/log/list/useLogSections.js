@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import { selectLogEntries } from '../../../services/store/logSlice';
+import { selectSosSessions } from '../../../services/store/sosSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
+import { selectTaperDays } from '../../../services/store/taperSlice';
 import { listLogDays } from '../../../shared/domain/logDays';
 
 const DAYS_PER_PAGE = 10;
@@ -9,16 +11,18 @@ const DAYS_PER_PAGE = 10;
 /** Returns the days paged in so far as SectionList sections, filtered by `kind` (null for all). */
 export function useLogSections() {
   const logEntries = useAppStore(selectLogEntries);
+  const sosSessions = useAppStore(selectSosSessions);
+  const taperDays = useAppStore(selectTaperDays);
   const [kind, setKind] = useState(null);
   const [dayCount, setDayCount] = useState(DAYS_PER_PAGE);
 
   const sections = useMemo(
     () =>
-      listLogDays({ logEntries, kind, dayCount }).map(day => ({
+      listLogDays({ logEntries, sosSessions, taperDays, kind, dayCount }).map(day => ({
         key: day.date,
-        data: day.entries,
+        data: day.items,
       })),
-    [logEntries, kind, dayCount],
+    [logEntries, sosSessions, taperDays, kind, dayCount],
   );
 
   return {

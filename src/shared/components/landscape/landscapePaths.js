@@ -7,7 +7,8 @@ export const LANDSCAPE_HEIGHT = 64;
 const EDGE_MARGIN = 8;
 const MIN_PEAK_HEIGHT = 14;
 const PEAK_HEIGHT_PER_INTENSITY = 4.4;
-const STAR_TOP_Y = 7;
+// Consecutive stars take different rows, so that close ones do not overlap.
+const STAR_ROW_TOPS = [13, 0, 26];
 const MARKER_Y = 57;
 const MARKER_RADIUS = 6;
 
@@ -46,8 +47,9 @@ function buildPeakPath({ xFraction, intensity }, points) {
   return `M${coordinates.join('L')}z`;
 }
 
-function buildStarPath({ xFraction }) {
-  return `M${getX(xFraction)} ${STAR_TOP_Y}q1 6 7 7-6 1-7 7-1-6-7-7 6-1 7-7z`;
+function buildStarPath({ xFraction }, index) {
+  const top = STAR_ROW_TOPS[index % STAR_ROW_TOPS.length];
+  return `M${getX(xFraction)} ${top}q1 6 7 7-6 1-7 7-1-6-7-7 6-1 7-7z`;
 }
 
 /** Returns path data by layer. A layer is one path however many items it has. */

@@ -21,3 +21,11 @@ test('keeps a star at the left edge inside the drawing', () => {
 
   expect(parseStartPoint(paths.stars).x).toBe(8);
 });
+
+test('puts two stars with the same xFraction in different rows', () => {
+  const stars = [{ xFraction: 0.5 }, { xFraction: 0.5 }];
+
+  const paths = buildLandscapePaths({ ...EMPTY_LAYERS, stars });
+
+  expect(paths.stars.match(/M\d+ \d+/g)).toEqual(['M180 13', 'M180 0']);
+});

@@ -2,17 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { getCenteredViewBox } from '../../../shared/components/svg/Drawing';
-import { Text } from '../../../shared/components/Text';
-import { MAX_INTENSITY } from '../../../shared/domain/records/fieldSchemas';
 import { applyOpacity, colors, sizes } from '../../../shared/theme';
-import { ENTRY_KINDS } from '../entryKinds';
 
 const SIZE = 42;
 const RING_WIDTH = 3;
 const RING_RADIUS = (SIZE - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
-function IntensityRing({ intensity, color }) {
+/** A ring around `children` that is filled up to `fraction`. */
+export function RingBadge({ fraction, color, children }) {
   return (
     <View style={styles.badge}>
       <Svg
@@ -26,26 +24,18 @@ function IntensityRing({ intensity, color }) {
         <Circle r={RING_RADIUS} stroke={colors.track} />
         <Circle
           r={RING_RADIUS}
-          stroke={color}
+          stroke={colors[color]}
           strokeLinecap="round"
-          strokeDasharray={[(RING_LENGTH * intensity) / MAX_INTENSITY, RING_LENGTH]}
+          strokeDasharray={[RING_LENGTH * fraction, RING_LENGTH]}
           transform="rotate(-90)"
         />
       </Svg>
-      <Text variant="headline" maxFontSizeMultiplier={1.2}>
-        {intensity}
-      </Text>
+      {children}
     </View>
   );
 }
 
-/** The entry's intensity as a ring, or the icon of its `kind` when `intensity` is null. */
-export function EntryBadge({ kind, intensity }) {
-  const { icon: Icon, color } = ENTRY_KINDS[kind];
-
-  if (intensity !== null) {
-    return <IntensityRing intensity={intensity} color={colors[color]} />;
-  }
+export function IconBadge({ icon: Icon, color }) {
   return (
     <View style={[styles.badge, { backgroundColor: applyOpacity(colors[color], 0.14) }]}>
       <Icon size={sizes.icon} color={colors[color]} />

@@ -1,0 +1,87 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
+
+import { selectNicotineType } from '../../../services/store/profileSlice';
+import { useAppStore } from '../../../services/store/StoreContext';
+import { Card } from '../../../shared/components/Card';
+import { Field } from '../../../shared/components/Field';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Landscape } from '../../../shared/components/landscape/Landscape';
+import { Sheet } from '../../../shared/components/Sheet';
+import { Row } from '../../../shared/components/Stack';
+import { Stat } from '../../../shared/components/StatGroup';
+import { Text } from '../../../shared/components/Text';
+import { listProtocols } from '../../../shared/content/protocols';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useToday } from '../../../shared/hooks/useNow';
+import { spacing } from '../../../shared/theme';
+import { useItemDeletion } from '../useItemDeletion';
+import { OUTCOME_LABELS } from './sessionTexts';
+import { SkyHeading } from './SkyHeading';
+import { useTriggerText } from './useTriggerText';
+
+function OutcomeCard({ session: { outcome, before, after, startedAt, utcOffsetMinutes } }) {
+  const { formatRelativeDateTime } = useFormatters();
+  const today = useToday();
+  const ratings = [
+    { label: 'before', intensity: before, xFraction: 0.25 },
+    { label: 'after', intensity: after, xFraction: 0.75 },
+  ];
+
+  return (
+    <Card gap="none" style={styles.card}>
+      <Landscape peaks={ratings.filter(rating => rating.intensity !== null)} isHighlighted>
+        <SkyHeading
+          title={OUTCOME_LABELS[outcome]}
+          details={[formatRelativeDateTime(startedAt, today, utcOffsetMinutes)]}
+        />
+      </Landscape>
+      <Row gap="none" style={styles.ratings}>
+        {ratings.map(({ label, intensity }) => (
+          <Stat
+            key={label}
+            value={intensity ?? '–'}
+            label={label}
+            accessibilityLabel={`Intensity ${label}: ${intensity ?? 'not rated'}`}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+/** The details of a completed SOS `session`, which can be deleted here. */
+export function SessionSheet({ session, onClose }) {
+  const nicotineType = useAppStore(selectNicotineType);
+  const triggerText = useTriggerText(session.triggerIds);
+  const deleteItem = useItemDeletion({ label: 'SOS mission', onDeleted: onClose });
+  const [handleDelete] = useAsyncAction(() => deleteItem(session.id));
+  // Undefined for a protocol that only an earlier nicotine type has.
+  const protocol = listProtocols(nicotineType).find(({ id }) => id === session.protocolId);
+
+  return (
+    <Sheet
+      title="SOS mission"
+      action={<IconButton icon={Trash} label="Delete SOS mission" onPress={handleDelete} />}
+      onClose={onClose}
+    >
+      <OutcomeCard session={session} />
+      {protocol !== undefined && (
+        <Field label="Protocol">
+          <Text>{protocol.title}</Text>
+        </Field>
+      )}
+      {triggerText !== '' && (
+        <Field label="What set it off">
+          <Text>{triggerText}</Text>
+        </Field>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.none },
+  ratings: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+});
