@@ -9,12 +9,13 @@ import {
 } from './calendar';
 
 // A craving event is a logged craving, a slip or an SOS session, as
-// `{ at, epochHour, epochDay, hour, intensity, triggerIds, outcome }`. Its calendar fields follow
-// the record's own UTC offset. `outcome` is that of a session, or null for a logged craving.
+// `{ at, epochHour, epochDay, hour, intensity, triggerIds, outcome, sessionStartedAt }`. Its calendar
+// fields follow the record's own UTC offset. `outcome` is that of a session, or null for a logged
+// craving. `sessionStartedAt` is null without a session.
 
-const SESSION_RESTART_WINDOW_MS = 10 * MS_PER_MINUTE;
+const MERGE_WINDOW_MS = 10 * MS_PER_MINUTE;
 
-function createEvent({ at, utcOffsetMinutes, intensity, triggerIds }, outcome) {
+function createEvent({ at, utcOffsetMinutes, intensity, triggerIds, startedAt = null }, outcome) {
   const epochHour = toEpochHour(at, utcOffsetMinutes);
   return {
     at,
@@ -24,6 +25,7 @@ function createEvent({ at, utcOffsetMinutes, intensity, triggerIds }, outcome) {
     intensity,
     triggerIds,
     outcome,
+    sessionStartedAt: startedAt,
   };
 }
 
@@ -31,15 +33,15 @@ function isSessionRestarted(session, nextSession) {
   return (
     session.outcome === 'abandoned' &&
     nextSession !== undefined &&
-    nextSession.startedAt - session.startedAt <= SESSION_RESTART_WINDOW_MS
+    nextSession.startedAt - session.startedAt <= MERGE_WINDOW_MS
   );
 }
 
 /**
- * Lists the craving events, oldest first. A slipped session and its slip entry share an ID and are
- * one event, and so are an abandoned session and the one that replaces it.
+ * Lists the events as recorded, oldest first. A slipped session and its slip entry share an ID and
+ * are one event, and so are an abandoned session and the one that replaces it.
  */
-export function listCravingEvents({ logEntries, sosSessions }) {
+export function listRecordedEvents({ logEntries, sosSessions }) {
   const unpairedSessionsById = new Map(
     sosSessions
       .filter((session, index) => !isSessionRestarted(session, sosSessions[index + 1]))
@@ -51,8 +53,8 @@ export function listCravingEvents({ logEntries, sosSessions }) {
     if (entry.kind === 'craving') {
       events.push(createEvent(entry, null));
     } else if (entry.kind === 'slip') {
-      const intensity = unpairedSessionsById.get(entry.id)?.before ?? null;
-      events.push(createEvent({ ...entry, intensity }, 'slipped'));
+      const { before = null, startedAt } = unpairedSessionsById.get(entry.id) ?? {};
+      events.push(createEvent({ ...entry, intensity: before, startedAt }, 'slipped'));
       unpairedSessionsById.delete(entry.id);
     }
   }
@@ -61,6 +63,47 @@ export function listCravingEvents({ logEntries, sosSessions }) {
     events.push(createEvent({ ...session, at: startedAt, intensity: before }, outcome));
   }
   return events.sort((first, second) => first.at - second.at);
+}
+
+function isLoggedForSession(event, sessionEvent) {
+  return (
+    event.outcome === null &&
+    sessionEvent.sessionStartedAt !== null &&
+    Math.abs(sessionEvent.sessionStartedAt - event.at) <= MERGE_WINDOW_MS
+  );
+}
+
+function mergeEvents(first, second) {
+  return {
+    ...first,
+    intensity: first.intensity ?? second.intensity,
+    triggerIds: [...new Set([...first.triggerIds, ...second.triggerIds])],
+    outcome: first.outcome ?? second.outcome,
+    sessionStartedAt: first.sessionStartedAt ?? second.sessionStartedAt,
+  };
+}
+
+/**
+ * Lists one event for each craving, oldest first: `listRecordedEvents` with each session merged
+ * with at most one craving that was logged within MERGE_WINDOW_MS of its start.
+ */
+export function listCravingEvents(records) {
+  const events = [];
+  let candidate = null;
+
+  for (const event of listRecordedEvents(records)) {
+    const isSameCraving =
+      candidate !== null &&
+      (isLoggedForSession(candidate, event) || isLoggedForSession(event, candidate));
+    if (isSameCraving) {
+      events[events.length - 1] = mergeEvents(candidate, event);
+      candidate = null;
+    } else {
+      events.push(event);
+      candidate = event;
+    }
+  }
+  return events;
 }
 
 /** Returns the `logEntries` and `sosSessions` from `startTimestamp` without reading older ones. */

@@ -41,6 +41,48 @@ test.each([
   },
 );
 
+describe('a logged craving and a session', () => {
+  const craving = buildCraving({ at: NOW, triggerIds: ['stress'] });
+
+  function buildLaterSession(minuteCount, overrides) {
+    return buildSosSession({ startedAt: NOW + minuteCount * MS_PER_MINUTE, ...overrides });
+  }
+
+  test.each([
+    [-11, 2],
+    [-10, 1],
+    [10, 1],
+    [11, 2],
+  ])('that starts %i minutes later have an event count of %i', (minuteCount, expectedCount) => {
+    const sosSessions = [buildLaterSession(minuteCount)];
+
+    expect(listCravingEvents({ logEntries: [craving], sosSessions })).toHaveLength(expectedCount);
+  });
+
+  test('name each of their triggers once', () => {
+    const sosSessions = [buildLaterSession(1, { triggerIds: ['coffee', 'stress'] })];
+
+    expect(listCravingEvents({ logEntries: [craving], sosSessions })).toMatchObject([
+      { triggerIds: ['stress', 'coffee'] },
+    ]);
+  });
+
+  test('are one slipped event if the session ends in a slip', () => {
+    const session = buildLaterSession(9, { outcome: 'slipped' });
+    const logEntries = [craving, buildSlip({ id: session.id, at: session.endedAt })];
+
+    expect(listCravingEvents({ logEntries, sosSessions: [session] })).toMatchObject([
+      { outcome: 'slipped' },
+    ]);
+  });
+
+  test('are not merged with a second logged craving', () => {
+    const logEntries = [craving, buildCraving({ at: NOW + 8 * MS_PER_MINUTE })];
+
+    expect(listCravingEvents({ logEntries, sosSessions: [buildLaterSession(1)] })).toHaveLength(2);
+  });
+});
+
 test('hour follows the UTC offset of the record', () => {
   expect(listCravingEvents({ logEntries: [TOKYO_CRAVING], sosSessions: [] })[0].hour).toBe(1);
 });

@@ -10,7 +10,7 @@ import {
   HOURS_PER_DAY,
   isWeekend,
 } from './calendar';
-import { listCravingEvents, sliceRecordsByDay, sliceRecordsFrom } from './cravingEvents';
+import { listRecordedEvents, sliceRecordsByDay, sliceRecordsFrom } from './cravingEvents';
 import { clampNumber } from './numbers';
 import { convolveHours } from './timeOfDay';
 import { countTriggers } from './triggers';
@@ -56,7 +56,7 @@ function predictHours({ weekday, weekend }, epochDay) {
  * measuring every age from `targetEpochDay` scales a tested day's weights by a common factor, which
  * leaves its ranking unchanged.
  */
-function fitAndBacktest(days, targetEpochDay) {
+function trainForecastModel(days, targetEpochDay) {
   const weightsByDayType = {
     weekday: Array(HOURS_PER_DAY).fill(0),
     weekend: Array(HOURS_PER_DAY).fill(0),
@@ -107,8 +107,11 @@ function listPeriods(hours, events) {
 // The arrays are compared by their items, so saving an entry on the target date repeats no work.
 const calculateForecast = lruMemoize(
   (logEntries, sosSessions, targetEpochDay) => {
-    const events = listCravingEvents({ logEntries, sosSessions });
-    const { weightsByDayType, backtest } = fitAndBacktest(groupHoursByDay(events), targetEpochDay);
+    const events = listRecordedEvents({ logEntries, sosSessions });
+    const { weightsByDayType, backtest } = trainForecastModel(
+      groupHoursByDay(events),
+      targetEpochDay,
+    );
     const hours = predictHours(weightsByDayType, targetEpochDay).sort(
       (first, second) => first - second,
     );

@@ -175,3 +175,12 @@ test.each([
     expected,
   );
 });
+
+test('a logged craving and its session count in both of their hours', () => {
+  const records = buildInsightRecords({
+    logEntries: buildDailyCravings(4, '15:58'),
+    sosSessions: [buildSosSession({ startedAt: getPastTimestamp(1, '16:02') })],
+  });
+
+  expect(forecastCravings(records, FRIDAY).backtest.eventCount).toBe(2);
+});
