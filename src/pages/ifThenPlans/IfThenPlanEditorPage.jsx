@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import * as v from 'valibot';
 
 import { selectIfThenPlans } from '../../services/store/insightSlice';
@@ -16,14 +16,15 @@ import { createTextInputSchema } from '../../shared/format/inputSchemas';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
-import { ActionField, TriggerField } from './PlanFields';
+import { useScrollToError } from '../../shared/hooks/useScrollToError';
+import { ActionField, PlanPreview, TriggerField } from './PlanFields';
 import { usePlanActions } from './usePlanActions';
 
 const PlanFormSchema = v.object({
   triggerId: v.string('Choose the trigger this plan is for.'),
   action: createTextInputSchema({
     maxLength: MAX_PLAN_ACTION_LENGTH,
-    emptyMessage: 'Write what you’ll do, or tap a suggestion.',
+    emptyMessage: 'Choose what you’ll do, or write your own.',
   }),
 });
 
@@ -33,22 +34,15 @@ export function IfThenPlanEditorPage({ route }) {
   const plans = useAppStore(selectIfThenPlans);
   // Read once, so that the form stays on screen between deleting the plan and leaving the page.
   const [plan] = useState(() => plans.find(({ id }) => id === planId));
-  const scrollRef = useRef(null);
+  const { scrollRef, recordFieldLayout, scrollToError } = useScrollToError();
   const { control, formState, handleSubmit } = useSchemaForm({
     schema: PlanFormSchema,
     defaultValues: { triggerId: plan?.triggerId ?? triggerId, action: plan?.action ?? '' },
   });
   const { leavePage, discardSheet } = useDiscardGuard(formState.isDirty);
   const { savePlan, deletePlan } = usePlanActions({ plan, leavePage });
-  const [handleSave, isSaving] = useAsyncAction(handleSubmit(savePlan, scrollToTriggerError));
+  const [handleSave, isSaving] = useAsyncAction(handleSubmit(savePlan, scrollToError));
   const [handleDelete, isDeleting] = useAsyncAction(deletePlan);
-
-  // An invalid action needs no scrolling, because the form focuses its input.
-  function scrollToTriggerError(errors) {
-    if (errors.triggerId) {
-      scrollRef.current.scrollTo({ y: 0, animated: false });
-    }
-  }
 
   return (
     <Screen
@@ -74,10 +68,15 @@ export function IfThenPlanEditorPage({ route }) {
       }
       renderList={listProps => (
         <ScrollView {...listProps} ref={scrollRef}>
-          <Stack gap="xxl">
-            <TriggerField control={control} />
-            <ActionField control={control} />
-            {plan && <Notice message="Changing a plan restarts its count of cravings passed." />}
+          <Stack>
+            <PlanPreview control={control} />
+            <View onLayout={event => recordFieldLayout('triggerId', event)}>
+              <TriggerField control={control} />
+            </View>
+            <View onLayout={event => recordFieldLayout('action', event)}>
+              <ActionField control={control} />
+            </View>
+            {plan && <Notice message="Changing a plan restarts its results." />}
           </Stack>
           {discardSheet}
         </ScrollView>

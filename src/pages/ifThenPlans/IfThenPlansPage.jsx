@@ -1,39 +1,32 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Signpost from 'lucide-react-native/icons/signpost';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { selectIfThenPlans } from '../../services/store/insightSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
-import { EmptyState } from '../../shared/components/EmptyState';
-import { Notice } from '../../shared/components/Notice';
+import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Text } from '../../shared/components/Text';
 import { spacing } from '../../shared/theme';
-import { PlanCard } from '../common/plans/PlanCard';
+import { IfThenPlanCard } from '../common/plans/IfThenPlanCard';
+import { PlansEmptyState } from './PlansEmptyState';
 
-const EMPTY_STATE = (
-  <EmptyState
-    icon={Signpost}
-    color="violet"
-    title="Decide before it hits"
-    message="Pick a trigger and one thing you’ll do instead. SOS reminds you of it, and this page shows how often it held."
-  />
-);
+const HEADING = <PageHeading title="Ready when it hits" />;
 
-const RESULT_NOTICE = (
-  <Notice
-    title="What “passed” counts"
-    message="Cravings, slips and finished SOS missions that you tagged with the plan’s trigger. Those within one hour count once, and pass unless you logged a slip in that hour."
-  />
+const RESULT_CAPTION = (
+  <Text variant="caption" color="textSecondary" align="center">
+    A craving passed if you didn’t slip within the hour.
+  </Text>
 );
 
 function renderPlan({ item }) {
-  return <PlanCard plan={item} />;
+  return <IfThenPlanCard plan={item} />;
 }
 
 export function IfThenPlansPage({ navigation }) {
   const plans = useAppStore(selectIfThenPlans);
+  const hasPlans = plans.length > 0;
 
   return (
     <Screen
@@ -52,8 +45,9 @@ export function IfThenPlansPage({ navigation }) {
           contentContainerStyle={[listProps.contentContainerStyle, styles.list]}
           data={[...plans].reverse()}
           renderItem={renderPlan}
-          ListEmptyComponent={EMPTY_STATE}
-          ListFooterComponent={plans.length > 0 ? RESULT_NOTICE : null}
+          ListHeaderComponent={hasPlans ? HEADING : null}
+          ListEmptyComponent={PlansEmptyState}
+          ListFooterComponent={hasPlans ? RESULT_CAPTION : null}
         />
       )}
     />

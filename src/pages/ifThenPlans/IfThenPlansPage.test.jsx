@@ -23,6 +23,7 @@ async function startCoffeePlan(action) {
   const app = await openPlans();
   await pressButton('Make a plan');
   await pressRadio('Coffee');
+  await pressRadio('Write my own');
   await enterText('Your action', action);
   return app;
 }
@@ -43,20 +44,30 @@ describe('a new plan', () => {
   });
 
   test('takes a suggestion for its trigger and nicotine type', async () => {
-    await startCoffeePlan('');
+    const app = await startCoffeePlan('');
 
     await pressRadio('Have it indoors, where I can’t smoke');
+    await pressButton('Save plan');
 
-    expect(screen.getByLabelText('Your action')).toHaveDisplayValue(
-      'Have it indoors, where I can’t smoke',
-    );
+    expect(await app.readPlans()).toMatchObject([
+      { action: 'Have it indoors, where I can’t smoke' },
+    ]);
+  });
+
+  test('keeps its suggestion selected when the trigger changes', async () => {
+    await startCoffeePlan('');
+    await pressRadio('Drink it in a different spot');
+
+    await pressRadio('Stress');
+
+    expect(screen.getByRole('radio', { name: 'Drink it in a different spot' })).toBeChecked();
   });
 
   test('restores typed text that a suggestion replaced', async () => {
     await startCoffeePlan('Switch to tea');
     await pressRadio('Drink it in a different spot');
 
-    await pressButton('Undo');
+    await pressRadio('Write my own');
 
     expect(screen.getByLabelText('Your action')).toHaveDisplayValue('Switch to tea');
   });
@@ -68,7 +79,7 @@ describe('a new plan', () => {
     await pressButton('Save plan');
 
     expect(screen.getByText('Choose the trigger this plan is for.')).toBeOnTheScreen();
-    expect(screen.getByText('Write what you’ll do, or tap a suggestion.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose what you’ll do, or write your own.')).toBeOnTheScreen();
   });
 
   test('keeps its text when the write fails', async () => {
@@ -86,6 +97,14 @@ describe('a new plan', () => {
     await pressButton('Close');
 
     expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  test('starts from a used trigger in the empty state', async () => {
+    await openPlans({ logEntries: [buildCraving({ triggerIds: ['pain'] })] });
+
+    await pressButton('If I’m in pain…');
+
+    expect(screen.getByRole('radio', { name: 'Pain' })).toBeChecked();
   });
 
   test('starts from a trigger row in Insights', async () => {
@@ -126,6 +145,7 @@ describe('an existing plan', () => {
     const app = await openExistingPlan();
 
     await pressRadio('Coffee');
+    await pressRadio('Write my own');
     await enterText('Your action', 'Stretch');
     await pressButton('Save plan');
 

@@ -1,92 +1,99 @@
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { selectNicotineType } from '../../services/store/profileSlice';
 import { useAppStore } from '../../services/store/StoreContext';
-import { selectTriggerLabels } from '../../services/store/triggerSlice';
+import { Card } from '../../shared/components/Card';
 import { FieldError } from '../../shared/components/Field';
 import { OptionCard } from '../../shared/components/OptionCard';
+import { Section } from '../../shared/components/Section';
 import { Stack } from '../../shared/components/Stack';
-import { Text } from '../../shared/components/Text';
 import { TextField } from '../../shared/components/TextField';
-import { useToast } from '../../shared/components/Toast';
-import { getPlanCondition, listPlanSuggestions } from '../../shared/content/planSuggestions';
+import { listPlanSuggestions } from '../../shared/content/planSuggestions';
 import { MAX_PLAN_ACTION_LENGTH } from '../../shared/domain/records/insightRecords';
+import { gradients } from '../../shared/theme';
+import { PlanSentence } from '../common/plans/PlanSentence';
 import { TriggerPicker } from '../common/TriggerPicker';
 
-function ClauseHeading({ keyword, text }) {
+export function PlanPreview({ control }) {
+  const { triggerId, action } = useWatch({ control });
+
   return (
-    <Text role="heading" variant="subtitle">
-      <Text variant="subtitle" color="violet">
-        {keyword}
-      </Text>
-      {` ${text}`}
-    </Text>
+    <Card accessible gradient={gradients.mission}>
+      <PlanSentence triggerId={triggerId} action={action.trim()} />
+    </Card>
   );
 }
 
 export function TriggerField({ control }) {
-  const labelsById = useAppStore(selectTriggerLabels);
   const { field, fieldState } = useController({ control, name: 'triggerId' });
-  const hasTrigger = field.value !== null;
 
   return (
-    <Stack>
-      <ClauseHeading
-        keyword="If"
-        text={`${hasTrigger ? getPlanCondition(field.value, labelsById) : 'this comes up'}…`}
-      />
+    <Section title="The trigger">
       <FieldError message={fieldState.error?.message} />
       <TriggerPicker
         isSingleChoice
-        selectedIds={hasTrigger ? [field.value] : []}
+        selectedIds={field.value === null ? [] : [field.value]}
         onChange={([triggerId]) => field.onChange(triggerId)}
       />
-    </Stack>
+    </Section>
   );
 }
 
 export function ActionField({ control }) {
   const nicotineType = useAppStore(selectNicotineType);
   const triggerId = useWatch({ control, name: 'triggerId' });
-  const { field } = useController({ control, name: 'action' });
-  const showToast = useToast();
+  const { field, fieldState } = useController({ control, name: 'action' });
   const suggestions = listPlanSuggestions(triggerId, nicotineType);
+  const isUnlisted = field.value !== '' && !suggestions.includes(field.value);
+  const [isCustom, setIsCustom] = useState(isUnlisted);
+  const [customDraft, setCustomDraft] = useState('');
+  // A selected suggestion remains an option after the trigger changes.
+  const options = isUnlisted && !isCustom ? [...suggestions, field.value] : suggestions;
 
   function selectSuggestion(suggestion) {
-    const previousText = field.value;
+    if (isCustom) {
+      setCustomDraft(field.value);
+      setIsCustom(false);
+    }
     field.onChange(suggestion);
-    if (previousText.trim() !== '' && !suggestions.includes(previousText)) {
-      showToast({
-        message: 'Your text was replaced.',
-        onUndo: () => field.onChange(previousText),
-      });
+  }
+
+  function selectCustomAction() {
+    if (!isCustom) {
+      field.onChange(customDraft);
+      setIsCustom(true);
     }
   }
 
   return (
-    <Stack>
-      <ClauseHeading keyword="Then" text="I will…" />
-      <TextField
-        control={control}
-        name="action"
-        label="Your action"
-        placeholder="One small thing you can do anywhere. Write it, or tap one below."
-        characterLimit={MAX_PLAN_ACTION_LENGTH}
-        multiline
-        enterKeyHint="done"
-        submitBehavior="blurAndSubmit"
-      />
-      <Stack role="radiogroup" aria-label="Suggestions" gap="sm">
-        {suggestions.map(suggestion => (
+    <Section title="What you’ll do">
+      {!isCustom && <FieldError message={fieldState.error?.message} />}
+      <Stack role="radiogroup" aria-label="What you’ll do" gap="sm">
+        {options.map(suggestion => (
           <OptionCard
             key={suggestion}
             title={suggestion}
             titleVariant="body"
-            isSelected={suggestion === field.value}
+            isSelected={!isCustom && suggestion === field.value}
             onPress={() => selectSuggestion(suggestion)}
           />
         ))}
+        <OptionCard title="Write my own" isSelected={isCustom} onPress={selectCustomAction} />
       </Stack>
-    </Stack>
+      {isCustom && (
+        <TextField
+          control={control}
+          name="action"
+          label="Your action"
+          placeholder="One small thing you can do anywhere"
+          characterLimit={MAX_PLAN_ACTION_LENGTH}
+          autoFocus={field.value === ''}
+          multiline
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+        />
+      )}
+    </Section>
   );
 }

@@ -9,7 +9,7 @@ import { ListRow } from '../../shared/components/ListRow';
 import { Section } from '../../shared/components/Section';
 import { getUpcomingForecast } from '../../shared/domain/forecast';
 import { ForecastSummary } from '../common/forecast/ForecastSummary';
-import { PlanCard } from '../common/plans/PlanCard';
+import { IfThenPlanCard } from '../common/plans/IfThenPlanCard';
 
 /** The forecast, the newest plan and a link that starts another. */
 export function PlanningSection() {
@@ -20,7 +20,7 @@ export function PlanningSection() {
   return (
     <Section title="Looking ahead">
       <ForecastSummary forecast={forecast} />
-      {newestPlan && <PlanCard plan={newestPlan} />}
+      {newestPlan && <IfThenPlanCard plan={newestPlan} />}
       <ListGroup>
         <ListRow
           icon={Signpost}

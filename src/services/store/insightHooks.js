@@ -1,16 +1,27 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 
 import { toEpochHour } from '../../shared/domain/calendar';
 import { useClockValue } from '../../shared/hooks/useNow';
 import { selectInsightRecords } from './insightSlice';
 import { useAppStore } from './StoreContext';
 
+/** Returns `latestValue` as it was when the screen last had focus. */
+function useFocusedValue(latestValue) {
+  const isFocused = useIsFocused();
+  const [value, setValue] = useState(latestValue);
+  if (isFocused && value !== latestValue) {
+    setValue(latestValue);
+  }
+  return value;
+}
+
 /**
- * Returns `getValue(records, currentEpochHour)`, recalculated when the records or the hour change.
- * `getValue` must have a stable identity.
+ * Returns `getValue(records, currentEpochHour)`, recalculated when the records or the hour change,
+ * but only while the screen is focused. `getValue` must have a stable identity.
  */
 export function useInsightValue(getValue) {
-  const records = useAppStore(selectInsightRecords);
-  const currentEpochHour = useClockValue(now => toEpochHour(now));
+  const records = useFocusedValue(useAppStore(selectInsightRecords));
+  const currentEpochHour = useFocusedValue(useClockValue(now => toEpochHour(now)));
   return useMemo(() => getValue(records, currentEpochHour), [getValue, records, currentEpochHour]);
 }

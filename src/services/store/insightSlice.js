@@ -1,11 +1,7 @@
 import { createSelector, createStructuredSelector } from 'reselect';
 
 import { removeById, upsertSorted } from '../../shared/domain/arrays';
-import {
-  calculatePlanResult,
-  editPlan,
-  listPlansForProtocol,
-} from '../../shared/domain/ifThenPlans';
+import { editIfThenPlan, listPlansForProtocol } from '../../shared/domain/ifThenPlans';
 import { selectLogEntries } from './logSlice';
 import { selectProfile } from './profileSlice';
 import { selectSosSessions } from './sosSlice';
@@ -28,11 +24,6 @@ export const selectHasCravingEvents = createSelector(
   [selectLogEntries, selectSosSessions],
   (logEntries, sosSessions) =>
     sosSessions.length > 0 || logEntries.some(entry => entry.kind !== 'win'),
-);
-
-export const selectPlanResult = createSelector(
-  [selectInsightRecords, (state, plan) => plan],
-  calculatePlanResult,
 );
 
 export const selectPlansForProtocol = createSelector(
@@ -61,7 +52,7 @@ export function createInsightSlice({ services, updateRecords }) {
 
     updateIfThenPlan: (id, fields) =>
       upsertPlan((plans, now) =>
-        editPlan(
+        editIfThenPlan(
           plans.find(plan => plan.id === id),
           fields,
           now,

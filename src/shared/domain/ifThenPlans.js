@@ -1,10 +1,10 @@
 import { MS_PER_HOUR } from './calendar';
-import { listCravingEvents, sliceRecordsFrom } from './cravingEvents';
+import { listRecordedEvents, sliceRecordsFrom } from './cravingEvents';
 
 const EPISODE_DURATION_MS = MS_PER_HOUR;
 
 /** A changed trigger or action restarts the result, which described the previous plan. */
-export function editPlan(plan, { triggerId, action }, now) {
+export function editIfThenPlan(plan, { triggerId, action }, now) {
   const isUnchanged = triggerId === plan.triggerId && action === plan.action;
   return isUnchanged ? plan : { ...plan, triggerId, action, effectiveAt: now };
 }
@@ -14,10 +14,10 @@ export function editPlan(plan, { triggerId, action }, now) {
  * craving event that names the trigger, lasts EPISODE_DURATION_MS, and passes unless it contains a
  * slip with any trigger. An abandoned SOS session has no known outcome and starts none.
  */
-export function calculatePlanResult(records, plan) {
+export function calculateIfThenPlanResult(records, plan) {
   const hasTrigger = ({ triggerIds }) => triggerIds.includes(plan.triggerId);
   const { logEntries, sosSessions } = sliceRecordsFrom(records, plan.effectiveAt);
-  const events = listCravingEvents({
+  const events = listRecordedEvents({
     logEntries: logEntries.filter(entry => entry.kind === 'slip' || hasTrigger(entry)),
     sosSessions: sosSessions.filter(
       session =>

@@ -6,16 +6,16 @@ import {
 } from '../../../test/factories/insights';
 import { buildSlip, buildSosSession } from '../../../test/factories/records';
 import { NOW } from '../../../test/factories/time';
-import { calculatePlanResult, editPlan, listPlansForProtocol } from './ifThenPlans';
+import { calculateIfThenPlanResult, editIfThenPlan, listPlansForProtocol } from './ifThenPlans';
 
 const PLAN = buildIfThenPlan({ triggerId: 'stress', createdAt: getPastTimestamp(5, '12:00') });
 const triggerIds = ['stress'];
 
 function calculateResult(records) {
-  return calculatePlanResult(buildInsightRecords(records), PLAN);
+  return calculateIfThenPlanResult(buildInsightRecords(records), PLAN);
 }
 
-describe('calculatePlanResult', () => {
+describe('calculateIfThenPlanResult', () => {
   const craving = buildPastCraving(1, '09:00', { triggerIds });
 
   test.each([
@@ -72,13 +72,15 @@ describe('calculatePlanResult', () => {
   });
 });
 
-describe('editPlan', () => {
+describe('editIfThenPlan', () => {
   test('moves effectiveAt when the action changes', () => {
-    expect(editPlan(PLAN, { triggerId: 'stress', action: 'Stretch' }, NOW).effectiveAt).toBe(NOW);
+    expect(editIfThenPlan(PLAN, { triggerId: 'stress', action: 'Stretch' }, NOW).effectiveAt).toBe(
+      NOW,
+    );
   });
 
   test('keeps effectiveAt when nothing changes', () => {
-    expect(editPlan(PLAN, PLAN, NOW).effectiveAt).toBe(PLAN.createdAt);
+    expect(editIfThenPlan(PLAN, PLAN, NOW).effectiveAt).toBe(PLAN.createdAt);
   });
 });
 
