@@ -4,16 +4,16 @@ import { Row } from '../../shared/components/Stack';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { ChartLabel } from './ChartLabel';
 
-const LABELED_HOURS = [0, 6, 12, 18];
+const LABELED_HOURS = [6, 12, 18];
 
-/** Labels a chart whose width spans midnight to midnight. Each label starts at its hour. */
+/** Labels a chart whose width spans midnight to midnight. Each label is centered on its hour. */
 export function HourAxis() {
   const { formatHour } = useFormatters();
 
   return (
-    <Row gap="none">
+    <Row gap="none" justify="center">
       {LABELED_HOURS.map(hour => (
-        <ChartLabel key={hour} style={styles.label}>
+        <ChartLabel key={hour} align="center" style={styles.label}>
           {formatHour(hour)}
         </ChartLabel>
       ))}
@@ -22,5 +22,5 @@ export function HourAxis() {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  label: { width: '25%' },
 });

@@ -15,7 +15,7 @@ function renderStressCravings(dayCount, records) {
 }
 
 describe('before the backtest supports a forecast', () => {
-  test('a dominant trigger is stated in its place', async () => {
+  test('a dominant trigger is stated instead', async () => {
     await renderStressCravings(5);
 
     expect(screen.getByText('“Stress” keeps coming up')).toBeOnTheScreen();
@@ -50,6 +50,8 @@ describe('a supported forecast', () => {
   test('shows the plan for its trigger', async () => {
     await renderStressCravings(14, { ifThenPlans: [buildIfThenPlan({ action: 'Stretch' })] });
 
+    await pressButton(/^Cravings likely/);
+
     expect(screen.getByText('Your plan: Stretch')).toBeOnTheScreen();
   });
 
@@ -57,7 +59,7 @@ describe('a supported forecast', () => {
     await renderStressCravings(14);
 
     await pressButton(/^Cravings likely/);
-    await pressButton('Make a plan for 3–6 pm');
+    await pressButton(/^3–6 pm/);
 
     expect(screen.getByRole('radio', { name: 'Stress' })).toBeChecked();
   });

@@ -1,27 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { StyleSheet } from 'react-native';
 
 import { selectRoutineChangedAt } from '../../../services/store/insightSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
 import { selectTriggerLabels } from '../../../services/store/triggerSlice';
 import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { CenteredHeading } from '../../../shared/components/CenteredHeading';
 import { RowContent } from '../../../shared/components/ListRow';
-import { Notice } from '../../../shared/components/Notice';
+import { SegmentedProgressBar } from '../../../shared/components/ProgressBar';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Text } from '../../../shared/components/Text';
 import { useToast } from '../../../shared/components/Toast';
+import { MIN_FORECAST_DAY_COUNT } from '../../../shared/domain/forecast';
 import { formatHourRange } from '../../../shared/format/hourRange';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useServices } from '../../../shared/hooks/useServices';
+import { colors, spacing } from '../../../shared/theme';
+import { PlanPill } from '../plans/PlanPill';
 import { usePlanLink } from '../plans/usePlanLink';
-import { describeMissingEvidence, describeUsualTrigger } from './forecastText';
-import { ForecastTimeline } from './ForecastTimeline';
+import { ForecastLandscape } from './ForecastLandscape';
+import { describeMissingEvidence, describeUsualTrigger } from './forecastTexts';
 
 function PeriodRow({ period, onLeave }) {
   const labelsById = useAppStore(selectTriggerLabels);
   const { plan, openPlan } = usePlanLink(period.triggerId);
   const hoursText = formatHourRange(period, useFormatters());
-  const label = plan ? 'Edit plan' : 'Make a plan';
 
   function handlePress() {
     onLeave();
@@ -29,19 +36,21 @@ function PeriodRow({ period, onLeave }) {
   }
 
   return (
-    <RowContent
-      title={hoursText}
-      titleVariant="headline"
-      description={describeUsualTrigger(period, labelsById)}
+    <Card
+      gap="sm"
+      accessibilityHint={plan ? 'Edits your plan' : 'Starts a plan'}
+      onPress={handlePress}
+      style={styles.period}
     >
-      <Button
-        isCompact
-        variant={plan ? 'secondary' : 'primary'}
-        label={label}
-        aria-label={`${label} for ${hoursText}`}
-        onPress={handlePress}
-      />
-    </RowContent>
+      <RowContent
+        title={hoursText}
+        titleVariant="headline"
+        description={describeUsualTrigger(period, labelsById)}
+      >
+        <PlanPill hasPlan={plan !== undefined} />
+      </RowContent>
+      {plan && <Text variant="captionStrong" color="violet">{`Your plan: ${plan.action}`}</Text>}
+    </Card>
   );
 }
 
@@ -64,13 +73,45 @@ function RoutineChangeButton({ onRestart }) {
 
   return (
     <Button
-      isCompact
-      variant="secondary"
+      variant="text"
       icon={RotateCcw}
       label="My routine changed"
+      accessibilityHint="Restarts the forecast from now"
       isLoading={isRestarting}
       onPress={restartForecast}
     />
+  );
+}
+
+function LearningProgress({ backtest, onLeave }) {
+  const navigation = useNavigation();
+
+  function openCravingForm() {
+    onLeave();
+    navigation.navigate('LogEntry', { kind: 'craving' });
+  }
+
+  return (
+    <>
+      <CenteredHeading
+        variant="subtitle"
+        title="Learning your hours"
+        message={describeMissingEvidence(backtest)}
+      />
+      {backtest.dayCount < MIN_FORECAST_DAY_COUNT && (
+        <SegmentedProgressBar
+          color="amber"
+          filledCount={backtest.dayCount}
+          segmentCount={MIN_FORECAST_DAY_COUNT}
+        />
+      )}
+      <Button
+        icon={Plus}
+        label="Log a craving"
+        onPress={openCravingForm}
+        style={styles.logButton}
+      />
+    </>
   );
 }
 
@@ -80,27 +121,25 @@ export function ForecastSheet({ forecast, onClose }) {
 
   return (
     <Sheet title={isTomorrow ? 'Tomorrow’s forecast' : 'Today’s forecast'} onClose={onClose}>
+      <ForecastLandscape forecast={forecast} />
       {isSupported ? (
         <>
-          <ForecastTimeline forecast={forecast} />
           {periods.map(period => (
             <PeriodRow key={period.startHour} period={period} onLeave={onClose} />
           ))}
-          <Notice
-            title="Tested on your own log"
-            message={`On past days, its three hours caught ${backtest.hitCount} of ${backtest.eventCount} cravings, counting at most one an hour. It forecasts the cravings you log, not relapse.`}
-          />
+          <Text variant="caption" color="textSecondary" align="center">
+            {`On past days it caught ${backtest.hitCount} of your ${backtest.eventCount} craving hours. It forecasts logged cravings, not relapse.`}
+          </Text>
         </>
       ) : (
-        <Notice
-          title="Still learning"
-          message={`The forecast appears once it beats chance on your own log. ${describeMissingEvidence(backtest)}`}
-        />
+        <LearningProgress backtest={backtest} onLeave={onClose} />
       )}
-      <Text variant="caption" color="textSecondary">
-        New job, new hours or a move? Restart the forecast and it learns again from now.
-      </Text>
       <RoutineChangeButton onRestart={onClose} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  period: { paddingVertical: spacing.md, backgroundColor: colors.surfaceRaised },
+  logButton: { marginTop: spacing.sm },
+});

@@ -7,7 +7,7 @@ export function describeUsualTrigger({ triggerId }, labelsById) {
 /** Says what the `backtest` of an unsupported forecast lacks. */
 export function describeMissingEvidence({ dayCount, eventCount }) {
   if (dayCount < MIN_FORECAST_DAY_COUNT) {
-    return `It needs cravings logged on ${MIN_FORECAST_DAY_COUNT} past days and has ${dayCount} so far.`;
+    return `${dayCount} of ${MIN_FORECAST_DAY_COUNT} days with a craving logged. Each day counts once it’s over.`;
   }
   return eventCount < MIN_BACKTEST_EVENT_COUNT
     ? 'It needs a few more cravings to test itself on. Log the mild ones too.'
