@@ -13,6 +13,8 @@ async function pressInInsights(app, name) {
   await app.pressButton(name);
 }
 
+const startPlan = app => pressInInsights(app, /^Make an if-then plan/);
+
 async function startMission(app, elapsedSeconds) {
   await app.pressButton('SOS');
   await app.pressButton(/^Stress spike, /);
@@ -24,7 +26,8 @@ export const SCENARIOS = [
   { name: 'insights-1-entry', fixture: 'insights-1-entry', run: openInsights },
   { name: 'insights-30-entries', fixture: 'insights-30-entries', run: openInsights },
   { name: 'insights-week', fixture, run: openInsights },
-  { name: 'insights-triggers', fixture, run: openInsights, scrollToText: /^Arrows compare/ },
+  { name: 'insights-earlier-week', fixture, run: app => pressInInsights(app, 'Previous week') },
+  { name: 'insights-triggers', fixture, run: openInsights, scrollToText: 'Automatic reaching' },
   { name: 'insights-protocols', fixture, run: openInsights, scrollToText: 'Not tried yet' },
   { name: 'insights-4-weeks', fixture, run: app => openRange(app, '4 weeks') },
   {
@@ -51,6 +54,24 @@ export const SCENARIOS = [
   },
   { name: 'insights-plans-list', fixture, run: app => pressInInsights(app, 'If-then plans') },
   { name: 'insights-plan-editor', fixture, run: app => pressInInsights(app, /^Work pressure, /) },
+  { name: 'insights-plan-new', fixture, run: startPlan },
+  {
+    name: 'insights-plan-errors',
+    fixture,
+    async run(app) {
+      await startPlan(app);
+      await app.pressButton('Save plan');
+    },
+  },
+  {
+    name: 'insights-plan-custom',
+    fixture,
+    async run(app) {
+      await pressInInsights(app, 'If-then plans');
+      await app.pressButton(/^If I feel anxious/);
+    },
+    scrollToText: 'Your action',
+  },
   { name: 'insights-sos-breathing', fixture, run: app => startMission(app, 2) },
   {
     name: 'insights-sos-action',

@@ -1,40 +1,65 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Radar from 'lucide-react-native/icons/radar';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useState } from 'react';
 
+import { useInsightValue } from '../../services/store/insightHooks';
 import { selectHasCravingEvents } from '../../services/store/insightSlice';
+import { useIsPremium } from '../../services/store/premiumHooks';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { Screen } from '../../shared/components/Screen';
 import { Section } from '../../shared/components/Section';
 import { SegmentedControl } from '../../shared/components/SegmentedControl';
 import { TabHeading } from '../../shared/components/TabHeading';
-import { Text } from '../../shared/components/Text';
+import {
+  buildLongRangeTrend,
+  buildRecentTrend,
+  RECENT_WEEK_COUNT,
+} from '../../shared/domain/cravingTrends';
+import { CravingCountCard } from './cards/CravingCountCard';
+import { LockedRangeCard } from './cards/LockedRangeCard';
 import { ProtocolResultsCard } from './cards/ProtocolResultsCard';
-import { LongRangeInsights } from './LongRangeInsights';
+import { WeekdayHourCard } from './cards/WeekdayHourCard';
+import { InsightsEmptyState } from './InsightsEmptyState';
+import { PatternCards } from './PatternCards';
 import { PlanningSection } from './PlanningSection';
-import { RecentInsights } from './RecentInsights';
 import { WeekInsights } from './WeekInsights';
 
 const RANGE_OPTIONS = [
-  { value: 'week', label: 'Week', component: WeekInsights },
-  { value: 'recent', label: '4 weeks', component: RecentInsights },
-  { value: 'longRange', label: 'All time', component: LongRangeInsights },
+  { value: 'week', label: 'Week' },
+  { value: 'recent', label: `${RECENT_WEEK_COUNT} weeks` },
+  { value: 'longRange', label: 'All time' },
 ];
+
+function RecentInsights() {
+  const trend = useInsightValue(buildRecentTrend);
+  return (
+    <>
+      <CravingCountCard title={`Last ${RECENT_WEEK_COUNT} weeks`} trend={trend} />
+      <PatternCards trend={trend} />
+    </>
+  );
+}
+
+function LongRangeInsights() {
+  const trend = useInsightValue(buildLongRangeTrend);
+  return (
+    <>
+      <CravingCountCard title="Your whole log" trend={trend} />
+      <PatternCards trend={trend} timeCard={WeekdayHourCard} />
+    </>
+  );
+}
 
 function TrendSection() {
   const [range, setRange] = useState('week');
-  const RangeInsights = RANGE_OPTIONS.find(option => option.value === range).component;
+  const isPremium = useIsPremium();
 
   return (
     <>
       <SegmentedControl label="Range" options={RANGE_OPTIONS} value={range} onChange={setRange} />
-      <RangeInsights />
-      <Text variant="caption" color="textSecondary" align="center">
-        Slips and SOS missions count as cravings.
-      </Text>
+      {range === 'week' && <WeekInsights />}
+      {range === 'recent' && <RecentInsights />}
+      {range === 'longRange' && (isPremium ? <LongRangeInsights /> : <LockedRangeCard />)}
     </>
   );
 }
@@ -58,23 +83,15 @@ export function InsightsPage({ navigation }) {
         }
       />
       {hasCravingEvents ? (
-        <TrendSection />
+        <>
+          <TrendSection />
+          <Section title="What works for you">
+            <ProtocolResultsCard />
+          </Section>
+        </>
       ) : (
-        <EmptyState
-          icon={Radar}
-          title="Nothing on the radar yet"
-          message="Log a craving and what set it off. After a few, you’ll see when they come and what helps."
-        >
-          <Button
-            icon={Plus}
-            label="Log a craving"
-            onPress={() => navigation.navigate('LogEntry', { kind: 'craving' })}
-          />
-        </EmptyState>
+        <InsightsEmptyState />
       )}
-      <Section title="What works for you">
-        <ProtocolResultsCard />
-      </Section>
       <PlanningSection />
     </Screen>
   );

@@ -5,8 +5,6 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useInsightValue } from '../../services/store/insightHooks';
 import { IconButton } from '../../shared/components/IconButton';
-import { Row, Stack } from '../../shared/components/Stack';
-import { Text } from '../../shared/components/Text';
 import { DAYS_PER_WEEK } from '../../shared/domain/calendar';
 import {
   buildWeekTrend,
@@ -14,11 +12,12 @@ import {
   RECENT_WEEK_COUNT,
 } from '../../shared/domain/cravingTrends';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { TrendCards } from './TrendCards';
+import { CravingCountCard } from './cards/CravingCountCard';
+import { PatternCards } from './PatternCards';
 
 /** One of the last RECENT_WEEK_COUNT weeks, with buttons that step through the tracked ones. */
 export function WeekInsights() {
-  const { formatCount, formatDate } = useFormatters();
+  const { formatCount } = useFormatters();
   const trackedWeekCount = Math.ceil(useInsightValue(countTrackedDays) / DAYS_PER_WEEK);
   const maxWeeksAgo = Math.min(RECENT_WEEK_COUNT, trackedWeekCount) - 1;
   const [selectedWeeksAgo, setSelectedWeeksAgo] = useState(0);
@@ -39,13 +38,7 @@ export function WeekInsights() {
 
   return (
     <>
-      <Row gap="sm">
-        <Stack accessible fill gap="none">
-          <Text variant="bodyStrong">{formatWeekLabel(weeksAgo)}</Text>
-          <Text variant="caption" color="textSecondary">
-            {`${formatDate(trend.firstDate, 'short')} – ${formatDate(trend.lastDate, 'short')}`}
-          </Text>
-        </Stack>
+      <CravingCountCard title={formatWeekLabel(weeksAgo)} trend={trend}>
         <IconButton
           icon={ChevronLeft}
           label="Previous week"
@@ -58,8 +51,8 @@ export function WeekInsights() {
           disabled={weeksAgo === 0}
           onPress={() => selectWeek(weeksAgo - 1)}
         />
-      </Row>
-      <TrendCards trend={trend} />
+      </CravingCountCard>
+      <PatternCards trend={trend} />
     </>
   );
 }

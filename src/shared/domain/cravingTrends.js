@@ -1,9 +1,11 @@
-import { createRange, sumBy } from './arrays';
+import { createInclusiveRange, sumBy } from './arrays';
 import {
+  convertDateToEpochDay,
   convertEpochDayToDate,
   convertEpochHourToDay,
   DAYS_PER_WEEK,
   HOURS_PER_DAY,
+  MONTHS_PER_YEAR,
   toEpochDay,
 } from './calendar';
 import { listCravingEvents, sliceRecordsByDay } from './cravingEvents';
@@ -13,11 +15,13 @@ import { countTriggers } from './triggers';
 // is tracked from the installation or the oldest record. `dailyRate` is null without a tracked day,
 // and `meanIntensity` is null without a rated event.
 //
-// A trend is a summary with `buckets`: the summaries of its parts of `bucketDays`, oldest first.
+// A trend is a summary with `buckets`: the summaries of its parts, oldest first. Its `bucketUnit` is
+// 'day', 'week', 'month', 'quarter' or 'year'.
 
 export const RECENT_WEEK_COUNT = 4;
 
-const MAX_BUCKET_COUNT = 8;
+const MAX_BUCKET_COUNT = 6;
+const MONTH_COUNT_BY_UNIT = { month: 1, quarter: 3, year: MONTHS_PER_YEAR };
 
 function getFirstTrackedDay({ profile, logEntries, sosSessions }) {
   return Math.min(
@@ -48,26 +52,58 @@ function createSummary({ events, firstDay, lastDay, firstTrackedDay }) {
   };
 }
 
-function buildTrend(records, { lastDay, bucketCount, bucketDays, lastEpochHour = Infinity }) {
-  const firstDay = lastDay - bucketCount * bucketDays + 1;
+/** `startDays` has the first epoch day of each bucket, ascending. The last bucket ends on `lastDay`. */
+function buildTrend(records, { bucketUnit, startDays, lastDay, lastEpochHour = Infinity }) {
+  const [firstDay] = startDays;
   const firstTrackedDay = getFirstTrackedDay(records);
   const events = listCravingEvents(sliceRecordsByDay(records, firstDay, lastDay)).filter(
     event => event.epochHour <= lastEpochHour,
   );
-  const eventsByBucket = createRange(bucketCount).map(() => []);
+  const eventsByBucket = startDays.map(() => []);
   for (const event of events) {
-    eventsByBucket[Math.floor((event.epochDay - firstDay) / bucketDays)].push(event);
+    eventsByBucket[startDays.findLastIndex(startDay => startDay <= event.epochDay)].push(event);
   }
 
+  const lastDays = [...startDays.slice(1).map(startDay => startDay - 1), lastDay];
   const buckets = eventsByBucket.map((bucketEvents, index) =>
     createSummary({
       events: bucketEvents,
-      firstDay: firstDay + index * bucketDays,
-      lastDay: firstDay + (index + 1) * bucketDays - 1,
+      firstDay: startDays[index],
+      lastDay: lastDays[index],
       firstTrackedDay,
     }),
   );
-  return { ...createSummary({ events, firstDay, lastDay, firstTrackedDay }), bucketDays, buckets };
+  return { ...createSummary({ events, firstDay, lastDay, firstTrackedDay }), bucketUnit, buckets };
+}
+
+function createDailyRange(lastDay) {
+  const startDays = createInclusiveRange(lastDay - DAYS_PER_WEEK + 1, lastDay);
+  return { bucketUnit: 'day', startDays, lastDay };
+}
+
+function createWeeklyRange(lastDay, weekCount) {
+  const firstDay = lastDay - weekCount * DAYS_PER_WEEK + 1;
+  const startDays = createInclusiveRange(firstDay, lastDay, DAYS_PER_WEEK);
+  return { bucketUnit: 'week', startDays, lastDay };
+}
+
+/** Returns the number of months from January of year 0 to the month of `epochDay`. */
+function getMonthIndex(epochDay) {
+  const [year, month] = convertEpochDayToDate(epochDay).split('-').map(Number);
+  return year * MONTHS_PER_YEAR + month - 1;
+}
+
+function getMonthStartDay(monthIndex) {
+  const month = String((monthIndex % MONTHS_PER_YEAR) + 1).padStart(2, '0');
+  return convertDateToEpochDay(`${Math.floor(monthIndex / MONTHS_PER_YEAR)}-${month}-01`);
+}
+
+/** Covers the days from `firstDay` to `lastDay` with calendar months, quarters or years. */
+function createCalendarRange(firstDay, lastDay, bucketUnit) {
+  const monthCount = MONTH_COUNT_BY_UNIT[bucketUnit];
+  const firstMonthIndex = Math.floor(getMonthIndex(firstDay) / monthCount) * monthCount;
+  const monthIndexes = createInclusiveRange(firstMonthIndex, getMonthIndex(lastDay), monthCount);
+  return { bucketUnit, startDays: monthIndexes.map(getMonthStartDay), lastDay };
 }
 
 /**
@@ -77,46 +113,47 @@ function buildTrend(records, { lastDay, bucketCount, bucketDays, lastEpochHour =
  */
 export function buildWeekTrend(records, currentEpochHour, weeksAgo) {
   const lastDay = convertEpochHourToDay(currentEpochHour) - weeksAgo * DAYS_PER_WEEK;
-  const dailyBuckets = { bucketCount: DAYS_PER_WEEK, bucketDays: 1 };
   const previousWeek = buildTrend(records, {
-    ...dailyBuckets,
-    lastDay: lastDay - DAYS_PER_WEEK,
+    ...createDailyRange(lastDay - DAYS_PER_WEEK),
     lastEpochHour: currentEpochHour - DAYS_PER_WEEK * HOURS_PER_DAY,
   });
   return {
-    ...buildTrend(records, { ...dailyBuckets, lastDay }),
+    ...buildTrend(records, createDailyRange(lastDay)),
     previousWeek: previousWeek.trackedDayCount === 0 ? null : previousWeek,
   };
 }
 
 /** Returns the weekly trend of the RECENT_WEEK_COUNT weeks that end today. */
 export function buildRecentTrend(records, currentEpochHour) {
-  return buildTrend(records, {
-    lastDay: convertEpochHourToDay(currentEpochHour),
-    bucketCount: RECENT_WEEK_COUNT,
-    bucketDays: DAYS_PER_WEEK,
-  });
+  const lastDay = convertEpochHourToDay(currentEpochHour);
+  return buildTrend(records, createWeeklyRange(lastDay, RECENT_WEEK_COUNT));
 }
 
-/** Returns the trend of every tracked day, in buckets of at least a week. */
+/** Returns the trend of every tracked day, in the smallest unit that fits MAX_BUCKET_COUNT buckets. */
 export function buildLongRangeTrend(records, currentEpochHour) {
   const dayCount = countTrackedDays(records, currentEpochHour);
-  const bucketDays = Math.max(DAYS_PER_WEEK, Math.ceil(dayCount / MAX_BUCKET_COUNT));
-  return buildTrend(records, {
-    lastDay: convertEpochHourToDay(currentEpochHour),
-    bucketCount: Math.max(RECENT_WEEK_COUNT, Math.ceil(dayCount / bucketDays)),
-    bucketDays,
-  });
+  const lastDay = convertEpochHourToDay(currentEpochHour);
+  const firstDay = lastDay - dayCount + 1;
+  const range = [
+    createWeeklyRange(lastDay, Math.max(RECENT_WEEK_COUNT, Math.ceil(dayCount / DAYS_PER_WEEK))),
+    createCalendarRange(firstDay, lastDay, 'month'),
+    createCalendarRange(firstDay, lastDay, 'quarter'),
+  ].find(({ startDays }) => startDays.length <= MAX_BUCKET_COUNT);
+  return buildTrend(records, range ?? createCalendarRange(firstDay, lastDay, 'year'));
 }
 
-/** Adds the `change` from `previousWeek` to the result of `countTriggers`, or null without one. */
+/**
+ * Adds the `change` from `previousWeek` to the result of `countTriggers`. It is null unless all of
+ * that week is tracked.
+ */
 export function listTriggerChanges({ events, previousWeek }) {
   const previousCountsById = new Map(
     countTriggers(previousWeek?.events ?? []).map(({ triggerId, count }) => [triggerId, count]),
   );
+  const isComparable = previousWeek?.trackedDayCount === DAYS_PER_WEEK;
   return countTriggers(events).map(({ triggerId, count }) => ({
     triggerId,
     count,
-    change: previousWeek ? count - (previousCountsById.get(triggerId) ?? 0) : null,
+    change: isComparable ? count - (previousCountsById.get(triggerId) ?? 0) : null,
   }));
 }

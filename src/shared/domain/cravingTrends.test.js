@@ -71,6 +71,15 @@ test('listTriggerChanges subtracts the counts of the previous week', () => {
   ]);
 });
 
+test('listTriggerChanges has no change from a partly tracked week', () => {
+  const week = buildWeek({
+    profile: buildProfile({ quitAt: getTimestampDaysAgo(12) }),
+    logEntries: [buildPastCraving(1, '09:00', { triggerIds: ['stress'] })],
+  });
+
+  expect(listTriggerChanges(week)).toEqual([{ triggerId: 'stress', count: 1, change: null }]);
+});
+
 test('the recent trend covers 28 dates in weekly buckets', () => {
   const logEntries = [28, 27, 7, 6, 0].map(daysAgo => buildPastCraving(daysAgo, '09:00'));
 
@@ -79,13 +88,30 @@ test('the recent trend covers 28 dates in weekly buckets', () => {
   expect(buckets.map(bucket => bucket.events.length)).toEqual([1, 0, 1, 2]);
 });
 
-test('the long-range trend puts every craving of 10,000 entries in one of 8 buckets', () => {
+test('the long-range trend puts every craving of 10,000 entries in a bucket', () => {
   const logEntries = generateLogHistory({ entryCount: 10_000, dayCount: 1826 });
 
   const { buckets } = buildLongRangeTrend(buildInsightRecords({ logEntries }), CURRENT_EPOCH_HOUR);
 
-  expect(buckets).toHaveLength(8);
   expect(sumBy(buckets, bucket => bucket.events.length)).toBe(
     logEntries.filter(entry => entry.kind === 'craving').length,
   );
 });
+
+test.each([
+  [41, 'week', '2026-11-28'],
+  [42, 'month', '2026-11-01'],
+  [160, 'month', '2026-08-01'],
+  [161, 'quarter', '2026-07-01'],
+  [464, 'quarter', '2025-10-01'],
+  [465, 'year', '2025-01-01'],
+])(
+  'the long-range trend %i days after the installation has %s buckets from %s',
+  (daysAgo, bucketUnit, firstDate) => {
+    const profile = buildProfile({ quitAt: getTimestampDaysAgo(daysAgo) });
+
+    const trend = buildLongRangeTrend(buildInsightRecords({ profile }), CURRENT_EPOCH_HOUR);
+
+    expect(trend).toMatchObject({ bucketUnit, firstDate, lastDate: '2027-01-08' });
+  },
+);

@@ -1,5 +1,10 @@
-import { createRange, rankIndexes } from './arrays';
+import { createRange, rankIndexes, sumBy } from './arrays';
 import { DAYS_PER_WEEK, getWeekdayIndex, HOURS_PER_DAY } from './calendar';
+
+export const MIN_DAILY_PEAK_EVENT_COUNT = 5;
+
+const MIN_WEEKDAY_PEAK_COUNT = 4;
+const MIN_WEEKDAY_RATIO_TO_MEAN = 1.3;
 
 function addHours(hour, hourCount) {
   return (hour + hourCount + HOURS_PER_DAY) % HOURS_PER_DAY;
@@ -44,4 +49,23 @@ export function findPeakPeriod(hourlyCounts) {
     .map(offset => addHours(centerHour, offset))
     .filter(hour => hourlyCounts[hour] > 0);
   return count === 0 ? null : { hours, startHour: hours[0], endHour: hours.at(-1) + 1, count };
+}
+
+/** Returns `findPeakPeriod(hourlyCounts)`, or null below MIN_DAILY_PEAK_EVENT_COUNT events. */
+export function findDailyPeak(hourlyCounts) {
+  const eventCount = sumBy(hourlyCounts, count => count);
+  return eventCount < MIN_DAILY_PEAK_EVENT_COUNT ? null : findPeakPeriod(hourlyCounts);
+}
+
+/**
+ * Returns the highest of `peaks`, the peak periods of the weekdays with an event, or null below
+ * MIN_WEEKDAY_PEAK_COUNT. It adds `isDominant`, which is true if it stands out from the weekly mean.
+ */
+export function findWeekdayPeak(peaks) {
+  const [topIndex] = rankIndexes(peaks.map(peak => peak.count));
+  const topPeak = peaks[topIndex];
+  const meanCount = sumBy(peaks, peak => peak.count) / DAYS_PER_WEEK;
+  return topPeak.count < MIN_WEEKDAY_PEAK_COUNT
+    ? null
+    : { ...topPeak, isDominant: topPeak.count >= MIN_WEEKDAY_RATIO_TO_MEAN * meanCount };
 }

@@ -1,5 +1,11 @@
 import { convertDateToEpochDay } from './calendar';
-import { countEventsByHour, countEventsByWeekdayAndHour, findPeakPeriod } from './timeOfDay';
+import {
+  countEventsByHour,
+  countEventsByWeekdayAndHour,
+  findDailyPeak,
+  findPeakPeriod,
+  findWeekdayPeak,
+} from './timeOfDay';
 
 function findPeakOfHours(hours) {
   return findPeakPeriod(countEventsByHour(hours.map(hour => ({ hour }))));
@@ -27,4 +33,21 @@ test('Sunday is the last weekday row', () => {
   ]);
 
   expect(rows.map(row => row[20])).toEqual([0, 0, 0, 0, 0, 0, 1]);
+});
+
+test.each([
+  [4, null],
+  [5, { hours: [9], startHour: 9, endHour: 10, count: 5 }],
+])('the daily peak of %i events is %j', (eventCount, expectedPeak) => {
+  const hourlyCounts = countEventsByHour(Array(eventCount).fill({ hour: 9 }));
+
+  expect(findDailyPeak(hourlyCounts)).toEqual(expectedPeak);
+});
+
+test.each([
+  [[3], null],
+  [[4, 3, 3, 3, 3, 3, 2], { count: 4, isDominant: true }],
+  [[4, 3, 3, 3, 3, 3, 3], { count: 4, isDominant: false }],
+])('the weekday peak of the counts %j is %j', (counts, expectedPeak) => {
+  expect(findWeekdayPeak(counts.map(count => ({ count })))).toEqual(expectedPeak);
 });

@@ -1,24 +1,109 @@
-import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { BarChart } from '../charts/BarChart';
-import { TrendFigure } from '../charts/TrendFigure';
-import { FindingCard } from './FindingCard';
-import { describeRateTrend, describeWeekCount } from './trendFindings';
+import { StyleSheet } from 'react-native';
 
-export function CravingCountCard({ trend }) {
+import { Card } from '../../../shared/components/Card';
+import { Landscape } from '../../../shared/components/landscape/Landscape';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { MAX_INTENSITY } from '../../../shared/domain/records/fieldSchemas';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { colors, spacing } from '../../../shared/theme';
+import { ChartLabel } from '../../common/ChartLabel';
+import { TrendFigure } from '../charts/TrendFigure';
+import { describeCount, describeCountChange, describeDates } from './trendTexts';
+
+// Keeps a single event from drawing the highest peak.
+const MIN_AXIS_MAXIMUM = 3;
+
+/** Returns a peak above the axis label of each of `rates` that is greater than 0. */
+function listPeaks(rates) {
+  const axisMaximum = Math.max(MIN_AXIS_MAXIMUM, ...rates);
+  return rates
+    .map((rate, index) => ({
+      xFraction: (index + 0.5) / rates.length,
+      intensity: (rate / axisMaximum) * MAX_INTENSITY,
+    }))
+    .filter(peak => peak.intensity > 0);
+}
+
+function CountFinding({ trend }) {
   const formatters = useFormatters();
-  const describeTrend = trend.bucketDays === 1 ? describeWeekCount : describeRateTrend;
-  const rates = trend.buckets.map(bucket => bucket.dailyRate);
-  const bars = rates.map((rate, index) => ({
-    value: rate ?? 0,
-    label: rate === null ? undefined : formatters.formatNumber(rate),
-    isHighlighted: index === rates.length - 1,
-  }));
+  const { countText, unitText } = describeCount(trend, formatters);
+  const { text, isDecrease } = describeCountChange(trend, formatters);
 
   return (
-    <FindingCard {...describeTrend(trend, formatters)}>
-      <TrendFigure name="Cravings a day" trend={trend} values={rates}>
-        <BarChart bars={bars} highlightColor="primary" />
-      </TrendFigure>
-    </FindingCard>
+    <Stack gap="none">
+      <Row
+        accessible
+        role="heading"
+        aria-label={`${countText} ${unitText}`}
+        wrap
+        gap="none"
+        align="baseline"
+      >
+        <Text variant="display" style={styles.count}>
+          {countText}
+        </Text>
+        <Text variant="headline">{unitText}</Text>
+      </Row>
+      <Text variant="bodyStrong" color={isDecrease ? 'primary' : 'textOnGradient'}>
+        {text}
+      </Text>
+    </Stack>
   );
 }
+
+/** The count of `trend` above a peak for each bucket. `children` are buttons beside `title`. */
+export function CravingCountCard({ title, trend, children }) {
+  const formatters = useFormatters();
+  const rates = trend.buckets.map(bucket => bucket.dailyRate);
+
+  return (
+    <Card gap="none" style={styles.card}>
+      <Landscape isHighlighted peaks={listPeaks(rates.map(rate => rate ?? 0))}>
+        <Stack gap="none" style={styles.sky}>
+          <Row gap="sm">
+            <Stack accessible fill gap="none">
+              <Text variant="bodyStrong">{title}</Text>
+              <Text variant="caption" color="textOnGradient">
+                {describeDates(trend, formatters)}
+              </Text>
+            </Stack>
+            {children}
+          </Row>
+          <CountFinding trend={trend} />
+        </Stack>
+      </Landscape>
+      <Stack gap="sm" style={styles.axis}>
+        <TrendFigure name="Cravings a day" trend={trend} values={rates}>
+          <Row gap="none">
+            {rates.map((rate, index) => (
+              <ChartLabel
+                key={index}
+                variant="bodyStrong"
+                color={index === rates.length - 1 ? 'primary' : 'text'}
+                align="center"
+                style={styles.rate}
+              >
+                {rate === null ? '–' : formatters.formatNumber(rate)}
+              </ChartLabel>
+            ))}
+          </Row>
+        </TrendFigure>
+        {trend.bucketUnit !== 'day' && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {`Daily average by ${trend.bucketUnit}`}
+          </Text>
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, borderWidth: 0 },
+  sky: { padding: spacing.lg, paddingBottom: spacing.md },
+  count: { marginRight: spacing.md },
+  // The 1-point overlap hides the seam below a landscape of fractional height.
+  axis: { marginTop: -1, paddingBottom: spacing.md, backgroundColor: colors.surface },
+  rate: { flex: 1 },
+});

@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import Telescope from 'lucide-react-native/icons/telescope';
 
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import { EmptyState } from '../../../shared/components/EmptyState';
+import { CenteredHeading } from '../../../shared/components/CenteredHeading';
 import { RECENT_WEEK_COUNT } from '../../../shared/domain/cravingTrends';
-import { gradients } from '../../../shared/theme';
+import { useIsViewportShort } from '../../../shared/hooks/useIsViewportShort';
+import { HeatmapIllustration } from '../charts/HeatmapIllustration';
 
 export function LockedRangeCard() {
   const navigation = useNavigation();
+  const isViewportShort = useIsViewportShort();
 
   return (
-    <Card gradient={gradients.mission}>
-      <EmptyState
-        icon={Telescope}
-        color="amber"
+    <Card gap="lg">
+      <HeatmapIllustration height={isViewportShort ? 72 : 120} />
+      <CenteredHeading
+        variant="subtitle"
         title="See the whole journey"
         message={`Premium looks back beyond ${RECENT_WEEK_COUNT} weeks and maps your cravings by weekday and hour. Your full log is kept either way.`}
       />

@@ -1,4 +1,8 @@
-import { countEventsByHour, findPeakPeriod } from '../../../shared/domain/timeOfDay';
+import {
+  countEventsByHour,
+  findDailyPeak,
+  MIN_DAILY_PEAK_EVENT_COUNT,
+} from '../../../shared/domain/timeOfDay';
 import { formatHourRange } from '../../../shared/format/hourRange';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { HourAxis } from '../../common/HourAxis';
@@ -6,26 +10,24 @@ import { BarChart } from '../charts/BarChart';
 import { ChartFigure } from '../charts/ChartFigure';
 import { FindingCard } from './FindingCard';
 
-const MIN_EVENT_COUNT = 5;
-
 function describePeak(peak, eventCount, formatters) {
   const { formatCount, formatNumber } = formatters;
   if (peak === null) {
     return {
-      title: 'Too few cravings to show a peak',
-      detail: `It takes ${MIN_EVENT_COUNT}. Log them as they happen, mild ones too.`,
+      title: 'No peak hours yet',
+      detail: `Log ${MIN_DAILY_PEAK_EVENT_COUNT} cravings to see them. Mild\u00A0ones\u00A0count.`,
     };
   }
   return {
     title: `Cravings peak at ${formatHourRange(peak, formatters)}`,
-    detail: `${formatNumber(peak.count)} of ${formatCount(eventCount, 'craving')} came at that time of day`,
+    detail: `${formatNumber(peak.count)} of ${formatCount(eventCount, 'craving')} came at that time`,
   };
 }
 
 export function TimeOfDayCard({ events }) {
   const formatters = useFormatters();
   const counts = countEventsByHour(events);
-  const peak = events.length < MIN_EVENT_COUNT ? null : findPeakPeriod(counts);
+  const peak = findDailyPeak(counts);
   const bars = counts.map((value, hour) => ({ value, isHighlighted: peak?.hours.includes(hour) }));
   const countTexts = counts.flatMap((count, hour) =>
     count === 0 ? [] : [`${formatters.formatHour(hour)}: ${count}`],

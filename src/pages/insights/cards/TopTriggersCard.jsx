@@ -1,9 +1,7 @@
 import { useAppStore } from '../../../services/store/StoreContext';
 import { selectTriggerLabels } from '../../../services/store/triggerSlice';
 import { Stack } from '../../../shared/components/Stack';
-import { DAYS_PER_WEEK } from '../../../shared/domain/calendar';
 import { listTriggerChanges } from '../../../shared/domain/cravingTrends';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { FindingCard } from './FindingCard';
 import { TriggerRow } from './TriggerRow';
 
@@ -12,17 +10,10 @@ const MAX_ROW_COUNT = 5;
 function describeTopTrigger([first, second], labelsById) {
   return first.count === second?.count
     ? 'No single trigger leads'
-    : `“${labelsById[first.triggerId]}” came up ${first.count === 1 ? 'once' : 'most'}`;
-}
-
-function describeComparison({ trackedDayCount }, { formatCount }) {
-  return trackedDayCount < DAYS_PER_WEEK
-    ? `Arrows compare with the week before, of which your log covers only ${formatCount(trackedDayCount, 'day')}.`
-    : 'Arrows compare with the week before.';
+    : `“${labelsById[first.triggerId]}” came\u00A0up\u00A0${first.count === 1 ? 'once' : 'most'}`;
 }
 
 export function TopTriggersCard({ trend }) {
-  const formatters = useFormatters();
   const labelsById = useAppStore(selectTriggerLabels);
   const triggers = listTriggerChanges(trend).slice(0, MAX_ROW_COUNT);
 
@@ -37,10 +28,13 @@ export function TopTriggersCard({ trend }) {
   return (
     <FindingCard
       title={describeTopTrigger(triggers, labelsById)}
-      detail="Tap a trigger to plan for it"
-      footnote={trend.previousWeek ? describeComparison(trend.previousWeek, formatters) : undefined}
+      detail={
+        triggers[0].change === null
+          ? 'Tap a trigger to plan for it'
+          : 'Compared with the week before'
+      }
     >
-      <Stack gap="sm">
+      <Stack>
         {triggers.map(trigger => (
           <TriggerRow
             key={trigger.triggerId}

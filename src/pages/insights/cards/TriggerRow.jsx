@@ -1,40 +1,36 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Plus from 'lucide-react-native/icons/plus';
-import Signpost from 'lucide-react-native/icons/signpost';
 import { StyleSheet } from 'react-native';
 
-import { IconTile } from '../../../shared/components/IconTile';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { colors, sizes, spacing } from '../../../shared/theme';
+import { sizes, spacing } from '../../../shared/theme';
+import { PlanPill } from '../../common/plans/PlanPill';
 import { usePlanLink } from '../../common/plans/usePlanLink';
+
+function formatDifference(change) {
+  return `${Math.abs(change)} ${change < 0 ? 'fewer' : 'more'}`;
+}
 
 function describeChange(change) {
   return change === 0
     ? 'the same as the week before'
-    : `${Math.abs(change)} ${change < 0 ? 'fewer' : 'more'} than the week before`;
+    : `${formatDifference(change)} than the week before`;
 }
 
-function ChangeIndicator({ change }) {
+function ChangeCaption({ change }) {
   if (change === 0) {
     return (
       <Text variant="caption" color="textSecondary">
-        same
+        Same
       </Text>
     );
   }
-  const [Arrow, color] = change < 0 ? [ArrowDown, 'primary'] : [ArrowUp, 'amber'];
   return (
-    <Row gap="none">
-      <Arrow size={14} color={colors[color]} />
-      <Text variant="caption" color={color}>
-        {Math.abs(change)}
-      </Text>
-    </Row>
+    <Text variant="caption" color={change < 0 ? 'primary' : 'amber'}>
+      {formatDifference(change)}
+    </Text>
   );
 }
 
@@ -51,16 +47,16 @@ export function TriggerRow({ trigger: { triggerId, count, change }, label, maxim
       style={styles.row}
     >
       <Stack fill gap="xs">
-        <Row gap="sm">
-          <Text style={styles.label}>{label}</Text>
-          {change !== null && <ChangeIndicator change={change} />}
-          <Text variant="bodyStrong" align="right" style={styles.count}>
-            {formatNumber(count)}
-          </Text>
+        <Row gap="sm" align="flex-end">
+          <Stack fill gap="none">
+            <Text>{label}</Text>
+            {change !== null && <ChangeCaption change={change} />}
+          </Stack>
+          <Text variant="headline">{formatNumber(count)}</Text>
         </Row>
         <ProgressBar fraction={count / maximumCount} color="violet" />
       </Stack>
-      <IconTile icon={plan ? Signpost : Plus} color={plan ? 'violet' : 'primary'} size={32} />
+      <PlanPill hasPlan={plan !== undefined} />
     </Touchable>
   );
 }
@@ -72,6 +68,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  label: { flex: 1 },
-  count: { minWidth: spacing.xl },
 });

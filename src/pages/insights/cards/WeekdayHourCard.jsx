@@ -1,6 +1,9 @@
-import { rankIndexes, sumBy } from '../../../shared/domain/arrays';
-import { addDays, DAYS_PER_WEEK } from '../../../shared/domain/calendar';
-import { countEventsByWeekdayAndHour, findPeakPeriod } from '../../../shared/domain/timeOfDay';
+import { addDays } from '../../../shared/domain/calendar';
+import {
+  countEventsByWeekdayAndHour,
+  findPeakPeriod,
+  findWeekdayPeak,
+} from '../../../shared/domain/timeOfDay';
 import { formatHourRange } from '../../../shared/format/hourRange';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { ChartFigure } from '../charts/ChartFigure';
@@ -8,27 +11,20 @@ import { Heatmap } from '../charts/Heatmap';
 import { FindingCard } from './FindingCard';
 
 const REFERENCE_MONDAY = '2024-01-01';
-const MIN_PEAK_COUNT = 4;
-const MIN_RATIO_TO_MEAN = 1.3;
 
-/** `peaks` has `{ count, text }` for each weekday with an event. */
-function describePeaks(peaks, { formatCount }) {
-  const [topIndex] = rankIndexes(peaks.map(peak => peak.count));
-  const { count, text } = peaks[topIndex];
-  const meanCount = sumBy(peaks, peak => peak.count) / DAYS_PER_WEEK;
-
-  if (count < MIN_PEAK_COUNT) {
+function describePeak(peak, { formatCount }) {
+  if (peak === null) {
     return {
       title: 'No weekly pattern yet',
       detail: 'Keep logging cravings and this map fills in.',
     };
   }
-  if (count < MIN_RATIO_TO_MEAN * meanCount) {
+  if (!peak.isDominant) {
     return { title: 'No weekday stands out', detail: 'The peaks are similar all week' };
   }
   return {
-    title: `${text} are busiest`,
-    detail: `${formatCount(count, 'craving')} came in that part of the week`,
+    title: `${peak.text} are busiest`,
+    detail: `${formatCount(peak.count, 'craving')} came in that part of the week`,
   };
 }
 
@@ -52,7 +48,7 @@ export function WeekdayHourCard({ events }) {
   const peakTexts = peaks.map(({ text, count }) => `${text}: ${count}`);
 
   return (
-    <FindingCard {...describePeaks(peaks, formatters)}>
+    <FindingCard {...describePeak(findWeekdayPeak(peaks), formatters)}>
       <ChartFigure label={`Busiest hours by weekday. ${peakTexts.join('. ')}.`}>
         <Heatmap rows={rows} />
       </ChartFigure>

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Stack } from '../../../shared/components/Stack';
+import { Row } from '../../../shared/components/Stack';
 import { colors } from '../../../shared/theme';
-import { ChartLabel } from '../../common/ChartLabel';
 
 const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;
@@ -11,29 +10,22 @@ const MIN_AXIS_MAXIMUM = 3;
 // 3:1 against the card.
 const BAR_COLOR = '#5A62BE';
 
-/**
- * Draws `bars`, each `{ value, label, isHighlighted }`, on an axis from 0. `label` is optional, and
- * `highlightColor` is a key of `colors`.
- */
-export function BarChart({ bars, highlightColor }) {
+/** Draws `bars`, each `{ value, isHighlighted }`, on an axis from 0. */
+export function BarChart({ bars }) {
   const axisMaximum = Math.max(MIN_AXIS_MAXIMUM, ...bars.map(bar => bar.value));
 
   return (
     <Row align="flex-end" style={styles.bars}>
-      {bars.map(({ value, label, isHighlighted }, index) => (
-        <Stack key={index} fill gap="xs" align="center">
-          {label !== undefined && (
-            <ChartLabel color={isHighlighted ? 'text' : 'textSecondary'}>{label}</ChartLabel>
-          )}
-          <View
-            style={[
-              styles.bar,
-              { height: Math.max(MIN_BAR_HEIGHT, (value / axisMaximum) * MAX_BAR_HEIGHT) },
-              isHighlighted && { backgroundColor: colors[highlightColor] },
-              value === 0 && styles.emptyBar,
-            ]}
-          />
-        </Stack>
+      {bars.map(({ value, isHighlighted }, index) => (
+        <View
+          key={index}
+          style={[
+            styles.bar,
+            { height: Math.max(MIN_BAR_HEIGHT, (value / axisMaximum) * MAX_BAR_HEIGHT) },
+            isHighlighted && styles.highlightedBar,
+            value === 0 && styles.emptyBar,
+          ]}
+        />
       ))}
     </Row>
   );
@@ -41,11 +33,7 @@ export function BarChart({ bars, highlightColor }) {
 
 const styles = StyleSheet.create({
   bars: { gap: 3 },
-  bar: {
-    width: '100%',
-    maxWidth: 32,
-    borderRadius: 5,
-    backgroundColor: BAR_COLOR,
-  },
+  bar: { flex: 1, borderRadius: 5, backgroundColor: BAR_COLOR },
+  highlightedBar: { backgroundColor: colors.amber },
   emptyBar: { backgroundColor: colors.track },
 });

@@ -4,7 +4,7 @@ import { Stack } from '../../../shared/components/Stack';
 export function ChartFigure({ label, children }) {
   return (
     <Stack accessible role="img" aria-label={label}>
-      <Stack aria-hidden gap="sm">
+      <Stack aria-hidden gap="xs">
         {children}
       </Stack>
     </Stack>

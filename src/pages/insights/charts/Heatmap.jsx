@@ -16,16 +16,21 @@ const ROW_HEIGHT = 22;
 const CELL_GAP = 2;
 const CELL_RADIUS = 3;
 
-function buildLevelPaths(rows, maximumCount) {
+function getMaximumCount(rows) {
+  return Math.max(1, ...rows.flatMap(row => row.hourlyCounts));
+}
+
+function buildLevelPaths(rows, rowHeight) {
+  const maximumCount = getMaximumCount(rows);
   const cellsByLevel = LEVEL_COLORS.map(() => []);
   rows.forEach(({ hourlyCounts }, rowIndex) => {
     hourlyCounts.forEach((count, hour) => {
       const level = Math.ceil((count / maximumCount) * (LEVEL_COLORS.length - 1));
       cellsByLevel[level].push([
         hour * COLUMN_WIDTH,
-        rowIndex * ROW_HEIGHT + CELL_GAP / 2,
+        rowIndex * rowHeight + CELL_GAP / 2,
         COLUMN_WIDTH - CELL_GAP,
-        ROW_HEIGHT - CELL_GAP,
+        rowHeight - CELL_GAP,
         CELL_RADIUS,
       ]);
     });
@@ -33,11 +38,25 @@ function buildLevelPaths(rows, maximumCount) {
   return cellsByLevel.map(buildRectanglesPath);
 }
 
+/** Draws a cell for each of the `hourlyCounts` of `rows`. */
+export function HeatmapGrid({ rows, height }) {
+  return (
+    <Svg
+      width="100%"
+      height={height}
+      viewBox={`0 0 ${HOURS_PER_DAY * COLUMN_WIDTH} ${height}`}
+      preserveAspectRatio="none"
+    >
+      {buildLevelPaths(rows, height / rows.length).map((path, level) => (
+        <Path key={level} d={path} fill={LEVEL_COLORS[level]} />
+      ))}
+    </Svg>
+  );
+}
+
 /** Draws `rows`, each `{ label, hourlyCounts }`, with a legend. */
 export function Heatmap({ rows }) {
   const { formatCount, formatNumber } = useFormatters();
-  const maximumCount = Math.max(1, ...rows.flatMap(row => row.hourlyCounts));
-  const height = rows.length * ROW_HEIGHT;
 
   return (
     <>
@@ -50,16 +69,7 @@ export function Heatmap({ rows }) {
           ))}
         </View>
         <Stack fill gap="sm">
-          <Svg
-            width="100%"
-            height={height}
-            viewBox={`0 0 ${HOURS_PER_DAY * COLUMN_WIDTH} ${height}`}
-            preserveAspectRatio="none"
-          >
-            {buildLevelPaths(rows, maximumCount).map((path, level) => (
-              <Path key={level} d={path} fill={LEVEL_COLORS[level]} />
-            ))}
-          </Svg>
+          <HeatmapGrid rows={rows} height={rows.length * ROW_HEIGHT} />
           <HourAxis />
         </Stack>
       </Row>
@@ -68,7 +78,7 @@ export function Heatmap({ rows }) {
         {LEVEL_COLORS.map(backgroundColor => (
           <View key={backgroundColor} style={[styles.swatch, { backgroundColor }]} />
         ))}
-        <ChartLabel>{formatCount(maximumCount, 'craving')}</ChartLabel>
+        <ChartLabel>{formatCount(getMaximumCount(rows), 'craving')}</ChartLabel>
       </Row>
     </>
   );

@@ -15,11 +15,12 @@ const PLOT_HEIGHT = 72;
 const MARKER_SIZE = 8;
 
 /**
- * Connects `values` on an axis from 0 to `axisMaximum`. A null value is skipped, and at least one
+ * Connects `values` on an axis from 0 to their maximum. A null value is skipped, and at least one
  * must be a number. A non-null `referenceValue` is drawn as a dashed line.
  */
-export function LineChart({ values, referenceValue, axisMaximum }) {
+export function LineChart({ values, referenceValue }) {
   const { formatNumber } = useFormatters();
+  const axisMaximum = Math.max(1, ...[...values, referenceValue].filter(value => value !== null));
   const getHeight = value => (value / axisMaximum) * PLOT_HEIGHT;
   const coordinates = values.flatMap((value, index) =>
     value === null

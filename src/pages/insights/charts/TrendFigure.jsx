@@ -1,28 +1,34 @@
 import { StyleSheet } from 'react-native';
 
 import { Row } from '../../../shared/components/Stack';
-import { RECENT_WEEK_COUNT } from '../../../shared/domain/cravingTrends';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { ChartLabel } from '../../common/ChartLabel';
 import { ChartFigure } from './ChartFigure';
 
-/** Labels every day or recent week, and only the ends of a longer range. */
-function DateAxis({ trend: { buckets, bucketDays, firstDate, lastDate } }) {
+const MONTHS_PER_QUARTER = 3;
+
+function formatBucketLabel(firstDate, bucketUnit, formatDate) {
+  const [year, month] = firstDate.split('-');
+  switch (bucketUnit) {
+    case 'day':
+      return formatDate(firstDate, 'shortWeekday');
+    case 'quarter':
+      return `Q${Math.ceil(Number(month) / MONTHS_PER_QUARTER)} ’${year.slice(2)}`;
+    case 'year':
+      return year;
+    default:
+      return formatDate(firstDate, 'short');
+  }
+}
+
+function DateAxis({ trend: { buckets, bucketUnit } }) {
   const { formatDate } = useFormatters();
 
-  if (bucketDays > 1 && buckets.length > RECENT_WEEK_COUNT) {
-    return (
-      <Row justify="space-between">
-        <ChartLabel>{formatDate(firstDate, 'medium')}</ChartLabel>
-        <ChartLabel>{formatDate(lastDate, 'medium')}</ChartLabel>
-      </Row>
-    );
-  }
   return (
     <Row gap="none">
       {buckets.map(bucket => (
         <ChartLabel key={bucket.firstDate} align="center" style={styles.label}>
-          {formatDate(bucket.firstDate, bucketDays === 1 ? 'shortWeekday' : 'short')}
+          {formatBucketLabel(bucket.firstDate, bucketUnit, formatDate)}
         </ChartLabel>
       ))}
     </Row>
@@ -37,7 +43,7 @@ export function TrendFigure({ name, trend, values, children }) {
   const { formatDate, formatNumber } = useFormatters();
   const valueTexts = trend.buckets.flatMap(({ firstDate }, index) => {
     const dateText =
-      trend.bucketDays === 1
+      trend.bucketUnit === 'day'
         ? formatDate(firstDate, 'weekday')
         : `From ${formatDate(firstDate, 'medium')}`;
     return values[index] === null ? [] : [`${dateText}: ${formatNumber(values[index])}`];
