@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 
+import { useAppStore } from '../../services/store/StoreContext';
 import { FormSheet } from '../../shared/components/FormSheet';
 import { TextField } from '../../shared/components/TextField';
+import { useToast } from '../../shared/components/Toast';
 import { createTextInputSchema } from '../../shared/format/inputSchemas';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
-import { useReasonActions } from './useReasonActions';
 
 const MAX_REASON_LENGTH = 120;
 
@@ -27,15 +28,27 @@ function createReasonFormSchema(otherReasons) {
 /** Edits or deletes `reason`, one of `reasons`. Without `reason` it adds one. */
 export function ReasonSheet({ reason, reasons, onClose }) {
   const isNew = reason === undefined;
-  const { addReason, replaceReason, removeReason } = useReasonActions();
+  const addReason = useAppStore(state => state.addReason);
+  const replaceReason = useAppStore(state => state.replaceReason);
+  const deleteReason = useAppStore(state => state.deleteReason);
+  const showToast = useToast();
   const form = useSchemaForm({
     schema: createReasonFormSchema(reasons.filter(other => other !== reason)),
     defaultValues: { text: reason ?? '' },
   });
 
-  async function closeOnSuccess(pendingWrite) {
-    const result = await pendingWrite;
-    if (result.ok) {
+  async function saveReason({ text }) {
+    const { ok } = await (isNew ? addReason(text) : replaceReason(reason, text));
+    if (ok) {
+      onClose();
+    }
+  }
+
+  async function deleteReasonWithUndo() {
+    const index = reasons.indexOf(reason);
+    const { ok } = await deleteReason(reason);
+    if (ok) {
+      showToast({ message: 'Reason deleted.', onUndo: () => addReason(reason, index) });
       onClose();
     }
   }
@@ -44,9 +57,9 @@ export function ReasonSheet({ reason, reasons, onClose }) {
     <FormSheet
       form={form}
       title={isNew ? 'Add a reason' : 'Edit reason'}
-      onSubmit={({ text }) => closeOnSuccess(isNew ? addReason(text) : replaceReason(reason, text))}
+      onSubmit={saveReason}
       deleteLabel="Delete reason"
-      onDelete={isNew ? undefined : () => closeOnSuccess(removeReason(reason))}
+      onDelete={isNew ? undefined : deleteReasonWithUndo}
       onClose={onClose}
     >
       <TextField

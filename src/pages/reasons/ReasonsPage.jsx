@@ -1,54 +1,48 @@
-import Heart from 'lucide-react-native/icons/heart';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { selectProfile } from '../../services/store/profileSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
-import { EmptyState } from '../../shared/components/EmptyState';
+import { Card } from '../../shared/components/Card';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
+import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { REASON_SUGGESTIONS_BY_NICOTINE_TYPE } from '../../shared/content/reasonSuggestions';
+import { colors, sizes, spacing } from '../../shared/theme';
 import { ReasonSheet } from './ReasonSheet';
-import { useReasonActions } from './useReasonActions';
+import { ReasonsHero } from './ReasonsHero';
 
-function ReasonList({ reasons, onEdit }) {
-  if (reasons.length === 0) {
-    return (
-      <EmptyState
-        icon={Heart}
-        color="rose"
-        title="Why are you quitting?"
-        message="Put it in words now. SOS will show it to you when a craving hits."
-      />
-    );
-  }
+const EMPTY_HEADING = {
+  title: 'Why are you quitting?',
+  message: 'Put it in words now. SOS will show it to you when a craving hits.',
+};
+const LIST_HEADING = {
+  title: 'What this is all for',
+  message: 'SOS reminds you when a craving hits.',
+};
+
+function ReasonCard({ reason, onEdit }) {
   return (
-    <>
-      <Text color="textSecondary">SOS shows these to you when a craving hits.</Text>
-      <ListGroup>
-        {reasons.map(reason => (
-          <ListRow
-            key={reason}
-            icon={Heart}
-            iconColor="rose"
-            title={reason}
-            trailingIcon={Pencil}
-            onPress={() => onEdit(reason)}
-          />
-        ))}
-      </ListGroup>
-    </>
+    <Card accessibilityHint="Edits this reason" onPress={onEdit}>
+      <Row>
+        <Text variant="bodyLarge" style={styles.reason}>
+          {reason}
+        </Text>
+        <Pencil size={sizes.smallIcon} color={colors.textSecondary} />
+      </Row>
+    </Card>
   );
 }
 
 function SuggestionList({ nicotineType, reasons }) {
-  const { addReason } = useReasonActions();
+  const addReason = useAppStore(state => state.addReason);
   const suggestions = REASON_SUGGESTIONS_BY_NICOTINE_TYPE[nicotineType].filter(
     suggestion => !reasons.includes(suggestion),
   );
@@ -79,11 +73,13 @@ export function ReasonsPage() {
 
   return (
     <Screen
-      glow="plum"
+      hero={<ReasonsHero {...(reasons.length === 0 ? EMPTY_HEADING : LIST_HEADING)} />}
       header={<ScreenHeader title="Your reasons" />}
       footer={<Button label="Write your own" icon={Pencil} onPress={() => setSheetProps({})} />}
     >
-      <ReasonList reasons={reasons} onEdit={reason => setSheetProps({ reason })} />
+      {reasons.map(reason => (
+        <ReasonCard key={reason} reason={reason} onEdit={() => setSheetProps({ reason })} />
+      ))}
       <SuggestionList nicotineType={nicotineType} reasons={reasons} />
       {sheetProps && (
         <ReasonSheet {...sheetProps} reasons={reasons} onClose={() => setSheetProps(null)} />
@@ -91,3 +87,7 @@ export function ReasonsPage() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { flex: 1, paddingLeft: spacing.md, borderLeftWidth: 2, borderLeftColor: colors.rose },
+});

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/factories/records';
-import { renderApp } from '../../../test/renderApp';
-import { enterText, pressButton } from '../../../test/userActions';
+import { advanceTimers, renderApp } from '../../../test/renderApp';
+import { enterText, pressButton, pressButtonWithoutWaiting } from '../../../test/userActions';
 
 const FIELD_LABEL = 'Why you’re quitting';
 
@@ -29,6 +29,18 @@ test('adds a suggestion for the nicotine type in one press', async () => {
   await pressButton('To leave home without a can');
 
   expect(await app.readReasons()).toEqual(['To leave home without a can']);
+});
+
+test('saves both suggestions that are pressed during a slow write', async () => {
+  const app = await openReasons({ nicotineType: 'pouch' });
+  app.services.storage.setWriteLatency(1000);
+
+  await pressButtonWithoutWaiting('To leave home without a can');
+  await advanceTimers(500);
+  await pressButtonWithoutWaiting('For the people I love');
+  await advanceTimers(5000);
+
+  expect(await app.readReasons()).toEqual(['To leave home without a can', 'For the people I love']);
 });
 
 test('does not suggest an existing reason', async () => {

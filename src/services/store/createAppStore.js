@@ -12,6 +12,7 @@ import { createLogSlice } from './logSlice';
 import { createMissionSlice } from './missionSlice';
 import { createPremiumSlice } from './premiumSlice';
 import { createProfileSlice } from './profileSlice';
+import { createReasonSlice } from './reasonSlice';
 import { createReminderSlice } from './reminderSlice';
 import { createSavingsGoalSlice } from './savingsGoalSlice';
 import { createSettingsSlice } from './settingsSlice';
@@ -42,6 +43,7 @@ export function createAppStore(services) {
       reconcileRecords,
       ...createBackupSlice(sliceContext),
       ...createProfileSlice(sliceContext),
+      ...createReasonSlice(sliceContext),
       ...createSettingsSlice(sliceContext),
       ...createLogSlice(sliceContext),
       ...createTriggerSlice(sliceContext),

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { G, Rect } from 'react-native-svg';
+
+import { HeaderSpacer } from '../../shared/components/HeaderSpacer';
+import { Stack } from '../../shared/components/Stack';
+import { Drawing } from '../../shared/components/svg/Drawing';
+import { Gradient, spreadStops } from '../../shared/components/svg/Gradient';
+import { StarField } from '../../shared/components/svg/StarField';
+import { Sun, SUNRISE_SKY_COLORS, SunriseRidges } from '../../shared/components/svg/sunrise';
+import { Text } from '../../shared/components/Text';
+import { colors, sizes } from '../../shared/theme';
+
+// The sky exceeds the height of the heading at the largest font scale. The excess is cropped.
+const BOUNDS = { x: -195, y: -366, width: 390, height: 500 };
+const VIEW_BOX = `${BOUNDS.x} ${BOUNDS.y} ${BOUNDS.width} ${BOUNDS.height}`;
+const LANDSCAPE_HEIGHT = 170;
+
+/** The page's heading above the sunrise that accompanies the reasons in SOS. */
+export function ReasonsHero({ title, message }) {
+  return (
+    <View>
+      <Drawing viewBox={VIEW_BOX} preserveAspectRatio="xMidYMax slice">
+        <Gradient
+          stops={spreadStops(SUNRISE_SKY_COLORS)}
+          gradientUnits="userSpaceOnUse"
+          y1={-120}
+          y2={90}
+        >
+          {fill => <Rect {...BOUNDS} fill={fill} />}
+        </Gradient>
+        <G transform={`translate(${BOUNDS.x} ${BOUNDS.y})`}>
+          <StarField width={BOUNDS.width} height={BOUNDS.height - LANDSCAPE_HEIGHT} opacity={0.6} />
+        </G>
+        <Sun y={40} />
+        <SunriseRidges groundColor={colors.background} />
+      </Drawing>
+      <HeaderSpacer />
+      <Stack gap="xs" style={styles.heading}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text>{message}</Text>
+      </Stack>
+      <View style={styles.landscape} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: sizes.screenMargin },
+  landscape: { aspectRatio: BOUNDS.width / LANDSCAPE_HEIGHT },
+});
