@@ -5,8 +5,9 @@ import { Button } from '../../shared/components/Button';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { Stack } from '../../shared/components/Stack';
+import { useIsInTabs } from '../../shared/hooks/useIsInTabs';
 
+const SOS_ROUTE_NAMES = ['Sos', 'SosMission', 'SosResult'];
 const SOS_LINK = {
   routeName: 'Sos',
   label: 'Open SOS',
@@ -24,21 +25,28 @@ const HELPLINES_LINK = {
 export function ErrorPage({ onRetry }) {
   const navigation = useNavigation();
   const route = useRoute();
-  const { routeName, label, variant, message } = route.name === 'Sos' ? HELPLINES_LINK : SOS_LINK;
+  const isInTabs = useIsInTabs();
+  const { routeName, label, variant, message } = SOS_ROUTE_NAMES.includes(route.name)
+    ? HELPLINES_LINK
+    : SOS_LINK;
 
   return (
-    <Screen glow="violet" header={navigation.canGoBack() && <ScreenHeader />}>
+    <Screen
+      glow="violet"
+      header={!isInTabs && navigation.canGoBack() && <ScreenHeader />}
+      footer={
+        <>
+          <Button label={label} variant={variant} onPress={() => navigation.navigate(routeName)} />
+          <Button label="Try again" variant="text" onPress={onRetry} />
+        </>
+      }
+    >
       <EmptyState
         icon={Wrench}
         color="amber"
         title="This screen hit a fault"
         message={`Everything you saved is safe. ${message}`}
-      >
-        <Stack gap="xs">
-          <Button label={label} variant={variant} onPress={() => navigation.navigate(routeName)} />
-          <Button label="Try again" variant="text" onPress={onRetry} />
-        </Stack>
-      </EmptyState>
+      />
     </Screen>
   );
 }

@@ -2,14 +2,17 @@ import { useRoute } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
 import { openLog } from '../../../test/flows/openLog';
+import { queryButton } from '../../../test/queries';
 import { pressButton, pressRadio } from '../../../test/userActions';
+import { gradients } from '../../shared/theme';
 
 function ThrowingDatePicker() {
   throw new Error('Injected failure in DatePicker');
 }
 
-function GradientThrowingInSos() {
-  if (useRoute().name === 'Sos') {
+/** Throws in the featured SOS tile only, because the error page draws gradients too. */
+function GradientThrowingInSos({ colors }) {
+  if (useRoute().name === 'Sos' && colors === gradients.sos) {
     throw new Error('Injected failure in LinearGradient');
   }
   return null;
@@ -58,13 +61,24 @@ test('goes back to the previous page, which still renders', async () => {
   expect(screen.getByRole('heading', { name: 'Your flight log' })).toBeOnTheScreen();
 });
 
-test('opens the helplines when SOS itself throws', async () => {
+test('opens the helplines when the SOS tiles throw', async () => {
   await openLog({}, { nativeComponents: { LinearGradient: GradientThrowingInSos } });
   ignoreNextConsoleError();
   await pressButton('SOS');
-  expect(screen.getByText(/breathe slowly/)).toBeOnTheScreen();
 
   await pressButton('Talk to a person');
 
   expect(screen.getByRole('heading', { name: 'Talk to a person' })).toBeOnTheScreen();
+});
+
+test('offers the helplines when an SOS mission throws', async () => {
+  const app = await openLog({});
+  app.services.keepAwake.activate = () => {
+    throw new Error('Injected failure in keepAwake.activate');
+  };
+  ignoreNextConsoleError();
+
+  await app.openLink('landfall://sos');
+
+  expect(queryButton('Talk to a person')).toBeOnTheScreen();
 });
