@@ -1,5 +1,4 @@
 import Pin from 'lucide-react-native/icons/pin';
-import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../services/store/StoreContext';
 import { selectTriggerLabels } from '../../services/store/triggerSlice';
@@ -7,7 +6,7 @@ import { Card } from '../../shared/components/Card';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { RECENT_TRIGGER_DAYS } from '../../shared/domain/protocolSelection';
-import { colors, gradients, sizes, spacing } from '../../shared/theme';
+import { colors, gradients, sizes } from '../../shared/theme';
 
 function describeReason({ triggerId, triggerCount }, labelsById) {
   if (triggerId === null) {
@@ -28,15 +27,15 @@ export function AdjustmentCard({ adjustment }) {
     : 'We’ll pin this to the top of SOS.';
 
   return (
-    <Card accessible gradient={gradients.mission} gap="sm" style={styles.card}>
+    <Card accessible gradient={gradients.mission} gap="xs">
       <Row gap="sm">
         <Pin size={sizes.smallIcon} color={colors.textOnGradient} />
         <Text variant="label" color="textOnGradient">
           One adjustment
         </Text>
       </Row>
-      <Text variant="subtitle">
-        Put “{protocol.title}” {precedingProtocol ? 'second' : 'first'}
+      <Text variant="headline">
+        {precedingProtocol ? `Add a backup: ${protocol.title}` : `Put “${protocol.title}” first`}
       </Text>
       <Text>
         {describeReason(adjustment, labelsById)} {positionText}
@@ -44,7 +43,3 @@ export function AdjustmentCard({ adjustment }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginTop: spacing.sm },
-});

@@ -1,42 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+
 import { selectProfile } from '../../services/store/profileSlice';
-import { useProgress, useSavings } from '../../services/store/progressHooks';
+import { useProgress, useProgressValue, useSavings } from '../../services/store/progressHooks';
 import { useAppStore } from '../../services/store/StoreContext';
-import { PageHeading } from '../../shared/components/PageHeading';
-import { Stat, StatGroup } from '../../shared/components/StatGroup';
+import { HeaderSpacer } from '../../shared/components/HeaderSpacer';
+import { BaseScene } from '../../shared/components/scene/BaseScene';
+import { Stack } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { getBaseDayCount } from '../../shared/domain/baseModules';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { sizes, spacing } from '../../shared/theme';
 
-const DESCRIPTION = 'A slip is information. Let’s use it.';
+const DEFAULT_SUMMARY = 'A slip is information. Let’s use it.';
 
-/** States what a slip leaves intact. The counters are omitted while they are still 0. */
-export function RetainedProgress() {
+/** Returns `{ title, summary }`. The counters are omitted while they are still 0. */
+function useProgressTexts() {
   const { hasQuit, daysOff, cleanDays } = useProgress();
   const savings = useSavings();
   const { currency } = useAppStore(selectProfile);
-  const { formatDayNumber, formatMoney, formatNumber } = useFormatters();
+  const { formatCount, formatDayNumber, formatMoney } = useFormatters();
 
   if (!hasQuit) {
-    return (
-      <PageHeading title={'Day 0 is still ahead.\nNothing is lost.'} description={DESCRIPTION} />
-    );
+    return { title: 'Day 0 is still ahead.\nNothing is lost.', summary: DEFAULT_SUMMARY };
   }
   if (daysOff === 0) {
-    return <PageHeading title={'Still on Day 0.\nYour quit goes on.'} description={DESCRIPTION} />;
+    return { title: 'Still on Day 0.\nYour quit goes on.', summary: DEFAULT_SUMMARY };
   }
+  const cleanDaysText = formatCount(cleanDays, 'clean day', 'clean days');
+  return {
+    title: `Still on ${formatDayNumber(daysOff)}.\nYour base is intact.`,
+    summary: `${cleanDaysText} · ${formatMoney(savings, currency)} saved`,
+  };
+}
+
+/** States what a slip leaves intact. */
+export function RetainedProgress() {
+  const { title, summary } = useProgressTexts();
+
   return (
-    <>
-      <PageHeading
-        title={`Still on ${formatDayNumber(daysOff)}.\nYour base is intact.`}
-        description={DESCRIPTION}
-      />
-      <StatGroup>
-        <Stat value={formatNumber(daysOff)} label={daysOff === 1 ? 'day off' : 'days off'} />
-        <Stat
-          value={formatNumber(cleanDays)}
-          label={cleanDays === 1 ? 'clean day' : 'clean days'}
-          color="primary"
-        />
-        <Stat value={formatMoney(savings, currency)} label="saved" color="amber" />
-      </StatGroup>
-    </>
+    <Stack gap="xs">
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text>{summary}</Text>
+    </Stack>
   );
 }
+
+/** RetainedProgress in the sky above the user's base. */
+export function RetainedProgressHero() {
+  const baseDayCount = useProgressValue(getBaseDayCount);
+
+  return (
+    <View style={styles.hero}>
+      <BaseScene dayCount={baseDayCount}>
+        <HeaderSpacer />
+        <View style={styles.heading}>
+          <RetainedProgress />
+        </View>
+      </BaseScene>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The page's content overlaps the scene's empty foreground.
+  hero: { marginBottom: -spacing.lg },
+  heading: { paddingHorizontal: sizes.screenMargin },
+});

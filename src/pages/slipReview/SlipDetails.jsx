@@ -1,13 +1,14 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../shared/components/Card';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
+import { Touchable } from '../../shared/components/Touchable';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useToday } from '../../shared/hooks/useNow';
-import { spacing } from '../../shared/theme';
+import { colors, sizes, spacing } from '../../shared/theme';
 
-/** The amount, time and note of the slip `entry`, as a button that calls `onEdit`. */
+/** The heading of the triggers, with the amount, time and note of the slip `entry`. */
 export function SlipDetails({ entry, onEdit }) {
   const today = useToday();
   const { formatAmount, formatRelativeDateTime } = useFormatters();
@@ -15,39 +16,49 @@ export function SlipDetails({ entry, onEdit }) {
   const timeText = formatRelativeDateTime(entry.at, today, entry.utcOffsetMinutes);
 
   return (
-    <Card
-      accessibilityHint="Edits the amount, time and note"
-      gap="xs"
-      onPress={onEdit}
-      style={styles.card}
-    >
+    <>
       <Row>
-        <View style={styles.summary}>
-          <Text variant="bodyStrong">{amountText}</Text>
-          <Text variant="caption" color="textSecondary">
-            {timeText}
-          </Text>
-        </View>
-        <Text variant="bodyStrong" color="primary">
-          Edit
+        <Text role="heading" variant="bodyStrong" style={styles.heading}>
+          What set it off?
         </Text>
+        <Touchable
+          accessibilityHint="Edits the amount, time and note"
+          onPress={onEdit}
+          style={styles.editButton}
+        >
+          <View style={styles.summary}>
+            <Text variant="captionStrong">{amountText}</Text>
+            <Text variant="caption" color="textSecondary" align="right">
+              {timeText}
+            </Text>
+          </View>
+          <Pencil size={sizes.smallIcon} color={colors.primary} />
+        </Touchable>
       </Row>
       {entry.note !== '' && (
-        <Text color="textSecondary" numberOfLines={3}>
+        <Text color="textSecondary" numberOfLines={3} style={styles.note}>
           {entry.note}
         </Text>
       )}
-    </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
+  heading: { maxWidth: '50%' },
+  editButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
   summary: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
+  note: { marginBottom: spacing.md },
 });

@@ -1,33 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
-import Eraser from 'lucide-react-native/icons/eraser';
+import { StyleSheet, View } from 'react-native';
 
 import { selectLogEntries } from '../../services/store/logSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
-import { EmptyState } from '../../shared/components/EmptyState';
-import { Notice } from '../../shared/components/Notice';
+import { CenteredHeading } from '../../shared/components/CenteredHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { Section } from '../../shared/components/Section';
+import { Text } from '../../shared/components/Text';
 import { MEDICATION_NOTE } from '../../shared/content/medicationNote';
 import { findLogEntry } from '../../shared/domain/logEntries';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
+import { spacing } from '../../shared/theme';
 import { TriggerPicker } from '../common/TriggerPicker';
 import { AdjustmentCard } from './AdjustmentCard';
 import { NewAttemptPrompt } from './NewAttemptPrompt';
 import { PlanPrompt } from './PlanPrompt';
-import { RetainedProgress } from './RetainedProgress';
+import { RetainedProgress, RetainedProgressHero } from './RetainedProgress';
 import { SlipDetails } from './SlipDetails';
 import { useAdjustment } from './useAdjustment';
 import { useSlipTriggers } from './useSlipTriggers';
 
+const DELAY_NOTE =
+  'Missions and your base follow clean days, so a day with a slip makes them wait a day. Milestones up to 72 hours take an unbroken stretch. What you’ve reached stays yours.';
 const HEADER = <ScreenHeader title="Course correction" leadingButton="close" />;
 
 function ReviewScreen({ entry }) {
   const navigation = useNavigation();
-  // In a short viewport, a fixed footer would hide the triggers and the adjustment that it confirms.
+  // In a short viewport, the hero would push the adjustment off the screen.
   const isViewportShort = useIsViewportShort();
   const { triggerIds, hasSaveFailed, saveTriggerIds } = useSlipTriggers(entry);
   const { adjustment, applyAdjustment } = useAdjustment(triggerIds);
@@ -40,32 +42,37 @@ function ReviewScreen({ entry }) {
     }
   });
 
-  const buttons = (
-    <>
-      <Button
-        label={`Pin “${adjustment.protocol.title}”`}
-        isLoading={isConfirming}
-        onPress={confirmAdjustment}
-      />
-      <Button label="Continue without changes" variant="text" onPress={navigation.goBack} />
-    </>
-  );
-
   return (
-    <Screen glow="blue" header={HEADER} footer={!isViewportShort && buttons}>
-      <RetainedProgress />
-      <SlipDetails
-        entry={entry}
-        onEdit={() => navigation.navigate('LogEntry', { entryId: entry.id })}
-      />
-      <Section title="What set it off?">
+    <Screen
+      glow={isViewportShort && 'blue'}
+      header={HEADER}
+      hero={!isViewportShort && <RetainedProgressHero />}
+      footer={
+        <Button
+          label={`Pin “${adjustment.protocol.title}”`}
+          isLoading={isConfirming}
+          onPress={confirmAdjustment}
+        />
+      }
+    >
+      {isViewportShort && <RetainedProgress />}
+      <View>
+        <SlipDetails
+          entry={entry}
+          onEdit={() => navigation.navigate('LogEntry', { entryId: entry.id })}
+        />
         <TriggerPicker selectedIds={triggerIds} onChange={saveTriggerIds} />
-      </Section>
+      </View>
       <AdjustmentCard adjustment={adjustment} />
       <PlanPrompt triggerId={triggerIds[0] ?? null} />
       <NewAttemptPrompt />
-      <Notice message={MEDICATION_NOTE} />
-      {isViewportShort && buttons}
+      <Text variant="caption" color="textSecondary">
+        {DELAY_NOTE}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {MEDICATION_NOTE}
+      </Text>
+      <Button label="Continue without changes" variant="text" onPress={navigation.goBack} />
       {discardSheet}
     </Screen>
   );
@@ -80,16 +87,21 @@ export function SlipReviewPage({ navigation, route }) {
   }
   return (
     <Screen
-      glow="blue"
       header={HEADER}
+      hero={<RetainedProgressHero />}
       footer={<Button label="Done" onPress={navigation.goBack} />}
     >
-      <EmptyState
-        icon={Eraser}
-        color="blue"
-        title="Nothing to correct"
-        message="That slip was deleted, so it no longer counts against your streak or your savings."
-      />
+      <View style={styles.message}>
+        <CenteredHeading
+          variant="subtitle"
+          title="Nothing to correct"
+          message="That slip no longer counts against your streak or your savings."
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginTop: spacing.lg },
+});

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { buildCraving, buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { getHomeTab } from '../../../test/queries';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, SMALL_WINDOW } from '../../../test/renderApp';
 import { completeSosSteps, startSosMission } from '../../../test/sosActions';
 import { enterText, pressButton, pressCheckbox } from '../../../test/userActions';
 
-async function openSlipReview({ logEntries = [], ...profileOverrides } = {}) {
+async function openSlipReview({ logEntries = [], window, ...profileOverrides } = {}) {
   const profile = buildProfile({ quitAt: getTimestampDaysAgo(10), ...profileOverrides });
-  const app = await renderApp({ records: { profile, logEntries } });
+  const app = await renderApp({ records: { profile, logEntries }, window });
   await startSosMission('Buy-urge');
   await completeSosSteps(app);
   await pressButton('I slipped');
@@ -23,16 +23,33 @@ async function readPinnedIds(app) {
 test('shows the progress that the slip keeps', async () => {
   await openSlipReview();
 
-  expect(screen.getByLabelText('10 days off')).toBeOnTheScreen();
-  expect(screen.getByLabelText('10 clean days')).toBeOnTheScreen();
-  expect(screen.getByLabelText('$49.52 saved')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: /^Still on Day 10/ })).toBeOnTheScreen();
+  expect(screen.getByText('10 clean days · $49.52 saved')).toBeOnTheScreen();
+});
+
+test('shows the base at the level that it keeps', async () => {
+  await openSlipReview();
+
+  expect(screen.getByRole('img', { name: /Neural Deck level 2 of 5/ })).toBeOnTheScreen();
+});
+
+test('omits the base in a short viewport', async () => {
+  await openSlipReview({ window: SMALL_WINDOW });
+
+  expect(screen.queryByRole('img', { name: /^Your base/ })).not.toBeOnTheScreen();
+});
+
+test('explains what the slip delays', async () => {
+  await openSlipReview();
+
+  expect(screen.getByText(/^Missions and your base follow clean days/)).toBeOnTheScreen();
 });
 
 test('omits the counters on Day 0', async () => {
   await openSlipReview({ quitAt: getTimestampDaysAgo(0.2) });
 
   expect(screen.getByRole('heading', { name: /Still on Day 0/ })).toBeOnTheScreen();
-  expect(screen.queryByText('days off')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/ saved$/)).not.toBeOnTheScreen();
 });
 
 test('keeps the selected triggers when the page is closed', async () => {
