@@ -46,6 +46,11 @@ export const SCENARIOS = [
     run: app => startMission(app, 'Brain fog', 212),
   },
   { name: 'sos-step-pull-over', fixture: 'day-0', run: app => startMission(app, 'On the road', 0) },
+  {
+    name: 'sos-outcome-unrated',
+    fixture: 'vape-day-12',
+    run: app => completeSteps(app, 'Just one hit'),
+  },
   { name: 'sos-outcome', fixture: 'vape-day-12', run: app => rateMission(app, 'Just one hit') },
   {
     name: 'sos-result-passed',

@@ -9,9 +9,13 @@ import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Row, Stack } from '../../shared/components/Stack';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { useActiveTaper } from '../common/taper/useActiveTaper';
 import { TriggerPicker } from '../common/TriggerPicker';
+import { RatingComparison } from './RatingComparison';
 import { useCue } from './useCue';
+
+const HEADING = 'How did it go?';
 
 function listOutcomeButtons(isTapering) {
   return [
@@ -23,16 +27,17 @@ function listOutcomeButtons(isTapering) {
 /** Passes edited fields of `session` to `onChange`, and the chosen outcome to `onSubmit`. */
 export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtocolList }) {
   const isTapering = useActiveTaper() !== null;
+  const isViewportShort = useIsViewportShort();
   const [chosenOutcome, setChosenOutcome] = useState(null);
   const [submitOutcome, isSubmitting] = useAsyncAction(outcome => {
     setChosenOutcome(outcome);
     return onSubmit(outcome);
   });
-  useCue('That was the last step. How did it go?', 'stepChange');
+  useCue(`That was the last step. ${HEADING}`, 'stepChange');
 
   return (
     <Screen
-      glow="blue"
+      glow="violet"
       header={<ScreenHeader title={title} leadingButton="close" />}
       footer={
         <>
@@ -51,8 +56,12 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
         </>
       }
     >
-      <PageHeading title="How did it go?" description="Rate it to learn what works for you." />
-      <Stack gap="xxl">
+      {isViewportShort ? (
+        <PageHeading title={HEADING} />
+      ) : (
+        <RatingComparison title={HEADING} before={session.before} after={session.after} />
+      )}
+      <Stack gap="lg">
         <RatingScale
           label="Craving before"
           value={session.before}

@@ -34,6 +34,19 @@ test('prefills the first rating from the first step', async () => {
   expect(screen.getByRole('radio', { name: 'Craving before: 8' })).toBeChecked();
 });
 
+test.each([
+  { before: 8, after: 3, expected: 'Down 5 since you started.' },
+  { before: 6, after: 6, expected: 'No change yet. Some take longer.' },
+  { before: 0, after: 0, expected: 'Calm before and calm now.' },
+  { before: 5, after: 7, expected: 'Up 2. Some peak before they ease.' },
+])('describes a change from $before to $after', async ({ expected, ...ratings }) => {
+  await openOutcomeScreen();
+
+  await rateCraving(ratings);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test('saves the ratings, triggers and outcome', async () => {
   const app = await openOutcomeScreen();
   await rateCraving({ before: 8, after: 0 });

@@ -19,7 +19,7 @@ export function PinButton({ protocol, isPinned, color }) {
   }
 
   // The pinned tile moves to the top, which may be outside the viewport.
-  async function pinWithToast() {
+  async function pinProtocol() {
     const { ok } = await pinProtocols([protocol.id]);
     if (ok) {
       showToast({ message: `“${protocol.title}” is now first.` });
@@ -29,7 +29,7 @@ export function PinButton({ protocol, isPinned, color }) {
   return (
     <Touchable
       aria-label={`${isPinned ? 'Unpin' : 'Pin'} ${protocol.title}`}
-      onPress={isPinned ? () => unpinProtocol(protocol.id) : pinWithToast}
+      onPress={isPinned ? () => unpinProtocol(protocol.id) : pinProtocol}
       style={styles.button}
     >
       <Pin size={sizes.smallIcon} color={colors[color]} fill={isPinned ? colors[color] : 'none'} />

@@ -10,13 +10,14 @@ import { usePlanCondition } from '../common/plans/usePlanCondition';
 
 /** Shows one of the non-empty `plans`. With several, a press shows the next. */
 export function PlanReminder({ plans }) {
-  const [planIndex, setPlanIndex] = useState(0);
+  const [pressCount, setPressCount] = useState(0);
+  const planIndex = pressCount % plans.length;
   const plan = plans[planIndex];
   const condition = usePlanCondition(plan);
   const hasOtherPlans = plans.length > 1;
   const buttonProps = hasOtherPlans && {
     accessibilityHint: 'Shows your next plan',
-    onPress: () => setPlanIndex((planIndex + 1) % plans.length),
+    onPress: () => setPressCount(pressCount + 1),
   };
 
   return (

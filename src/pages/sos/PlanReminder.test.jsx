@@ -5,6 +5,7 @@ import { renderApp } from '../../../test/renderApp';
 import { startSosMission } from '../../../test/sosActions';
 import { pressButton } from '../../../test/userActions';
 
+const ACTION_START_MS = 105_000;
 const PLANS = [
   buildIfThenPlan({ triggerId: 'driving', action: 'Start a playlist' }),
   buildIfThenPlan({ triggerId: 'anxiety', action: 'Count to ten' }),
@@ -12,11 +13,12 @@ const PLANS = [
 ];
 
 async function startMission(title, viewportHeight = 844) {
-  await renderApp({
+  const app = await renderApp({
     records: buildInsightRecords({ ifThenPlans: PLANS }),
     window: { height: viewportHeight },
   });
   await startSosMission(title);
+  return app;
 }
 
 test('shows the newest plan for a trigger of the protocol', async () => {
@@ -31,6 +33,18 @@ test('shows the next matching plan on a press', async () => {
   await pressButton(/^If I feel stressed/);
 
   expect(screen.getByText('Count to ten')).toBeOnTheScreen();
+});
+
+test('shows the remaining plan after the visible one is deleted', async () => {
+  const app = await startMission('Stress spike');
+  await pressButton(/1 of 2/);
+  await app.openLink('landfall://plans');
+
+  await pressButton(/count to ten/i);
+  await pressButton('Delete plan');
+  await pressButton('Back');
+
+  expect(screen.getByText('Stretch')).toBeOnTheScreen();
 });
 
 test('shows no plan during a protocol for other triggers', async () => {
@@ -53,10 +67,9 @@ describe('in a short viewport', () => {
   });
 
   test('shows the plan in the action step', async () => {
-    await startMission('Stress spike', 568);
+    const app = await startMission('Stress spike', 568);
 
-    await pressButton('Skip this step');
-    await pressButton('Skip this step');
+    await app.suspendApp(ACTION_START_MS);
 
     expect(screen.getByText('Stretch')).toBeOnTheScreen();
   });

@@ -1,12 +1,13 @@
+import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
 import { IconTile } from '../../shared/components/IconTile';
-import { Stack } from '../../shared/components/Stack';
+import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { getTotalDurationMs } from '../../shared/domain/sosTimeline';
 import { formatDuration } from '../../shared/format/durations';
-import { gradients, sizes, spacing } from '../../shared/theme';
+import { colors, gradients, radii, sizes, spacing } from '../../shared/theme';
 import { PROTOCOL_ICONS } from '../common/protocolIcons';
 import { PinButton } from './PinButton';
 
@@ -43,24 +44,35 @@ function getAccessibilityLabel(protocol, isBest) {
 // PinButton is a sibling of each Card, because a screen reader cannot reach a nested button.
 
 export function FeaturedProtocolTile({ protocol, isBest, isPinned, onPress }) {
+  const Icon = PROTOCOL_ICONS[protocol.id].icon;
+
   return (
     <View>
       <Card
         aria-label={getAccessibilityLabel(protocol, isBest)}
         gradient={gradients.sos}
-        gap="xs"
+        gap="lg"
         onPress={onPress}
-        style={styles.featuredCard}
       >
-        <Text variant="label" color="textOnSos" style={styles.overline}>
-          {getOverline({ isBest, isPinned })}
-        </Text>
-        <Text variant="title" color="textOnSos">
-          {protocol.title}
-        </Text>
-        <Text variant="bodyStrong" color="textOnSos">
-          {listCaptionTexts(protocol).join(' · ')}
-        </Text>
+        <Row gap="sm" style={styles.overline}>
+          <Icon size={sizes.icon} color={colors.textOnSos} />
+          <Text variant="label" color="textOnSos" style={styles.overlineText}>
+            {getOverline({ isBest, isPinned })}
+          </Text>
+        </Row>
+        <Row align="flex-end">
+          <Stack fill gap="xs">
+            <Text variant="title" color="textOnSos">
+              {protocol.title}
+            </Text>
+            <Text variant="bodyStrong" color="textOnSos">
+              {listCaptionTexts(protocol).join(' · ')}
+            </Text>
+          </Stack>
+          <View style={styles.playIcon}>
+            <Play size={sizes.icon} color={colors.sos} fill={colors.sos} />
+          </View>
+        </Row>
       </Card>
       <PinButton protocol={protocol} isPinned={isPinned} color="textOnSos" />
     </View>
@@ -102,9 +114,10 @@ export function ProtocolTile({ protocol, isBest, isPinned, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  featuredCard: { padding: spacing.xl },
   captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  overline: { marginRight: sizes.touchTarget, marginBottom: spacing.lg },
+  overline: { marginRight: sizes.touchTarget },
+  overlineText: { flex: 1 },
+  playIcon: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.textOnSos },
   tile: { flexGrow: 1, flexShrink: 1 },
   title: { fontSize: 16, lineHeight: 20 },
 });

@@ -1,24 +1,21 @@
-import { StyleSheet } from 'react-native';
-
 import { Card } from '../../shared/components/Card';
 import { Text } from '../../shared/components/Text';
-import { gradients, spacing } from '../../shared/theme';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
+import { gradients } from '../../shared/theme';
 
 export function ReasonsCard({ reasons }) {
+  const visibleReasons = useIsViewportShort() ? reasons.slice(0, 1) : reasons;
+
   return (
-    <Card accessible gradient={gradients.mission} gap="sm" style={styles.card}>
+    <Card accessible gradient={gradients.mission} gap="sm">
       <Text variant="label" color="textOnGradient" align="center">
         Why you’re doing this
       </Text>
-      {reasons.map((reason, index) => (
-        <Text key={index} variant="bodyStrong" align="center">
+      {visibleReasons.map(reason => (
+        <Text key={reason} variant="bodyStrong" align="center">
           “{reason}”
         </Text>
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginTop: spacing.sm },
-});

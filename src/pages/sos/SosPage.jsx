@@ -39,7 +39,7 @@ export function SosPage({ navigation }) {
       }
     >
       <PageHeading
-        title="What’s pulling at you?"
+        title={'What’s pulling at\u00A0you?'}
         description="It will pass. Let’s fly it together."
       />
       <FeaturedProtocolTile {...getTileProps(firstProtocol)} />

@@ -1,19 +1,17 @@
-import Compass from 'lucide-react-native/icons/compass';
 import { StyleSheet } from 'react-native';
 
 import { selectSosSessions } from '../../services/store/sosSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
 import { CenteredHeading } from '../../shared/components/CenteredHeading';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { Screen } from '../../shared/components/Screen';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
 import { calculateSessionStatistics } from '../../shared/domain/protocolStatistics';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { DoseCard } from '../common/taper/DoseCard';
-import { useActiveTaper } from '../common/taper/useActiveTaper';
+import { spacing } from '../../shared/theme';
 import { useCue } from './useCue';
+import { UsedResult } from './UsedResult';
 import { StarClusterVisual } from './visuals/StarClusterVisual';
 
 function PassedResult({ session: { before, after } }) {
@@ -53,31 +51,6 @@ function PassedResult({ session: { before, after } }) {
   );
 }
 
-function UsedResult() {
-  const taper = useActiveTaper();
-
-  if (taper === null) {
-    return (
-      <EmptyState
-        icon={Compass}
-        color="blue"
-        title="That was still practice"
-        message="You noticed the urge and reached for help. Nothing is counted against you, and SOS is here for the next one."
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon={Compass}
-      color="blue"
-      title="Added to today’s dose"
-      message="This is part of tapering. If you used more, adjust the count."
-    >
-      <DoseCard taper={taper} />
-    </EmptyState>
-  );
-}
-
 /** Params: `sessionId`, of a session that passed, or that slipped without creating a slip entry. */
 export function SosResultPage({ navigation, route }) {
   const session = useAppStore(state =>
@@ -91,7 +64,7 @@ export function SosResultPage({ navigation, route }) {
       glow="violet"
       footer={
         <>
-          <Row wrap>
+          <Row align="stretch">
             {hasGames && (
               <Button
                 label="Play a game"
@@ -117,5 +90,5 @@ export function SosResultPage({ navigation, route }) {
 
 const styles = StyleSheet.create({
   result: { flexGrow: 1 },
-  action: { flexGrow: 1 },
+  action: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -2,12 +2,18 @@ import { selectProfile } from '../../services/store/profileSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { CenteredHeading } from '../../shared/components/CenteredHeading';
 import { BREATH_CYCLE_MS, getBreathPhase } from '../../shared/domain/sosTimeline';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { useClockValue } from '../../shared/hooks/useNow';
 import { ReasonsCard } from './ReasonsCard';
+import { TICK_INTERVAL_MS } from './tickInterval';
 import { useCue } from './useCue';
-import { TICK_INTERVAL_MS } from './useStepTimeline';
 
 const BREATH_PHASE_TITLES = { inhale: 'Breathe in', hold: 'Hold', exhale: 'Breathe out' };
+
+function InstructionText({ title, text }) {
+  const messageVariant = useIsViewportShort() ? 'body' : 'bodyLarge';
+  return <CenteredHeading title={title} message={text} messageVariant={messageVariant} />;
+}
 
 /** Cues each breath phase. The step's text is announced with the first phase only. */
 function BreathingInstruction({ step }) {
@@ -21,7 +27,7 @@ function BreathingInstruction({ step }) {
   const title = BREATH_PHASE_TITLES[phaseName];
   useCue(isFirstCycle && phaseName === 'inhale' ? `${title}. ${step.text}` : title, phaseName);
 
-  return <CenteredHeading title={title} messageVariant="bodyLarge" message={step.text} />;
+  return <InstructionText title={title} text={step.text} />;
 }
 
 /** Cues the step once. A reframe also presents the user's reasons for quitting. */
@@ -32,7 +38,7 @@ function StaticInstruction({ step }) {
 
   return (
     <>
-      <CenteredHeading title={step.title} messageVariant="bodyLarge" message={step.text} />
+      <InstructionText title={step.title} text={step.text} />
       {reasons.length > 0 && <ReasonsCard reasons={reasons} />}
     </>
   );

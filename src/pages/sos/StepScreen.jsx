@@ -7,8 +7,8 @@ import { FadeIn } from '../../shared/components/FadeIn';
 import { Screen } from '../../shared/components/Screen';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { PULL_OVER_STEP } from '../../shared/content/protocols/pullOverStep';
 import { getTotalDurationMs } from '../../shared/domain/sosTimeline';
+import { useBackConfirmation } from '../../shared/hooks/useBackConfirmation';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { useKeepAwake } from '../../shared/hooks/useKeepAwake';
 import { spacing } from '../../shared/theme';
@@ -32,11 +32,11 @@ function ProgressLabel({ steps, step }) {
 }
 
 /**
- * The instruction to pull over stands alone, and a reframe shows the user's reasons. A short viewport
- * has room for a plan only in place of an action's visual, which neither paces nor counts.
+ * A safety step stands alone, and a reframe shows the user's reasons. A short viewport has room for
+ * a plan only in an action step, whose visual has no countdown to keep legible.
  */
 function canShowPlan(step, isViewportShort) {
-  if (step.title === PULL_OVER_STEP.title) {
+  if (step.isSafetyStep) {
     return false;
   }
   return isViewportShort ? step.type === 'action' : step.type !== 'reframe';
@@ -53,10 +53,10 @@ export function StepScreen({
   onOpenProtocolList,
 }) {
   useKeepAwake();
+  useBackConfirmation('Go back again to end the mission.');
   const plans = useAppStore(state => selectPlansForProtocol(state, protocol));
   const isViewportShort = useIsViewportShort();
   const isPlanVisible = plans.length > 0 && canShowPlan(step, isViewportShort);
-  const isVisualHidden = isPlanVisible && isViewportShort;
 
   return (
     <Screen
@@ -72,8 +72,8 @@ export function StepScreen({
       }
     >
       <ProgressLabel steps={protocol.steps} step={step} />
-      <FadeIn key={step.index} offsetY={0} style={[styles.step, isVisualHidden && styles.centered]}>
-        {!isVisualHidden && <StepVisual {...step} />}
+      <FadeIn key={step.index} offsetY={0} style={styles.step}>
+        <StepVisual {...step} />
         <StepInstruction step={step} />
         {step.type === 'breathing' && <QuickRating value={rating} onChange={onRate} />}
       </FadeIn>
@@ -84,6 +84,5 @@ export function StepScreen({
 
 const styles = StyleSheet.create({
   progressLabel: { fontVariant: ['tabular-nums'] },
-  centered: { justifyContent: 'center' },
   step: { flexGrow: 1, gap: spacing.md },
 });

@@ -1,12 +1,12 @@
-import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { addBadgeUnlocks } from '../../../test/factories/badges';
 import { buildProfile } from '../../../test/factories/records';
 import { NOW } from '../../../test/factories/time';
-import { advanceTimers, renderApp } from '../../../test/renderApp';
+import { advanceTimers, renderApp, SMALL_WINDOW } from '../../../test/renderApp';
 import { completeSosSteps, startSosMission } from '../../../test/sosActions';
-import { pressButton, pressElement } from '../../../test/userActions';
+import { doubleTapButtons, pressButton, pressElement } from '../../../test/userActions';
 
 // The steps of this protocol last 60, 45, 50 and 25 seconds.
 const PROTOCOL_TITLE = 'Stress spike';
@@ -88,6 +88,58 @@ describe('timing', () => {
 
     expect(screen.getByText('Step 2 of 4 · 2:00 left')).toBeOnTheScreen();
   });
+
+  test('skips one step on a double tap', async () => {
+    await openMission();
+
+    await doubleTapButtons('Skip this step', 'Skip this step');
+
+    expect(screen.getByText(/^Step 2 of 4/)).toBeOnTheScreen();
+  });
+
+  test('skips two steps on two separate taps', async () => {
+    await openMission();
+    await pressButton('Skip this step');
+    await advanceTimers(400);
+
+    await pressButton('Skip this step');
+
+    expect(screen.getByText(/^Step 3 of 4/)).toBeOnTheScreen();
+  });
+});
+
+describe('Android’s back event', () => {
+  /** Returns a function that calls the listeners, newest first, until one handles the event. */
+  function spyOnBackHandler() {
+    const { mock } = jest.spyOn(BackHandler, 'addEventListener');
+    return () => act(async () => mock.calls.findLast(([, listener]) => listener()));
+  }
+
+  test('asks for confirmation the first time', async () => {
+    const emitBackEvent = spyOnBackHandler();
+    await openMission();
+
+    await emitBackEvent();
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Go back again to end the mission.');
+  });
+
+  test.each([
+    { delayMs: 3000, expectedHeading: 'What’s pulling at you?' },
+    { delayMs: 5000, expectedHeading: PROTOCOL_TITLE },
+  ])(
+    'shows "$expectedHeading" if repeated after $delayMs ms',
+    async ({ delayMs, expectedHeading }) => {
+      const emitBackEvent = spyOnBackHandler();
+      await openMission();
+      await emitBackEvent();
+      await advanceTimers(delayMs);
+
+      await emitBackEvent();
+
+      expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('cues', () => {
@@ -150,6 +202,16 @@ test('shows the user’s reasons in the reframe', async () => {
   await app.suspendApp(REFRAME_START_MS);
 
   expect(screen.getByText('“To run again”')).toBeOnTheScreen();
+});
+
+test('shows only the first reason in a short viewport', async () => {
+  const profile = buildProfile({ reasons: ['Sleep', 'Money'] });
+  const app = await renderApp({ records: { profile }, window: SMALL_WINDOW });
+  await startSosMission(PROTOCOL_TITLE);
+
+  await app.suspendApp(REFRAME_START_MS);
+
+  expect(screen.getByText(/^“(Sleep|Money)”$/)).toHaveTextContent('“Sleep”');
 });
 
 test('keeps the display on during the steps', async () => {

@@ -1,6 +1,6 @@
 import { formatCountdown } from '../../shared/format/durations';
 import { useClockValue } from '../../shared/hooks/useNow';
-import { TICK_INTERVAL_MS } from './useStepTimeline';
+import { TICK_INTERVAL_MS } from './tickInterval';
 
 /** Returns the time until `endsAt` as "2:41". It re-renders each second, so use it in a leaf. */
 export function useCountdown(endsAt) {

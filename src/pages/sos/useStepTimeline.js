@@ -1,22 +1,27 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { getTotalDurationMs, locateSegment } from '../../shared/domain/sosTimeline';
 import { useClockValue } from '../../shared/hooks/useNow';
 import { useServices } from '../../shared/hooks/useServices';
-
-/** A session starts between clock ticks, so this interval bounds how late a cue can be. */
-export const TICK_INTERVAL_MS = 200;
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../shared/theme/doubleTap.mjs';
+import { TICK_INTERVAL_MS } from './tickInterval';
 
 /**
  * Runs `steps` from `startedAt`. `currentStep` is the step with the fields of `locateSegment`, or
- * null after the last step.
+ * null after the last step. `skipStep` ignores the second call of a double tap.
  */
 export function useStepTimeline(steps, startedAt) {
   const { clock } = useServices();
   const [timelineStart, setTimelineStart] = useState(startedAt);
   const position = useClockValue(now => locateSegment(steps, timelineStart, now), TICK_INTERVAL_MS);
+  const lastSkipTimeRef = useRef(-Infinity);
 
   function skipStep() {
+    const time = clock.getMonotonicTime();
+    if (time - lastSkipTimeRef.current < DOUBLE_TAP_TIMEOUT_MS) {
+      return;
+    }
+    lastSkipTimeRef.current = time;
     const completedMs = getTotalDurationMs(steps.slice(0, position.index + 1));
     setTimelineStart(clock.getTimestamp() - completedMs);
   }

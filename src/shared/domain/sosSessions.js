@@ -7,7 +7,10 @@ import { getActivePlan } from './taper';
 import { getDoseChanges } from './taperDoses';
 import { convertToProfileUnit, getSlipUnit } from './units';
 
-const DEFAULT_SLIP_AMOUNT = 1;
+/** Returns the `{ amount, unit }` that a slipped session records. */
+export function getDefaultUsage(profile) {
+  return { amount: 1, unit: getSlipUnit(profile) };
+}
 
 /** A session is 'abandoned' until it has another outcome, so a terminated app needs no cleanup. */
 export function createSosSession({ id, protocolId, source }, now) {
@@ -49,7 +52,7 @@ function getSlipChanges(records, session, now) {
   if (profile === null) {
     return {};
   }
-  const usage = { amount: DEFAULT_SLIP_AMOUNT, unit: getSlipUnit(profile) };
+  const usage = getDefaultUsage(profile);
   const plan = getActivePlan(records);
   if (plan !== null) {
     const amount = plan.unit === usage.unit ? usage.amount : convertToProfileUnit(usage, profile);

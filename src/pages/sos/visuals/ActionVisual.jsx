@@ -4,10 +4,10 @@ import { Circle } from 'react-native-svg';
 import { Glow } from '../../../shared/components/svg/Glow';
 import { colors } from '../../../shared/theme';
 import { ACTION_ICONS } from './actionIcons';
-import { Canvas, Layer } from './Canvas';
 import { Sphere } from './gradients';
 import { ProgressRing } from './ProgressRing';
 import { useStepAnimation } from './useStepAnimation';
+import { Layer, VisualFrame } from './VisualFrame';
 
 const PLANET_COLORS = ['#FFF3D6', colors.amber, '#E0784A'];
 const ICON_COLOR = '#3A1D08';
@@ -44,7 +44,7 @@ function MoonLayer({
   const rotate = createLoop(periodMs, fraction => `${startAngle + fraction * 360}deg`);
 
   return (
-    <Layer style={{ transform: [{ rotate }] }}>
+    <Layer width={2 * (orbitRadius + radius)} style={{ transform: [{ rotate }] }}>
       <Circle r={orbitRadius} fill="none" stroke={colors.amber} strokeOpacity={0.16} />
       <Sphere cy={-orbitRadius} r={radius} stopColors={stopColors} />
     </Layer>
@@ -56,7 +56,7 @@ export function ActionVisual({ step }) {
   const Icon = ACTION_ICONS[step.iconName];
 
   return (
-    <Canvas label="Three moons circling a golden planet">
+    <VisualFrame label="Three moons circling a golden planet">
       <Layer>
         <Glow radiusX={160} color={colors.violet} opacity={0.5} />
         <Glow radiusX={124} color={colors.rose} opacity={1} />
@@ -69,6 +69,6 @@ export function ActionVisual({ step }) {
       <View>
         <Icon size={64} color={ICON_COLOR} strokeWidth={1.6} />
       </View>
-    </Canvas>
+    </VisualFrame>
   );
 }

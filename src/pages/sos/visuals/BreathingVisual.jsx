@@ -7,11 +7,11 @@ import { MS_PER_SECOND } from '../../../shared/domain/calendar';
 import { BREATH_CYCLE_MS, getBreathPhase } from '../../../shared/domain/sosTimeline';
 import { useClockValue } from '../../../shared/hooks/useNow';
 import { colors } from '../../../shared/theme';
-import { TICK_INTERVAL_MS } from '../useStepTimeline';
-import { Canvas, Layer } from './Canvas';
+import { TICK_INTERVAL_MS } from '../tickInterval';
 import { Sphere } from './gradients';
 import { ProgressRing } from './ProgressRing';
 import { useStepAnimation } from './useStepAnimation';
+import { Layer, VisualFrame } from './VisualFrame';
 
 const ORB_COLORS = ['#DDFFF8', colors.primary, '#2C7FC4'];
 const easeInOut = Easing.inOut(Easing.sin);
@@ -46,7 +46,7 @@ export function BreathingVisual({ step }) {
   }
 
   return (
-    <Canvas label="A light that grows as you breathe in and shrinks as you breathe out">
+    <VisualFrame label="A light that grows as you breathe in and shrinks as you breathe out">
       <Layer style={getScaleStyle(0.7)}>
         <Glow radiusX={160} color={colors.primary} opacity={1} />
         <Circle r={126} fill="none" stroke={colors.primary} strokeOpacity={0.25} />
@@ -56,6 +56,6 @@ export function BreathingVisual({ step }) {
       </Layer>
       <ProgressRing progress={progress} color={colors.primary} />
       <PhaseCountdown startedAt={step.startedAt} />
-    </Canvas>
+    </VisualFrame>
   );
 }

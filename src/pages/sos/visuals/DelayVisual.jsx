@@ -6,18 +6,19 @@ import { GradientPath } from '../../../shared/components/svg/GradientPath';
 import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/theme';
 import { useCountdown } from '../useCountdown';
-import { Canvas, CANVAS_SIZE, CircularClip, Layer } from './Canvas';
 import { NightSkyLayer } from './NightSkyLayer';
 import { ProgressRing } from './ProgressRing';
 import { useStepAnimation } from './useStepAnimation';
+import { CircularClip, Layer, VisualFrame } from './VisualFrame';
 
 const SKY_COLORS = ['#0B1238', '#1D2F7A', '#4A56B8'];
 const WAVE_LAYER_WIDTH = 560;
+const WAVE_LAYER_HEIGHT = 140;
 
 // From back to front. `direction` is 1 for rightward and -1 for leftward.
 const WAVES = [
   {
-    y: 8,
+    y: -56,
     length: 200,
     amplitude: 11,
     periodMs: 13000,
@@ -25,7 +26,7 @@ const WAVES = [
     gradient: { topColor: '#5A62C9', bottomColor: '#232A78' },
   },
   {
-    y: 28,
+    y: -36,
     length: 240,
     amplitude: 14,
     periodMs: 10000,
@@ -33,7 +34,7 @@ const WAVES = [
     gradient: { topColor: '#4C8FE6', bottomColor: '#1B3585' },
   },
   {
-    y: 54,
+    y: -10,
     length: 280,
     amplitude: 16,
     periodMs: 8000,
@@ -59,9 +60,13 @@ function WaveLayer({ wave, translateY, createLoop }) {
   );
 
   return (
-    <Layer width={WAVE_LAYER_WIDTH} style={{ transform: [{ translateX }, { translateY }] }}>
+    <Layer
+      width={WAVE_LAYER_WIDTH}
+      height={WAVE_LAYER_HEIGHT}
+      style={[styles.wave, { transform: [{ translateX }, { translateY }] }]}
+    >
       <GradientPath
-        d={`${crestPath}V${CANVAS_SIZE / 2}H${-WAVE_LAYER_WIDTH / 2}Z`}
+        d={`${crestPath}V${WAVE_LAYER_HEIGHT / 2}H${-WAVE_LAYER_WIDTH / 2}Z`}
         {...wave.gradient}
       />
       <Path d={crestPath} fill="none" stroke={colors.text} strokeOpacity={0.3} strokeWidth={1.5} />
@@ -83,7 +88,7 @@ export function DelayVisual({ step }) {
   const translateY = progress.interpolate(WATER_OFFSET);
 
   return (
-    <Canvas label="A countdown above waves that rise and then settle">
+    <VisualFrame label="A countdown above waves that rise and then settle">
       <CircularClip>
         <NightSkyLayer stopColors={SKY_COLORS}>
           <Glow y={50} radiusX={130} color={colors.blue} opacity={0.4} />
@@ -94,10 +99,11 @@ export function DelayVisual({ step }) {
       </CircularClip>
       <ProgressRing progress={progress} color={colors.blue} />
       <StepCountdown endsAt={step.endsAt} />
-    </Canvas>
+    </VisualFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  wave: { bottom: 0 },
   countdown: { marginBottom: 96, fontVariant: ['tabular-nums'] },
 });

@@ -1,13 +1,13 @@
 import { G } from 'react-native-svg';
 
 import { StarField } from '../../../shared/components/svg/StarField';
-import { CLIP_RADIUS, Layer } from './Canvas';
 import { SkyGradient } from './gradients';
+import { CLIP_RADIUS, Layer } from './VisualFrame';
 
 /** The starry background of a CircularClip. `children` are drawn over the stars. */
 export function NightSkyLayer({ stopColors, children }) {
   return (
-    <Layer>
+    <Layer width={2 * CLIP_RADIUS}>
       <SkyGradient stopColors={stopColors} />
       <G transform={`translate(${-CLIP_RADIUS} ${-CLIP_RADIUS})`}>
         <StarField width={2 * CLIP_RADIUS} height={1.4 * CLIP_RADIUS} />

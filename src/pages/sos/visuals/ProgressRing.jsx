@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { Circle, Path } from 'react-native-svg';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
 
-import { colors } from '../../../shared/theme';
-import { CANVAS_SIZE, Layer } from './Canvas';
+import { colors, radii } from '../../../shared/theme';
+import { FRAME_SIZE, Layer } from './VisualFrame';
 
 const RADIUS = 149;
 const STROKE_WIDTH = 3;
+const DOT_RADIUS = 7;
 const LEFT_HALF_PATH = `M0 ${RADIUS}A${RADIUS} ${RADIUS} 0 0 1 0 ${-RADIUS}`;
 
 function getRotationStyle(progress, inputRange, endAngle) {
@@ -30,24 +31,40 @@ function HalfRing({ progress, inputRange, color, style }) {
   );
 }
 
-/** A ring at the edge of the Canvas that fills clockwise with the animated `progress`. */
+/** A ring at the edge of the VisualFrame that fills clockwise with the animated `progress`. */
 export function ProgressRing({ progress, color }) {
   return (
     <>
-      <Layer>
-        <Circle r={RADIUS} fill="none" stroke={colors.overlay} strokeWidth={STROKE_WIDTH} />
-      </Layer>
+      <View style={styles.track} />
       <HalfRing progress={progress} inputRange={[0, 0.5]} color={color} />
       <HalfRing progress={progress} inputRange={[0.5, 1]} color={color} style={styles.inverted} />
-      <Layer style={getRotationStyle(progress, [0, 1], '360deg')}>
-        <Circle cy={-RADIUS} r={7} fill={colors.text} />
-      </Layer>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, getRotationStyle(progress, [0, 1], '360deg')]}
+      >
+        <View style={styles.dot} />
+      </Animated.View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  rightHalf: { flex: 1, marginLeft: CANVAS_SIZE / 2, overflow: 'hidden' },
+  track: {
+    position: 'absolute',
+    width: 2 * RADIUS + STROKE_WIDTH,
+    height: 2 * RADIUS + STROKE_WIDTH,
+    borderRadius: radii.pill,
+    borderWidth: STROKE_WIDTH,
+    borderColor: colors.overlay,
+  },
+  dot: {
+    alignSelf: 'center',
+    width: 2 * DOT_RADIUS,
+    height: 2 * DOT_RADIUS,
+    marginTop: FRAME_SIZE / 2 - RADIUS - DOT_RADIUS,
+    borderRadius: DOT_RADIUS,
+    backgroundColor: colors.text,
+  },
+  rightHalf: { flex: 1, marginLeft: FRAME_SIZE / 2, overflow: 'hidden' },
   arc: { right: 0 },
   inverted: { transform: [{ rotate: '180deg' }] },
 });

@@ -5,7 +5,7 @@ import { buildSparklesPath } from '../../../shared/components/svg/pathData';
 import { createRange } from '../../../shared/domain/arrays';
 import { useEntranceProgress } from '../../../shared/hooks/useEntranceProgress';
 import { colors } from '../../../shared/theme';
-import { Canvas, Layer } from './Canvas';
+import { Layer, VisualFrame } from './VisualFrame';
 
 const UNIT_STAR_PATH = buildSparklesPath([[0, 0, 1]]);
 const ORBIT_RADII = [86, 116, 146];
@@ -39,7 +39,7 @@ export function StarClusterVisual({ starCount }) {
   const rotate = progress.interpolate({ inputRange: [0, 1], outputRange: ['-90deg', '0deg'] });
 
   return (
-    <Canvas label="A new star lighting up in your sky">
+    <VisualFrame label="A new star lighting up in your sky">
       <Layer>
         {ORBIT_RADII.map(radius => (
           <Circle key={radius} r={radius} fill="none" stroke={colors.overlay} />
@@ -53,6 +53,6 @@ export function StarClusterVisual({ starCount }) {
         <Path d={UNIT_STAR_PATH} transform="rotate(45) scale(52)" fill={colors.primary} />
         <Path d={UNIT_STAR_PATH} transform="scale(70)" fill={colors.text} />
       </Layer>
-    </Canvas>
+    </VisualFrame>
   );
 }

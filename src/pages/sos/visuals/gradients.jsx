@@ -1,7 +1,7 @@
 import { Circle } from 'react-native-svg';
 
 import { Gradient, spreadStops } from '../../../shared/components/svg/Gradient';
-import { CLIP_RADIUS } from './Canvas';
+import { CLIP_RADIUS } from './VisualFrame';
 
 /** A circle lit from the upper left. `stopColors` run from the highlight to the shadow. */
 export function Sphere({ stopColors, ...circleProps }) {

@@ -15,7 +15,7 @@ const PROTOCOLS_BY_NICOTINE_TYPE = {
  * Lists the protocols of `nicotineType`, or the neutral ones for null, most widely applicable first.
  * A protocol is `{ id, title, caution?, triggerIds, steps }`. Stored records reference its `id`,
  * which the nicotine types share. A step is `{ type, seconds, text }`; every type except 'breathing'
- * adds `title`, and 'action' adds `iconName`.
+ * adds `title`, and 'action' adds `iconName`. A step with `isSafetyStep` is shown without a plan.
  */
 export function listProtocols(nicotineType) {
   return nicotineType === null ? NEUTRAL_PROTOCOLS : PROTOCOLS_BY_NICOTINE_TYPE[nicotineType];

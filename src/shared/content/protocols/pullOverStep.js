@@ -1,5 +1,6 @@
 export const PULL_OVER_STEP = {
   type: 'action',
+  isSafetyStep: true,
   seconds: 30,
   iconName: 'car',
   title: 'Pull over first',

@@ -4,20 +4,20 @@ import Svg from 'react-native-svg';
 import { getCenteredViewBox } from '../../../shared/components/svg/Drawing';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 
-export const CANVAS_SIZE = 320;
+export const FRAME_SIZE = 320;
 export const CLIP_RADIUS = 134;
 
-const MIN_HEIGHT = 130;
+const MIN_HEIGHT = 96;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.44;
 
 /**
- * A square of CANVAS_SIZE that centers its children and scales down to the available space.
+ * A square of FRAME_SIZE that centers its children and scales down to the available space.
  * `label` is its text equivalent.
  */
-export function Canvas({ label, children }) {
+export function VisualFrame({ label, children }) {
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
-  const [size, handleLayout] = useLayoutSize({ width: CANVAS_SIZE, height: CANVAS_SIZE });
-  const scale = Math.min(CANVAS_SIZE, size.width, size.height) / CANVAS_SIZE;
+  const [size, handleLayout] = useLayoutSize({ width: FRAME_SIZE, height: FRAME_SIZE });
+  const scale = Math.min(FRAME_SIZE, size.width, size.height) / FRAME_SIZE;
 
   return (
     <View
@@ -27,18 +27,21 @@ export function Canvas({ label, children }) {
       onLayout={handleLayout}
       style={[styles.centered, styles.container, { maxHeight }]}
     >
-      <View aria-hidden style={[styles.centered, styles.canvas, { transform: [{ scale }] }]}>
+      <View aria-hidden style={[styles.centered, styles.frame, { transform: [{ scale }] }]}>
         {children}
       </View>
     </View>
   );
 }
 
-/** An SVG layer with its origin at the center of the Canvas. `style` may hold animated values. */
-export function Layer({ width = CANVAS_SIZE, style, children }) {
+/**
+ * A centered SVG layer with the origin at its center. `style` may hold animated values. Android
+ * allocates a bitmap of `width` by `height` for each layer.
+ */
+export function Layer({ width = FRAME_SIZE, height = width, style, children }) {
   return (
-    <Animated.View style={[styles.layer, { width }, style]}>
-      <Svg width={width} height={CANVAS_SIZE} viewBox={getCenteredViewBox(width, CANVAS_SIZE)}>
+    <Animated.View style={[styles.layer, { width, height }, style]}>
+      <Svg width={width} height={height} viewBox={getCenteredViewBox(width, height)}>
         {children}
       </Svg>
     </Animated.View>
@@ -53,8 +56,8 @@ export function CircularClip({ children }) {
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   container: { flexGrow: 1, minHeight: MIN_HEIGHT },
-  canvas: { position: 'absolute', width: CANVAS_SIZE, height: CANVAS_SIZE, overflow: 'hidden' },
-  layer: { position: 'absolute', height: CANVAS_SIZE },
+  frame: { position: 'absolute', width: FRAME_SIZE, height: FRAME_SIZE, overflow: 'hidden' },
+  layer: { position: 'absolute' },
   clip: {
     position: 'absolute',
     width: 2 * CLIP_RADIUS,

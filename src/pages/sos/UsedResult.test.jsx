@@ -1,0 +1,20 @@
+import { screen } from '@testing-library/react-native';
+
+import { DEVICE_USAGE, LIQUID_USAGE } from '../../../test/factories/taper';
+import { renderTaperApp } from '../../../test/flows/openTaper';
+import { completeSosSteps, startSosMission } from '../../../test/sosActions';
+import { pressButton } from '../../../test/userActions';
+
+test.each([
+  ['pouches', { nicotineType: 'pouch' }, /^We counted 1 pouch\./],
+  ['devices', DEVICE_USAGE, /^We counted 1 puff\./],
+  ['liquid', LIQUID_USAGE, /^We counted 1 puff \(0\.1 ml is about 30 puffs\)\./],
+])('states the amount added to a taper of %s', async (_, usage, expectedText) => {
+  const app = await renderTaperApp({ usage });
+  await startSosMission('Withdrawal wave');
+  await completeSosSteps(app);
+
+  await pressButton('I used');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
