@@ -36,9 +36,8 @@ const CONTENT_BY_STATUS = {
 };
 
 export function NotificationPermissionCard() {
-  const { status, requestResult, isRequesting, requestPermission } = useNotificationPermission();
-  // Android reports 'denied' before the first request, so until then only 'granted' is conclusive.
-  const displayedStatus = status === 'granted' ? status : (requestResult ?? 'undetermined');
+  const { status, isRequesting, requestPermission } = useNotificationPermission();
+  const displayedStatus = status === 'pending' ? 'undetermined' : status;
   const content = CONTENT_BY_STATUS[displayedStatus];
   useAnnouncement(displayedStatus === 'undetermined' ? null : content.title);
 

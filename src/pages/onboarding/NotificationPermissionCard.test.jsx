@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openSetupStep } from '../../../test/flows/completeOnboarding';
-import { getHomeTab } from '../../../test/queries';
+import { getHomeTab, queryButton } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
@@ -18,15 +18,15 @@ const UNSUCCESSFUL_REQUESTS = [
   },
 ];
 
-async function openScheduleStep(configureGateway) {
+async function openScheduleStep(permissionStatus) {
   const app = await renderApp();
-  configureGateway(app.services.pushGateway);
+  app.services.pushGateway.setPermissionStatus(permissionStatus);
   await openSetupStep('schedule');
   return app;
 }
 
 test('confirms a granted request', async () => {
-  await openScheduleStep(gateway => gateway.setPermissionStatus('undetermined'));
+  await openScheduleStep('undetermined');
 
   await pressButton('Turn on notifications');
 
@@ -34,20 +34,21 @@ test('confirms a granted request', async () => {
 });
 
 test('shows a permission that is already granted', async () => {
-  await openScheduleStep(gateway => gateway.setPermissionStatus('granted'));
+  await openScheduleStep('granted');
 
   expect(screen.getByText('Notifications are on')).toBeVisible();
 });
 
-test('offers the request when the initial status is "denied", as on Android', async () => {
-  await openScheduleStep(gateway => gateway.setPermissionStatus('denied'));
+test('offers no request when the permission is already denied', async () => {
+  await openScheduleStep('denied');
 
-  expect(screen.getByRole('button', { name: 'Turn on notifications' })).toBeVisible();
+  expect(queryButton('Turn on notifications')).not.toBeOnTheScreen();
 });
 
 describe.each(UNSUCCESSFUL_REQUESTS)('a $outcome request', ({ configureGateway, expectedText }) => {
   test('is explained', async () => {
-    await openScheduleStep(configureGateway);
+    const { services } = await openScheduleStep('undetermined');
+    configureGateway(services.pushGateway);
 
     await pressButton('Turn on notifications');
 
@@ -55,7 +56,8 @@ describe.each(UNSUCCESSFUL_REQUESTS)('a $outcome request', ({ configureGateway, 
   });
 
   test('does not block setup', async () => {
-    await openScheduleStep(configureGateway);
+    const { services } = await openScheduleStep('undetermined');
+    configureGateway(services.pushGateway);
     await pressButton('Turn on notifications');
 
     await pressButton('Finish setup');

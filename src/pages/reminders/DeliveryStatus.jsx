@@ -23,7 +23,7 @@ const CONTENT_BY_STATUS = {
     description: 'Check-ins appear inside Landfall until you allow notifications.',
     actionLabel: 'Open phone settings',
   },
-  unknown: {
+  failed: {
     icon: BellOff,
     iconColor: 'amber',
     title: 'Couldn’t turn on notifications',
@@ -38,21 +38,14 @@ const CONTENT_BY_STATUS = {
   },
 };
 
-function getDeliveryStatus({ status, requestResult, hasSchedulingFailed }) {
-  if (status === 'granted' && hasSchedulingFailed) {
-    return 'schedulingFailed';
-  }
-  return status === 'undetermined' && requestResult === 'failed' ? 'unknown' : status;
-}
-
 /** Explains why the system cannot deliver notifications. Renders nothing while it can. */
 export function DeliveryStatus() {
   const { pushGateway } = useServices();
   const showToast = useToast();
-  const { status, requestResult, isRequesting, requestPermission } = useNotificationPermission();
+  const { status, isRequesting, requestPermission } = useNotificationPermission();
   const hasSchedulingFailed = useAppStore(state => state.hasSchedulingFailed);
   const content =
-    CONTENT_BY_STATUS[getDeliveryStatus({ status, requestResult, hasSchedulingFailed })];
+    CONTENT_BY_STATUS[status === 'granted' && hasSchedulingFailed ? 'schedulingFailed' : status];
   useAnnouncement(content?.title);
 
   async function openSettings() {

@@ -5,14 +5,14 @@ import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/hooks/useServices';
 
 /**
- * `status` is the store's `notificationPermission`. `requestResult` is null before the first
- * `requestPermission` call, and then its status, or 'failed' if it rejected.
+ * `status` is 'pending' until the first read, then 'undetermined', 'granted' or 'denied', or
+ * 'failed' if the read or the last `requestPermission` call rejected.
  */
 export function useNotificationPermission() {
   const { pushGateway } = useServices();
-  const status = useAppStore(state => state.notificationPermission);
+  const permission = useAppStore(state => state.notificationPermission);
   const refreshPermission = useAppStore(state => state.refreshNotificationPermission);
-  const [requestResult, setRequestResult] = useState(null);
+  const [hasRequestFailed, setHasRequestFailed] = useState(false);
 
   useEffect(() => {
     refreshPermission();
@@ -21,8 +21,9 @@ export function useNotificationPermission() {
   const [requestPermission, isRequesting] = useAsyncAction(async () => {
     const result = await pushGateway.requestPermission().catch(() => 'failed');
     await refreshPermission();
-    setRequestResult(result);
+    setHasRequestFailed(result === 'failed');
   });
 
-  return { status, requestResult, isRequesting, requestPermission };
+  const hasFailed = permission === 'unknown' || (permission === 'undetermined' && hasRequestFailed);
+  return { status: hasFailed ? 'failed' : permission, isRequesting, requestPermission };
 }
