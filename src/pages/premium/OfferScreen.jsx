@@ -1,93 +1,108 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../shared/components/Button';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { FREE_FEATURES_TEXT, PLANS_BY_PRODUCT_ID } from '../../shared/content/premium';
-import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { useServices } from '../../shared/hooks/useServices';
 import { BenefitList } from './BenefitList';
-import { PaywallLinks } from './PaywallLinks';
-import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
+import { CaptionLink, PaywallLinks } from './PaywallLinks';
 import { PremiumScreen } from './PremiumScreen';
+import { ProductPicker, ProductPickerSkeleton } from './ProductPicker';
 import { StatusNotice } from './StatusNotice';
 import { useCheckout } from './useCheckout';
 import { useProducts } from './useProducts';
 
-// Includes room for a StatusNotice, so that one covers no control on a tall phone.
-const CONTENT_HEIGHT = 660;
+const CONTENT_HEIGHT = 610;
 
-function SubscribeButton({ product, isLoading, onPress }) {
+function SubscribeButton({ product, isPending, ...buttonProps }) {
   const { storeName } = useServices().billing;
   const { name, period } = PLANS_BY_PRODUCT_ID[product.id];
 
   return (
     <>
-      <Button label={`Subscribe ${name.toLowerCase()}`} isLoading={isLoading} onPress={onPress} />
-      <Text variant="caption" color="textSecondary" align="center">
+      <Button
+        label={isPending ? 'Purchase pending' : `Subscribe ${name.toLowerCase()}`}
+        disabled={isPending}
+        {...buttonProps}
+      />
+      <Text variant="tiny" color="textSecondary" align="center" style={styles.renewalTerms}>
         {`Renews automatically at ${product.displayPrice} a ${period} until you cancel in your ${storeName} account.`}
       </Text>
     </>
   );
 }
 
-export function OfferScreen() {
-  const isViewportShort = useIsViewportShort();
+/** `checkout` is the result of `useCheckout`. */
+function PurchaseControls({ checkout }) {
   const { products, isLoading, reloadProducts } = useProducts();
-  const { status, isPurchasing, isRestoring, purchaseProduct, restorePurchases } = useCheckout();
   const [selectedProductId, setSelectedProductId] = useState(null);
   const product = products.find(({ id }) => id === selectedProductId) ?? products[0];
 
-  const planPicker = isLoading ? (
-    <PlanPickerSkeleton />
-  ) : (
-    <PlanPicker
-      products={products}
-      selectedProductId={product?.id}
-      onChange={setSelectedProductId}
-    />
+  if (product === undefined) {
+    return (
+      <>
+        {isLoading ? <ProductPickerSkeleton /> : <StatusNotice status="unavailable" />}
+        <Button
+          variant="secondary"
+          label={isLoading ? 'Loading plans' : 'Try again'}
+          isLoading={isLoading}
+          onPress={reloadProducts}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <ProductPicker
+        products={products}
+        selectedProductId={product.id}
+        onChange={setSelectedProductId}
+      />
+      <SubscribeButton
+        product={product}
+        isPending={checkout.status === 'pending'}
+        isLoading={checkout.isPurchasing}
+        onPress={() => checkout.purchaseProduct(product.id)}
+      />
+    </>
   );
+}
+
+export function OfferScreen() {
+  const checkout = useCheckout();
 
   return (
     <PremiumScreen
       title={'See further, play\u00A0longer'}
       contentHeight={CONTENT_HEIGHT}
       footer={
-        <Stack gap="sm">
-          <StatusNotice status={status} />
-          {product ? (
-            <SubscribeButton
-              product={product}
-              isLoading={isPurchasing}
-              onPress={() => purchaseProduct(product.id)}
+        <>
+          <Stack gap="sm">
+            <StatusNotice status={checkout.status} />
+            <PurchaseControls checkout={checkout} />
+          </Stack>
+          <PaywallLinks>
+            <CaptionLink
+              role="button"
+              label="Restore"
+              aria-label="Restore purchases"
+              isLoading={checkout.isRestoring}
+              onPress={checkout.restorePurchases}
             />
-          ) : (
-            <Button
-              variant="secondary"
-              label={isLoading ? 'Loading plans' : 'Reload plans'}
-              isLoading={isLoading}
-              onPress={reloadProducts}
-            />
-          )}
-        </Stack>
+          </PaywallLinks>
+        </>
       }
     >
-      {/* The prices must be visible without scrolling. */}
-      {isViewportShort && planPicker}
       <BenefitList />
       <Text variant="caption" color="textSecondary">
         {FREE_FEATURES_TEXT}
       </Text>
-      {!isViewportShort && planPicker}
-      <PaywallLinks>
-        <Button
-          variant="text"
-          label="Restore"
-          aria-label="Restore purchases"
-          isLoading={isRestoring}
-          onPress={restorePurchases}
-        />
-      </PaywallLinks>
     </PremiumScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  renewalTerms: { maxWidth: 300, alignSelf: 'center' },
+});

@@ -9,9 +9,10 @@ import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { createFakeBilling } from '../../../test/fakes/createFakeBilling';
 import { openPaywall } from '../../../test/flows/openPaywall';
+import { queryHeading } from '../../../test/queries';
+import { SMALL_WINDOW } from '../../../test/renderApp';
 import { pressButton, pressLink, pressRadio } from '../../../test/userActions';
 
-const queryActiveHeading = () => screen.queryByRole('heading', { name: 'Premium is active' });
 const createUnsettledPromise = () => new Promise(() => {});
 
 let billing;
@@ -59,7 +60,7 @@ describe('plans', () => {
     await openPaywall({ billing });
     billing.setOnline(true);
 
-    await pressButton('Reload plans');
+    await pressButton('Try again');
 
     expect(screen.getByRole('radio', { name: /^Yearly/ })).toBeChecked();
   });
@@ -73,6 +74,14 @@ describe('purchase', () => {
     await pressButton('Subscribe monthly');
 
     expect(screen.getByText(/cancel your monthly plan/)).toBeOnTheScreen();
+  });
+
+  test.each([1, 2])('is offered on a small phone at font scale %d', async fontScale => {
+    await openPaywall({ window: { ...SMALL_WINDOW, fontScale } });
+
+    await pressButton('Subscribe yearly');
+
+    expect(queryHeading('Premium is active')).toBeOnTheScreen();
   });
 
   test('starts once on a double tap', async () => {
@@ -127,12 +136,16 @@ describe('with a purchase pending since an earlier launch', () => {
     expect(screen.getByText(/^Your purchase is pending/)).toBeOnTheScreen();
   });
 
+  test('disables a second purchase', () => {
+    expect(screen.getByRole('button', { name: 'Purchase pending' })).toBeDisabled();
+  });
+
   test('activates Premium when the app store approves it', async () => {
     billing.setPurchases([buildPurchase()]);
 
     await act(async () => billing.emitPurchasesChanged());
 
-    expect(queryActiveHeading()).toBeOnTheScreen();
+    expect(queryHeading('Premium is active')).toBeOnTheScreen();
   });
 });
 
@@ -144,7 +157,7 @@ describe('restore', () => {
 
     await pressButton('Restore purchases');
 
-    expect(queryActiveHeading()).toBeOnTheScreen();
+    expect(queryHeading('Premium is active')).toBeOnTheScreen();
   });
 
   test('says when there is no subscription', async () => {

@@ -8,7 +8,6 @@ import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 const NOTICES_BY_STATUS = {
   pending: {
     icon: Hourglass,
-    color: 'blue',
     message: 'Your purchase is pending. Premium unlocks once the store approves it.',
   },
   cancelled: { message: 'Canceled. Nothing has changed.' },
@@ -31,7 +30,6 @@ const NOTICES_BY_STATUS = {
   },
   cacheExpired: {
     icon: CloudOff,
-    color: 'blue',
     message:
       'Premium is locked until the store confirms your subscription. Go online, then choose Restore.',
   },

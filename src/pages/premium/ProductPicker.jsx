@@ -12,9 +12,11 @@ import {
   YEARLY_PRODUCT_ID,
 } from '../../shared/domain/premium';
 import { applyOpacity, colors, radii, spacing } from '../../shared/theme';
-import { StatusNotice } from './StatusNotice';
 
-function PlanOption({ product, savingPercentage, isSelected, onPress }) {
+// A larger tag would cover the product's name.
+const MAX_TAG_FONT_SCALE = 1.2;
+
+function ProductOption({ product, savingPercentage, isSelected, onPress }) {
   const { name, period } = PLANS_BY_PRODUCT_ID[product.id];
   const savingText = savingPercentage > 0 ? `Save ${savingPercentage}%` : null;
   const RadioIcon = isSelected ? CircleCheck : Circle;
@@ -26,39 +28,38 @@ function PlanOption({ product, savingPercentage, isSelected, onPress }) {
       aria-label={[name, `${product.displayPrice} a ${period}`, savingText]
         .filter(Boolean)
         .join(', ')}
-      gap="xs"
+      gap="none"
       onPress={onPress}
       style={[styles.option, isSelected && styles.selected]}
     >
       <Row gap="xs" justify="space-between">
         <Text variant="captionStrong">{name}</Text>
-        <RadioIcon size={20} color={isSelected ? colors.primary : colors.outline} />
+        <RadioIcon size={18} color={isSelected ? colors.primary : colors.outline} />
       </Row>
-      <Text variant="subtitle" numberOfLines={1} adjustsFontSizeToFit>
-        {product.displayPrice}
-      </Text>
-      <Row wrap gap="xs" justify="space-between">
-        <Text variant="caption" color="textSecondary">{`a ${period}`}</Text>
-        {savingText !== null && (
-          <Text variant="captionStrong" color="amber">
+      <Row wrap gap="xs" align="baseline">
+        <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+          {product.displayPrice}
+        </Text>
+        <Text variant="tiny" color="textSecondary">{`a ${period}`}</Text>
+      </Row>
+      {savingText !== null && (
+        <View style={styles.savingTag}>
+          <Text variant="label" color="textOnPrimary" maxFontSizeMultiplier={MAX_TAG_FONT_SCALE}>
             {savingText}
           </Text>
-        )}
-      </Row>
+        </View>
+      )}
     </Card>
   );
 }
 
-export function PlanPicker({ products, selectedProductId, onChange }) {
-  if (products.length === 0) {
-    return <StatusNotice status="unavailable" />;
-  }
+export function ProductPicker({ products, selectedProductId, onChange }) {
   const yearlySavingPercentage = calculateYearlySavingPercentage(products);
 
   return (
-    <Row role="radiogroup" aria-label="Plan" align="stretch">
+    <Row role="radiogroup" aria-label="Plan" gap="sm" align="stretch" style={styles.picker}>
       {products.map(product => (
-        <PlanOption
+        <ProductOption
           key={product.id}
           product={product}
           savingPercentage={product.id === YEARLY_PRODUCT_ID ? yearlySavingPercentage : 0}
@@ -70,16 +71,15 @@ export function PlanPicker({ products, selectedProductId, onChange }) {
   );
 }
 
-/** Occupies the space of PlanPicker while the prices load. */
-export function PlanPickerSkeleton() {
+/** Occupies the space of ProductPicker while the prices load. */
+export function ProductPickerSkeleton() {
   return (
-    <Row aria-hidden align="stretch">
+    <Row aria-hidden gap="sm" align="stretch" style={styles.picker}>
       {PRODUCT_IDS.map(productId => (
         <Card key={productId} gap="sm" style={styles.option}>
           <Text variant="captionStrong" color="textSecondary">
             {PLANS_BY_PRODUCT_ID[productId].name}
           </Text>
-          <View style={[styles.skeletonBar, styles.skeletonPrice]} />
           <View style={styles.skeletonBar} />
         </Card>
       ))}
@@ -88,13 +88,22 @@ export function PlanPickerSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, paddingVertical: spacing.md },
+  picker: { marginTop: spacing.sm, marginBottom: spacing.xs },
+  option: { flex: 1, padding: spacing.md, borderRadius: radii.md, overflow: 'visible' },
+  savingTag: {
+    position: 'absolute',
+    top: -9,
+    left: spacing.md,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.amber,
+  },
   selected: { borderColor: colors.primary, backgroundColor: applyOpacity(colors.primary, 0.14) },
   skeletonBar: {
-    width: '40%',
-    height: 14,
+    width: '65%',
+    height: 16,
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceRaised,
   },
-  skeletonPrice: { width: '65%', height: 26 },
 });
