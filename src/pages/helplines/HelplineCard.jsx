@@ -41,20 +41,23 @@ export function HelplineCard({ kind, helpline }) {
         <Text variant="label" color={labelColor}>
           {label}
         </Text>
-        <Text role="heading" variant="subtitle">
+        <Text role="heading" variant="headline">
           {name}
         </Text>
-        <Text color={descriptionColor}>{description}</Text>
+        <Text variant="caption" color={descriptionColor}>
+          {description}
+        </Text>
       </Stack>
       {phoneNumber !== undefined && (
-        <CallButton phoneNumber={phoneNumber} variant={buttonVariant} />
+        <CallButton phoneNumber={phoneNumber} variant={buttonVariant} isCompact />
       )}
       {website !== undefined && (
         <Button
           role="link"
-          label={website.name}
+          label={`Open ${website.name}`}
           icon={Globe}
           variant={buttonVariant}
+          isCompact
           onPress={() => openUrl(website.url)}
         />
       )}

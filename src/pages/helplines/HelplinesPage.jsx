@@ -11,6 +11,7 @@ import { SelectField } from '../../shared/components/SelectField';
 import { Text } from '../../shared/components/Text';
 import { HELPLINE_COUNTRIES } from '../../shared/content/helplines';
 import { listSafetyNotes } from '../../shared/domain/helplines';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { AntennaIllustration } from './AntennaIllustration';
 import { HelplineCard } from './HelplineCard';
 import { SafetyNoteCard } from './SafetyNoteCard';
@@ -21,22 +22,26 @@ const COUNTRY_OPTIONS = HELPLINE_COUNTRIES.map(({ code, name }) => ({ value: cod
 export function HelplinesPage() {
   const { country, selectCountry } = useHelplineCountry();
   const nicotineType = useAppStore(selectNicotineType);
+  const isViewportShort = useIsViewportShort();
 
   return (
     <Screen glow="blue" header={<ScreenHeader title="Talk to a person" />}>
-      <PageHeading title="You don’t have to do this alone" action={<AntennaIllustration />} />
-      <SelectField
-        label="Country"
-        options={COUNTRY_OPTIONS}
-        value={country.code}
-        onChange={selectCountry}
-      />
+      {/* Both call buttons must be visible without scrolling. */}
+      {!isViewportShort && (
+        <PageHeading title="You don’t have to do this alone" action={<AntennaIllustration />} />
+      )}
       <HelplineCard kind="quitline" helpline={country.quitline} />
       <HelplineCard kind="crisisLine" helpline={country.crisisLine} />
       <Notice
         icon={Siren}
         color="amber"
         message="If anyone’s life is in danger, call your local emergency number now."
+      />
+      <SelectField
+        label="Country"
+        options={COUNTRY_OPTIONS}
+        value={country.code}
+        onChange={selectCountry}
       />
       <Section title="Quitting safely">
         {listSafetyNotes(nicotineType).map(note => (

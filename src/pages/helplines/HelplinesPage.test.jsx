@@ -78,7 +78,7 @@ describe('links', () => {
   test('opens the website of a helpline without a phone number', async () => {
     const app = await openHelplines({ countryCode: 'NO' });
 
-    await pressLink('slutta.no');
+    await pressLink('Open slutta.no');
 
     expect(app.services.linking.openedUrls).toEqual(['https://slutta.no/']);
   });

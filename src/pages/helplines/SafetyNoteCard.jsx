@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
 import { IconTile } from '../../shared/components/IconTile';
-import { Row } from '../../shared/components/Stack';
+import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { CallButton } from './CallButton';
 import { SourcedCard } from './SourcedCard';
@@ -29,7 +29,10 @@ export function SafetyNoteCard({ note, poisonPhoneNumber }) {
           {note.title}
         </Text>
       </Row>
-      <Text color="textSecondary">{note.text}</Text>
+      <Stack gap="xs">
+        <Text>{note.summary}</Text>
+        <Text color="textSecondary">{note.text}</Text>
+      </Stack>
       {note.hasPoisonPhoneNumber && poisonPhoneNumber !== undefined && (
         <CallButton phoneNumber={poisonPhoneNumber} variant="secondary" isCompact />
       )}

@@ -1,26 +1,29 @@
+import { StyleSheet } from 'react-native';
+
 import { Card } from '../../shared/components/Card';
 import { ListGroup } from '../../shared/components/ListGroup';
-import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { PRIVACY_POLICY } from '../../shared/content/legal/privacyPolicy';
 import { TERMS } from '../../shared/content/legal/terms';
 import { useServices } from '../../shared/hooks/useServices';
+import { gradients, spacing } from '../../shared/theme';
 import { SupportEmailRow } from '../common/SupportEmailRow';
 
 function LegalSection({ title, paragraphs }) {
   return (
-    <Card gap="sm">
-      <Text role="heading" variant="headline">
+    <Stack style={styles.section}>
+      <Text role="heading" variant="subtitle">
         {title}
       </Text>
       {paragraphs.map(paragraph => (
-        <Text key={paragraph} color="textSecondary">
+        <Text key={paragraph} style={styles.paragraph}>
           {paragraph}
         </Text>
       ))}
-    </Card>
+    </Stack>
   );
 }
 
@@ -28,8 +31,13 @@ function LegalScreen({ title, summary, sections }) {
   const { supportEmail } = useServices();
 
   return (
-    <Screen glow="blue" header={<ScreenHeader />}>
-      <PageHeading title={title} description={summary} />
+    <Screen glow="blue" header={<ScreenHeader title={title} />}>
+      <Card gap="sm" gradient={gradients.mission}>
+        <Text variant="label" color="textOnGradient">
+          In short
+        </Text>
+        <Text variant="bodyLarge">{summary}</Text>
+      </Card>
       {sections.map(section => (
         <LegalSection key={section.title} {...section} />
       ))}
@@ -49,3 +57,8 @@ export function TermsPage() {
 export function PrivacyPage() {
   return <LegalScreen {...PRIVACY_POLICY} />;
 }
+
+const styles = StyleSheet.create({
+  section: { marginVertical: spacing.sm },
+  paragraph: { lineHeight: 23 },
+});

@@ -31,6 +31,7 @@ export function WidgetsPage() {
 
   return (
     <Screen
+      glow="violet"
       header={<ScreenHeader title="Widgets" />}
       footer={<Button label="How to add a widget" onPress={() => setIsSheetOpen(true)} />}
     >

@@ -13,13 +13,18 @@ const SOS_COLOR = '#FF7A6B';
 const SOS_LABEL = 'SOS';
 const SMALL_WIDGET_SIZE = 158;
 const LOCK_SCREEN_WIDGET_HEIGHT = 68;
+const MAX_FULL_SIZE_TITLE_LENGTH = 'Day 999'.length;
+
+function isTitleLong(entry) {
+  return entry.title.length > MAX_FULL_SIZE_TITLE_LENGTH;
+}
 
 /** A preview is an image of fixed size, so its text does not scale. */
 function PreviewText(textProps) {
   return <Text allowFontScaling={false} adjustsFontSizeToFit numberOfLines={1} {...textProps} />;
 }
 
-function PreviewCard({ name, entry, ...cardProps }) {
+function WidgetFrame({ name, entry, ...cardProps }) {
   const label = `${name}: ${entry.accessibilityLabel}`;
   return <Card accessible role="img" aria-label={label} gap="xs" {...cardProps} />;
 }
@@ -44,7 +49,7 @@ function SummaryText({ entry, ...textProps }) {
 
 export function MediumWidgetPreview({ entry }) {
   return (
-    <PreviewCard
+    <WidgetFrame
       name="Medium widget"
       entry={entry}
       gradient={BACKGROUND_GRADIENT}
@@ -55,7 +60,7 @@ export function MediumWidgetPreview({ entry }) {
           <PreviewText variant="label" color="textSecondary">
             {entry.label}
           </PreviewText>
-          <PreviewText variant="largeTitle" style={styles.mediumTitle}>
+          <PreviewText variant="largeTitle" style={!isTitleLong(entry) && styles.mediumTitle}>
             {entry.title}
           </PreviewText>
           {entry.doseText !== null && <SummaryText entry={entry} />}
@@ -69,13 +74,13 @@ export function MediumWidgetPreview({ entry }) {
         </Row>
         <ProgressBar fraction={entry.progress} />
       </Stack>
-    </PreviewCard>
+    </WidgetFrame>
   );
 }
 
 export function SmallWidgetPreview({ entry }) {
   return (
-    <PreviewCard
+    <WidgetFrame
       name="Small widget"
       entry={entry}
       gradient={BACKGROUND_GRADIENT}
@@ -83,7 +88,7 @@ export function SmallWidgetPreview({ entry }) {
     >
       <Stack gap="xs">
         <View>
-          <PreviewText variant="title" style={styles.smallTitle}>
+          <PreviewText variant="subtitle" style={!isTitleLong(entry) && styles.smallTitle}>
             {entry.title}
           </PreviewText>
           <SummaryText entry={entry} numberOfLines={2} />
@@ -91,16 +96,18 @@ export function SmallWidgetPreview({ entry }) {
         <ProgressBar fraction={entry.progress} />
       </Stack>
       <SosPill />
-    </PreviewCard>
+    </WidgetFrame>
   );
 }
 
 export function LockScreenPreview({ entry }) {
   return (
-    <PreviewCard name="Lock Screen widgets" entry={entry} gradient={gradients.mission}>
+    <WidgetFrame name="Lock Screen widgets" entry={entry} gradient={gradients.mission}>
       <Row justify="center" gap="xl">
         <View style={styles.circularWidget}>
-          <PreviewText variant="subtitle">{entry.shortTitle}</PreviewText>
+          <PreviewText variant={isTitleLong(entry) ? 'headline' : 'subtitle'}>
+            {entry.shortTitle}
+          </PreviewText>
           <PreviewText variant="label">{SOS_LABEL}</PreviewText>
         </View>
         <View style={styles.rectangularWidget}>
@@ -109,14 +116,14 @@ export function LockScreenPreview({ entry }) {
           <PreviewText variant="captionStrong">{SOS_LABEL}</PreviewText>
         </View>
       </Row>
-    </PreviewCard>
+    </WidgetFrame>
   );
 }
 
 const styles = StyleSheet.create({
   widget: { minHeight: SMALL_WIDGET_SIZE, justifyContent: 'space-between' },
   smallWidget: { width: SMALL_WIDGET_SIZE },
-  smallTitle: { fontSize: 26 },
+  smallTitle: { fontSize: 26, lineHeight: 34 },
   mediumTitle: { fontSize: 42, lineHeight: 52 },
   sosPill: {
     alignSelf: 'flex-start',
