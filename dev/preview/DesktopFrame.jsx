@@ -1,48 +1,49 @@
 import { useRef, useState } from 'react';
 
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../src/shared/domain/calendar';
-import { FIXTURES } from './fixtureRegistry';
+import { COMMAND_GROUPS } from './desktopCommands';
+import { FIXTURE_NAMES_BY_FEATURE } from './fixtureRegistry';
 import { takeFixtureName } from './takeFixtureName';
-
-// Each command receives the result of createPreviewControls from the iframe.
-const COMMAND_GROUPS = {
-  'Advance the clock': {
-    '1 minute': controls => controls.advanceClock(MS_PER_MINUTE),
-    '1 hour': controls => controls.advanceClock(MS_PER_HOUR),
-    '1 day': controls => controls.advanceClock(MS_PER_DAY),
-    '30 days': controls => controls.advanceClock(30 * MS_PER_DAY),
-  },
-  Widget: {
-    'Tap SOS': controls => controls.services.linking.receiveUrl('landfall://sos?source=widget'),
-  },
-  Beacon: {
-    'Go offline': controls => controls.services.beaconClient.setOnline(false),
-    'Go online': controls => controls.services.beaconClient.setOnline(true),
-  },
-  Notifications: {
-    Allow: controls => controls.setNotificationPermission('granted'),
-    Deny: controls => controls.setNotificationPermission('denied'),
-  },
-  Storage: {
-    'Fail writes': controls => controls.services.storage.failWrites(),
-    'Allow writes': controls => controls.services.storage.clearFailures(),
-    'Download a backup': controls => controls.downloadBackup(),
-    'Corrupt a value': controls => controls.overwriteStoredValue('settings', '{'),
-    'Store a newer version': controls =>
-      controls.overwriteStoredValue('settings', '{"version":999}'),
-  },
-};
 
 function getAppUrl(fixtureName) {
   return fixtureName === null ? '/' : `/?fixture=${encodeURIComponent(fixtureName)}`;
 }
 
+function FixtureSelect({ onSelect }) {
+  const { core, ...features } = FIXTURE_NAMES_BY_FEATURE;
+
+  return (
+    <select aria-label="Fixture" value="" onChange={event => onSelect(event.target.value)}>
+      <option value="" disabled>
+        Load a fixture
+      </option>
+      {Object.entries({ core, ...features }).map(([feature, names]) => (
+        <optgroup key={feature} label={feature}>
+          {names.map(name => (
+            <option key={name}>{name}</option>
+          ))}
+        </optgroup>
+      ))}
+    </select>
+  );
+}
+
 export function DesktopFrame() {
   const frameRef = useRef(null);
   const [initialUrl] = useState(() => getAppUrl(takeFixtureName()));
+  const [statusText, setStatusText] = useState('Data and the clock persist in this browser.');
 
-  function loadFixture(event) {
-    frameRef.current.contentWindow.location.replace(getAppUrl(event.target.value));
+  function loadFixture(name) {
+    frameRef.current.contentWindow.location.replace(getAppUrl(name));
+    setStatusText(`Fixture: ${name}`);
+  }
+
+  async function runCommand(groupName, label) {
+    try {
+      await COMMAND_GROUPS[groupName][label](frameRef.current.contentWindow.previewControls);
+      setStatusText(`${groupName}: ${label}`);
+    } catch (error) {
+      setStatusText(`“${label}” failed: ${error.message}`);
+    }
   }
 
   return (
@@ -52,30 +53,19 @@ export function DesktopFrame() {
         <h1>Landfall preview</h1>
         <fieldset>
           <legend>Replace the data</legend>
-          <select aria-label="Fixture" value="" onChange={loadFixture}>
-            <option value="" disabled>
-              Load a fixture
-            </option>
-            {Object.keys(FIXTURES)
-              .sort()
-              .map(name => (
-                <option key={name}>{name}</option>
-              ))}
-          </select>
+          <FixtureSelect onSelect={loadFixture} />
         </fieldset>
         {Object.entries(COMMAND_GROUPS).map(([groupName, commands]) => (
           <fieldset key={groupName}>
             <legend>{groupName}</legend>
-            {Object.entries(commands).map(([label, runCommand]) => (
-              <button
-                key={label}
-                onClick={() => runCommand(frameRef.current.contentWindow.previewControls)}
-              >
+            {Object.keys(commands).map(label => (
+              <button key={label} onClick={() => runCommand(groupName, label)}>
                 {label}
               </button>
             ))}
           </fieldset>
         ))}
+        <output>{statusText}</output>
       </div>
     </div>
   );

@@ -26,6 +26,14 @@ export function createPreviewControls(services) {
     async downloadBackup() {
       await exportBackup(services, await readStoredRecords(services.storage));
     },
+    setOnline(isOnline) {
+      services.beaconClient.setOnline(isOnline);
+      services.billing.setOnline(isOnline);
+    },
+    setPurchases(purchases) {
+      services.billing.setPurchases(purchases);
+      services.billing.emitPurchasesChanged();
+    },
     setNotificationPermission(status) {
       runInBackground(() => services.pushGateway.setPermissionStatus(status));
     },

@@ -16,3 +16,11 @@ export const FIXTURES = Object.fromEntries(
     .flatMap(Object.entries)
     .map(([name, buildRecords]) => [name, () => addDefaultUnlocks(buildRecords())]),
 );
+
+/** Fixture names by feature: the names in taperFixtures.js are under 'taper'. */
+export const FIXTURE_NAMES_BY_FEATURE = Object.fromEntries(
+  Object.entries(fixtureGroups).map(([path, fixtures]) => [
+    path.match(/(\w+)Fixtures\.js$/)[1],
+    Object.keys(fixtures),
+  ]),
+);

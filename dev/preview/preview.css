@@ -85,7 +85,7 @@ body,
   flex: 1;
   align-items: center;
   justify-content: center;
-  gap: 48px;
+  gap: 4vw;
   background: #20223a;
 }
 
@@ -98,7 +98,9 @@ body,
 }
 
 .controls {
-  width: 260px;
+  width: 340px;
+  max-height: 100vh;
+  overflow-y: auto;
 }
 
 .controls h1 {
@@ -109,7 +111,7 @@ body,
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-  margin: 0 0 20px;
+  margin: 0 0 14px;
   padding: 8px 0 0;
   border: 0;
 }
@@ -129,4 +131,23 @@ body,
   color: inherit;
   font: 13px 'Inter-SemiBold';
   cursor: pointer;
+}
+
+.controls :is(button, select):hover {
+  background: #434a80;
+}
+
+.controls button:active {
+  opacity: 0.7;
+}
+
+.controls select {
+  width: 100%;
+}
+
+.controls output {
+  display: block;
+  min-height: 48px;
+  color: #5eead4;
+  font-size: 13px;
 }
