@@ -16,7 +16,7 @@ const STEP_ACTIONS = {
   type: ({ optionName }) => pressRadio(optionName),
   amount: ({ amount }) => enterText(/ a (day|week)$/, amount),
   price: ({ price }) => enterText(/^Price per /, price),
-  method: ({ method }) => pressRadio(method === 'taper' ? /^Taper/ : /^Cold turkey/),
+  method: ({ method }) => method === 'taper' && pressRadio(/^Taper/),
 };
 
 export async function pressContinue() {
@@ -37,7 +37,7 @@ export async function openSetupStep(stepName, { nicotineType = 'cigarette', ...a
 }
 
 /**
- * Goes from the welcome page to Bridge with the answers of `openSetupStep`. A cold-turkey user
+ * Completes setup from the welcome page with the answers of `openSetupStep`. A cold-turkey user
  * quits now, or at the current time of day on `pastQuitDate`. `taperEndDate` and `stepDays` replace
  * the defaults of a taper.
  */

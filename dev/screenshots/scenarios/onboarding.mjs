@@ -1,3 +1,5 @@
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
 const PRODUCTS = {
   cigarette: {
     name: /^Cigarettes/,
@@ -5,6 +7,8 @@ const PRODUCTS = {
     price: ['Price per pack', '11.50'],
   },
   vape: { name: /^Vapes/, amount: ['Devices a week', '2'], price: ['Price per device', '18'] },
+  snus: { name: /^Snus/, amount: ['Portions a day', '12'] },
+  pouch: { name: /^Nicotine pouches/, amount: ['Pouches a day', '15'] },
 };
 
 async function openTypeStep(app, product) {
@@ -16,6 +20,12 @@ async function openAmountStep(app, product) {
   await openTypeStep(app, product);
   await app.pressButton('Continue');
   await app.enterText(...product.amount);
+}
+
+async function openVapeUnit(app, unitName, preset) {
+  await openAmountStep(app, PRODUCTS.vape);
+  await app.pressRadio(unitName);
+  await app.pressRadio(preset);
 }
 
 async function openPriceStep(app, product) {
@@ -44,8 +54,19 @@ const ACTIONS_BY_NAME = {
   '2-amount-empty': app =>
     openAmountStep(app, { ...PRODUCTS.cigarette, amount: ['Cigarettes a day', ''] }),
   '2-amount-vape': app => openAmountStep(app, PRODUCTS.vape),
+  '2-amount-liquid': app => openVapeUnit(app, 'Liquid', '20'),
+  '2-amount-puffs': app => openVapeUnit(app, 'Puffs', '200'),
+  '2-amount-snus': app => openAmountStep(app, PRODUCTS.snus),
+  '2-amount-pouch': app => openAmountStep(app, PRODUCTS.pouch),
   '3-price': app => openPriceStep(app, PRODUCTS.cigarette),
+  async '3-price-size-missing'(app) {
+    await app.page.setViewportSize(SMALL_VIEWPORT);
+    await openPriceStep(app, PRODUCTS.cigarette);
+    await app.enterText('Cigarettes per pack', '');
+    await app.pressButton('Continue');
+  },
   async '3-price-ambiguous'(app) {
+    await app.page.setViewportSize(SMALL_VIEWPORT);
     await openPriceStep(app, { ...PRODUCTS.cigarette, price: ['Price per pack', '1,250'] });
     await app.pressButton('Continue');
   },
@@ -63,7 +84,6 @@ const ACTIONS_BY_NAME = {
     await app.pressRadio('Pick a day');
     await app.pickDate('Quit date', '2027-01-13');
     await app.page.evaluate(() => window.previewControls.setNotificationPermission('denied'));
-    await app.pressButton('Turn on notifications');
   },
   async '5-taper'(app) {
     await openMethodStep(app, PRODUCTS.vape);

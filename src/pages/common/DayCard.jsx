@@ -11,7 +11,7 @@ import { colors, gradients } from '../../shared/theme';
 const ILLUSTRATION_WIDTH = 150;
 const ILLUSTRATION_HEIGHT = 140;
 
-function LandingIllustration({ hasLanded }) {
+function DayIllustration({ hasQuit }) {
   return (
     <View aria-hidden style={styles.illustration}>
       <Svg width={ILLUSTRATION_WIDTH} height={ILLUSTRATION_HEIGHT}>
@@ -27,7 +27,7 @@ function LandingIllustration({ hasLanded }) {
           stroke={colors.primary}
           strokeWidth={1.5}
         />
-        {hasLanded ? (
+        {hasQuit ? (
           <Lander x={98} y={124} scale={1.2} />
         ) : (
           <>
@@ -53,7 +53,7 @@ export function DayCard({ overline, progress, caption }) {
 
   return (
     <Card accessible gap="xs" gradient={gradients.mission} style={styles.card}>
-      <LandingIllustration hasLanded={progress.hasQuit} />
+      <DayIllustration hasQuit={progress.hasQuit} />
       <Text variant="label" color="textOnGradient">
         {overline}
       </Text>

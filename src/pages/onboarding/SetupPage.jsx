@@ -45,7 +45,12 @@ export function SetupPage({ navigation }) {
   const { reset } = form;
   useEffect(() => reset(undefined, { keepValues: true }), [reset, stepIndex]);
 
-  // The header button, Android's back button and the iOS gesture all attempt to remove this page.
+  // The iOS back gesture would reveal the welcome page instead of the previous step.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: stepIndex === 0 });
+  }, [navigation, stepIndex]);
+
+  // The header button and Android's back button both attempt to remove this page.
   usePreventRemove(stepIndex > 0, () => showStep(stepIndex - 1));
   const { discardSheet } = useDiscardGuard(stepIndex === 0 && maxVisitedIndex > 0);
   useAnnouncement(`Step ${stepIndex + 1} of ${SETUP_STEPS.length}`);

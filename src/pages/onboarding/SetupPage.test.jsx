@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 
 import {
   completeOnboarding,
@@ -133,6 +134,26 @@ describe('amount and price', () => {
     await pressContinue();
 
     expect(screen.getByRole('alert')).toHaveTextContent('This can’t be negative.');
+  });
+
+  test('writes the minimum amount with the decimal separator of the locale', async () => {
+    await renderApp({ locale: SWEDISH_LOCALE });
+    await openSetupStep('amount');
+    await enterText('Cigarettes a day', '0');
+
+    await pressContinue();
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter at least 0,1.');
+  });
+
+  test('scrolls to the label of a focused field that becomes invalid', async () => {
+    await renderStep('price');
+    await fireEvent(screen.getByLabelText('Price per pack'), 'focus');
+    View.prototype.measureLayout.mockImplementationOnce((parent, onSuccess) => onSuccess(20, 208));
+
+    await pressContinue();
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 200 }));
   });
 
   test('keeps an edited puff conversion while its field is hidden', async () => {

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { FormScrollView } from '../../shared/components/FormScrollView';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { useNativeComponents } from '../../shared/hooks/useNativeComponents';
@@ -18,14 +19,14 @@ export function SetupPager({ pager, form, scrollProps }) {
       {SETUP_STEPS.map(({ component: Step }, index) => (
         <View key={index} aria-hidden={index !== pager.stepIndex} style={styles.fill}>
           {index <= pager.maxVisitedIndex && (
-            <ScrollView {...scrollProps}>
+            <FormScrollView {...scrollProps}>
               <Text variant="label" color="primary" style={styles.overline}>
                 {`Pre-flight · ${index + 1} of ${SETUP_STEPS.length}`}
               </Text>
               <Stack gap="lg">
                 <Step form={form} />
               </Stack>
-            </ScrollView>
+            </FormScrollView>
           )}
         </View>
       ))}

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { countCodePoints } from '../domain/signalRules.mjs';
 import { colors, fonts, getMaxFontScale, spacing } from '../theme';
 import { Field, FieldBox } from './Field';
+import { useScrollIntoView } from './FormScrollView';
 import { Text } from './Text';
 
 function CharacterCounter({ text, limit }) {
@@ -39,6 +40,8 @@ export function TextField({
 }) {
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
+  // The error moves the input down, and the system scrolls to an input only when it gains focus.
+  const fieldRef = useScrollIntoView(isFocused && fieldState.invalid);
 
   function handleBlur() {
     setIsFocused(false);
@@ -47,6 +50,7 @@ export function TextField({
 
   return (
     <Field
+      ref={fieldRef}
       label={label}
       labelAccessory={
         characterLimit !== undefined && (

@@ -1,7 +1,12 @@
 import * as v from 'valibot';
 
 import { countCodePoints } from '../domain/signalRules.mjs';
+import { createNumberFormatters } from './numberFormatters';
 import { isAmbiguousDecimal, parseDecimal } from './parseDecimal';
+
+function formatRequirement({ requirement, lang }) {
+  return createNumberFormatters({ languageTag: lang }).formatInputNumber(requirement);
+}
 
 function describeInvalidNumber(text, isInteger) {
   if (isAmbiguousDecimal(text)) {
@@ -29,8 +34,8 @@ export function createNumberInputSchema({ emptyMessage, minimum, maximum, isInte
       ({ input }) => describeInvalidNumber(input, isInteger),
     ),
     v.transform(parseDecimal),
-    v.minValue(minimum, `Enter at least ${minimum}.`),
-    v.maxValue(maximum, `That looks too high. Enter ${maximum} or less.`),
+    v.minValue(minimum, issue => `Enter at least ${formatRequirement(issue)}.`),
+    v.maxValue(maximum, issue => `That looks too high. Enter ${formatRequirement(issue)} or less.`),
     v.check(value => !isInteger || Number.isInteger(value), 'Enter a whole number.'),
   );
 }

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { createNumberInputSchema, createTextInputSchema } from './inputSchemas';
 
-function getFirstMessage(schema, text) {
-  return v.safeParse(schema, text).issues[0].message;
+function getFirstMessage(schema, text, lang = 'en-US') {
+  return v.safeParse(schema, text, { lang }).issues[0].message;
 }
 
 describe('createNumberInputSchema', () => {
@@ -18,6 +18,16 @@ describe('createNumberInputSchema', () => {
     const decimalSchema = createNumberInputSchema({ minimum: 0, maximum: 5000 });
 
     expect(getFirstMessage(decimalSchema, '1,250')).toContain('“1,250” can be read two ways.');
+  });
+
+  test.each([
+    ['en-US', '0', 'Enter at least 0.1.'],
+    ['de-DE', '0', 'Enter at least 0,1.'],
+    ['de-DE', '2000', 'That looks too high. Enter 1200,5 or less.'],
+  ])('formats the limit in %s for "%s"', (languageTag, text, expected) => {
+    const decimalSchema = createNumberInputSchema({ minimum: 0.1, maximum: 1200.5 });
+
+    expect(getFirstMessage(decimalSchema, text, languageTag)).toBe(expected);
   });
 
   test('outputs the parsed number', () => {

@@ -3,16 +3,22 @@ const CURRENCY_AFFIX = new RegExp(`^${CURRENCY_MARK}|(?:${CURRENCY_MARK}|[:,.]-)
 
 // One separator before exactly three digits reads as either a fraction or thousands.
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
-const UNGROUPED_NUMBER = /^(\d*)(?:[.,](\d*))?$/;
-const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+const UNGROUPED_NUMBER = /^(?<integer>\d*)(?:[.,](?<fraction>\d*))?$/;
+const GROUPED_NUMBER =
+  /^(?<integer>[1-9]\d{0,2}(?<separator>[.,'’ ])\d{3}(?:\k<separator>\d{3})*)(?:(?!\k<separator>)[.,](?<fraction>\d*))?$/;
 
 // The decimal keypad of Arabic and Persian locales types these digits and U+066B as its separator.
 const ARABIC_INDIC_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
 
+/** Both digit ranges start at a multiple of 16, so the last hexadecimal digit is the value. */
+function getDigitValue(digit) {
+  return digit.charCodeAt(0) % 16;
+}
+
 function normalizeNumberText(text) {
   return text
     .normalize('NFKC')
-    .replace(ARABIC_INDIC_DIGIT, digit => digit.charCodeAt(0) % 16)
+    .replace(ARABIC_INDIC_DIGIT, getDigitValue)
     .replace('\u066B', '.')
     .trim()
     .replace(CURRENCY_AFFIX, '')
@@ -30,9 +36,8 @@ export function parseDecimal(text) {
   if (match === null || !/\d/.test(numberText) || AMBIGUOUS_NUMBER.test(numberText)) {
     return null;
   }
-  const integerDigits = match[1].replace(/\D/g, '');
-  const fractionDigits = match.at(-1) ?? '';
-  return Number(`0${integerDigits}.${fractionDigits}`);
+  const { integer, fraction = '' } = match.groups;
+  return Number(`0${integer.replace(/\D/g, '')}.${fraction}`);
 }
 
 /** Returns text for an input field that `parseDecimal` reads back as `value`, to 4 decimals. */

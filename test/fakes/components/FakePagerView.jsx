@@ -2,15 +2,13 @@ import { Children, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Keeps every page mounted, as react-native-pager-view does, and displays the selected one. */
-export function FakePagerView({ ref, initialPage = 0, onPageSelected, style, children }) {
-  const [pageIndex, setPageIndex] = useState(initialPage);
+export function FakePagerView({ ref, style, children }) {
+  const [pageIndex, setPageIndex] = useState(0);
 
-  function setPage(position) {
-    setPageIndex(position);
-    onPageSelected?.({ nativeEvent: { position } });
-  }
-
-  useImperativeHandle(ref, () => ({ setPage, setPageWithoutAnimation: setPage }));
+  useImperativeHandle(ref, () => ({
+    setPage: setPageIndex,
+    setPageWithoutAnimation: setPageIndex,
+  }));
 
   return (
     <View style={style}>

@@ -1,10 +1,12 @@
 import { useWatch } from 'react-hook-form';
 
+import { Chip } from '../../../shared/components/Chip';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
-import { Stack } from '../../../shared/components/Stack';
+import { Row, Stack } from '../../../shared/components/Stack';
 import { NumberField } from '../../../shared/components/TextField';
 import { parseDecimal } from '../../../shared/format/parseDecimal';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { spacing } from '../../../shared/theme';
 import { changeUnit, replaceFormValues } from './profileFormValues';
 import { AMOUNT_INPUTS, PUFF_CONVERSION_INPUTS } from './unitInputs';
 
@@ -23,12 +25,18 @@ function AmountPresets({ form, presets }) {
   }
 
   return (
-    <SegmentedControl
-      label="Common amounts"
-      options={presets.map(value => ({ value, label: formatNumber(value) }))}
-      value={amount}
-      onChange={selectPreset}
-    />
+    <Row wrap gap="sm" role="radiogroup" aria-label="Common amounts">
+      {presets.map(preset => (
+        <Chip
+          key={preset}
+          role="radio"
+          label={formatNumber(preset)}
+          isSelected={preset === amount}
+          hitSlop={spacing.xs}
+          onPress={() => selectPreset(preset)}
+        />
+      ))}
+    </Row>
   );
 }
 

@@ -35,8 +35,6 @@ export function PriceFields({ form }) {
 
   return (
     <Stack gap="lg">
-      {/* First, so that the keyboard does not cover it. */}
-      <YearlyCostCard control={control} />
       {priceBases.length > 1 && (
         <SegmentedControl
           label="How you buy it"
@@ -54,6 +52,7 @@ export function PriceFields({ form }) {
       {priceBasis.value === 'package' && (
         <NumberField control={control} name="packageSize" label={sizeLabel} />
       )}
+      <YearlyCostCard control={control} />
       <SelectField
         label="Currency"
         options={listCurrencyOptions([form.formState.defaultValues.currency, locale.currency])}

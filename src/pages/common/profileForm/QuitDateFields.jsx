@@ -2,10 +2,15 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { DateField, TimeField } from '../../../shared/components/DateTimeFields';
+import { FieldError } from '../../../shared/components/Field';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { useToday } from '../../../shared/hooks/useNow';
-import { EARLIEST_QUIT_DATE, getFutureQuitDateRange } from './profileFormSchemas';
+import {
+  EARLIEST_QUIT_DATE,
+  getFutureQuitDateRange,
+  QUIT_DATE_ERROR_NAMES,
+} from './profileFormSchemas';
 
 const TIMING_OPTIONS = [
   { value: 'now', label: 'Right now' },
@@ -26,23 +31,25 @@ function PastQuitFields({ form }) {
   }
 
   return (
-    <Row wrap align="flex-start">
-      <DateField
-        label="Quit date"
-        value={date.field.value}
-        onChange={value => changeField(date.field, value)}
-        minimumDate={EARLIEST_QUIT_DATE}
-        maximumDate={today}
-        style={styles.date}
-      />
-      <TimeField
-        label="Time"
-        value={time.field.value}
-        onChange={value => changeField(time.field, value)}
-        error={time.fieldState.error?.message}
-        style={styles.time}
-      />
-    </Row>
+    <Stack gap="sm">
+      <FieldError message={time.fieldState.error?.message} />
+      <Row wrap align="flex-start">
+        <DateField
+          label="Quit date"
+          value={date.field.value}
+          onChange={value => changeField(date.field, value)}
+          minimumDate={EARLIEST_QUIT_DATE}
+          maximumDate={today}
+          style={styles.date}
+        />
+        <TimeField
+          label="Time"
+          value={time.field.value}
+          onChange={value => changeField(time.field, value)}
+          style={styles.time}
+        />
+      </Row>
+    </Stack>
   );
 }
 
@@ -66,13 +73,18 @@ export function QuitDateFields({ form }) {
   const { control } = form;
   const { field } = useController({ control, name: 'quitTiming' });
 
+  function selectTiming(quitTiming) {
+    field.onChange(quitTiming);
+    form.trigger(QUIT_DATE_ERROR_NAMES);
+  }
+
   return (
     <Stack gap="lg">
       <SegmentedControl
         label="When you quit"
         options={TIMING_OPTIONS}
         value={field.value}
-        onChange={field.onChange}
+        onChange={selectTiming}
       />
       {field.value === 'past' && <PastQuitFields form={form} />}
       {field.value === 'future' && <FutureQuitField control={control} />}

@@ -15,7 +15,11 @@ export function YearlyCostCard({ control }) {
 
   if (!success) {
     return (
-      <PreviewCard icon={PiggyBank} color="amber" label="Enter a price to see what a year costs." />
+      <PreviewCard
+        icon={PiggyBank}
+        color="amber"
+        label="Fill in the fields above to see what a year costs."
+      />
     );
   }
   const costText = formatWholeMoney(calculateYearlyCost(output), output.currency);

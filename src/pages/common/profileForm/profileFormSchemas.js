@@ -20,6 +20,9 @@ const MIN_AMOUNT = 0.1;
 
 export const EARLIEST_QUIT_DATE = '2000-01-01';
 
+/** The fields at which `createQuitDateSchema` reports errors. */
+export const QUIT_DATE_ERROR_NAMES = ['pastTime', 'futureDate'];
+
 /** Returns a schema that outputs `value`, for what the form does not ask in its current state. */
 function createConstantSchema(value) {
   return v.pipe(

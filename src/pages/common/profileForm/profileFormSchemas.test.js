@@ -17,7 +17,10 @@ function parseValues(schema, overrides) {
 }
 
 function getFieldErrors(schema, overrides) {
-  const { issues } = v.safeParse(schema, buildValues(overrides), { abortPipeEarly: true });
+  const { issues } = v.safeParse(schema, buildValues(overrides), {
+    abortPipeEarly: true,
+    lang: 'en-US',
+  });
   return v.flatten(issues).nested;
 }
 

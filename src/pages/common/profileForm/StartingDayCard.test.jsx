@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildQuitAttempt } from '../../../../test/factories/quitAttempts';
+import { buildProfile } from '../../../../test/factories/records';
+import { getTimestampDaysAgo } from '../../../../test/factories/time';
+import { openSettings } from '../../../../test/flows/openSettings';
+import { pickDate, pressRadio } from '../../../../test/userActions';
+
+describe('after picking a quit date before the end of the last attempt', () => {
+  beforeEach(async () => {
+    const records = {
+      profile: buildProfile({ quitAt: Date.parse('2027-01-15T05:00:00Z') }),
+      quitAttempts: [buildQuitAttempt({ endedAt: getTimestampDaysAgo(3) })],
+    };
+    await openSettings({ records, rowTitle: 'Quit date' });
+    await pressRadio('Already quit');
+    await pickDate('Quit date', '2027-01-01');
+  });
+
+  test('shows no preview', () => {
+    expect(screen.queryByText('You start on')).not.toBeOnTheScreen();
+  });
+
+  test('shows the preview again for a valid timing', async () => {
+    await pressRadio('Right now');
+
+    expect(screen.getByText('You start on')).toBeOnTheScreen();
+  });
+});
