@@ -138,6 +138,16 @@ describe('savings', () => {
     expect(screen.getByText('SEK 2,400')).toBeOnTheScreen();
   });
 
+  test('includes the font scale in the width of the amount', async () => {
+    await renderHome({
+      day: 480.15,
+      currency: 'SEK',
+      window: { width: 390, height: 844, fontScale: 1.4 },
+    });
+
+    expect(screen.getByText('SEK 2,400')).toBeOnTheScreen();
+  });
+
   test.each([
     { day: 2.29, expected: '392 puffs not vaped' },
     { day: 4.5, expected: '1.2 devices not vaped' },

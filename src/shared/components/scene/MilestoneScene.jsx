@@ -19,6 +19,8 @@ import { Valley } from './Valley';
 
 const TOP = -30;
 const HEIGHT = 184;
+/** Keeps the sun below the flight path. */
+const MIN_SUN_Y = 78;
 const SUMMIT_PATH =
   'M-1 134Q40 124 84 131T180 130Q214 124 236 108l14-4 16-22 9-3 9-15Q316 58 350 64l9 15 11 5 21 24V156H-1z';
 const SUNLIT_FACE_PATH =
@@ -115,7 +117,7 @@ const Backdrop = memo(function Backdrop({ dayCount }) {
   const lighting = getLighting(dayCount);
   return (
     <>
-      <Sky lighting={lighting} />
+      <Sky lighting={{ ...lighting, sunY: Math.max(lighting.sunY, MIN_SUN_Y) }} />
       <RingedPlanet x={84} y={-4} scale={0.5} shadowColor={lighting.upperSky} />
       <Mountains lighting={lighting} />
       <Valley lighting={lighting} />
