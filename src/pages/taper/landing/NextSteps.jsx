@@ -4,18 +4,17 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 
 import { selectProfile } from '../../../services/store/profileSlice';
-import { useProgress, useProgressValue } from '../../../services/store/progressHooks';
+import { useProgressValue } from '../../../services/store/progressHooks';
 import { useAppStore } from '../../../services/store/StoreContext';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
-import { getBaseDayCount } from '../../../shared/domain/baseModules';
+import { isBaseFromEarlierAttempt } from '../../../shared/domain/baseModules';
 import { calculateYearlySavings } from '../../../shared/domain/savings';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 
 export function NextSteps({ isLate }) {
   const { currency } = useAppStore(selectProfile);
-  const { progressDays } = useProgress();
-  const isBaseRetained = useProgressValue(getBaseDayCount) > progressDays;
+  const isBaseRetained = useProgressValue(isBaseFromEarlierAttempt);
   const yearlySavings = useProgressValue(calculateYearlySavings);
   const { formatWholeMoney } = useFormatters();
 
