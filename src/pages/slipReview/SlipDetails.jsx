@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
   },
   summary: {
     flex: 1,
