@@ -23,8 +23,7 @@ function createChapterScenario(chapterIndex) {
 
 export const SCENARIOS = [
   { name: 'mission-card-today', fixture: 'missions-day-15' },
-  { name: 'mission-card-head-start', fixture: 'quit-date-in-180-days' },
-  { name: 'mission-card-review', fixture: 'eleven-years' },
+  { name: 'mission-card-extra', fixture: 'missions-evening-quit' },
   {
     name: 'mission-card-completed',
     fixture: 'missions-day-15',
@@ -39,6 +38,7 @@ export const SCENARIOS = [
     fixture: 'quit-date-in-180-days',
     run: app => app.pressButton(/^Head start/),
   },
+  { name: 'mission-page-beacon-locked', fixture: 'missions-beacon-locked', run: openMission },
   { name: 'mission-page-completed', fixture: 'missions-day-15', run: completeMission },
   {
     name: 'mission-page-reflection',

@@ -1,41 +1,74 @@
-import { useNavigation } from '@react-navigation/native';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../shared/components/Button';
+import { useAppStore } from '../../services/store/StoreContext';
 import { Card } from '../../shared/components/Card';
+import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { fonts, gradients, spacing } from '../../shared/theme';
-import { FEATURE_LINKS } from './missionFeatures';
+import { Touchable } from '../../shared/components/Touchable';
+import { applyOpacity, colors, fonts, gradients, sizes, spacing } from '../../shared/theme';
+import { FeatureLink } from './FeatureLink';
 
-export function ActionCard({ mission: { action, minutes, feature } }) {
-  const navigation = useNavigation();
-  const link = FEATURE_LINKS[feature];
+function CompletedHeading({ day }) {
+  const undoMissionCompletion = useAppStore(state => state.undoMissionCompletion);
 
   return (
-    <Card gradient={gradients.mission} gap="sm" style={styles.card}>
-      <Text role="heading" variant="label" color="textOnGradient">
-        {`Your mission · ${minutes} min`}
+    <Row gap="sm">
+      <CircleCheck size={18} color={colors.primary} />
+      <Text role="heading" variant="label" color="primary" style={styles.completedLabel}>
+        Completed
       </Text>
-      <Text variant="bodyLarge" style={styles.action}>
-        {action}
-      </Text>
-      {link && (
-        <Button
-          label={link.label}
-          icon={ArrowUpRight}
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.dispatch(link.navigationAction)}
-          style={styles.link}
-        />
+      <Touchable
+        aria-label="Undo completion"
+        onPress={() => undoMissionCompletion(day)}
+        style={styles.undoButton}
+      >
+        <Text variant="captionStrong" color="textSecondary">
+          Undo
+        </Text>
+      </Touchable>
+    </Row>
+  );
+}
+
+export function ActionCard({ mission: { day, action, minutes, feature }, isCompleted }) {
+  return (
+    <Card
+      gap="none"
+      gradient={isCompleted ? undefined : gradients.mission}
+      style={[styles.card, isCompleted && styles.completedCard]}
+    >
+      {isCompleted ? (
+        <CompletedHeading day={day} />
+      ) : (
+        <Text role="heading" variant="label" color="textOnGradient" style={styles.pendingLabel}>
+          {`Your mission · ${minutes} min`}
+        </Text>
       )}
+      <Stack gap="lg">
+        <Text variant="bodyLarge" style={styles.action}>
+          {action}
+        </Text>
+        {feature && <FeatureLink feature={feature} />}
+      </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginVertical: spacing.sm },
+  card: { marginVertical: spacing.xs },
+  completedCard: {
+    paddingTop: spacing.xs,
+    borderColor: applyOpacity(colors.primary, 0.4),
+    backgroundColor: applyOpacity(colors.primary, 0.08),
+  },
+  pendingLabel: { marginBottom: spacing.sm },
+  completedLabel: { flex: 1 },
+  undoButton: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   action: { fontFamily: fonts.semiBold },
-  link: { marginTop: spacing.sm },
 });

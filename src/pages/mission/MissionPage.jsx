@@ -1,14 +1,11 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
-import { Notice } from '../../shared/components/Notice';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { Section } from '../../shared/components/Section';
 import { SourceLink } from '../../shared/components/SourceLink';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
@@ -16,6 +13,7 @@ import { TECHNIQUE_NAMES } from '../../shared/content/missions/techniques';
 import { getChapterForDay } from '../../shared/domain/missions';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { useIsMissionCompleted, useMission } from '../common/missions/missionHooks';
 import { getChapterLabel } from '../common/missions/missionLabels';
 import { ActionCard } from './ActionCard';
@@ -30,7 +28,8 @@ export function MissionPage({ navigation, route }) {
   const chapter = getChapterForDay(day);
   const mission = useMission(day);
   const isCompleted = useIsMissionCompleted(day);
-  const undoMissionCompletion = useAppStore(state => state.undoMissionCompletion);
+  // On a short screen, `mission.body` would push the action out of view.
+  const isActionFirst = useIsViewportShort();
   const { form, isNewlyCompleted, isSaving, submitCompletion, submitReflection } =
     useMissionForm(day);
   const { isDirty, defaultValues } = form.formState;
@@ -38,6 +37,7 @@ export function MissionPage({ navigation, route }) {
   const { formatDayNumber } = useFormatters();
   // Saved text stays editable if the prompt is gone, as it can be after a change of nicotine type.
   const hasReflectionField = mission.reflectionPrompt !== undefined || defaultValues.text !== '';
+  const actionCard = <ActionCard mission={mission} isCompleted={isCompleted} />;
 
   function renderFooter() {
     if (!isCompleted) {
@@ -60,24 +60,22 @@ export function MissionPage({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={chapter.title} />}
+      header={<ScreenHeader title={`${getChapterLabel(chapter)} · ${chapter.title}`} />}
       hero={<MissionHero chapter={chapter} />}
       footer={renderFooter()}
     >
-      {day === chapter.firstDay && (
-        <Notice icon={BookOpen} title={getChapterLabel(chapter)} message={chapter.story} />
-      )}
       <PageHeading
         overline={`${formatDayNumber(day)} · ${TECHNIQUE_NAMES[mission.technique]}`}
         title={mission.title}
       />
+      {isActionFirst && actionCard}
       <Stack gap="none">
         <Text variant="bodyLarge" style={styles.body}>
           {mission.body}
         </Text>
         {mission.source && <SourceLink source={mission.source} />}
       </Stack>
-      <ActionCard mission={mission} />
+      {!isActionFirst && actionCard}
       {hasReflectionField && (
         <ReflectionField control={form.control} prompt={mission.reflectionPrompt} />
       )}
@@ -85,13 +83,10 @@ export function MissionPage({ navigation, route }) {
         <Button label="Save and finish later" variant="text" onPress={submitReflection} />
       )}
       <EarlierReflections day={day} />
-      {isCompleted && (
-        <Button
-          label="Undo completion"
-          icon={Undo2}
-          variant="text"
-          onPress={() => undoMissionCompletion(day)}
-        />
+      {day === chapter.firstDay && (
+        <Section title="In this chapter">
+          <Text color="textSecondary">{chapter.story}</Text>
+        </Section>
       )}
       {discardSheet}
     </Screen>

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildMissionCompletion, buildMissionReflection } from '../../../test/factories/missions';
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { buildProfile } from '../../../test/factories/records';
-import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
+import { queryButton } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { enterText, pressButton, pressLink } from '../../../test/userActions';
 import { listAllMissions } from '../../shared/content/missions';
@@ -59,7 +60,7 @@ test('stores a completion with its trimmed reflection', async () => {
   });
 });
 
-test('shows on Bridge when the next mission opens after a completion', async () => {
+test('shows on the home page when the next mission opens after a completion', async () => {
   await openMission({ day: 3.25 });
 
   await pressButton('Complete mission');
@@ -160,8 +161,25 @@ test('opens a feature that is a section of a tab', async () => {
   expect(screen.getByRole('radio', { name: 'Milestones' })).toBeChecked();
 });
 
-test('has a link for every feature that a mission names', () => {
-  const unlinkedMissions = MISSIONS.filter(({ feature }) => feature && !FEATURE_LINKS[feature]);
+test('names the opening date instead of linking to a locked Beacon', async () => {
+  const profile = buildProfile({ quitAt: getTimestampDaysAgo(200), createdAt: NOW });
 
-  expect(unlinkedMissions).toEqual([]);
+  await openMission({ profile });
+
+  expect(screen.getByText(/^Beacon opens Jan 10\./)).toBeOnTheScreen();
+  expect(queryButton('Open Beacon')).not.toBeOnTheScreen();
+});
+
+test('links to an unlocked Beacon', async () => {
+  const createdAt = getTimestampDaysAgo(2);
+
+  await openMission({ profile: buildProfile({ quitAt: getTimestampDaysAgo(200), createdAt }) });
+
+  expect(queryButton('Open Beacon')).toBeOnTheScreen();
+});
+
+test('has a link for exactly the features that missions name', () => {
+  const features = MISSIONS.flatMap(mission => mission.feature ?? []);
+
+  expect(new Set(features)).toEqual(new Set(Object.keys(FEATURE_LINKS)));
 });

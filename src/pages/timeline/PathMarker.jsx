@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import Sparkle from 'lucide-react-native/icons/sparkle';
 import { StyleSheet, View } from 'react-native';
@@ -12,14 +11,15 @@ const VARIANTS = {
   completed: { icon: Check, color: 'textOnPrimary', fill: 'primary', outline: 'primary' },
   available: { icon: Sparkle, color: 'primary', fill: 'surface', outline: 'primary' },
   locked: { icon: Lock, color: 'textPlaceholder', fill: 'surface', outline: 'track' },
-  upcoming: { icon: Flag, color: 'textPlaceholder', fill: 'surface', outline: 'track' },
+  upcoming: { color: 'violet', fill: 'surface', outline: 'track' },
 };
 
-export function PathMarker({ variant }) {
-  const { icon: Icon, color, fill, outline } = VARIANTS[variant];
+/** The 'upcoming' variant has no default `icon`. */
+export function PathMarker({ variant, icon: Icon = VARIANTS[variant].icon }) {
+  const { color, fill, outline } = VARIANTS[variant];
   return (
     <View style={[styles.marker, { backgroundColor: colors[fill], borderColor: colors[outline] }]}>
-      <Icon size={15} color={colors[color]} strokeWidth={2.6} />
+      <Icon size={16} color={colors[color]} strokeWidth={2.4} />
     </View>
   );
 }

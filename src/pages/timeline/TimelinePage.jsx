@@ -4,6 +4,7 @@ import { Screen } from '../../shared/components/Screen';
 import { SegmentedControl } from '../../shared/components/SegmentedControl';
 import { Stack } from '../../shared/components/Stack';
 import { TabHeading } from '../../shared/components/TabHeading';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { sizes, spacing } from '../../shared/theme';
 import { BadgeList } from './badges/BadgeList';
 import { MilestoneList } from './milestones/MilestoneList';
@@ -19,10 +20,12 @@ const SECTIONS = [
 export function TimelinePage({ navigation, route }) {
   const { value, List } =
     SECTIONS.find(section => section.value === route.params?.section) ?? SECTIONS[0];
+  // The header is fixed because the lists open at the current row. The tab bar also names the page.
+  const hasTitle = !useIsViewportShort();
 
   const header = (
     <Stack style={styles.header}>
-      <TabHeading title="Journey" />
+      {hasTitle && <TabHeading title="Journey" />}
       <SegmentedControl
         label="Show"
         options={SECTIONS}

@@ -42,9 +42,17 @@ describe('missions', () => {
   });
 
   test('advances to the next chapter with the clock', async () => {
-    const app = await openTimeline({ daysOff: 0 });
+    const app = await openTimeline({ daysOff: 30 });
 
     await app.suspendApp(MS_PER_DAY);
+
+    expect(screen.getByText('Chapter 2')).toBeOnTheScreen();
+  });
+
+  test('stays in the first chapter while an extra mission is offered', async () => {
+    const completion = buildMissionCompletion({ day: 0, completedAt: getTimestampDaysAgo(0.75) });
+
+    await openTimeline({ daysOff: 0.8, missionCompletions: [completion] });
 
     expect(screen.getByText('Chapter 1')).toBeOnTheScreen();
   });
@@ -78,6 +86,14 @@ describe('milestones', () => {
     await pressRadio('Milestones');
 
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('shows the time of a milestone that is shorter than a day', async () => {
+    await openTimeline({ daysOff: 0 });
+
+    await pressRadio('Milestones');
+
+    expect(screen.getByText('Expected today, 5:00 pm')).toBeOnTheScreen();
   });
 
   test('marks a milestone as reached when its time passes', async () => {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { createTestStore } from '../../../test/createTestStore';
 import { generateLogHistory } from '../../../test/factories/generateLogHistory';
 import { buildProfile } from '../../../test/factories/records';
+import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
 import { listBadges } from '../../shared/domain/badges';
@@ -108,4 +109,34 @@ test('markBadgesSeen leaves the other badges unseen', async () => {
     'daysOff:2',
     'landings:1',
   ]);
+});
+
+describe('seven days after the end of a taper, before the Day 0 page is dismissed', () => {
+  const records = buildTaperRecords({ elapsedDays: 27 });
+  const listUnlockedIds = app => app.getRecords().badgeUnlocks.map(unlock => unlock.badgeId);
+
+  test('extendTaper unlocks no badge for the days since quitAt or for the taper’s end', async () => {
+    const app = await createTestStore({ records });
+
+    await app.actions.extendTaper({ endDate: '2027-01-15', stepDays: 2 });
+
+    expect(listUnlockedIds(app)).toEqual(['taperPlans:1']);
+  });
+
+  test('dismissLanding unlocks those badges at the times when they were reached', async () => {
+    const app = await createTestStore({ records });
+
+    await app.actions.dismissLanding(records.profile.quitAt);
+
+    expect(app.getRecords().badgeUnlocks).toEqual(
+      expect.arrayContaining([
+        {
+          badgeId: 'completedTapers:1',
+          unlockedAt: Date.parse('2027-01-01T00:00-05:00'),
+          isSeen: false,
+        },
+        { badgeId: 'daysOff:3', unlockedAt: Date.parse('2027-01-04T00:00-05:00'), isSeen: false },
+      ]),
+    );
+  });
 });

@@ -3,6 +3,7 @@ import {
   getCompletionsByDay,
   getMissionKey,
   getReflectionsByDay,
+  setReflectionText,
 } from '../../shared/domain/missions';
 
 export const selectCompletionsByDay = state => getCompletionsByDay(state.records);
@@ -11,16 +12,6 @@ export const selectReflectionsByDay = state => getReflectionsByDay(state.records
 
 /** Returns the reflections of all attempts, oldest first. */
 export const selectMissionReflections = state => state.records.missionReflections;
-
-/** An empty `text` means that the user cleared the field. */
-function setReflectionText(records, { day, text }, now) {
-  const key = getMissionKey(records, day);
-  if (text === '') {
-    return removeById(records.missionReflections, key.id);
-  }
-  const createdAt = getReflectionsByDay(records).get(day)?.createdAt ?? now;
-  return upsertSorted(records.missionReflections, { ...key, text, createdAt }, 'createdAt');
-}
 
 export function createMissionSlice({ updateRecords }) {
   return {

@@ -13,6 +13,7 @@ import {
 import { calculateProgress } from './progress';
 import { MAX_STAR_COUNT } from './records/gameRecords';
 import { isSessionCompleted } from './sosOutcomes';
+import { getCompletedPlan } from './taperCompletion';
 
 const MS_PER_PERCENT_OF_YEAR = (DAYS_PER_YEAR * MS_PER_DAY) / 100;
 const MORNING_START_HOUR = 5;
@@ -93,6 +94,12 @@ function measureYearlyCostPercent({ profile, quitAttempts }, now) {
   };
 }
 
+/** A plan that was followed by an extension does not count. */
+function measureCompletedTapers(records) {
+  const plan = getCompletedPlan(records);
+  return { value: plan === null ? 0 : 1, getReachedAt: () => plan.completedAt };
+}
+
 /** A mission that is repeated in a later attempt counts once toward its chapter. */
 function createChapterMetric({ firstDay, lastDay }) {
   return createCountMetric('missionCompletions', completions =>
@@ -103,11 +110,11 @@ function createChapterMetric({ firstDay, lastDay }) {
   );
 }
 
-const listFinishedSessions = weakMapMemoize(sessions => sessions.filter(isSessionCompleted));
+const listCompletedSessions = weakMapMemoize(sessions => sessions.filter(isSessionCompleted));
 
 function createSosHourMetric(isHourIncluded) {
   return createCountMetric('sosSessions', sessions =>
-    listFinishedSessions(sessions).filter(({ startedAt, utcOffsetMinutes }) =>
+    listCompletedSessions(sessions).filter(({ startedAt, utcOffsetMinutes }) =>
       isHourIncluded(toEpochHour(startedAt, utcOffsetMinutes) % HOURS_PER_DAY),
     ),
   );
@@ -146,6 +153,14 @@ function createLevelMetric(game, minStarCount) {
   );
 }
 
+/** The metrics that rise after `quitAt` without any action of the user. */
+export const QUIT_DATE_METRICS = {
+  landings: measureLanding,
+  daysOff: measureDaysOff,
+  yearlyCostPercent: measureYearlyCostPercent,
+  completedTapers: measureCompletedTapers,
+};
+
 /**
  * Each metric is `(records, now) => ({ value, getReachedAt })`. `getReachedAt(threshold)` returns
  * when the metric reached a `threshold` from 1 to `value`.
@@ -154,18 +169,16 @@ function createLevelMetric(game, minStarCount) {
  * limit, so that reporting use neither earns nor delays a badge.
  */
 export const BADGE_METRICS = {
-  landings: measureLanding,
-  daysOff: measureDaysOff,
-  yearlyCostPercent: measureYearlyCostPercent,
+  ...QUIT_DATE_METRICS,
   savingsGoals: createCountMetric('savingsGoals'),
 
   missions: createCountMetric('missionCompletions'),
   reflections: createCountMetric('missionReflections'),
   ...Object.fromEntries(CHAPTERS.map(chapter => [chapter.id, createChapterMetric(chapter)])),
 
-  sosSessions: createCountMetric('sosSessions', listFinishedSessions),
+  sosSessions: createCountMetric('sosSessions', listCompletedSessions),
   sosProtocols: createCountMetric('sosSessions', sessions =>
-    listDistinct(listFinishedSessions(sessions), session => session.protocolId),
+    listDistinct(listCompletedSessions(sessions), session => session.protocolId),
   ),
   morningSosSessions: createSosHourMetric(
     hour => hour >= MORNING_START_HOUR && hour < MORNING_END_HOUR,
@@ -184,11 +197,6 @@ export const BADGE_METRICS = {
 
   taperPlans: createCountMetric('taperPlans'),
   taperDays: createCountMetric('taperDays'),
-  completedTapers: createCountMetric(
-    'taperPlans',
-    plans => plans.filter(plan => plan.completedAt !== null),
-    plan => plan.completedAt,
-  ),
 
   diagnosticRuns: createCountMetric('diagnosticRuns'),
   clearedLevels: createLevelMetric('mindclear', 1),

@@ -2,7 +2,8 @@ import { weakMapMemoize } from 'reselect';
 
 import { BADGES } from '../content/badges';
 import { rankIndexes } from './arrays';
-import { BADGE_METRICS } from './badgeMetrics';
+import { BADGE_METRICS, QUIT_DATE_METRICS } from './badgeMetrics';
+import { isLandingDue } from './taperCompletion';
 
 const indexUnlocks = weakMapMemoize(
   badgeUnlocks => new Map(badgeUnlocks.map(unlock => [unlock.badgeId, unlock])),
@@ -22,6 +23,10 @@ const groupLockedBadges = weakMapMemoize(badgeUnlocks => {
 /** Stores an unlock for each badge whose threshold is reached. It never removes one. */
 export function reconcileBadges(records, now) {
   const newUnlocks = groupLockedBadges(records.badgeUnlocks).flatMap(([metric, badges]) => {
+    // Until the user leaves the Day 0 page, a taper extension can still move `quitAt`.
+    if (metric in QUIT_DATE_METRICS && isLandingDue(records, now)) {
+      return [];
+    }
     const { value, getReachedAt } = BADGE_METRICS[metric](records, now);
     return badges
       .filter(({ threshold }) => value >= threshold)

@@ -1,4 +1,5 @@
 import { CHAPTERS } from '../content/missions/chapters';
+import { EXTRA_DAYS, HEAD_START_DAYS, REVIEW_DAYS } from '../content/missions/undatedDays';
 import { createInclusiveRange } from './arrays';
 import {
   addDays,
@@ -12,14 +13,8 @@ import { getChapterForDay, getCompletionsByDay } from './missions';
 import { calculateQuitProgress, getCleanDayTimestamp } from './progress';
 import { getSlipTimestamps } from './slips';
 
-const PREPARATION = CHAPTERS[0];
+const [PREPARATION, FIRST_CHAPTER] = CHAPTERS;
 const MAINTENANCE = CHAPTERS.at(-1);
-
-// These preparation missions do not depend on Day 0 being near, so they are never locked.
-const HEAD_START_DAYS = createInclusiveRange(PREPARATION.firstDay, -9);
-
-// These missions suit a long-term quitter: they concern neither withdrawal nor the anniversary.
-const REVIEW_DAYS = createInclusiveRange(91, 330);
 
 /** Returns the days of `chapter` that have a mission, without loading its content. */
 export function listMissionDays(chapter) {
@@ -37,13 +32,13 @@ export function isMissionUnlocked(day, currentDay) {
 function getScheduledMission(currentDay, isCompletedBeforeToday) {
   if (currentDay < PREPARATION.firstDay) {
     const pendingDay = HEAD_START_DAYS.find(day => !isCompletedBeforeToday(day));
-    return { phase: 'headStart', missionDay: pendingDay ?? HEAD_START_DAYS.at(-1) };
+    return { phase: 'headStart', scheduledDay: pendingDay ?? HEAD_START_DAYS.at(-1) };
   }
   if (currentDay < MAINTENANCE.firstDay) {
-    return { phase: 'daily', missionDay: currentDay };
+    return { phase: 'daily', scheduledDay: currentDay };
   }
-  const missionDay = listMissionDays(MAINTENANCE).findLast(day => day <= currentDay);
-  return { phase: currentDay < missionDay + DAYS_PER_WEEK ? 'weekly' : 'ended', missionDay };
+  const scheduledDay = listMissionDays(MAINTENANCE).findLast(day => day <= currentDay);
+  return { phase: currentDay < scheduledDay + DAYS_PER_WEEK ? 'weekly' : 'ended', scheduledDay };
 }
 
 function getReviewDay(currentDay) {
@@ -54,26 +49,41 @@ function getReviewDay(currentDay) {
 /**
  * Returns the user's position in the mission schedule:
  * - `currentDay`, which is `progressDays`, or `dayNumber` before `quitAt`;
- * - `phase`: 'headStart' (before the preparation chapter), 'daily', 'weekly' or 'ended';
- * - `missionDay`, the day of the current mission;
+ * - `phase`: 'headStart' (before the preparation chapter), 'daily', 'weekly', 'ended', or 'extra'
+ *   (in the first chapter, while the latest mission was completed on an earlier date);
+ * - `scheduledDay`, the day of the mission that the schedule has reached;
+ * - `missionDay`, the mission to offer, which differs from `scheduledDay` in the 'extra' phase;
  * - `reviewDay`, an earlier mission to offer while the schedule has nothing new, or null.
  */
 export function getMissionSchedule(records, now) {
   const { hasQuit, progressDays, dayNumber } = calculateQuitProgress(records, now);
   const currentDay = hasQuit ? progressDays : dayNumber;
+  const completionsByDay = getCompletionsByDay(records);
 
   function isCompletedBeforeToday(day) {
-    const completion = getCompletionsByDay(records).get(day);
+    const completion = completionsByDay.get(day);
     return completion !== undefined && toEpochDay(completion.completedAt) < toEpochDay(now);
   }
 
-  const { phase, missionDay } = getScheduledMission(currentDay, isCompletedBeforeToday);
-  const isIdle = phase === 'ended' || (phase !== 'daily' && isCompletedBeforeToday(missionDay));
-  return { currentDay, phase, missionDay, reviewDay: isIdle ? getReviewDay(currentDay) : null };
+  const { phase, scheduledDay } = getScheduledMission(currentDay, isCompletedBeforeToday);
+  const schedule = { currentDay, phase, scheduledDay, missionDay: scheduledDay, reviewDay: null };
+  if (phase !== 'ended' && !isCompletedBeforeToday(scheduledDay)) {
+    return schedule;
+  }
+  if (phase !== 'daily') {
+    return { ...schedule, reviewDay: getReviewDay(currentDay) };
+  }
+
+  const extraDay = EXTRA_DAYS.find(day => !isCompletedBeforeToday(day));
+  const hasExtraMission =
+    getChapterForDay(currentDay) === FIRST_CHAPTER &&
+    extraDay !== undefined &&
+    !completionsByDay.has(extraDay);
+  return hasExtraMission ? { ...schedule, phase: 'extra', missionDay: extraDay } : schedule;
 }
 
 /** Returns when `currentDay` reaches `day` if there is no further slip. */
-export function getUnlockTimestamp({ profile: { quitAt, maxCleanDays }, logEntries }, day) {
+export function getMissionUnlockTimestamp({ profile: { quitAt, maxCleanDays }, logEntries }, day) {
   if (getChapterForDay(day) === PREPARATION) {
     return getStartOfDate(addDays(toLocalDate(quitAt), day));
   }

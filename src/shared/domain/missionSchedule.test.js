@@ -2,7 +2,11 @@ import { buildMissionCompletion } from '../../../test/factories/missions';
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { createRange } from './arrays';
-import { getMissionSchedule, getUnlockTimestamp, isMissionUnlocked } from './missionSchedule';
+import {
+  getMissionSchedule,
+  getMissionUnlockTimestamp,
+  isMissionUnlocked,
+} from './missionSchedule';
 import { DEFAULT_RECORDS } from './records/recordTypes';
 
 const YESTERDAY = getTimestampDaysAgo(1);
@@ -63,18 +67,51 @@ describe('getMissionSchedule', () => {
     expect(getSchedule({ daysOff: -59, completedDays }).reviewDay).toBe(-19);
   });
 
+  describe('after the mission of Day 0 was completed on the previous date', () => {
+    test('offers an extra mission', () => {
+      expect(getSchedule({ daysOff: 0.8, completedDays: [0] })).toMatchObject({
+        phase: 'extra',
+        scheduledDay: 0,
+        missionDay: -9,
+      });
+    });
+
+    test('skips an extra mission that is complete', () => {
+      expect(getSchedule({ daysOff: 0.8, completedDays: [-9, 0] }).missionDay).toBe(-14);
+    });
+
+    test('offers one extra mission per date', () => {
+      const missionCompletions = [
+        buildMissionCompletion({ day: 0, completedAt: YESTERDAY }),
+        buildMissionCompletion({ day: -9, completedAt: NOW }),
+      ];
+
+      expect(getSchedule({ daysOff: 0.8, missionCompletions }).phase).toBe('daily');
+    });
+
+    test('offers none once every extra mission is complete', () => {
+      const completedDays = [-17, -14, -10, -9, 0];
+
+      expect(getSchedule({ daysOff: 0.8, completedDays }).phase).toBe('daily');
+    });
+  });
+
+  test('offers no extra mission after the first chapter', () => {
+    expect(getSchedule({ daysOff: 31.8, completedDays: [31] }).phase).toBe('daily');
+  });
+
   test('offers no review while the weekly mission is incomplete', () => {
     expect(getSchedule({ daysOff: 370 }).reviewDay).toBeNull();
   });
 
   test('offers a review between weekly missions', () => {
-    expect(getSchedule({ daysOff: 370, completedDays: [366] }).reviewDay).toBe(221);
+    expect(getSchedule({ daysOff: 370, completedDays: [366] }).reviewDay).toBe(297);
   });
 
   test('offers a different review each day after the last mission', () => {
     const reviewDays = [4000, 4001].map(daysOff => getSchedule({ daysOff }).reviewDay);
 
-    expect(reviewDays).toEqual([251, 252]);
+    expect(reviewDays).toEqual([113, 114]);
   });
 });
 
@@ -88,15 +125,15 @@ test.each([
   expect(isMissionUnlocked(day, currentDay)).toBe(expected);
 });
 
-describe('getUnlockTimestamp', () => {
+describe('getMissionUnlockTimestamp', () => {
   test('unlocks a preparation mission at local midnight', () => {
-    expect(getUnlockTimestamp(buildRecords({ daysOff: -5 }), -4)).toBe(
+    expect(getMissionUnlockTimestamp(buildRecords({ daysOff: -5 }), -4)).toBe(
       Date.parse('2027-01-09T00:00-05:00'),
     );
   });
 
   test('unlocks a later mission at the quit time', () => {
-    expect(getUnlockTimestamp(buildRecords({ daysOff: 3 }), 4)).toBe(
+    expect(getMissionUnlockTimestamp(buildRecords({ daysOff: 3 }), 4)).toBe(
       Date.parse('2027-01-09T15:00-05:00'),
     );
   });
@@ -104,13 +141,13 @@ describe('getUnlockTimestamp', () => {
   test('is a day later after a slip', () => {
     const records = buildRecords({ daysOff: 3, logEntries: [buildSlip()] });
 
-    expect(getUnlockTimestamp(records, 4)).toBe(Date.parse('2027-01-10T15:00-05:00'));
+    expect(getMissionUnlockTimestamp(records, 4)).toBe(Date.parse('2027-01-10T15:00-05:00'));
   });
 
   test('ignores a slip when maxCleanDays covers the day', () => {
     const records = buildRecords({ daysOff: 3, maxCleanDays: 9, logEntries: [buildSlip()] });
 
-    expect(getUnlockTimestamp(records, 4)).toBe(Date.parse('2027-01-09T15:00-05:00'));
+    expect(getMissionUnlockTimestamp(records, 4)).toBe(Date.parse('2027-01-09T15:00-05:00'));
   });
 });
 
@@ -118,5 +155,5 @@ test('a backdated slip does not delay the unlock of the day at maxCleanDays', ()
   const logEntries = [buildSlip({ at: getTimestampDaysAgo(5) })];
   const records = buildRecords({ daysOff: 10, maxCleanDays: 10, logEntries });
 
-  expect(getUnlockTimestamp(records, 10)).toBe(NOW);
+  expect(getMissionUnlockTimestamp(records, 10)).toBe(NOW);
 });

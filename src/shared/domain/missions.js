@@ -2,6 +2,7 @@ import { weakMapMemoize } from 'reselect';
 
 import { listChapterMissions } from '../content/missions';
 import { CHAPTERS } from '../content/missions/chapters';
+import { removeById, upsertSorted } from './arrays';
 
 /** Returns the chapter that contains `day`, or the nearest chapter. */
 export function getChapterForDay(day) {
@@ -37,4 +38,14 @@ export function getReflectionsByDay({ missionReflections, quitAttempts }) {
 
 export function countChapterCompletions({ firstDay, lastDay }, completionsByDay) {
   return [...completionsByDay.keys()].filter(day => day >= firstDay && day <= lastDay).length;
+}
+
+/** Returns the new `missionReflections`. An empty `text` means that the user cleared the field. */
+export function setReflectionText(records, { day, text }, now) {
+  const key = getMissionKey(records, day);
+  if (text === '') {
+    return removeById(records.missionReflections, key.id);
+  }
+  const createdAt = getReflectionsByDay(records).get(day)?.createdAt ?? now;
+  return upsertSorted(records.missionReflections, { ...key, text, createdAt }, 'createdAt');
 }

@@ -24,8 +24,11 @@ function getEarnedPalette({ color, shadeColor }, tier) {
   };
 }
 
-/** The drawing of an item of `listBadges`. It is decorative: the text beside it names the badge. */
-export function BadgeEmblem({ badge, size }) {
+/**
+ * The drawing of an item of `listBadges`. It is decorative: the text beside it names the badge.
+ * `isTinted` draws the icon and outline of a locked badge in the color of its family.
+ */
+export function BadgeEmblem({ badge, size, isTinted = false }) {
   const { familyId, iconName, tier, isEarned } = badge;
   const familyStyle = FAMILY_STYLES[familyId];
   const { rim, face, iconColor } = isEarned ? getEarnedPalette(familyStyle, tier) : LOCKED_PALETTE;
@@ -42,13 +45,17 @@ export function BadgeEmblem({ badge, size }) {
             d={familyStyle.outline}
             fill="none"
             stroke={familyStyle.color}
-            strokeOpacity={isEarned ? 0.7 : 0.22}
+            strokeOpacity={isEarned || isTinted ? 0.7 : 0.22}
             strokeWidth={1.2}
           />
         </G>
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.icon]}>
-        <Icon size={size * ICON_SIZE_RATIO} color={iconColor} strokeWidth={1.8} />
+        <Icon
+          size={size * ICON_SIZE_RATIO}
+          color={isTinted ? familyStyle.color : iconColor}
+          strokeWidth={1.8}
+        />
       </View>
     </View>
   );

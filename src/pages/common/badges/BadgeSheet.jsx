@@ -31,14 +31,19 @@ export function BadgeSheet({ badge, onClose }) {
   const formatters = useFormatters();
   const emblemSize = useIsViewportShort() ? COMPACT_EMBLEM_SIZE : EMBLEM_SIZE;
   const family = BADGE_FAMILIES.find(({ id }) => id === badge.familyId);
-  const Emblem = badge.isEarned ? AnimatedEmblem : BadgeEmblem;
 
   return (
     <Sheet title={badge.name} onClose={onClose}>
       <Card gradient={badge.isEarned ? gradients.mission : undefined} style={styles.card}>
         <Stack gap="sm" align="center" style={styles.presentation}>
-          <Emblem badge={badge} size={emblemSize} />
-          <Text align="center">{badge.description}</Text>
+          {badge.isEarned ? (
+            <>
+              <AnimatedEmblem badge={badge} size={emblemSize} />
+              <Text align="center">{badge.description}</Text>
+            </>
+          ) : (
+            <BadgeEmblem badge={badge} size={emblemSize} isTinted />
+          )}
         </Stack>
       </Card>
       <Card accessible style={styles.card}>
@@ -49,7 +54,7 @@ export function BadgeSheet({ badge, onClose }) {
           description={formatStatus(badge, formatters)}
         />
         {!badge.isEarned && badge.threshold > 1 && (
-          <ProgressBar fraction={badge.value / badge.threshold} color="amber" />
+          <ProgressBar fraction={badge.value / badge.threshold} />
         )}
       </Card>
       <Text variant="caption" color="textSecondary">

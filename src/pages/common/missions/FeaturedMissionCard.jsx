@@ -5,8 +5,8 @@ import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { gradients } from '../../../shared/theme';
 
-/** Opens `mission`. `caption` is optional text below the title, and `accessory` ends the row. */
-export function FeaturedMissionCard({ mission, overline, caption, accessory }) {
+/** Opens `mission`. `artwork` above the text and `caption` below the title are optional. */
+export function FeaturedMissionCard({ mission, overline, caption, artwork, accessory }) {
   const navigation = useNavigation();
 
   return (
@@ -14,6 +14,7 @@ export function FeaturedMissionCard({ mission, overline, caption, accessory }) {
       gradient={gradients.mission}
       onPress={() => navigation.navigate('Mission', { day: mission.day })}
     >
+      {artwork}
       <Row>
         <Stack fill gap="xs">
           <Text variant="label" color="textOnGradient">

@@ -1,5 +1,5 @@
 import { useProgressValue } from '../../../services/store/progressHooks';
-import { getUnlockTimestamp } from '../../../shared/domain/missionSchedule';
+import { getMissionUnlockTimestamp } from '../../../shared/domain/missionSchedule';
 import { formatRemainingTime } from '../../../shared/format/durations';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 
@@ -7,7 +7,7 @@ import { useFormatters } from '../../../shared/hooks/useFormatters';
 export function UnlockCountdown({ prefix, day }) {
   const formatters = useFormatters();
   const remainingText = useProgressValue((records, now) =>
-    formatRemainingTime(getUnlockTimestamp(records, day) - now, formatters),
+    formatRemainingTime(getMissionUnlockTimestamp(records, day) - now, formatters),
   );
   return `${prefix} ${remainingText}`;
 }

@@ -4,6 +4,7 @@ import { CHAPTERS } from '../../../shared/content/missions/chapters';
 export const PHASE_LABELS = {
   headStart: 'Head start',
   daily: 'Today’s mission',
+  extra: 'Extra mission',
   weekly: 'This week’s mission',
   ended: 'Final mission',
 };

@@ -1,18 +1,18 @@
 import { useState } from 'react';
-import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SectionList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAppStore } from '../../../services/store/StoreContext';
-import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
 import { findNextBadge, listBadges, listEarnedBadges } from '../../../shared/domain/badges';
 import { useClockValue } from '../../../shared/hooks/useNow';
 import { useServices } from '../../../shared/hooks/useServices';
-import { colors, sizes, spacing } from '../../../shared/theme';
+import { spacing } from '../../../shared/theme';
 import { BadgeSheet } from '../../common/badges/BadgeSheet';
+import { ProgressSummary } from '../ProgressSummary';
 import { buildBadgeSections, formatEarnedCount } from './badgeSections';
 import { BadgeTile } from './BadgeTile';
+import { NextBadgeCard } from './NextBadgeCard';
 
 const TWO_COLUMN_FONT_SCALE = 1.3;
 
@@ -22,26 +22,6 @@ function useBadges() {
   const records = useAppStore(state => state.records);
   useClockValue(now => listBadges(records, now).map(badge => badge.value));
   return listBadges(records, clock.getTimestamp());
-}
-
-function BadgeSummary({ badges, onOpenBadge }) {
-  const nextBadge = findNextBadge(badges);
-
-  return (
-    <View style={styles.summary}>
-      <Row justify="space-between" style={styles.summaryRow}>
-        <Text variant="headline">{`${formatEarnedCount(badges)} earned`}</Text>
-        {nextBadge && (
-          <Touchable onPress={() => onOpenBadge(nextBadge.id)} style={styles.nextButton}>
-            <Text variant="caption" color="textSecondary" align="right">
-              {`Next: ${nextBadge.name}`}
-            </Text>
-          </Touchable>
-        )}
-      </Row>
-      <ProgressBar fraction={listEarnedBadges(badges).length / badges.length} color="amber" />
-    </View>
-  );
 }
 
 function renderSectionHeader({ section: { title, countText, note } }) {
@@ -71,6 +51,7 @@ export function BadgeList(listProps) {
   const columnCount = useWindowDimensions().fontScale >= TWO_COLUMN_FONT_SCALE ? 2 : 3;
   const [openId, setOpenId] = useState(null);
   const openBadge = badges.find(badge => badge.id === openId);
+  const nextBadge = findNextBadge(badges);
 
   const renderRow = ({ item: row }) => (
     <Row gap="none" align="flex-start">
@@ -87,10 +68,16 @@ export function BadgeList(listProps) {
 
   return (
     <>
-      <BadgeSummary badges={badges} onOpenBadge={setOpenId} />
+      <ProgressSummary
+        text={`${formatEarnedCount(badges)} earned`}
+        fraction={listEarnedBadges(badges).length / badges.length}
+      />
       <SectionList
         {...listProps}
         sections={buildBadgeSections(badges, columnCount)}
+        ListHeaderComponent={
+          nextBadge && <NextBadgeCard badge={nextBadge} onPress={() => setOpenId(nextBadge.id)} />
+        }
         renderSectionHeader={renderSectionHeader}
         renderItem={renderRow}
         stickySectionHeadersEnabled={false}
@@ -103,14 +90,6 @@ export function BadgeList(listProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    paddingHorizontal: sizes.screenMargin,
-    paddingBottom: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  summaryRow: { minHeight: sizes.touchTarget },
-  nextButton: { flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center' },
   sectionHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   sectionTitle: { flex: 1 },
 });

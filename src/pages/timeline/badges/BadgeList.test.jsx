@@ -33,12 +33,28 @@ test('an earned badge opens with its requirement and date', async () => {
   expect(screen.getByText('Earned January 7, 2027')).toBeOnTheScreen();
 });
 
-test('the next badge opens from the summary', async () => {
+test('shows the requirement and progress of the next badge', async () => {
   await openBadgesOnDay(12);
 
-  await pressButton('Next: Two weeks in');
+  expect(screen.getByRole('button', { name: /^Next badge/ })).toHaveTextContent(
+    /Two weeks in.*Reach Day 14.*12 of 14 days/,
+  );
+});
 
-  expect(screen.getByText('Reach Day 14')).toBeOnTheScreen();
+test('a locked badge does not describe the achievement', async () => {
+  await openBadgesOnDay(12);
+
+  await pressButton(/^Next badge/);
+
+  expect(screen.queryByText(/you have now done twice/)).not.toBeOnTheScreen();
+});
+
+test('the next badge opens from its card', async () => {
+  await openBadgesOnDay(12);
+
+  await pressButton(/^Next badge/);
+
+  expect(screen.getByRole('heading', { name: 'Two weeks in' })).toBeOnTheScreen();
 });
 
 test('the progress of a locked badge follows the clock', async () => {
@@ -61,5 +77,5 @@ test('names no next badge once all are earned', async () => {
   await openBadges(buildCompleteHistory({ nicotineType: 'vape', isPremium: true }));
 
   expect(screen.getByText('135 of 135 earned')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Next: / })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Next badge/ })).not.toBeOnTheScreen();
 });

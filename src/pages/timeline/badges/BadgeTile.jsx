@@ -41,7 +41,7 @@ export function BadgeTile({ badge, columnCount, onPress }) {
       </Text>
       {!badge.isEarned && badge.value > 0 && (
         <View style={styles.progress}>
-          <ProgressBar fraction={badge.value / badge.threshold} color="amber" />
+          <ProgressBar fraction={badge.value / badge.threshold} />
         </View>
       )}
     </Touchable>

@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useProgressValue } from '../../../services/store/progressHooks';
-import { ProgressBar } from '../../../shared/components/ProgressBar';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
 import { getNextMilestone, listMilestones } from '../../../shared/domain/milestones';
+import { useToday } from '../../../shared/hooks/useNow';
 import { useServices } from '../../../shared/hooks/useServices';
-import { colors, sizes, spacing } from '../../../shared/theme';
 import { MilestoneSheet } from '../../common/MilestoneSheet';
+import { ProgressSummary } from '../ProgressSummary';
 import { useScrollToRow } from '../useScrollToRow';
 import { MilestoneRow } from './MilestoneRow';
 
@@ -26,19 +24,21 @@ export function MilestoneList({ ref, ...listProps }) {
   const { milestones, nextId } = useMilestones();
   const { scrollProps, onRowLayout } = useScrollToRow(ref);
   const [openId, setOpenId] = useState(null);
+  const today = useToday();
   const reachedCount = milestones.filter(({ isReached }) => isReached).length;
 
   return (
     <>
-      <Stack gap="sm" style={styles.summary}>
-        <Text variant="headline">{`${reachedCount} of ${milestones.length} reached`}</Text>
-        <ProgressBar fraction={reachedCount / milestones.length} />
-      </Stack>
+      <ProgressSummary
+        text={`${reachedCount} of ${milestones.length} reached`}
+        fraction={reachedCount / milestones.length}
+      />
       <ScrollView ref={ref} {...listProps} {...scrollProps}>
         {milestones.map((milestone, index) => (
           <MilestoneRow
             key={milestone.id}
             milestone={milestone}
+            today={today}
             index={index}
             isNext={milestone.id === nextId}
             isLast={index === milestones.length - 1}
@@ -51,13 +51,3 @@ export function MilestoneList({ ref, ...listProps }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {
-    paddingHorizontal: sizes.screenMargin,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-});

@@ -1,56 +1,83 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+
 import { Card } from '../../../shared/components/Card';
+import { RowContent } from '../../../shared/components/ListRow';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { toLocalDate } from '../../../shared/domain/calendar';
+import { MS_PER_DAY, toLocalDate } from '../../../shared/domain/calendar';
 import { formatRemainingTime } from '../../../shared/format/durations';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useToday } from '../../../shared/hooks/useNow';
-import { gradients } from '../../../shared/theme';
+import { gradients, spacing } from '../../../shared/theme';
 import { useMilestone } from '../../common/useMilestone';
 import { CurrentMarker, PathMarker } from '../PathMarker';
 import { PathRow } from '../PathRow';
+import { MILESTONE_ICONS } from './milestoneIcons';
 
-function MilestoneCountdown({ milestoneId }) {
+function formatStatus({ isReached, at, durationMs }, today, { formatInlineDate, formatTimeAt }) {
+  const text = `${isReached ? 'Reached' : 'Expected'} ${formatInlineDate(toLocalDate(at), today)}`;
+  return durationMs < MS_PER_DAY ? `${text}, ${formatTimeAt(at)}` : text;
+}
+
+function CountdownCard({ milestoneId, statusText }) {
   const { milestone, now } = useMilestone(milestoneId);
   const formatters = useFormatters();
 
   return (
-    <>
+    <Card gap="sm" gradient={gradients.mission}>
+      <Text variant="label" color="textOnGradient">{`Next · ${milestone.name}`}</Text>
+      <RowContent
+        title={milestone.headline}
+        titleVariant="headline"
+        description={statusText}
+        trailingIcon={ChevronRight}
+      />
+      <ProgressBar fraction={milestone.fraction} />
       <Text variant="captionStrong" color="primary">
         {`${formatRemainingTime(milestone.at - now, formatters)} to go`}
       </Text>
-      <ProgressBar fraction={milestone.fraction} />
-    </>
+    </Card>
   );
 }
 
-export function MilestoneRow({ milestone, isNext, index, isLast, ...touchableProps }) {
-  const { id, name, headline, isReached, at } = milestone;
-  const { formatInlineDate } = useFormatters();
-  const today = useToday();
-  const dateText = `${isReached ? 'Reached' : 'Expected'} ${formatInlineDate(toLocalDate(at), today)}`;
+function MilestoneSummary({ milestone: { name, headline, isReached }, statusText }) {
+  return (
+    <Stack gap="xs" style={styles.summary}>
+      <Text variant="label" color={isReached ? 'primary' : 'violet'}>
+        {name}
+      </Text>
+      <RowContent title={headline} description={statusText} trailingIcon={ChevronRight} />
+    </Stack>
+  );
+}
+
+export function MilestoneRow({ milestone, today, isNext, index, isLast, ...touchableProps }) {
+  const { id, name, headline, isReached } = milestone;
+  const statusText = formatStatus(milestone, today, useFormatters());
   const variant = isReached ? 'completed' : 'upcoming';
 
   return (
-    <Touchable aria-label={`${name}, ${headline}, ${dateText}`} {...touchableProps}>
+    <Touchable aria-label={`${name}, ${headline}, ${statusText}`} {...touchableProps}>
       <PathRow
         index={index}
         isLast={isLast}
         isTraveled={isReached || isNext}
-        marker={isNext ? <CurrentMarker /> : <PathMarker variant={variant} />}
+        marker={
+          isNext ? <CurrentMarker /> : <PathMarker variant={variant} icon={MILESTONE_ICONS[id]} />
+        }
       >
-        <Card gap="xs" gradient={isNext ? gradients.mission : undefined}>
-          <Text variant="caption" color={isNext ? 'textOnGradient' : 'textSecondary'}>
-            {dateText}
-          </Text>
-          <Text variant="subtitle" color={isReached ? 'primary' : 'text'}>
-            {name}
-          </Text>
-          <Text color={isReached || isNext ? 'text' : 'textSecondary'}>{headline}</Text>
-          {isNext && <MilestoneCountdown milestoneId={id} />}
-        </Card>
+        {isNext ? (
+          <CountdownCard milestoneId={id} statusText={statusText} />
+        ) : (
+          <MilestoneSummary milestone={milestone} statusText={statusText} />
+        )}
       </PathRow>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: spacing.sm },
+});

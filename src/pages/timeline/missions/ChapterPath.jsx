@@ -6,7 +6,6 @@ import { useAppStore } from '../../../services/store/StoreContext';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { ChapterArtwork } from '../../../shared/components/chapterArtwork/ChapterArtwork';
-import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { listChapterMissions } from '../../../shared/content/missions';
 import { colors, spacing } from '../../../shared/theme';
@@ -14,40 +13,45 @@ import { useScrollToRow } from '../useScrollToRow';
 import { ChapterCaption } from './ChapterCaption';
 import { MissionRow } from './MissionRow';
 
-function ChapterStory({ chapter, onShowToday }) {
+/** The current chapter has no artwork here, because the card of the current mission draws it. */
+function ChapterStory({ chapter, isCurrent, onShowToday }) {
   return (
-    <Card gap="none" style={styles.story}>
-      <ChapterArtwork chapterId={chapter.id} groundColor={colors.surface} style={styles.artwork} />
-      <Stack gap="sm" style={styles.storyText}>
-        <ChapterCaption chapter={chapter} />
-        <Text>{chapter.story}</Text>
-        {onShowToday && (
-          <Button
-            label="Back to today"
-            icon={LocateFixed}
-            variant="secondary"
-            isCompact
-            onPress={onShowToday}
-            style={styles.todayButton}
-          />
-        )}
-      </Stack>
+    <Card gap="sm" style={styles.story}>
+      {!isCurrent && (
+        <ChapterArtwork
+          chapterId={chapter.id}
+          groundColor={colors.surface}
+          style={styles.artwork}
+        />
+      )}
+      <ChapterCaption chapter={chapter} />
+      <Text>{chapter.story}</Text>
+      {!isCurrent && (
+        <Button
+          label="Back to today"
+          icon={LocateFixed}
+          variant="secondary"
+          isCompact
+          onPress={onShowToday}
+          style={styles.todayButton}
+        />
+      )}
     </Card>
   );
 }
 
 /** The story and missions of `chapter`. It opens at the current mission if it contains it. */
-export function ChapterPath({ chapter, schedule, onShowToday, ref, ...listProps }) {
+export function ChapterPath({ chapter, schedule, isCurrent, onShowToday, ref, ...listProps }) {
   const missions = listChapterMissions(chapter.id, useAppStore(selectNicotineType));
   const { scrollProps, onRowLayout } = useScrollToRow(ref);
 
   return (
     <ScrollView ref={ref} {...listProps} {...scrollProps}>
-      <ChapterStory chapter={chapter} onShowToday={onShowToday} />
+      <ChapterStory chapter={chapter} isCurrent={isCurrent} onShowToday={onShowToday} />
       {missions.map((mission, index) => (
         <View
           key={mission.day}
-          onLayout={mission.day === schedule.missionDay ? onRowLayout : undefined}
+          onLayout={mission.day === schedule.scheduledDay ? onRowLayout : undefined}
         >
           <MissionRow
             mission={mission}
@@ -65,9 +69,8 @@ export function ChapterPath({ chapter, schedule, onShowToday, ref, ...listProps 
 }
 
 const styles = StyleSheet.create({
-  story: { padding: 0, marginTop: spacing.xs, marginBottom: spacing.sm },
-  artwork: { width: '100%', aspectRatio: 2.2 },
-  storyText: { padding: spacing.lg, paddingTop: spacing.xs },
+  story: { marginTop: spacing.xs, marginBottom: spacing.sm },
+  artwork: { height: 160, marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
   todayButton: { marginTop: spacing.xs },
   footnote: { marginTop: spacing.lg },
 });

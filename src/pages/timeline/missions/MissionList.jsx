@@ -7,7 +7,7 @@ import { ChapterSelector } from './ChapterSelector';
 
 export function MissionList(listProps) {
   const schedule = useMissionSchedule();
-  const currentChapter = getChapterForDay(schedule.missionDay);
+  const currentChapter = getChapterForDay(schedule.scheduledDay);
   // null follows `currentChapter` as the days pass.
   const [browsedChapter, setBrowsedChapter] = useState(null);
   const chapter = browsedChapter ?? currentChapter;
@@ -23,7 +23,8 @@ export function MissionList(listProps) {
         key={chapter.id}
         chapter={chapter}
         schedule={schedule}
-        onShowToday={chapter === currentChapter ? undefined : () => setBrowsedChapter(null)}
+        isCurrent={chapter === currentChapter}
+        onShowToday={() => setBrowsedChapter(null)}
         {...listProps}
       />
     </>

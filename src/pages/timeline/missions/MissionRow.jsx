@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { selectReflectionsByDay } from '../../../services/store/missionSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
+import { ChapterArtwork } from '../../../shared/components/chapterArtwork/ChapterArtwork';
 import { RowContent } from '../../../shared/components/ListRow';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
+import { getChapterForDay } from '../../../shared/domain/missions';
 import { isMissionUnlocked } from '../../../shared/domain/missionSchedule';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { colors, spacing } from '../../../shared/theme';
 import { FeaturedMissionCard } from '../../common/missions/FeaturedMissionCard';
 import { useIsMissionCompleted } from '../../common/missions/missionHooks';
 import { PHASE_LABELS } from '../../common/missions/missionLabels';
+import { MissionStatusIcon } from '../../common/missions/MissionStatusIcon';
 import { UnlockCountdown } from '../../common/missions/UnlockCountdown';
 import { CurrentMarker, PathMarker } from '../PathMarker';
 import { PathRow } from '../PathRow';
@@ -44,13 +48,21 @@ function UnlockedRow({ mission, schedule, ...pathProps }) {
   const statusText = `${formatDayNumber(day)} · ${isCompleted ? 'Done' : `${minutes} min`}`;
   const caption = hasReflection ? `${statusText} · Reflection` : statusText;
 
-  if (day === schedule.missionDay) {
+  if (day === schedule.scheduledDay) {
     return (
       <PathRow marker={<CurrentMarker />} isTraveled {...pathProps}>
         <FeaturedMissionCard
           mission={mission}
-          overline={PHASE_LABELS[schedule.phase]}
+          overline={isCompleted ? 'Mission complete' : PHASE_LABELS[schedule.phase]}
           caption={caption}
+          artwork={
+            <ChapterArtwork
+              chapterId={getChapterForDay(day).id}
+              groundColor={colors.transparent}
+              style={styles.artwork}
+            />
+          }
+          accessory={<MissionStatusIcon isCompleted={isCompleted} />}
         />
       </PathRow>
     );
@@ -59,7 +71,7 @@ function UnlockedRow({ mission, schedule, ...pathProps }) {
     <Touchable onPress={() => navigation.navigate('Mission', { day })}>
       <PathRow
         marker={<PathMarker variant={isCompleted ? 'completed' : 'available'} />}
-        isTraveled={day < schedule.missionDay}
+        isTraveled={day < schedule.scheduledDay}
         {...pathProps}
       >
         <RowContent title={title} description={caption} trailingIcon={ChevronRight} />
@@ -75,3 +87,7 @@ export function MissionRow(props) {
   const isCompleted = useIsMissionCompleted(props.mission.day);
   return isUnlocked || isCompleted ? <UnlockedRow {...props} /> : <LockedRow {...props} />;
 }
+
+const styles = StyleSheet.create({
+  artwork: { height: 104, marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
+});

@@ -4,23 +4,7 @@ import { SOURCES } from '../sources';
 import { listAllMissions, listChapterMissions } from '.';
 import { CHAPTERS } from './chapters';
 import { TECHNIQUE_NAMES } from './techniques';
-
-const FEATURES = [
-  'sos',
-  'logCraving',
-  'logWin',
-  'reasons',
-  'helplines',
-  'base',
-  'savingsGoal',
-  'insights',
-  'ifThenPlans',
-  'diagnostics',
-  'games',
-  'beacon',
-  'badges',
-  'milestones',
-];
+import { REVIEW_DAYS } from './undatedDays';
 
 const PRODUCT_PATTERNS = {
   cigarette:
@@ -40,6 +24,9 @@ const CROSS_PRODUCT_DAYS = {
 
 const RESEARCH_CLAIM_PATTERN =
   /\bin (\w+ ){0,3}stud(y|ies)\b|\bresearch\b|in the blood|cancer|heart attack/i;
+
+const ELAPSED_TIME_PATTERN =
+  /Day [1-9]|(four|five|seven|eight|nine) months|(months|a year) ago|(half a|this|first) year|hundred (days|tries)/i;
 
 function findMission(day, nicotineType) {
   return listAllMissions(nicotineType).find(mission => mission.day === day);
@@ -149,10 +136,12 @@ describe.each(NICOTINE_TYPES)('missions for nicotineType %s', nicotineType => {
     expect(new Set(techniques)).toEqual(new Set(Object.keys(TECHNIQUE_NAMES)));
   });
 
-  test('open exactly the known features', () => {
-    const features = missions.flatMap(mission => mission.feature ?? []);
+  test('name no elapsed time on REVIEW_DAYS', () => {
+    const days = listDaysWhere(
+      mission => REVIEW_DAYS.includes(mission.day) && ELAPSED_TIME_PATTERN.test(joinText(mission)),
+    );
 
-    expect(new Set(features)).toEqual(new Set(FEATURES));
+    expect(days).toEqual([]);
   });
 
   test('cite a source for every research claim', () => {

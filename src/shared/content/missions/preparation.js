@@ -144,7 +144,7 @@ export const PREPARATION_MISSIONS = [
     technique: 'support',
     minutes: 3,
     title: 'People who do this all day',
-    body: 'Quit coaches have heard every version of this, including the ninth attempt and the secret habit. You can contact one before you’ve stopped, with nothing more urgent than a question. It’s easier the second time, when you may need it more.',
+    body: 'Quit coaches have heard every version of this, including the ninth attempt and the secret habit. You can contact one on a good day, with nothing more urgent than a question. It’s easier the second time, when you may need it more.',
     action: 'Look up the quit service for your country and save it in your phone.',
     feature: 'helplines',
   },
@@ -277,15 +277,5 @@ export const PREPARATION_MISSIONS = [
           'Collect every can before bed and put them in an outdoor trash can that children and pets can’t open.',
       },
     },
-  },
-  {
-    day: 0,
-    technique: 'identity',
-    minutes: 3,
-    title: 'Touchdown',
-    body: 'The engines cut out and the dust settles. It’s very dark, and you’re here. You don’t have to feel ready or sure about the whole year. Today’s work is reaching bedtime, one craving at a time, with SOS in your pocket.',
-    action:
-      'Say out loud, “I’ve quit, and I’m not having any today.” Then tell one person you’ve landed.',
-    reflectionPrompt: 'What do you want to remember about today?',
   },
 ];

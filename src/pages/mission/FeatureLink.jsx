@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+
+import { selectProfile } from '../../services/store/profileSlice';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { Text } from '../../shared/components/Text';
+import { getBeaconUnlockTimestamp } from '../../shared/domain/beacon';
+import { toLocalDate } from '../../shared/domain/calendar';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useToday } from '../../shared/hooks/useNow';
+import { useIsBeaconUnlocked } from '../common/useIsBeaconUnlocked';
+import { FEATURE_LINKS } from './missionFeatures';
+
+function BeaconLockedNote() {
+  const unlockDate = toLocalDate(getBeaconUnlockTimestamp(useAppStore(selectProfile)));
+  const dateText = useFormatters().formatInlineDate(unlockDate, useToday());
+
+  return (
+    <Text variant="caption" color="textOnGradient">
+      {`Beacon opens ${dateText}. This mission will still be in Journey.`}
+    </Text>
+  );
+}
+
+/** `feature` is a key of FEATURE_LINKS. */
+export function FeatureLink({ feature }) {
+  const navigation = useNavigation();
+  const isBeaconUnlocked = useIsBeaconUnlocked();
+  const { label, navigationAction } = FEATURE_LINKS[feature];
+
+  if (feature === 'beacon' && !isBeaconUnlocked) {
+    return <BeaconLockedNote />;
+  }
+  return (
+    <Button
+      label={label}
+      icon={ArrowUpRight}
+      variant="secondary"
+      isCompact
+      onPress={() => navigation.dispatch(navigationAction)}
+    />
+  );
+}
