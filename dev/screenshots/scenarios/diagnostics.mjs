@@ -33,7 +33,7 @@ export const SCENARIOS = [
   buildRunScenario('diagnostics-run-target', advanceToButton('Circle')),
   buildRunScenario('diagnostics-run-decoy', advanceToButton('Triangle')),
   buildRunScenario('diagnostics-interrupted', app => app.advanceClock(0)),
-  buildRunScenario('diagnostics-too-few-responses', advanceToButton('Start again')),
+  buildRunScenario('diagnostics-too-few-responses', advanceToButton('Try again')),
   buildRunScenario('diagnostics-result-inside', playToResult),
   buildRunScenario('diagnostics-result-calibrating', playToResult, 'diagnostics-calibrating'),
   buildRunScenario('diagnostics-result-practice', playToResult, 'diagnostics-slow-today'),

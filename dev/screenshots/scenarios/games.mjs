@@ -50,6 +50,14 @@ export const SCENARIOS = [
     },
   },
   {
+    name: 'games-tracing-paused',
+    fixture: 'day-0',
+    async run(app) {
+      await openCourse(app, 'Low orbit');
+      await app.pressButton('Pause');
+    },
+  },
+  {
     name: 'games-tracing-new-best',
     fixture: 'games-played',
     run: app => finishCourse(app, 29_400),

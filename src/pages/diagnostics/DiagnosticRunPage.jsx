@@ -3,22 +3,23 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState } from 'react';
 
 import { useAppStore } from '../../services/store/StoreContext';
+import { sumBy } from '../../shared/domain/arrays';
 import { toLocalDate } from '../../shared/domain/calendar';
 import { MIN_PART_RESPONSE_COUNT, MIN_RESPONSE_COUNT } from '../../shared/domain/diagnosticSession';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useServices } from '../../shared/hooks/useServices';
-import { ResultScreen } from './result/ResultScreen';
+import { DiagnosticResultScreen } from './result/DiagnosticResultScreen';
 import { UncountedScreen } from './result/UncountedScreen';
-import { RunScreen } from './run/RunScreen';
+import { DiagnosticRunScreen } from './run/DiagnosticRunScreen';
 
 const INITIAL_STATE = { status: 'running' };
 
-function describeResponseCounts([firstCount, secondCount]) {
-  return (
-    `A check needs ${MIN_RESPONSE_COUNT} correct taps, with at least ${MIN_PART_RESPONSE_COUNT} in each part. ` +
-    `This run had ${firstCount} in part 1 and ${secondCount} in part 2, so it wasn’t counted.`
-  );
+function describeResponseCounts(responseCounts) {
+  const totalCount = sumBy(responseCounts, count => count);
+  return totalCount < MIN_RESPONSE_COUNT
+    ? `A check needs ${MIN_RESPONSE_COUNT} correct taps. This run had ${totalCount}.`
+    : `A check needs at least ${MIN_PART_RESPONSE_COUNT} correct taps in each of its two parts.`;
 }
 
 export function DiagnosticRunPage() {
@@ -43,7 +44,10 @@ export function DiagnosticRunPage() {
   switch (state.status) {
     case 'running':
       return (
-        <RunScreen onFinish={finishRun} onInterrupt={() => setState({ status: 'interrupted' })} />
+        <DiagnosticRunScreen
+          onFinish={finishRun}
+          onInterrupt={() => setState({ status: 'interrupted' })}
+        />
       );
     case 'interrupted':
       return (
@@ -64,6 +68,12 @@ export function DiagnosticRunPage() {
         />
       );
     default:
-      return <ResultScreen run={state.run} isSaving={isSaving} onSave={() => saveRun(state.run)} />;
+      return (
+        <DiagnosticResultScreen
+          run={state.run}
+          isSaving={isSaving}
+          onSave={() => saveRun(state.run)}
+        />
+      );
   }
 }

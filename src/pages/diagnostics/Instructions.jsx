@@ -5,7 +5,7 @@ import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { PART_TEXTS } from '../../shared/content/diagnostics';
 import { MS_PER_SECOND } from '../../shared/domain/calendar';
-import { PART_DURATION_MS, PARTS } from '../../shared/domain/diagnosticSession';
+import { DIAGNOSTIC_PARTS, PART_DURATION_MS } from '../../shared/domain/diagnosticSession';
 import { Radar } from './run/Radar';
 import { Stimulus } from './run/Stimulus';
 
@@ -26,7 +26,7 @@ function PartIllustration({ hasDecoys }) {
 }
 
 export function Instructions() {
-  return PARTS.map(({ id, hasDecoys }, index) => (
+  return DIAGNOSTIC_PARTS.map(({ id, hasDecoys }, index) => (
     <Card key={id} accessible>
       <Row gap="lg">
         <PartIllustration hasDecoys={hasDecoys} />

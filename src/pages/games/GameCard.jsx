@@ -6,7 +6,8 @@ import { IconTile } from '../../shared/components/IconTile';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { spacing } from '../../shared/theme';
-import { formatStarCount, StarTotal } from './StarRating';
+import { StarTotal } from './StarRating';
+import { formatStarCount } from './starTexts';
 
 export function GameCard({ title, description, status, starCount, levelCount, cover, onPress }) {
   return (

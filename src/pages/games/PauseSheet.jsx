@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 
 import { Button } from '../../shared/components/Button';
@@ -8,12 +8,7 @@ import { Text } from '../../shared/components/Text';
 
 export function PauseSheet({ message, onResume, onRestart }) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
 
-  // A Sheet would cover a page that opens above the game, such as SOS from the widget.
-  if (!isFocused) {
-    return null;
-  }
   return (
     <Sheet
       title="Paused"
@@ -21,7 +16,7 @@ export function PauseSheet({ message, onResume, onRestart }) {
       footer={
         <Stack gap="sm">
           <Button label="Resume" icon={Play} onPress={onResume} />
-          <Button label="Start over" variant="secondary" onPress={onRestart} />
+          <Button label="Restart" variant="secondary" onPress={onRestart} />
           <Button label="Leave game" variant="text" onPress={navigation.goBack} />
         </Stack>
       }

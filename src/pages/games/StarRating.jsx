@@ -7,13 +7,10 @@ import { createRange } from '../../shared/domain/arrays';
 import { MAX_STAR_COUNT } from '../../shared/domain/records/gameRecords';
 import { useEntranceProgress } from '../../shared/hooks/useEntranceProgress';
 import { colors } from '../../shared/theme';
+import { formatStarCount } from './starTexts';
 
 const RESULT_STAR_SIZES = [38, 52, 38];
 const ENTRANCE_DURATION_MS = 1200;
-
-export function formatStarCount(starCount, levelCount = 1) {
-  return `${starCount} of ${levelCount * MAX_STAR_COUNT} stars`;
-}
 
 function StarIcon({ isEarned, size }) {
   return (

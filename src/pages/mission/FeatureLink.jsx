@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { StyleSheet } from 'react-native';
 
 import { selectProfile } from '../../services/store/profileSlice';
 import { useAppStore } from '../../services/store/StoreContext';
@@ -9,6 +10,7 @@ import { getBeaconUnlockTimestamp } from '../../shared/domain/beacon';
 import { toLocalDate } from '../../shared/domain/calendar';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useToday } from '../../shared/hooks/useNow';
+import { colors } from '../../shared/theme';
 import { useIsBeaconUnlocked } from '../common/useIsBeaconUnlocked';
 import { FEATURE_LINKS } from './missionFeatures';
 
@@ -18,7 +20,7 @@ function BeaconLockedNote() {
 
   return (
     <Text variant="caption" color="textOnGradient">
-      {`Beacon opens ${dateText}. This mission will still be in Journey.`}
+      {`Beacon opens ${dateText}. This mission stays in Journey, so you can finish it then.`}
     </Text>
   );
 }
@@ -38,7 +40,13 @@ export function FeatureLink({ feature }) {
       icon={ArrowUpRight}
       variant="secondary"
       isCompact
+      style={styles.button}
       onPress={() => navigation.dispatch(navigationAction)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The default fill of a secondary button is too close to the card's gradient.
+  button: { backgroundColor: colors.overlay },
+});

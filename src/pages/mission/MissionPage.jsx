@@ -22,6 +22,21 @@ import { MissionHero } from './MissionHero';
 import { EarlierReflections, ReflectionField } from './Reflection';
 import { useMissionForm } from './useMissionForm';
 
+function ChapterHeader({ chapter }) {
+  return (
+    <ScreenHeader>
+      <Stack accessible role="heading" gap="none" align="center">
+        <Text variant="label" color="textOnGradient">
+          {getChapterLabel(chapter)}
+        </Text>
+        <Text variant="headline" align="center">
+          {chapter.title}
+        </Text>
+      </Stack>
+    </ScreenHeader>
+  );
+}
+
 /** The `day` param is the day of a mission. */
 export function MissionPage({ navigation, route }) {
   const { day } = route.params;
@@ -60,7 +75,7 @@ export function MissionPage({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={`${getChapterLabel(chapter)} · ${chapter.title}`} />}
+      header={<ChapterHeader chapter={chapter} />}
       hero={<MissionHero chapter={chapter} />}
       footer={renderFooter()}
     >

@@ -3,7 +3,7 @@ export const SECTORS = [
   { name: 'Landing site', firstLevel: 1, lastLevel: 15, color: 'primary' },
   { name: 'Ice fields', firstLevel: 16, lastLevel: 30, color: 'blue' },
   { name: 'Night ridge', firstLevel: 31, lastLevel: 45, color: 'violet' },
-  { name: 'Far side', firstLevel: 46, lastLevel: 60, color: 'rose' },
+  { name: 'Far side', firstLevel: 46, lastLevel: 60, color: 'lime' },
 ];
 
 export function findSector(level) {

@@ -14,7 +14,7 @@ const COUNTDOWN_MS = 4 * MS_PER_SECOND;
 const MIN_REACTION_MS = 100;
 const TRIALS_PER_BLOCK = 4;
 
-export const PARTS = [
+export const DIAGNOSTIC_PARTS = [
   {
     id: 'targets',
     minDelayMs: 250,
@@ -59,9 +59,9 @@ function startPart(session, partIndex, now) {
   };
 }
 
-export function createSession(seed, now) {
+export function createDiagnosticSession(seed, now) {
   const getRandom = createSeededRandom(seed);
-  const trialsByPart = PARTS.map(part => generateTrials(part, getRandom));
+  const trialsByPart = DIAGNOSTIC_PARTS.map(part => generateTrials(part, getRandom));
   return startPart({ trialsByPart, results: [] }, 0, now);
 }
 
@@ -93,17 +93,21 @@ function recordResult(session, result, now) {
 }
 
 /** Call at `session.phaseEndsAt`. A trial that the end of its part cuts short is not scored. */
-export function advanceSession(session, now) {
+export function advanceDiagnosticSession(session, now) {
   const { phase, phaseEndsAt, partIndex, partEndsAt } = session;
   if (phaseEndsAt === partEndsAt) {
-    const isLastPart = partIndex === PARTS.length - 1;
+    const isLastPart = partIndex === DIAGNOSTIC_PARTS.length - 1;
     return isLastPart ? { ...session, phase: 'finished' } : startPart(session, partIndex + 1, now);
   }
   if (phase === 'countdown') {
     return startWaiting(session, now);
   }
   if (phase === 'waiting') {
-    return startPhase(session, { phase: 'stimulus', durationMs: PARTS[partIndex].timeoutMs }, now);
+    return startPhase(
+      session,
+      { phase: 'stimulus', durationMs: DIAGNOSTIC_PARTS[partIndex].timeoutMs },
+      now,
+    );
   }
   const outcome = getCurrentTrial(session).isDecoy ? 'correctRejection' : 'miss';
   return recordResult(session, { outcome }, now);
@@ -139,7 +143,7 @@ export function isCorrectResult({ outcome }) {
  * few. The parts weigh equally in `meanReactionMs`, because reaching for a target takes longer.
  */
 export function summarizeResults(results) {
-  const reactionTimesByPart = PARTS.map((_, partIndex) =>
+  const reactionTimesByPart = DIAGNOSTIC_PARTS.map((_, partIndex) =>
     results
       .filter(result => result.partIndex === partIndex && result.outcome === 'hit')
       .map(result => result.reactionMs),

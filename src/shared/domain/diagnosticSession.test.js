@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
 import {
-  advanceSession,
-  createSession,
+  advanceDiagnosticSession,
+  createDiagnosticSession,
   getCurrentTrial,
   recordTouch,
   summarizeResults,
@@ -17,7 +17,7 @@ const showsTarget = session => session.phase === 'stimulus' && !getCurrentTrial(
 const showsDecoy = session => session.phase === 'stimulus' && getCurrentTrial(session).isDecoy;
 
 function endPhase(session) {
-  return advanceSession(session, session.phaseEndsAt);
+  return advanceDiagnosticSession(session, session.phaseEndsAt);
 }
 
 function touchStimulus(session, reactionMs) {
@@ -27,7 +27,7 @@ function touchStimulus(session, reactionMs) {
 
 /** Runs a session until `isDone`, touching each target after `reactionMs` if it is still shown. */
 function runSessionUntil(isDone, { seed = SEED, reactionMs = Infinity } = {}) {
-  let session = createSession(seed, 0);
+  let session = createDiagnosticSession(seed, 0);
   while (!isDone(session)) {
     const isInTime = session.phaseStartedAt + reactionMs < session.phaseEndsAt;
     session =
@@ -42,7 +42,7 @@ function getLastOutcome(session) {
 
 describe('a touch', () => {
   test('is ignored during the countdown', () => {
-    expect(recordTouch(createSession(SEED, 0), 0, 500).results).toEqual([]);
+    expect(recordTouch(createDiagnosticSession(SEED, 0), 0, 500).results).toEqual([]);
   });
 
   test('is a false start before the stimulus', () => {

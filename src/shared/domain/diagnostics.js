@@ -18,7 +18,7 @@ function calculateRange(values, getMinMad) {
   const median = calculateMedian(values);
   const mad = calculateMedian(values.map(value => Math.abs(value - median)));
   const margin = RANGE_MAD_MULTIPLIER * Math.max(mad, getMinMad(median));
-  return { min: Math.max(0, median - margin), max: median + margin };
+  return { minimum: Math.max(0, median - margin), maximum: median + margin };
 }
 
 function calculateRanges(baselineRuns) {
@@ -27,15 +27,15 @@ function calculateRanges(baselineRuns) {
   const accuracyRange = calculateRange(accuracies, () => MIN_ACCURACY_MAD);
   return {
     meanReactionMs: calculateRange(reactionTimes, median => median * MIN_REACTION_MAD_FRACTION),
-    accuracy: { min: accuracyRange.min, max: Math.min(1, accuracyRange.max) },
+    accuracy: { minimum: accuracyRange.minimum, maximum: Math.min(1, accuracyRange.maximum) },
   };
 }
 
-function compareWithRange(value, { min, max }) {
-  if (value < min - EPSILON) {
+function compareWithRange(value, { minimum, maximum }) {
+  if (value < minimum - EPSILON) {
     return 'below';
   }
-  return value > max + EPSILON ? 'above' : 'inside';
+  return value > maximum + EPSILON ? 'above' : 'inside';
 }
 
 /**
@@ -51,7 +51,7 @@ export function listPreviousRuns(countedRuns, date) {
  * Compares `run` with the `countedRuns` that precede it. Returns:
  * - `verdict`: 'calibrating', 'inside' or 'outside';
  * - `calibrationCount`, the n of "Calibrating (n/7)";
- * - after calibration, `ranges` (`{ min, max }`) and `comparisons` ('below', 'inside' or 'above'),
+ * - after calibration, `ranges` (`{ minimum, maximum }`) and `comparisons` ('below', 'inside' or 'above'),
  *   each keyed by `meanReactionMs` and `accuracy`.
  */
 export function evaluateRun(run, countedRuns) {

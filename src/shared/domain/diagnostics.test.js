@@ -37,8 +37,8 @@ test('uses the measured MAD when it exceeds the minimum', () => {
   const history = buildDiagnosticHistory([300, 340, 360, 390, 410, 440, 460, 900]);
 
   expect(evaluateRun(buildDiagnosticRun(), history).ranges.meanReactionMs).toEqual({
-    min: 300,
-    max: 500,
+    minimum: 300,
+    maximum: 500,
   });
 });
 
@@ -46,8 +46,8 @@ test('limits the baseline to the previous 30 runs', () => {
   const history = buildDiagnosticHistory([...Array(16).fill(500), ...Array(15).fill(300)]);
 
   expect(evaluateRun(buildDiagnosticRun(), history).ranges.meanReactionMs).toEqual({
-    min: 200,
-    max: 600,
+    minimum: 200,
+    maximum: 600,
   });
 });
 
@@ -65,5 +65,5 @@ test('does not advance calibration for a practice run', () => {
 });
 
 test('limits the accuracy range to 1', () => {
-  expect(evaluateRun(buildDiagnosticRun(), HISTORY).ranges.accuracy.max).toBe(1);
+  expect(evaluateRun(buildDiagnosticRun(), HISTORY).ranges.accuracy.maximum).toBe(1);
 });

@@ -1,8 +1,16 @@
 import { Card } from '../../../shared/components/Card';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { evaluateRun, listPreviousRuns } from '../../../shared/domain/diagnostics';
+import { DEVIATIONS } from '../../../shared/content/diagnostics';
+import {
+  CALIBRATION_RUN_COUNT,
+  evaluateRun,
+  listPreviousRuns,
+} from '../../../shared/domain/diagnostics';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useToday } from '../../../shared/hooks/useNow';
+import { colors } from '../../../shared/theme';
+import { ChartLabel } from '../../common/ChartLabel';
 import { RangeChart } from './RangeChart';
 
 const MAX_CHART_RUN_COUNT = 12;
@@ -16,8 +24,8 @@ const METRICS = [
     minSpan: 80,
     formatValue: (value, { formatNumber }) => `${formatNumber(value)} ms`,
     // Reaction times are whole milliseconds, so rounding inward shows exactly those inside.
-    formatRange: ({ min, max }, { formatNumber }) =>
-      `${formatNumber(Math.ceil(min))}–${formatNumber(Math.floor(max))} ms`,
+    formatRange: ({ minimum, maximum }, { formatNumber }) =>
+      `${formatNumber(Math.ceil(minimum))}–${formatNumber(Math.floor(maximum))} ms`,
   },
   {
     name: 'accuracy',
@@ -25,12 +33,31 @@ const METRICS = [
     hint: 'Correct taps and holds',
     minSpan: 0.15,
     formatValue: (value, { formatPercent }) => formatPercent(value),
-    formatRange: ({ min, max }, { formatPercent }) => `${formatPercent(min)}–${formatPercent(max)}`,
+    formatRange: ({ minimum, maximum }, { formatPercent }) =>
+      `${formatPercent(minimum)}–${formatPercent(maximum)}`,
   },
 ];
 
-function MetricCard({ metric, runs, range }) {
+function DateAxis({ runs }) {
+  const { formatShortDate } = useFormatters();
+  const today = useToday();
+  const remainingCount = CALIBRATION_RUN_COUNT - runs.length;
+
+  return (
+    <Row justify="space-between">
+      <ChartLabel>{formatShortDate(runs[0].date, today)}</ChartLabel>
+      <ChartLabel>
+        {remainingCount > 0 ? `${remainingCount} to go` : formatShortDate(runs.at(-1).date, today)}
+      </ChartLabel>
+    </Row>
+  );
+}
+
+function MetricCard({ metric, runs, evaluation: { ranges, comparisons } }) {
   const formatters = useFormatters();
+  const range = ranges?.[metric.name];
+  const deviation = DEVIATIONS[metric.name][comparisons?.[metric.name]];
+  const isWorse = deviation?.direction === 'worse';
   const values = runs.map(run => run[metric.name]);
   const valueTexts = values.map(value => metric.formatValue(value, formatters));
   const caption = range ? `Your range: ${metric.formatRange(range, formatters)}` : metric.hint;
@@ -42,22 +69,30 @@ function MetricCard({ metric, runs, range }) {
         <Stack fill>
           <Text variant="bodyStrong">{metric.title}</Text>
         </Stack>
-        <Text variant="subtitle">{valueTexts.at(-1)}</Text>
+        <Text variant="subtitle" color={isWorse ? 'amber' : 'text'}>
+          {valueTexts.at(-1)}
+        </Text>
       </Row>
       <Text variant="caption" color={range ? 'primary' : 'textSecondary'}>
         {caption}
       </Text>
-      <RangeChart values={values} range={range} minSpan={metric.minSpan} />
+      <RangeChart
+        values={values}
+        range={range}
+        minSpan={metric.minSpan}
+        latestColor={isWorse ? colors.amber : colors.primary}
+      />
+      <DateAxis runs={runs} />
     </Card>
   );
 }
 
 /** Draws each metric of `run` against the user's range and the counted runs before it. */
 export function MetricCards({ run, countedRuns }) {
-  const { ranges } = evaluateRun(run, countedRuns);
+  const evaluation = evaluateRun(run, countedRuns);
   const runs = [...listPreviousRuns(countedRuns, run.date), run].slice(-MAX_CHART_RUN_COUNT);
 
   return METRICS.map(metric => (
-    <MetricCard key={metric.name} metric={metric} runs={runs} range={ranges?.[metric.name]} />
+    <MetricCard key={metric.name} metric={metric} runs={runs} evaluation={evaluation} />
   ));
 }

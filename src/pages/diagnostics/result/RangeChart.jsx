@@ -9,29 +9,29 @@ const PADDING = 11;
 
 /** Returns a function from value to y. The axis covers `values` and spans at least `minSpan`. */
 function createScale(values, minSpan) {
-  const min = Math.min(...values);
-  const max = Math.max(...values);
-  const span = Math.max(max - min, minSpan);
-  return value => HEIGHT / 2 - ((value - (min + max) / 2) / span) * (HEIGHT - 2 * PADDING);
+  const minimum = Math.min(...values);
+  const maximum = Math.max(...values);
+  const span = Math.max(maximum - minimum, minSpan);
+  return value => HEIGHT / 2 - ((value - (minimum + maximum) / 2) / span) * (HEIGHT - 2 * PADDING);
 }
 
 /**
- * Plots `values` over the band of `range` and highlights the last one. During calibration there is
- * no `range`, and hollow dots stand for the remaining runs.
+ * Plots `values` over the band of `range` and highlights the last one in `latestColor`. During
+ * calibration there is no `range`, and hollow dots stand for the remaining runs.
  */
-export function RangeChart({ values, range, minSpan }) {
+export function RangeChart({ values, range, minSpan, latestColor }) {
   const slotCount = Math.max(values.length, CALIBRATION_RUN_COUNT);
   const getX = index => `${((index + 0.5) / slotCount) * 100}%`;
-  const getY = createScale(range ? [...values, range.min, range.max] : values, minSpan);
+  const getY = createScale(range ? [...values, range.minimum, range.maximum] : values, minSpan);
   const points = values.map((value, index) => ({ cx: getX(index), cy: getY(value) }));
 
   return (
     <Svg width="100%" height={HEIGHT}>
       {range && (
         <Rect
-          y={getY(range.max)}
+          y={getY(range.maximum)}
           width="100%"
-          height={getY(range.min) - getY(range.max)}
+          height={getY(range.minimum) - getY(range.maximum)}
           rx={6}
           fill={colors.primary}
           fillOpacity={0.16}
@@ -44,12 +44,12 @@ export function RangeChart({ values, range, minSpan }) {
           y1={points[index].cy}
           x2={cx}
           y2={cy}
-          stroke={colors.outline}
-          strokeWidth={1.5}
+          stroke={colors.blue}
+          strokeWidth={2}
         />
       ))}
       {points.slice(0, -1).map(point => (
-        <Circle key={point.cx} {...point} r={3} fill={colors.textSecondary} />
+        <Circle key={point.cx} {...point} r={3} fill={colors.blue} />
       ))}
       {createRange(slotCount)
         .slice(values.length)
@@ -63,8 +63,8 @@ export function RangeChart({ values, range, minSpan }) {
             stroke={colors.outline}
           />
         ))}
-      <Circle {...points.at(-1)} r={9} fill={colors.text} fillOpacity={0.2} />
-      <Circle {...points.at(-1)} r={5} fill={colors.text} />
+      <Circle {...points.at(-1)} r={9} fill={latestColor} fillOpacity={0.2} />
+      <Circle {...points.at(-1)} r={5} fill={latestColor} />
     </Svg>
   );
 }

@@ -20,7 +20,7 @@ function RunRow({ run, countedRuns, today }) {
       icon={icon}
       iconColor={color}
       title={formatShortDate(run.date, today)}
-      description={deviationText ? `Outside: ${deviationText}` : title}
+      description={deviationText ? `${title}: ${deviationText}` : title}
     >
       <Stack accessible gap="none" align="flex-end">
         <Text variant="bodyStrong">{formatNumber(run.meanReactionMs)} ms</Text>

@@ -15,7 +15,7 @@ function describeOutside(comparisons) {
     kind,
     title: 'Clearly outside',
     deviationText,
-    message: `You were ${deviationText} than usual. ${VERDICT_MESSAGES[kind]}`,
+    message: `You were ${deviationText} than your usual range. ${VERDICT_MESSAGES[kind]}`,
   };
 }
 

@@ -4,7 +4,7 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { MS_PER_SECOND } from '../../../shared/domain/calendar';
-import { PART_DURATION_MS, PARTS } from '../../../shared/domain/diagnosticSession';
+import { DIAGNOSTIC_PARTS, PART_DURATION_MS } from '../../../shared/domain/diagnosticSession';
 import { useClockValue } from '../../../shared/hooks/useNow';
 import { useServices } from '../../../shared/hooks/useServices';
 
@@ -40,7 +40,7 @@ export function RunProgress({ partIndex, partEndsAt }) {
 
   return (
     <Row gap="xs">
-      {PARTS.map(({ id }, index) => (
+      {DIAGNOSTIC_PARTS.map(({ id }, index) => (
         <Stack key={id} fill>
           <ProgressBar fraction={completedParts - index} color="blue" />
         </Stack>

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import {
-  advanceSession,
-  createSession,
+  advanceDiagnosticSession,
+  createDiagnosticSession,
   recordTouch,
   summarizeResults,
 } from '../../../shared/domain/diagnosticSession';
@@ -12,7 +12,7 @@ import { useServices } from '../../../shared/hooks/useServices';
 export function useDiagnosticSession(onFinish) {
   const { clock } = useServices();
   const [session, setSession] = useState(() =>
-    createSession(clock.getTimestamp(), clock.getMonotonicTime()),
+    createDiagnosticSession(clock.getTimestamp(), clock.getMonotonicTime()),
   );
   const handleFinish = useEffectEvent(onFinish);
 
@@ -24,7 +24,9 @@ export function useDiagnosticSession(onFinish) {
     const timeoutId = setTimeout(() => {
       const now = clock.getMonotonicTime();
       // A touch that has not rendered yet may already have ended this phase.
-      setSession(current => (current === session ? advanceSession(current, now) : current));
+      setSession(current =>
+        current === session ? advanceDiagnosticSession(current, now) : current,
+      );
     }, session.phaseEndsAt - clock.getMonotonicTime());
     return () => clearTimeout(timeoutId);
   }, [clock, session]);

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/theme';
-import { formatStarCount, StarRating } from '../StarRating';
+import { StarRating } from '../StarRating';
+import { formatStarCount } from '../starTexts';
 
 const SIZE = 54;
 const LOCK_MARK_SIZE = 22;

@@ -145,10 +145,10 @@ describe('result', () => {
     await solveLevel();
     app.services.storage.clearFailures();
 
-    await pressButton('Retry saving');
+    await pressButton('Try again');
 
     expect((await app.readRecords()).gameScores).toMatchObject([{ score: 4 }]);
-    expect(queryButton('Retry saving')).not.toBeOnTheScreen();
+    expect(queryButton('Try again')).not.toBeOnTheScreen();
   });
 });
 

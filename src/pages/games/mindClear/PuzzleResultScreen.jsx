@@ -5,8 +5,8 @@ import { Stat } from '../../../shared/components/StatGroup';
 import { findSector } from '../../../shared/content/mindClear';
 import { LEVEL_COUNT } from '../../../shared/domain/games/mindClearLevels';
 import { colors } from '../../../shared/theme';
+import { GameResultScreen } from '../GameResultScreen';
 import { NextButton } from '../NextButton';
-import { ResultScreen } from '../ResultScreen';
 import { BoardDrawing } from './BoardDrawing';
 import { useOpenLevel } from './useOpenLevel';
 
@@ -16,7 +16,7 @@ export function PuzzleResultScreen({ level, result, saveState, onRestart }) {
   const { board, score, moveTarget } = result;
 
   return (
-    <ResultScreen
+    <GameResultScreen
       title={`Level ${level}`}
       illustration={<BoardDrawing board={board} color={colors[findSector(level).color]} />}
       heading="Power restored"
@@ -44,6 +44,6 @@ export function PuzzleResultScreen({ level, result, saveState, onRestart }) {
     >
       <Stat value={score} label="moves" color="primary" />
       <Stat value={moveTarget} label="target" />
-    </ResultScreen>
+    </GameResultScreen>
   );
 }

@@ -2,13 +2,13 @@ import { memo } from 'react';
 
 import { Drawing, getCenteredViewBox } from '../../../shared/components/svg/Drawing';
 import { Glow } from '../../../shared/components/svg/Glow';
-import { FIELD_SIZE, getPath } from '../../../shared/domain/games/tracingPaths';
+import { FIELD_SIZE, getCoursePath } from '../../../shared/domain/games/tracingPaths';
 import { colors } from '../../../shared/theme';
 import { StaticComet, Track } from './courseParts';
 
 /** The track of `course`, scaled to fit its parent. `isPreview` adds a comet and a bolder line. */
 export const CourseDrawing = memo(function CourseDrawing({ course, isPreview = false }) {
-  const path = getPath(course.shape);
+  const path = getCoursePath(course.shape);
   const color = colors[course.color];
   const { width, height } = FIELD_SIZE;
 

@@ -13,7 +13,8 @@ import { ADVANCED_COURSES, BASIC_COURSES } from '../../../shared/content/tracing
 import { MS_PER_SECOND } from '../../../shared/domain/calendar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, radii, sizes, spacing } from '../../../shared/theme';
-import { formatStarCount, StarRating } from '../StarRating';
+import { StarRating } from '../StarRating';
+import { formatStarCount } from '../starTexts';
 import { useGameSummary } from '../useGameSummary';
 import { CourseDrawing } from './CourseDrawing';
 import { useOpenCourse } from './useOpenCourse';

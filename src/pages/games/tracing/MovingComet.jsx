@@ -3,7 +3,7 @@ import { Circle } from 'react-native-svg';
 
 import { Glow } from '../../../shared/components/svg/Glow';
 import { createRange } from '../../../shared/domain/arrays';
-import { getPath } from '../../../shared/domain/games/tracingPaths';
+import { getCoursePath } from '../../../shared/domain/games/tracingPaths';
 import { colors } from '../../../shared/theme';
 import { CometHead } from './courseParts';
 import { PathSprite } from './PathSprite';
@@ -24,7 +24,7 @@ const GUIDE_SPRITES = [
 
 export const MovingComet = memo(function MovingComet({ course, distance, runStore, scale }) {
   const color = colors[course.color];
-  const motion = { path: getPath(course.shape), distance, scale };
+  const motion = { path: getCoursePath(course.shape), distance, scale };
 
   return (
     <>

@@ -2,8 +2,8 @@ import { Button } from '../../../shared/components/Button';
 import { Stat } from '../../../shared/components/StatGroup';
 import { findCourse } from '../../../shared/content/tracingCourses';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { GameResultScreen } from '../GameResultScreen';
 import { NextButton } from '../NextButton';
-import { ResultScreen } from '../ResultScreen';
 import { CourseDrawing } from './CourseDrawing';
 import { useOpenCourse } from './useOpenCourse';
 
@@ -21,7 +21,7 @@ export function RunResultScreen({ level, result, saveState, onRestart }) {
   const nextCourse = findCourse(level + 1);
 
   return (
-    <ResultScreen
+    <GameResultScreen
       title={course.name}
       illustration={<CourseDrawing course={course} isPreview />}
       heading={result.starCount > 0 ? 'Course cleared' : 'The comet got away'}
@@ -29,21 +29,22 @@ export function RunResultScreen({ level, result, saveState, onRestart }) {
       result={result}
       saveState={saveState}
       actions={
-        <>
-          <Button label="Play again" onPress={onRestart} />
-          {nextCourse && (
+        nextCourse && result.starCount > 0 ? (
+          <>
             <NextButton
               label="Next course"
-              variant="text"
               isLocked={isCourseLocked(nextCourse)}
               onPress={() => openCourse(nextCourse)}
             />
-          )}
-        </>
+            <Button label="Play again" variant="text" onPress={onRestart} />
+          </>
+        ) : (
+          <Button label="Play again" onPress={onRestart} />
+        )
       }
     >
       <Stat value={formatNumber(result.score)} label="score" color="primary" />
       <Stat value={`${result.onTargetPercentage}%`} label="on target" />
-    </ResultScreen>
+    </GameResultScreen>
   );
 }

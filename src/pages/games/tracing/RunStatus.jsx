@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { getMultiplier, getScore } from '../../../shared/domain/games/tracingRun';
+import { getMultiplier, getTracingScore } from '../../../shared/domain/games/tracingRun';
 import { formatCountdown } from '../../../shared/format/durations';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { Readout } from '../Readout';
@@ -23,7 +23,7 @@ export function RunStatus({ course, runStore, isRunning }) {
   return (
     <Stack gap="sm">
       <Row>
-        <Readout label="Score" value={formatNumber(getScore(run))} />
+        <Readout label="Score" value={formatNumber(getTracingScore(run))} />
         <Readout
           label="Combo"
           value={`×${getMultiplier(run)}`}

@@ -6,7 +6,7 @@ import { Drawing, getCenteredViewBox } from '../../../shared/components/svg/Draw
 import { GradientPath } from '../../../shared/components/svg/GradientPath';
 import { buildCirclesPath } from '../../../shared/components/svg/pathData';
 import { RingedPlanet } from '../../../shared/components/svg/RingedPlanet';
-import { getPath, getPointAtDistance } from '../../../shared/domain/games/tracingPaths';
+import { getCoursePath, getPointAtDistance } from '../../../shared/domain/games/tracingPaths';
 import { colors, gradients } from '../../../shared/theme';
 import { StarBackdrop } from '../StarBackdrop';
 import { StaticComet, Track } from './courseParts';
@@ -14,7 +14,7 @@ import { StaticComet, Track } from './courseParts';
 const COMET_FRACTION = 0.315;
 
 export const TracingCover = memo(function TracingCover() {
-  const path = getPath('figureEight');
+  const path = getCoursePath('figureEight');
   const comet = getPointAtDistance(path, path.length * COMET_FRACTION);
   const [skyColor] = gradients.mission;
 

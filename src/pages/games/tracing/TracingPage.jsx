@@ -1,13 +1,13 @@
 import { GameFlow } from '../GameFlow';
 import { RunResultScreen } from './RunResultScreen';
-import { RunScreen } from './RunScreen';
+import { TracingRunScreen } from './TracingRunScreen';
 
 export function TracingPage({ route }) {
   return (
     <GameFlow
       game="tracing"
       level={route.params.level}
-      PlayComponent={RunScreen}
+      PlayComponent={TracingRunScreen}
       ResultComponent={RunResultScreen}
     />
   );

@@ -99,7 +99,7 @@ test('starts over from the pause sheet', async () => {
   await trackTarget(1000);
   await pressButton('Pause');
 
-  await pressButton('Start over');
+  await pressButton('Restart');
 
   expect(screen.getByLabelText('Score: 0')).toBeOnTheScreen();
 });

@@ -70,7 +70,7 @@ export function ChapterPath({ chapter, schedule, isCurrent, onShowToday, ref, ..
 
 const styles = StyleSheet.create({
   story: { marginTop: spacing.xs, marginBottom: spacing.sm },
-  artwork: { height: 160, marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
+  artwork: { height: 168, marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
   todayButton: { marginTop: spacing.xs },
   footnote: { marginTop: spacing.lg },
 });

@@ -39,6 +39,21 @@ function LockedRow({ mission: { day, title }, schedule, ...pathProps }) {
   );
 }
 
+function MissionArtwork({ day, isCompleted }) {
+  return (
+    <View style={styles.artwork}>
+      <ChapterArtwork
+        chapterId={getChapterForDay(day).id}
+        groundColor={colors.transparent}
+        style={styles.landscape}
+      />
+      <View style={styles.statusIcon}>
+        <MissionStatusIcon isCompleted={isCompleted} />
+      </View>
+    </View>
+  );
+}
+
 function UnlockedRow({ mission, schedule, ...pathProps }) {
   const { day, title, minutes } = mission;
   const navigation = useNavigation();
@@ -55,14 +70,7 @@ function UnlockedRow({ mission, schedule, ...pathProps }) {
           mission={mission}
           overline={isCompleted ? 'Mission complete' : PHASE_LABELS[schedule.phase]}
           caption={caption}
-          artwork={
-            <ChapterArtwork
-              chapterId={getChapterForDay(day).id}
-              groundColor={colors.transparent}
-              style={styles.artwork}
-            />
-          }
-          accessory={<MissionStatusIcon isCompleted={isCompleted} />}
+          artwork={<MissionArtwork day={day} isCompleted={isCompleted} />}
         />
       </PathRow>
     );
@@ -89,5 +97,7 @@ export function MissionRow(props) {
 }
 
 const styles = StyleSheet.create({
-  artwork: { height: 104, marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
+  artwork: { marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
+  landscape: { width: '100%', aspectRatio: 2.4 },
+  statusIcon: { position: 'absolute', right: spacing.md, bottom: -spacing.sm },
 });

@@ -1,3 +1,5 @@
+import { MAX_STAR_COUNT } from '../records/gameRecords';
+
 // A board is `{ columnCount, rowCount, tiles }`, with its tiles in row-major order. A tile is
 // `{ kind, ports, turnCount }`: `ports` are its open directions in the generated solution, and
 // `turnCount` is its number of clockwise quarter turns from there, negative after scrambling.
@@ -99,7 +101,7 @@ export function listSolutionMoves(board) {
 
 export function getStarCount(moveCount, moveTarget) {
   if (moveCount <= moveTarget) {
-    return 3;
+    return MAX_STAR_COUNT;
   }
   return moveCount <= moveTarget * TWO_STAR_TARGET_RATIO ? 2 : 1;
 }

@@ -33,7 +33,7 @@ function scaleToLimit(values, limit) {
 }
 
 /** Returns `shape` as a closed polyline. Each point has its `distance` from the first one. */
-export const getPath = weakMapMemoize(shape => {
+export const getCoursePath = weakMapMemoize(shape => {
   const samples = createRange(SEGMENT_COUNT + 1).map(index =>
     CURVES[shape]((2 * Math.PI * index) / SEGMENT_COUNT),
   );

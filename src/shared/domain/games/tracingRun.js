@@ -1,5 +1,5 @@
 import { MS_PER_SECOND } from '../calendar';
-import { getPath, getPointAtDistance } from './tracingPaths';
+import { getCoursePath, getPointAtDistance } from './tracingPaths';
 
 /** In field units. The ring must be wider than a thumb on the smallest screen. */
 export const TARGET_RADIUS = 50;
@@ -24,7 +24,7 @@ export function getTargetDistance({ startSpeed, endSpeed, durationMs }, elapsedM
 }
 
 export function getTargetPosition(course, elapsedMs) {
-  return getPointAtDistance(getPath(course.shape), getTargetDistance(course, elapsedMs));
+  return getPointAtDistance(getCoursePath(course.shape), getTargetDistance(course, elapsedMs));
 }
 
 /** Returns 1 for a `pointer` at the target's center, and 0 at its edge, beyond it or for null. */
@@ -59,7 +59,7 @@ export function advanceRun(course, run, sample) {
   };
 }
 
-export function getScore(run) {
+export function getTracingScore(run) {
   return Math.round(run.points);
 }
 
@@ -68,7 +68,7 @@ export function getRunResult(run) {
   const onTargetPercentage = Math.round((100 * run.onTargetMs) / run.elapsedMs);
   const starCount = STAR_PERCENTAGES.filter(minimum => onTargetPercentage >= minimum).length;
   return {
-    score: getScore(run),
+    score: getTracingScore(run),
     starCount,
     onTargetPercentage,
     nextStarPercentage: STAR_PERCENTAGES[starCount],

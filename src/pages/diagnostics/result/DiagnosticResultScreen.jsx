@@ -12,7 +12,7 @@ import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { MetricCards } from './MetricCards';
 import { VerdictHeading } from './StatusHeading';
 
-export function ResultScreen({ run, isSaving, onSave }) {
+export function DiagnosticResultScreen({ run, isSaving, onSave }) {
   const navigation = useNavigation();
   const countedRuns = useAppStore(selectDiagnosticRuns);
   const countedRun = findRunByDate(countedRuns, run.date);

@@ -6,8 +6,13 @@ import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { OUTCOME_TEXTS, PART_TEXTS } from '../../../shared/content/diagnostics';
-import { getCurrentTrial, isCorrectResult, PARTS } from '../../../shared/domain/diagnosticSession';
+import {
+  DIAGNOSTIC_PARTS,
+  getCurrentTrial,
+  isCorrectResult,
+} from '../../../shared/domain/diagnosticSession';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useBackConfirmation } from '../../../shared/hooks/useBackConfirmation';
 import { useContentWidth } from '../../../shared/hooks/useContentWidth';
 import { useKeepAwake } from '../../../shared/hooks/useKeepAwake';
 import { Radar } from './Radar';
@@ -34,12 +39,12 @@ function getFeedback({ phase, partIndex, results }) {
 }
 
 function PartHeading({ partIndex }) {
-  const { title, instruction } = PART_TEXTS[PARTS[partIndex].id];
+  const { title, instruction } = PART_TEXTS[DIAGNOSTIC_PARTS[partIndex].id];
   useAnnouncement(`${title}. ${instruction}`);
 
   return (
     <CenteredHeading
-      overline={`Part ${partIndex + 1} of ${PARTS.length}`}
+      overline={`Part ${partIndex + 1} of ${DIAGNOSTIC_PARTS.length}`}
       overlineColor="blue"
       title={title}
       message={instruction}
@@ -47,10 +52,11 @@ function PartHeading({ partIndex }) {
   );
 }
 
-export function RunScreen({ onFinish, onInterrupt }) {
+export function DiagnosticRunScreen({ onFinish, onInterrupt }) {
   const { session, handleTouchDown } = useDiagnosticSession(onFinish);
   const maxRadarSize = useContentWidth();
   useInterruption(onInterrupt);
+  useBackConfirmation('Go back again to discard this run.');
   useKeepAwake();
 
   const { phase, phaseEndsAt, partIndex, partEndsAt } = session;
@@ -74,7 +80,7 @@ export function RunScreen({ onFinish, onInterrupt }) {
             <PartCountdown endsAt={phaseEndsAt} />
           ) : (
             <ResponsePads
-              partId={PARTS[partIndex].id}
+              partId={DIAGNOSTIC_PARTS[partIndex].id}
               visibleTrial={phase === 'stimulus' ? getCurrentTrial(session) : null}
               onTouchDown={handleTouchDown}
             />

@@ -8,7 +8,7 @@ import { RunStatus } from './RunStatus';
 import { TracingField } from './TracingField';
 import { useTracingRun } from './useTracingRun';
 
-export function RunScreen({ level, onFinish, onRestart }) {
+export function TracingRunScreen({ level, onFinish, onRestart }) {
   const course = findCourse(level);
   const { status, runStore, distance, setPointer, pauseRun, resumeRun } = useTracingRun(
     course,

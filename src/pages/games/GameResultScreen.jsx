@@ -12,7 +12,8 @@ import { Stat, StatGroup } from '../../shared/components/StatGroup';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { StarBackdrop } from './StarBackdrop';
-import { formatStarCount, ResultStars } from './StarRating';
+import { ResultStars } from './StarRating';
+import { formatStarCount } from './starTexts';
 
 function SaveFailureActions({ isSaving, retrySave }) {
   const navigation = useNavigation();
@@ -20,14 +21,14 @@ function SaveFailureActions({ isSaving, retrySave }) {
   return (
     <Stack gap="sm">
       <Notice icon={CircleAlert} color="amber" message="This score isn’t saved yet." />
-      <Button label="Retry saving" isLoading={isSaving} onPress={retrySave} />
+      <Button label="Try again" isLoading={isSaving} onPress={retrySave} />
       <Button label="Leave without saving" variant="text" onPress={navigation.goBack} />
     </Stack>
   );
 }
 
 /** `result` and `saveState` come from useGameResult. `children` are the game's own Stats. */
-export function ResultScreen({
+export function GameResultScreen({
   title,
   illustration,
   heading,
