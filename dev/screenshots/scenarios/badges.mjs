@@ -5,7 +5,7 @@ async function openBadges(app) {
 
 const openBadge = name => async app => {
   await openBadges(app);
-  await app.pressButton(new RegExp(`^${name}, `));
+  await app.pressButton(name);
 };
 
 export const SCENARIOS = [
@@ -16,8 +16,8 @@ export const SCENARIOS = [
     fixture: 'badges-all-earned',
     run: openBadges,
   },
-  { name: 'badges-sheet-earned', fixture: 'snus-day-400', run: openBadge('Around the sun') },
-  { name: 'badges-sheet-locked', fixture: 'vape-day-12', run: openBadge('Two weeks in') },
+  { name: 'badges-sheet-earned', fixture: 'snus-day-400', run: openBadge(/^Around the sun, /) },
+  { name: 'badges-sheet-locked', fixture: 'vape-day-12', run: openBadge(/^Next badge/) },
   { name: 'badges-banner', fixture: 'badges-new-unlock' },
   { name: 'badges-banner-summary', fixture: 'badges-installed-on-day-200' },
 ];

@@ -19,7 +19,7 @@ async function openAfterSlowRun() {
 test('says in which direction today’s run is outside the range', async () => {
   await openAfterSlowRun();
 
-  expect(screen.getByText(/^You were slower than usual\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^You were slower than your usual range\./)).toBeOnTheScreen();
 });
 
 test('states the value and the range in the chart’s text equivalent', async () => {

@@ -15,7 +15,7 @@ function getBannerTexts([badge, ...otherBadges], formatters) {
   if (otherBadges.length === 0) {
     return {
       heading: 'New badge',
-      detail: `Completed: ${formatRequirement(badge, formatters)}`,
+      detail: `Done: ${formatRequirement(badge, formatters)}`,
       label: 'View new badge',
     };
   }

@@ -29,7 +29,7 @@ test('announces a new badge', async () => {
   await renderOnDay(0);
 
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
-    'New badge: Touchdown, Reach Day 0',
+    'New badge: Touchdown, Done: Reach Day 0',
     { queue: true },
   );
 });

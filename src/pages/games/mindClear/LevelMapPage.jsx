@@ -7,7 +7,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { findSector, SECTORS } from '../../../shared/content/mindClear';
-import { createRange, sumBy } from '../../../shared/domain/arrays';
+import { createInclusiveRange, sumBy } from '../../../shared/domain/arrays';
 import { getSuggestedLevel } from '../../../shared/domain/games/mindClearLevels';
 import { colors } from '../../../shared/theme';
 import { StarTotal } from '../StarRating';
@@ -26,7 +26,7 @@ export function LevelMapPage({ navigation }) {
   const [selectedFirstLevel, setSelectedFirstLevel] = useState(null);
   const suggestedLevel = getSuggestedLevel(bestByLevel, unlockedLevelCount);
   const { name, firstLevel, lastLevel, color } = findSector(selectedFirstLevel ?? suggestedLevel);
-  const levels = createRange(lastLevel - firstLevel + 1).map(index => firstLevel + index);
+  const levels = createInclusiveRange(firstLevel, lastLevel);
   const starCount = sumBy(levels, level => bestByLevel[level]?.starCount ?? 0);
 
   return (

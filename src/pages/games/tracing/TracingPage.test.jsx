@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGameScore } from '../../../../test/factories/gameScores';
 import { FakePanGestureView } from '../../../../test/fakes/components/FakePanGestureView';
 import { openGames } from '../../../../test/flows/openGames';
+import { queryButton } from '../../../../test/queries';
 import { advanceTimers } from '../../../../test/renderApp';
 import { pressButton } from '../../../../test/userActions';
 import { findCourse } from '../../../shared/content/tracingCourses';
@@ -131,9 +132,18 @@ test.each([
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });
 
-test('continues to the next course', async () => {
+test('offers no next course after a run without a star', async () => {
   await openFirstCourse();
+
   await finishRun(STEP_MS);
+
+  expect(queryButton('Play again')).toBeOnTheScreen();
+  expect(queryButton('Next course')).not.toBeOnTheScreen();
+});
+
+test('continues from a cleared course to the next one', async () => {
+  await openFirstCourse();
+  await finishRun(18_000);
 
   await pressButton('Next course');
 

@@ -65,3 +65,7 @@ export function getSuggestedLevel(bestByLevel, unlockedLevelCount) {
   );
   return starCounts.indexOf(Math.min(...starCounts)) + 1;
 }
+
+export function getUnlockedLevelCount(isPremium) {
+  return isPremium ? LEVEL_COUNT : FREE_LEVEL_COUNT;
+}
