@@ -42,7 +42,7 @@ function pickTruncatedBackup(app) {
 
 async function openResetSheet(app) {
   await openUnreadable(app);
-  await app.pressButton(/^Start over/);
+  await app.pressButton(/^Delete all data/);
 }
 
 export const SCENARIOS = [

@@ -16,6 +16,7 @@ const NEW_DATE_BUTTONS = [/^Start again/, 'Choose a new Day 0'];
 
 export const SCENARIOS = [
   createScenario('top', 'vape-day-12', []),
+  createScenario('middle', 'vape-day-12', [/^Widgets/, 'Back']),
   createScenario('about', 'vape-day-12', ['Terms', 'Back']),
   createScenario('product', 'vape-day-12', [/^Product/]),
   createScenario('product-error', 'vape-day-12', [/^Product/], async app => {
@@ -23,6 +24,18 @@ export const SCENARIOS = [
     await app.pressButton('Continue');
   }),
   createScenario('price', 'pouch-day-41', [/^Price/]),
+  createScenario('price-history', 'settings-price-history', [/^Price/], app =>
+    app.pressRadio('Correct a mistake'),
+  ),
+  createScenario('price-effect', 'settings-price-history', [/^Price/], async app => {
+    await app.pressRadio('Correct a mistake');
+    await app.enterText('Price per pack', '14');
+    await app.pressButton('Continue');
+  }),
+  createScenario('date-badges', 'vape-day-12', [/^Quit date/], async app => {
+    await app.pickDate('Quit date', '2017-01-03');
+    await app.pressButton('Continue');
+  }),
   createScenario('date-correction', 'vape-day-12', [/^Quit date/]),
   createScenario('date-effect', 'vape-day-12', [/^Quit date/], async app => {
     await app.pickDate('Quit date', '2027-01-03');
@@ -33,11 +46,14 @@ export const SCENARIOS = [
   ),
   createScenario('attempt-intro', 'settings-daily-slips', [/^Start again/]),
   createScenario('attempt-date', 'settings-daily-slips', NEW_DATE_BUTTONS),
+  createScenario('attempt-product', 'settings-daily-slips', [...NEW_DATE_BUTTONS, /^Same as last/]),
   createScenario('attempt-effect', 'settings-daily-slips', [...NEW_DATE_BUTTONS, 'Continue']),
   createScenario('attempt-countdown', 'settings-second-attempt', ['Back']),
   createScenario('record', 'settings-second-attempt', [/^Your record/]),
+  createScenario('record-taper', 'settings-after-taper', [/^Your record/]),
   createScenario('protocols', 'settings-daily-slips', [/^Pinned protocols/]),
   createScenario('triggers-empty', 'day-0', [/^Custom triggers/]),
+  createScenario('triggers-list', 'settings-daily-slips', [/^Custom triggers/]),
   createScenario('triggers-edit', 'settings-daily-slips', [/^Custom triggers/, 'Night shift']),
   createScenario('sources', 'day-0', ['Sources']),
 ];

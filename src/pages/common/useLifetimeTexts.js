@@ -1,16 +1,19 @@
-import { useProgressValue } from '../../services/store/progressHooks';
+import { useAttemptValue } from '../../services/store/progressHooks';
 import { calculateLifetimeTotals } from '../../shared/domain/quitAttempts';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 
-/** Returns the result of `calculateLifetimeTotals` as `{ bestStreakText, savingsText }`. */
-export function useLifetimeTexts() {
-  const { formatCount, formatMoney } = useFormatters();
+/** Returns a result of `calculateLifetimeTotals` as `{ bestStreakText, savingsText }`. */
+export function formatLifetimeTotals({ bestStreakDays, savings }, { formatCount, formatMoney }) {
+  return {
+    bestStreakText: formatCount(bestStreakDays, 'day'),
+    savingsText: savings.map(({ amount, currency }) => formatMoney(amount, currency)).join(' + '),
+  };
+}
 
-  return useProgressValue((records, now) => {
-    const { bestStreakDays, savings } = calculateLifetimeTotals(records, now);
-    return {
-      bestStreakText: formatCount(bestStreakDays, 'day'),
-      savingsText: savings.map(({ amount, currency }) => formatMoney(amount, currency)).join(' + '),
-    };
-  });
+export function useLifetimeTexts() {
+  const formatters = useFormatters();
+
+  return useAttemptValue((records, now) =>
+    formatLifetimeTotals(calculateLifetimeTotals(records, now), formatters),
+  );
 }

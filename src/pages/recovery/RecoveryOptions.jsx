@@ -1,5 +1,5 @@
 import FileDown from 'lucide-react-native/icons/file-down';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { exportRawValues } from '../../services/backup/backupFiles';
@@ -31,18 +31,16 @@ export function RecoveryOptions() {
         />
         <RestoreBackupRow />
         <ListRow
-          icon={RotateCcw}
+          icon={Trash}
           iconColor="textSecondary"
-          title="Start over"
+          title="Delete all data"
           description="Only if nothing else works"
           onPress={() => setIsDeleteSheetOpen(true)}
         />
       </ListGroup>
       {isDeleteSheetOpen && (
         <DeleteAllSheet
-          title="Start over?"
-          confirmLabel="Erase and start over"
-          exportMessage="Landfall can’t restore this export, but you can enter your original quit date during setup."
+          exportMessage="You can keep a copy, though Landfall can’t restore it. Setup lets you enter your original quit date."
           isExporting={isExporting}
           onExport={startExport}
           onCancel={() => setIsDeleteSheetOpen(false)}

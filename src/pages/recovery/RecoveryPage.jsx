@@ -23,7 +23,8 @@ const EXPLANATIONS_BY_LOAD_STATUS = {
     icon: CircleArrowUp,
     color: 'primary',
     title: 'Landfall needs an update',
-    message: 'A newer version saved your data. Update the app to open it. SOS still works.',
+    message:
+      'A newer version saved your data. Update Landfall in your app store to open it. SOS still works.',
   },
   readFailed: {
     icon: HardDrive,
@@ -51,13 +52,13 @@ export function RecoveryPage({ navigation }) {
       glow="violet"
       footer={
         <Row>
+          <Button label="Try again" variant="secondary" onPress={retryLoad} style={styles.button} />
           <Button
             label="Open SOS"
             variant="sos"
             onPress={() => navigation.navigate('Sos')}
             style={styles.button}
           />
-          <Button label="Try again" variant="secondary" onPress={retryLoad} style={styles.button} />
         </Row>
       }
     >

@@ -91,7 +91,7 @@ describe('reset', () => {
   test('keeps the stored values when the user cancels', async () => {
     const app = await renderWithValues(UNREADABLE_VALUES);
 
-    await pressButton(/^Start over/);
+    await pressButton(/^Delete all data/);
     await pressButton('Cancel');
 
     expect(app.services.storage.getValues()).toEqual(UNREADABLE_VALUES);
@@ -100,7 +100,7 @@ describe('reset', () => {
   test('offers an export before erasing', async () => {
     await renderWithValues(UNREADABLE_VALUES);
 
-    await pressButton(/^Start over/);
+    await pressButton(/^Delete all data/);
     await pressButton('Export first');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Data exported.');
@@ -109,8 +109,8 @@ describe('reset', () => {
   test('erases the stored values after confirmation', async () => {
     const app = await renderWithValues(UNREADABLE_VALUES);
 
-    await pressButton(/^Start over/);
-    await pressButton('Erase and start over');
+    await pressButton(/^Delete all data/);
+    await pressButton('Delete everything');
 
     expect(app.services.storage.getValues()).toEqual({});
   });
@@ -119,8 +119,8 @@ describe('reset', () => {
     const beaconDevice = '{"version":1,"data":{"anonId":"stored","isRegistered":true}}';
     const app = await renderWithValues({ ...UNREADABLE_VALUES, beaconDevice });
 
-    await pressButton(/^Start over/);
-    await pressButton('Erase and start over');
+    await pressButton(/^Delete all data/);
+    await pressButton('Delete everything');
 
     expect(app.services.pushGateway.listCalls('unregister')).toEqual([['stored']]);
   });
@@ -128,8 +128,8 @@ describe('reset', () => {
   test('opens the welcome page after confirmation', async () => {
     await renderWithValues(UNREADABLE_VALUES);
 
-    await pressButton(/^Start over/);
-    await pressButton('Erase and start over');
+    await pressButton(/^Delete all data/);
+    await pressButton('Delete everything');
 
     expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
   });

@@ -10,7 +10,7 @@ import { SupportSection } from './sections/SupportSection';
 
 export function SettingsPage() {
   return (
-    <Screen header={<ScreenHeader title="Settings" />}>
+    <Screen glow="violet" header={<ScreenHeader title="Settings" />}>
       <ProfileCard />
       <ProfileSection />
       <AttemptsSection />

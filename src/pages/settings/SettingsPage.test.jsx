@@ -29,13 +29,12 @@ test.each(['Your reasons', 'Talk to a person', 'If-then plans', 'Sources'])(
   async rowTitle => {
     await openSettings({ rowTitle });
 
-    expect(screen.getByRole('heading', { name: rowTitle })).toBeVisible();
+    expect(screen.getByRole('heading', { name: rowTitle })).toBeOnTheScreen();
   },
 );
 
 test.each([
-  'Product Cigarettes',
-  'Amount 10 cigarettes a day',
+  'Product and amount Cigarettes · 10 a day',
   'Price $10.00 per pack',
   'Quit date Jan 8, 2027',
   'Reminders 9:00 am',
@@ -43,13 +42,13 @@ test.each([
 ])('shows the current value in the row "%s"', async name => {
   await openSettings();
 
-  expect(screen.getByRole('button', { name })).toBeVisible();
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
 test('shows the version of package.json', async () => {
   await openSettings();
 
-  expect(screen.getByText(packageConfig.version)).toBeVisible();
+  expect(screen.getByText(packageConfig.version)).toBeOnTheScreen();
 });
 
 test('offers no new attempt before quitAt', async () => {

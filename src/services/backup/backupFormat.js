@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
 import { TimestampSchema } from '../../shared/domain/records/fieldSchemas';
-import { areRecordsConsistent, repairRecords } from '../../shared/domain/records/recordConsistency';
+import { areRecordsConsistent } from '../../shared/domain/records/recordConsistency';
 import { FORMAT_VERSION, RECORD_TYPES } from '../../shared/domain/records/recordTypes';
+import { repairRecords } from '../../shared/domain/records/repairRecords';
 
 const BACKUP_FORMAT = 'landfall-backup';
 const RAW_EXPORT_FORMAT = 'landfall-raw-export';
@@ -12,9 +13,14 @@ const BACKUP_RECORD_NAMES = Object.keys(RECORD_TYPES).filter(
   name => !RECORD_TYPES[name].isDeviceOnly,
 );
 
+/** `value` has passed its schema, so either all of its items have an `id` or none does. */
 function hasUniqueIds(value) {
-  const ids = Array.isArray(value) ? value.flatMap(item => item?.id ?? []) : [];
-  return new Set(ids).size === ids.length;
+  if (!Array.isArray(value) || value[0]?.id === undefined) {
+    return true;
+  }
+  const ids = new Set();
+  value.forEach(item => ids.add(item.id));
+  return ids.size === value.length;
 }
 
 /** `item` must have every field in `fieldNames`. */

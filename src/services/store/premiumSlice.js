@@ -21,8 +21,9 @@ export function createPremiumSlice({ services, setState, updateRecords }) {
     lastAppliedRequestId = requestId;
     setState({ hasPendingPurchase });
     const isActive = status === 'active';
-    const result = await updateRecords(({ cachedEntitlement }, now) => {
-      if (isActive) {
+    const result = await updateRecords(({ profile, cachedEntitlement }, now) => {
+      // `profile` is null if all data was deleted while the request was in flight.
+      if (isActive && profile !== null) {
         return { cachedEntitlement: { productId, premiumCheckedAt: now } };
       }
       return cachedEntitlement === null ? null : { cachedEntitlement: null };

@@ -1,14 +1,16 @@
 import { createTestStore } from '../../../test/createTestStore';
 import { buildCachedEntitlement, createSubscribedBilling } from '../../../test/factories/premium';
+import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { YEARLY_PRODUCT_ID } from '../../shared/domain/premium';
 import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
 
+const profile = buildProfile();
 const cachedEntitlement = buildCachedEntitlement({ premiumCheckedAt: getTimestampDaysAgo(10) });
 
 test('an active entitlement advances premiumCheckedAt', async () => {
   const { actions, getRecords } = await createTestStore({
-    records: { cachedEntitlement },
+    records: { profile, cachedEntitlement },
     billing: createSubscribedBilling(),
   });
 
@@ -21,7 +23,7 @@ test.each(['refreshEntitlement', 'restorePremium'])(
   '%s keeps the cache when the app store is unreachable',
   async actionName => {
     const { actions, getRecords, services } = await createTestStore({
-      records: { cachedEntitlement },
+      records: { profile, cachedEntitlement },
     });
     services.billing.setOnline(false);
 
@@ -32,7 +34,7 @@ test.each(['refreshEntitlement', 'restorePremium'])(
 );
 
 test('a refresh that started before a purchase cannot revoke it', async () => {
-  const { actions, getRecords, services } = await createTestStore();
+  const { actions, getRecords, services } = await createTestStore({ records: { profile } });
   let resolveEntitlement;
   services.billing.getEntitlement = () =>
     new Promise(resolve => {
@@ -53,4 +55,15 @@ test('a backup cannot grant the entitlement', async () => {
   await actions.restoreBackup({ records: { ...DEFAULT_RECORDS, cachedEntitlement } });
 
   expect(getRecords().cachedEntitlement).toBeNull();
+});
+
+test('a refresh in flight during deleteAllData stores nothing', async () => {
+  const { actions, services } = await createTestStore({
+    records: { profile },
+    billing: createSubscribedBilling(),
+  });
+
+  await Promise.all([actions.refreshEntitlement(), actions.deleteAllData()]);
+
+  expect(services.storage.getValues()).toEqual({});
 });

@@ -1,5 +1,4 @@
-import { getProfileEditChanges } from '../../shared/domain/profileEdits';
-import { getTaperStartChanges } from '../../shared/domain/taperCompletion';
+import { getProfileCreationChanges, getProfileEditChanges } from '../../shared/domain/profileEdits';
 
 export const selectProfile = state => state.records.profile;
 
@@ -14,30 +13,11 @@ export function createProfileSlice({ services, updateRecords }) {
   }
 
   return {
-    /**
-     * `price` is `{ packagePrice, packageSize }` and applies from the start. When `method` is
-     * 'taper', `taper` is `{ endDate, stepDays }` and determines `quitAt`.
-     */
-    createProfile: ({ price, taper, ...fields }) =>
-      updateRecords((records, now) => {
-        const profile = {
-          ...fields,
-          id: services.generateId(),
-          prices: [{ ...price, effectiveAt: 0 }],
-          createdAt: now,
-          maxCleanDays: 0,
-          pinnedProtocolIds: [],
-          reasons: [],
-        };
-        if (profile.method === 'cold') {
-          return { profile };
-        }
-        return getTaperStartChanges(
-          { ...records, profile },
-          { id: services.generateId(), ...taper },
-          now,
-        );
-      }),
+    /** Takes the `fields` of `getProfileCreationChanges`. */
+    createProfile: fields =>
+      updateRecords((records, now) =>
+        getProfileCreationChanges(records, fields, { now, generateId: services.generateId }),
+      ),
 
     /** Takes the `edit` of `getProfileEditChanges`. */
     editProfile: edit =>

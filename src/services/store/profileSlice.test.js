@@ -21,7 +21,7 @@ const PRICE_EDIT = {
   kind: 'price',
   currency: 'USD',
   price: { packagePrice: 12, packageSize: 20 },
-  isCorrection: false,
+  scope: 'today',
 };
 const TAPER = { endDate: '2027-01-28', stepDays: 2 };
 
@@ -58,7 +58,25 @@ describe('price edit', () => {
     expect(profile.prices.map(price => price.packagePrice)).toEqual([10, 13]);
   });
 
-  test.each([{ isCorrection: true }, { currency: 'EUR' }])(
+  test.each([
+    { scope: 'latest', expectedSavings: 85 },
+    { scope: 'all', expectedSavings: 105 },
+  ])(
+    'saves $expectedSavings after correcting $scope of two prices',
+    async ({ scope, expectedSavings }) => {
+      const prices = [
+        { effectiveAt: 0, packagePrice: 10, packageSize: 20 },
+        { effectiveAt: getTimestampDaysAgo(5), packagePrice: 15, packageSize: 20 },
+      ];
+      const edit = { ...PRICE_EDIT, scope, price: { packagePrice: 14, packageSize: 20 } };
+
+      const records = await applyEdits(buildRecords({ quitDaysAgo: 15, prices }), edit);
+
+      expect(calculateSavings(records, NOW)).toBeCloseTo(expectedSavings);
+    },
+  );
+
+  test.each([{ scope: 'latest' }, { scope: 'all' }, { currency: 'EUR' }])(
     'applies from the start with %j',
     async fields => {
       const records = await applyEdits(buildRecords({ quitDaysAgo: 10 }), {
@@ -72,6 +90,15 @@ describe('price edit', () => {
 });
 
 describe('usage edit', () => {
+  test('still subtracts a slip of pouches after a change to snus', async () => {
+    const { profile } = buildRecords({ quitDaysAgo: 10, nicotineType: 'pouch' });
+    const logEntries = [buildSlip({ amount: 4, unit: 'pouch' })];
+
+    const records = await applyEdits({ profile, logEntries }, SNUS_EDIT);
+
+    expect(calculateSavings(records, NOW)).toBe(19);
+  });
+
   test('abandons the taper for another unit', async () => {
     const records = await applyEdits(buildTaperRecords(), SNUS_EDIT);
 
@@ -160,7 +187,15 @@ describe('quit date edit', () => {
 });
 
 describe('new attempt', () => {
-  const edit = { kind: 'newAttempt', quitAt: NOW };
+  const edit = {
+    kind: 'newAttempt',
+    relapseDate: '2027-01-08',
+    quitAt: NOW,
+    nicotineType: 'cigarette',
+    unit: 'cigarette',
+    baselineDaily: 10,
+    puffsPerUnit: null,
+  };
 
   test('stores the results of the closed attempt', async () => {
     const records = buildRecords({ quitDaysAgo: 40, slipDaysAgo: [2.5, 1.5] });
@@ -179,12 +214,60 @@ describe('new attempt', () => {
     ]);
   });
 
-  test('keeps the best streak with a backdated quitAt', async () => {
-    const backdatedEdit = { ...edit, quitAt: getTimestampDaysAgo(3) };
+  test('measures savings and the best streak at the first slip of relapseDate', async () => {
+    const records = buildRecords({ quitDaysAgo: 100, slipDaysAgo: [70, 69] });
 
-    const { quitAttempts } = await applyEdits(buildRecords({ quitDaysAgo: 40 }), backdatedEdit);
+    const { quitAttempts } = await applyEdits(records, { ...edit, relapseDate: '2026-10-30' });
 
-    expect(quitAttempts).toMatchObject([{ bestStreakDays: 40 }]);
+    expect(quitAttempts).toMatchObject([
+      { endedAt: getTimestampDaysAgo(70), bestStreakDays: 30, savings: 150 },
+    ]);
+  });
+
+  test('ends the attempt with a relapseDate that has no slip', async () => {
+    const records = buildRecords({ quitDaysAgo: 40 });
+
+    const { quitAttempts } = await applyEdits(records, { ...edit, relapseDate: '2026-12-09' });
+
+    expect(quitAttempts).toMatchObject([
+      { endedAt: getStartOfDate('2026-12-10') - 1, bestStreakDays: 10 },
+    ]);
+  });
+
+  test('keeps the base that was built after relapseDate', async () => {
+    const records = await applyEdits(buildRecords({ quitDaysAgo: 40 }), {
+      ...edit,
+      relapseDate: '2026-12-09',
+    });
+
+    expect(getBaseDayCount(records, NOW)).toBe(40);
+  });
+
+  test('measures the closed attempt with the previous product', async () => {
+    const records = await applyEdits(buildRecords({ quitDaysAgo: 40 }), {
+      ...edit,
+      ...SNUS_EDIT,
+      kind: 'newAttempt',
+    });
+
+    expect(records).toMatchObject({
+      profile: { unit: 'portion' },
+      quitAttempts: [{ savings: 200 }],
+    });
+  });
+
+  test('counts the taper savings of the closed attempt once', async () => {
+    const taperRecords = buildTaperRecords({ elapsedDays: 20, doses: [8, 7] });
+    const logEntries = [buildSlip({ at: taperRecords.profile.quitAt, unit: 'pouch' })];
+
+    const records = await applyEdits(
+      { ...taperRecords, logEntries },
+      { ...edit, nicotineType: 'pouch', unit: 'pouch' },
+    );
+
+    expect(calculateLifetimeTotals(records, NOW).savings).toEqual([
+      { amount: 1.5, currency: 'USD' },
+    ]);
   });
 
   test('resets maxCleanDays and the milestones', async () => {

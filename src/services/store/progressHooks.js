@@ -6,6 +6,7 @@ import { useClockValue } from '../../shared/hooks/useNow';
 import { selectQuitAttempts } from './profileSlice';
 import { selectMilestoneRecords } from './selectMilestoneRecords';
 import { useAppStore } from './StoreContext';
+import { selectTaperRecords } from './taperSlice';
 
 /** `logEntries` holds only the slips, so saving a craving or a win re-renders no progress. */
 export const selectProgressRecords = createSelector(
@@ -20,6 +21,12 @@ export const selectProgressRecords = createSelector(
 export function useProgressValue(getValue) {
   const records = useAppStore(selectProgressRecords);
   return useClockValue(now => getValue(records, now));
+}
+
+/** Like `useProgressValue`, with the taper's records too, so each logged dose re-renders. */
+export function useAttemptValue(getValue) {
+  const { taperPlans, taperDays } = useAppStore(selectTaperRecords);
+  return useProgressValue((records, now) => getValue({ ...records, taperPlans, taperDays }, now));
 }
 
 /** Returns the result of `calculateQuitProgress`. The timer re-renders only when a counter moves. */

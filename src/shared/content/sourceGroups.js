@@ -5,19 +5,22 @@ import { MILESTONES_BY_NICOTINE_TYPE } from './milestones';
 import { listAllMissions } from './missions';
 import { SAFETY_NOTES } from './safetyNotes';
 
-function getSourceHostName({ source }) {
-  return source.url.split('/')[2].replace(/^www\./, '');
+/** Returns one source for each address that `items` cite. */
+function listCitedSources(items) {
+  const sources = items.map(item => item.source).filter(source => source !== undefined);
+  return [...new Map(sources.map(source => [source.url, source])).values()];
 }
 
-/** Returns one `{ name, url, description }` for each address that `items` cite. */
-function listCitedSources(items, describeItem) {
-  const entries = items
-    .filter(item => item.source !== undefined)
-    .map(item => [item.source.url, { ...item.source, description: describeItem(item) }]);
-  return [...new Map(entries).values()];
+/** Returns the helplines that have a `source`, with their country and name as its `topic`. */
+function listSourcedHelplines() {
+  return HELPLINE_COUNTRIES.flatMap(country =>
+    [country.quitline, country.crisisLine]
+      .filter(helpline => helpline?.source !== undefined)
+      .map(({ name, source }) => ({ source: { ...source, topic: `${country.name} · ${name}` } })),
+  );
 }
 
-/** Returns every source that the content cites, as groups of `{ title, sources }`. */
+/** Returns every source that the content cites, as groups of `{ id, title, sources }`. */
 export function listSourceGroups() {
   const milestones = Object.values(MILESTONES_BY_NICOTINE_TYPE).flat();
   const captions = Object.values(BASE_CAPTIONS).flatMap(Object.values).flat();
@@ -27,22 +30,18 @@ export function listSourceGroups() {
   const missionsWithOwnSource = NICOTINE_TYPES.flatMap(listAllMissions).filter(
     mission => !sharedSources.has(mission.source),
   );
-  const helplines = HELPLINE_COUNTRIES.flatMap(({ name, quitline, crisisLine }) =>
-    [quitline, crisisLine].map(helpline => ({ ...helpline, countryName: name })),
-  );
   return [
     {
+      id: 'recovery',
       title: 'Withdrawal and recovery',
-      sources: listCitedSources([...milestones, ...captions], getSourceHostName),
+      sources: listCitedSources([...milestones, ...captions]),
     },
+    { id: 'missions', title: 'Daily missions', sources: listCitedSources(missionsWithOwnSource) },
+    { id: 'safety', title: 'Safety and medication', sources: listCitedSources(SAFETY_NOTES) },
     {
-      title: 'More from the daily missions',
-      sources: listCitedSources(missionsWithOwnSource, getSourceHostName),
-    },
-    { title: 'Safety and medication', sources: listCitedSources(SAFETY_NOTES, note => note.title) },
-    {
+      id: 'helplines',
       title: 'Helpline numbers',
-      sources: listCitedSources(helplines, ({ countryName, name }) => `${countryName} · ${name}`),
+      sources: listCitedSources(listSourcedHelplines()),
     },
   ];
 }

@@ -26,3 +26,9 @@ test('lists no source URL twice', () => {
 
   expect(listedUrls).toEqual([...new Set(listedUrls)]);
 });
+
+test('gives each source a topic', () => {
+  const sources = listSourceGroups().flatMap(group => group.sources);
+
+  expect(sources.filter(source => source.topic === undefined)).toEqual([]);
+});

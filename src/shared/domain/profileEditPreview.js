@@ -1,46 +1,44 @@
 import { sumBy } from './arrays';
 import { getBaseDayCount, listBaseModules } from './baseModules';
-import { toLocalDate } from './calendar';
 import { getProfileEditChanges } from './profileEdits';
 import { calculateQuitProgress } from './progress';
-import { calculateLifetimeTotals } from './quitAttempts';
+import { calculateAttemptTaperSavings, calculateLifetimeTotals } from './quitAttempts';
+import { reconcileState } from './reconcileState';
 import { calculateSavings, calculateYearlySavings } from './savings';
 import { getSlipTimestamps } from './slips';
-import { getActivePlan, listCurrentPlans } from './taper';
-import { calculateTaperSavings } from './taperCosts';
-import { listLoggedDays } from './taperDays';
-
-function calculateActiveTaperSavings(records, now) {
-  const taperPlans = listCurrentPlans(records);
-  const taperDays = listLoggedDays({ taperPlans, taperDays: records.taperDays });
-  return calculateTaperSavings(
-    { profile: records.profile, taperPlans, taperDays },
-    toLocalDate(now),
-  );
-}
+import { getActivePlan } from './taper';
 
 function summarizeRecords(records, now) {
   const { quitAt, currency } = records.profile;
-  const isTapering = getActivePlan(records) !== null;
+  const lifetimeTotals = calculateLifetimeTotals(records, now);
   return {
     ...calculateQuitProgress(records, now),
     quitAt,
     currency,
-    isTapering,
-    bestStreakDays: calculateLifetimeTotals(records, now).bestStreakDays,
+    isTapering: getActivePlan(records) !== null,
+    lifetimeTotals,
+    bestStreakDays: lifetimeTotals.bestStreakDays,
     slipCount: getSlipTimestamps(records.logEntries).filter(at => at >= quitAt).length,
     baseLevelCount: sumBy(listBaseModules(getBaseDayCount(records, now)), ({ level }) => level),
     savings: calculateSavings(records, now),
-    taperSavings: isTapering ? calculateActiveTaperSavings(records, now) : 0,
+    taperSavings: calculateAttemptTaperSavings(records, now),
+    badgeCount: reconcileState(records, now).badgeUnlocks.length,
     yearlySavings: calculateYearlySavings(records, now),
   };
 }
 
-/** Takes the arguments of `getProfileEditChanges` and returns the counters `{ before, after }`. */
+/**
+ * Takes the arguments of `getProfileEditChanges`. Returns the counters `before` and `after` the
+ * edit, and its irreversible effects: `isTaperEnding` and `newBadgeCount`.
+ */
 export function previewProfileEdit(records, edit, context) {
   const editedRecords = { ...records, ...getProfileEditChanges(records, edit, context) };
+  const before = summarizeRecords(records, context.now);
+  const after = summarizeRecords(editedRecords, context.now);
   return {
-    before: summarizeRecords(records, context.now),
-    after: summarizeRecords(editedRecords, context.now),
+    before,
+    after,
+    isTaperEnding: before.isTapering && !after.isTapering,
+    newBadgeCount: after.badgeCount - before.badgeCount,
   };
 }

@@ -1,15 +1,43 @@
 import { getStartOfDate, toLocalDate } from './calendar';
 import { calculateQuitProgress } from './progress';
-import { createQuitAttempt } from './quitAttempts';
+import { createQuitAttempt, getRelapseTimestamp } from './quitAttempts';
+import { getPriceAt } from './savings';
 import { getTaperEndChanges, getTaperStartChanges } from './taperCompletion';
 
-function getPriceChanges({ profile }, { currency, price, isCorrection }, { now }) {
-  if (isCorrection || currency !== profile.currency) {
-    return { profile: { ...profile, currency, prices: [{ ...price, effectiveAt: 0 }] } };
+/**
+ * Returns the record changes of onboarding. `price` is `{ packagePrice, packageSize }` and applies
+ * from the start. When `method` is 'taper', `taper` is `{ endDate, stepDays }` and sets `quitAt`.
+ */
+export function getProfileCreationChanges(
+  records,
+  { price, taper, ...fields },
+  { now, generateId },
+) {
+  const profile = {
+    ...fields,
+    id: generateId(),
+    prices: [{ ...price, effectiveAt: 0 }],
+    createdAt: now,
+    maxCleanDays: 0,
+    pinnedProtocolIds: [],
+    reasons: [],
+  };
+  if (profile.method === 'cold') {
+    return { profile };
   }
-  const effectiveAt = getStartOfDate(toLocalDate(now));
+  return getTaperStartChanges({ ...records, profile }, { id: generateId(), ...taper }, now);
+}
+
+function getPriceChanges({ profile }, { currency, price, scope }, { now }) {
+  const timestampsByScope = {
+    today: getStartOfDate(toLocalDate(now)),
+    latest: getPriceAt(profile, now).effectiveAt,
+    all: 0,
+  };
+  const effectiveAt = timestampsByScope[currency === profile.currency ? scope : 'all'];
   const earlierPrices = profile.prices.filter(other => other.effectiveAt < effectiveAt);
-  return { profile: { ...profile, prices: [...earlierPrices, { ...price, effectiveAt }] } };
+  const prices = [...earlierPrices, { ...price, effectiveAt }];
+  return { profile: { ...profile, currency, prices } };
 }
 
 function getUsageChanges({ profile, taperPlans }, { currency, price, ...usage }, context) {
@@ -18,7 +46,7 @@ function getUsageChanges({ profile, taperPlans }, { currency, price, ...usage },
     return changes;
   }
   // Earlier prices and the taper's limits are in the previous unit.
-  const priceChanges = getPriceChanges(changes, { currency, price, isCorrection: true }, context);
+  const priceChanges = getPriceChanges(changes, { currency, price, scope: 'all' }, context);
   return getTaperEndChanges({ ...priceChanges, taperPlans });
 }
 
@@ -42,15 +70,24 @@ function getQuitDateChanges(records, { quitAt, taper }, { now, generateId }) {
   };
 }
 
-function getNewAttemptChanges(records, { quitAt, taper }, { now, generateId }) {
-  const endedAt = Math.min(now, quitAt ?? now);
-  const attempt = createQuitAttempt(records, { id: generateId(), endedAt }, now);
-  const quitAttempts = [...records.quitAttempts, attempt];
+function getAttemptStartChanges(records, { quitAt, taper }, { now, generateId }) {
   if (taper !== undefined) {
-    return { ...getTaperStartChanges(records, { id: generateId(), ...taper }, now), quitAttempts };
+    return getTaperStartChanges(records, { id: generateId(), ...taper }, now);
   }
   const { profile, taperPlans } = getTaperEndChanges(records);
-  return { profile: { ...profile, quitAt, maxCleanDays: 0 }, taperPlans, quitAttempts };
+  return { profile: { ...profile, quitAt, maxCleanDays: 0 }, taperPlans };
+}
+
+/** Closes the attempt before applying `usage`, so that its savings use the previous product. */
+function getNewAttemptChanges(records, { relapseDate, quitAt, taper, ...usage }, context) {
+  const { now, generateId } = context;
+  const endedAt = Math.min(getRelapseTimestamp(records, relapseDate, now), quitAt ?? now);
+  const attempt = createQuitAttempt(records, { id: generateId(), endedAt }, now);
+  const editedRecords = { ...records, ...getUsageChanges(records, usage, context) };
+  return {
+    ...getAttemptStartChanges(editedRecords, { quitAt, taper }, context),
+    quitAttempts: [...records.quitAttempts, attempt],
+  };
 }
 
 const CHANGE_GETTERS = {
@@ -62,11 +99,13 @@ const CHANGE_GETTERS = {
 
 /**
  * Returns the record changes of an edit. `context` is `{ now, generateId }`. The fields by `kind`:
- * - 'price': `currency`, `price`, and `isCorrection` to apply it from the start instead of today;
+ * - 'price': `currency`, `price` and `scope`, which is 'today' to add a price from today, 'latest'
+ *   to replace the current one, or 'all' to replace every price, as a new `currency` always does;
  * - 'usage': `nicotineType`, `unit`, `baselineDaily`, `puffsPerUnit`, and with a new `unit` also
  *   `currency` and `price`;
  * - 'quitDate', which moves Day 0 of the current attempt: `quitAt` or `taper: { endDate, stepDays }`;
- * - 'newAttempt', which closes the current attempt: the fields of 'quitDate'.
+ * - 'newAttempt', which closes the current attempt: `relapseDate` and the fields of 'usage' and
+ *   'quitDate'.
  */
 export function getProfileEditChanges(records, { kind, ...fields }, context) {
   return CHANGE_GETTERS[kind](records, fields, context);

@@ -1,13 +1,21 @@
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { buildProfile, buildSlip } from '../../../test/factories/records';
+import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
-import { calculateLifetimeTotals, hasDailySlips } from './quitAttempts';
+import {
+  calculateAttemptTaperSavings,
+  calculateLifetimeTotals,
+  getDefaultRelapseDate,
+  hasDailySlips,
+} from './quitAttempts';
 
 function buildRecords({ quitDaysAgo = 20, slipDaysAgo = [], quitAttempts = [] }) {
   return {
     profile: buildProfile({ quitAt: getTimestampDaysAgo(quitDaysAgo) }),
     logEntries: slipDaysAgo.map(daysAgo => buildSlip({ at: getTimestampDaysAgo(daysAgo) })),
     quitAttempts,
+    taperPlans: [],
+    taperDays: [],
   };
 }
 
@@ -48,4 +56,29 @@ test('hasDailySlips ignores slips before quitAt', () => {
   expect(hasDailySlips(buildRecords({ quitDaysAgo: 1.5, slipDaysAgo: [2, 1, 0] }), NOW)).toBe(
     false,
   );
+});
+
+test.each([
+  { slipDaysAgo: [5, 3], expected: '2027-01-05' },
+  { slipDaysAgo: [30], expected: '2027-01-08' },
+  { slipDaysAgo: [], expected: '2027-01-08' },
+])(
+  'the default relapse date is $expected for slips $slipDaysAgo days ago',
+  ({ slipDaysAgo, expected }) => {
+    expect(getDefaultRelapseDate(buildRecords({ slipDaysAgo }), NOW)).toBe(expected);
+  },
+);
+
+describe('calculateAttemptTaperSavings', () => {
+  const records = { ...buildTaperRecords({ elapsedDays: 3, doses: [8, 7, 1] }), quitAttempts: [] };
+
+  test('omits the logged dates from quitAt on', () => {
+    const profile = { ...records.profile, quitAt: getTimestampDaysAgo(1) };
+
+    expect(calculateAttemptTaperSavings({ ...records, profile }, NOW)).toBeCloseTo(1.5);
+  });
+
+  test('is 0 for a taper of another product', () => {
+    expect(calculateAttemptTaperSavings({ ...records, profile: buildProfile() }, NOW)).toBe(0);
+  });
 });

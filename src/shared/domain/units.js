@@ -8,6 +8,8 @@ export const UNITS_BY_NICOTINE_TYPE = {
 export const NICOTINE_TYPES = Object.keys(UNITS_BY_NICOTINE_TYPE);
 export const UNITS = Object.values(UNITS_BY_NICOTINE_TYPE).flat();
 
+const ORAL_UNITS = ['portion', 'pouch'];
+
 export const DEFAULT_PUFFS_PER_UNIT = { device: 600, ml: 300, puff: 1 };
 export const DEFAULT_POUCHES_PER_CAN = 20;
 
@@ -20,11 +22,11 @@ export function getSlipUnit(profile) {
 }
 
 /**
- * Converts `amount` of `unit` to `profile.unit`. An amount of another product, left from before a
- * change of nicotine type, has no conversion and counts as 0.
+ * Converts `amount` of `unit` to `profile.unit`. A portion equals a pouch. Any other product's
+ * amount, left from before a change of nicotine type, has no conversion and counts as 0.
  */
 export function convertToProfileUnit({ amount, unit }, profile) {
-  if (unit === profile.unit) {
+  if (unit === profile.unit || (ORAL_UNITS.includes(unit) && ORAL_UNITS.includes(profile.unit))) {
     return amount;
   }
   const isVapeAmount = unit in DEFAULT_PUFFS_PER_UNIT && profile.nicotineType === 'vape';

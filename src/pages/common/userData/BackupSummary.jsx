@@ -4,8 +4,11 @@ import { Card } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { NICOTINE_TYPE_DETAILS } from '../../../shared/content/nicotineTypes';
+import { calculateQuitProgress } from '../../../shared/domain/progress';
+import { calculateLifetimeTotals } from '../../../shared/domain/quitAttempts';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors } from '../../../shared/theme';
+import { formatLifetimeTotals } from '../useLifetimeTexts';
 
 function SummaryRow({ label, value }) {
   return (
@@ -16,18 +19,30 @@ function SummaryRow({ label, value }) {
   );
 }
 
-export function BackupSummary({ backup }) {
-  const { profile, logEntries, sosSessions } = backup.records;
-  const { formatDateAt, formatNumber } = useFormatters();
-  const formatTimestamp = timestamp => formatDateAt(timestamp, 'medium');
+/** The progress in `backup` at the time of its export. */
+export function BackupSummary({ backup: { records, exportedAt } }) {
+  const { profile, badgeUnlocks, logEntries } = records;
+  const formatters = useFormatters();
+  const { formatDateAt, formatDayNumber, formatNumber } = formatters;
+  const { dayNumber } = calculateQuitProgress(records, exportedAt);
+  const { savingsText } = formatLifetimeTotals(
+    calculateLifetimeTotals(records, exportedAt),
+    formatters,
+  );
 
   return (
-    <Card style={styles.card}>
-      <SummaryRow label="Backed up" value={formatTimestamp(backup.exportedAt)} />
+    <Card gap="sm" style={styles.card}>
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="subtitle">{formatDayNumber(dayNumber)}</Text>
+        <Text variant="bodyStrong" color="amber">
+          {savingsText} saved
+        </Text>
+      </Row>
+      <SummaryRow label="Backed up" value={formatDateAt(exportedAt, 'medium')} />
       <SummaryRow label="Quitting" value={NICOTINE_TYPE_DETAILS[profile.nicotineType].title} />
-      <SummaryRow label="Quit date" value={formatTimestamp(profile.quitAt)} />
+      <SummaryRow label="Quit date" value={formatDateAt(profile.quitAt, 'medium')} />
+      <SummaryRow label="Badges" value={formatNumber(badgeUnlocks.length)} />
       <SummaryRow label="Log entries" value={formatNumber(logEntries.length)} />
-      <SummaryRow label="SOS missions" value={formatNumber(sosSessions.length)} />
     </Card>
   );
 }

@@ -24,7 +24,9 @@ export function DeleteAllSheet({ exportMessage, isExporting, onExport, ...sheetP
 
   return (
     <ConfirmSheet
-      message="This erases your quit date, log, progress, reminders and Beacon posts. It can’t be undone."
+      title="Delete all data?"
+      message="This erases your quit date, log, progress and reminders, and the Beacon signals sent from this phone. It can’t be undone."
+      confirmLabel="Delete everything"
       confirmVariant="destructive"
       isLoading={isDeleting}
       onConfirm={confirmDeletion}

@@ -1,9 +1,11 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { MAX_BACKUP_MEGABYTES } from '../../../services/backup/backupFiles';
+import { useAppStore } from '../../../services/store/StoreContext';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { Notice } from '../../../shared/components/Notice';
 import { BackupSummary } from './BackupSummary';
+import { SentSignalsNote } from './SentSignalsNote';
 
 const REFUSALS = {
   foreign: {
@@ -40,11 +42,17 @@ const REFUSALS = {
   },
 };
 
+/** After a failed load, storage can hold records although memory has none. */
+const selectHasStoredData = state =>
+  state.records.profile !== null || state.loadStatus !== 'loaded';
+
 /**
  * Shows a valid or refused `pickResult` of `pickBackup`. Both branches return a ConfirmSheet, so
  * React keeps one Modal: iOS cannot present a Modal while it dismisses another.
  */
 export function RestoreSheet({ pickResult, onRestore, onPickAgain, ...sheetProps }) {
+  const hasStoredData = useAppStore(selectHasStoredData);
+
   if (!pickResult.ok) {
     return (
       <ConfirmSheet
@@ -60,12 +68,18 @@ export function RestoreSheet({ pickResult, onRestore, onPickAgain, ...sheetProps
   return (
     <ConfirmSheet
       title="Restore this backup?"
-      message="It replaces any progress saved on this phone. This can’t be undone."
+      message={
+        hasStoredData
+          ? 'It replaces the progress saved on this phone. This can’t be undone.'
+          : 'You’ll pick up where you left off.'
+      }
+      confirmVariant={hasStoredData ? 'destructive' : 'primary'}
       confirmLabel="Restore"
       onConfirm={onRestore}
       {...sheetProps}
     >
       <BackupSummary backup={pickResult.backup} />
+      <SentSignalsNote beaconActivity={pickResult.backup.records.beaconActivity} />
     </ConfirmSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBackupText } from '../../../../test/factories/backups';
-import { buildCraving, buildProfile, buildSosSession } from '../../../../test/factories/records';
+import { buildCraving, buildProfile } from '../../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { createFakeStorage } from '../../../../test/fakes/createFakeStorage';
 import { getHomeTab } from '../../../../test/queries';
@@ -13,7 +13,6 @@ const LOG_ENTRIES = [buildCraving(), buildCraving()];
 const BACKUP_TEXT = buildBackupText({
   profile: buildProfile({ nicotineType: 'snus', quitAt: getTimestampDaysAgo(12) }),
   logEntries: LOG_ENTRIES,
-  sosSessions: [buildSosSession()],
 });
 
 async function pickFile(file) {
@@ -30,7 +29,38 @@ test('summarizes the backup', async () => {
   expect(screen.getByLabelText('Quitting, Snus')).toBeOnTheScreen();
   expect(screen.getByLabelText('Quit date, Dec 27, 2026')).toBeOnTheScreen();
   expect(screen.getByLabelText('Log entries, 2')).toBeOnTheScreen();
-  expect(screen.getByLabelText('SOS missions, 1')).toBeOnTheScreen();
+});
+
+test('shows the day number and savings at the time of export', async () => {
+  const profile = buildProfile({ quitAt: getTimestampDaysAgo(12) });
+
+  await pickFile({ text: buildBackupText({ profile }, { exportedAt: getTimestampDaysAgo(2) }) });
+
+  expect(screen.getByText('Day 10')).toBeOnTheScreen();
+  expect(screen.getByText('$50.00 saved')).toBeOnTheScreen();
+});
+
+test('says that sent signals can be deleted only from their device', async () => {
+  const beaconActivity = { postCount: 1, supportCount: 0 };
+
+  await pickFile({ text: buildBackupText({ profile: buildProfile(), beaconActivity }) });
+
+  expect(screen.getByText(/only be deleted from the phone that sent them/)).toBeOnTheScreen();
+});
+
+test('warns that the stored data is replaced', async () => {
+  await pickFile({ text: BACKUP_TEXT });
+
+  expect(screen.getByText(/can’t be undone/)).toBeOnTheScreen();
+});
+
+test('omits the warning on a new installation', async () => {
+  const app = await renderApp({ storage: createFakeStorage() });
+  app.services.fileSystem.setPickedFile({ text: BACKUP_TEXT });
+
+  await pressButton('Restore backup');
+
+  expect(screen.getByText('You’ll pick up where you left off.')).toBeOnTheScreen();
 });
 
 test('changes nothing when the user declines the summary', async () => {

@@ -10,7 +10,9 @@ import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Section } from '../../../shared/components/Section';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useLifetimeTexts } from '../../common/useLifetimeTexts';
 import { LifetimeSummary } from './LifetimeSummary';
+import { TaperSection } from './TaperSection';
 
 function AttemptRow({ attempt }) {
   const { formatCount, formatDateAt, formatMoney } = useFormatters();
@@ -47,15 +49,17 @@ function CurrentAttemptRow() {
 
 export function AttemptsPage() {
   const quitAttempts = useAppStore(selectQuitAttempts);
+  const lifetimeTexts = useLifetimeTexts();
 
   return (
-    <Screen header={<ScreenHeader title="Your record" />}>
-      <LifetimeSummary />
+    <Screen glow="violet" header={<ScreenHeader title="Your record" />}>
+      <LifetimeSummary {...lifetimeTexts} />
       <Section title="This attempt">
         <ListGroup>
           <CurrentAttemptRow />
         </ListGroup>
       </Section>
+      <TaperSection />
       {quitAttempts.length > 0 && (
         <Section title="Earlier attempts">
           <ListGroup>

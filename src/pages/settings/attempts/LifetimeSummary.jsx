@@ -7,12 +7,10 @@ import { Row } from '../../../shared/components/Stack';
 import { Stat } from '../../../shared/components/StatGroup';
 import { getBaseDayCount } from '../../../shared/domain/baseModules';
 import { colors, spacing } from '../../../shared/theme';
-import { useLifetimeTexts } from '../../common/useLifetimeTexts';
 
 /** The base, best streak and savings of all attempts together. */
-export function LifetimeSummary() {
+export function LifetimeSummary({ bestStreakText, savingsText }) {
   const baseDayCount = useProgressValue(getBaseDayCount);
-  const { bestStreakText, savingsText } = useLifetimeTexts();
 
   return (
     <Card gap="none" style={styles.card}>

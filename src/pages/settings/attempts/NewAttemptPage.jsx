@@ -1,16 +1,38 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useState } from 'react';
 
+import { selectProfile } from '../../../services/store/profileSlice';
+import { useAttemptValue, useProgressValue } from '../../../services/store/progressHooks';
+import { useAppStore } from '../../../services/store/StoreContext';
 import { Button } from '../../../shared/components/Button';
+import { DateField } from '../../../shared/components/DateTimeFields';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { PageHeading } from '../../../shared/components/PageHeading';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Text } from '../../../shared/components/Text';
+import { toLocalDate } from '../../../shared/domain/calendar';
+import {
+  calculateRetainedTotals,
+  getDefaultRelapseDate,
+} from '../../../shared/domain/quitAttempts';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useToday } from '../../../shared/hooks/useNow';
+import { formatLifetimeTotals } from '../../common/useLifetimeTexts';
 import { LifetimeSummary } from './LifetimeSummary';
 
 export function NewAttemptPage({ navigation }) {
+  const { quitAt } = useAppStore(selectProfile);
+  const today = useToday();
+  const formatters = useFormatters();
+  const defaultRelapseDate = useProgressValue(getDefaultRelapseDate);
+  const [relapseDate, setRelapseDate] = useState(defaultRelapseDate);
+  const retainedTexts = useAttemptValue((records, now) =>
+    formatLifetimeTotals(calculateRetainedTotals(records, relapseDate, now), formatters),
+  );
+
   return (
     <Screen
       glow="blue"
@@ -18,16 +40,23 @@ export function NewAttemptPage({ navigation }) {
       footer={
         <Button
           label="Choose a new Day 0"
-          onPress={() => navigation.navigate('NewAttemptSchedule')}
+          onPress={() => navigation.navigate('NewAttemptSchedule', { relapseDate })}
         />
       }
     >
       <PageHeading
-        variant="subtitle"
         title="Your base is still standing"
-        description="Quitting often takes more than one try. You start this one with everything you built."
+        description="Quitting often takes more than one try."
       />
-      <LifetimeSummary />
+      <DateField
+        label="When did you start using again?"
+        hint="Savings and streaks count up to that day."
+        value={relapseDate}
+        minimumDate={toLocalDate(quitAt)}
+        maximumDate={today}
+        onChange={setRelapseDate}
+      />
+      <LifetimeSummary {...retainedTexts} />
       <ListGroup>
         <ListRow
           icon={ShieldCheck}

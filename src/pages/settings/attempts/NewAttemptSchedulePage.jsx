@@ -1,15 +1,25 @@
 import { StackActions } from '@react-navigation/native';
+import Package from 'lucide-react-native/icons/package';
+import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import * as v from 'valibot';
 
 import { selectProfile } from '../../../services/store/profileSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
 import { PageHeading } from '../../../shared/components/PageHeading';
-import { useLifetimeTexts } from '../../common/useLifetimeTexts';
+import { getStartOfDate } from '../../../shared/domain/calendar';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { formatLifetimeTotals } from '../../common/useLifetimeTexts';
 import { EditEffects } from '../edit/EditEffects';
 import { ProfileEditScreen } from '../edit/ProfileEditScreen';
 import { ScheduleFields } from '../edit/ScheduleFields';
+import { createUsageSchema, UsageFields } from '../edit/UsageFields';
 import { useScheduleForm } from '../edit/useScheduleForm';
+import { describeUsage } from '../profileTexts';
 
 const CONFIRMATION = {
   title: 'Ready for a new Day\u00A00?',
@@ -20,8 +30,11 @@ const CONFIRMATION = {
 const DISPLAYED_EFFECT_KEYS = ['isTapering', 'quitAt', 'dayNumber'];
 
 /** Shows the new schedule and the retained totals, instead of each counter that returns to 0. */
-function NewAttemptEffects({ effects }) {
-  const { bestStreakText, savingsText } = useLifetimeTexts();
+function NewAttemptEffects({ effects, after }) {
+  const { bestStreakText, savingsText } = formatLifetimeTotals(
+    after.lifetimeTotals,
+    useFormatters(),
+  );
 
   return (
     <>
@@ -36,9 +49,42 @@ function NewAttemptEffects({ effects }) {
   );
 }
 
-export function NewAttemptSchedulePage() {
-  const { quitAt } = useAppStore(selectProfile);
-  const form = useScheduleForm({ minimumQuitAt: quitAt, minimumReason: 'when this attempt began' });
+/** Shows the stored product and amount in one row, which expands to their fields. */
+function CollapsedUsageFields({ form }) {
+  const profile = useAppStore(selectProfile);
+  const formatters = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (isExpanded) {
+    return <UsageFields form={form} />;
+  }
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Package}
+        iconColor="violet"
+        title="Same as last time?"
+        description={describeUsage(profile, formatters)}
+        trailingIcon={Pencil}
+        onPress={() => setIsExpanded(true)}
+      />
+    </ListGroup>
+  );
+}
+
+export function NewAttemptSchedulePage({ route }) {
+  const { relapseDate } = route.params;
+  const profile = useAppStore(selectProfile);
+  const form = useScheduleForm({
+    minimumQuitAt: Math.max(profile.quitAt, getStartOfDate(relapseDate)),
+    minimumReason: 'the day you started using again',
+    additionalSchemas: [
+      v.pipe(
+        createUsageSchema(profile),
+        v.transform(usage => ({ ...usage, relapseDate })),
+      ),
+    ],
+  });
 
   return (
     <ProfileEditScreen
@@ -52,10 +98,10 @@ export function NewAttemptSchedulePage() {
       successMessage="Your new quit date is set."
     >
       <PageHeading
-        variant="subtitle"
-        title={'When is your new Day\u00A00?'}
-        description="Start now, or give yourself time to prepare."
+        title={'Your new Day\u00A00'}
+        description="Start now, or take time to prepare."
       />
+      <CollapsedUsageFields form={form} />
       <ScheduleFields form={form} />
     </ProfileEditScreen>
   );

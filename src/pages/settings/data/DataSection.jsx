@@ -13,11 +13,13 @@ import { DeleteAllSheet } from '../../common/userData/DeleteAllSheet';
 import { FileActionRow } from '../../common/userData/FileActionRow';
 import { PendingDeletionNotice } from '../../common/userData/PendingDeletionNotice';
 import { RestoreBackupRow } from '../../common/userData/RestoreBackupRow';
+import { SentSignalsNote } from '../../common/userData/SentSignalsNote';
 import { useFileExport } from '../../common/userData/useFileExport';
 
 export function DataSection() {
   const exportBackup = useAppStore(state => state.exportBackup);
   const exportLog = useAppStore(state => state.exportLog);
+  const beaconActivity = useAppStore(state => state.records.beaconActivity);
   const isUnregistrationPending = useAppStore(selectIsUnregistrationPending);
   const [startBackupExport, isExportingBackup] = useFileExport(exportBackup, 'Backup saved.');
   const [startLogExport, isExportingLog] = useFileExport(exportLog, 'Log exported.');
@@ -47,7 +49,7 @@ export function DataSection() {
           icon={Trash}
           iconColor="rose"
           title="Delete all data"
-          description="Here and on Beacon"
+          description="Also signals sent from this phone"
           onPress={() => setIsDeleteSheetOpen(true)}
         />
       </ListGroup>
@@ -55,10 +57,9 @@ export function DataSection() {
         Landfall has no account, so a backup is the only way to move to a new phone. Exported files
         aren’t encrypted.
       </Text>
+      <SentSignalsNote beaconActivity={beaconActivity} />
       {isDeleteSheetOpen && (
         <DeleteAllSheet
-          title="Delete all data?"
-          confirmLabel="Delete everything"
           exportMessage="If you change your mind, only a backup file can bring your progress back."
           isExporting={isExportingBackup}
           onExport={startBackupExport}

@@ -1,41 +1,40 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { selectProfile } from '../../../services/store/profileSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
-import { OptionCard } from '../../../shared/components/OptionCard';
-import { Stack } from '../../../shared/components/Stack';
+import { PageHeading } from '../../../shared/components/PageHeading';
+import { Section } from '../../../shared/components/Section';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useServices } from '../../../shared/hooks/useServices';
 import { PriceFields } from '../../common/profileForm/PriceFields';
 import { PriceSchema } from '../../common/profileForm/profileFormSchemas';
 import { createUsageFormValues } from '../../common/profileForm/profileFormValues';
+import { describePrice } from '../profileTexts';
+import { PriceScopeField } from './PriceScopeField';
 import { ProfileEditScreen } from './ProfileEditScreen';
 
-const PriceEditSchema = v.intersect([PriceSchema, v.object({ isCorrection: v.boolean() })]);
+const PriceEditSchema = v.intersect([PriceSchema, v.object({ scope: v.string() })]);
 
-const SCOPE_OPTIONS = [
-  { isCorrection: false, title: 'The price changed', description: 'Applies from today' },
-  { isCorrection: true, title: 'Correct a mistake', description: 'Applies from the start' },
-];
-
-function PriceScopeField({ control }) {
-  const { field } = useController({ control, name: 'isCorrection' });
+function PriceHistory({ profile }) {
+  const formatters = useFormatters();
 
   return (
-    <Stack role="radiogroup" aria-label="Reason for the change">
-      {SCOPE_OPTIONS.map(({ isCorrection, title, description }) => (
-        <OptionCard
-          key={title}
-          title={title}
-          description={description}
-          isSelected={isCorrection === field.value}
-          onPress={() => field.onChange(isCorrection)}
-        />
-      ))}
-    </Stack>
+    <Section title="Your prices so far">
+      <ListGroup>
+        {profile.prices.map((price, index) => (
+          <ListRow
+            key={price.effectiveAt}
+            title={describePrice(profile, price, formatters)}
+            description={`From ${index === 0 ? 'the start' : formatters.formatDateAt(price.effectiveAt, 'medium')}`}
+          />
+        ))}
+      </ListGroup>
+    </Section>
   );
 }
 
@@ -47,21 +46,23 @@ export function PriceEditPage() {
     schema: PriceEditSchema,
     defaultValues: {
       ...createUsageFormValues(profile, clock.getTimestamp(), formatters),
-      isCorrection: false,
+      scope: 'today',
     },
   });
   const currency = useWatch({ control: form.control, name: 'currency' });
+  const isSameCurrency = currency === profile.currency;
 
   return (
     <ProfileEditScreen title="Price" kind="price" form={form}>
+      <PageHeading title="What it costs" />
+      {isSameCurrency && <PriceScopeField control={form.control} />}
       <PriceFields form={form} />
-      {currency === profile.currency ? (
-        <PriceScopeField control={form.control} />
-      ) : (
+      {!isSameCurrency && (
         <Notice
-          message={`Landfall doesn’t convert currencies. Enter the price in ${currency}, and it applies from the start.`}
+          message={`Landfall doesn’t convert currencies. Your price in ${currency} applies from the start and replaces any earlier ones.`}
         />
       )}
+      {profile.prices.length > 1 && <PriceHistory profile={profile} />}
     </ProfileEditScreen>
   );
 }

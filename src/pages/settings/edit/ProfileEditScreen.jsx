@@ -19,11 +19,11 @@ import { listEditEffects } from './listEditEffects';
 
 const DEFAULT_CONFIRMATION = {
   title: 'Here’s what changes',
-  message: 'Your log and badges stay as they are.',
+  message: 'You keep your log and your badges.',
   confirmLabel: 'Save changes',
 };
 
-/** Returns a function from an edit to the props of EditEffects. */
+/** Returns a function from an edit to its `previewProfileEdit` result, with `effects`. */
 function useEditPreview() {
   const store = useContext(StoreContext);
   const { clock, generateId } = useServices();
@@ -32,10 +32,7 @@ function useEditPreview() {
   return edit => {
     const context = { now: clock.getTimestamp(), generateId };
     const preview = previewProfileEdit(store.getState().records, edit, context);
-    return {
-      effects: listEditEffects(preview, formatters),
-      isTaperEnding: preview.before.isTapering && !preview.after.isTapering,
-    };
+    return { ...preview, effects: listEditEffects(preview, formatters) };
   };
 }
 
@@ -75,6 +72,10 @@ export function ProfileEditScreen({
   }
 
   async function reviewEdit(fields) {
+    if (!isDirty && !canSubmitDefaults) {
+      showToast({ message: 'You haven’t changed anything yet.' });
+      return;
+    }
     Keyboard.dismiss();
     const nextPreview = previewEdit({ kind, ...fields });
     if (nextPreview.effects.length === 0) {
@@ -90,15 +91,9 @@ export function ProfileEditScreen({
 
   return (
     <Screen
+      glow="violet"
       header={<ScreenHeader title={title} />}
-      footer={
-        <Button
-          label="Continue"
-          disabled={!isDirty && !canSubmitDefaults}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      }
+      footer={<Button label="Continue" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <Stack gap="xl">{children}</Stack>
       {preview && (

@@ -1,27 +1,35 @@
 import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
 
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
 import { isTaperAvailable } from '../../../shared/domain/quitMethods';
 import { getFirstPlanStart } from '../../../shared/domain/taper';
 import { useToday } from '../../../shared/hooks/useNow';
 import { MethodField } from '../../common/profileForm/MethodField';
+import { AmountSchema } from '../../common/profileForm/profileFormSchemas';
 import { QuitDateFields } from '../../common/profileForm/QuitDateFields';
 import { getQuitMethod } from '../../common/profileForm/scheduleForm';
 import { StartingDayCard } from '../../common/profileForm/StartingDayCard';
 import { NewPlanFields } from '../../common/taper/NewPlanFields';
 
+/** Renders nothing while the amount in `form`, from which the taper starts, is invalid. */
+function TaperFields({ form }) {
+  const today = useToday();
+  const values = useWatch({ control: form.control });
+  const { success, output: usage } = v.safeParse(AmountSchema, values);
+
+  return success ? <NewPlanFields form={form} start={getFirstPlanStart(usage, today)} /> : null;
+}
+
 /** The fields of `useScheduleForm`, with a choice of method if the user's product can be tapered. */
 export function ScheduleFields({ form }) {
-  const profile = useAppStore(selectProfile);
-  const today = useToday();
+  const nicotineType = useWatch({ control: form.control, name: 'nicotineType' });
   const method = useWatch({ control: form.control, compute: getQuitMethod });
 
   return (
     <>
-      {isTaperAvailable(profile.nicotineType) && <MethodField form={form} />}
+      {isTaperAvailable(nicotineType) && <MethodField form={form} />}
       {method === 'taper' ? (
-        <NewPlanFields form={form} start={getFirstPlanStart(profile, today)} />
+        <TaperFields form={form} />
       ) : (
         <>
           <QuitDateFields form={form} />

@@ -27,6 +27,28 @@ async function reviewPriceCorrection() {
 }
 
 describe('price', () => {
+  test('lists the earlier prices that a correction from the start replaces', async () => {
+    const prices = [
+      { effectiveAt: 0, packagePrice: 12, packageSize: 20 },
+      { effectiveAt: getTimestampDaysAgo(5), packagePrice: 15, packageSize: 20 },
+    ];
+    await openEditPage('Price', { profile: buildProfile({ prices }) });
+
+    await pressRadio('Correct a mistake');
+
+    expect(
+      screen.getByRole('radio', { name: /^From the start.*replaces.*\$12.00 per pack$/ }),
+    ).not.toBeChecked();
+  });
+
+  test('explains why an unchanged form is not saved', async () => {
+    await openEditPage('Price');
+
+    await pressButton('Continue');
+
+    expect(screen.getByText('You haven’t changed anything yet.')).toBeOnTheScreen();
+  });
+
   test('previews the effect of a correction on savings', async () => {
     await openEditPage('Price');
 
@@ -41,7 +63,7 @@ describe('price', () => {
 
     await pressButton('Save changes');
 
-    expect(screen.getByRole('button', { name: 'Price $12.00 per pack' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Price $12.00 per pack' })).toBeOnTheScreen();
   });
 
   test('stores nothing when the confirmation is cancelled', async () => {
@@ -77,13 +99,13 @@ describe('price', () => {
 
     await pickOption('Currency', /EUR/);
 
-    expect(screen.getByText('Enter what you pay.')).toBeVisible();
+    expect(screen.getByText('Enter what you pay.')).toBeOnTheScreen();
   });
 });
 
 describe('usage', () => {
   test('previews the effect of a new amount on savings', async () => {
-    await openEditPage('Amount');
+    await openEditPage('Product');
 
     await enterText('Cigarettes a day', '20');
     await pressButton('Continue');
@@ -92,13 +114,13 @@ describe('usage', () => {
   });
 
   test('requires the price again for another unit', async () => {
-    await openEditPage('Amount', { profile: buildProfile({ nicotineType: 'vape' }) });
+    await openEditPage('Product', { profile: buildProfile({ nicotineType: 'vape' }) });
 
     await pressRadio('Liquid');
     await enterText('Milliliters a week', '14');
     await pressButton('Continue');
 
-    expect(screen.getByText('Enter what you pay.')).toBeVisible();
+    expect(screen.getByText('Enter what you pay.')).toBeOnTheScreen();
   });
 
   test('warns that another product ends the taper', async () => {
@@ -114,6 +136,15 @@ describe('usage', () => {
 });
 
 describe('quit date', () => {
+  test('previews the number of badges that an earlier date awards', async () => {
+    await openEditPage('Quit date');
+
+    await pickDate('Quit date', '2026-12-25');
+    await pressButton('Continue');
+
+    expect(screen.getByText('This awards 2 badges for good')).toBeOnTheScreen();
+  });
+
   test('previews the day number of a corrected date', async () => {
     await openEditPage('Quit date');
 
@@ -128,7 +159,7 @@ describe('quit date', () => {
 
     await pickDate('Quit date', '2026-11-01');
 
-    expect(screen.getByText(/when your last attempt ended/)).toBeVisible();
+    expect(screen.getByText(/when your last attempt ended/)).toBeOnTheScreen();
   });
 
   test('links to a new attempt after quitAt', async () => {
@@ -136,7 +167,7 @@ describe('quit date', () => {
 
     await pressButton(/^Start again instead/);
 
-    expect(screen.getByRole('heading', { name: 'Your base is still standing' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Your base is still standing' })).toBeOnTheScreen();
   });
 
   test('starts a taper before quitAt', async () => {

@@ -5,7 +5,10 @@ import { useAppStore } from '../../../services/store/StoreContext';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useServices } from '../../../shared/hooks/useServices';
-import { createQuitDateFormValues } from '../../common/profileForm/profileFormValues';
+import {
+  createQuitDateFormValues,
+  createUsageFormValues,
+} from '../../common/profileForm/profileFormValues';
 import {
   createScheduleFormValues,
   createScheduleSchema,
@@ -14,29 +17,35 @@ import {
 /**
  * Returns a form that outputs `{ quitAt }` or `{ taper }`. It starts on `initialQuitAt`, if given,
  * and rejects a `quitAt` before `minimumQuitAt`, for which `minimumReason` is the explanation.
+ * The outputs of `additionalSchemas`, which can read the usage fields, are merged into its output.
  */
-export function useScheduleForm({ initialQuitAt, minimumQuitAt, minimumReason }) {
-  const { nicotineType, currency } = useAppStore(selectProfile);
+export function useScheduleForm({
+  initialQuitAt,
+  minimumQuitAt,
+  minimumReason,
+  additionalSchemas = [],
+}) {
+  const profile = useAppStore(selectProfile);
   const { clock } = useServices();
-  const { formatDateTime } = useFormatters();
+  const formatters = useFormatters();
   const now = clock.getTimestamp();
 
   function describeMinimum() {
-    return `Choose a time after ${formatDateTime(minimumQuitAt)}, ${minimumReason}.`;
+    return `Choose a time after ${formatters.formatDateTime(minimumQuitAt)}, ${minimumReason}.`;
   }
 
   return useSchemaForm({
     schema: v.pipe(
-      createScheduleSchema(clock),
+      v.intersect([createScheduleSchema(clock), ...additionalSchemas]),
       v.forward(
         v.check(({ quitAt }) => quitAt === undefined || quitAt >= minimumQuitAt, describeMinimum),
         ['pastTime'],
       ),
     ),
     defaultValues: {
-      ...createScheduleFormValues({ currency, now }),
+      ...createScheduleFormValues({ currency: profile.currency, now }),
       ...(initialQuitAt !== undefined && createQuitDateFormValues(initialQuitAt, now)),
-      nicotineType,
+      ...createUsageFormValues(profile, now, formatters),
     },
   });
 }

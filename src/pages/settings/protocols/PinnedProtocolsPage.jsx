@@ -1,6 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pin from 'lucide-react-native/icons/pin';
-import PinOff from 'lucide-react-native/icons/pin-off';
 
 import { useAppStore } from '../../../services/store/StoreContext';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -13,10 +12,15 @@ import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { getTotalDurationMs } from '../../../shared/domain/sosTimeline';
 import { formatDuration } from '../../../shared/format/durations';
+import { colors } from '../../../shared/theme';
 import { PROTOCOL_ICONS } from '../../common/protocolIcons';
 import { usePinnedProtocols } from './usePinnedProtocols';
 
-function ProtocolRow({ protocol, children }) {
+function PinnedIcon({ size }) {
+  return <Pin size={size} color={colors.primary} fill={colors.primary} />;
+}
+
+function PinnableProtocolRow({ protocol, children }) {
   const { icon, color } = PROTOCOL_ICONS[protocol.id];
 
   return (
@@ -51,7 +55,7 @@ function PinnedSection({ protocols }) {
           />
         )}
         {protocols.map((protocol, index) => (
-          <ProtocolRow key={protocol.id} protocol={protocol}>
+          <PinnableProtocolRow key={protocol.id} protocol={protocol}>
             {index > 0 && (
               <IconButton
                 icon={ArrowUp}
@@ -61,12 +65,12 @@ function PinnedSection({ protocols }) {
               />
             )}
             <IconButton
-              icon={PinOff}
+              icon={PinnedIcon}
               variant="plain"
               label={`Unpin ${protocol.title}`}
               onPress={() => unpinProtocol(protocol.id)}
             />
-          </ProtocolRow>
+          </PinnableProtocolRow>
         ))}
       </ListGroup>
     </Section>
@@ -86,13 +90,14 @@ export function PinnedProtocolsPage() {
         <Section title="More protocols">
           <ListGroup>
             {unpinnedProtocols.map(protocol => (
-              <ProtocolRow key={protocol.id} protocol={protocol}>
+              <PinnableProtocolRow key={protocol.id} protocol={protocol}>
                 <IconButton
                   icon={Pin}
+                  variant="plain"
                   label={`Pin ${protocol.title}`}
                   onPress={() => pinProtocols([...pinnedIds, protocol.id])}
                 />
-              </ProtocolRow>
+              </PinnableProtocolRow>
             ))}
           </ListGroup>
         </Section>

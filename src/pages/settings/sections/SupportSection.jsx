@@ -10,7 +10,10 @@ import { ListGroup } from '../../../shared/components/ListGroup';
 import { Section } from '../../../shared/components/Section';
 import { usePinnedProtocols } from '../protocols/usePinnedProtocols';
 import { RouteRow } from '../RouteRow';
-import { formatItemCount } from './formatItemCount';
+
+function formatItemCount(items) {
+  return items.length === 0 ? 'None' : String(items.length);
+}
 
 export function SupportSection() {
   const { pinnedProtocols } = usePinnedProtocols();

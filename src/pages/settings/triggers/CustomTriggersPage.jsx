@@ -12,6 +12,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Text } from '../../../shared/components/Text';
+import { TriggersIllustration } from '../illustrations';
 import { NewTriggerSheet, TriggerEditSheet } from './TriggerSheets';
 
 function TriggerList({ onEdit }) {
@@ -20,17 +21,16 @@ function TriggerList({ onEdit }) {
   if (triggers.length === 0) {
     return (
       <EmptyState
-        icon={Tag}
-        color="amber"
+        illustration={<TriggersIllustration />}
         title="What sets it off for you?"
-        message="Name a place, person or moment that the built-in triggers miss. You can then pick it whenever you log."
+        message="Name a place, person or moment of your own, then pick it whenever you log."
       />
     );
   }
   return (
     <>
       <Text color="textSecondary">
-        These appear beside the built-in triggers when you log. If you remove one, past entries keep
+        These appear beside the built-in triggers when you log. If you delete one, past entries keep
         it.
       </Text>
       <ListGroup>

@@ -20,7 +20,7 @@ test('adds a trigger', async () => {
 
   await saveLabel('Add a trigger', ' Night  shift ');
 
-  expect(screen.getByRole('button', { name: 'Night shift' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Night shift' })).toBeOnTheScreen();
 });
 
 test('keeps the ID of a renamed trigger', async () => {
@@ -55,7 +55,7 @@ test('undoes a removal', async () => {
 
   await pressButton('Undo');
 
-  expect(screen.getByRole('button', { name: 'Calls' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Calls' })).toBeOnTheScreen();
 });
 
 test('restores an archived trigger when its label is added again', async () => {

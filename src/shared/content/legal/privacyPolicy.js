@@ -14,7 +14,7 @@ export const PRIVACY_POLICY = {
       title: 'If you use Beacon',
       paragraphs: [
         'Beacon is optional, and it’s the only feature that contacts Landfall’s server. The app identifies itself with a random ID that isn’t tied to your name, email or phone number. The server stores only a one-way hash of that ID.',
-        'A post is public. It holds your text, your day number, the product you’re quitting and the time. The server also stores which posts you support or report, and which authors you block. A moderator can read reported posts.',
+        'A post, which the app calls a signal, is public. It holds your text, your day number, the product you’re quitting and the time. The server also stores which posts you support or report, and which authors you block. A moderator can read reported posts.',
         'The server sees your IP address and holds it in memory to limit abuse. It doesn’t write the address to its database or its logs.',
       ],
     },
@@ -27,7 +27,8 @@ export const PRIVACY_POLICY = {
     {
       title: 'Deleting your data',
       paragraphs: [
-        'You can delete your own Beacon posts at any time. Deleting all data in Settings erases the records, reminders and widget data on this phone and, once you’re online, your Beacon registration, posts, supports and blocks. Removing the app alone leaves those on the server.',
+        'You can delete a Beacon post at any time from the phone that sent it. Deleting all data in Settings erases the records, reminders and widget data on this phone and, once you’re online, this phone’s Beacon registration, posts, supports and blocks.',
+        'Removing the app or moving to a new phone leaves those on the server, and a backup doesn’t let you delete them. Delete any posts that you don’t want to stay first.',
         'Until the server confirms, the app keeps only your old Beacon ID, and uses it for nothing else. Deleting your data doesn’t cancel a subscription or remove files that you exported.',
         'To prevent abuse, the server keeps a few hashed records afterward: your reports, until the reported post is deleted; the times of your last posts and reports, for about 70 minutes; other people’s blocks of you; and any ban.',
       ],

@@ -1,9 +1,6 @@
-import { BUILT_IN_TRIGGERS } from '../../content/triggers';
 import { addDays } from '../calendar';
 import { getActivePlan } from '../taper';
 import { UNITS_BY_NICOTINE_TYPE } from '../units';
-
-const UNKNOWN_TRIGGER_LABEL = 'Unknown trigger';
 
 function isUnitOfProfile(unit, profile) {
   return UNITS_BY_NICOTINE_TYPE[profile.nicotineType].includes(unit);
@@ -46,34 +43,4 @@ export function areRecordsConsistent(records) {
     arePlansConsistent(records) &&
     listDates(records).every(isSupportedDate)
   );
-}
-
-function listUnknownTriggerIds({ logEntries, sosSessions, ifThenPlans, customTriggers }) {
-  const knownIds = new Set([...BUILT_IN_TRIGGERS, ...customTriggers].map(trigger => trigger.id));
-  const referencedIds = new Set([
-    ...[...logEntries, ...sosSessions].flatMap(record => record.triggerIds),
-    ...ifThenPlans.map(plan => plan.triggerId),
-  ]);
-  return [...referencedIds].filter(id => !knownIds.has(id));
-}
-
-/** Sorts the prices and taper days, and adds an archived trigger for each unknown trigger ID. */
-export function repairRecords(records) {
-  const { profile, taperDays, customTriggers } = records;
-  const prices = [...profile.prices].sort(
-    (first, second) => first.effectiveAt - second.effectiveAt,
-  );
-  const unknownTriggers = listUnknownTriggerIds(records).map(id => ({
-    id,
-    label: UNKNOWN_TRIGGER_LABEL,
-    isArchived: true,
-  }));
-  return {
-    ...records,
-    profile: { ...profile, prices },
-    taperDays: [...taperDays].sort(
-      (first, second) => Date.parse(first.date) - Date.parse(second.date),
-    ),
-    customTriggers: [...customTriggers, ...unknownTriggers],
-  };
 }
