@@ -10,7 +10,7 @@ import { SourceLink } from '../../shared/components/SourceLink';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { TECHNIQUE_NAMES } from '../../shared/content/missions/techniques';
-import { getChapterForDay } from '../../shared/domain/missions';
+import { getChapterForDay, getSceneChapter } from '../../shared/domain/missions';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
@@ -22,15 +22,15 @@ import { MissionHero } from './MissionHero';
 import { EarlierReflections, ReflectionField } from './Reflection';
 import { useMissionForm } from './useMissionForm';
 
-function ChapterHeader({ chapter }) {
+function ChapterHeader({ day }) {
   return (
     <ScreenHeader>
       <Stack accessible role="heading" gap="none" align="center">
         <Text variant="label" color="textOnGradient">
-          {getChapterLabel(chapter)}
+          {getChapterLabel(getChapterForDay(day))}
         </Text>
         <Text variant="headline" align="center">
-          {chapter.title}
+          {getSceneChapter(day).title}
         </Text>
       </Stack>
     </ScreenHeader>
@@ -75,8 +75,8 @@ export function MissionPage({ navigation, route }) {
 
   return (
     <Screen
-      header={<ChapterHeader chapter={chapter} />}
-      hero={<MissionHero chapter={chapter} />}
+      header={<ChapterHeader day={day} />}
+      hero={<MissionHero chapter={getSceneChapter(day)} />}
       footer={renderFooter()}
     >
       <PageHeading

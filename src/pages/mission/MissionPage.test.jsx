@@ -34,6 +34,12 @@ test('offers a preparation mission five days before the quit date', async () => 
   expect(screen.getByText(/^Day −5 · /)).toBeOnTheScreen();
 });
 
+test('heads the mission of Day 0 with the title of chapter 1', async () => {
+  await openMission({ day: 0 });
+
+  expect(screen.getByRole('heading', { name: /^Prologue.*Landfall$/ })).toBeOnTheScreen();
+});
+
 test('opens the source of a health claim', async () => {
   const app = await openMission({ day: 3 });
 

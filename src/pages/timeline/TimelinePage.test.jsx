@@ -50,9 +50,9 @@ describe('missions', () => {
   });
 
   test('stays in the first chapter while an extra mission is offered', async () => {
-    const completion = buildMissionCompletion({ day: 0, completedAt: getTimestampDaysAgo(0.75) });
+    const completion = buildMissionCompletion({ day: 1, completedAt: getTimestampDaysAgo(0.75) });
 
-    await openTimeline({ daysOff: 0.8, missionCompletions: [completion] });
+    await openTimeline({ daysOff: 1.8, missionCompletions: [completion] });
 
     expect(screen.getByText('Chapter 1')).toBeOnTheScreen();
   });

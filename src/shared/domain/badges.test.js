@@ -162,7 +162,7 @@ describe('metrics', () => {
       buildMissionCompletion({ day: 1, attemptIndex }),
     );
 
-    expect(getBadge('chapter-1:31', { missionCompletions }).value).toBe(1);
+    expect(getBadge('chapter-1:30', { missionCompletions }).value).toBe(1);
   });
 });
 

@@ -50,7 +50,7 @@ function getReviewDay(currentDay) {
  * Returns the user's position in the mission schedule:
  * - `currentDay`, which is `progressDays`, or `dayNumber` before `quitAt`;
  * - `phase`: 'headStart' (before the preparation chapter), 'daily', 'weekly', 'ended', or 'extra'
- *   (in the first chapter, while the latest mission was completed on an earlier date);
+ *   (from Day 0 through chapter 1, while the latest mission was completed on an earlier date);
  * - `scheduledDay`, the day of the mission that the schedule has reached;
  * - `missionDay`, the mission to offer, which differs from `scheduledDay` in the 'extra' phase;
  * - `reviewDay`, an earlier mission to offer while the schedule has nothing new, or null.
@@ -76,7 +76,8 @@ export function getMissionSchedule(records, now) {
 
   const extraDay = EXTRA_DAYS.find(day => !isCompletedBeforeToday(day));
   const hasExtraMission =
-    getChapterForDay(currentDay) === FIRST_CHAPTER &&
+    hasQuit &&
+    currentDay <= FIRST_CHAPTER.lastDay &&
     extraDay !== undefined &&
     !completionsByDay.has(extraDay);
   return hasExtraMission ? { ...schedule, phase: 'extra', missionDay: extraDay } : schedule;

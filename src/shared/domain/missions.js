@@ -9,6 +9,11 @@ export function getChapterForDay(day) {
   return CHAPTERS.findLast(chapter => chapter.firstDay <= day) ?? CHAPTERS[0];
 }
 
+/** Returns the chapter whose scene illustrates `day`. Day 0 ends the prologue on the ground. */
+export function getSceneChapter(day) {
+  return getChapterForDay(day === 0 ? 1 : day);
+}
+
 /** Loads only the chapter that contains `day`. */
 export function getMission(day, nicotineType) {
   const missions = listChapterMissions(getChapterForDay(day).id, nicotineType);

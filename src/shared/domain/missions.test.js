@@ -7,8 +7,8 @@ import { listMissionDays } from './missionSchedule';
 
 test.each([
   [-180, 'preparation'],
-  [-1, 'preparation'],
-  [0, 'chapter-1'],
+  [0, 'preparation'],
+  [1, 'chapter-1'],
   [365, 'chapter-12'],
   [4000, 'maintenance'],
 ])('day %d belongs to %s', (day, expectedId) => {

@@ -8,7 +8,7 @@ import { ChapterArtwork } from '../../../shared/components/chapterArtwork/Chapte
 import { RowContent } from '../../../shared/components/ListRow';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { getChapterForDay } from '../../../shared/domain/missions';
+import { getSceneChapter } from '../../../shared/domain/missions';
 import { isMissionUnlocked } from '../../../shared/domain/missionSchedule';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, spacing } from '../../../shared/theme';
@@ -43,7 +43,7 @@ function MissionArtwork({ day, isCompleted }) {
   return (
     <View style={styles.artwork}>
       <ChapterArtwork
-        chapterId={getChapterForDay(day).id}
+        chapterId={getSceneChapter(day).id}
         groundColor={colors.transparent}
         style={styles.landscape}
       />

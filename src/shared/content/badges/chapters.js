@@ -9,7 +9,7 @@ export const CHAPTER_FAMILY = {
       requirement: 'Complete every mission of chapter 1',
       badges: [
         {
-          threshold: 31,
+          threshold: 30,
           name: 'Heat restored',
           iconName: 'thermometer-sun',
           description: 'The outpost was dark when you found it. It isn’t now.',

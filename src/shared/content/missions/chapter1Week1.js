@@ -2,16 +2,6 @@ import { SOURCES } from '../sources';
 
 export const CHAPTER_1_WEEK_1_MISSIONS = [
   {
-    day: 0,
-    technique: 'identity',
-    minutes: 3,
-    title: 'Touchdown',
-    body: 'The engines cut out and the dust settles. It’s very dark, and you’re here. You don’t have to feel ready or sure about the whole year. Today’s work is reaching bedtime, one craving at a time, with SOS in your pocket.',
-    action:
-      'Say out loud, “I’ve quit, and I’m not having any today.” Then tell one person you’ve landed.',
-    reflectionPrompt: 'What do you want to remember about today?',
-  },
-  {
     day: 1,
     technique: 'routine',
     minutes: 5,

@@ -5,14 +5,14 @@ export const CHAPTERS = [
     story:
       'You have lived aboard the carrier for a long time, on its schedule and at its prices. Below you is a planet where one night lasts a year, and an empty outpost that could be made to work. You start packing the lander.',
     firstDay: -20,
-    lastDay: -1,
+    lastDay: 0,
   },
   {
     id: 'chapter-1',
     title: 'Landfall',
     story:
       'The outpost is dark, and the carrier’s recall signal sounds every time it passes overhead. Somebody kept this place before you, and left things in the drawers and under the tarps. Those can wait. First you need heat.',
-    firstDay: 0,
+    firstDay: 1,
     lastDay: 30,
   },
   {

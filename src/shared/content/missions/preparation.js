@@ -278,4 +278,14 @@ export const PREPARATION_MISSIONS = [
       },
     },
   },
+  {
+    day: 0,
+    technique: 'identity',
+    minutes: 3,
+    title: 'Touchdown',
+    body: 'The engines cut out and the dust settles. It’s very dark, and you’re here. You don’t have to feel ready or sure about the whole year. Today’s work is reaching bedtime, one craving at a time, with SOS in your pocket.',
+    action:
+      'Say out loud, “I’ve quit, and I’m not having any today.” Then tell one person you’ve landed.',
+    reflectionPrompt: 'What do you want to remember about today?',
+  },
 ];
