@@ -134,6 +134,7 @@ const UNLOCKED_SCENARIOS = [
     name: 'beacon-options-own',
     async run(app) {
       await sendAcceptedSignal(app);
+      await app.getByText('Signal sent.').waitFor({ state: 'hidden' });
       await pressFirstButton(app, 'Signal options');
     },
   },

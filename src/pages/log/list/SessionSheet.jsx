@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 import { selectNicotineType } from '../../../services/store/profileSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
 import { Card } from '../../../shared/components/Card';
-import { Field } from '../../../shared/components/Field';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Landscape } from '../../../shared/components/landscape/Landscape';
 import { Sheet } from '../../../shared/components/Sheet';
-import { Row } from '../../../shared/components/Stack';
+import { Row, Stack } from '../../../shared/components/Stack';
 import { Stat } from '../../../shared/components/StatGroup';
 import { Text } from '../../../shared/components/Text';
 import { listProtocols } from '../../../shared/content/protocols';
@@ -51,6 +50,17 @@ function OutcomeCard({ session: { outcome, before, after, startedAt, utcOffsetMi
   );
 }
 
+function SessionDetail({ label, text }) {
+  return (
+    <Stack accessible gap="none">
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="bodyStrong">{text}</Text>
+    </Stack>
+  );
+}
+
 /** The details of a completed SOS `session`, which can be deleted here. */
 export function SessionSheet({ session, onClose }) {
   const nicotineType = useAppStore(selectNicotineType);
@@ -67,16 +77,8 @@ export function SessionSheet({ session, onClose }) {
       onClose={onClose}
     >
       <OutcomeCard session={session} />
-      {protocol !== undefined && (
-        <Field label="Protocol">
-          <Text>{protocol.title}</Text>
-        </Field>
-      )}
-      {triggerText !== '' && (
-        <Field label="What set it off">
-          <Text>{triggerText}</Text>
-        </Field>
-      )}
+      {protocol !== undefined && <SessionDetail label="Protocol" text={protocol.title} />}
+      {triggerText !== '' && <SessionDetail label="What set it off" text={triggerText} />}
     </Sheet>
   );
 }
