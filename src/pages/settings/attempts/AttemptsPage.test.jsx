@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildTaperRecords } from '../../../../test/factories/taper';
 import { openSettings } from '../../../../test/flows/openSettings';
-import { queryButton } from '../../../../test/queries';
+import { queryButton, queryHeading } from '../../../../test/queries';
+import { pressButton } from '../../../../test/userActions';
 
 function openRecordAfterTaper() {
   const records = { ...buildTaperRecords({ elapsedDays: 30, doses: [8, 7] }), landing: null };
@@ -19,4 +20,12 @@ test('adds the taper savings to the total', async () => {
   await openRecordAfterTaper();
 
   expect(screen.getByLabelText('$33.38 saved in total')).toBeOnTheScreen();
+});
+
+test('opens the summary of the completed taper', async () => {
+  await openRecordAfterTaper();
+
+  await pressButton(/^From 10 pouches/);
+
+  expect(queryHeading('All the way down')).toBeOnTheScreen();
 });

@@ -49,7 +49,7 @@ export function DataSection() {
           icon={Trash}
           iconColor="rose"
           title="Delete all data"
-          description="Also signals sent from this phone"
+          description="Everything from this phone"
           onPress={() => setIsDeleteSheetOpen(true)}
         />
       </ListGroup>

@@ -21,12 +21,12 @@ export function UsageEditPage() {
   });
 
   return (
-    <ProfileEditScreen title="Product and amount" kind="usage" form={form}>
+    <ProfileEditScreen title="Product" kind="usage" form={form}>
       <PageHeading
         title="What you used"
         description={
           hasQuit
-            ? 'A change here counts your savings again from Day\u00A00.'
+            ? 'A change recounts savings from Day\u00A00.'
             : 'Enter the amount from before you began cutting down.'
         }
       />
