@@ -1,9 +1,4 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, View } from 'react-native';
-
 import { useProgress } from '../../services/store/progressHooks';
-import { colors, radii, sizes } from '../../shared/theme';
 import { FeaturedMissionCard } from '../common/missions/FeaturedMissionCard';
 import {
   useIsMissionCompleted,
@@ -11,19 +6,12 @@ import {
   useMissionSchedule,
 } from '../common/missions/missionHooks';
 import { PHASE_LABELS } from '../common/missions/missionLabels';
+import { MissionStatusIcon } from '../common/missions/MissionStatusIcon';
 import { UnlockCountdown } from '../common/missions/UnlockCountdown';
 
 /** The day on which a slip makes a mission repeat ends within this many days of the slip. */
 const DELAY_NOTE_DAYS = 2;
 const DELAY_NOTE = 'Missions follow clean days.';
-
-function StatusIcon({ icon: Icon, backgroundColor }) {
-  return (
-    <View aria-hidden style={[styles.statusIcon, { backgroundColor }]}>
-      <Icon size={sizes.icon} color={colors.background} />
-    </View>
-  );
-}
 
 export function MissionCard() {
   const { phase, missionDay, reviewDay } = useMissionSchedule();
@@ -40,7 +28,7 @@ export function MissionCard() {
         mission={mission}
         overline="Mission complete"
         caption={phase === 'daily' && <UnlockCountdown prefix={prefix} day={missionDay + 1} />}
-        accessory={<StatusIcon icon={Check} backgroundColor={colors.primary} />}
+        accessory={<MissionStatusIcon isCompleted />}
       />
     );
   }
@@ -49,17 +37,7 @@ export function MissionCard() {
       mission={mission}
       overline={`${isReview ? 'Worth another look' : PHASE_LABELS[phase]} · ${mission.minutes}\u00A0min`}
       caption={isDelayed && DELAY_NOTE}
-      accessory={<StatusIcon icon={ArrowRight} backgroundColor={colors.text} />}
+      accessory={<MissionStatusIcon isCompleted={false} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  statusIcon: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-});

@@ -82,7 +82,9 @@ test('leads to a new attempt after slips on three consecutive days', async () =>
 
 describe('adjustment', () => {
   test('states how often the trigger occurred', async () => {
-    await openSlipReview({ logEntries: [buildCraving({ triggerIds: ['alcohol'] })] });
+    await openSlipReview({
+      logEntries: [buildCraving({ at: getTimestampDaysAgo(1), triggerIds: ['alcohol'] })],
+    });
 
     await pressCheckbox('Alcohol');
 

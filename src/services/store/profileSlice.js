@@ -25,8 +25,6 @@ export function createProfileSlice({ services, updateRecords }) {
         getProfileEditChanges(records, edit, { now, generateId: services.generateId }),
       ),
 
-    setReasons: reasons => updateProfile(() => ({ reasons })),
-
     /** Pins `protocolIds`, in order, ahead of the other pinned protocols. */
     pinProtocols: protocolIds =>
       updateProfile(({ pinnedProtocolIds }) => ({

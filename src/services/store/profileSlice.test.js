@@ -296,3 +296,12 @@ describe('new attempt', () => {
     ]);
   });
 });
+
+test('pinProtocols moves IDs ahead of the other pinned IDs', async () => {
+  const profile = buildProfile({ pinnedProtocolIds: ['morning', 'weekend', 'driving'] });
+  const { actions, getRecords } = await createTestStore({ records: { profile } });
+
+  await actions.pinProtocols(['morning', 'driving']);
+
+  expect(getRecords().profile.pinnedProtocolIds).toEqual(['morning', 'driving', 'weekend']);
+});

@@ -44,8 +44,8 @@ test('makes no call after a failed load', async () => {
 test('combines rapid changes into one call with the last values', async () => {
   const { actions, onChange } = await subscribeToReasons();
 
-  await actions.setReasons(['Sleep']);
-  await actions.setReasons(['Money']);
+  await actions.addReason('Sleep');
+  await actions.replaceReason('Sleep', 'Money');
   await waitForSync();
 
   expect(onChange.mock.calls).toEqual([[{ reasons: ['Money'] }, expect.any(Number)]]);
@@ -53,7 +53,7 @@ test('combines rapid changes into one call with the last values', async () => {
 
 test('reports a pending change at once when the app enters the background', async () => {
   const { actions, appState, onChange } = await subscribeToReasons();
-  await actions.setReasons(['Sleep']);
+  await actions.addReason('Sleep');
 
   appState.setState('background');
   await jest.advanceTimersByTimeAsync(0);
@@ -84,10 +84,10 @@ test('calls on return to the foreground in another time zone', async () => {
 test('does not call while the previous call is pending', async () => {
   const { actions, onChange } = await subscribeToReasons();
   onChange.mockReturnValueOnce(new Promise(() => {}));
-  await actions.setReasons(['Sleep']);
+  await actions.addReason('Sleep');
   await waitForSync();
 
-  await actions.setReasons(['Money']);
+  await actions.replaceReason('Sleep', 'Money');
   await waitForSync();
 
   expect(onChange).toHaveBeenCalledTimes(1);
@@ -95,7 +95,7 @@ test('does not call while the previous call is pending', async () => {
 
 test('drops a pending change on unsubscribe', async () => {
   const { actions, onChange, unsubscribe } = await subscribeToReasons();
-  await actions.setReasons(['Sleep']);
+  await actions.addReason('Sleep');
 
   unsubscribe();
   await jest.advanceTimersByTimeAsync(MS_PER_HOUR);

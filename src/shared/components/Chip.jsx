@@ -40,9 +40,11 @@ export function Chip({
 const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,

@@ -1,12 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useIsInTabs } from '../hooks/useIsInTabs';
 import { useIsScrolled } from '../hooks/useIsScrolled';
 import { colors, sizes, spacing } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { HeroScrollView } from './HeroScrollView';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenGlow } from './ScreenGlow';
@@ -38,7 +39,7 @@ export function Screen({
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
 
-  const Scroller = hero ? HeroScrollView : ScrollView;
+  const Scroller = hero ? HeroScrollView : FormScrollView;
   const heroProps = hero && { hero, header };
   const edgePadding = isInTabs ? TAB_CONTENT_BOTTOM_PADDING : bottomInset + spacing.md;
   const listProps = {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useContext } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
@@ -9,6 +9,7 @@ import { useIsScrolled } from '../hooks/useIsScrolled';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { colors, radii, sizes, spacing } from '../theme';
 import { FadeIn } from './FadeIn';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { ScrollDivider, ScrollFade } from './ScrollEdges';
 import { Row, Stack } from './Stack';
@@ -69,7 +70,7 @@ export function Sheet({ title, action, footer, onClose, children }) {
             <IconButton icon={X} label="Dismiss" onPress={onClose} />
           </Row>
           <View style={styles.viewport}>
-            <ScrollView
+            <FormScrollView
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"
               alwaysBounceVertical={false}
@@ -77,7 +78,7 @@ export function Sheet({ title, action, footer, onClose, children }) {
               contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
             >
               <IsInSheetContext value>{children}</IsInSheetContext>
-            </ScrollView>
+            </FormScrollView>
             {isScrolled && <ScrollDivider />}
             {footer && <ScrollFade color="surface" />}
             <ToastOutlet bottom={0} />

@@ -34,7 +34,7 @@ describe('countRecentTriggers', () => {
   });
 
   test('adds the triggers of sessions to those of entries', () => {
-    const logEntries = [buildCraving({ triggerIds: ['stress'] })];
+    const logEntries = [buildCraving({ at: getTimestampDaysAgo(1), triggerIds: ['stress'] })];
     const sosSessions = [buildSosSession({ triggerIds: ['stress'] })];
 
     expect(countRecentTriggers({ logEntries, sosSessions }, NOW)[0].count).toBe(2);

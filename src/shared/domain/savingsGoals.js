@@ -1,6 +1,7 @@
 import { sumBy } from './arrays';
 import { DAYS_PER_YEAR, MS_PER_DAY, toLocalDate } from './calendar';
-import { calculateSavings, calculateYearlySavings } from './savings';
+import { calculateLifetimeTotals } from './quitAttempts';
+import { calculateYearlySavings } from './savings';
 
 export const MAX_FORECAST_YEARS = 50;
 
@@ -29,13 +30,9 @@ export function getGoalStartChanges({ profile, savingsGoals }, { id, name, price
  */
 function calculateBalance(records, now) {
   const isInProfileCurrency = ({ currency }) => currency === records.profile.currency;
-  const earlierAttempts = records.quitAttempts.filter(isInProfileCurrency);
+  const savings = calculateLifetimeTotals(records, now).savings.find(isInProfileCurrency);
   const completedGoals = listCompletedGoals(records.savingsGoals).filter(isInProfileCurrency);
-  return (
-    calculateSavings(records, now) +
-    sumBy(earlierAttempts, attempt => attempt.savings) -
-    sumBy(completedGoals, goal => goal.price)
-  );
+  return savings.amount - sumBy(completedGoals, goal => goal.price);
 }
 
 function forecastGoal(remainingAmount, records, now) {

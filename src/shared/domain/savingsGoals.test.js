@@ -1,5 +1,6 @@
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { buildSavingsGoal } from '../../../test/factories/savingsGoals';
+import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { DEFAULT_RECORDS } from './records/recordTypes';
 import { calculateGoalProgress } from './savingsGoals';
@@ -77,4 +78,10 @@ test.each([
   const quitAttempts = [{ savings: 40, currency }];
 
   expect(getProgress({ quitAttempts }).savedAmount).toBe(expectedAmount);
+});
+
+test('counts the savings of a taper', () => {
+  const records = buildTaperRecords({ elapsedDays: 2, doses: [8, 7] });
+
+  expect(getProgress(records).savedAmount).toBeCloseTo(1.5);
 });

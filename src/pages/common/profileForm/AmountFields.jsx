@@ -6,7 +6,6 @@ import { Row, Stack } from '../../../shared/components/Stack';
 import { NumberField } from '../../../shared/components/TextField';
 import { parseDecimal } from '../../../shared/format/parseDecimal';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { spacing } from '../../../shared/theme';
 import { changeUnit, replaceFormValues } from './profileFormValues';
 import { AMOUNT_INPUTS, PUFF_CONVERSION_INPUTS } from './unitInputs';
 
@@ -32,7 +31,6 @@ function AmountPresets({ form, presets }) {
           role="radio"
           label={formatNumber(preset)}
           isSelected={preset === amount}
-          hitSlop={spacing.xs}
           onPress={() => selectPreset(preset)}
         />
       ))}
