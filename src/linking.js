@@ -16,7 +16,7 @@ function parseLink(url, linkId) {
       const source = query.split('&').includes('source=widget') ? 'widget' : 'app';
       return { name: 'SosMission', params: { source, linkId } };
     }
-    case 'bridge':
+    case 'home':
       return { name: 'Tabs', params: { screen: 'Home' } };
     case 'milestones':
       return { name: 'Tabs', params: { screen: 'Timeline', params: { section: 'milestones' } } };
@@ -57,8 +57,8 @@ export function useLinkRoute() {
 export function openLinkRoute(navigation, { name, params }) {
   const { routeNames, routes } = navigation.getRootState();
   // The Day 0 page appears only once, and returning to the tabs would dismiss it.
-  const wouldDismissLanding = name === 'Tabs' && routes.at(-1).name === 'Landing';
-  if (!routeNames.includes(name) || wouldDismissLanding) {
+  const wouldDismissDayZero = name === 'Tabs' && routes.at(-1).name === 'DayZero';
+  if (!routeNames.includes(name) || wouldDismissDayZero) {
     return;
   }
   Keyboard.dismiss();

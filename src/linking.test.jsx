@@ -242,7 +242,7 @@ describe('notification taps', () => {
   test('returns to the Home page from a page above another tab', async () => {
     const app = await openNewEntry('win');
 
-    await tapNotification(app, 'landfall://bridge');
+    await tapNotification(app, 'landfall://home');
 
     expect(queryHomePage()).toBeOnTheScreen();
   });
@@ -251,13 +251,13 @@ describe('notification taps', () => {
     const app = await openNewEntry('win');
     await enterText('Your win', 'Ran 5 km');
 
-    await tapNotification(app, 'landfall://bridge');
+    await tapNotification(app, 'landfall://home');
 
     expect(queryHeading('Leave without saving?')).toBeOnTheScreen();
   });
 
   test('does not dismiss the Day 0 page', async () => {
-    await renderFromNotification('landfall://bridge', buildTaperRecords({ elapsedDays: 20 }));
+    await renderFromNotification('landfall://home', buildTaperRecords({ elapsedDays: 20 }));
 
     expect(screen.getByRole('button', { name: 'I need more time' })).toBeOnTheScreen();
   });

@@ -1,3 +1,4 @@
+import { DAY_ZERO_ROUTES } from './pages/dayZero/routes';
 import { BASE_ROUTES } from './pages/base/routes';
 import { BEACON_ROUTES } from './pages/beacon/routes';
 import { DIAGNOSTICS_ROUTES } from './pages/diagnostics/routes';
@@ -36,6 +37,7 @@ export const ROUTES_BY_MODE = {
     ...SLIP_REVIEW_ROUTES,
     ...REASONS_ROUTES,
     ...TAPER_ROUTES,
+    ...DAY_ZERO_ROUTES,
     ...MISSION_ROUTES,
     ...BASE_ROUTES,
     ...SAVINGS_GOAL_ROUTES,

@@ -104,6 +104,6 @@ export function buildCompleteHistory({ nicotineType, isPremium }) {
     diagnosticRuns: buildDiagnosticHistory(Array(100).fill(300)),
     savingsGoals: [buildSavingsGoal()],
     beaconActivity: { postCount: 20, supportCount: 50 },
-    landing: null,
+    dayZeroPrompt: null,
   };
 }

@@ -126,7 +126,7 @@ export const ARBITRARIES_BY_RECORD_NAME = {
     actual: positiveNumber,
     recentDoseTimestamps: fc.array(timestamp),
   }),
-  landing: fc.option(createObject({ quitAt: timestamp, isDismissed: boolean })),
+  dayZeroPrompt: fc.option(createObject({ quitAt: timestamp, isDismissed: boolean })),
   missionCompletions: createSortedList('completedAt', {
     ...missionKeyFields,
     completedAt: timestamp,

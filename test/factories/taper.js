@@ -35,7 +35,7 @@ export function buildTaperRecords({
         recentDoseTimestamps: [],
       }))
       .filter(day => day.actual !== null),
-    landing: { quitAt, isDismissed: false },
+    dayZeroPrompt: { quitAt, isDismissed: false },
   };
 }
 

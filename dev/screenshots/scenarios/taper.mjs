@@ -5,7 +5,7 @@ async function openEditPage(app) {
   await app.pressButton('Edit plan');
 }
 
-const waitForLanding = app => app.waitForText('Landfall');
+const waitForDayZeroPage = app => app.waitForText('Landfall');
 
 export const SCENARIOS = [
   { name: 'taper-home', fixture: 'taper-halfway' },
@@ -84,9 +84,9 @@ export const SCENARIOS = [
       await app.waitForText('Added to today’s dose');
     },
   },
-  { name: 'taper-landing', fixture: 'taper-completed-today', run: waitForLanding },
-  { name: 'taper-landing-late', fixture: 'taper-completed-last-week', run: waitForLanding },
-  { name: 'taper-landing-cold-turkey', fixture: 'quit-date-arrived', run: waitForLanding },
+  { name: 'day-zero', fixture: 'taper-completed-today', run: waitForDayZeroPage },
+  { name: 'day-zero-late', fixture: 'taper-completed-last-week', run: waitForDayZeroPage },
+  { name: 'day-zero-cold-turkey', fixture: 'quit-date-arrived', run: waitForDayZeroPage },
   {
     name: 'taper-extension',
     fixture: 'taper-completed-last-week',

@@ -52,7 +52,7 @@ export function DayCard({ overline, progress, caption }) {
   const { formatDayNumber } = useFormatters();
 
   return (
-    <Card accessible gap="xs" gradient={gradients.mission} style={styles.card}>
+    <Card accessible gap="xs" gradient={gradients.accent} style={styles.card}>
       <DayIllustration hasQuit={progress.hasQuit} />
       <Text variant="label" color="textOnGradient">
         {overline}

@@ -25,8 +25,8 @@ export function AntennaIllustration() {
         <G clipPath={`url(#${clipId})`}>
           <Gradient
             stops={[
-              [0, gradients.mission[1]],
-              [0.4, gradients.mission[0]],
+              [0, gradients.accent[1]],
+              [0.4, gradients.accent[0]],
               [0.8, PALETTE.horizon],
             ]}
           >

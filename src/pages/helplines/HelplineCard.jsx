@@ -15,7 +15,7 @@ const KINDS = {
     defaultDescription:
       'Trained advisers help you make a plan, get through a hard day or carry on after a slip.',
     descriptionColor: 'textOnGradient',
-    gradient: gradients.mission,
+    gradient: gradients.accent,
     buttonVariant: 'primary',
   },
   crisisLine: {

@@ -1,5 +1,5 @@
 import { useProgress, useProgressValue } from '../../services/store/progressHooks';
-import { ApproachScene } from '../../shared/components/scene/ApproachScene';
+import { CountdownScene } from '../../shared/components/scene/CountdownScene';
 import { BaseScene } from '../../shared/components/scene/BaseScene';
 import { getBaseDayCount } from '../../shared/domain/baseModules';
 import { CountdownHeading } from './CountdownHeading';
@@ -11,9 +11,9 @@ export function HomeHero() {
 
   if (!progress.hasQuit) {
     return (
-      <ApproachScene remainingDays={-progress.dayNumber} dayCount={baseDayCount}>
+      <CountdownScene remainingDays={-progress.dayNumber} dayCount={baseDayCount}>
         <CountdownHeading dayNumber={progress.dayNumber} />
-      </ApproachScene>
+      </CountdownScene>
     );
   }
   return (

@@ -14,7 +14,7 @@ import { ReasonsCard } from './ReasonsCard';
 import { SavingsCard } from './SavingsCard';
 import { SavingsGoalCard } from './SavingsGoalCard';
 import { TaperStats } from './TaperStats';
-import { useLandingRedirect } from './useLandingRedirect';
+import { useDayZeroRedirect } from './useDayZeroRedirect';
 
 /** The mission comes first on a short viewport, where the tab bar would otherwise cover it. */
 function StatsAndMission() {
@@ -34,7 +34,7 @@ function StatsAndMission() {
 
 export function HomePage() {
   const taper = useActiveTaper();
-  useLandingRedirect();
+  useDayZeroRedirect();
 
   return (
     <Screen hero={<HomeHero />}>

@@ -19,7 +19,7 @@ export function PlanPreview({ control }) {
   const { triggerId, action } = useWatch({ control });
 
   return (
-    <Card accessible gradient={gradients.mission}>
+    <Card accessible gradient={gradients.accent}>
       <PlanSentence triggerId={triggerId} action={action.trim()} />
     </Card>
   );

@@ -32,7 +32,7 @@ function LegalScreen({ title, summary, sections }) {
 
   return (
     <Screen glow="blue" header={<ScreenHeader title={title} />}>
-      <Card gap="sm" gradient={gradients.mission}>
+      <Card gap="sm" gradient={gradients.accent}>
         <Text variant="label" color="textOnGradient">
           In short
         </Text>

@@ -35,7 +35,7 @@ export function ActionCard({ mission: { day, action, minutes, feature }, isCompl
   return (
     <Card
       gap="none"
-      gradient={isCompleted ? undefined : gradients.mission}
+      gradient={isCompleted ? undefined : gradients.accent}
       style={[styles.card, isCompleted && styles.completedCard]}
     >
       {isCompleted ? (

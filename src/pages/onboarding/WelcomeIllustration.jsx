@@ -16,7 +16,7 @@ function RingedMoon() {
         <Path d="M-36 0a36 8 0 0 1 72 0" stroke={colors.violet} strokeOpacity={0.35} />
         <Gradient
           stops={[
-            [0.2, gradients.mission[0]],
+            [0.2, gradients.accent[0]],
             [1, colors.rose],
           ]}
         >

@@ -14,7 +14,7 @@ export function LockScreenWallpaper() {
       <Svg width="100%" height="100%" viewBox="0 0 350 220" preserveAspectRatio="xMaxYMin slice">
         <StarField width={350} height={130} opacity={0.7} />
         <Glow x={175} y={150} radiusX={260} radiusY={90} color={colors.rose} opacity={0.75} />
-        <RingedPlanet x={316} y={31} scale={0.55} shadowColor={gradients.mission[0]} />
+        <RingedPlanet x={316} y={31} scale={0.55} shadowColor={gradients.accent[0]} />
         <Path
           d="M0 118l26-20 22 16 16-8 42 24 62-6 58 8 44-18 16 6 32-24 32 22v102H0z"
           fill={PALETTE.farRidge}

@@ -39,7 +39,7 @@ function usePreviewTexts() {
 function AppIcon() {
   return (
     <Svg width={40} height={40}>
-      <Rect width={40} height={40} rx={10} fill={gradients.mission[0]} />
+      <Rect width={40} height={40} rx={10} fill={gradients.accent[0]} />
       <Lander x={20} y={34} scale={0.45} />
     </Svg>
   );
@@ -55,7 +55,7 @@ export function NotificationPreview() {
         accessible
         role="img"
         aria-label={`${caption}, ${heading}: ${title}, ${body}`}
-        gradient={gradients.mission}
+        gradient={gradients.accent}
         style={styles.lockScreen}
       >
         <LockScreenWallpaper />

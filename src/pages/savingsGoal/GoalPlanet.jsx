@@ -104,7 +104,7 @@ export function GoalPlanet({ fraction }) {
           </G>
           <GradientPath
             d={SPHERE_PATH}
-            topColor={gradients.mission[0]}
+            topColor={gradients.accent[0]}
             bottomColor={colors.surface}
           />
           {fraction > 0 && <Liquid fraction={fraction} />}

@@ -27,7 +27,7 @@ export function AdjustmentCard({ adjustment }) {
     : 'We’ll pin this to the top of SOS.';
 
   return (
-    <Card accessible gradient={gradients.mission} gap="xs">
+    <Card accessible gradient={gradients.accent} gap="xs">
       <Row gap="sm">
         <Pin size={sizes.smallIcon} color={colors.textOnGradient} />
         <Text variant="label" color="textOnGradient">

@@ -21,7 +21,7 @@ export function PlanReminder({ plans }) {
   };
 
   return (
-    <Card accessible gradient={gradients.mission} style={styles.card} {...buttonProps}>
+    <Card accessible gradient={gradients.accent} style={styles.card} {...buttonProps}>
       <Row gap="sm">
         <Stack fill gap="none">
           <Text variant="caption" color="textOnGradient">

@@ -7,7 +7,7 @@ export function ReasonsCard({ reasons }) {
   const visibleReasons = useIsViewportShort() ? reasons.slice(0, 1) : reasons;
 
   return (
-    <Card accessible gradient={gradients.mission} gap="sm">
+    <Card accessible gradient={gradients.accent} gap="sm">
       <Text variant="label" color="textOnGradient" align="center">
         Why you’re doing this
       </Text>

@@ -9,7 +9,7 @@ import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useToday } from '../../shared/hooks/useNow';
 import { StepList } from './history/StepList';
 import { TaperChartCard } from './TaperChartCard';
-import { TaperSummary } from './TaperSummary';
+import { TaperSummary } from '../common/taper/TaperSummary';
 
 function EndedTaperHeading({ taperPlans }) {
   const { formatInlineDate } = useFormatters();

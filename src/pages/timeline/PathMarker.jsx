@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     width: 48,
     height: 48,
     borderColor: colors.violet,
-    backgroundColor: gradients.mission[0],
+    backgroundColor: gradients.accent[0],
     boxShadow: `0 0 18px ${applyOpacity(colors.violet, 0.55)}`,
   },
 });

@@ -102,7 +102,7 @@ export function SmallWidgetPreview({ entry }) {
 
 export function LockScreenPreview({ entry }) {
   return (
-    <WidgetFrame name="Lock Screen widgets" entry={entry} gradient={gradients.mission}>
+    <WidgetFrame name="Lock Screen widgets" entry={entry} gradient={gradients.accent}>
       <Row justify="center" gap="xl">
         <View style={styles.circularWidget}>
           <PreviewText variant={isTitleLong(entry) ? 'headline' : 'subtitle'}>

@@ -7,7 +7,7 @@ import { createPushGateway } from './createPushGateway';
 const NOTIFICATION = {
   id: 'first',
   at: Date.parse('2027-01-09T09:00-05:00'),
-  url: 'landfall://bridge',
+  url: 'landfall://home',
   title: 'Title',
   body: 'Body',
 };

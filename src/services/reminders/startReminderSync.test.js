@@ -17,7 +17,7 @@ async function startSync(configureStore = () => {}) {
 }
 
 function findFirstCheckIn(pushGateway) {
-  return pushGateway.listScheduledNotifications().find(({ url }) => url === 'landfall://bridge');
+  return pushGateway.listScheduledNotifications().find(({ url }) => url === 'landfall://home');
 }
 
 afterEach(() => stopSync());

@@ -107,7 +107,7 @@ test('markBadgesSeen leaves the other badges unseen', async () => {
 
   expect(selectUnseenBadges(store.getState()).map(badge => badge.id)).toEqual([
     'daysOff:2',
-    'landings:1',
+    'quitDateReached:1',
   ]);
 });
 
@@ -123,10 +123,10 @@ describe('seven days after the end of a taper, before the Day 0 page is dismisse
     expect(listUnlockedIds(app)).toEqual(['taperPlans:1']);
   });
 
-  test('dismissLanding unlocks those badges at the times when they were reached', async () => {
+  test('dismissDayZeroPrompt unlocks those badges at the times when they were reached', async () => {
     const app = await createTestStore({ records });
 
-    await app.actions.dismissLanding(records.profile.quitAt);
+    await app.actions.dismissDayZeroPrompt(records.profile.quitAt);
 
     expect(app.getRecords().badgeUnlocks).toEqual(
       expect.arrayContaining([

@@ -4,6 +4,8 @@ export const selectProfile = state => state.records.profile;
 
 export const selectQuitAttempts = state => state.records.quitAttempts;
 
+export const selectDayZeroPrompt = state => state.records.dayZeroPrompt;
+
 /** Returns null before onboarding. */
 export const selectNicotineType = state => state.records.profile?.nicotineType ?? null;
 
@@ -23,6 +25,12 @@ export function createProfileSlice({ services, updateRecords }) {
     editProfile: edit =>
       updateRecords((records, now) =>
         getProfileEditChanges(records, edit, { now, generateId: services.generateId }),
+      ),
+
+    /** Does nothing if a new plan has since moved Day 0 away from `quitAt`. */
+    dismissDayZeroPrompt: quitAt =>
+      updateRecords(({ dayZeroPrompt }) =>
+        dayZeroPrompt?.quitAt === quitAt ? { dayZeroPrompt: { quitAt, isDismissed: true } } : null,
       ),
 
     /** Pins `protocolIds`, in order, ahead of the other pinned protocols. */

@@ -6,7 +6,7 @@ import { getBaseDayCount } from '../../shared/domain/baseModules';
 import { getStartOfDate } from '../../shared/domain/calendar';
 import { calculateLifetimeTotals } from '../../shared/domain/quitAttempts';
 import { calculateSavings } from '../../shared/domain/savings';
-import { isLandingDue } from '../../shared/domain/taperCompletion';
+import { isDayZeroPromptDue } from '../../shared/domain/dayZero';
 
 const SNUS_EDIT = {
   kind: 'usage',
@@ -166,13 +166,13 @@ describe('quit date edit', () => {
     { quitDaysAgo: -5, newDaysAgo: 30, expected: false },
     { quitDaysAgo: 5, newDaysAgo: 0, expected: false },
   ])(
-    'isLandingDue is $expected after a move from $quitDaysAgo to $newDaysAgo days ago',
+    'isDayZeroPromptDue is $expected after a move from $quitDaysAgo to $newDaysAgo days ago',
     async ({ quitDaysAgo, newDaysAgo, expected }) => {
       const edit = { kind: 'quitDate', quitAt: getTimestampDaysAgo(newDaysAgo) };
 
       const records = await applyEdits(buildRecords({ quitDaysAgo }), edit);
 
-      expect(isLandingDue(records, NOW)).toBe(expected);
+      expect(isDayZeroPromptDue(records, NOW)).toBe(expected);
     },
   );
 

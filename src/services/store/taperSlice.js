@@ -33,7 +33,6 @@ export const selectTaperRecords = createStructuredSelector({
   profile: selectProfile,
   taperPlans: selectTaperPlans,
   taperDays: selectLoggedDays,
-  landing: state => state.records.landing,
 });
 
 /** Returns the result of `listTaperDays`. */
@@ -74,11 +73,5 @@ export function createTaperSlice({ services, updateRecords }) {
         const plan = createTaperPlan({ id: services.generateId(), ...start, endDate, stepDays });
         return getPlanStartChanges(records, plan);
       }),
-
-    /** Does nothing if a new plan has since moved Day 0 away from `quitAt`. */
-    dismissLanding: quitAt =>
-      updateRecords(({ landing }) =>
-        landing?.quitAt === quitAt ? { landing: { quitAt, isDismissed: true } } : null,
-      ),
   };
 }

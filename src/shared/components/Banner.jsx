@@ -36,7 +36,7 @@ export function Banner({
       onLayout={event => setBannerHeight(event.nativeEvent.layout.height + MARGIN)}
       style={[styles.banner, { bottom: footerHeight + MARGIN }]}
     >
-      <Card gap="sm" gradient={gradients.mission} style={[styles.card, { borderColor }]}>
+      <Card gap="sm" gradient={gradients.accent} style={[styles.card, { borderColor }]}>
         <Row gap="none">
           <Touchable style={styles.button} {...touchableProps}>
             {artwork}

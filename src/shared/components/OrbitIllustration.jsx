@@ -40,7 +40,7 @@ export function OrbitIllustration({ icon: Icon, color = 'primary' }) {
           <Path d="M-84 6a84 24 0 0 1 168 0" strokeOpacity={0.25} strokeWidth={2} />
           <Gradient
             stops={[
-              [0, gradients.mission[0]],
+              [0, gradients.accent[0]],
               [1, colors.surface],
             ]}
             x2={0.7}

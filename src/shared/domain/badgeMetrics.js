@@ -62,7 +62,7 @@ function listDistinct(items, getKey) {
   });
 }
 
-function measureLanding({ profile: { quitAt } }, now) {
+function measureQuitDateReached({ profile: { quitAt } }, now) {
   return { value: now >= quitAt ? 1 : 0, getReachedAt: () => quitAt };
 }
 
@@ -155,7 +155,7 @@ function createLevelMetric(game, minStarCount) {
 
 /** The metrics that rise after `quitAt` without any action of the user. */
 export const QUIT_DATE_METRICS = {
-  landings: measureLanding,
+  quitDateReached: measureQuitDateReached,
   daysOff: measureDaysOff,
   yearlyCostPercent: measureYearlyCostPercent,
   completedTapers: measureCompletedTapers,

@@ -3,7 +3,7 @@ import { weakMapMemoize } from 'reselect';
 import { BADGES } from '../content/badges';
 import { rankIndexes } from './arrays';
 import { BADGE_METRICS, QUIT_DATE_METRICS } from './badgeMetrics';
-import { isLandingDue } from './taperCompletion';
+import { isDayZeroPromptDue } from './dayZero';
 
 const indexUnlocks = weakMapMemoize(
   badgeUnlocks => new Map(badgeUnlocks.map(unlock => [unlock.badgeId, unlock])),
@@ -24,7 +24,7 @@ const groupLockedBadges = weakMapMemoize(badgeUnlocks => {
 export function reconcileBadges(records, now) {
   const newUnlocks = groupLockedBadges(records.badgeUnlocks).flatMap(([metric, badges]) => {
     // Until the user leaves the Day 0 page, a taper extension can still move `quitAt`.
-    if (metric in QUIT_DATE_METRICS && isLandingDue(records, now)) {
+    if (metric in QUIT_DATE_METRICS && isDayZeroPromptDue(records, now)) {
       return [];
     }
     const { value, getReachedAt } = BADGE_METRICS[metric](records, now);

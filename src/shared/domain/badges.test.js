@@ -30,7 +30,7 @@ describe('reconcileBadges', () => {
 
   test('unlocks one unseen badge at quitAt', () => {
     expect(buildReconciledRecords({ daysOff: 0 }).badgeUnlocks).toEqual([
-      { badgeId: 'landings:1', unlockedAt: NOW, isSeen: false },
+      { badgeId: 'quitDateReached:1', unlockedAt: NOW, isSeen: false },
     ]);
   });
 
@@ -66,7 +66,7 @@ describe('reconcileBadges', () => {
 
 describe('unlock timestamps', () => {
   test.each([
-    ['landings:1', '2026-06-22T20:00:00Z'],
+    ['quitDateReached:1', '2026-06-22T20:00:00Z'],
     ['daysOff:7', '2026-06-29T20:00:00Z'],
     ['daysOff:180', '2026-12-19T20:00:00Z'],
     ['yearlyCostPercent:10', '2026-07-29T08:00:00Z'],

@@ -1,6 +1,6 @@
 /** The links that notifications open. */
 export const LINK_URLS = {
-  home: 'landfall://bridge',
+  home: 'landfall://home',
   milestones: 'landfall://milestones',
   plans: 'landfall://plans',
 };

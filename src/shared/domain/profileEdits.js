@@ -66,7 +66,7 @@ function getQuitDateChanges(records, { quitAt, taper }, { now, generateId }) {
   return {
     profile: { ...profile, quitAt, maxCleanDays: recalculateMaxCleanDays(records, quitAt, now) },
     taperPlans,
-    landing: isCountdownEndedToday ? { quitAt, isDismissed: false } : null,
+    dayZeroPrompt: isCountdownEndedToday ? { quitAt, isDismissed: false } : null,
   };
 }
 

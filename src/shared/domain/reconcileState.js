@@ -1,10 +1,11 @@
+import { reconcileDayZeroPrompt } from './dayZero';
 import { reconcileBadges } from './badges';
 import { reconcileMilestones } from './milestones';
 import { reconcileMaxCleanDays } from './progress';
 import { reconcileTaper } from './taperCompletion';
 
 // Each reconciler is `(records, now) => records` and reads the result of those before it.
-const RECONCILERS = [reconcileTaper, reconcileMaxCleanDays, reconcileMilestones, reconcileBadges];
+const RECONCILERS = [reconcileTaper, reconcileDayZeroPrompt, reconcileMaxCleanDays, reconcileMilestones, reconcileBadges];
 
 /** Applies what elapsed time or new records cause. Returns `records` itself if nothing changes. */
 export function reconcileState(records, now) {

@@ -33,28 +33,12 @@ function reconcileCompletedPlan(records, now) {
     ...records,
     profile: { ...records.profile, maxCleanDays: 0 },
     taperPlans: replaceLastPlan(records.taperPlans, activePlan),
-    landing: null,
+    dayZeroPrompt: null,
   };
 }
 
-function reconcileLanding(records, now) {
-  const { quitAt } = records.profile;
-  if (now >= quitAt || records.landing?.quitAt === quitAt) {
-    return records;
-  }
-  return { ...records, landing: { quitAt, isDismissed: false } };
-}
-
 export function reconcileTaper(records, now) {
-  return [reconcileCompletedPlan, reconcileActivePlan, reconcileLanding].reduce(
-    (result, reconcile) => reconcile(result, now),
-    records,
-  );
-}
-
-/** True from an awaited `quitAt` until the user leaves the Day 0 page. */
-export function isLandingDue({ profile, landing }, now) {
-  return landing?.quitAt === profile.quitAt && !landing.isDismissed && now >= profile.quitAt;
+  return reconcileActivePlan(reconcileCompletedPlan(records, now), now);
 }
 
 /** Returns the record changes that make `plan` active and move Day 0 to its end date. */
@@ -106,6 +90,6 @@ export function getEarlyQuitChanges(records, now) {
   return {
     profile: { ...profile, quitAt: now },
     taperPlans,
-    landing: { quitAt: now, isDismissed: false },
+    dayZeroPrompt: { quitAt: now, isDismissed: false },
   };
 }

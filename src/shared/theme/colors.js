@@ -29,7 +29,7 @@ export const colors = {
 
 export const gradients = {
   sos: [colors.sos, '#FF6B81'],
-  mission: ['#3A2C86', '#1B2358'],
+  accent: ['#3A2C86', '#1B2358'],
 };
 
 /** Center colors of the radial glow at the top of a screen. */

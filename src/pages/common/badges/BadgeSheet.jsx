@@ -34,7 +34,7 @@ export function BadgeSheet({ badge, onClose }) {
 
   return (
     <Sheet title={badge.name} onClose={onClose}>
-      <Card gradient={badge.isEarned ? gradients.mission : undefined} style={styles.card}>
+      <Card gradient={badge.isEarned ? gradients.accent : undefined} style={styles.card}>
         <Stack gap="sm" align="center" style={styles.presentation}>
           {badge.isEarned ? (
             <>

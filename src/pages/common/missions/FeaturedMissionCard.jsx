@@ -11,7 +11,7 @@ export function FeaturedMissionCard({ mission, overline, caption, artwork, acces
 
   return (
     <Card
-      gradient={gradients.mission}
+      gradient={gradients.accent}
       onPress={() => navigation.navigate('Mission', { day: mission.day })}
     >
       {artwork}

@@ -40,7 +40,7 @@ export function MethodField({ form }) {
 
   if (!isTaperAvailable(nicotineType)) {
     return (
-      <Card accessible gradient={gradients.mission}>
+      <Card accessible gradient={gradients.accent}>
         <RowContent titleVariant="headline" {...CONTENT_BY_METHOD.cold} />
       </Card>
     );

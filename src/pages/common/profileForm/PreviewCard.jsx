@@ -9,7 +9,7 @@ import { gradients, typography } from '../../../shared/theme';
 /** Shows what the current input implies. Without `value`, `label` says what to enter. */
 export function PreviewCard({ icon, color, label, value }) {
   return (
-    <Card accessible gradient={gradients.mission}>
+    <Card accessible gradient={gradients.accent}>
       <Row style={styles.content}>
         <IconTile icon={icon} color={color} />
         <Stack fill gap="none">

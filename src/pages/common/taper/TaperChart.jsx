@@ -107,7 +107,7 @@ function ChartDrawing({ days, previousDays = [], unit, today, width, height }) {
     <Svg width={width} height={height}>
       <GradientPath
         d={`${plannedPath}H${CHART_INSETS.left}z`}
-        topColor={gradients.mission[0]}
+        topColor={gradients.accent[0]}
         bottomColor={colors.surfaceRaised}
       />
       <DoseAxis maxDose={maxDose} unit={unit} width={width} scales={scales} />

@@ -10,7 +10,7 @@ export const MindClearCover = memo(function MindClearCover() {
 
   return (
     <>
-      <GradientFill colors={gradients.mission} />
+      <GradientFill colors={gradients.accent} />
       <BoardDrawing board={board} color={colors.primary} isCropped />
     </>
   );

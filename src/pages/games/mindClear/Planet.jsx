@@ -22,7 +22,7 @@ export function Planet({ x, y, radius, color }) {
     <G transform={`translate(${x} ${y}) scale(${radius / UNIT_RADIUS})`}>
       <Glow y={-24} radiusX={125} radiusY={140} color={color} opacity={0.9} />
       <Circle cy={-1.5} r={UNIT_RADIUS} fill={color} fillOpacity={0.7} />
-      <GradientPath d={SURFACE_PATH} topColor={gradients.mission[0]} bottomColor={colors.tabBar} />
+      <GradientPath d={SURFACE_PATH} topColor={gradients.accent[0]} bottomColor={colors.tabBar} />
       <Path d={CRATERS_PATH} fill={colors.background} fillOpacity={0.28} />
     </G>
   );

@@ -16,11 +16,11 @@ const COMET_FRACTION = 0.315;
 export const TracingCover = memo(function TracingCover() {
   const path = getCoursePath('figureEight');
   const comet = getPointAtDistance(path, path.length * COMET_FRACTION);
-  const [skyColor] = gradients.mission;
+  const [skyColor] = gradients.accent;
 
   return (
     <>
-      <GradientFill colors={gradients.mission} />
+      <GradientFill colors={gradients.accent} />
       <StarBackdrop />
       <Drawing viewBox={getCenteredViewBox(470, 290)}>
         <RingedPlanet x={-118} y={0} scale={1.4} shadowColor={skyColor} />

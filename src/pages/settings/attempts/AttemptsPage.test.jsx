@@ -6,7 +6,7 @@ import { queryButton, queryHeading } from '../../../../test/queries';
 import { pressButton } from '../../../../test/userActions';
 
 function openRecordAfterTaper() {
-  const records = { ...buildTaperRecords({ elapsedDays: 30, doses: [8, 7] }), landing: null };
+  const records = { ...buildTaperRecords({ elapsedDays: 30, doses: [8, 7] }), dayZeroPrompt: null };
   return openSettings({ records, rowTitle: 'Your record' });
 }
 

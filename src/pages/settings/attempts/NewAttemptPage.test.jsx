@@ -74,7 +74,7 @@ test('rejects a quit date before the relapse date', async () => {
 });
 
 test('summarizes only the second taper on its Day 0 page', async () => {
-  const app = await openSchedulePage({ ...buildTaperRecords({ elapsedDays: 60 }), landing: null });
+  const app = await openSchedulePage({ ...buildTaperRecords({ elapsedDays: 60 }), dayZeroPrompt: null });
   await pressRadio(/^Taper/);
   await confirmNewAttempt();
 

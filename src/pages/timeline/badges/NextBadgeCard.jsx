@@ -17,7 +17,7 @@ export function NextBadgeCard({ badge, onPress }) {
   const formatters = useFormatters();
 
   return (
-    <Card gradient={gradients.mission} onPress={onPress} style={styles.card}>
+    <Card gradient={gradients.accent} onPress={onPress} style={styles.card}>
       <Row gap="sm">
         <BadgeEmblem badge={badge} size={EMBLEM_SIZE} isTinted />
         <Stack fill gap="xs">

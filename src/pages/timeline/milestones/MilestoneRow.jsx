@@ -26,7 +26,7 @@ function CountdownCard({ milestoneId, statusText }) {
   const formatters = useFormatters();
 
   return (
-    <Card gap="sm" gradient={gradients.mission}>
+    <Card gap="sm" gradient={gradients.accent}>
       <Text variant="label" color="textOnGradient">{`Next · ${milestone.name}`}</Text>
       <RowContent
         title={milestone.headline}

@@ -4,7 +4,7 @@ export const DAY_FAMILY = {
   note: 'Counted from Day 0. Logging a slip costs no days here.',
   series: [
     {
-      metric: 'landings',
+      metric: 'quitDateReached',
       requirement: 'Reach Day 0',
       badges: [
         {

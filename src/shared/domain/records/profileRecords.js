@@ -50,7 +50,11 @@ const QuitAttemptSchema = v.object({
   currency: CurrencySchema,
 });
 
+/** The Day 0 page is shown once for a `quitAt` that was in the future when it was set. */
+const DayZeroPromptSchema = v.object({ quitAt: TimestampSchema, isDismissed: v.boolean() });
+
 export const PROFILE_RECORD_TYPES = {
   profile: { schema: v.nullable(ProfileSchema), defaultValue: null },
+  dayZeroPrompt: { schema: v.nullable(DayZeroPromptSchema), defaultValue: null },
   quitAttempts: { schema: v.array(QuitAttemptSchema), defaultValue: [] },
 };

@@ -39,12 +39,8 @@ const TaperDaySchema = v.object({
   recentDoseTimestamps: v.array(TimestampSchema),
 });
 
-/** The Day 0 page is shown once for a `quitAt` that was in the future when it was set. */
-const LandingSchema = v.object({ quitAt: TimestampSchema, isDismissed: v.boolean() });
-
 /** Both collections are sorted oldest first. Only the last plan can be active. */
 export const TAPER_RECORD_TYPES = {
   taperPlans: { schema: v.array(TaperPlanSchema), defaultValue: [] },
   taperDays: { schema: v.array(TaperDaySchema), defaultValue: [] },
-  landing: { schema: v.nullable(LandingSchema), defaultValue: null },
 };

@@ -1,17 +1,17 @@
-import { useAppStore } from '../../../services/store/StoreContext';
-import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
-import { PageHeading } from '../../../shared/components/PageHeading';
-import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { MIN_TAPER_DAYS } from '../../../shared/domain/quitMethods';
-import { getCompletedPlan, getNextPlanStart } from '../../../shared/domain/taperCompletion';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { useToday } from '../../../shared/hooks/useNow';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
-import { NewPlanFields } from '../../common/taper/NewPlanFields';
-import { createNewPlanSchema, createNewPlanValues } from '../../common/taper/newPlanForm';
-import { HomeRedirect } from '../HomeRedirect';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { Notice } from '../../shared/components/Notice';
+import { PageHeading } from '../../shared/components/PageHeading';
+import { Screen } from '../../shared/components/Screen';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { MIN_TAPER_DAYS } from '../../shared/domain/quitMethods';
+import { getCompletedPlan, getNextPlanStart } from '../../shared/domain/taperCompletion';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useToday } from '../../shared/hooks/useNow';
+import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+import { NewPlanFields } from '../common/taper/NewPlanFields';
+import { createNewPlanSchema, createNewPlanValues } from '../common/taper/newPlanForm';
+import { HomeRedirect } from './HomeRedirect';
 
 const DEFAULT_EXTENSION = { durationDays: MIN_TAPER_DAYS, stepDays: 2 };
 

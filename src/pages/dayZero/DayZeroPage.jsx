@@ -1,35 +1,35 @@
 import { useEffect } from 'react';
 
-import { useAppStore } from '../../../services/store/StoreContext';
-import { Button } from '../../../shared/components/Button';
-import { Screen } from '../../../shared/components/Screen';
-import { toLocalDate } from '../../../shared/domain/calendar';
-import { getCompletedPlan } from '../../../shared/domain/taperCompletion';
-import { useHaptics } from '../../../shared/hooks/useHaptics';
-import { useToday } from '../../../shared/hooks/useNow';
-import { TaperSummary } from '../TaperSummary';
-import { LandingHero } from './LandingHero';
+import { useAppStore } from '../../services/store/StoreContext';
+import { Button } from '../../shared/components/Button';
+import { Screen } from '../../shared/components/Screen';
+import { toLocalDate } from '../../shared/domain/calendar';
+import { getCompletedPlan } from '../../shared/domain/taperCompletion';
+import { useHaptics } from '../../shared/hooks/useHaptics';
+import { useToday } from '../../shared/hooks/useNow';
+import { TaperSummary } from '../common/taper/TaperSummary';
+import { DayZeroHero } from './DayZeroHero';
 import { NextSteps } from './NextSteps';
 
 /** Params: `quitAt`, the Day 0 that has arrived. */
-export function LandingPage({ navigation, route }) {
+export function DayZeroPage({ navigation, route }) {
   const { quitAt } = route.params;
   const hasCompletedTaper = useAppStore(state => getCompletedPlan(state.records) !== null);
-  const dismissLanding = useAppStore(state => state.dismissLanding);
+  const dismissDayZeroPrompt = useAppStore(state => state.dismissDayZeroPrompt);
   const playHaptic = useHaptics();
   const quitDate = toLocalDate(quitAt);
   const isLate = useToday() > quitDate;
 
   useEffect(() => playHaptic('success'), [playHaptic]);
   useEffect(
-    () => navigation.addListener('beforeRemove', () => dismissLanding(quitAt)),
-    [navigation, dismissLanding, quitAt],
+    () => navigation.addListener('beforeRemove', () => dismissDayZeroPrompt(quitAt)),
+    [navigation, dismissDayZeroPrompt, quitAt],
   );
 
   return (
     <Screen
       hero={
-        <LandingHero
+        <DayZeroHero
           quitDate={quitDate}
           isLate={isLate}
           onOpenSos={() => navigation.navigate('Sos')}

@@ -2,24 +2,24 @@ import { memo } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import Svg, { Ellipse, G } from 'react-native-svg';
 
-import { Foreground } from '../../../shared/components/scene/Foreground';
-import { LandingPad } from '../../../shared/components/scene/LandingPad';
-import { getLighting } from '../../../shared/components/scene/lighting';
-import { Mountains } from '../../../shared/components/scene/Mountains';
-import { Outpost } from '../../../shared/components/scene/Outpost';
-import { SceneFrame } from '../../../shared/components/scene/SceneFrame';
+import { Foreground } from '../../shared/components/scene/Foreground';
+import { LandingPad } from '../../shared/components/scene/LandingPad';
+import { getLighting } from '../../shared/components/scene/lighting';
+import { Mountains } from '../../shared/components/scene/Mountains';
+import { Outpost } from '../../shared/components/scene/Outpost';
+import { SceneFrame } from '../../shared/components/scene/SceneFrame';
 import {
   LANDSCAPE_HEIGHT,
   PLANET_POSITION,
   SCENE_WIDTH,
-} from '../../../shared/components/scene/sceneLayout';
-import { Sky } from '../../../shared/components/scene/Sky';
-import { Valley } from '../../../shared/components/scene/Valley';
-import { Glow } from '../../../shared/components/svg/Glow';
-import { Lander } from '../../../shared/components/svg/Lander';
-import { RingedPlanet } from '../../../shared/components/svg/RingedPlanet';
-import { useEntranceProgress } from '../../../shared/hooks/useEntranceProgress';
-import { colors } from '../../../shared/theme';
+} from '../../shared/components/scene/sceneLayout';
+import { Sky } from '../../shared/components/scene/Sky';
+import { Valley } from '../../shared/components/scene/Valley';
+import { Glow } from '../../shared/components/svg/Glow';
+import { Lander } from '../../shared/components/svg/Lander';
+import { RingedPlanet } from '../../shared/components/svg/RingedPlanet';
+import { useEntranceProgress } from '../../shared/hooks/useEntranceProgress';
+import { colors } from '../../shared/theme';
 
 const DURATION_MS = 5000;
 /** The eased progress at which the lander reaches the pad, after about half of DURATION_MS. */
@@ -66,7 +66,7 @@ function AnimatedLayer({ style, children }) {
 }
 
 /** The lander touches down while night turns to first light. `children` are placed on the sky. */
-export function LandingScene({ dayCount, children }) {
+export function DayZeroScene({ dayCount, children }) {
   const progress = useEntranceProgress(DURATION_MS);
   const interpolateProgress = (inputRange, outputRange) =>
     progress.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });

@@ -3,14 +3,14 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useProgressValue } from '../../../services/store/progressHooks';
-import { useAppStore } from '../../../services/store/StoreContext';
-import { ListGroup } from '../../../shared/components/ListGroup';
-import { ListRow } from '../../../shared/components/ListRow';
-import { isBaseFromEarlierAttempt } from '../../../shared/domain/baseModules';
-import { calculateYearlySavings } from '../../../shared/domain/savings';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { selectProfile } from '../../services/store/profileSlice';
+import { useProgressValue } from '../../services/store/progressHooks';
+import { useAppStore } from '../../services/store/StoreContext';
+import { ListGroup } from '../../shared/components/ListGroup';
+import { ListRow } from '../../shared/components/ListRow';
+import { isBaseFromEarlierAttempt } from '../../shared/domain/baseModules';
+import { calculateYearlySavings } from '../../shared/domain/savings';
+import { useFormatters } from '../../shared/hooks/useFormatters';
 
 export function NextSteps({ isLate }) {
   const { currency } = useAppStore(selectProfile);
@@ -45,7 +45,7 @@ export function NextSteps({ isLate }) {
         <ListRow
           icon={PiggyBank}
           iconColor="amber"
-          title={`On course for ${formatWholeMoney(yearlySavings, currency)} a year`}
+          title={`On track for ${formatWholeMoney(yearlySavings, currency)} a year`}
           description="Watch your savings grow on Bridge."
         />
       )}

@@ -1,24 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useProgressValue } from '../../../services/store/progressHooks';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { getBaseDayCount } from '../../../shared/domain/baseModules';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useIsViewportShort } from '../../../shared/hooks/useIsViewportShort';
-import { sizes, spacing } from '../../../shared/theme';
-import { SosPill } from '../../common/SosPill';
-import { LandingScene } from './LandingScene';
+import { useProgressValue } from '../../services/store/progressHooks';
+import { Row } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { getBaseDayCount } from '../../shared/domain/baseModules';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
+import { sizes, spacing } from '../../shared/theme';
+import { SosPill } from '../common/SosPill';
+import { DayZeroScene } from './DayZeroScene';
 
-export function LandingHero({ quitDate, isLate, onOpenSos }) {
+export function DayZeroHero({ quitDate, isLate, onOpenSos }) {
   const insets = useSafeAreaInsets();
   const baseDayCount = useProgressValue(getBaseDayCount);
   const { formatDate } = useFormatters();
   const isViewportShort = useIsViewportShort();
 
   return (
-    <LandingScene dayCount={baseDayCount}>
+    <DayZeroScene dayCount={baseDayCount}>
       <View style={[styles.heading, { paddingTop: insets.top + spacing.xs }]}>
         <Row justify="space-between">
           <Text variant="label" color="primary">
@@ -32,7 +32,7 @@ export function LandingHero({ quitDate, isLate, onOpenSos }) {
         <Text>{isLate ? `Day 0 was ${formatDate(quitDate, 'long')}.` : 'This is Day 0.'}</Text>
         {!isViewportShort && <Text>{`Your days off count from ${isLate ? 'then' : 'here'}.`}</Text>}
       </View>
-    </LandingScene>
+    </DayZeroScene>
   );
 }
 

@@ -15,7 +15,7 @@ import { Valley } from './Valley';
 
 const NIGHT_LIGHTING = getLighting(0);
 
-const ApproachDrawing = memo(function ApproachDrawing({ remainingDays, dayCount }) {
+const CountdownDrawing = memo(function CountdownDrawing({ remainingDays, dayCount }) {
   return (
     <>
       <Sky lighting={NIGHT_LIGHTING} />
@@ -40,10 +40,10 @@ const ApproachDrawing = memo(function ApproachDrawing({ remainingDays, dayCount 
 });
 
 /** The lander `remainingDays` before Day 0 and the base at `dayCount`, with `children` on the sky. */
-export function ApproachScene({ remainingDays, dayCount, children }) {
+export function CountdownScene({ remainingDays, dayCount, children }) {
   return (
     <SceneFrame
-      drawing={<ApproachDrawing remainingDays={remainingDays} dayCount={dayCount} />}
+      drawing={<CountdownDrawing remainingDays={remainingDays} dayCount={dayCount} />}
       label={`Your lander, descending toward ${dayCount === 0 ? 'a dark outpost' : 'the base you built'}.`}
       skyColor={NIGHT_LIGHTING.zenith}
     >
