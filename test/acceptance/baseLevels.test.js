@@ -14,7 +14,7 @@ const OPERATIONS = {
   logSlip: ({ actions }) => actions.addLogEntry(SLIP_FIELDS),
   backdateSlip: ({ actions, at }) => actions.addLogEntry({ ...SLIP_FIELDS, at }),
   editSlip: ({ actions, slip, at }) => slip && actions.updateLogEntry(slip.id, { at }),
-  deleteSlip: ({ actions, slip }) => slip && actions.deleteLogEntry(slip.id),
+  deleteSlip: ({ actions, slip }) => slip && actions.deleteLogItem(slip.id),
   advanceClock: ({ clock, durationMs }) => clock.advanceTime(durationMs),
 };
 

@@ -4,7 +4,7 @@ import { selectProfile } from '../../services/store/profileSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Card } from '../../shared/components/Card';
 import { EmptyState } from '../../shared/components/EmptyState';
-import { RowContent } from '../../shared/components/ListRow';
+import { RowContent } from '../../shared/components/RowContent';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { BEACON_LOCK_DURATION_MS, getBeaconUnlockTimestamp } from '../../shared/domain/beacon';
 import { toLocalDate } from '../../shared/domain/calendar';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
 import { CenteredHeading } from '../../shared/components/CenteredHeading';
-import { RowContent } from '../../shared/components/ListRow';
+import { RowContent } from '../../shared/components/RowContent';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { MilestoneScene } from '../../shared/components/scene/MilestoneScene';
 import { Sheet } from '../../shared/components/Sheet';

@@ -4,7 +4,7 @@ import { useAppStore } from '../../services/store/StoreContext';
 import { Button } from '../../shared/components/Button';
 import { Screen } from '../../shared/components/Screen';
 import { toLocalDate } from '../../shared/domain/calendar';
-import { getCompletedPlan } from '../../shared/domain/taperCompletion';
+import { getCompletedTaperPlan } from '../../shared/domain/taperCompletion';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useToday } from '../../shared/hooks/useNow';
 import { TaperSummary } from '../common/taper/TaperSummary';
@@ -14,7 +14,7 @@ import { NextSteps } from './NextSteps';
 /** Params: `quitAt`, the Day 0 that has arrived. */
 export function DayZeroPage({ navigation, route }) {
   const { quitAt } = route.params;
-  const hasCompletedTaper = useAppStore(state => getCompletedPlan(state.records) !== null);
+  const hasCompletedTaper = useAppStore(state => getCompletedTaperPlan(state.records) !== null);
   const dismissDayZeroPrompt = useAppStore(state => state.dismissDayZeroPrompt);
   const playHaptic = useHaptics();
   const quitDate = toLocalDate(quitAt);

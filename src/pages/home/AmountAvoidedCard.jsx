@@ -6,7 +6,7 @@ import { selectProfile } from '../../services/store/profileSlice';
 import { useProgress, useProgressValue } from '../../services/store/progressHooks';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Card } from '../../shared/components/Card';
-import { RowContent } from '../../shared/components/ListRow';
+import { RowContent } from '../../shared/components/RowContent';
 import { calculateAmountAvoided } from '../../shared/domain/savings';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { AMOUNT_INPUTS } from '../common/profileForm/unitInputs';

@@ -8,11 +8,11 @@ import { useAppStore } from '../../services/store/StoreContext';
 import { selectTriggerLabels } from '../../services/store/triggerSlice';
 import { Button } from '../../shared/components/Button';
 import { Card } from '../../shared/components/Card';
-import { RowContent } from '../../shared/components/ListRow';
+import { RowContent } from '../../shared/components/RowContent';
 import { Row } from '../../shared/components/Stack';
 import { MIN_STRONG_INTENSITY, RISE_WINDOW_DAYS } from '../../shared/domain/earlyWarning';
 import { chooseDefaultProtocol } from '../../shared/domain/protocolSelection';
-import { usePlanLink } from '../common/plans/usePlanLink';
+import { useIfThenPlanLink } from '../common/plans/useIfThenPlanLink';
 
 function describeWarning({ type, count, previousCount, totalCount }, triggerLabel) {
   if (type === 'dominantTrigger') {
@@ -37,7 +37,7 @@ export function EarlyWarningCard({ warning }) {
   const labelsById = useAppStore(selectTriggerLabels);
   const protocol = chooseDefaultProtocol(useAppStore(selectProtocolCatalog), warning.triggerCounts);
   const triggerId = warning.triggerCounts[0]?.triggerId ?? null;
-  const { plan, openPlan } = usePlanLink(triggerId);
+  const { plan, openPlan } = useIfThenPlanLink(triggerId);
 
   return (
     <Card>

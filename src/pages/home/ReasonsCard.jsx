@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { selectProfile } from '../../services/store/profileSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Card } from '../../shared/components/Card';
-import { RowContent } from '../../shared/components/ListRow';
+import { RowContent } from '../../shared/components/RowContent';
 import { Text } from '../../shared/components/Text';
 import { applyOpacity, colors, spacing } from '../../shared/theme';
 

@@ -6,7 +6,7 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { selectActiveGoal } from '../../services/store/savingsGoalSlice';
 import { useAppStore } from '../../services/store/StoreContext';
 import { Card } from '../../shared/components/Card';
-import { RowContent } from '../../shared/components/ListRow';
+import { RowContent } from '../../shared/components/RowContent';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { Text } from '../../shared/components/Text';
 import { useFormatters } from '../../shared/hooks/useFormatters';

@@ -4,14 +4,14 @@ import { EmptyState } from '../../shared/components/EmptyState';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
 import { getPlanCondition } from '../../shared/content/planSuggestions';
-import { usePlanLink } from '../common/plans/usePlanLink';
+import { useIfThenPlanLink } from '../common/plans/useIfThenPlanLink';
 import { FlightPathIllustration } from './FlightPathIllustration';
 
 const SUGGESTED_TRIGGER_COUNT = 3;
 
 function SuggestedTriggerRow({ triggerId }) {
   const labelsById = useAppStore(selectTriggerLabels);
-  const { openPlan } = usePlanLink(triggerId);
+  const { openPlan } = useIfThenPlanLink(triggerId);
 
   return <ListRow title={`If ${getPlanCondition(triggerId, labelsById)}…`} onPress={openPlan} />;
 }

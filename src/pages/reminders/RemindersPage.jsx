@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
 import { SwitchRow } from '../../shared/components/SwitchRow';
 import { WARNING_LEAD_MINUTES } from '../../shared/domain/notificationSchedule';
-import { getActivePlan } from '../../shared/domain/taper';
+import { getActiveTaperPlan } from '../../shared/domain/taper';
 import { CheckInTimes } from './CheckInTimes';
 import { DeliveryStatus } from './DeliveryStatus';
 import { NotificationPreview } from './NotificationPreview';
@@ -17,7 +17,7 @@ import { NotificationPreview } from './NotificationPreview';
 export function RemindersPage() {
   const { times, areMilestonesEnabled, areForecastWarningsEnabled } =
     useAppStore(selectReminderSettings);
-  const isTapering = useAppStore(state => getActivePlan(state.records) !== null);
+  const isTapering = useAppStore(state => getActiveTaperPlan(state.records) !== null);
   const updateSettings = useAppStore(state => state.updateReminderSettings);
 
   return (

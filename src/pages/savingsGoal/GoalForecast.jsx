@@ -5,7 +5,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Telescope from 'lucide-react-native/icons/telescope';
 
 import { Card } from '../../shared/components/Card';
-import { RowContent } from '../../shared/components/ListRow';
+import { RowContent } from '../../shared/components/RowContent';
 import { countDaysBetween, DAYS_PER_YEAR } from '../../shared/domain/calendar';
 import { MAX_FORECAST_YEARS } from '../../shared/domain/savingsGoals';
 import { useFormatters } from '../../shared/hooks/useFormatters';

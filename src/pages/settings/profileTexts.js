@@ -1,5 +1,5 @@
 import { NICOTINE_TYPE_DETAILS } from '../../shared/content/nicotineTypes';
-import { UNIT_NAMES } from '../../shared/format/numberFormatters';
+import { UNIT_NAMES } from '../../shared/content/unitNames';
 import { AMOUNT_INPUTS, PRICE_INPUTS } from '../common/profileForm/unitInputs';
 
 /** Names the unit only where the product's title does not: "Snus · 8 portions a day". */

@@ -4,12 +4,12 @@ import { useAppStore } from '../../services/store/StoreContext';
 import { selectTriggerLabels } from '../../services/store/triggerSlice';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
-import { usePlanLink } from '../common/plans/usePlanLink';
+import { useIfThenPlanLink } from '../common/plans/useIfThenPlanLink';
 
 /** Offers to make or revise the plan for `triggerId`, which is null for a slip without a trigger. */
 export function PlanPrompt({ triggerId }) {
   const labelsById = useAppStore(selectTriggerLabels);
-  const { plan, openPlan } = usePlanLink(triggerId);
+  const { plan, openPlan } = useIfThenPlanLink(triggerId);
   const subject = triggerId === null ? 'this' : `“${labelsById[triggerId]}”`;
 
   return (

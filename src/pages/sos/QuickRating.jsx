@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../shared/components/Chip';
-import { getIntensityName } from '../../shared/components/RatingScale';
+import { getIntensityName } from '../../shared/content/intensityNames';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 

@@ -1,7 +1,7 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 
 import { Card } from '../../shared/components/Card';
-import { RowContent } from '../../shared/components/ListRow';
+import { RowContent } from '../../shared/components/RowContent';
 import { calculateRequiredSupply } from '../../shared/domain/taperCosts';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { PRICE_INPUTS } from '../common/profileForm/unitInputs';

@@ -5,12 +5,12 @@ import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { MIN_TAPER_DAYS } from '../../shared/domain/quitMethods';
-import { getCompletedPlan, getNextPlanStart } from '../../shared/domain/taperCompletion';
+import { getCompletedTaperPlan, getNextPlanStart } from '../../shared/domain/taperCompletion';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useToday } from '../../shared/hooks/useNow';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
-import { NewPlanFields } from '../common/taper/NewPlanFields';
-import { createNewPlanSchema, createNewPlanValues } from '../common/taper/newPlanForm';
+import { TaperPlanFields } from '../common/taper/TaperPlanFields';
+import { createNewPlanSchema, createNewPlanValues } from '../common/taper/taperPlanForm';
 import { HomeRedirect } from './HomeRedirect';
 
 const DEFAULT_EXTENSION = { durationDays: MIN_TAPER_DAYS, stepDays: 2 };
@@ -33,14 +33,14 @@ function ExtensionForm({ completedPlan }) {
       footer={<Button label="Start new plan" isLoading={isSaving} onPress={handleSave} />}
     >
       <PageHeading title="One more orbit" description="You continue from your last limit." />
-      <NewPlanFields form={form} start={start} />
+      <TaperPlanFields form={form} start={start} />
       <Notice message="Your chart and badges stay. Days off and milestones count from the new Day 0." />
     </Screen>
   );
 }
 
 export function TaperExtensionPage() {
-  const completedPlan = useAppStore(state => getCompletedPlan(state.records));
+  const completedPlan = useAppStore(state => getCompletedTaperPlan(state.records));
   return completedPlan === null ? (
     <HomeRedirect />
   ) : (

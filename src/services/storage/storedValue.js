@@ -23,7 +23,7 @@ export function serializeValue(data, schema) {
   return JSON.stringify({ version: FORMAT_VERSION, data: v.parse(schema, data) });
 }
 
-function parseOrThrow(key, parse) {
+function runParser(key, parse) {
   try {
     return parse();
   } catch (cause) {
@@ -33,12 +33,12 @@ function parseOrThrow(key, parse) {
 
 /** Returns the validated data in `text`, or undefined for a tombstone. */
 export function deserializeValue({ key, text, schema }) {
-  const { version, data } = parseOrThrow(key, () => v.parse(EnvelopeSchema, JSON.parse(text)));
+  const { version, data } = runParser(key, () => v.parse(EnvelopeSchema, JSON.parse(text)));
   if (version > FORMAT_VERSION) {
     throw new StoredValueError({ key, reason: 'newerVersion' });
   }
   if (data === undefined) {
     return undefined;
   }
-  return parseOrThrow(key, () => v.parse(schema, data, { abortEarly: true }));
+  return runParser(key, () => v.parse(schema, data, { abortEarly: true }));
 }

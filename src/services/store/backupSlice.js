@@ -29,10 +29,10 @@ export function createBackupSlice({ getState, services, replaceRecords }) {
 
     /** Resolves without waiting for the Beacon server. */
     async deleteAllData() {
-      const { clearBeaconState, unregisterDeletedDevices } = getState();
+      const { resetBeaconState, unregisterDeletedDevices } = getState();
       const result = await replaceRecords(getRecordsAfterDeletion);
       if (result.ok) {
-        clearBeaconState();
+        resetBeaconState();
         unregisterDeletedDevices();
         await services.fileSystem.clearCache();
       }

@@ -8,7 +8,7 @@ import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
 import { listBadges } from '../../shared/domain/badges';
 import { MS_PER_HOUR } from '../../shared/domain/calendar';
-import { getSlips } from '../../shared/domain/slips';
+import { listSlips } from '../../shared/domain/slips';
 import { selectUnseenBadges } from './badgeSlice';
 
 const RECORDS = {
@@ -36,7 +36,7 @@ async function advanceClock({ actions, services }, { elapsedHours }) {
 /** An edit or deletion without a stored slip logs one instead. */
 function mutateSlips({ actions, services, getRecords }, step) {
   const { operation, hoursAgo, slipIndex, amount, triggerIds } = step;
-  const slips = getSlips(getRecords().logEntries);
+  const slips = listSlips(getRecords().logEntries);
   const fields = { kind: 'slip', unit: 'cigarette', amount, triggerIds };
   const at = services.clock.getTimestamp() - hoursAgo * MS_PER_HOUR;
 
@@ -49,7 +49,7 @@ function mutateSlips({ actions, services, getRecords }, step) {
   const { id } = slips[slipIndex % slips.length];
   return operation === 'edit'
     ? actions.updateLogEntry(id, { ...fields, at })
-    : actions.deleteLogEntry(id);
+    : actions.deleteLogItem(id);
 }
 
 function listCurrentBadges({ services, getRecords }) {
@@ -94,7 +94,7 @@ test('deleting the entry that earned a badge keeps the badge', async () => {
   const { actions, getRecords } = await createTestStore({ records: { profile: buildProfile() } });
   const { id } = await actions.addLogEntry({ kind: 'win' });
 
-  await actions.deleteLogEntry(id);
+  await actions.deleteLogItem(id);
 
   expect(getRecords().badgeUnlocks.map(unlock => unlock.badgeId)).toContain('wins:1');
 });

@@ -82,7 +82,7 @@ export function createBeaconSlice(sliceContext) {
     unregisterDeletedDevices: session.unregisterDeletedDevices,
 
     /** Discards what Beacon holds in memory, outside the records. */
-    clearBeaconState() {
+    resetBeaconState() {
       unconfirmedPost = null;
       feed.resetFeed();
     },

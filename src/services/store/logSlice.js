@@ -31,7 +31,7 @@ export function createLogSlice({ getState, services, updateRecords }) {
       }),
 
     /** Deletes the entry and the SOS session with `id`. The result carries the `deletedRecords`. */
-    async deleteLogEntry(id) {
+    async deleteLogItem(id) {
       const deletedRecords = findItemRecords(getState().records, id);
       const result = await updateRecords(records =>
         getItemDeletionChanges(records, deletedRecords),
@@ -39,8 +39,8 @@ export function createLogSlice({ getState, services, updateRecords }) {
       return { ...result, deletedRecords };
     },
 
-    /** Undoes `deleteLogEntry`. */
-    restoreLogEntry: deletedRecords =>
+    /** Undoes `deleteLogItem`. */
+    restoreLogItem: deletedRecords =>
       updateRecords(records => getItemRestorationChanges(records, deletedRecords)),
   };
 }

@@ -38,11 +38,11 @@ test('updateLogEntry keeps the UTC offset after a time zone change', async () =>
   expect(getRecords().logEntries).toEqual([{ ...ENTRY, intensity: 2, utcOffsetMinutes: -300 }]);
 });
 
-test('restoreLogEntry reverses deleteLogEntry', async () => {
+test('restoreLogItem reverses deleteLogItem', async () => {
   const { actions, getRecords } = await createStoreWithEntry();
-  const { deletedRecords } = await actions.deleteLogEntry(ENTRY.id);
+  const { deletedRecords } = await actions.deleteLogItem(ENTRY.id);
 
-  await actions.restoreLogEntry(deletedRecords);
+  await actions.restoreLogItem(deletedRecords);
 
   expect(getRecords().logEntries).toEqual([ENTRY]);
 });
@@ -55,16 +55,16 @@ describe('a slip from an SOS session', () => {
   test('is deleted with its session', async () => {
     const { actions, getRecords } = await createTestStore({ records });
 
-    await actions.deleteLogEntry(session.id);
+    await actions.deleteLogItem(session.id);
 
     expect(getRecords()).toMatchObject({ logEntries: [], sosSessions: [] });
   });
 
   test('is restored with its session', async () => {
     const { actions, getRecords } = await createTestStore({ records });
-    const { deletedRecords } = await actions.deleteLogEntry(session.id);
+    const { deletedRecords } = await actions.deleteLogItem(session.id);
 
-    await actions.restoreLogEntry(deletedRecords);
+    await actions.restoreLogItem(deletedRecords);
 
     expect(getRecords()).toMatchObject(slipRecords);
   });

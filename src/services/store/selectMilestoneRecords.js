@@ -1,11 +1,11 @@
 import { createStructuredSelector, lruMemoize } from 'reselect';
 import { shallow } from 'zustand/shallow';
 
-import { getSlips } from '../../shared/domain/slips';
+import { listSlips } from '../../shared/domain/slips';
 import { selectLogEntries } from './logSlice';
 import { selectProfile } from './profileSlice';
 
-const getStableSlips = lruMemoize(getSlips, { resultEqualityCheck: shallow });
+const getStableSlips = lruMemoize(listSlips, { resultEqualityCheck: shallow });
 
 /**
  * Returns the records that `listMilestones` reads. `logEntries` holds only the slips, so saving a

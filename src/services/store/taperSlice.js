@@ -3,19 +3,19 @@ import { createSelector, createStructuredSelector } from 'reselect';
 import { toLocalDate } from '../../shared/domain/calendar';
 import {
   createTaperPlan,
-  getActivePlan,
+  getActiveTaperPlan,
   listCurrentPlans,
   replaceLastPlan,
 } from '../../shared/domain/taper';
 import {
-  getCompletedPlan,
+  getCompletedTaperPlan,
   getEarlyQuitChanges,
   getNextPlanStart,
   getPlanStartChanges,
 } from '../../shared/domain/taperCompletion';
 import { listLoggedDays, listTaperDays } from '../../shared/domain/taperDays';
 import { getDoseChanges, setDayTotal } from '../../shared/domain/taperDoses';
-import { applyPlanEdit } from '../../shared/domain/taperEdits';
+import { applyTaperPlanEdit } from '../../shared/domain/taperEdits';
 import { selectProfile, selectQuitAttempts } from './profileSlice';
 
 const selectTaperPlans = createSelector(
@@ -49,14 +49,14 @@ export function createTaperSlice({ services, updateRecords }) {
     setDoseTotal: ({ date, actual }) =>
       updateRecords(({ taperDays }) => ({ taperDays: setDayTotal(taperDays, { date, actual }) })),
 
-    /** Takes the `edit` of `applyPlanEdit`. */
+    /** Takes the `edit` of `applyTaperPlanEdit`. */
     editTaperPlan: edit =>
       updateRecords(({ taperPlans }, now) => {
-        const plan = getActivePlan({ taperPlans });
+        const plan = getActiveTaperPlan({ taperPlans });
         if (plan === null) {
           return null;
         }
-        const editedPlan = applyPlanEdit(plan, edit, toLocalDate(now));
+        const editedPlan = applyTaperPlanEdit(plan, edit, toLocalDate(now));
         return { taperPlans: replaceLastPlan(taperPlans, editedPlan) };
       }),
 
@@ -65,7 +65,7 @@ export function createTaperSlice({ services, updateRecords }) {
     /** Starts a new plan from the last limit of the completed one. */
     extendTaper: ({ endDate, stepDays }) =>
       updateRecords((records, now) => {
-        const completedPlan = getCompletedPlan(records);
+        const completedPlan = getCompletedTaperPlan(records);
         if (completedPlan === null) {
           return null;
         }

@@ -1,41 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing } from '../theme';
-import { IconTile } from './IconTile';
-import { Row, Stack } from './Stack';
+import { sizes, spacing } from '../theme';
+import { RowContent } from './RowContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const LIST_ICON_SIZE = 36;
-
-/** An optional icon tile, a title with an optional description, `children` and `trailingIcon`. */
-export function RowContent({
-  icon,
-  iconColor,
-  iconSize,
-  title,
-  titleVariant,
-  description,
-  trailingIcon: TrailingIcon,
-  children,
-}) {
-  return (
-    <Row>
-      {icon && <IconTile icon={icon} color={iconColor} size={iconSize} />}
-      <Stack fill gap="none">
-        <Text variant={titleVariant ?? 'bodyStrong'}>{title}</Text>
-        {Boolean(description) && (
-          <Text variant="caption" color="textSecondary" style={styles.description}>
-            {description}
-          </Text>
-        )}
-      </Stack>
-      {children}
-      {TrailingIcon && <TrailingIcon size={18} color={colors.textSecondary} />}
-    </Row>
-  );
-}
 
 /** A row of a ListGroup. With `onPress` it is a button and ends in `trailingIcon`. */
 export function ListRow({
@@ -69,6 +40,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.button, justifyContent: 'center', paddingVertical: spacing.md },
-  description: { marginTop: 2 },
   value: { maxWidth: '45%' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { applyOpacity, colors, spacing } from '../theme';
 import { Card } from './Card';
-import { RowContent } from './ListRow';
+import { RowContent } from './RowContent';
 
 /** One choice of a radio group. Takes the props of RowContent. */
 export function OptionCard({ isSelected, onPress, ...contentProps }) {

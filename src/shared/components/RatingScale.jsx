@@ -1,3 +1,4 @@
+import { getIntensityName } from '../content/intensityNames';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
@@ -23,18 +24,6 @@ const MIN_NODE_SIZE = 32;
 const NODE_SIZE_PER_RATING = 1;
 // The largest font scale at which a digit's line fits MIN_NODE_SIZE.
 const MAX_DIGIT_SCALE = 1.2;
-
-const INTENSITY_NAMES = [
-  { maximum: 0, name: 'None' },
-  { maximum: 3, name: 'Mild' },
-  { maximum: 6, name: 'Moderate' },
-  { maximum: 8, name: 'Strong' },
-  { maximum: MAX_INTENSITY, name: 'Very strong' },
-];
-
-export function getIntensityName(intensity) {
-  return INTENSITY_NAMES.find(({ maximum }) => intensity <= maximum).name;
-}
 
 function getTargetOrigin(rating) {
   return { x: (rating * TARGET_WIDTH) / 2, y: rating % 2 === 0 ? TARGET_HEIGHT : 0 };

@@ -14,15 +14,15 @@ const LEADING_BUTTONS = {
 };
 
 /**
- * A navigation bar. `leadingButton` is 'back' or 'close' and goes back unless `onLeave` is given;
+ * A navigation bar. `leadingButton` is 'back' or 'close';
  * `action` is an optional IconButton at the other end; `children` replace the title.
  */
-export function ScreenHeader({ title, leadingButton = 'back', onLeave, action, children }) {
+export function ScreenHeader({ title, leadingButton = 'back', action, children }) {
   const navigation = useNavigation();
 
   return (
     <Row style={styles.header}>
-      <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={onLeave ?? navigation.goBack} />
+      <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={navigation.goBack} />
       <View style={styles.center}>
         {title !== undefined && (
           <Text role="heading" variant="headline" align="center" numberOfLines={2}>

@@ -13,7 +13,7 @@ import {
 import { calculateProgress } from './progress';
 import { MAX_STAR_COUNT } from './records/gameRecords';
 import { isSessionCompleted } from './sosOutcomes';
-import { getCompletedPlan } from './taperCompletion';
+import { getCompletedTaperPlan } from './taperCompletion';
 
 const MS_PER_PERCENT_OF_YEAR = (DAYS_PER_YEAR * MS_PER_DAY) / 100;
 const MORNING_START_HOUR = 5;
@@ -96,7 +96,7 @@ function measureYearlyCostPercent({ profile, quitAttempts }, now) {
 
 /** A plan that was followed by an extension does not count. */
 function measureCompletedTapers(records) {
-  const plan = getCompletedPlan(records);
+  const plan = getCompletedTaperPlan(records);
   return { value: plan === null ? 0 : 1, getReachedAt: () => plan.completedAt };
 }
 

@@ -1,6 +1,6 @@
 import { BASE_MODULES } from '../content/baseModules';
 import { calculateQuitProgress, getCleanDayTimestamp } from './progress';
-import { getSlipTimestamps } from './slips';
+import { listSlipTimestamps } from './slips';
 
 /** Returns the clean-day count that the base shows: the highest `progressDays` of any attempt. */
 export function getBaseDayCount({ profile, logEntries, quitAttempts }, now) {
@@ -43,7 +43,7 @@ export function findLevelUnlock(records, now, unlockDay) {
     return null;
   }
 
-  const slipTimestamps = getSlipTimestamps(records.logEntries);
+  const slipTimestamps = listSlipTimestamps(records.logEntries);
   const reachedAt = getCleanDayTimestamp({ quitAt: attempt.quitAt, slipTimestamps }, unlockDay);
   return {
     isFromEarlierAttempt: attempt !== currentAttempt,

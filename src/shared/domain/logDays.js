@@ -2,7 +2,7 @@ import { weakMapMemoize } from 'reselect';
 
 import { convertEpochDayToDate, toEpochDay } from './calendar';
 import { findLogEntry } from './logEntries';
-import { getSlips } from './slips';
+import { listSlips } from './slips';
 import { isSessionCompleted } from './sosOutcomes';
 
 // A log item is a LogEntry, an SOS session (kind 'sos') or a taper day's total (kind 'dose').
@@ -51,7 +51,7 @@ function groupNewestRecords({ records, timestampKey, isListed, dayCount }) {
 /** A slipped session that has a slip entry is listed as that entry only. */
 function isSessionListed(session, logEntries) {
   return session.outcome === 'slipped'
-    ? findLogEntry(getSlips(logEntries), session.id) === undefined
+    ? findLogEntry(listSlips(logEntries), session.id) === undefined
     : isSessionCompleted(session);
 }
 

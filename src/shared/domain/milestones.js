@@ -4,7 +4,7 @@ import { MILESTONES_BY_NICOTINE_TYPE } from '../content/milestones';
 import { MS_PER_DAY, MS_PER_HOUR } from './calendar';
 import { clampNumber } from './numbers';
 import { calculateQuitProgress, getCleanDayTimestamp } from './progress';
-import { getSlipTimestamps } from './slips';
+import { listSlipTimestamps } from './slips';
 
 const MAX_INTERVAL_MILESTONE_MS = 72 * MS_PER_HOUR;
 
@@ -22,7 +22,7 @@ function getIntervalEnd({ quitAt, slipTimestamps }, durationMs) {
 
 /** Returns when `milestone` is reached if there is no slip beyond those in `logEntries`. */
 const getMilestoneTimestamp = weakMapMemoize((logEntries, quitAt, milestone) => {
-  const attempt = { quitAt, slipTimestamps: getSlipTimestamps(logEntries) };
+  const attempt = { quitAt, slipTimestamps: listSlipTimestamps(logEntries) };
   return isIntervalMilestone(milestone)
     ? getIntervalEnd(attempt, milestone.durationMs)
     : getCleanDayTimestamp(attempt, milestone.durationMs / MS_PER_DAY);

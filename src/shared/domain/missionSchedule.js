@@ -11,7 +11,7 @@ import {
 } from './calendar';
 import { getChapterForDay, getCompletionsByDay } from './missions';
 import { calculateQuitProgress, getCleanDayTimestamp } from './progress';
-import { getSlipTimestamps } from './slips';
+import { listSlipTimestamps } from './slips';
 
 const [PREPARATION, FIRST_CHAPTER] = CHAPTERS;
 const MAINTENANCE = CHAPTERS.at(-1);
@@ -91,5 +91,5 @@ export function getMissionUnlockTimestamp({ profile: { quitAt, maxCleanDays }, l
   if (day <= maxCleanDays) {
     return quitAt + day * MS_PER_DAY;
   }
-  return getCleanDayTimestamp({ quitAt, slipTimestamps: getSlipTimestamps(logEntries) }, day);
+  return getCleanDayTimestamp({ quitAt, slipTimestamps: listSlipTimestamps(logEntries) }, day);
 }

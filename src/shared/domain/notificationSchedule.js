@@ -16,7 +16,7 @@ import { listCheckIns } from './checkIns';
 import { forecastCravings } from './forecast';
 import { LINK_URLS } from './links';
 import { listMilestones } from './milestones';
-import { getActivePlan, listUpcomingSteps } from './taper';
+import { getActiveTaperPlan, listUpcomingSteps } from './taper';
 
 export const WARNING_LEAD_MINUTES = 15;
 
@@ -55,7 +55,7 @@ function listMilestoneNotifications(records, now) {
 
 /** Returns one notification on the morning of each next step and one on the evening before Day 0. */
 function listTaperNotifications(records, now) {
-  const plan = getActivePlan(records);
+  const plan = getActiveTaperPlan(records);
   if (plan === null) {
     return [];
   }

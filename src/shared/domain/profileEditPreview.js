@@ -5,8 +5,8 @@ import { calculateQuitProgress } from './progress';
 import { calculateAttemptTaperSavings, calculateLifetimeTotals } from './quitAttempts';
 import { reconcileState } from './reconcileState';
 import { calculateSavings, calculateYearlySavings } from './savings';
-import { getSlipTimestamps } from './slips';
-import { getActivePlan } from './taper';
+import { listSlipTimestamps } from './slips';
+import { getActiveTaperPlan } from './taper';
 
 function summarizeRecords(records, now) {
   const { quitAt, currency } = records.profile;
@@ -15,10 +15,10 @@ function summarizeRecords(records, now) {
     ...calculateQuitProgress(records, now),
     quitAt,
     currency,
-    isTapering: getActivePlan(records) !== null,
+    isTapering: getActiveTaperPlan(records) !== null,
     lifetimeTotals,
     bestStreakDays: lifetimeTotals.bestStreakDays,
-    slipCount: getSlipTimestamps(records.logEntries).filter(at => at >= quitAt).length,
+    slipCount: listSlipTimestamps(records.logEntries).filter(at => at >= quitAt).length,
     baseLevelCount: sumBy(listBaseModules(getBaseDayCount(records, now)), ({ level }) => level),
     savings: calculateSavings(records, now),
     taperSavings: calculateAttemptTaperSavings(records, now),

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 
 import { countDaysBetween, MS_PER_DAY, toLocalDate } from './calendar';
-import { getSlipTimestamps } from './slips';
+import { listSlipTimestamps } from './slips';
 
 function countElapsedDays(startTimestamp, endTimestamp) {
   return Math.max(0, Math.floor((endTimestamp - startTimestamp) / MS_PER_DAY));
@@ -63,7 +63,7 @@ export function calculateQuitProgress({ profile, logEntries }, now) {
   const progress = calculateProgress({
     quitAt,
     now,
-    slipTimestamps: getSlipTimestamps(logEntries),
+    slipTimestamps: listSlipTimestamps(logEntries),
   });
   const hasQuit = now >= quitAt;
   return {

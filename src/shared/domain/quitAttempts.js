@@ -2,7 +2,7 @@ import { findLowerBound, sumBy } from './arrays';
 import { addDays, getStartOfDate, toEpochDay, toLocalDate } from './calendar';
 import { calculateBestStreak, calculateQuitProgress } from './progress';
 import { calculateSavings } from './savings';
-import { getSlips, getSlipTimestamps } from './slips';
+import { listSlips, listSlipTimestamps } from './slips';
 import { listCurrentPlans } from './taper';
 import { calculateTaperSavings } from './taperCosts';
 import { listLoggedDays } from './taperDays';
@@ -32,7 +32,7 @@ export function calculateAttemptTaperSavings(records, now) {
 
 function calculateAttemptResults(records, now) {
   const { quitAt, currency } = records.profile;
-  const slipTimestamps = getSlipTimestamps(records.logEntries);
+  const slipTimestamps = listSlipTimestamps(records.logEntries);
   return {
     bestStreakDays: calculateBestStreak({ quitAt, now, slipTimestamps }),
     savings: calculateSavings(records, now) + calculateAttemptTaperSavings(records, now),
@@ -42,7 +42,7 @@ function calculateAttemptResults(records, now) {
 
 /** Returns the local date of the current attempt's last slip, or of `now` if it has none. */
 export function getDefaultRelapseDate({ profile, logEntries }, now) {
-  const lastSlipAt = getSlipTimestamps(logEntries).findLast(
+  const lastSlipAt = listSlipTimestamps(logEntries).findLast(
     at => at >= profile.quitAt && at <= now,
   );
   return toLocalDate(lastSlipAt ?? now);
@@ -52,12 +52,12 @@ export function getDefaultRelapseDate({ profile, logEntries }, now) {
 export function getRelapseTimestamp({ profile, logEntries }, relapseDate, now) {
   const startAt = Math.max(profile.quitAt, getStartOfDate(relapseDate));
   const endAt = getStartOfDate(addDays(relapseDate, 1)) - 1;
-  const nextSlipAt = getSlipTimestamps(logEntries).find(at => at >= startAt) ?? Infinity;
+  const nextSlipAt = listSlipTimestamps(logEntries).find(at => at >= startAt) ?? Infinity;
   return Math.min(nextSlipAt, endAt, now);
 }
 
 function calculateFinalResults(records, endedAt) {
-  const slips = getSlips(records.logEntries);
+  const slips = listSlips(records.logEntries);
   const logEntries = slips.slice(0, findLowerBound(slips, 'at', endedAt));
   return calculateAttemptResults({ ...records, logEntries }, endedAt);
 }
@@ -103,7 +103,7 @@ export function calculateRetainedTotals(records, relapseDate, now) {
 export function hasDailySlips({ profile, logEntries }, now) {
   const firstDate = addDays(toLocalDate(now), 1 - RECENT_DATE_COUNT);
   const startAt = Math.max(profile.quitAt, getStartOfDate(firstDate));
-  const slips = getSlips(logEntries);
+  const slips = listSlips(logEntries);
   const epochDays = slips
     .slice(findLowerBound(slips, 'at', startAt))
     .map(slip => toEpochDay(slip.at, slip.utcOffsetMinutes));

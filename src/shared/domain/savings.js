@@ -1,6 +1,6 @@
 import { sumBy } from './arrays';
 import { DAYS_PER_YEAR, MS_PER_DAY } from './calendar';
-import { getSlips } from './slips';
+import { listSlips } from './slips';
 import { convertToProfileUnit } from './units';
 
 export function getUnitPrice({ packagePrice, packageSize }) {
@@ -39,14 +39,14 @@ function calculateBaselineCost({ baselineDaily, prices, quitAt }, now) {
   });
 }
 
-function getSlipsSinceQuit({ profile, logEntries }) {
-  return getSlips(logEntries).filter(slip => slip.at >= profile.quitAt);
+function listSlipsSinceQuit({ profile, logEntries }) {
+  return listSlips(logEntries).filter(slip => slip.at >= profile.quitAt);
 }
 
 /** Returns the unrounded money saved since `quitAt`, in `profile.currency`, never below 0. */
 export function calculateSavings({ profile, logEntries }, now) {
   const slipCost = sumBy(
-    getSlipsSinceQuit({ profile, logEntries }),
+    listSlipsSinceQuit({ profile, logEntries }),
     slip => convertToProfileUnit(slip, profile) * getUnitPriceAt(profile, slip.at),
   );
   return Math.max(0, calculateBaselineCost(profile, now) - slipCost);
@@ -55,7 +55,7 @@ export function calculateSavings({ profile, logEntries }, now) {
 /** Returns the unrounded amount of `profile.unit` not used since `quitAt`, never below 0. */
 export function calculateAmountAvoided({ profile, logEntries }, now) {
   const baselineAmount = (profile.baselineDaily * (now - profile.quitAt)) / MS_PER_DAY;
-  const slipAmount = sumBy(getSlipsSinceQuit({ profile, logEntries }), slip =>
+  const slipAmount = sumBy(listSlipsSinceQuit({ profile, logEntries }), slip =>
     convertToProfileUnit(slip, profile),
   );
   return Math.max(0, baselineAmount - slipAmount);

@@ -3,7 +3,7 @@ import { getUtcOffsetMinutes } from './calendar';
 import { createLogEntry, upsertLogEntry } from './logEntries';
 import { isSessionCompleted } from './sosOutcomes';
 import { getTotalDurationMs } from './sosTimeline';
-import { getActivePlan } from './taper';
+import { getActiveTaperPlan } from './taper';
 import { getDoseChanges } from './taperDoses';
 import { convertToProfileUnit, getSlipUnit } from './units';
 
@@ -53,7 +53,7 @@ function getSlipChanges(records, session, now) {
     return {};
   }
   const usage = getDefaultUsage(profile);
-  const plan = getActivePlan(records);
+  const plan = getActiveTaperPlan(records);
   if (plan !== null) {
     const amount = plan.unit === usage.unit ? usage.amount : convertToProfileUnit(usage, profile);
     return getDoseChanges(records, amount, now);

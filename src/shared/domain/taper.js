@@ -42,7 +42,7 @@ export function getEndDateRange({ startDate, stepDays }) {
 }
 
 /** Returns the `{ stepSize, limits }` from `startDose` to 0. Throws if `durationDays` is invalid. */
-export function buildSchedule({ unit, ...parameters }) {
+export function buildTaperSchedule({ unit, ...parameters }) {
   const { durationDays, stepDays, stepSize = calculateStepSize(parameters) } = parameters;
   const { minimumDays, maximumDays } = getDurationRange(stepDays);
   if (durationDays < minimumDays || durationDays > maximumDays) {
@@ -78,14 +78,14 @@ export function createTaperPlan({ id, unit, startDose, startDate, endDate, stepD
     startDate,
     endDate,
     stepDays,
-    ...buildSchedule({ unit, startDose, durationDays, stepDays }),
+    ...buildTaperSchedule({ unit, startDose, durationDays, stepDays }),
     lastEditDate: null,
     completedAt: null,
   };
 }
 
 /** Returns null unless the user is tapering. */
-export function getActivePlan({ taperPlans }) {
+export function getActiveTaperPlan({ taperPlans }) {
   const plan = taperPlans.at(-1);
   return plan?.status === 'active' ? plan : null;
 }

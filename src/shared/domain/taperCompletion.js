@@ -1,15 +1,15 @@
 import { getStartOfDate, toLocalDate } from './calendar';
-import { createTaperPlan, getActivePlan, getFirstPlanStart, replaceLastPlan } from './taper';
+import { createTaperPlan, getActiveTaperPlan, getFirstPlanStart, replaceLastPlan } from './taper';
 
 /** Returns the plan whose completion set the current `quitAt`, or null. */
-export function getCompletedPlan({ profile, taperPlans }) {
+export function getCompletedTaperPlan({ profile, taperPlans }) {
   const plan = taperPlans.at(-1);
   return profile.method === 'taper' && plan?.completedAt === profile.quitAt ? plan : null;
 }
 
 /** Keeps `quitAt` at the start of `endDate` in the current time zone, and completes the plan then. */
 function reconcileActivePlan(records, now) {
-  const plan = getActivePlan(records);
+  const plan = getActiveTaperPlan(records);
   if (plan === null) {
     return records;
   }
@@ -24,7 +24,7 @@ function reconcileActivePlan(records, now) {
 
 /** Resumes a plan that was completed by a clock that has since been set back. */
 function reconcileCompletedPlan(records, now) {
-  const plan = getCompletedPlan(records);
+  const plan = getCompletedTaperPlan(records);
   if (plan === null || now >= plan.completedAt) {
     return records;
   }
@@ -73,7 +73,7 @@ export function getNextPlanStart({ unit, limits, endDate }, today) {
 
 /** Returns the record changes that switch to cold turkey. They leave `quitAt` unchanged. */
 export function getTaperEndChanges({ profile, taperPlans }) {
-  const plan = getActivePlan({ taperPlans });
+  const plan = getActiveTaperPlan({ taperPlans });
   return {
     profile: { ...profile, method: 'cold' },
     taperPlans:
@@ -83,7 +83,7 @@ export function getTaperEndChanges({ profile, taperPlans }) {
 
 /** Returns the record changes for "Start Day 0 now", or null without an active plan. */
 export function getEarlyQuitChanges(records, now) {
-  if (getActivePlan(records) === null) {
+  if (getActiveTaperPlan(records) === null) {
     return null;
   }
   const { profile, taperPlans } = getTaperEndChanges(records);

@@ -2,7 +2,7 @@ import { sumBy } from './arrays';
 import { addDays, toLocalDate } from './calendar';
 import { roundUpToMultiple } from './numbers';
 import { getUnitPrice } from './savings';
-import { getActivePlan, getDayIndex, getTaperUnit } from './taper';
+import { getActiveTaperPlan, getDayIndex, getTaperUnit } from './taper';
 import { getTaperDay } from './taperDays';
 import { convertToProfileUnit, DEFAULT_POUCHES_PER_CAN } from './units';
 
@@ -42,7 +42,7 @@ function getPackageSize({ unit, puffsPerUnit, prices }) {
  * is 0 on its last day, when most of a new package would be left over on Day 0.
  */
 export function calculateRequiredSupply(records, today) {
-  const plan = getActivePlan(records);
+  const plan = getActiveTaperPlan(records);
   const { planned, actual } = getTaperDay(records, today);
   const laterLimits = plan.limits.slice(getDayIndex(plan, today) + 1);
   const amount = Math.max(0, planned - (actual ?? 0)) + sumBy(laterLimits, limit => limit);

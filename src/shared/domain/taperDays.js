@@ -7,7 +7,7 @@ import {
   convertEpochDayToDate,
   countDaysBetween,
 } from './calendar';
-import { clampToPlan, getActivePlan, getDayIndex } from './taper';
+import { clampToPlan, getActiveTaperPlan, getDayIndex } from './taper';
 
 export const DOSE_FRACTION_DIGITS = 2;
 
@@ -95,7 +95,7 @@ export function getMaxDose(days) {
  * the future. Returns null if no plan is active on that date.
  */
 export function getTaperDay(records, today) {
-  const plan = getActivePlan(records);
+  const plan = getActiveTaperPlan(records);
   if (plan === null || today >= plan.endDate) {
     return null;
   }

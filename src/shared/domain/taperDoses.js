@@ -1,6 +1,6 @@
 import { countDaysBetween, toLocalDate } from './calendar';
 import { removeFloatError } from './numbers';
-import { clampToPlan, getActivePlan } from './taper';
+import { clampToPlan, getActiveTaperPlan } from './taper';
 import { DOSE_INCREMENTS } from './units';
 
 // Enough to restore the time of the last dose after several accidental taps are undone.
@@ -39,7 +39,7 @@ function upsertDay(taperDays, day) {
  * negative `amount` undoes the latest dose.
  */
 export function getDoseChanges(records, amount, now) {
-  const plan = getActivePlan(records);
+  const plan = getActiveTaperPlan(records);
   if (plan === null) {
     return null;
   }

@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween } from './calendar';
 import { removeFloatError, roundUpToMultiple } from './numbers';
-import { buildSchedule, clampToPlan, getDayIndex, getDurationRange } from './taper';
+import { buildTaperSchedule, clampToPlan, getDayIndex, getDurationRange } from './taper';
 import { DOSE_INCREMENTS } from './units';
 
 function getStepSizePrecision(unit) {
@@ -39,17 +39,17 @@ function buildEditedSchedule(plan, edit, today) {
   }
   if (edit.kind === 'stepSize') {
     const durationDays = roundUpToMultiple(startDose / edit.stepSize, 1) * stepDays;
-    return buildSchedule({ unit, startDose, durationDays, stepDays, stepSize: edit.stepSize });
+    return buildTaperSchedule({ unit, startDose, durationDays, stepDays, stepSize: edit.stepSize });
   }
   const durationDays = countDaysBetween(clampToPlan(plan, today), edit.endDate);
-  return buildSchedule({ unit, startDose, durationDays, stepDays });
+  return buildTaperSchedule({ unit, startDose, durationDays, stepDays });
 }
 
 /**
  * Returns `plan` rescheduled from the limit of `today`, with earlier limits unchanged. `edit` is
  * `{ kind: 'endDate', endDate }`, `{ kind: 'stepSize', stepSize }` or `{ kind: 'hold' }`.
  */
-export function applyPlanEdit(plan, edit, today) {
+export function applyTaperPlanEdit(plan, edit, today) {
   const schedule = buildEditedSchedule(plan, edit, today);
   const limits = [...plan.limits.slice(0, getDayIndex(plan, today)), ...schedule.limits];
   return {

@@ -5,43 +5,43 @@ import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
 import { addDays, countDaysBetween } from './calendar';
 import { createTaperPlan, getDurationRange } from './taper';
 import { listTaperDays } from './taperDays';
-import { applyPlanEdit, getStepSizeRange, roundStepSize } from './taperEdits';
+import { applyTaperPlanEdit, getStepSizeRange, roundStepSize } from './taperEdits';
 import { DOSE_INCREMENTS } from './units';
 
 const [PLAN] = buildTaperRecords().taperPlans;
 const DAY_6 = '2027-01-14';
 
-describe('applyPlanEdit', () => {
+describe('applyTaperPlanEdit', () => {
   test('restarts from the current limit with a new stepSize', () => {
-    const { limits } = applyPlanEdit(PLAN, { kind: 'stepSize', stepSize: 2 }, DAY_6);
+    const { limits } = applyTaperPlanEdit(PLAN, { kind: 'stepSize', stepSize: 2 }, DAY_6);
 
     expect(limits).toEqual([10, 10, 9, 9, 8, 8, 7, 7, 5, 5, 3, 3, 1, 1, 0]);
   });
 
   test('derives endDate from stepSize', () => {
-    expect(applyPlanEdit(PLAN, { kind: 'stepSize', stepSize: 2 }, DAY_6).endDate).toBe(
+    expect(applyTaperPlanEdit(PLAN, { kind: 'stepSize', stepSize: 2 }, DAY_6).endDate).toBe(
       '2027-01-22',
     );
   });
 
   test('derives stepSize from endDate', () => {
-    expect(applyPlanEdit(PLAN, { kind: 'endDate', endDate: '2027-02-11' }, DAY_6).stepSize).toBe(
+    expect(applyTaperPlanEdit(PLAN, { kind: 'endDate', endDate: '2027-02-11' }, DAY_6).stepSize).toBe(
       0.5,
     );
   });
 
   test('inserts stepDays at the current limit for a hold', () => {
-    const { limits } = applyPlanEdit(PLAN, { kind: 'hold' }, DAY_6);
+    const { limits } = applyTaperPlanEdit(PLAN, { kind: 'hold' }, DAY_6);
 
     expect(limits.slice(5, 12)).toEqual([8, 7, 7, 7, 7, 6, 6]);
   });
 
   test('allows a hold on the last day', () => {
-    expect(applyPlanEdit(PLAN, { kind: 'hold' }, '2027-01-27').endDate).toBe('2027-01-30');
+    expect(applyTaperPlanEdit(PLAN, { kind: 'hold' }, '2027-01-27').endDate).toBe('2027-01-30');
   });
 
   test('edits from startDate when today is before it', () => {
-    const { limits } = applyPlanEdit(PLAN, { kind: 'stepSize', stepSize: 3 }, '2027-01-07');
+    const { limits } = applyTaperPlanEdit(PLAN, { kind: 'stepSize', stepSize: 3 }, '2027-01-07');
 
     expect(limits).toEqual([10, 10, 7, 7, 4, 4, 1, 1, 0]);
   });
@@ -52,8 +52,8 @@ describe('getStepSizeRange', () => {
     expect(getStepSizeRange(PLAN, DAY_6)).toEqual({ minimum: 0.1, maximum: 2.3 });
   });
 
-  test.each([0.07, 2.34])('excludes %d, which applyPlanEdit rejects', stepSize => {
-    expect(() => applyPlanEdit(PLAN, { kind: 'stepSize', stepSize }, DAY_6)).toThrow(RangeError);
+  test.each([0.07, 2.34])('excludes %d, which applyTaperPlanEdit rejects', stepSize => {
+    expect(() => applyTaperPlanEdit(PLAN, { kind: 'stepSize', stepSize }, DAY_6)).toThrow(RangeError);
   });
 });
 
@@ -103,7 +103,7 @@ describe('every valid plan, edited or not', () => {
     const { minimumDays, maximumDays } = getDurationRange(plan.stepDays);
     const stepSize = interpolateValue(minimum, maximum);
     const endDate = addDays(today, Math.round(interpolateValue(minimumDays, maximumDays)));
-    return applyPlanEdit(plan, { kind: edit.kind, stepSize, endDate }, today);
+    return applyTaperPlanEdit(plan, { kind: edit.kind, stepSize, endDate }, today);
   }
 
   const planArbitrary = fc

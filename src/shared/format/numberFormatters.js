@@ -1,16 +1,7 @@
+import { UNIT_NAMES } from '../content/unitNames';
 import { weakMapMemoize } from 'reselect';
 
 import { toDecimalText } from './parseDecimal';
-
-/** Singular and plural names by unit. */
-export const UNIT_NAMES = {
-  cigarette: { singular: 'cigarette', plural: 'cigarettes' },
-  device: { singular: 'device', plural: 'devices' },
-  ml: { singular: 'ml', plural: 'ml' },
-  puff: { singular: 'puff', plural: 'puffs' },
-  portion: { singular: 'portion', plural: 'portions' },
-  pouch: { singular: 'pouch', plural: 'pouches' },
-};
 
 /** Returns number formatters for `languageTag`. Intl instances are cached: each is costly. */
 export function createNumberFormatters({ languageTag }) {

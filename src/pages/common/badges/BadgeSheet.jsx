@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../shared/components/Card';
-import { RowContent } from '../../../shared/components/ListRow';
+import { RowContent } from '../../../shared/components/RowContent';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Stack } from '../../../shared/components/Stack';

@@ -9,7 +9,7 @@ import { selectTriggerLabels } from '../../../services/store/triggerSlice';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { CenteredHeading } from '../../../shared/components/CenteredHeading';
-import { RowContent } from '../../../shared/components/ListRow';
+import { RowContent } from '../../../shared/components/RowContent';
 import { SegmentedProgressBar } from '../../../shared/components/ProgressBar';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Text } from '../../../shared/components/Text';
@@ -21,13 +21,13 @@ import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useServices } from '../../../shared/hooks/useServices';
 import { colors, spacing } from '../../../shared/theme';
 import { PlanPill } from '../plans/PlanPill';
-import { usePlanLink } from '../plans/usePlanLink';
+import { useIfThenPlanLink } from '../plans/useIfThenPlanLink';
 import { ForecastLandscape } from './ForecastLandscape';
 import { describeMissingEvidence, describeUsualTrigger } from './forecastTexts';
 
 function PeriodRow({ period, onLeave }) {
   const labelsById = useAppStore(selectTriggerLabels);
-  const { plan, openPlan } = usePlanLink(period.triggerId);
+  const { plan, openPlan } = useIfThenPlanLink(period.triggerId);
   const hoursText = formatHourRange(period, useFormatters());
 
   function handlePress() {

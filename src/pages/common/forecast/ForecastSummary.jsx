@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useAppStore } from '../../../services/store/StoreContext';
 import { selectTriggerLabels } from '../../../services/store/triggerSlice';
 import { Card } from '../../../shared/components/Card';
-import { RowContent } from '../../../shared/components/ListRow';
+import { RowContent } from '../../../shared/components/RowContent';
 import { formatHourRange } from '../../../shared/format/hourRange';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { ForecastSheet } from './ForecastSheet';

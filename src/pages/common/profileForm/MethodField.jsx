@@ -3,7 +3,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useController, useWatch } from 'react-hook-form';
 
 import { Card } from '../../../shared/components/Card';
-import { RowContent } from '../../../shared/components/ListRow';
+import { RowContent } from '../../../shared/components/RowContent';
 import { OptionCard } from '../../../shared/components/OptionCard';
 import { Stack } from '../../../shared/components/Stack';
 import { METHOD_NAMES } from '../../../shared/content/methodNames';

@@ -5,7 +5,7 @@ import { SelectField } from '../../../shared/components/SelectField';
 import { Stack } from '../../../shared/components/Stack';
 import { NumberField } from '../../../shared/components/TextField';
 import { listCurrencyOptions } from '../../../shared/content/currencies';
-import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
+import { UNIT_NAMES } from '../../../shared/content/unitNames';
 import { useServices } from '../../../shared/hooks/useServices';
 import { PRICE_INPUTS } from './unitInputs';
 import { YearlyCostCard } from './YearlyCostCard';

@@ -10,7 +10,7 @@ import {
 } from '../../../shared/domain/calendar';
 import { DEFAULT_PUFFS_PER_UNIT, NICOTINE_TYPES } from '../../../shared/domain/units';
 import { createNumberInputSchema } from '../../../shared/format/inputSchemas';
-import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
+import { UNIT_NAMES } from '../../../shared/content/unitNames';
 import { AMOUNT_INPUTS, PRICE_INPUTS, PUFF_CONVERSION_INPUTS } from './unitInputs';
 
 // Each schema takes all form values, validates one field group and outputs that group's profile

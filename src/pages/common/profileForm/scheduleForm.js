@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { toLocalDate } from '../../../shared/domain/calendar';
 import { isTaperAvailable } from '../../../shared/domain/quitMethods';
-import { createNewPlanSchema, createNewPlanValues } from '../taper/newPlanForm';
+import { createNewPlanSchema, createNewPlanValues } from '../taper/taperPlanForm';
 import { createQuitDateSchema } from './profileFormSchemas';
 import { createBlankFormValues } from './profileFormValues';
 

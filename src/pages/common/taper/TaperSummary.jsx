@@ -4,7 +4,7 @@ import { Stat, StatGroup } from '../../../shared/components/StatGroup';
 import { toLocalDate } from '../../../shared/domain/calendar';
 import { calculateTaperSavings } from '../../../shared/domain/taperCosts';
 import { listEndedTaperDays } from '../../../shared/domain/taperDays';
-import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
+import { UNIT_NAMES } from '../../../shared/content/unitNames';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useClockValue } from '../../../shared/hooks/useNow';
 

@@ -1,6 +1,6 @@
 import { useAppStore } from '../../../services/store/StoreContext';
 import { selectTaperDays, selectTaperRecords } from '../../../services/store/taperSlice';
-import { getActivePlan } from '../../../shared/domain/taper';
+import { getActiveTaperPlan } from '../../../shared/domain/taper';
 import { getTaperDay } from '../../../shared/domain/taperDays';
 import { useToday } from '../../../shared/hooks/useNow';
 
@@ -13,5 +13,5 @@ export function useActiveTaper() {
   const days = useAppStore(selectTaperDays);
   const currentDay = getTaperDay(records, useToday());
 
-  return currentDay === null ? null : { plan: getActivePlan(records), days, currentDay, records };
+  return currentDay === null ? null : { plan: getActiveTaperPlan(records), days, currentDay, records };
 }

@@ -7,7 +7,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { sizes, spacing } from '../../../shared/theme';
 import { PlanPill } from '../../common/plans/PlanPill';
-import { usePlanLink } from '../../common/plans/usePlanLink';
+import { useIfThenPlanLink } from '../../common/plans/useIfThenPlanLink';
 
 function formatDifference(change) {
   return `${Math.abs(change)} ${change < 0 ? 'fewer' : 'more'}`;
@@ -37,7 +37,7 @@ function ChangeCaption({ change }) {
 /** One result of `listTriggerChanges`, as a button that opens the trigger's plan. */
 export function TriggerRow({ trigger: { triggerId, count, change }, label, maximumCount }) {
   const { formatCount, formatNumber } = useFormatters();
-  const { plan, openPlan } = usePlanLink(triggerId);
+  const { plan, openPlan } = useIfThenPlanLink(triggerId);
   const changeText = change === null ? '' : `, ${describeChange(change)}`;
 
   return (

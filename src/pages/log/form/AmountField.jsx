@@ -12,7 +12,7 @@ import { NumberField } from '../../../shared/components/TextField';
 import { MEDICATION_NOTE } from '../../../shared/content/medicationNote';
 import { clampNumber } from '../../../shared/domain/numbers';
 import { getSlipAmountLimits } from '../../../shared/domain/slipLimits';
-import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
+import { UNIT_NAMES } from '../../../shared/content/unitNames';
 import { parseDecimal } from '../../../shared/format/parseDecimal';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { spacing } from '../../../shared/theme';

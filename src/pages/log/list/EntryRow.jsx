@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { getIntensityName } from '../../../shared/components/RatingScale';
+import { getIntensityName } from '../../../shared/content/intensityNames';
 import { Text } from '../../../shared/components/Text';
 import { MAX_INTENSITY } from '../../../shared/domain/records/fieldSchemas';
 import { useFormatters } from '../../../shared/hooks/useFormatters';

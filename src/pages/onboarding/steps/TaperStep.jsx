@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { getFirstPlanStart } from '../../../shared/domain/taper';
 import { useToday } from '../../../shared/hooks/useNow';
 import { AmountSchema } from '../../common/profileForm/profileFormSchemas';
-import { NewPlanFields } from '../../common/taper/NewPlanFields';
+import { TaperPlanFields } from '../../common/taper/TaperPlanFields';
 import { OnboardingHeading } from '../OnboardingHeading';
 
 export function TaperStep({ form }) {
@@ -15,7 +15,7 @@ export function TaperStep({ form }) {
   return (
     <>
       <OnboardingHeading title="Plot your descent" description="Step down from today to Day 0." />
-      {success && <NewPlanFields form={form} start={getFirstPlanStart(output, today)} />}
+      {success && <TaperPlanFields form={form} start={getFirstPlanStart(output, today)} />}
     </>
   );
 }

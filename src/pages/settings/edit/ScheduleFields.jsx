@@ -9,7 +9,7 @@ import { AmountSchema } from '../../common/profileForm/profileFormSchemas';
 import { QuitDateFields } from '../../common/profileForm/QuitDateFields';
 import { getQuitMethod } from '../../common/profileForm/scheduleForm';
 import { StartingDayCard } from '../../common/profileForm/StartingDayCard';
-import { NewPlanFields } from '../../common/taper/NewPlanFields';
+import { TaperPlanFields } from '../../common/taper/TaperPlanFields';
 
 /** Renders nothing while the amount in `form`, from which the taper starts, is invalid. */
 function TaperFields({ form }) {
@@ -17,7 +17,7 @@ function TaperFields({ form }) {
   const values = useWatch({ control: form.control });
   const { success, output: usage } = v.safeParse(AmountSchema, values);
 
-  return success ? <NewPlanFields form={form} start={getFirstPlanStart(usage, today)} /> : null;
+  return success ? <TaperPlanFields form={form} start={getFirstPlanStart(usage, today)} /> : null;
 }
 
 /** The fields of `useScheduleForm`, with a choice of method if the user's product can be tapered. */

@@ -6,7 +6,7 @@ import { Stack } from '../../../shared/components/Stack';
 import { listUpcomingSteps, replaceLastPlan } from '../../../shared/domain/taper';
 import { DOSE_FRACTION_DIGITS, listTaperDays } from '../../../shared/domain/taperDays';
 import { roundStepSize } from '../../../shared/domain/taperEdits';
-import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
+import { UNIT_NAMES } from '../../../shared/content/unitNames';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { spacing } from '../../../shared/theme';
 import { TaperChart } from '../../common/taper/TaperChart';

@@ -7,9 +7,9 @@ import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { NumberField } from '../../../shared/components/TextField';
 import { LIMIT_ROUNDING_TEXTS } from '../../../shared/content/taperTexts';
 import { getEndDateRange } from '../../../shared/domain/taper';
-import { UNIT_NAMES } from '../../../shared/format/numberFormatters';
+import { UNIT_NAMES } from '../../../shared/content/unitNames';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { describeEndDateRange } from '../../common/taper/newPlanForm';
+import { describeEndDateRange } from '../../common/taper/taperPlanForm';
 import { describeStepSizeRange } from './planEditForm';
 
 const KIND_OPTIONS = [

@@ -9,7 +9,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Stack } from '../../../shared/components/Stack';
 import { useToast } from '../../../shared/components/Toast';
-import { applyPlanEdit } from '../../../shared/domain/taperEdits';
+import { applyTaperPlanEdit } from '../../../shared/domain/taperEdits';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
@@ -36,7 +36,7 @@ function PlanEditForm({ taper, initialKind }) {
   const isFieldChanged = !isHold && values[values.kind] !== defaultValues[values.kind];
   const hasEdit = isHold || isFieldChanged;
   const { success, output } = v.safeParse(schema, values);
-  const editedPlan = hasEdit && success ? applyPlanEdit(plan, output, currentDay.date) : plan;
+  const editedPlan = hasEdit && success ? applyTaperPlanEdit(plan, output, currentDay.date) : plan;
   const { leavePage, discardSheet } = useDiscardGuard(isFieldChanged);
 
   async function savePlan(edit) {

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { getDurationRange } from '../../../shared/domain/taper';
 import { getStepSizeRange, roundStepSize } from '../../../shared/domain/taperEdits';
 import { createNumberInputSchema } from '../../../shared/format/inputSchemas';
-import { createEndDateSchema } from '../../common/taper/newPlanForm';
+import { createEndDateSchema } from '../../common/taper/taperPlanForm';
 
 export function createPlanEditValues(plan, kind, { formatInputNumber }) {
   return { kind, endDate: plan.endDate, stepSize: formatInputNumber(roundStepSize(plan)) };
@@ -24,7 +24,7 @@ function createStepSizeSchema(plan, today, formatters) {
   );
 }
 
-/** Outputs the `edit` of `applyPlanEdit`. */
+/** Outputs the `edit` of `applyTaperPlanEdit`. */
 export function createPlanEditSchema(plan, today, formatters) {
   return v.variant('kind', [
     v.object({

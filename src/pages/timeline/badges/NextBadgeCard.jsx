@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../shared/components/Card';
-import { RowContent } from '../../../shared/components/ListRow';
+import { RowContent } from '../../../shared/components/RowContent';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectReflectionsByDay } from '../../../services/store/missionSlice';
 import { useAppStore } from '../../../services/store/StoreContext';
 import { ChapterArtwork } from '../../../shared/components/chapterArtwork/ChapterArtwork';
-import { RowContent } from '../../../shared/components/ListRow';
+import { RowContent } from '../../../shared/components/RowContent';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { getSceneChapter } from '../../../shared/domain/missions';

@@ -1,5 +1,5 @@
 import { addDays } from '../calendar';
-import { getActivePlan } from '../taper';
+import { getActiveTaperPlan } from '../taper';
 import { UNITS_BY_NICOTINE_TYPE } from '../units';
 
 function isUnitOfProfile(unit, profile) {
@@ -13,7 +13,7 @@ function hasValidLimits({ limits }) {
 }
 
 function arePlansConsistent({ profile, taperPlans }) {
-  const activePlan = getActivePlan({ taperPlans });
+  const activePlan = getActiveTaperPlan({ taperPlans });
   return (
     taperPlans.every(hasValidLimits) &&
     taperPlans.slice(0, -1).every(plan => plan.status !== 'active') &&

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildTaperRecords, DEVICE_USAGE, LIQUID_USAGE } from '../../../../test/factories/taper';
 import { PROPERTY_OPTIONS } from '../../../../test/propertyOptions';
 import { addDays } from '../calendar';
-import { applyPlanEdit, getStepSizeRange } from '../taperEdits';
+import { applyTaperPlanEdit, getStepSizeRange } from '../taperEdits';
 import { areRecordsConsistent } from './recordConsistency';
 import { DEFAULT_RECORDS } from './recordTypes';
 
@@ -26,7 +26,7 @@ test.each(['hold', 'endDate', 'stepSize'])('accepts any taper after an edit of k
       const edit = { kind, endDate: addDays(TODAY, 30), stepSize };
       fc.pre(stepSize <= getStepSizeRange(plan, TODAY).maximum);
 
-      const taperPlans = [applyPlanEdit(plan, edit, TODAY)];
+      const taperPlans = [applyTaperPlanEdit(plan, edit, TODAY)];
 
       expect(areRecordsConsistent({ ...DEFAULT_RECORDS, ...records, taperPlans })).toBe(true);
     }),

@@ -7,7 +7,7 @@ import { useAppStore } from '../../../services/store/StoreContext';
  * Returns the newest `plan` for `triggerId`, if any, and `openPlan`, which edits it or starts one.
  * A null `triggerId` leaves the choice of trigger to the user.
  */
-export function usePlanLink(triggerId) {
+export function useIfThenPlanLink(triggerId) {
   const navigation = useNavigation();
   const plan = useAppStore(state =>
     selectIfThenPlans(state).findLast(candidate => candidate.triggerId === triggerId),

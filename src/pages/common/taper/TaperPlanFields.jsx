@@ -4,13 +4,13 @@ import * as v from 'valibot';
 import { Card } from '../../../shared/components/Card';
 import { DateField } from '../../../shared/components/DateTimeFields';
 import { Field } from '../../../shared/components/Field';
-import { RowContent } from '../../../shared/components/ListRow';
+import { RowContent } from '../../../shared/components/RowContent';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Stack } from '../../../shared/components/Stack';
 import { createTaperPlan, getEndDateRange, listUpcomingSteps } from '../../../shared/domain/taper';
 import { listTaperDays } from '../../../shared/domain/taperDays';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { createNewPlanSchema, describeEndDateRange } from './newPlanForm';
+import { createNewPlanSchema, describeEndDateRange } from './taperPlanForm';
 import { TaperChart } from './TaperChart';
 
 const CHART_HEIGHT = 124;
@@ -37,7 +37,7 @@ function PlanPreview({ plan }) {
 }
 
 /** The fields of `createNewPlanSchema` with a preview. `start` is `{ unit, startDose, startDate }`. */
-export function NewPlanFields({ form, start }) {
+export function TaperPlanFields({ form, start }) {
   const { control } = form;
   const endDate = useController({ control, name: 'taperEndDate' });
   const stepDays = useController({ control, name: 'stepDays' });
