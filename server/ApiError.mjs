@@ -1,4 +1,4 @@
-import { MAX_SIGNAL_LENGTH } from '../src/shared/domain/signalRules.mjs';
+import { MAX_SIGNAL_LENGTH } from '../src/shared/domain/beacon/signalRules.mjs';
 
 /** The status code and message of each error code. The app shows the messages to its user. */
 const RESPONSES_BY_CODE = {

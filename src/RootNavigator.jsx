@@ -9,8 +9,8 @@ import { useEffect } from 'react';
 import { openLinkRoute } from './linking';
 import { renderWithErrorBoundary } from './pages/error/renderWithErrorBoundary';
 import { ROUTES_BY_MODE } from './routes';
-import { selectProfile } from './services/store/profileSlice';
-import { useAppStore } from './services/store/StoreContext';
+import { useAppStore } from './services/store/hooks/useAppStore';
+import { selectProfile } from './services/store/slices/profileSlice';
 import { LazyPage } from './shared/components/LazyPage';
 import { colors } from './shared/theme';
 

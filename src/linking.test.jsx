@@ -8,10 +8,10 @@ import { createFakeLinking } from '../test/fakes/createFakeLinking';
 import { createFakePushGateway } from '../test/fakes/createFakePushGateway';
 import { createFakeStorage } from '../test/fakes/createFakeStorage';
 import { openNewEntry } from '../test/flows/openLog';
-import { queryHeading } from '../test/queries';
-import { advanceTimers, renderApp } from '../test/renderApp';
-import { completeSosSteps, startSosMission } from '../test/sosActions';
-import { enterText, pressButton, pressTab } from '../test/userActions';
+import { completeSosSteps, startSosMission } from '../test/flows/sosActions';
+import { queryHeading } from '../test/support/queries';
+import { advanceTimers, renderApp } from '../test/support/renderApp';
+import { enterText, pressButton, pressTab } from '../test/support/userActions';
 
 const SOS_URL = 'landfall://sos?source=widget';
 const DELAY_MS = 3000;

@@ -1,6 +1,6 @@
-import { DAY_ZERO_ROUTES } from './pages/dayZero/routes';
 import { BASE_ROUTES } from './pages/base/routes';
 import { BEACON_ROUTES } from './pages/beacon/routes';
+import { DAY_ZERO_ROUTES } from './pages/dayZero/routes';
 import { DIAGNOSTICS_ROUTES } from './pages/diagnostics/routes';
 import { GAME_ROUTES } from './pages/games/routes';
 import { HELPLINE_ROUTES } from './pages/helplines/routes';

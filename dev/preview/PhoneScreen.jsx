@@ -5,8 +5,8 @@ import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
-import { MS_PER_MINUTE, toLocalTime } from '../../src/shared/domain/calendar';
-import { subscribeToClock } from '../../src/shared/hooks/subscribeToClock';
+import { MS_PER_MINUTE, toLocalTime } from '../../src/shared/utils/calendar';
+import { subscribeToClock } from '../../src/shared/utils/subscribeToClock';
 import { fakeNativeComponents } from '../../test/fakes/fakeNativeComponents';
 
 const NOTCH_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };

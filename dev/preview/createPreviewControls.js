@@ -1,5 +1,5 @@
 import { exportBackup } from '../../src/services/backup/backupFiles';
-import { readStoredRecords } from '../../test/storedRecords';
+import { readStoredRecords } from '../../test/support/storedRecords';
 import { saveClockOffset } from './clockOffset';
 import { scaleFonts } from './scaleFonts';
 

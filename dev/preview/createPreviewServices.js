@@ -6,7 +6,7 @@ import { NOW } from '../../test/factories/time';
 import { createFakeLinking } from '../../test/fakes/createFakeLinking';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createFakeStorage } from '../../test/fakes/createFakeStorage';
-import { writeStoredRecords } from '../../test/storedRecords';
+import { writeStoredRecords } from '../../test/support/storedRecords';
 import { browserFileSystem } from './browserFileSystem';
 import { readClockOffset, saveClockOffset } from './clockOffset';
 import { createPreviewBeaconClient } from './createPreviewBeaconClient';

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../src/shared/domain/calendar';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../src/shared/utils/calendar';
 import { buildPurchase } from '../../test/factories/premium';
 
 /** Commands by group and label. Each receives the result of createPreviewControls. */

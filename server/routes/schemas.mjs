@@ -1,4 +1,4 @@
-import { SIGNAL_NICOTINE_TYPES } from '../../src/shared/domain/signalRules.mjs';
+import { SIGNAL_NICOTINE_TYPES } from '../../src/shared/domain/beacon/signalRules.mjs';
 
 /** Any 18 digits fit in a PostgreSQL bigint. */
 export const SIGNAL_ID_PATTERN = /^[1-9]\d{0,17}$/;

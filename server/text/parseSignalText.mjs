@@ -1,4 +1,4 @@
-import { getSignalLength, MAX_SIGNAL_LENGTH } from '../../src/shared/domain/signalRules.mjs';
+import { getSignalLength, MAX_SIGNAL_LENGTH } from '../../src/shared/domain/beacon/signalRules.mjs';
 import { ApiError } from '../ApiError.mjs';
 import { hasAbuse } from './hasAbuse.mjs';
 import { hasContactDetails } from './hasContactDetails.mjs';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { getBaseDayCount, listBaseModules } from '../../src/shared/domain/baseModules';
-import { MS_PER_HOUR } from '../../src/shared/domain/calendar';
-import { createTestStore } from '../createTestStore';
+import { MS_PER_HOUR } from '../../src/shared/utils/calendar';
 import { buildProfile } from '../factories/records';
 import { getTimestampDaysAgo } from '../factories/time';
-import { PROPERTY_OPTIONS } from '../propertyOptions';
+import { createTestStore } from '../support/createTestStore';
+import { PROPERTY_OPTIONS } from '../support/propertyOptions';
 
 const SLIP_FIELDS = { kind: 'slip', amount: 1, unit: 'cigarette' };
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { MS_PER_DAY } from '../../src/shared/domain/calendar';
+import { MS_PER_DAY } from '../../src/shared/utils/calendar';
 import { buildProfile } from '../factories/records';
 import { buildSignal } from '../factories/signals';
 import { getTimestampDaysAgo } from '../factories/time';
 import { openBeacon, pullToRefresh, renderAppWithBeacon } from '../flows/openBeacon';
-import { pressButton } from '../userActions';
+import { pressButton } from '../support/userActions';
 
 const SIGNAL = buildSignal({ text: 'The fog does lift.' });
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { MS_PER_MINUTE } from '../../src/shared/domain/calendar';
+import { MS_PER_MINUTE } from '../../src/shared/utils/calendar';
 import { buildCompleteHistory } from '../factories/badges';
 import { createSubscribedBilling } from '../factories/premium';
 import { buildSignal } from '../factories/signals';
 import { completeOnboarding } from '../flows/completeOnboarding';
 import { deleteAllData, openDataSettings } from '../flows/openDataSettings';
-import { advanceTimers } from '../renderApp';
-import { pressButton } from '../userActions';
+import { advanceTimers } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const queryPendingNotice = () => screen.queryByText('Still deleting your Beacon data');
 

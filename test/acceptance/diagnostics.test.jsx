@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { MS_PER_DAY } from '../../src/shared/domain/calendar';
+import { MS_PER_DAY } from '../../src/shared/utils/calendar';
 import { buildDiagnosticHistory } from '../factories/diagnosticRuns';
 import { buildProfile } from '../factories/records';
 import { playDiagnosticRun } from '../flows/playDiagnostics';
-import { renderApp } from '../renderApp';
+import { renderApp } from '../support/renderApp';
 
 function getVerdictTitle() {
   return screen.getByRole('heading', { name: /^(Calibrating|Within|Clearly)/ }).props.children;

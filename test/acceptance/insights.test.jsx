@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPastCraving } from '../factories/insights';
 import { openInsights } from '../flows/openInsights';
-import { completeSosSteps, startSosMission } from '../sosActions';
-import { pressButton, pressRadio, pressTab } from '../userActions';
+import { completeSosSteps, startSosMission } from '../flows/sosActions';
+import { pressButton, pressRadio, pressTab } from '../support/userActions';
 
 async function rateSosMission(app, { title, before, after }) {
   await startSosMission(title);

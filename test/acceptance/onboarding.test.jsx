@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { completeOnboarding, openSetupStep } from '../flows/completeOnboarding';
-import { getHomeTab } from '../queries';
-import { renderApp } from '../renderApp';
-import { pressTab } from '../userActions';
+import { getHomeTab } from '../support/queries';
+import { renderApp } from '../support/renderApp';
+import { pressTab } from '../support/userActions';
 
 describe('a vape user who quits cold turkey on a fresh install', () => {
   async function setUpVapeUser() {

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/shared/domain/calendar';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/shared/utils/calendar';
 import { buildGameScore } from '../factories/gameScores';
 import { buildPastCraving } from '../factories/insights';
 import { openInsights } from '../flows/openInsights';
-import { advanceTimers } from '../renderApp';
-import { completeSosSteps, startSosMission } from '../sosActions';
-import { pressButton, pressRadio, pressTab } from '../userActions';
+import { completeSosSteps, startSosMission } from '../flows/sosActions';
+import { advanceTimers } from '../support/renderApp';
+import { pressButton, pressRadio, pressTab } from '../support/userActions';
 
 const records = {
   logEntries: [buildPastCraving(40, '09:00')],

@@ -9,9 +9,9 @@ import { buildProfile, buildSlip, buildSosSession } from '../factories/records';
 import { buildTaperRecords } from '../factories/taper';
 import { getTimestampDaysAgo, NOW } from '../factories/time';
 import { openDataSettings } from '../flows/openDataSettings';
-import { advanceTimers, renderApp } from '../renderApp';
-import { pressButton, pressTab } from '../userActions';
-import { findCurrentEntry } from '../widgetEntries';
+import { advanceTimers, renderApp } from '../support/renderApp';
+import { pressButton, pressTab } from '../support/userActions';
+import { findCurrentEntry } from '../support/widgetEntries';
 
 const PROFILE = buildProfile({ quitAt: getTimestampDaysAgo(41) });
 const DISABLED_REMINDERS = {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../factories/records';
 import { getTimestampDaysAgo } from '../factories/time';
-import { renderApp } from '../renderApp';
+import { renderApp } from '../support/renderApp';
 
 test('shows savings of 10.00 two days after quitting 10 cigarettes a day at 0.50 each', async () => {
   const profile = buildProfile({

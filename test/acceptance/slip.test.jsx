@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { MS_PER_DAY } from '../../src/shared/domain/calendar';
+import { MS_PER_DAY } from '../../src/shared/utils/calendar';
 import { buildProfile } from '../factories/records';
 import { getTimestampDaysAgo } from '../factories/time';
-import { renderApp } from '../renderApp';
-import { pickDate, pressButton, pressRadio, pressTab } from '../userActions';
+import { renderApp } from '../support/renderApp';
+import { pickDate, pressButton, pressRadio, pressTab } from '../support/userActions';
 
 function renderDay10() {
   return renderApp({ records: { profile: buildProfile({ quitAt: getTimestampDaysAgo(10.4) }) } });

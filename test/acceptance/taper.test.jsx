@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { completeOnboarding } from '../flows/completeOnboarding';
-import { renderApp } from '../renderApp';
-import { pressButton } from '../userActions';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 describe('a pouch user who tapers from 10 over 20 days with a step every 2 days', () => {
   async function setUpTaper() {

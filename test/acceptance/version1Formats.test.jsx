@@ -5,9 +5,9 @@ import { RECORD_TYPES } from '../../src/shared/domain/records/recordTypes';
 import { createFakeStorage } from '../fakes/createFakeStorage';
 import BACKUP from '../fixtures/version1/backup.json';
 import STORED_VALUES from '../fixtures/version1/storedValues.json';
-import { renderApp } from '../renderApp';
-import { readStoredRecords } from '../storedRecords';
-import { pressButton } from '../userActions';
+import { renderApp } from '../support/renderApp';
+import { readStoredRecords } from '../support/storedRecords';
+import { pressButton } from '../support/userActions';
 
 // The fixtures are what version 1 wrote to users' phones. If a test fails, change the app, not them.
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { SYNC_DELAY_MS } from '../../src/services/store/subscribeToRecords';
-import { toTimestamp } from '../../src/shared/domain/calendar';
+import { toTimestamp } from '../../src/shared/utils/calendar';
 import { buildProfile } from '../factories/records';
 import { createFakeLinking } from '../fakes/createFakeLinking';
-import { advanceTimers, renderApp } from '../renderApp';
-import { completeSosSteps } from '../sosActions';
-import { pressButton } from '../userActions';
-import { findCurrentEntry } from '../widgetEntries';
+import { completeSosSteps } from '../flows/sosActions';
+import { advanceTimers, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
+import { findCurrentEntry } from '../support/widgetEntries';
 
 function renderFromWidget() {
   return renderApp({

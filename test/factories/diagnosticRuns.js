@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../src/shared/domain/calendar';
+import { toLocalDate } from '../../src/shared/utils/calendar';
 import { getTimestampDaysAgo, NOW } from './time';
 
 export function buildDiagnosticRun({ completedAt = NOW, ...overrides } = {}) {

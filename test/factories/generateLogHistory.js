@@ -1,11 +1,11 @@
-import { createRange } from '../../src/shared/domain/arrays';
+import { createRange } from '../../src/shared/utils/arrays';
 import {
   getStartOfDate,
   MS_PER_DAY,
   MS_PER_HOUR,
   toLocalDate,
-} from '../../src/shared/domain/calendar';
-import { createSeededRandom } from '../../src/shared/domain/random';
+} from '../../src/shared/utils/calendar';
+import { createSeededRandom } from '../../src/shared/utils/random';
 import { buildCraving, buildWin } from './records';
 import { NOW } from './time';
 

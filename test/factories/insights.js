@@ -1,5 +1,5 @@
-import { createRange } from '../../src/shared/domain/arrays';
-import { addDays, toLocalDate, toTimestamp } from '../../src/shared/domain/calendar';
+import { createRange } from '../../src/shared/utils/arrays';
+import { addDays, toLocalDate, toTimestamp } from '../../src/shared/utils/calendar';
 import { buildCraving, buildProfile } from './records';
 import { getTimestampDaysAgo, NOW } from './time';
 

@@ -1,7 +1,7 @@
 import { listProtocols } from '../../src/shared/content/protocols';
-import { createRange } from '../../src/shared/domain/arrays';
-import { createProtocolCatalog } from '../../src/shared/domain/protocolSelection';
-import { attachStatistics } from '../../src/shared/domain/protocolStatistics';
+import { createProtocolCatalog } from '../../src/shared/domain/sos/protocolSelection';
+import { attachStatistics } from '../../src/shared/domain/sos/protocolStatistics';
+import { createRange } from '../../src/shared/utils/arrays';
 import { buildSosSession } from './records';
 
 /** Builds sessions of `protocolId` from counts by outcome, such as `{ passed: 2, slipped: 1 }`. */

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
 
-import { addDays, toLocalDate } from '../../src/shared/domain/calendar';
+import {
+  NICOTINE_TYPES,
+  UNITS,
+  UNITS_BY_NICOTINE_TYPE,
+} from '../../src/shared/domain/profile/units';
 import { areRecordsConsistent } from '../../src/shared/domain/records/recordConsistency';
 import { createTaperPlan } from '../../src/shared/domain/taper';
-import { NICOTINE_TYPES, UNITS, UNITS_BY_NICOTINE_TYPE } from '../../src/shared/domain/units';
+import { addDays, toLocalDate } from '../../src/shared/utils/calendar';
 import { getTimestampDaysAgo, NOW } from './time';
 
 function createObject(fields) {

@@ -1,4 +1,4 @@
-import { getUtcOffsetMinutes, MS_PER_MINUTE } from '../../src/shared/domain/calendar';
+import { getUtcOffsetMinutes, MS_PER_MINUTE } from '../../src/shared/utils/calendar';
 import { NOW } from './time';
 
 const USAGE_BY_NICOTINE_TYPE = {

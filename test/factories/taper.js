@@ -1,5 +1,5 @@
-import { addDays, getStartOfDate, toLocalDate } from '../../src/shared/domain/calendar';
 import { createTaperPlan, getFirstPlanStart } from '../../src/shared/domain/taper';
+import { addDays, getStartOfDate, toLocalDate } from '../../src/shared/utils/calendar';
 import { buildProfile } from './records';
 import { NOW } from './time';
 

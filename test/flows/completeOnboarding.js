@@ -1,6 +1,6 @@
 import { STEP_TRANSITION_MS } from '../../src/pages/onboarding/useStepPager';
-import { advanceTimers } from '../renderApp';
-import { enterText, pickDate, pressButton, pressRadio } from '../userActions';
+import { advanceTimers } from '../support/renderApp';
+import { enterText, pickDate, pressButton, pressRadio } from '../support/userActions';
 
 // The default answers equal the defaults of buildProfile.
 const ANSWERS_BY_NICOTINE_TYPE = {

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../factories/records';
 import { getTimestampDaysAgo } from '../factories/time';
-import { renderApp } from '../renderApp';
-import { pressButton } from '../userActions';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 /** Launches the app on Day 12 with `signals` on the server. `records` are added to the profile. */
 export async function renderAppWithBeacon({ signals = [], records, ...serviceOptions } = {}) {

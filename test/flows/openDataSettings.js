@@ -2,8 +2,8 @@ import { SYNC_DELAY_MS } from '../../src/services/store/subscribeToRecords';
 import { addBadgeUnlocks } from '../factories/badges';
 import { buildCraving, buildProfile } from '../factories/records';
 import { getTimestampDaysAgo } from '../factories/time';
-import { advanceTimers, renderApp } from '../renderApp';
-import { pressButton } from '../userActions';
+import { advanceTimers, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 /**
  * Opens Settings on Day 12, with one craving, scheduled reminders and a widget snapshot. `records`

@@ -1,7 +1,7 @@
 import { addBadgeUnlocks } from '../factories/badges';
 import { buildProfile } from '../factories/records';
-import { renderApp } from '../renderApp';
-import { pressButton } from '../userActions';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 /** Launches the app with `gameScores` and opens the hub. Other options go to renderApp. */
 export async function openGames({ gameScores = [], ...options } = {}) {

@@ -1,6 +1,6 @@
 import { buildInsightRecords } from '../factories/insights';
-import { renderApp } from '../renderApp';
-import { pressTab } from '../userActions';
+import { renderApp } from '../support/renderApp';
+import { pressTab } from '../support/userActions';
 
 /** Opens the Insights tab with `buildInsightRecords(records)`. `options` go to renderApp. */
 export async function openInsights(records, options) {

@@ -1,7 +1,7 @@
 import { buildProfile } from '../factories/records';
 import { getTimestampDaysAgo } from '../factories/time';
-import { renderApp } from '../renderApp';
-import { pressButton, pressTab } from '../userActions';
+import { renderApp } from '../support/renderApp';
+import { pressButton, pressTab } from '../support/userActions';
 
 /**
  * Launches the app and opens the Log tab. The default profile is a smoker who quit on 29 December

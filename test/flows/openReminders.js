@@ -1,8 +1,8 @@
 import { addBadgeUnlocks } from '../factories/badges';
 import { buildProfile } from '../factories/records';
 import { getTimestampDaysAgo, NOW } from '../factories/time';
-import { renderApp } from '../renderApp';
-import { pressButton } from '../userActions';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 /** Launches the app at 15:00 on the day of its installation, with check-ins at `times`. */
 export async function renderAppWithReminders({

@@ -1,6 +1,6 @@
 import { buildProfile } from '../factories/records';
-import { renderApp } from '../renderApp';
-import { pressButton } from '../userActions';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 /** Launches the app on `records` and opens Settings, then the row titled `rowTitle`, if given. */
 export async function openSettings({ records, rowTitle } = {}) {

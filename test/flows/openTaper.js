@@ -1,6 +1,6 @@
 import { buildTaperRecords } from '../factories/taper';
-import { renderApp } from '../renderApp';
-import { pressButton } from '../userActions';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 /** Launches the app on the home page with the records of `buildTaperRecords(options)`. */
 export function renderTaperApp(options) {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTimers } from '../renderApp';
-import { pressButton } from '../userActions';
+import { advanceTimers } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const POLL_INTERVAL_MS = 500;
 const TOUCH_DELAY_MS = 200;

@@ -1,6 +1,6 @@
 import { buildProfile } from '../factories/records';
 import { createFakeLinking } from '../fakes/createFakeLinking';
-import { renderApp } from '../renderApp';
+import { renderApp } from '../support/renderApp';
 import { KOTLIN_DIRECTORY } from './nativeModules';
 import { readValues } from './readValues';
 

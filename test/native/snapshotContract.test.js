@@ -1,10 +1,10 @@
 import { SYNC_DELAY_MS } from '../../src/services/store/subscribeToRecords';
 import { createWidget } from '../../src/services/widget/createWidget';
 import { startWidgetSync } from '../../src/services/widget/startWidgetSync';
-import { createTestStore } from '../createTestStore';
 import { buildProfile } from '../factories/records';
 import { buildTaperRecords } from '../factories/taper';
 import { getTimestampDaysAgo } from '../factories/time';
+import { createTestStore } from '../support/createTestStore';
 import { KOTLIN_DIRECTORY } from './nativeModules';
 import { readValues } from './readValues';
 

@@ -1,4 +1,4 @@
-import { useProgress, useProgressValue } from '../../services/store/progressHooks';
+import { useProgress, useProgressValue } from '../../services/store/hooks/progressHooks';
 import { HeaderSpacer } from '../../shared/components/HeaderSpacer';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';

@@ -2,7 +2,7 @@ import Rocket from 'lucide-react-native/icons/rocket';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sun from 'lucide-react-native/icons/sun';
 
-import { useProgressValue } from '../../services/store/progressHooks';
+import { useProgressValue } from '../../services/store/hooks/progressHooks';
 import { Notice } from '../../shared/components/Notice';
 import { isBaseFromEarlierAttempt } from '../../shared/domain/baseModules';
 import { useFormatters } from '../../shared/hooks/useFormatters';

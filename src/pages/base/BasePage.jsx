@@ -1,4 +1,4 @@
-import { useProgress, useProgressValue } from '../../services/store/progressHooks';
+import { useProgress, useProgressValue } from '../../services/store/hooks/progressHooks';
 import { HeaderSpacer } from '../../shared/components/HeaderSpacer';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { BaseScene } from '../../shared/components/scene/BaseScene';
@@ -7,8 +7,8 @@ import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Text } from '../../shared/components/Text';
 import { MAX_MODULE_LEVEL } from '../../shared/content/baseModules';
 import { getBaseDayCount, listBaseModules } from '../../shared/domain/baseModules';
-import { calculateMean } from '../../shared/domain/numbers';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { calculateMean } from '../../shared/utils/numbers';
 import { BaseNotice } from './BaseNotice';
 import { ModuleCard } from './ModuleCard';
 import { ModuleTargets } from './ModuleTargets';

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
-import { MS_PER_DAY } from '../../shared/domain/calendar';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
+import { MS_PER_DAY } from '../../shared/utils/calendar';
 
 const BACKDATED_SLIP = {
   maxCleanDays: 10,

@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 
-import { useProgressValue } from '../../services/store/progressHooks';
+import { useProgressValue } from '../../services/store/hooks/progressHooks';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
 import { Section } from '../../shared/components/Section';
 import { findLevelUnlock } from '../../shared/domain/baseModules';
-import { toLocalDate } from '../../shared/domain/calendar';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useToday } from '../../shared/hooks/useNow';
+import { toLocalDate } from '../../shared/utils/calendar';
 
 function describeUnlock({ reachedAt, isFromEarlierAttempt }, today, { formatInlineDate }) {
   const text =

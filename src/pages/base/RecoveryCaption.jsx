@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { selectNicotineType } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectNicotineType } from '../../services/store/slices/profileSlice';
 import { SourceLink } from '../../shared/components/SourceLink';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';

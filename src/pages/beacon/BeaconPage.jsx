@@ -1,10 +1,10 @@
 import Info from 'lucide-react-native/icons/info';
 
+import { useIsBeaconUnlocked } from '../../services/store/hooks/useIsBeaconUnlocked';
 import { Button } from '../../shared/components/Button';
 import { IconButton } from '../../shared/components/IconButton';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { useIsBeaconUnlocked } from '../common/useIsBeaconUnlocked';
 import { FeedAction } from './feed/FeedAction';
 import { SignalList } from './feed/SignalList';
 import { LockedState } from './LockedState';

@@ -4,10 +4,10 @@ import { buildProfile } from '../../../test/factories/records';
 import { buildSignal, buildSignals } from '../../../test/factories/signals';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { openBeacon, pullToRefresh, renderAppWithBeacon } from '../../../test/flows/openBeacon';
-import { queryButton } from '../../../test/queries';
-import { advanceTimers } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
-import { MS_PER_MINUTE } from '../../shared/domain/calendar';
+import { queryButton } from '../../../test/support/queries';
+import { advanceTimers } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
+import { MS_PER_MINUTE } from '../../shared/utils/calendar';
 
 const OFFLINE_MESSAGE = 'Beacon unreachable — showing last loaded signals.';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openBeacon } from '../../../test/flows/openBeacon';
-import { pressButton, pressLink } from '../../../test/userActions';
+import { pressButton, pressLink } from '../../../test/support/userActions';
 
 test('the rules precede the first post', async () => {
   await openBeacon();

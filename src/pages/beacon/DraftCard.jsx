@@ -5,7 +5,7 @@ import { Card } from '../../shared/components/Card';
 import { FieldError } from '../../shared/components/Field';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { getSignalLength, MAX_SIGNAL_LENGTH } from '../../shared/domain/signalRules.mjs';
+import { getSignalLength, MAX_SIGNAL_LENGTH } from '../../shared/domain/beacon/signalRules.mjs';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { colors, getMaxFontScale, spacing, typography } from '../../shared/theme';
 import { SignalByline } from './SignalByline';

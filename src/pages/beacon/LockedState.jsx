@@ -1,16 +1,19 @@
 import Lock from 'lucide-react-native/icons/lock';
 
-import { selectProfile } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { Card } from '../../shared/components/Card';
 import { EmptyState } from '../../shared/components/EmptyState';
-import { RowContent } from '../../shared/components/RowContent';
 import { ProgressBar } from '../../shared/components/ProgressBar';
-import { BEACON_LOCK_DURATION_MS, getBeaconUnlockTimestamp } from '../../shared/domain/beacon';
-import { toLocalDate } from '../../shared/domain/calendar';
+import { RowContent } from '../../shared/components/RowContent';
+import {
+  BEACON_LOCK_DURATION_MS,
+  getBeaconUnlockTimestamp,
+} from '../../shared/domain/beacon/beacon';
 import { formatRemainingTime } from '../../shared/format/durations';
+import { useNow } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useNow } from '../../shared/hooks/useNow';
+import { toLocalDate } from '../../shared/utils/calendar';
 import { TowerIllustration } from './TowerIllustration';
 
 function CountdownCard() {

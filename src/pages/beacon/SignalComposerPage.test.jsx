@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { openBeacon } from '../../../test/flows/openBeacon';
-import { advanceTimers } from '../../../test/renderApp';
+import { advanceTimers } from '../../../test/support/renderApp';
 import {
   enterText,
   pressButton,
   pressButtonWithoutWaiting,
   pressRadio,
-} from '../../../test/userActions';
+} from '../../../test/support/userActions';
 
 async function openComposer(records) {
   const app = await openBeacon({ records: { hasAcceptedBeaconRules: true, ...records } });

@@ -7,8 +7,8 @@ import { Glow } from '../../shared/components/svg/Glow';
 import { GradientPath } from '../../shared/components/svg/GradientPath';
 import { RingedPlanet } from '../../shared/components/svg/RingedPlanet';
 import { StarField } from '../../shared/components/svg/StarField';
-import { clampNumber } from '../../shared/domain/numbers';
 import { colors, glowColors, sizes } from '../../shared/theme';
+import { clampNumber } from '../../shared/utils/numbers';
 import { Tower } from './Tower';
 
 // Wider than any phone: a short screen shows more of the landscape at a smaller scale.

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useProgressValue } from '../../services/store/progressHooks';
+import { useProgressValue } from '../../services/store/hooks/progressHooks';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { getBaseDayCount } from '../../shared/domain/baseModules';

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { Button } from '../../shared/components/Button';
 import { Screen } from '../../shared/components/Screen';
-import { toLocalDate } from '../../shared/domain/calendar';
 import { getCompletedTaperPlan } from '../../shared/domain/taperCompletion';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useHaptics } from '../../shared/hooks/useHaptics';
-import { useToday } from '../../shared/hooks/useNow';
+import { toLocalDate } from '../../shared/utils/calendar';
 import { TaperSummary } from '../common/taper/TaperSummary';
 import { DayZeroHero } from './DayZeroHero';
 import { NextSteps } from './NextSteps';

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { openTaperPage, renderTaperApp } from '../../../test/flows/openTaper';
-import { queryHeading } from '../../../test/queries';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
-import { MS_PER_DAY } from '../../shared/domain/calendar';
+import { queryHeading } from '../../../test/support/queries';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
+import { MS_PER_DAY } from '../../shared/utils/calendar';
 
 const LAST_DAY = { elapsedDays: 19 };
 

@@ -3,9 +3,9 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 
-import { selectProfile } from '../../services/store/profileSlice';
-import { useProgressValue } from '../../services/store/progressHooks';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useProgressValue } from '../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
 import { isBaseFromEarlierAttempt } from '../../shared/domain/baseModules';

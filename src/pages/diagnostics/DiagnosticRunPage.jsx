@@ -2,13 +2,16 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState } from 'react';
 
-import { useAppStore } from '../../services/store/StoreContext';
-import { sumBy } from '../../shared/domain/arrays';
-import { toLocalDate } from '../../shared/domain/calendar';
-import { MIN_PART_RESPONSE_COUNT, MIN_RESPONSE_COUNT } from '../../shared/domain/diagnosticSession';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import {
+  MIN_PART_RESPONSE_COUNT,
+  MIN_RESPONSE_COUNT,
+} from '../../shared/domain/diagnostics/diagnosticSession';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useServices } from '../../shared/hooks/useServices';
+import { sumBy } from '../../shared/utils/arrays';
+import { toLocalDate } from '../../shared/utils/calendar';
 import { DiagnosticResultScreen } from './result/DiagnosticResultScreen';
 import { UncountedScreen } from './result/UncountedScreen';
 import { DiagnosticRunScreen } from './run/DiagnosticRunScreen';

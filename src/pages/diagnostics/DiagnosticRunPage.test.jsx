@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { buildDiagnosticRun } from '../../../test/factories/diagnosticRuns';
 import { buildProfile } from '../../../test/factories/records';
 import { playDiagnosticRun, startDiagnosticRun } from '../../../test/flows/playDiagnostics';
-import { advanceTimers, renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { advanceTimers, renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 
 function renderWithRuns(diagnosticRuns = []) {
   return renderApp({ records: { profile: buildProfile(), diagnosticRuns } });

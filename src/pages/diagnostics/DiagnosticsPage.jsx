@@ -1,16 +1,16 @@
 import Activity from 'lucide-react-native/icons/activity';
 
-import { selectDiagnosticRuns } from '../../services/store/diagnosticSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectDiagnosticRuns } from '../../services/store/slices/diagnosticSlice';
 import { Button } from '../../shared/components/Button';
 import { Notice } from '../../shared/components/Notice';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
 import { DIAGNOSTICS_DISCLAIMER } from '../../shared/content/diagnostics';
-import { CALIBRATION_RUN_COUNT, findRunByDate } from '../../shared/domain/diagnostics';
+import { CALIBRATION_RUN_COUNT, findRunByDate } from '../../shared/domain/diagnostics/diagnostics';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useToday } from '../../shared/hooks/useNow';
 import { Instructions } from './Instructions';
 import { MetricCards } from './result/MetricCards';
 import { RecentRuns } from './result/RecentRuns';

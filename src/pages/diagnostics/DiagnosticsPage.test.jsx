@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDiagnosticHistory, buildDiagnosticRun } from '../../../test/factories/diagnosticRuns';
 import { buildProfile } from '../../../test/factories/records';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
-import { MS_PER_HOUR } from '../../shared/domain/calendar';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
+import { MS_PER_HOUR } from '../../shared/utils/calendar';
 
 async function openAfterSlowRun() {
   const diagnosticRuns = [

@@ -4,8 +4,11 @@ import { Card } from '../../shared/components/Card';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { PART_TEXTS } from '../../shared/content/diagnostics';
-import { MS_PER_SECOND } from '../../shared/domain/calendar';
-import { DIAGNOSTIC_PARTS, PART_DURATION_MS } from '../../shared/domain/diagnosticSession';
+import {
+  DIAGNOSTIC_PARTS,
+  PART_DURATION_MS,
+} from '../../shared/domain/diagnostics/diagnosticSession';
+import { MS_PER_SECOND } from '../../shared/utils/calendar';
 import { Radar } from './run/Radar';
 import { Stimulus } from './run/Stimulus';
 

@@ -2,8 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
 import { openLog } from '../../../test/flows/openLog';
-import { queryButton } from '../../../test/queries';
-import { pressButton, pressRadio } from '../../../test/userActions';
+import { queryButton } from '../../../test/support/queries';
+import { pressButton, pressRadio } from '../../../test/support/userActions';
 import { gradients } from '../../shared/theme';
 
 function ThrowingDatePicker() {

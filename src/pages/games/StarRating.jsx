@@ -3,10 +3,10 @@ import { Animated } from 'react-native';
 
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { createRange } from '../../shared/domain/arrays';
 import { MAX_STAR_COUNT } from '../../shared/domain/records/gameRecords';
 import { useEntranceProgress } from '../../shared/hooks/useEntranceProgress';
 import { colors } from '../../shared/theme';
+import { createRange } from '../../shared/utils/arrays';
 import { formatStarCount } from './starTexts';
 
 const RESULT_STAR_SIZES = [38, 52, 38];

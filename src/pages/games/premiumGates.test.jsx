@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createSubscribedBilling } from '../../../test/factories/premium';
 import { openGames } from '../../../test/flows/openGames';
-import { advanceTimers } from '../../../test/renderApp';
-import { pressButton, pressElement, pressRadio } from '../../../test/userActions';
+import { advanceTimers } from '../../../test/support/renderApp';
+import { pressButton, pressElement, pressRadio } from '../../../test/support/userActions';
 import { listSolutionMoves } from '../../shared/domain/games/mindClearBoard';
 import { createLevelBoard } from '../../shared/domain/games/mindClearLevels';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { isBetterScore } from '../../shared/domain/games/gameScores';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useHaptics } from '../../shared/hooks/useHaptics';

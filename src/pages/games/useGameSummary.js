@@ -1,5 +1,5 @@
-import { selectGameSummary } from '../../services/store/gameSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectGameSummary } from '../../services/store/slices/gameSlice';
 
 export function useGameSummary(game) {
   return useAppStore(state => selectGameSummary(state, game));

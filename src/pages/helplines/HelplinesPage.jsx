@@ -1,7 +1,7 @@
 import Siren from 'lucide-react-native/icons/siren';
 
-import { selectNicotineType } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectNicotineType } from '../../services/store/slices/profileSlice';
 import { Notice } from '../../shared/components/Notice';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/factories/records';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
-import { renderApp } from '../../../test/renderApp';
-import { pickOption, pressButton, pressLink } from '../../../test/userActions';
+import { renderApp } from '../../../test/support/renderApp';
+import { pickOption, pressButton, pressLink } from '../../../test/support/userActions';
 
 function buildLocale(countryCode) {
   return { languageTag: 'en', countryCode, currency: 'EUR', uses24HourClock: true };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { selectSettings } from '../../services/store/settingsSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectSettings } from '../../services/store/slices/settingsSlice';
 import { getHelplineCountry } from '../../shared/domain/helplines';
 import { useServices } from '../../shared/hooks/useServices';
 

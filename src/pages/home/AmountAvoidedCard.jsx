@@ -2,9 +2,9 @@ import CigaretteOff from 'lucide-react-native/icons/cigarette-off';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
-import { selectProfile } from '../../services/store/profileSlice';
-import { useProgress, useProgressValue } from '../../services/store/progressHooks';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useProgress, useProgressValue } from '../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { Card } from '../../shared/components/Card';
 import { RowContent } from '../../shared/components/RowContent';
 import { calculateAmountAvoided } from '../../shared/domain/savings';

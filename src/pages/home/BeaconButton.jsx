@@ -3,9 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsBeaconUnlocked } from '../../services/store/hooks/useIsBeaconUnlocked';
 import { IconButton } from '../../shared/components/IconButton';
 import { colors, radii, spacing } from '../../shared/theme';
-import { useIsBeaconUnlocked } from '../common/useIsBeaconUnlocked';
 
 export function BeaconButton() {
   const navigation = useNavigation();

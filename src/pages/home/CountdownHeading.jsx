@@ -1,8 +1,8 @@
-import { selectProfile } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { formatRemainingTime } from '../../shared/format/durations';
+import { useNow } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useNow } from '../../shared/hooks/useNow';
 import { DurationSuffix, HeroHeading } from './HeroHeading';
 
 function RemainingTime({ quitAt }) {

@@ -3,16 +3,16 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { StyleSheet } from 'react-native';
 
-import { selectProtocolCatalog } from '../../services/store/sosSlice';
-import { useAppStore } from '../../services/store/StoreContext';
-import { selectTriggerLabels } from '../../services/store/triggerSlice';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProtocolCatalog } from '../../services/store/slices/sosSlice';
+import { selectTriggerLabels } from '../../services/store/slices/triggerSlice';
 import { Button } from '../../shared/components/Button';
 import { Card } from '../../shared/components/Card';
 import { RowContent } from '../../shared/components/RowContent';
 import { Row } from '../../shared/components/Stack';
-import { MIN_STRONG_INTENSITY, RISE_WINDOW_DAYS } from '../../shared/domain/earlyWarning';
-import { chooseDefaultProtocol } from '../../shared/domain/protocolSelection';
-import { useIfThenPlanLink } from '../common/plans/useIfThenPlanLink';
+import { MIN_STRONG_INTENSITY, RISE_WINDOW_DAYS } from '../../shared/domain/insights/earlyWarning';
+import { chooseDefaultProtocol } from '../../shared/domain/sos/protocolSelection';
+import { useIfThenPlanLink } from '../common/ifThenPlans/useIfThenPlanLink';
 
 function describeWarning({ type, count, previousCount, totalCount }, triggerLabel) {
   if (type === 'dominantTrigger') {

@@ -5,13 +5,13 @@ import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { selectDiagnosticRuns } from '../../services/store/diagnosticSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectDiagnosticRuns } from '../../services/store/slices/diagnosticSlice';
 import { Card } from '../../shared/components/Card';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { findRunByDate } from '../../shared/domain/diagnostics';
-import { useToday } from '../../shared/hooks/useNow';
+import { findRunByDate } from '../../shared/domain/diagnostics/diagnostics';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { colors, radii, sizes, spacing } from '../../shared/theme';
 
 const MIN_TILE_WIDTH = 80;

@@ -1,6 +1,6 @@
-import { useInsightValue } from '../../services/store/insightHooks';
-import { findEarlyWarning } from '../../shared/domain/earlyWarning';
-import { getUpcomingForecast } from '../../shared/domain/forecast';
+import { useInsightValue } from '../../services/store/hooks/insightHooks';
+import { findEarlyWarning } from '../../shared/domain/insights/earlyWarning';
+import { getUpcomingForecast } from '../../shared/domain/insights/forecast';
 import { ForecastSummary } from '../common/forecast/ForecastSummary';
 import { EarlyWarningCard } from './EarlyWarningCard';
 

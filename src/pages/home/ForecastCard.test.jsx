@@ -5,9 +5,9 @@ import {
   buildIfThenPlan,
   buildInsightRecords,
 } from '../../../test/factories/insights';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
-import { MS_PER_HOUR } from '../../shared/domain/calendar';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
+import { MS_PER_HOUR } from '../../shared/utils/calendar';
 
 function renderStressCravings(dayCount, records) {
   const logEntries = buildDailyCravings(dayCount, '16:00', { triggerIds: ['stress'] });

@@ -1,6 +1,6 @@
-import { useProgress, useProgressValue } from '../../services/store/progressHooks';
-import { CountdownScene } from '../../shared/components/scene/CountdownScene';
+import { useProgress, useProgressValue } from '../../services/store/hooks/progressHooks';
 import { BaseScene } from '../../shared/components/scene/BaseScene';
+import { CountdownScene } from '../../shared/components/scene/CountdownScene';
 import { getBaseDayCount } from '../../shared/domain/baseModules';
 import { CountdownHeading } from './CountdownHeading';
 import { ProgressHeading } from './ProgressHeading';

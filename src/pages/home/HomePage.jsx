@@ -1,9 +1,9 @@
+import { useActiveTaper } from '../../services/store/hooks/useActiveTaper';
 import { Screen } from '../../shared/components/Screen';
 import { Row } from '../../shared/components/Stack';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { DoseCard } from '../common/taper/DoseCard';
 import { OverLimitNotice } from '../common/taper/OverLimitNotice';
-import { useActiveTaper } from '../common/taper/useActiveTaper';
 import { AmountAvoidedCard } from './AmountAvoidedCard';
 import { FeatureLinks } from './FeatureLinks';
 import { ForecastCard } from './ForecastCard';

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { advanceTimers, renderApp, SMALL_WINDOW } from '../../../test/renderApp';
-import { pressButton, pressLink } from '../../../test/userActions';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/domain/calendar';
+import { advanceTimers, renderApp, SMALL_WINDOW } from '../../../test/support/renderApp';
+import { pressButton, pressLink } from '../../../test/support/userActions';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/utils/calendar';
 
 function renderHome({ day, logEntries = [], quitAttempts = [], window, ...profileFields }) {
   const profile = buildProfile({ quitAt: getTimestampDaysAgo(day), ...profileFields });

@@ -1,10 +1,10 @@
-import { useProgress } from '../../services/store/progressHooks';
-import { FeaturedMissionCard } from '../common/missions/FeaturedMissionCard';
 import {
   useIsMissionCompleted,
   useMission,
   useMissionSchedule,
-} from '../common/missions/missionHooks';
+} from '../../services/store/hooks/missionHooks';
+import { useProgress } from '../../services/store/hooks/progressHooks';
+import { FeaturedMissionCard } from '../common/missions/FeaturedMissionCard';
 import { PHASE_LABELS } from '../common/missions/missionLabels';
 import { MissionStatusIcon } from '../common/missions/MissionStatusIcon';
 import { UnlockCountdown } from '../common/missions/UnlockCountdown';

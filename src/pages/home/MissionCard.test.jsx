@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { renderApp, SMALL_WINDOW } from '../../../test/renderApp';
+import { renderApp, SMALL_WINDOW } from '../../../test/support/renderApp';
 
 test.each([
   [-60, /^Head start/],

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useProgress, useProgressValue } from '../../services/store/progressHooks';
+import { useProgress, useProgressValue } from '../../services/store/hooks/progressHooks';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { StatCard } from '../../shared/components/StatCard';
 import {
@@ -12,7 +12,7 @@ import {
 import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { spacing } from '../../shared/theme';
-import { MilestoneSheet } from '../common/MilestoneSheet';
+import { MilestoneSheet } from '../common/progress/MilestoneSheet';
 
 /**
  * Returns the next milestone, or the last one once all are reached, with its `remainingMs` and

@@ -1,8 +1,8 @@
-import { useProgressValue } from '../../services/store/progressHooks';
+import { useProgressValue } from '../../services/store/hooks/progressHooks';
 import { isBaseFromEarlierAttempt } from '../../shared/domain/baseModules';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/domain/calendar';
 import { formatDuration } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/utils/calendar';
 import { DurationSuffix, HeroHeading } from './HeroHeading';
 import { useIsHeadingNarrow } from './useIsHeadingNarrow';
 

@@ -1,10 +1,14 @@
-import { selectProfile, selectQuitAttempts } from '../../services/store/profileSlice';
-import { useProgress, useProgressValue, useSavings } from '../../services/store/progressHooks';
-import { useAppStore } from '../../services/store/StoreContext';
+import {
+  useProgress,
+  useProgressValue,
+  useSavings,
+} from '../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile, selectQuitAttempts } from '../../services/store/slices/profileSlice';
 import { StatCard } from '../../shared/components/StatCard';
 import { calculateYearlySavings } from '../../shared/domain/savings';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useLifetimeTexts } from '../common/useLifetimeTexts';
+import { useLifetimeTexts } from '../common/progress/useLifetimeTexts';
 
 export function SavingsCard() {
   const currency = useAppStore(state => selectProfile(state).currency);

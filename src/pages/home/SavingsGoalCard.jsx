@@ -3,16 +3,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 
-import { selectActiveGoal } from '../../services/store/savingsGoalSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { useGoalProgress } from '../../services/store/hooks/useGoalProgress';
+import { selectActiveGoal } from '../../services/store/slices/savingsGoalSlice';
 import { Card } from '../../shared/components/Card';
-import { RowContent } from '../../shared/components/RowContent';
 import { ProgressBar } from '../../shared/components/ProgressBar';
+import { RowContent } from '../../shared/components/RowContent';
 import { Text } from '../../shared/components/Text';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useToday } from '../../shared/hooks/useNow';
-import { formatGoalPrice } from '../common/savingsGoal/formatGoalPrice';
-import { useGoalProgress } from '../common/savingsGoal/useGoalProgress';
+import { formatGoalPrice } from '../common/progress/formatGoalPrice';
 
 function GoalRow({ icon = PiggyBank, title, description }) {
   return (

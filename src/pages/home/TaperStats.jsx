@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../shared/components/Stack';
 import { StatCard } from '../../shared/components/StatCard';
 import { Text } from '../../shared/components/Text';
-import { countDaysBetween } from '../../shared/domain/calendar';
 import { listUpcomingSteps } from '../../shared/domain/taper';
 import { calculateTaperSavings } from '../../shared/domain/taperCosts';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { countDaysBetween } from '../../shared/utils/calendar';
 import { NextMilestoneCard } from './NextMilestoneCard';
 
 export function TaperStats({ taper: { plan, currentDay, records } }) {

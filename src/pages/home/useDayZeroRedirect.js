@@ -1,10 +1,10 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-import { useAppStore } from '../../services/store/StoreContext';
-import { selectDayZeroPrompt, selectProfile } from '../../services/store/profileSlice';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectDayZeroPrompt, selectProfile } from '../../services/store/slices/profileSlice';
 import { isDayZeroPromptDue } from '../../shared/domain/dayZero';
-import { useClockValue } from '../../shared/hooks/useNow';
+import { useClockValue } from '../../shared/hooks/clockHooks';
 
 /** Opens the Day 0 page when it is due and this page is focused, so it never covers another task. */
 export function useDayZeroRedirect() {

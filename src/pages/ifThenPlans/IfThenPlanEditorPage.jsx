@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import * as v from 'valibot';
 
-import { selectIfThenPlans } from '../../services/store/insightSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectIfThenPlans } from '../../services/store/slices/insightSlice';
 import { Button } from '../../shared/components/Button';
 import { IconButton } from '../../shared/components/IconButton';
 import { Notice } from '../../shared/components/Notice';

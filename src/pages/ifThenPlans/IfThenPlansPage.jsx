@@ -1,15 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { selectIfThenPlans } from '../../services/store/insightSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectIfThenPlans } from '../../services/store/slices/insightSlice';
 import { Button } from '../../shared/components/Button';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Text } from '../../shared/components/Text';
 import { spacing } from '../../shared/theme';
-import { IfThenPlanCard } from '../common/plans/IfThenPlanCard';
+import { IfThenPlanCard } from '../common/ifThenPlans/IfThenPlanCard';
 import { PlansEmptyState } from './PlansEmptyState';
 
 const HEADING = <PageHeading title="Ready when it hits" />;

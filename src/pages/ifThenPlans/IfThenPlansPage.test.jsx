@@ -9,7 +9,7 @@ import {
   pressCheckbox,
   pressRadio,
   pressTab,
-} from '../../../test/userActions';
+} from '../../../test/support/userActions';
 
 const PLAN = buildIfThenPlan({ triggerId: 'stress' });
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { selectNicotineType } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectNicotineType } from '../../services/store/slices/profileSlice';
 import { Card } from '../../shared/components/Card';
 import { FieldError } from '../../shared/components/Field';
 import { OptionCard } from '../../shared/components/OptionCard';
@@ -12,8 +12,8 @@ import { TextField } from '../../shared/components/TextField';
 import { listPlanSuggestions } from '../../shared/content/planSuggestions';
 import { MAX_PLAN_ACTION_LENGTH } from '../../shared/domain/records/insightRecords';
 import { gradients } from '../../shared/theme';
-import { PlanSentence } from '../common/plans/PlanSentence';
-import { TriggerPicker } from '../common/TriggerPicker';
+import { PlanSentence } from '../common/ifThenPlans/PlanSentence';
+import { TriggerPicker } from '../common/triggers/TriggerPicker';
 
 export function PlanPreview({ control }) {
   const { triggerId, action } = useWatch({ control });

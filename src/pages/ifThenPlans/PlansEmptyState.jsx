@@ -1,10 +1,10 @@
-import { useAppStore } from '../../services/store/StoreContext';
-import { selectTriggerLabels, selectTriggers } from '../../services/store/triggerSlice';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectTriggerLabels, selectTriggers } from '../../services/store/slices/triggerSlice';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
 import { getPlanCondition } from '../../shared/content/planSuggestions';
-import { useIfThenPlanLink } from '../common/plans/useIfThenPlanLink';
+import { useIfThenPlanLink } from '../common/ifThenPlans/useIfThenPlanLink';
 import { FlightPathIllustration } from './FlightPathIllustration';
 
 const SUGGESTED_TRIGGER_COUNT = 3;

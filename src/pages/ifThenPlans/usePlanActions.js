@@ -1,4 +1,4 @@
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { useToast } from '../../shared/components/Toast';
 
 /** Returns the editor's actions. Each leaves the page only if its write succeeds. */

@@ -1,10 +1,10 @@
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useState } from 'react';
 
-import { useInsightValue } from '../../services/store/insightHooks';
-import { selectHasCravingEvents } from '../../services/store/insightSlice';
-import { useIsPremium } from '../../services/store/premiumHooks';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useInsightValue } from '../../services/store/hooks/insightHooks';
+import { useIsPremium } from '../../services/store/hooks/premiumHooks';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectHasCravingEvents } from '../../services/store/slices/insightSlice';
 import { Button } from '../../shared/components/Button';
 import { Screen } from '../../shared/components/Screen';
 import { Section } from '../../shared/components/Section';
@@ -14,7 +14,7 @@ import {
   buildLongRangeTrend,
   buildRecentTrend,
   RECENT_WEEK_COUNT,
-} from '../../shared/domain/cravingTrends';
+} from '../../shared/domain/insights/cravingTrends';
 import { CravingCountCard } from './cards/CravingCountCard';
 import { LockedRangeCard } from './cards/LockedRangeCard';
 import { ProtocolResultsCard } from './cards/ProtocolResultsCard';

@@ -11,9 +11,9 @@ import {
 } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { openInsights } from '../../../test/flows/openInsights';
-import { queryHeading } from '../../../test/queries';
-import { pressButton, pressRadio, pressTab } from '../../../test/userActions';
-import { createRange } from '../../shared/domain/arrays';
+import { queryHeading } from '../../../test/support/queries';
+import { pressButton, pressRadio, pressTab } from '../../../test/support/userActions';
+import { createRange } from '../../shared/utils/arrays';
 
 const openPremiumInsights = records =>
   openInsights(records, { billing: createSubscribedBilling() });

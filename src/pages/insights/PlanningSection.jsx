@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Signpost from 'lucide-react-native/icons/signpost';
 
-import { useInsightValue } from '../../services/store/insightHooks';
-import { selectIfThenPlans } from '../../services/store/insightSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useInsightValue } from '../../services/store/hooks/insightHooks';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectIfThenPlans } from '../../services/store/slices/insightSlice';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
 import { Section } from '../../shared/components/Section';
-import { getUpcomingForecast } from '../../shared/domain/forecast';
+import { getUpcomingForecast } from '../../shared/domain/insights/forecast';
 import { ForecastSummary } from '../common/forecast/ForecastSummary';
-import { IfThenPlanCard } from '../common/plans/IfThenPlanCard';
+import { IfThenPlanCard } from '../common/ifThenPlans/IfThenPlanCard';
 
 /** The forecast, the newest plan and a link that starts another. */
 export function PlanningSection() {

@@ -3,15 +3,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useInsightValue } from '../../services/store/insightHooks';
+import { useInsightValue } from '../../services/store/hooks/insightHooks';
 import { IconButton } from '../../shared/components/IconButton';
-import { DAYS_PER_WEEK } from '../../shared/domain/calendar';
 import {
   buildWeekTrend,
   countTrackedDays,
   RECENT_WEEK_COUNT,
-} from '../../shared/domain/cravingTrends';
+} from '../../shared/domain/insights/cravingTrends';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { DAYS_PER_WEEK } from '../../shared/utils/calendar';
 import { CravingCountCard } from './cards/CravingCountCard';
 import { PatternCards } from './PatternCards';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openPaywall } from '../../../test/flows/openPaywall';
-import { pressLink } from '../../../test/userActions';
+import { pressLink } from '../../../test/support/userActions';
 
 test.each([
   ['Terms of use', 'Canceling and refunds'],

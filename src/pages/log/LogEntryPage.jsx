@@ -1,12 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
-import { selectLogEntries } from '../../services/store/logSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectLogEntries } from '../../services/store/slices/logSlice';
 import { Button } from '../../shared/components/Button';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Screen } from '../../shared/components/Screen';
-import { findLogEntry } from '../../shared/domain/logEntries';
+import { findLogEntry } from '../../shared/domain/log/logEntries';
 import { EntryForm } from './form/EntryForm';
 
 function ExistingEntryForm({ entryId, onClose }) {

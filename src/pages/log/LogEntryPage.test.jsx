@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 
-import { createTestStore } from '../../../test/createTestStore';
-import { PageProviders } from '../../../test/PageProviders';
+import { createTestStore } from '../../../test/support/createTestStore';
+import { PageProviders } from '../../../test/support/PageProviders';
 import { LogEntryPage } from './LogEntryPage';
 
 const Stack = createNativeStackNavigator();

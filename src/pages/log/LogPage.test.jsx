@@ -10,9 +10,9 @@ import {
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { openLog } from '../../../test/flows/openLog';
-import { advanceTimers } from '../../../test/renderApp';
-import { enterText, pressButton, pressRadio } from '../../../test/userActions';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/domain/calendar';
+import { advanceTimers } from '../../../test/support/renderApp';
+import { enterText, pressButton, pressRadio } from '../../../test/support/userActions';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/utils/calendar';
 
 function listRowLabels() {
   return screen.queryAllByHintText(/or delete this/).map(row => row.props.accessibilityLabel);

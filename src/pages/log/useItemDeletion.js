@@ -1,4 +1,4 @@
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { useToast } from '../../shared/components/Toast';
 
 /** Returns `deleteItem(id)`, which on success calls `onDeleted` and offers Undo in a toast. */

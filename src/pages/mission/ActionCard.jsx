@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { Card } from '../../shared/components/Card';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';

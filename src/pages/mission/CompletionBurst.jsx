@@ -1,8 +1,8 @@
 import { Animated, StyleSheet } from 'react-native';
 
-import { createRange } from '../../shared/domain/arrays';
 import { useEntranceProgress } from '../../shared/hooks/useEntranceProgress';
 import { colors, radii } from '../../shared/theme';
+import { createRange } from '../../shared/utils/arrays';
 
 const DURATION_MS = 1100;
 const PARTICLE_COUNT = 16;

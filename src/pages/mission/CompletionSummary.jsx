@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
+import { useChapterCounts } from '../../services/store/hooks/missionHooks';
 import { Button } from '../../shared/components/Button';
 import { FadeIn } from '../../shared/components/FadeIn';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { getChapterForDay } from '../../shared/domain/missions';
+import { getChapterForDay } from '../../shared/domain/missions/missions';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { applyOpacity, colors, radii, sizes, spacing } from '../../shared/theme';
-import { useChapterCounts } from '../common/missions/missionHooks';
 import { CompletionBurst } from './CompletionBurst';
 
 // The summary is in the fixed footer, which must leave room for the mission's text.

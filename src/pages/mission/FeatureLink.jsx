@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { StyleSheet } from 'react-native';
 
-import { selectProfile } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { useIsBeaconUnlocked } from '../../services/store/hooks/useIsBeaconUnlocked';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { Button } from '../../shared/components/Button';
 import { Text } from '../../shared/components/Text';
-import { getBeaconUnlockTimestamp } from '../../shared/domain/beacon';
-import { toLocalDate } from '../../shared/domain/calendar';
+import { getBeaconUnlockTimestamp } from '../../shared/domain/beacon/beacon';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useToday } from '../../shared/hooks/useNow';
 import { colors } from '../../shared/theme';
-import { useIsBeaconUnlocked } from '../common/useIsBeaconUnlocked';
+import { toLocalDate } from '../../shared/utils/calendar';
 import { FEATURE_LINKS } from './missionFeatures';
 
 function BeaconLockedNote() {

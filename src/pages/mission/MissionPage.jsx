@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 
+import { useIsMissionCompleted, useMission } from '../../services/store/hooks/missionHooks';
 import { Button } from '../../shared/components/Button';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
@@ -10,11 +11,10 @@ import { SourceLink } from '../../shared/components/SourceLink';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { TECHNIQUE_NAMES } from '../../shared/content/missions/techniques';
-import { getChapterForDay, getSceneChapter } from '../../shared/domain/missions';
+import { getChapterForDay, getSceneChapter } from '../../shared/domain/missions/missions';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
-import { useIsMissionCompleted, useMission } from '../common/missions/missionHooks';
 import { getChapterLabel } from '../common/missions/missionLabels';
 import { ActionCard } from './ActionCard';
 import { CompletionSummary } from './CompletionSummary';

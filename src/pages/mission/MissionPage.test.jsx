@@ -4,9 +4,9 @@ import { buildMissionCompletion, buildMissionReflection } from '../../../test/fa
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
-import { queryButton } from '../../../test/queries';
-import { renderApp } from '../../../test/renderApp';
-import { enterText, pressButton, pressLink } from '../../../test/userActions';
+import { queryButton } from '../../../test/support/queries';
+import { renderApp } from '../../../test/support/renderApp';
+import { enterText, pressButton, pressLink } from '../../../test/support/userActions';
 import { listAllMissions } from '../../shared/content/missions';
 import { FEATURE_LINKS } from './missionFeatures';
 

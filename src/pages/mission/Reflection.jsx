@@ -1,8 +1,8 @@
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import {
   selectMissionReflections,
   selectReflectionsByDay,
-} from '../../services/store/missionSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+} from '../../services/store/slices/missionSlice';
 import { Card } from '../../shared/components/Card';
 import { Section } from '../../shared/components/Section';
 import { Text } from '../../shared/components/Text';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 
-import { selectReflectionsByDay } from '../../services/store/missionSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectReflectionsByDay } from '../../services/store/slices/missionSlice';
 import { useToast } from '../../shared/components/Toast';
 import { MAX_REFLECTION_LENGTH } from '../../shared/domain/records/missionRecords';
 import { createTextInputSchema } from '../../shared/format/inputSchemas';

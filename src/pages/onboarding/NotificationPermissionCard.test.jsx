@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { openSetupStep } from '../../../test/flows/completeOnboarding';
-import { getHomeTab, queryButton } from '../../../test/queries';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { getHomeTab, queryButton } from '../../../test/support/queries';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 
 const UNSUCCESSFUL_REQUESTS = [
   {

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { Button } from '../../shared/components/Button';
 import { SegmentedProgressBar } from '../../shared/components/ProgressBar';
 import { Screen } from '../../shared/components/Screen';

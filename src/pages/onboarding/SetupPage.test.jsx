@@ -6,7 +6,7 @@ import {
   openSetupStep,
   pressContinue,
 } from '../../../test/flows/completeOnboarding';
-import { advanceTimers, renderApp } from '../../../test/renderApp';
+import { advanceTimers, renderApp } from '../../../test/support/renderApp';
 import {
   enterText,
   pickDate,
@@ -14,8 +14,8 @@ import {
   pickTime,
   pressButton,
   pressRadio,
-} from '../../../test/userActions';
-import { MS_PER_DAY, MS_PER_HOUR } from '../../shared/domain/calendar';
+} from '../../../test/support/userActions';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../shared/utils/calendar';
 import { STEP_TRANSITION_MS } from './useStepPager';
 
 const SWEDISH_LOCALE = {

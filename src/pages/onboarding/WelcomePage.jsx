@@ -2,8 +2,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { selectIsUnregistrationPending } from '../../services/store/beaconSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectIsUnregistrationPending } from '../../services/store/slices/beaconSlice';
 import { Button } from '../../shared/components/Button';
 import { ScreenFooter } from '../../shared/components/ScreenFooter';
 import { Row, Stack } from '../../shared/components/Stack';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 
 test('opens SOS without a profile', async () => {
   await renderApp();

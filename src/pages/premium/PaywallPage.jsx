@@ -1,4 +1,4 @@
-import { useIsPremium } from '../../services/store/premiumHooks';
+import { useIsPremium } from '../../services/store/hooks/premiumHooks';
 import { OfferScreen } from './OfferScreen';
 import { SubscriptionScreen } from './SubscriptionScreen';
 

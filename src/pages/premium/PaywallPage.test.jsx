@@ -9,9 +9,9 @@ import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { createFakeBilling } from '../../../test/fakes/createFakeBilling';
 import { openPaywall } from '../../../test/flows/openPaywall';
-import { queryHeading } from '../../../test/queries';
-import { SMALL_WINDOW } from '../../../test/renderApp';
-import { pressButton, pressLink, pressRadio } from '../../../test/userActions';
+import { queryHeading } from '../../../test/support/queries';
+import { SMALL_WINDOW } from '../../../test/support/renderApp';
+import { pressButton, pressLink, pressRadio } from '../../../test/support/userActions';
 
 const createUnsettledPromise = () => new Promise(() => {});
 

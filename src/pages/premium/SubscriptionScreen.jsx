@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { selectCachedEntitlement } from '../../services/store/premiumSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectCachedEntitlement } from '../../services/store/slices/premiumSlice';
 import { Button } from '../../shared/components/Button';
 import { PLANS_BY_PRODUCT_ID } from '../../shared/content/premium';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { selectCachedEntitlement } from '../../services/store/premiumSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectCachedEntitlement } from '../../services/store/slices/premiumSlice';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 

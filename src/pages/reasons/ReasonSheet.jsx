@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { FormSheet } from '../../shared/components/FormSheet';
 import { TextField } from '../../shared/components/TextField';
 import { useToast } from '../../shared/components/Toast';

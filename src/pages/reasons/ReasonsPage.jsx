@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { selectProfile } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { Button } from '../../shared/components/Button';
 import { Card } from '../../shared/components/Card';
 import { ListGroup } from '../../shared/components/ListGroup';

@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/factories/records';
-import { advanceTimers, renderApp } from '../../../test/renderApp';
-import { enterText, pressButton, pressButtonWithoutWaiting } from '../../../test/userActions';
+import { advanceTimers, renderApp } from '../../../test/support/renderApp';
+import {
+  enterText,
+  pressButton,
+  pressButtonWithoutWaiting,
+} from '../../../test/support/userActions';
 
 const FIELD_LABEL = 'Why you’re quitting';
 

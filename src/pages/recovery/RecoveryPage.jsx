@@ -3,7 +3,7 @@ import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { Button } from '../../shared/components/Button';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Screen } from '../../shared/components/Screen';

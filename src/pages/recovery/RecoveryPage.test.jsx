@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/factories/records';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
-import { getHomeTab } from '../../../test/queries';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { getHomeTab } from '../../../test/support/queries';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 
 const UNREADABLE_VALUES = { profile: '{"version":1,"da' };
 

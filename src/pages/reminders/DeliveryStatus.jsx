@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { useToast } from '../../shared/components/Toast';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { useServices } from '../../shared/hooks/useServices';

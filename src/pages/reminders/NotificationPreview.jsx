@@ -1,17 +1,17 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { selectNotificationRecords } from '../../services/store/reminderSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectNotificationRecords } from '../../services/store/slices/reminderSlice';
 import { Card } from '../../shared/components/Card';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Lander } from '../../shared/components/svg/Lander';
 import { Text } from '../../shared/components/Text';
-import { toLocalDate } from '../../shared/domain/calendar';
-import { listNotifications } from '../../shared/domain/notificationSchedule';
+import { listNotifications } from '../../shared/domain/reminders/notificationSchedule';
+import { useClockValue } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useClockValue } from '../../shared/hooks/useNow';
 import { applyOpacity, colors, gradients, radii, spacing } from '../../shared/theme';
+import { toLocalDate } from '../../shared/utils/calendar';
 import { LockScreenWallpaper } from './LockScreenWallpaper';
 
 const EMPTY_PREVIEW_TEXTS = {

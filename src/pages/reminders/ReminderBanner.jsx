@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import {
   selectIsReminderBannerEnabled,
   selectReminderSettings,
   selectRemindersSeenAt,
-} from '../../services/store/reminderSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+} from '../../services/store/slices/reminderSlice';
 import { Banner } from '../../shared/components/Banner';
 import { Button } from '../../shared/components/Button';
 import { IconTile } from '../../shared/components/IconTile';
-import { findDueCheckIn } from '../../shared/domain/checkIns';
+import { findDueCheckIn } from '../../shared/domain/reminders/checkIns';
+import { useClockValue } from '../../shared/hooks/clockHooks';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useClockValue } from '../../shared/hooks/useNow';
 import { spacing } from '../../shared/theme';
 
 function CheckInBanner({ checkIn: { at, title, body } }) {

@@ -1,14 +1,14 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Radar from 'lucide-react-native/icons/radar';
 
-import { selectReminderSettings } from '../../services/store/reminderSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectReminderSettings } from '../../services/store/slices/reminderSlice';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
 import { SwitchRow } from '../../shared/components/SwitchRow';
-import { WARNING_LEAD_MINUTES } from '../../shared/domain/notificationSchedule';
+import { WARNING_LEAD_MINUTES } from '../../shared/domain/reminders/notificationSchedule';
 import { getActiveTaperPlan } from '../../shared/domain/taper';
 import { CheckInTimes } from './CheckInTimes';
 import { DeliveryStatus } from './DeliveryStatus';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { openReminders } from '../../../test/flows/openReminders';
-import { advanceTimers } from '../../../test/renderApp';
-import { enterText, pressButton, setSwitch } from '../../../test/userActions';
+import { advanceTimers } from '../../../test/support/renderApp';
+import { enterText, pressButton, setSwitch } from '../../../test/support/userActions';
 import { SYNC_DELAY_MS } from '../../services/store/subscribeToRecords';
 
 async function setTime(buttonName, time) {

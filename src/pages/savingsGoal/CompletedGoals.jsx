@@ -1,15 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 
-import { selectSavingsGoals } from '../../services/store/savingsGoalSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectSavingsGoals } from '../../services/store/slices/savingsGoalSlice';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
 import { Section } from '../../shared/components/Section';
-import { toLocalDate } from '../../shared/domain/calendar';
 import { listCompletedGoals } from '../../shared/domain/savingsGoals';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useToday } from '../../shared/hooks/useNow';
-import { formatGoalPrice } from '../common/savingsGoal/formatGoalPrice';
+import { toLocalDate } from '../../shared/utils/calendar';
+import { formatGoalPrice } from '../common/progress/formatGoalPrice';
 
 export function CompletedGoals() {
   const goals = listCompletedGoals(useAppStore(selectSavingsGoals)).reverse();

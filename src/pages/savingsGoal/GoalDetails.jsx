@@ -1,9 +1,9 @@
+import { useGoalProgress } from '../../services/store/hooks/useGoalProgress';
 import { Stack } from '../../shared/components/Stack';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
 import { Text } from '../../shared/components/Text';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { formatGoalPrice } from '../common/savingsGoal/formatGoalPrice';
-import { useGoalProgress } from '../common/savingsGoal/useGoalProgress';
+import { formatGoalPrice } from '../common/progress/formatGoalPrice';
 import { GoalForecast } from './GoalForecast';
 import { GoalPlanet } from './GoalPlanet';
 

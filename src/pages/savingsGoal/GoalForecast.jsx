@@ -6,10 +6,10 @@ import Telescope from 'lucide-react-native/icons/telescope';
 
 import { Card } from '../../shared/components/Card';
 import { RowContent } from '../../shared/components/RowContent';
-import { countDaysBetween, DAYS_PER_YEAR } from '../../shared/domain/calendar';
 import { MAX_FORECAST_YEARS } from '../../shared/domain/savingsGoals';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useToday } from '../../shared/hooks/useNow';
+import { countDaysBetween, DAYS_PER_YEAR } from '../../shared/utils/calendar';
 
 const MAX_EXACT_DAY_COUNT = 2 * DAYS_PER_YEAR;
 

@@ -1,17 +1,17 @@
 import * as v from 'valibot';
 
-import { selectProfile } from '../../services/store/profileSlice';
-import { useProgressValue } from '../../services/store/progressHooks';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useProgressValue } from '../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { FormSheet } from '../../shared/components/FormSheet';
 import { NumberField, TextField } from '../../shared/components/TextField';
 import { useToast } from '../../shared/components/Toast';
-import { MONTHS_PER_YEAR } from '../../shared/domain/calendar';
 import { MAX_GOAL_NAME_LENGTH } from '../../shared/domain/records/savingsGoalRecords';
 import { calculateYearlySavings } from '../../shared/domain/savings';
 import { createNumberInputSchema, createTextInputSchema } from '../../shared/format/inputSchemas';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+import { MONTHS_PER_YEAR } from '../../shared/utils/calendar';
 
 const MAX_PRICE = 1_000_000_000;
 

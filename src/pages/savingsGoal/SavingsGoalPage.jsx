@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 
-import { selectActiveGoal } from '../../services/store/savingsGoalSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { useGoalProgress } from '../../services/store/hooks/useGoalProgress';
+import { selectActiveGoal } from '../../services/store/slices/savingsGoalSlice';
 import { Button } from '../../shared/components/Button';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { useGoalProgress } from '../common/savingsGoal/useGoalProgress';
 import { CompletedGoals } from './CompletedGoals';
 import { GoalDetails } from './GoalDetails';
 import { GoalPlanet } from './GoalPlanet';

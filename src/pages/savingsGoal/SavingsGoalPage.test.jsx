@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../test/factories/records';
 import { buildSavingsGoal } from '../../../test/factories/savingsGoals';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { renderApp } from '../../../test/renderApp';
-import { enterText, pressButton } from '../../../test/userActions';
+import { renderApp } from '../../../test/support/renderApp';
+import { enterText, pressButton } from '../../../test/support/userActions';
 
 /** The user has saved 50, at 5 a day. */
 async function openGoalPage({ savingsGoals = [], ...profileFields } = {}) {

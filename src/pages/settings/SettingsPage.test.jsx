@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import packageConfig from '../../../package.json';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { openSettings } from '../../../test/flows/openSettings';
-import { pressButton, setSwitch } from '../../../test/userActions';
+import { pressButton, setSwitch } from '../../../test/support/userActions';
 
 test('keeps haptics disabled after a restart', async () => {
   const app = await openSettings();

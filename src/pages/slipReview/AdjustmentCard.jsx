@@ -1,11 +1,11 @@
 import Pin from 'lucide-react-native/icons/pin';
 
-import { useAppStore } from '../../services/store/StoreContext';
-import { selectTriggerLabels } from '../../services/store/triggerSlice';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectTriggerLabels } from '../../services/store/slices/triggerSlice';
 import { Card } from '../../shared/components/Card';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { RECENT_TRIGGER_DAYS } from '../../shared/domain/protocolSelection';
+import { RECENT_TRIGGER_DAYS } from '../../shared/domain/sos/protocolSelection';
 import { colors, gradients, sizes } from '../../shared/theme';
 
 function describeReason({ triggerId, triggerCount }, labelsById) {

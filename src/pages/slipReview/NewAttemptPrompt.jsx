@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 
-import { useProgressValue } from '../../services/store/progressHooks';
+import { useProgressValue } from '../../services/store/hooks/progressHooks';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
-import { hasDailySlips } from '../../shared/domain/quitAttempts';
+import { hasDailySlips } from '../../shared/domain/profile/quitAttempts';
 
 /** Offers a new quit date once slips have become daily. */
 export function NewAttemptPrompt() {

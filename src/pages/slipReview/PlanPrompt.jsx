@@ -1,10 +1,10 @@
 import Signpost from 'lucide-react-native/icons/signpost';
 
-import { useAppStore } from '../../services/store/StoreContext';
-import { selectTriggerLabels } from '../../services/store/triggerSlice';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectTriggerLabels } from '../../services/store/slices/triggerSlice';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
-import { useIfThenPlanLink } from '../common/plans/useIfThenPlanLink';
+import { useIfThenPlanLink } from '../common/ifThenPlans/useIfThenPlanLink';
 
 /** Offers to make or revise the plan for `triggerId`, which is null for a slip without a trigger. */
 export function PlanPrompt({ triggerId }) {

@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { selectProfile } from '../../services/store/profileSlice';
-import { useProgress, useProgressValue, useSavings } from '../../services/store/progressHooks';
-import { useAppStore } from '../../services/store/StoreContext';
+import {
+  useProgress,
+  useProgressValue,
+  useSavings,
+} from '../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { HeaderSpacer } from '../../shared/components/HeaderSpacer';
 import { BaseScene } from '../../shared/components/scene/BaseScene';
 import { Stack } from '../../shared/components/Stack';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useToday } from '../../shared/hooks/useNow';
 import { colors, sizes, spacing } from '../../shared/theme';
 
 /** The heading of the triggers, with the amount, time and note of the slip `entry`. */

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { selectLogEntries } from '../../services/store/logSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectLogEntries } from '../../services/store/slices/logSlice';
 import { Button } from '../../shared/components/Button';
 import { CenteredHeading } from '../../shared/components/CenteredHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Text } from '../../shared/components/Text';
 import { MEDICATION_NOTE } from '../../shared/content/medicationNote';
-import { findLogEntry } from '../../shared/domain/logEntries';
+import { findLogEntry } from '../../shared/domain/log/logEntries';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { spacing } from '../../shared/theme';
-import { TriggerPicker } from '../common/TriggerPicker';
+import { TriggerPicker } from '../common/triggers/TriggerPicker';
 import { AdjustmentCard } from './AdjustmentCard';
 import { NewAttemptPrompt } from './NewAttemptPrompt';
 import { PlanPrompt } from './PlanPrompt';

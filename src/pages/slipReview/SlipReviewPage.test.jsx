@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCraving, buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { getHomeTab } from '../../../test/queries';
-import { renderApp, SMALL_WINDOW } from '../../../test/renderApp';
-import { completeSosSteps, startSosMission } from '../../../test/sosActions';
-import { enterText, pressButton, pressCheckbox } from '../../../test/userActions';
+import { completeSosSteps, startSosMission } from '../../../test/flows/sosActions';
+import { getHomeTab } from '../../../test/support/queries';
+import { renderApp, SMALL_WINDOW } from '../../../test/support/renderApp';
+import { enterText, pressButton, pressCheckbox } from '../../../test/support/userActions';
 
 async function openSlipReview({ logEntries = [], window, ...profileOverrides } = {}) {
   const profile = buildProfile({ quitAt: getTimestampDaysAgo(10), ...profileOverrides });

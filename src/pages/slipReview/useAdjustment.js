@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { selectLogEntries } from '../../services/store/logSlice';
-import { selectProtocolCatalog, selectSosSessions } from '../../services/store/sosSlice';
-import { useAppStore } from '../../services/store/StoreContext';
-import { countRecentTriggers } from '../../shared/domain/protocolSelection';
-import { suggestAdjustment } from '../../shared/domain/slipAdjustment';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectLogEntries } from '../../services/store/slices/logSlice';
+import { selectProtocolCatalog, selectSosSessions } from '../../services/store/slices/sosSlice';
+import { countRecentTriggers } from '../../shared/domain/sos/protocolSelection';
+import { suggestAdjustment } from '../../shared/domain/sos/slipAdjustment';
 import { useServices } from '../../shared/hooks/useServices';
 
 /** Returns the result of `suggestAdjustment`, and a function that applies it. */

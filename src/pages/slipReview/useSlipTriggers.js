@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 
 /**
  * Saves each change to the triggers of `entry` at once. `triggerIds` shows the change while it is

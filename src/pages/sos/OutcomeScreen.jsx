@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useActiveTaper } from '../../services/store/hooks/useActiveTaper';
 import { Button } from '../../shared/components/Button';
 import { Field } from '../../shared/components/Field';
 import { PageHeading } from '../../shared/components/PageHeading';
@@ -10,8 +11,7 @@ import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Row, Stack } from '../../shared/components/Stack';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
-import { useActiveTaper } from '../common/taper/useActiveTaper';
-import { TriggerPicker } from '../common/TriggerPicker';
+import { TriggerPicker } from '../common/triggers/TriggerPicker';
 import { RatingComparison } from './RatingComparison';
 import { useCue } from './useCue';
 

@@ -3,10 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { buildSosSessions } from '../../../test/factories/protocols';
 import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { getHomeTab } from '../../../test/queries';
-import { renderApp } from '../../../test/renderApp';
-import { completeSosSteps, pressProtocolTile, startSosMission } from '../../../test/sosActions';
-import { pressButton, pressCheckbox, pressRadio } from '../../../test/userActions';
+import {
+  completeSosSteps,
+  pressProtocolTile,
+  startSosMission,
+} from '../../../test/flows/sosActions';
+import { getHomeTab } from '../../../test/support/queries';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton, pressCheckbox, pressRadio } from '../../../test/support/userActions';
 
 async function openMission(records) {
   const app = await renderApp({ records: { profile: buildProfile(), ...records } });

@@ -1,8 +1,8 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { StyleSheet } from 'react-native';
 
-import { selectProfile } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { useToast } from '../../shared/components/Toast';
 import { Touchable } from '../../shared/components/Touchable';
 import { colors, sizes, spacing } from '../../shared/theme';

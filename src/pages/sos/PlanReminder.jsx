@@ -6,7 +6,7 @@ import { Card } from '../../shared/components/Card';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { colors, gradients, sizes, spacing } from '../../shared/theme';
-import { usePlanCondition } from '../common/plans/usePlanCondition';
+import { usePlanCondition } from '../common/ifThenPlans/usePlanCondition';
 
 /** Shows one of the non-empty `plans`. With several, a press shows the next. */
 export function PlanReminder({ plans }) {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildIfThenPlan, buildInsightRecords } from '../../../test/factories/insights';
-import { renderApp } from '../../../test/renderApp';
-import { startSosMission } from '../../../test/sosActions';
-import { pressButton } from '../../../test/userActions';
+import { startSosMission } from '../../../test/flows/sosActions';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 
 const ACTION_START_MS = 105_000;
 const PLANS = [

@@ -5,7 +5,7 @@ import { Card } from '../../shared/components/Card';
 import { IconTile } from '../../shared/components/IconTile';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { getTotalDurationMs } from '../../shared/domain/sosTimeline';
+import { getTotalDurationMs } from '../../shared/domain/sos/sosTimeline';
 import { formatDuration } from '../../shared/format/durations';
 import { colors, gradients, radii, sizes, spacing } from '../../shared/theme';
 import { PROTOCOL_ICONS } from '../common/protocolIcons';

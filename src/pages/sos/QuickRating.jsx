@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../shared/components/Chip';
-import { getIntensityName } from '../../shared/content/intensityNames';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
+import { getIntensityName } from '../../shared/content/intensityNames';
 
 const LABEL = 'How strong is it? (optional)';
 const RATINGS = [3, 5, 8];

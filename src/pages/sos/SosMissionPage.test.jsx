@@ -2,8 +2,8 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
 
-import { createTestStore } from '../../../test/createTestStore';
-import { PageProviders } from '../../../test/PageProviders';
+import { createTestStore } from '../../../test/support/createTestStore';
+import { PageProviders } from '../../../test/support/PageProviders';
 import { SOS_ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator();

@@ -1,12 +1,12 @@
-import { selectProtocolCatalog } from '../../services/store/sosSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProtocolCatalog } from '../../services/store/slices/sosSlice';
 import { Button } from '../../shared/components/Button';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Row } from '../../shared/components/Stack';
-import { sortProtocolsForDisplay } from '../../shared/domain/protocolSelection';
-import { findBestProtocol } from '../../shared/domain/protocolStatistics';
+import { sortProtocolsForDisplay } from '../../shared/domain/sos/protocolSelection';
+import { findBestProtocol } from '../../shared/domain/sos/protocolStatistics';
 import { FeaturedProtocolTile, ProtocolTile } from './ProtocolTile';
 
 export function SosPage({ navigation }) {

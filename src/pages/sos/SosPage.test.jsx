@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildSosSessions } from '../../../test/factories/protocols';
 import { buildCraving, buildProfile } from '../../../test/factories/records';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
-import { renderApp } from '../../../test/renderApp';
-import { completeSosSteps, pressProtocolTile } from '../../../test/sosActions';
-import { pressButton } from '../../../test/userActions';
+import { completeSosSteps, pressProtocolTile } from '../../../test/flows/sosActions';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 
 async function openSos({ pinnedProtocolIds = [], ...records } = {}) {
   const profile = buildProfile({ nicotineType: 'pouch', pinnedProtocolIds });

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { selectSosSessions } from '../../services/store/sosSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectSosSessions } from '../../services/store/slices/sosSlice';
 import { Button } from '../../shared/components/Button';
 import { CenteredHeading } from '../../shared/components/CenteredHeading';
 import { Screen } from '../../shared/components/Screen';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
-import { calculateSessionStatistics } from '../../shared/domain/protocolStatistics';
+import { calculateSessionStatistics } from '../../shared/domain/sos/protocolStatistics';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { spacing } from '../../shared/theme';
 import { useCue } from './useCue';

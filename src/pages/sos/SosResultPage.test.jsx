@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/factories/records';
-import { renderApp } from '../../../test/renderApp';
-import { completeSosSteps, pressProtocolTile } from '../../../test/sosActions';
-import { pressButton } from '../../../test/userActions';
+import { completeSosSteps, pressProtocolTile } from '../../../test/flows/sosActions';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 
 async function openResultPage(profile) {
   const app = await renderApp({ records: { profile } });

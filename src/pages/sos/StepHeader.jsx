@@ -2,8 +2,8 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import VibrateOff from 'lucide-react-native/icons/vibrate-off';
 import { StyleSheet, View } from 'react-native';
 
-import { selectSettings } from '../../services/store/settingsSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectSettings } from '../../services/store/slices/settingsSlice';
 import { IconButton } from '../../shared/components/IconButton';
 import { SegmentedProgressBar } from '../../shared/components/ProgressBar';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';

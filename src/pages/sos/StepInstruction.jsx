@@ -1,9 +1,9 @@
-import { selectProfile } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { CenteredHeading } from '../../shared/components/CenteredHeading';
-import { BREATH_CYCLE_MS, getBreathPhase } from '../../shared/domain/sosTimeline';
+import { BREATH_CYCLE_MS, getBreathPhase } from '../../shared/domain/sos/sosTimeline';
+import { useClockValue } from '../../shared/hooks/clockHooks';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
-import { useClockValue } from '../../shared/hooks/useNow';
 import { ReasonsCard } from './ReasonsCard';
 import { TICK_INTERVAL_MS } from './tickInterval';
 import { useCue } from './useCue';

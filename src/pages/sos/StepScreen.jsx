@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { selectPlansForProtocol } from '../../services/store/insightSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectPlansForProtocol } from '../../services/store/slices/insightSlice';
 import { Button } from '../../shared/components/Button';
 import { FadeIn } from '../../shared/components/FadeIn';
 import { Screen } from '../../shared/components/Screen';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { getTotalDurationMs } from '../../shared/domain/sosTimeline';
+import { getTotalDurationMs } from '../../shared/domain/sos/sosTimeline';
 import { useBackConfirmation } from '../../shared/hooks/useBackConfirmation';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { useKeepAwake } from '../../shared/hooks/useKeepAwake';

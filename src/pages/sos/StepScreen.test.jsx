@@ -4,9 +4,9 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 import { addBadgeUnlocks } from '../../../test/factories/badges';
 import { buildProfile } from '../../../test/factories/records';
 import { NOW } from '../../../test/factories/time';
-import { advanceTimers, renderApp, SMALL_WINDOW } from '../../../test/renderApp';
-import { completeSosSteps, startSosMission } from '../../../test/sosActions';
-import { doubleTapButtons, pressButton, pressElement } from '../../../test/userActions';
+import { completeSosSteps, startSosMission } from '../../../test/flows/sosActions';
+import { advanceTimers, renderApp, SMALL_WINDOW } from '../../../test/support/renderApp';
+import { doubleTapButtons, pressButton, pressElement } from '../../../test/support/userActions';
 
 // The steps of this protocol last 60, 45, 50 and 25 seconds.
 const PROTOCOL_TITLE = 'Stress spike';

@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { selectProfile } from '../../services/store/profileSlice';
-import { useAppStore } from '../../services/store/StoreContext';
+import { useActiveTaper } from '../../services/store/hooks/useActiveTaper';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { Card } from '../../shared/components/Card';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Landscape } from '../../shared/components/landscape/Landscape';
 import { StarrySky } from '../../shared/components/landscape/StarrySky';
-import { getDefaultUsage } from '../../shared/domain/sosSessions';
-import { DOSE_INCREMENTS } from '../../shared/domain/units';
+import { DOSE_INCREMENTS } from '../../shared/domain/profile/units';
+import { getDefaultUsage } from '../../shared/domain/sos/sosSessions';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { DoseCard } from '../common/taper/DoseCard';
-import { useActiveTaper } from '../common/taper/useActiveTaper';
 
 const DESCENDING_PEAKS = [
   { xFraction: 0.22, intensity: 10 },

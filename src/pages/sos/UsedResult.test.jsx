@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { DEVICE_USAGE, LIQUID_USAGE } from '../../../test/factories/taper';
 import { renderTaperApp } from '../../../test/flows/openTaper';
-import { completeSosSteps, startSosMission } from '../../../test/sosActions';
-import { pressButton } from '../../../test/userActions';
+import { completeSosSteps, startSosMission } from '../../../test/flows/sosActions';
+import { pressButton } from '../../../test/support/userActions';
 
 test.each([
   ['pouches', { nicotineType: 'pouch' }, /^We counted 1 pouch\./],

@@ -1,5 +1,5 @@
 import { formatCountdown } from '../../shared/format/durations';
-import { useClockValue } from '../../shared/hooks/useNow';
+import { useClockValue } from '../../shared/hooks/clockHooks';
 import { TICK_INTERVAL_MS } from './tickInterval';
 
 /** Returns the time until `endsAt` as "2:41". It re-renders each second, so use it in a leaf. */

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
 
-import { selectProtocolCatalog, selectSosSessions } from '../../services/store/sosSlice';
-import { StoreContext, useAppStore } from '../../services/store/StoreContext';
-import { chooseDefaultProtocol, countRecentTriggers } from '../../shared/domain/protocolSelection';
-import { createSosSession, findRunningSession } from '../../shared/domain/sosSessions';
+import { StoreContext, useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProtocolCatalog, selectSosSessions } from '../../services/store/slices/sosSlice';
+import {
+  chooseDefaultProtocol,
+  countRecentTriggers,
+} from '../../shared/domain/sos/protocolSelection';
+import { createSosSession, findRunningSession } from '../../shared/domain/sos/sosSessions';
 import { useServices } from '../../shared/hooks/useServices';
 
 /** Returns the session that a link resumes, or a new one. */

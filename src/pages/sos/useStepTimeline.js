@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { getTotalDurationMs, locateSegment } from '../../shared/domain/sosTimeline';
-import { useClockValue } from '../../shared/hooks/useNow';
+import { getTotalDurationMs, locateSegment } from '../../shared/domain/sos/sosTimeline';
+import { useClockValue } from '../../shared/hooks/clockHooks';
 import { useServices } from '../../shared/hooks/useServices';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../shared/theme/doubleTap.mjs';
 import { TICK_INTERVAL_MS } from './tickInterval';

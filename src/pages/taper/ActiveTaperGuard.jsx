@@ -1,4 +1,4 @@
-import { useActiveTaper } from '../common/taper/useActiveTaper';
+import { useActiveTaper } from '../../services/store/hooks/useActiveTaper';
 import { HomeRedirect } from './HomeRedirect';
 
 /** Renders `renderPage(taper)` during a taper, and returns to the home page once it has ended. */

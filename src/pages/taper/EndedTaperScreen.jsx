@@ -1,15 +1,15 @@
-import { useAppStore } from '../../services/store/StoreContext';
-import { selectTaperDays, selectTaperRecords } from '../../services/store/taperSlice';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectTaperDays, selectTaperRecords } from '../../services/store/slices/taperSlice';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Stack } from '../../shared/components/Stack';
 import { listEndedTaperDays } from '../../shared/domain/taperDays';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useToday } from '../../shared/hooks/useNow';
+import { TaperSummary } from '../common/taper/TaperSummary';
 import { StepList } from './history/StepList';
 import { TaperChartCard } from './TaperChartCard';
-import { TaperSummary } from '../common/taper/TaperSummary';
 
 function EndedTaperHeading({ taperPlans }) {
   const { formatInlineDate } = useFormatters();

@@ -2,10 +2,10 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 
-import { createTestStore } from '../../../test/createTestStore';
 import { buildTaperRecords } from '../../../test/factories/taper';
-import { PageProviders } from '../../../test/PageProviders';
-import { queryButton } from '../../../test/queries';
+import { createTestStore } from '../../../test/support/createTestStore';
+import { PageProviders } from '../../../test/support/PageProviders';
+import { queryButton } from '../../../test/support/queries';
 import { TaperPage } from './TaperPage';
 
 const Stack = createNativeStackNavigator();

@@ -1,13 +1,13 @@
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { Button } from '../../shared/components/Button';
 import { Notice } from '../../shared/components/Notice';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { MIN_TAPER_DAYS } from '../../shared/domain/quitMethods';
+import { MIN_TAPER_DAYS } from '../../shared/domain/profile/quitMethods';
 import { getCompletedTaperPlan, getNextPlanStart } from '../../shared/domain/taperCompletion';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { useToday } from '../../shared/hooks/useNow';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 import { TaperPlanFields } from '../common/taper/TaperPlanFields';
 import { createNewPlanSchema, createNewPlanValues } from '../common/taper/taperPlanForm';

@@ -1,6 +1,6 @@
 import { PageHeading } from '../../shared/components/PageHeading';
-import { countDaysBetween } from '../../shared/domain/calendar';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { countDaysBetween } from '../../shared/utils/calendar';
 
 /** Each title applies from `minimumFraction` of the way from the first limit to 0. */
 const STAGES = [

@@ -1,12 +1,12 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 
+import { useActiveTaper } from '../../services/store/hooks/useActiveTaper';
 import { IconButton } from '../../shared/components/IconButton';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { DoseCard } from '../common/taper/DoseCard';
 import { OverLimitNotice } from '../common/taper/OverLimitNotice';
-import { useActiveTaper } from '../common/taper/useActiveTaper';
 import { ActiveTaperGuard } from './ActiveTaperGuard';
 import { EndedTaperScreen } from './EndedTaperScreen';
 import { EarlierDays } from './history/EarlierDays';

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTaperRecords, DEVICE_USAGE } from '../../../test/factories/taper';
 import { openTaperPage } from '../../../test/flows/openTaper';
-import { renderApp } from '../../../test/renderApp';
-import { enterText, pressButton } from '../../../test/userActions';
+import { renderApp } from '../../../test/support/renderApp';
+import { enterText, pressButton } from '../../../test/support/userActions';
 
 test('describes the logged days in the label of the chart', async () => {
   await openTaperPage({ elapsedDays: 2, doses: [11, null, 4] });

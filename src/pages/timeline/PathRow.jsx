@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 
 import { Row } from '../../shared/components/Stack';
-import { createRange } from '../../shared/domain/arrays';
 import { colors } from '../../shared/theme';
+import { createRange } from '../../shared/utils/arrays';
 
 const COLUMN_WIDTH = 64;
 const AMPLITUDE = 11;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../services/store/StoreContext';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { formatWidgetEntry } from '../../services/widget/formatWidgetEntry';
 import { selectWidgetRecords } from '../../services/widget/selectWidgetRecords';
 import { Button } from '../../shared/components/Button';
@@ -11,8 +11,8 @@ import { Section } from '../../shared/components/Section';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { listWidgetPeriods } from '../../shared/domain/widgetPeriods';
+import { useNow } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { useNow } from '../../shared/hooks/useNow';
 import { InstructionsSheet } from './InstructionsSheet';
 import { LockScreenPreview, MediumWidgetPreview, SmallWidgetPreview } from './widgetPreviews';
 

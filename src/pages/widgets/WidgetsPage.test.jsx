@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import { buildProfile } from '../../../test/factories/records';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
-import { MS_PER_DAY } from '../../shared/domain/calendar';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
+import { MS_PER_DAY } from '../../shared/utils/calendar';
 
 const DAY_12_RECORDS = { profile: buildProfile({ quitAt: getTimestampDaysAgo(12) }) };
 

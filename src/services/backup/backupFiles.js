@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../shared/domain/calendar';
+import { toLocalDate } from '../../shared/utils/calendar';
 import { createRecordRepository } from '../storage/createRecordRepository';
 import { parseBackup, serializeBackup, serializeRawExport } from './backupFormat';
 import { serializeLog } from './logCsv';

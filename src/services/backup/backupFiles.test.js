@@ -1,7 +1,7 @@
-import { createTestServices } from '../../../test/createTestStore';
 import { buildBackupText } from '../../../test/factories/backups';
 import { NOW } from '../../../test/factories/time';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { createTestServices } from '../../../test/support/createTestStore';
 import { exportRawValues, pickBackup } from './backupFiles';
 
 describe('pickBackup', () => {

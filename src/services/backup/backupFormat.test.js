@@ -4,7 +4,7 @@ import { buildBackupText } from '../../../test/factories/backups';
 import { buildCraving, buildProfile, buildSosSession } from '../../../test/factories/records';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
-import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
+import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
 import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
 import { parseBackup, serializeRawExport } from './backupFormat';
 

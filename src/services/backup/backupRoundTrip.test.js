@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { createTestStore } from '../../../test/createTestStore';
 import {
   ARBITRARIES_BY_RECORD_NAME,
   RECORDS_ARBITRARY,
 } from '../../../test/factories/recordArbitraries';
-import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
-import { readStoredRecords } from '../../../test/storedRecords';
+import { createTestStore } from '../../../test/support/createTestStore';
+import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
+import { readStoredRecords } from '../../../test/support/storedRecords';
 import { RECORD_TYPES } from '../../shared/domain/records/recordTypes';
 import { parseBackup } from './backupFormat';
 

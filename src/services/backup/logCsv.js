@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import { MS_PER_MINUTE, toLocalDate, toLocalTime } from '../../shared/domain/calendar';
+import { MS_PER_MINUTE, toLocalDate, toLocalTime } from '../../shared/utils/calendar';
 
 // Without it, Excel decodes the file in the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -1,7 +1,7 @@
-import { createTestStore } from '../../../test/createTestStore';
 import { buildBackupText } from '../../../test/factories/backups';
 import { buildProfile } from '../../../test/factories/records';
 import { buildSignal } from '../../../test/factories/signals';
+import { createTestStore } from '../../../test/support/createTestStore';
 import { parseBackup } from '../backup/backupFormat';
 import { createBeaconClient } from './createBeaconClient';
 import { selectSignals } from './createSignalFeed';

@@ -1,4 +1,4 @@
-import { mergeSignals } from '../../shared/domain/beacon';
+import { mergeSignals } from '../../shared/domain/beacon/beacon';
 
 const MAX_CACHED_SIGNAL_COUNT = 50;
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { MS_PER_SECOND } from '../../shared/domain/calendar';
+import { MS_PER_SECOND } from '../../shared/utils/calendar';
 import { createBeaconFailure } from './createBeaconFailure';
 
 const RATE_LIMITED_STATUS = 429;

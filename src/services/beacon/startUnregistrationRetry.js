@@ -1,5 +1,5 @@
-import { MS_PER_MINUTE } from '../../shared/domain/calendar';
-import { subscribeToClock } from '../../shared/hooks/subscribeToClock';
+import { MS_PER_MINUTE } from '../../shared/utils/calendar';
+import { subscribeToClock } from '../../shared/utils/subscribeToClock';
 
 /**
  * Retries `anonIdsToUnregister` after launch, on return to the foreground and each minute.

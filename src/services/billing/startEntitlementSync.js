@@ -1,4 +1,4 @@
-import { selectProfile } from '../store/profileSlice';
+import { selectProfile } from '../store/slices/profileSlice';
 
 const selectIsSetUp = state => state.isHydrated && selectProfile(state) !== null;
 

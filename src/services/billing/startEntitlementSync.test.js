@@ -1,4 +1,3 @@
-import { createTestServices } from '../../../test/createTestStore';
 import {
   buildCachedEntitlement,
   buildPurchase,
@@ -6,8 +5,9 @@ import {
 } from '../../../test/factories/premium';
 import { buildProfile } from '../../../test/factories/records';
 import { NOW } from '../../../test/factories/time';
+import { createTestServices } from '../../../test/support/createTestStore';
 import { createAppStore } from '../store/createAppStore';
-import { selectCachedEntitlement } from '../store/premiumSlice';
+import { selectCachedEntitlement } from '../store/slices/premiumSlice';
 import { startEntitlementSync } from './startEntitlementSync';
 
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);

@@ -4,8 +4,8 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../../shared/components/Button';
 import { Sheet } from '../../shared/components/Sheet';
-import { toLocalDate, toLocalTime, toTimestamp } from '../../shared/domain/calendar';
 import { colors } from '../../shared/theme';
+import { toLocalDate, toLocalTime, toTimestamp } from '../../shared/utils/calendar';
 
 // The system picker takes a Date, so a time is placed on a date without a daylight-saving change.
 const TIME_REFERENCE_DATE = '2024-01-15';

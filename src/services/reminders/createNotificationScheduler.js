@@ -1,4 +1,4 @@
-import { toLocalDate, toLocalTime, toTimestamp } from '../../shared/domain/calendar';
+import { toLocalDate, toLocalTime, toTimestamp } from '../../shared/utils/calendar';
 
 // The values of react-native-notify-kit's TriggerType.TIMESTAMP and AlarmType.SET_AND_ALLOW_WHILE_IDLE.
 const TIMESTAMP_TRIGGER_TYPE = 0;

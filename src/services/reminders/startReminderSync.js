@@ -1,7 +1,7 @@
-import { MS_PER_MINUTE } from '../../shared/domain/calendar';
-import { listNotifications } from '../../shared/domain/notificationSchedule';
-import { subscribeToClock } from '../../shared/hooks/subscribeToClock';
-import { selectNotificationRecords } from '../store/reminderSlice';
+import { listNotifications } from '../../shared/domain/reminders/notificationSchedule';
+import { MS_PER_MINUTE } from '../../shared/utils/calendar';
+import { subscribeToClock } from '../../shared/utils/subscribeToClock';
+import { selectNotificationRecords } from '../store/slices/reminderSlice';
 import { subscribeToRecords } from '../store/subscribeToRecords';
 
 // 'unknown' is absent, so that a failed permission read cancels nothing.

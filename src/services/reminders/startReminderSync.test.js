@@ -1,7 +1,7 @@
-import { createTestStore } from '../../../test/createTestStore';
 import { buildProfile } from '../../../test/factories/records';
-import { waitForSync } from '../../../test/waitForSync';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../shared/domain/calendar';
+import { createTestStore } from '../../../test/support/createTestStore';
+import { waitForSync } from '../../../test/support/waitForSync';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../shared/utils/calendar';
 import { startReminderSync } from './startReminderSync';
 
 let stopSync;

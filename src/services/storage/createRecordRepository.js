@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { splitIntoChunks } from '../../shared/domain/arrays';
 import { DEFAULT_RECORDS, RECORD_TYPES } from '../../shared/domain/records/recordTypes';
+import { splitIntoChunks } from '../../shared/utils/arrays';
 import { findChangedPartitions } from './partitions';
 import { deserializeValue, serializeValue, TOMBSTONE } from './storedValue';
 

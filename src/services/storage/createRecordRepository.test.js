@@ -1,7 +1,7 @@
 import { buildCraving, buildProfile } from '../../../test/factories/records';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
-import { createRange } from '../../shared/domain/arrays';
 import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
+import { createRange } from '../../shared/utils/arrays';
 import { createRecordRepository } from './createRecordRepository';
 
 const DECEMBER_ENTRY = buildCraving({ at: Date.parse('2026-12-31T23:59:59.999Z') });

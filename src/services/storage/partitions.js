@@ -1,4 +1,4 @@
-import { findLowerBound } from '../../shared/domain/arrays';
+import { findLowerBound } from '../../shared/utils/arrays';
 
 /** Returns the UTC month that contains `timestamp`: its 'YYYY-MM' name and its time range. */
 function getMonth(timestamp) {

@@ -1,4 +1,4 @@
-import { createRange } from '../../shared/domain/arrays';
+import { createRange } from '../../shared/utils/arrays';
 import { findChangedPartitions } from './partitions';
 
 const [MARCH_1, MARCH_9, APRIL_1, APRIL_9] = ['03-01', '03-09', '04-01', '04-09'].map(day => ({

@@ -1,8 +1,8 @@
-import { createTestStore } from '../../../test/createTestStore';
 import { buildBackupText } from '../../../test/factories/backups';
 import { buildCraving, buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
-import { readStoredRecords } from '../../../test/storedRecords';
+import { createTestStore } from '../../../test/support/createTestStore';
+import { readStoredRecords } from '../../../test/support/storedRecords';
 import { parseBackup } from '../backup/backupFormat';
 
 const STORED_ENTRY = buildCraving({ at: getTimestampDaysAgo(90) });

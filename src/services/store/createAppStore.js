@@ -1,24 +1,24 @@
 import { createStore } from 'zustand';
 
 import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
-import { createBackupSlice } from './backupSlice';
-import { createBadgeSlice } from './badgeSlice';
-import { createBeaconSlice } from './beaconSlice';
 import { createPersistence } from './createPersistence';
-import { createDiagnosticSlice } from './diagnosticSlice';
-import { createGameSlice } from './gameSlice';
-import { createInsightSlice } from './insightSlice';
-import { createLogSlice } from './logSlice';
-import { createMissionSlice } from './missionSlice';
-import { createPremiumSlice } from './premiumSlice';
-import { createProfileSlice } from './profileSlice';
-import { createReasonSlice } from './reasonSlice';
-import { createReminderSlice } from './reminderSlice';
-import { createSavingsGoalSlice } from './savingsGoalSlice';
-import { createSettingsSlice } from './settingsSlice';
-import { createSosSlice } from './sosSlice';
-import { createTaperSlice } from './taperSlice';
-import { createTriggerSlice } from './triggerSlice';
+import { createBackupSlice } from './slices/backupSlice';
+import { createBadgeSlice } from './slices/badgeSlice';
+import { createBeaconSlice } from './slices/beaconSlice';
+import { createDiagnosticSlice } from './slices/diagnosticSlice';
+import { createGameSlice } from './slices/gameSlice';
+import { createInsightSlice } from './slices/insightSlice';
+import { createLogSlice } from './slices/logSlice';
+import { createMissionSlice } from './slices/missionSlice';
+import { createPremiumSlice } from './slices/premiumSlice';
+import { createProfileSlice } from './slices/profileSlice';
+import { createReasonSlice } from './slices/reasonSlice';
+import { createReminderSlice } from './slices/reminderSlice';
+import { createSavingsGoalSlice } from './slices/savingsGoalSlice';
+import { createSettingsSlice } from './slices/settingsSlice';
+import { createSosSlice } from './slices/sosSlice';
+import { createTaperSlice } from './slices/taperSlice';
+import { createTriggerSlice } from './slices/triggerSlice';
 
 export function createAppStore(services) {
   return createStore((setState, getState) => {

@@ -1,9 +1,9 @@
-import { createTestStore } from '../../../test/createTestStore';
 import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
-import { readStoredRecords } from '../../../test/storedRecords';
-import { MS_PER_DAY } from '../../shared/domain/calendar';
+import { createTestStore } from '../../../test/support/createTestStore';
+import { readStoredRecords } from '../../../test/support/storedRecords';
+import { MS_PER_DAY } from '../../shared/utils/calendar';
 
 const CRAVING = { kind: 'craving', intensity: 5 };
 

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
-import { getUtcOffsetMinutes, MS_PER_MINUTE, toEpochDay } from '../../shared/domain/calendar';
-import { subscribeToClock } from '../../shared/hooks/subscribeToClock';
+import { getUtcOffsetMinutes, MS_PER_MINUTE, toEpochDay } from '../../shared/utils/calendar';
+import { subscribeToClock } from '../../shared/utils/subscribeToClock';
 
 /** Lets the first page, or the result of a save, render before `onChange` runs. */
 export const SYNC_DELAY_MS = 500;

@@ -1,8 +1,8 @@
-import { createTestServices, createTestStore } from '../../../test/createTestStore';
 import { buildProfile } from '../../../test/factories/records';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
-import { waitForSync } from '../../../test/waitForSync';
-import { MS_PER_HOUR } from '../../shared/domain/calendar';
+import { createTestServices, createTestStore } from '../../../test/support/createTestStore';
+import { waitForSync } from '../../../test/support/waitForSync';
+import { MS_PER_HOUR } from '../../shared/utils/calendar';
 import { createAppStore } from './createAppStore';
 import { subscribeToRecords } from './subscribeToRecords';
 

@@ -1,5 +1,5 @@
-import { MS_PER_DAY } from '../../shared/domain/calendar';
 import { listWidgetPeriods } from '../../shared/domain/widgetPeriods';
+import { MS_PER_DAY } from '../../shared/utils/calendar';
 import { formatWidgetEntry } from './formatWidgetEntry';
 
 const SNAPSHOT_VERSION = 1;

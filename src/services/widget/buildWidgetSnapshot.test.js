@@ -3,9 +3,8 @@ import fc from 'fast-check';
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { buildTaperRecords, LIQUID_USAGE } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
-import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
-import { findCurrentEntry } from '../../../test/widgetEntries';
-import { MS_PER_DAY, MS_PER_MINUTE, toLocalDate, toTimestamp } from '../../shared/domain/calendar';
+import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
+import { findCurrentEntry } from '../../../test/support/widgetEntries';
 import { getNextMilestone } from '../../shared/domain/milestones';
 import { calculateQuitProgress } from '../../shared/domain/progress';
 import { reconcileState } from '../../shared/domain/reconcileState';
@@ -13,6 +12,7 @@ import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
 import { getTaperDay } from '../../shared/domain/taperDays';
 import { createFormatters } from '../../shared/format/createFormatters';
 import { formatRemainingTime } from '../../shared/format/durations';
+import { MS_PER_DAY, MS_PER_MINUTE, toLocalDate, toTimestamp } from '../../shared/utils/calendar';
 import { buildWidgetSnapshot } from './buildWidgetSnapshot';
 
 const FORMATTERS = createFormatters({

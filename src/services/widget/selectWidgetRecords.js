@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 
-import { selectMilestoneRecords } from '../store/selectMilestoneRecords';
+import { selectMilestoneRecords } from '../store/slices/selectMilestoneRecords';
 
 /** Returns the records that a widget entry depends on. */
 export const selectWidgetRecords = createSelector(

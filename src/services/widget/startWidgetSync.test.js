@@ -1,9 +1,9 @@
-import { createTestStore } from '../../../test/createTestStore';
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { waitForSync } from '../../../test/waitForSync';
-import { MS_PER_MINUTE } from '../../shared/domain/calendar';
+import { createTestStore } from '../../../test/support/createTestStore';
+import { waitForSync } from '../../../test/support/waitForSync';
+import { MS_PER_MINUTE } from '../../shared/utils/calendar';
 import { startWidgetSync } from './startWidgetSync';
 
 const DAY_1_RECORDS = { profile: buildProfile({ quitAt: getTimestampDaysAgo(1) }) };

@@ -2,9 +2,9 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 
+import { useToday } from '../hooks/clockHooks';
 import { useFormatters } from '../hooks/useFormatters';
 import { useNativeComponents } from '../hooks/useNativeComponents';
-import { useToday } from '../hooks/useNow';
 import { Field, FieldButton } from './Field';
 
 function PickerField({ label, hint, error, style, icon, valueText, onChange, ...pickerProps }) {

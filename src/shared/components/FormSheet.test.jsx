@@ -1,6 +1,10 @@
 import { buildProfile } from '../../../test/factories/records';
-import { advanceTimers, renderApp } from '../../../test/renderApp';
-import { enterText, pressButton, pressButtonWithoutWaiting } from '../../../test/userActions';
+import { advanceTimers, renderApp } from '../../../test/support/renderApp';
+import {
+  enterText,
+  pressButton,
+  pressButtonWithoutWaiting,
+} from '../../../test/support/userActions';
 
 test('submits once when Save is pressed again during a slow write', async () => {
   const app = await renderApp({ records: { profile: buildProfile() } });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { createRange } from '../domain/arrays';
-import { clampNumber } from '../domain/numbers';
 import { colors, radii } from '../theme';
+import { createRange } from '../utils/arrays';
+import { clampNumber } from '../utils/numbers';
 import { Row } from './Stack';
 
 // Both bars are decorative: the text beside them states the value.

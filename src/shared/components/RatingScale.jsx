@@ -1,11 +1,11 @@
-import { getIntensityName } from '../content/intensityNames';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { createRange } from '../domain/arrays';
+import { getIntensityName } from '../content/intensityNames';
 import { MAX_INTENSITY } from '../domain/records/fieldSchemas';
 import { useHaptics } from '../hooks/useHaptics';
 import { applyOpacity, colors, glowColors, radii, sizes } from '../theme';
+import { createRange } from '../utils/arrays';
 import { Field } from './Field';
 import { Drawing } from './svg/Drawing';
 import { buildPolylinePath } from './svg/pathData';

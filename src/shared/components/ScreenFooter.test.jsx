@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openNewEntry } from '../../../test/flows/openLog';
-import { queryButton } from '../../../test/queries';
-import { pressButton } from '../../../test/userActions';
+import { queryButton } from '../../../test/support/queries';
+import { pressButton } from '../../../test/support/userActions';
 
 test('a toast is placed above the measured footer', async () => {
   const app = await openNewEntry('slip');

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { clampNumber } from '../domain/numbers';
 import { useContentWidth } from '../hooks/useContentWidth';
 import { getMaxFontScale, spacing, typography } from '../theme';
+import { clampNumber } from '../utils/numbers';
 import { Card } from './Card';
 import { CardChevron } from './CardChevron';
 import { Row } from './Stack';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { countCodePoints } from '../domain/signalRules.mjs';
+import { countCodePoints } from '../domain/beacon/signalRules.mjs';
 import { colors, fonts, getMaxFontScale, spacing } from '../theme';
 import { Field, FieldBox } from './Field';
 import { useScrollIntoView } from './FormScrollView';

@@ -2,8 +2,8 @@ import { act, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { createFakeAccessibilityInfo } from '../../../test/fakes/createFakeAccessibilityInfo';
-import { advanceTimers } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { advanceTimers } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 import { ServicesContext } from '../hooks/useServices';
 import { OverlayLayoutProvider } from './OverlayLayout';
 import { ToastProvider, useToast } from './Toast';

@@ -11,4 +11,3 @@ const INTENSITY_NAMES = [
 export function getIntensityName(intensity) {
   return INTENSITY_NAMES.find(({ maximum }) => intensity <= maximum).name;
 }
-

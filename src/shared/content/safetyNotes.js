@@ -1,4 +1,4 @@
-import { NICOTINE_TYPES } from '../domain/units';
+import { NICOTINE_TYPES } from '../domain/profile/units';
 import { SOURCES } from './sources';
 
 /** `color` is a key of the theme's `colors`. */

@@ -1,4 +1,4 @@
-import { NICOTINE_TYPES } from '../domain/units';
+import { NICOTINE_TYPES } from '../domain/profile/units';
 import { BASE_CAPTIONS } from './baseCaptions';
 import { HELPLINE_COUNTRIES } from './helplines';
 import { MILESTONES_BY_NICOTINE_TYPE } from './milestones';

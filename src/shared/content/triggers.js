@@ -1,4 +1,4 @@
-import { NICOTINE_TYPES } from '../domain/units';
+import { NICOTINE_TYPES } from '../domain/profile/units';
 
 const ORAL_TYPES = ['snus', 'pouch'];
 

@@ -7,4 +7,3 @@ export const UNIT_NAMES = {
   portion: { singular: 'portion', plural: 'portions' },
   pouch: { singular: 'pouch', plural: 'pouches' },
 };
-

@@ -1,6 +1,6 @@
 import { BASE_MODULES } from '../content/baseModules';
+import { listSlipTimestamps } from './log/slips';
 import { calculateQuitProgress, getCleanDayTimestamp } from './progress';
-import { listSlipTimestamps } from './slips';
 
 /** Returns the clean-day count that the base shows: the highest `progressDays` of any attempt. */
 export function getBaseDayCount({ profile, logEntries, quitAttempts }, now) {

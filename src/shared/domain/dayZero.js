@@ -9,6 +9,7 @@ export function reconcileDayZeroPrompt(records, now) {
 
 /** True from an awaited `quitAt` until the user leaves the Day 0 page. */
 export function isDayZeroPromptDue({ profile, dayZeroPrompt }, now) {
-  return dayZeroPrompt?.quitAt === profile.quitAt && !dayZeroPrompt.isDismissed && now >= profile.quitAt;
+  return (
+    dayZeroPrompt?.quitAt === profile.quitAt && !dayZeroPrompt.isDismissed && now >= profile.quitAt
+  );
 }
-

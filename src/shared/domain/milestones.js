@@ -1,10 +1,10 @@
 import { weakMapMemoize } from 'reselect';
 
 import { MILESTONES_BY_NICOTINE_TYPE } from '../content/milestones';
-import { MS_PER_DAY, MS_PER_HOUR } from './calendar';
-import { clampNumber } from './numbers';
+import { MS_PER_DAY, MS_PER_HOUR } from '../utils/calendar';
+import { clampNumber } from '../utils/numbers';
+import { listSlipTimestamps } from './log/slips';
 import { calculateQuitProgress, getCleanDayTimestamp } from './progress';
-import { listSlipTimestamps } from './slips';
 
 const MAX_INTERVAL_MILESTONE_MS = 72 * MS_PER_HOUR;
 

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
-import { MS_PER_DAY, MS_PER_MINUTE } from './calendar';
+import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../utils/calendar';
 import { getNextMilestone, listMilestones } from './milestones';
 import { calculateQuitProgress } from './progress';
 import { reconcileState } from './reconcileState';

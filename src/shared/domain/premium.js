@@ -1,5 +1,5 @@
-import { MONTHS_PER_YEAR, MS_PER_DAY } from './calendar';
-import { removeFloatError } from './numbers';
+import { MONTHS_PER_YEAR, MS_PER_DAY } from '../utils/calendar';
+import { removeFloatError } from '../utils/numbers';
 
 export const MONTHLY_PRODUCT_ID = 'app.landfall.premium.monthly';
 export const YEARLY_PRODUCT_ID = 'app.landfall.premium.yearly';

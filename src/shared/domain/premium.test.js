@@ -1,6 +1,6 @@
 import { buildCachedEntitlement } from '../../../test/factories/premium';
 import { NOW } from '../../../test/factories/time';
-import { MS_PER_DAY } from './calendar';
+import { MS_PER_DAY } from '../utils/calendar';
 import {
   calculateYearlySavingPercentage,
   isEntitlementValid,

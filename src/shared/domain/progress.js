@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 
-import { countDaysBetween, MS_PER_DAY, toLocalDate } from './calendar';
-import { listSlipTimestamps } from './slips';
+import { countDaysBetween, MS_PER_DAY, toLocalDate } from '../utils/calendar';
+import { listSlipTimestamps } from './log/slips';
 
 function countElapsedDays(startTimestamp, endTimestamp) {
   return Math.max(0, Math.floor((endTimestamp - startTimestamp) / MS_PER_DAY));

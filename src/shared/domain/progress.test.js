@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { NOW } from '../../../test/factories/time';
-import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, toTimestamp } from './calendar';
+import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, toTimestamp } from '../utils/calendar';
 import { calculateBestStreak, calculateProgress, calculateQuitProgress } from './progress';
 
 const QUIT_AT = NOW;

@@ -1,7 +1,7 @@
-import { sumBy } from './arrays';
-import { DAYS_PER_YEAR, MS_PER_DAY } from './calendar';
-import { listSlips } from './slips';
-import { convertToProfileUnit } from './units';
+import { sumBy } from '../utils/arrays';
+import { DAYS_PER_YEAR, MS_PER_DAY } from '../utils/calendar';
+import { listSlips } from './log/slips';
+import { convertToProfileUnit } from './profile/units';
 
 export function getUnitPrice({ packagePrice, packageSize }) {
   return packagePrice / packageSize;

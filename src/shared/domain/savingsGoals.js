@@ -1,6 +1,6 @@
-import { sumBy } from './arrays';
-import { DAYS_PER_YEAR, MS_PER_DAY, toLocalDate } from './calendar';
-import { calculateLifetimeTotals } from './quitAttempts';
+import { sumBy } from '../utils/arrays';
+import { DAYS_PER_YEAR, MS_PER_DAY, toLocalDate } from '../utils/calendar';
+import { calculateLifetimeTotals } from './profile/quitAttempts';
 import { calculateYearlySavings } from './savings';
 
 export const MAX_FORECAST_YEARS = 50;

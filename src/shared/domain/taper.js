@@ -1,8 +1,8 @@
-import { createRange } from './arrays';
-import { addDays, countDaysBetween } from './calendar';
-import { roundUpToMultiple } from './numbers';
-import { MAX_TAPER_DAYS, MIN_TAPER_DAYS } from './quitMethods';
-import { DOSE_INCREMENTS } from './units';
+import { createRange } from '../utils/arrays';
+import { addDays, countDaysBetween } from '../utils/calendar';
+import { roundUpToMultiple } from '../utils/numbers';
+import { MAX_TAPER_DAYS, MIN_TAPER_DAYS } from './profile/quitMethods';
+import { DOSE_INCREMENTS } from './profile/units';
 
 /** Returns the `stepSize` that spreads `startDose` evenly over the steps of `durationDays`. */
 function calculateStepSize({ startDose, durationDays, stepDays }) {

@@ -1,6 +1,6 @@
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { NOW } from '../../../test/factories/time';
-import { roundUpToMultiple } from './numbers';
+import { roundUpToMultiple } from '../utils/numbers';
 import {
   buildTaperLimits,
   createTaperPlan,

@@ -1,4 +1,4 @@
-import { getStartOfDate, toLocalDate } from './calendar';
+import { getStartOfDate, toLocalDate } from '../utils/calendar';
 import { createTaperPlan, getActiveTaperPlan, getFirstPlanStart, replaceLastPlan } from './taper';
 
 /** Returns the plan whose completion set the current `quitAt`, or null. */

@@ -1,10 +1,10 @@
-import { sumBy } from './arrays';
-import { addDays, toLocalDate } from './calendar';
-import { roundUpToMultiple } from './numbers';
+import { sumBy } from '../utils/arrays';
+import { addDays, toLocalDate } from '../utils/calendar';
+import { roundUpToMultiple } from '../utils/numbers';
+import { convertToProfileUnit, DEFAULT_POUCHES_PER_CAN } from './profile/units';
 import { getUnitPrice } from './savings';
 import { getActiveTaperPlan, getDayIndex, getTaperUnit } from './taper';
 import { getTaperDay } from './taperDays';
-import { convertToProfileUnit, DEFAULT_POUCHES_PER_CAN } from './units';
 
 /**
  * Returns the unrounded money saved on the logged dates before `today`, never below 0. Returns 0

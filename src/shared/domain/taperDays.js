@@ -1,12 +1,12 @@
 import { weakMapMemoize } from 'reselect';
 
-import { createRange } from './arrays';
+import { createRange } from '../utils/arrays';
 import {
   addDays,
   convertDateToEpochDay,
   convertEpochDayToDate,
   countDaysBetween,
-} from './calendar';
+} from '../utils/calendar';
 import { clampToPlan, getActiveTaperPlan, getDayIndex } from './taper';
 
 export const DOSE_FRACTION_DIGITS = 2;

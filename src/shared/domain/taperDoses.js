@@ -1,7 +1,7 @@
-import { countDaysBetween, toLocalDate } from './calendar';
-import { removeFloatError } from './numbers';
+import { countDaysBetween, toLocalDate } from '../utils/calendar';
+import { removeFloatError } from '../utils/numbers';
+import { DOSE_INCREMENTS } from './profile/units';
 import { clampToPlan, getActiveTaperPlan } from './taper';
-import { DOSE_INCREMENTS } from './units';
 
 // Enough to restore the time of the last dose after several accidental taps are undone.
 const MAX_RECENT_DOSE_COUNT = 10;

@@ -1,7 +1,7 @@
-import { addDays, countDaysBetween } from './calendar';
-import { removeFloatError, roundUpToMultiple } from './numbers';
+import { addDays, countDaysBetween } from '../utils/calendar';
+import { removeFloatError, roundUpToMultiple } from '../utils/numbers';
+import { DOSE_INCREMENTS } from './profile/units';
 import { buildTaperSchedule, clampToPlan, getDayIndex, getDurationRange } from './taper';
-import { DOSE_INCREMENTS } from './units';
 
 function getStepSizePrecision(unit) {
   return DOSE_INCREMENTS[unit] / 10;

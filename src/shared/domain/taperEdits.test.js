@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import { buildTaperRecords } from '../../../test/factories/taper';
-import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
-import { addDays, countDaysBetween } from './calendar';
+import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
+import { addDays, countDaysBetween } from '../utils/calendar';
+import { DOSE_INCREMENTS } from './profile/units';
 import { createTaperPlan, getDurationRange } from './taper';
 import { listTaperDays } from './taperDays';
 import { applyTaperPlanEdit, getStepSizeRange, roundStepSize } from './taperEdits';
-import { DOSE_INCREMENTS } from './units';
 
 const [PLAN] = buildTaperRecords().taperPlans;
 const DAY_6 = '2027-01-14';
@@ -25,9 +25,9 @@ describe('applyTaperPlanEdit', () => {
   });
 
   test('derives stepSize from endDate', () => {
-    expect(applyTaperPlanEdit(PLAN, { kind: 'endDate', endDate: '2027-02-11' }, DAY_6).stepSize).toBe(
-      0.5,
-    );
+    expect(
+      applyTaperPlanEdit(PLAN, { kind: 'endDate', endDate: '2027-02-11' }, DAY_6).stepSize,
+    ).toBe(0.5);
   });
 
   test('inserts stepDays at the current limit for a hold', () => {
@@ -53,7 +53,9 @@ describe('getStepSizeRange', () => {
   });
 
   test.each([0.07, 2.34])('excludes %d, which applyTaperPlanEdit rejects', stepSize => {
-    expect(() => applyTaperPlanEdit(PLAN, { kind: 'stepSize', stepSize }, DAY_6)).toThrow(RangeError);
+    expect(() => applyTaperPlanEdit(PLAN, { kind: 'stepSize', stepSize }, DAY_6)).toThrow(
+      RangeError,
+    );
   });
 });
 

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, toEpochDay, toLocalDate } from './calendar';
+import { MS_PER_DAY, toEpochDay, toLocalDate } from '../utils/calendar';
 import { getMilestoneFraction, getNextMilestone } from './milestones';
 import { calculateQuitProgress } from './progress';
 import { getTaperDay } from './taperDays';

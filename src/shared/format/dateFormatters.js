@@ -1,6 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 
-import { countDaysBetween, toLocalDate, toLocalTime } from '../domain/calendar';
+import { countDaysBetween, toLocalDate, toLocalTime } from '../utils/calendar';
 
 const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },

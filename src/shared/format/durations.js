@@ -1,4 +1,4 @@
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../domain/calendar';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../utils/calendar';
 
 /** Formats the two largest units of `durationMs`, rounded down: "5 min", "2 h 40 min", "3 d 4 h". */
 export function formatDuration(durationMs) {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { countCodePoints } from '../domain/signalRules.mjs';
+import { countCodePoints } from '../domain/beacon/signalRules.mjs';
 import { createNumberFormatters } from './numberFormatters';
 import { isAmbiguousDecimal, parseDecimal } from './parseDecimal';
 

@@ -1,6 +1,6 @@
-import { UNIT_NAMES } from '../content/unitNames';
 import { weakMapMemoize } from 'reselect';
 
+import { UNIT_NAMES } from '../content/unitNames';
 import { toDecimalText } from './parseDecimal';
 
 /** Returns number formatters for `languageTag`. Intl instances are cached: each is costly. */

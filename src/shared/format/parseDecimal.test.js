@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { PROPERTY_OPTIONS } from '../../../test/propertyOptions';
+import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
 import { parseDecimal, toDecimalText } from './parseDecimal';
 
 test.each([

@@ -2,9 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { openNewEntry } from '../../../test/flows/openLog';
 import { openTaperPage } from '../../../test/flows/openTaper';
-import { queryButton } from '../../../test/queries';
-import { advanceTimers } from '../../../test/renderApp';
-import { pressButton, pressButtonWithoutWaiting, pressRadio } from '../../../test/userActions';
+import { queryButton } from '../../../test/support/queries';
+import { advanceTimers } from '../../../test/support/renderApp';
+import {
+  pressButton,
+  pressButtonWithoutWaiting,
+  pressRadio,
+} from '../../../test/support/userActions';
 
 const WRITE_LATENCY_MS = 1000;
 

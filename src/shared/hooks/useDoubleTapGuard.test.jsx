@@ -1,7 +1,7 @@
 import { createFakeClock } from '../../../test/fakes/createFakeClock';
 import { openNewEntry } from '../../../test/flows/openLog';
-import { queryHeading } from '../../../test/queries';
-import { doubleTapButtons, pressRadio } from '../../../test/userActions';
+import { queryHeading } from '../../../test/support/queries';
+import { doubleTapButtons, pressRadio } from '../../../test/support/userActions';
 import { createPressFilter } from './useDoubleTapGuard';
 
 test('ignores the second tap of a double tap after the page has changed', async () => {

@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 
 import { buildProfile } from '../../../test/factories/records';
 import { startDiagnosticRun } from '../../../test/flows/playDiagnostics';
-import { queryButton } from '../../../test/queries';
-import { renderApp } from '../../../test/renderApp';
+import { queryButton } from '../../../test/support/queries';
+import { renderApp } from '../../../test/support/renderApp';
 
 test('the Android notification shade interrupts a diagnostic run', async () => {
   const app = await renderApp({ records: { profile: buildProfile() } });

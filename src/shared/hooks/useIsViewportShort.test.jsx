@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/factories/records';
 import { openPaywall } from '../../../test/flows/openPaywall';
-import { queryButton } from '../../../test/queries';
-import { renderApp, SMALL_WINDOW } from '../../../test/renderApp';
-import { completeSosSteps, startSosMission } from '../../../test/sosActions';
-import { pressButton } from '../../../test/userActions';
+import { completeSosSteps, startSosMission } from '../../../test/flows/sosActions';
+import { queryButton } from '../../../test/support/queries';
+import { renderApp, SMALL_WINDOW } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 import { FREE_FEATURES_TEXT } from '../content/premium';
 
 function listTexts(pattern) {

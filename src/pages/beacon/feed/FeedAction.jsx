@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { selectIsFeedUnreachable } from '../../../services/store/beaconSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectIsFeedUnreachable } from '../../../services/store/slices/beaconSlice';
 import { Button } from '../../../shared/components/Button';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 

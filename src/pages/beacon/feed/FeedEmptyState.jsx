@@ -1,5 +1,8 @@
-import { selectFeedStatus, selectIsFeedUnreachable } from '../../../services/store/beaconSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import {
+  selectFeedStatus,
+  selectIsFeedUnreachable,
+} from '../../../services/store/slices/beaconSlice';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { TowerIllustration } from '../TowerIllustration';
 import { FeedSkeleton } from './FeedSkeleton';

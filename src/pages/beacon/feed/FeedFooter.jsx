@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { Button } from '../../../shared/components/Button';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';

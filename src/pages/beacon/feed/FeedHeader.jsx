@@ -1,8 +1,8 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 
-import { selectFeedStatus } from '../../../services/store/beaconSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectFeedStatus } from '../../../services/store/slices/beaconSlice';
 import { Notice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';

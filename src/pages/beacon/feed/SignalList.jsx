@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { FlatList, RefreshControl } from 'react-native';
 
 import { selectSignals } from '../../../services/beacon/createSignalFeed';
-import { selectBeaconActivity, selectFeedStatus } from '../../../services/store/beaconSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectBeaconActivity, selectFeedStatus } from '../../../services/store/slices/beaconSlice';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { colors } from '../../../shared/theme';
 import { FeedEmptyState } from './FeedEmptyState';

@@ -1,10 +1,10 @@
 import Heart from 'lucide-react-native/icons/heart';
 
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { Chip } from '../../../shared/components/Chip';
 import { Row } from '../../../shared/components/Stack';
 import { useToast } from '../../../shared/components/Toast';
-import { addViewerSupport } from '../../../shared/domain/beacon';
+import { addViewerSupport } from '../../../shared/domain/beacon/beacon';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useHaptics } from '../../../shared/hooks/useHaptics';

@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { buildSignal } from '../../../../test/factories/signals';
 import { openBeacon, pullToRefresh } from '../../../../test/flows/openBeacon';
-import { pressButton, pressButtonWithoutWaiting, pressElement } from '../../../../test/userActions';
+import {
+  pressButton,
+  pressButtonWithoutWaiting,
+  pressElement,
+} from '../../../../test/support/userActions';
 
 const RETRY_MESSAGE = 'Couldn’t reach Beacon. Check your connection and try again.';
 const SIGNAL = buildSignal({ text: 'First', supportCount: 14, authorId: 'author' });

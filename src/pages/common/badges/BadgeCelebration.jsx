@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { selectUnseenBadges } from '../../../services/store/badgeSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectUnseenBadges } from '../../../services/store/slices/badgeSlice';
 import { BadgeBanner } from './BadgeBanner';
 import { BadgeSheet } from './BadgeSheet';
 

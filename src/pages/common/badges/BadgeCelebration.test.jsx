@@ -4,9 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import { addBadgeUnlocks } from '../../../../test/factories/badges';
 import { buildProfile } from '../../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
-import { advanceTimers, renderApp } from '../../../../test/renderApp';
-import { pressButton } from '../../../../test/userActions';
-import { MS_PER_DAY } from '../../../shared/domain/calendar';
+import { advanceTimers, renderApp } from '../../../../test/support/renderApp';
+import { pressButton } from '../../../../test/support/userActions';
+import { MS_PER_DAY } from '../../../shared/utils/calendar';
 
 function renderOnDay(daysOff) {
   return renderApp({

@@ -3,8 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../shared/components/Card';
-import { RowContent } from '../../../shared/components/RowContent';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { RowContent } from '../../../shared/components/RowContent';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';

@@ -1,5 +1,5 @@
-import { createRange } from '../../../shared/domain/arrays';
-import { interpolateNumber } from '../../../shared/domain/numbers';
+import { createRange } from '../../../shared/utils/arrays';
+import { interpolateNumber } from '../../../shared/utils/numbers';
 
 // All paths are centered on the origin. Angles are in turns, clockwise from the top.
 

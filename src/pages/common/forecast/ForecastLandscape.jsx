@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ChartLabel } from '../../../shared/components/charts/ChartLabel';
+import { HourAxis } from '../../../shared/components/charts/HourAxis';
 import { Landscape } from '../../../shared/components/landscape/Landscape';
 import { StarrySky } from '../../../shared/components/landscape/StarrySky';
 import { Stack } from '../../../shared/components/Stack';
-import { HOURS_PER_DAY } from '../../../shared/domain/calendar';
 import { colors, radii, spacing } from '../../../shared/theme';
-import { ChartLabel } from '../ChartLabel';
-import { HourAxis } from '../HourAxis';
+import { HOURS_PER_DAY } from '../../../shared/utils/calendar';
 
 const MARKER_LABEL = 'Now';
 // A longer period has a larger peak.

@@ -2,8 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Radar from 'lucide-react-native/icons/radar';
 import { useState } from 'react';
 
-import { useAppStore } from '../../../services/store/StoreContext';
-import { selectTriggerLabels } from '../../../services/store/triggerSlice';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectTriggerLabels } from '../../../services/store/slices/triggerSlice';
 import { Card } from '../../../shared/components/Card';
 import { RowContent } from '../../../shared/components/RowContent';
 import { formatHourRange } from '../../../shared/format/hourRange';

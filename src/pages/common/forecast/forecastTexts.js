@@ -1,4 +1,7 @@
-import { MIN_BACKTEST_EVENT_COUNT, MIN_FORECAST_DAY_COUNT } from '../../../shared/domain/forecast';
+import {
+  MIN_BACKTEST_EVENT_COUNT,
+  MIN_FORECAST_DAY_COUNT,
+} from '../../../shared/domain/insights/forecast';
 
 export function describeUsualTrigger({ triggerId }, labelsById) {
   return triggerId === null ? 'No usual trigger yet' : `Usual trigger: ${labelsById[triggerId]}`;

@@ -1,5 +1,5 @@
-import { useProgressValue } from '../../../services/store/progressHooks';
-import { getMissionUnlockTimestamp } from '../../../shared/domain/missionSchedule';
+import { useProgressValue } from '../../../services/store/hooks/progressHooks';
+import { getMissionUnlockTimestamp } from '../../../shared/domain/missions/missionSchedule';
 import { formatRemainingTime } from '../../../shared/format/durations';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 

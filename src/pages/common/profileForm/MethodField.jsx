@@ -3,11 +3,11 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useController, useWatch } from 'react-hook-form';
 
 import { Card } from '../../../shared/components/Card';
-import { RowContent } from '../../../shared/components/RowContent';
 import { OptionCard } from '../../../shared/components/OptionCard';
+import { RowContent } from '../../../shared/components/RowContent';
 import { Stack } from '../../../shared/components/Stack';
 import { METHOD_NAMES } from '../../../shared/content/methodNames';
-import { isTaperAvailable } from '../../../shared/domain/quitMethods';
+import { isTaperAvailable } from '../../../shared/domain/profile/quitMethods';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
 import { gradients } from '../../../shared/theme';
 

@@ -5,7 +5,7 @@ import { DateField, TimeField } from '../../../shared/components/DateTimeFields'
 import { FieldError } from '../../../shared/components/Field';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Row, Stack } from '../../../shared/components/Stack';
-import { useToday } from '../../../shared/hooks/useNow';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import {
   EARLIEST_QUIT_DATE,
   getFutureQuitDateRange,

@@ -2,9 +2,9 @@ import { useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { calculateQuitProgress } from '../../../shared/domain/progress';
-import { useClockValue } from '../../../shared/hooks/useNow';
+import { useClockValue } from '../../../shared/hooks/clockHooks';
 import { useServices } from '../../../shared/hooks/useServices';
-import { DayCard } from '../DayCard';
+import { DayCard } from '../progress/DayCard';
 import { createQuitDateSchema, QUIT_DATE_ERROR_NAMES } from './profileFormSchemas';
 
 function getCaption({ hasQuit, dayNumber }) {

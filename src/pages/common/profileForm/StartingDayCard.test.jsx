@@ -4,7 +4,7 @@ import { buildQuitAttempt } from '../../../../test/factories/quitAttempts';
 import { buildProfile } from '../../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { openSettings } from '../../../../test/flows/openSettings';
-import { pickDate, pressRadio } from '../../../../test/userActions';
+import { pickDate, pressRadio } from '../../../../test/support/userActions';
 
 describe('after picking a quit date before the end of the last attempt', () => {
   beforeEach(async () => {

@@ -1,16 +1,16 @@
 import * as v from 'valibot';
 
 import { getMaximumPrice } from '../../../shared/content/currencies';
+import { UNIT_NAMES } from '../../../shared/content/unitNames';
+import { DEFAULT_PUFFS_PER_UNIT, NICOTINE_TYPES } from '../../../shared/domain/profile/units';
+import { createNumberInputSchema } from '../../../shared/format/inputSchemas';
 import {
   addDays,
   DAYS_PER_YEAR,
   getStartOfDate,
   toLocalDate,
   toTimestamp,
-} from '../../../shared/domain/calendar';
-import { DEFAULT_PUFFS_PER_UNIT, NICOTINE_TYPES } from '../../../shared/domain/units';
-import { createNumberInputSchema } from '../../../shared/format/inputSchemas';
-import { UNIT_NAMES } from '../../../shared/content/unitNames';
+} from '../../../shared/utils/calendar';
 import { AMOUNT_INPUTS, PRICE_INPUTS, PUFF_CONVERSION_INPUTS } from './unitInputs';
 
 // Each schema takes all form values, validates one field group and outputs that group's profile

@@ -1,6 +1,9 @@
-import { addDays, toLocalDate, toLocalTime } from '../../../shared/domain/calendar';
+import {
+  DEFAULT_PUFFS_PER_UNIT,
+  UNITS_BY_NICOTINE_TYPE,
+} from '../../../shared/domain/profile/units';
 import { getPriceAt } from '../../../shared/domain/savings';
-import { DEFAULT_PUFFS_PER_UNIT, UNITS_BY_NICOTINE_TYPE } from '../../../shared/domain/units';
+import { addDays, toLocalDate, toLocalTime } from '../../../shared/utils/calendar';
 import { AMOUNT_INPUTS, PRICE_INPUTS } from './unitInputs';
 
 /** Returns the initial values of the fields whose meaning depends on `unit`. */

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { NOW } from '../../../../test/factories/time';
-import { PROPERTY_OPTIONS } from '../../../../test/propertyOptions';
-import { NICOTINE_TYPES, UNITS_BY_NICOTINE_TYPE } from '../../../shared/domain/units';
+import { PROPERTY_OPTIONS } from '../../../../test/support/propertyOptions';
+import { NICOTINE_TYPES, UNITS_BY_NICOTINE_TYPE } from '../../../shared/domain/profile/units';
 import { changeNicotineType, changeUnit, createBlankFormValues } from './profileFormValues';
 
 const BLANK_VALUES = createBlankFormValues({ currency: 'USD', now: NOW });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { toLocalDate } from '../../../shared/domain/calendar';
-import { isTaperAvailable } from '../../../shared/domain/quitMethods';
+import { isTaperAvailable } from '../../../shared/domain/profile/quitMethods';
+import { toLocalDate } from '../../../shared/utils/calendar';
 import { createNewPlanSchema, createNewPlanValues } from '../taper/taperPlanForm';
 import { createQuitDateSchema } from './profileFormSchemas';
 import { createBlankFormValues } from './profileFormValues';

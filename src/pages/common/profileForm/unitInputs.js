@@ -1,5 +1,5 @@
-import { DAYS_PER_WEEK } from '../../../shared/domain/calendar';
-import { DEFAULT_POUCHES_PER_CAN } from '../../../shared/domain/units';
+import { DEFAULT_POUCHES_PER_CAN } from '../../../shared/domain/profile/units';
+import { DAYS_PER_WEEK } from '../../../shared/utils/calendar';
 
 const DAY = { name: 'day', dayCount: 1 };
 const WEEK = { name: 'week', dayCount: DAYS_PER_WEEK };

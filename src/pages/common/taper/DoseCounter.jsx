@@ -6,13 +6,13 @@ import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { TAPER_UNIT_LABELS } from '../../../shared/content/taperTexts';
-import { MS_PER_MINUTE } from '../../../shared/domain/calendar';
 import { DOSE_FRACTION_DIGITS } from '../../../shared/domain/taperDays';
 import { getLastDoseTimestamp } from '../../../shared/domain/taperDoses';
 import { formatDuration } from '../../../shared/format/durations';
+import { useNow } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useNow } from '../../../shared/hooks/useNow';
 import { colors } from '../../../shared/theme';
+import { MS_PER_MINUTE } from '../../../shared/utils/calendar';
 import { DoseButtons } from './DoseButtons';
 import { useDoseSheet } from './useDoseSheet';
 

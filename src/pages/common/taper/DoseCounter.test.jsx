@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { DEVICE_USAGE, LIQUID_USAGE } from '../../../../test/factories/taper';
 import { renderTaperApp } from '../../../../test/flows/openTaper';
-import { queryButton } from '../../../../test/queries';
-import { completeSosSteps, startSosMission } from '../../../../test/sosActions';
-import { enterText, pressButton, pressTab } from '../../../../test/userActions';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../../shared/domain/calendar';
+import { completeSosSteps, startSosMission } from '../../../../test/flows/sosActions';
+import { queryButton } from '../../../../test/support/queries';
+import { enterText, pressButton, pressTab } from '../../../../test/support/userActions';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../../shared/utils/calendar';
 
 const getTotalButton = () => screen.getByRole('button', { name: / today: / });
 

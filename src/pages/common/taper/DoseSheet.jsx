@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { Button } from '../../../shared/components/Button';
 import { FormSheet } from '../../../shared/components/FormSheet';
 import { NumberField } from '../../../shared/components/TextField';
@@ -8,8 +8,8 @@ import { useToast } from '../../../shared/components/Toast';
 import { TAPER_UNIT_LABELS } from '../../../shared/content/taperTexts';
 import { roundDose } from '../../../shared/domain/taperDays';
 import { createNumberInputSchema } from '../../../shared/format/inputSchemas';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useToday } from '../../../shared/hooks/useNow';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { AMOUNT_INPUTS } from '../profileForm/unitInputs';
 

@@ -3,12 +3,12 @@ import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
 import { GradientPath } from '../../../shared/components/svg/GradientPath';
 import { buildCirclesPath } from '../../../shared/components/svg/pathData';
-import { clampNumber } from '../../../shared/domain/numbers';
+import { DOSE_INCREMENTS } from '../../../shared/domain/profile/units';
 import { countTaperDays, getMaxDose } from '../../../shared/domain/taperDays';
-import { DOSE_INCREMENTS } from '../../../shared/domain/units';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 import { colors, gradients, typography } from '../../../shared/theme';
+import { clampNumber } from '../../../shared/utils/numbers';
 import {
   buildLoggedPath,
   buildPlannedPath,

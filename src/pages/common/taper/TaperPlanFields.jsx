@@ -10,8 +10,8 @@ import { Stack } from '../../../shared/components/Stack';
 import { createTaperPlan, getEndDateRange, listUpcomingSteps } from '../../../shared/domain/taper';
 import { listTaperDays } from '../../../shared/domain/taperDays';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { createNewPlanSchema, describeEndDateRange } from './taperPlanForm';
 import { TaperChart } from './TaperChart';
+import { createNewPlanSchema, describeEndDateRange } from './taperPlanForm';
 
 const CHART_HEIGHT = 124;
 const STEP_DAYS_OPTIONS = [1, 2, 3, 5, 7, 14].map(value => ({ value, label: String(value) }));

@@ -1,12 +1,12 @@
-import { useAppStore } from '../../../services/store/StoreContext';
-import { selectTaperRecords } from '../../../services/store/taperSlice';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectTaperRecords } from '../../../services/store/slices/taperSlice';
 import { Stat, StatGroup } from '../../../shared/components/StatGroup';
-import { toLocalDate } from '../../../shared/domain/calendar';
+import { UNIT_NAMES } from '../../../shared/content/unitNames';
 import { calculateTaperSavings } from '../../../shared/domain/taperCosts';
 import { listEndedTaperDays } from '../../../shared/domain/taperDays';
-import { UNIT_NAMES } from '../../../shared/content/unitNames';
+import { useClockValue } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useClockValue } from '../../../shared/hooks/useNow';
+import { toLocalDate } from '../../../shared/utils/calendar';
 
 /** The totals of the current taper's plans, once the last one has ended. */
 export function TaperSummary() {

@@ -1,4 +1,4 @@
-import { createInclusiveRange } from '../../../shared/domain/arrays';
+import { createInclusiveRange } from '../../../shared/utils/arrays';
 
 export const CHART_INSETS = { top: 20, right: 6, bottom: 22, left: 32 };
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { addDays, countDaysBetween } from '../../../shared/domain/calendar';
 import { getDurationRange, getEndDateRange } from '../../../shared/domain/taper';
+import { addDays, countDaysBetween } from '../../../shared/utils/calendar';
 
 export function createNewPlanValues({ startDate, durationDays, stepDays }) {
   return { taperEndDate: addDays(startDate, durationDays), stepDays };

@@ -4,11 +4,11 @@ import { Card } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { NICOTINE_TYPE_DETAILS } from '../../../shared/content/nicotineTypes';
+import { calculateLifetimeTotals } from '../../../shared/domain/profile/quitAttempts';
 import { calculateQuitProgress } from '../../../shared/domain/progress';
-import { calculateLifetimeTotals } from '../../../shared/domain/quitAttempts';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors } from '../../../shared/theme';
-import { formatLifetimeTotals } from '../useLifetimeTexts';
+import { formatLifetimeTotals } from '../progress/useLifetimeTexts';
 
 function SummaryRow({ label, value }) {
   return (

@@ -1,6 +1,6 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { Notice } from '../../../shared/components/Notice';

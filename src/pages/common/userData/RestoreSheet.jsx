@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { MAX_BACKUP_MEGABYTES } from '../../../services/backup/backupFiles';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { Notice } from '../../../shared/components/Notice';
 import { BackupSummary } from './BackupSummary';

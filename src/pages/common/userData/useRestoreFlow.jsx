@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { pickBackup } from '../../../services/backup/backupFiles';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { useToast } from '../../../shared/components/Toast';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/hooks/useServices';

@@ -4,9 +4,9 @@ import { buildBackupText } from '../../../../test/factories/backups';
 import { buildCraving, buildProfile } from '../../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { createFakeStorage } from '../../../../test/fakes/createFakeStorage';
-import { getHomeTab } from '../../../../test/queries';
-import { renderApp } from '../../../../test/renderApp';
-import { pressButton } from '../../../../test/userActions';
+import { getHomeTab } from '../../../../test/support/queries';
+import { renderApp } from '../../../../test/support/renderApp';
+import { pressButton } from '../../../../test/support/userActions';
 
 const STORED_VALUES = { profile: '{' };
 const LOG_ENTRIES = [buildCraving(), buildCraving()];

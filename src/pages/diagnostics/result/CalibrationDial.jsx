@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { getCenteredViewBox } from '../../../shared/components/svg/Drawing';
 import { Glow } from '../../../shared/components/svg/Glow';
 import { SegmentedRing } from '../../../shared/components/svg/SegmentedRing';
-import { CALIBRATION_RUN_COUNT } from '../../../shared/domain/diagnostics';
+import { CALIBRATION_RUN_COUNT } from '../../../shared/domain/diagnostics/diagnostics';
 import { colors } from '../../../shared/theme';
 
 const SIZE = 120;

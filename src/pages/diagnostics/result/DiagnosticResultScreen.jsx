@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { selectDiagnosticRuns } from '../../../services/store/diagnosticSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectDiagnosticRuns } from '../../../services/store/slices/diagnosticSlice';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { DIAGNOSTICS_DISCLAIMER } from '../../../shared/content/diagnostics';
-import { findRunByDate } from '../../../shared/domain/diagnostics';
+import { findRunByDate } from '../../../shared/domain/diagnostics/diagnostics';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { MetricCards } from './MetricCards';
 import { VerdictHeading } from './StatusHeading';

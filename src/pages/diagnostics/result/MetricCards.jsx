@@ -1,4 +1,5 @@
 import { Card } from '../../../shared/components/Card';
+import { ChartLabel } from '../../../shared/components/charts/ChartLabel';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { DEVIATIONS } from '../../../shared/content/diagnostics';
@@ -6,11 +7,10 @@ import {
   CALIBRATION_RUN_COUNT,
   evaluateRun,
   listPreviousRuns,
-} from '../../../shared/domain/diagnostics';
+} from '../../../shared/domain/diagnostics/diagnostics';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useToday } from '../../../shared/hooks/useNow';
 import { colors } from '../../../shared/theme';
-import { ChartLabel } from '../../common/ChartLabel';
 import { RangeChart } from './RangeChart';
 
 const MAX_CHART_RUN_COUNT = 12;

@@ -1,8 +1,8 @@
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
-import { createRange } from '../../../shared/domain/arrays';
-import { CALIBRATION_RUN_COUNT } from '../../../shared/domain/diagnostics';
+import { CALIBRATION_RUN_COUNT } from '../../../shared/domain/diagnostics/diagnostics';
 import { colors } from '../../../shared/theme';
+import { createRange } from '../../../shared/utils/arrays';
 
 const HEIGHT = 64;
 const PADDING = 11;

@@ -3,7 +3,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { Section } from '../../../shared/components/Section';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { evaluateRun } from '../../../shared/domain/diagnostics';
+import { evaluateRun } from '../../../shared/domain/diagnostics/diagnostics';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { describeEvaluation } from './describeEvaluation';
 import { VERDICT_STYLES } from './verdictStyles';

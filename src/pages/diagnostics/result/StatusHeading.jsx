@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { CenteredHeading } from '../../../shared/components/CenteredHeading';
 import { FadeIn } from '../../../shared/components/FadeIn';
-import { evaluateRun } from '../../../shared/domain/diagnostics';
+import { evaluateRun } from '../../../shared/domain/diagnostics/diagnostics';
 import { spacing } from '../../../shared/theme';
 import { CalibrationDial } from './CalibrationDial';
 import { describeEvaluation } from './describeEvaluation';

@@ -1,5 +1,5 @@
 import { DEVIATIONS, VERDICT_MESSAGES } from '../../../shared/content/diagnostics';
-import { CALIBRATION_RUN_COUNT } from '../../../shared/domain/diagnostics';
+import { CALIBRATION_RUN_COUNT } from '../../../shared/domain/diagnostics/diagnostics';
 
 function describeOutside(comparisons) {
   const deviations = Object.entries(comparisons)

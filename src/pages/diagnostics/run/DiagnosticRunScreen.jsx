@@ -10,7 +10,7 @@ import {
   DIAGNOSTIC_PARTS,
   getCurrentTrial,
   isCorrectResult,
-} from '../../../shared/domain/diagnosticSession';
+} from '../../../shared/domain/diagnostics/diagnosticSession';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useBackConfirmation } from '../../../shared/hooks/useBackConfirmation';
 import { useContentWidth } from '../../../shared/hooks/useContentWidth';

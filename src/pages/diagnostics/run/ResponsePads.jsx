@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { createRange } from '../../../shared/domain/arrays';
-import { TARGET_POSITION_COUNT } from '../../../shared/domain/diagnosticSession';
+import { TARGET_POSITION_COUNT } from '../../../shared/domain/diagnostics/diagnosticSession';
 import { applyOpacity, colors, radii } from '../../../shared/theme';
+import { createRange } from '../../../shared/utils/arrays';
 import { Stimulus } from './Stimulus';
 
 // Lengths are percentages of the radar's diameter.

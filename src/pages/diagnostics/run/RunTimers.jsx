@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { MS_PER_SECOND } from '../../../shared/domain/calendar';
-import { DIAGNOSTIC_PARTS, PART_DURATION_MS } from '../../../shared/domain/diagnosticSession';
-import { useClockValue } from '../../../shared/hooks/useNow';
+import {
+  DIAGNOSTIC_PARTS,
+  PART_DURATION_MS,
+} from '../../../shared/domain/diagnostics/diagnosticSession';
+import { useClockValue } from '../../../shared/hooks/clockHooks';
 import { useServices } from '../../../shared/hooks/useServices';
+import { MS_PER_SECOND } from '../../../shared/utils/calendar';
 
 const TICK_INTERVAL_MS = 100;
 

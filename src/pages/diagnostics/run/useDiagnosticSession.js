@@ -5,7 +5,7 @@ import {
   createDiagnosticSession,
   recordTouch,
   summarizeResults,
-} from '../../../shared/domain/diagnosticSession';
+} from '../../../shared/domain/diagnostics/diagnosticSession';
 import { useServices } from '../../../shared/hooks/useServices';
 
 /** Runs a session from mount, and calls `onFinish` with the result of `summarizeResults`. */

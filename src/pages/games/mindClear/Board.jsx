@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '../../../shared/components/FadeIn';
 import { Row } from '../../../shared/components/Stack';
-import { createRange } from '../../../shared/domain/arrays';
-import { clampNumber } from '../../../shared/domain/numbers';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 import { sizes } from '../../../shared/theme';
+import { createRange } from '../../../shared/utils/arrays';
+import { clampNumber } from '../../../shared/utils/numbers';
 import { StarBackdrop } from '../StarBackdrop';
 import { describeTile } from './describeTile';
 import { Tile } from './Tile';

@@ -4,9 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import { buildGameScore } from '../../../../test/factories/gameScores';
 import { createSubscribedBilling } from '../../../../test/factories/premium';
 import { openGames } from '../../../../test/flows/openGames';
-import { queryButton, queryHeading } from '../../../../test/queries';
-import { advanceTimers } from '../../../../test/renderApp';
-import { pressButton, pressRadio } from '../../../../test/userActions';
+import { queryButton, queryHeading } from '../../../../test/support/queries';
+import { advanceTimers } from '../../../../test/support/renderApp';
+import { pressButton, pressRadio } from '../../../../test/support/userActions';
 
 const STARTING_TILE = /^Row 1, column 2, straight, open up and down, no power/;
 const ROTATED_TILE = 'Row 1, column 2, straight, open right and left, powered';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useIsPremium } from '../../../services/store/premiumHooks';
+import { useIsPremium } from '../../../services/store/hooks/premiumHooks';
 import { getUnlockedLevelCount } from '../../../shared/domain/games/mindClearLevels';
 
 /** `openLevel(level)` is the only way into a Mind Clear level. A locked one opens the paywall. */

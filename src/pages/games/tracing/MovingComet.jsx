@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { Circle } from 'react-native-svg';
 
 import { Glow } from '../../../shared/components/svg/Glow';
-import { createRange } from '../../../shared/domain/arrays';
 import { getCoursePath } from '../../../shared/domain/games/tracingPaths';
 import { colors } from '../../../shared/theme';
+import { createRange } from '../../../shared/utils/arrays';
 import { CometHead } from './courseParts';
 import { PathSprite } from './PathSprite';
 import { RING_OUTER_RADIUS, TargetRing } from './TargetRing';

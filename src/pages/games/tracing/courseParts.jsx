@@ -2,9 +2,9 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { Glow } from '../../../shared/components/svg/Glow';
 import { buildPolylinePath } from '../../../shared/components/svg/pathData';
-import { createRange } from '../../../shared/domain/arrays';
 import { getPointAtDistance } from '../../../shared/domain/games/tracingPaths';
 import { colors } from '../../../shared/theme';
+import { createRange } from '../../../shared/utils/arrays';
 
 // SVG parts in field units.
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useIsPremium } from '../../../services/store/premiumHooks';
+import { useIsPremium } from '../../../services/store/hooks/premiumHooks';
 
 /** `openCourse(course)` is the only way into a Tracing course. A locked one opens the paywall. */
 export function useOpenCourse() {

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../shared/components/Card';
+import { ChartLabel } from '../../../shared/components/charts/ChartLabel';
 import { Landscape } from '../../../shared/components/landscape/Landscape';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { MAX_INTENSITY } from '../../../shared/domain/records/fieldSchemas';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, spacing } from '../../../shared/theme';
-import { ChartLabel } from '../../common/ChartLabel';
 import { TrendFigure } from '../charts/TrendFigure';
 import { describeCount, describeCountChange, describeDates } from './trendTexts';
 

@@ -1,4 +1,4 @@
-import { compareIntensities } from '../../../shared/domain/cravingComparisons';
+import { compareIntensities } from '../../../shared/domain/insights/cravingComparisons';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { LineChart } from '../charts/LineChart';
 import { TrendFigure } from '../charts/TrendFigure';

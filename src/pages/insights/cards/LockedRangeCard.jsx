@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { CenteredHeading } from '../../../shared/components/CenteredHeading';
-import { RECENT_WEEK_COUNT } from '../../../shared/domain/cravingTrends';
+import { RECENT_WEEK_COUNT } from '../../../shared/domain/insights/cravingTrends';
 import { useIsViewportShort } from '../../../shared/hooks/useIsViewportShort';
 import { HeatmapIllustration } from '../charts/HeatmapIllustration';
 

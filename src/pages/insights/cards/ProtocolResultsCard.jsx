@@ -1,12 +1,12 @@
-import { selectProtocolCatalog } from '../../../services/store/sosSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
-import { sumBy } from '../../../shared/domain/arrays';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProtocolCatalog } from '../../../services/store/slices/sosSlice';
 import {
   findBestProtocol,
   MIN_COMPLETED_COUNT_FOR_BEST,
   rankProtocols,
-} from '../../../shared/domain/protocolStatistics';
+} from '../../../shared/domain/sos/protocolStatistics';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { sumBy } from '../../../shared/utils/arrays';
 import { FindingCard } from './FindingCard';
 import { ProtocolRow } from './ProtocolRow';
 import { UntriedProtocols } from './UntriedProtocols';

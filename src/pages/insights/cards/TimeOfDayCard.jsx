@@ -1,11 +1,11 @@
+import { HourAxis } from '../../../shared/components/charts/HourAxis';
 import {
   countEventsByHour,
   findDailyPeak,
   MIN_DAILY_PEAK_EVENT_COUNT,
-} from '../../../shared/domain/timeOfDay';
+} from '../../../shared/domain/insights/timeOfDay';
 import { formatHourRange } from '../../../shared/format/hourRange';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { HourAxis } from '../../common/HourAxis';
 import { BarChart } from '../charts/BarChart';
 import { ChartFigure } from '../charts/ChartFigure';
 import { FindingCard } from './FindingCard';

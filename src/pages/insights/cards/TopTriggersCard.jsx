@@ -1,7 +1,7 @@
-import { useAppStore } from '../../../services/store/StoreContext';
-import { selectTriggerLabels } from '../../../services/store/triggerSlice';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectTriggerLabels } from '../../../services/store/slices/triggerSlice';
 import { Stack } from '../../../shared/components/Stack';
-import { listTriggerChanges } from '../../../shared/domain/cravingTrends';
+import { listTriggerChanges } from '../../../shared/domain/insights/cravingTrends';
 import { FindingCard } from './FindingCard';
 import { TriggerRow } from './TriggerRow';
 

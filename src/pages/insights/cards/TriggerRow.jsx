@@ -6,8 +6,8 @@ import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { sizes, spacing } from '../../../shared/theme';
-import { PlanPill } from '../../common/plans/PlanPill';
-import { useIfThenPlanLink } from '../../common/plans/useIfThenPlanLink';
+import { PlanPill } from '../../common/ifThenPlans/PlanPill';
+import { useIfThenPlanLink } from '../../common/ifThenPlans/useIfThenPlanLink';
 
 function formatDifference(change) {
   return `${Math.abs(change)} ${change < 0 ? 'fewer' : 'more'}`;

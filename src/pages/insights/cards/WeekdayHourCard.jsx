@@ -1,11 +1,11 @@
-import { addDays } from '../../../shared/domain/calendar';
 import {
   countEventsByWeekdayAndHour,
   findPeakPeriod,
   findWeekdayPeak,
-} from '../../../shared/domain/timeOfDay';
+} from '../../../shared/domain/insights/timeOfDay';
 import { formatHourRange } from '../../../shared/format/hourRange';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { addDays } from '../../../shared/utils/calendar';
 import { ChartFigure } from '../charts/ChartFigure';
 import { Heatmap } from '../charts/Heatmap';
 import { FindingCard } from './FindingCard';

@@ -1,6 +1,9 @@
-import { addDays, DAYS_PER_WEEK } from '../../../shared/domain/calendar';
-import { compareIntensities, compareRates } from '../../../shared/domain/cravingComparisons';
+import {
+  compareIntensities,
+  compareRates,
+} from '../../../shared/domain/insights/cravingComparisons';
 import { MAX_INTENSITY } from '../../../shared/domain/records/fieldSchemas';
+import { addDays, DAYS_PER_WEEK } from '../../../shared/utils/calendar';
 
 // Each export takes a trend and the result of useFormatters.
 

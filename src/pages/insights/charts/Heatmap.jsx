@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { ChartLabel } from '../../../shared/components/charts/ChartLabel';
+import { HourAxis } from '../../../shared/components/charts/HourAxis';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { buildRectanglesPath } from '../../../shared/components/svg/pathData';
-import { HOURS_PER_DAY } from '../../../shared/domain/calendar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors } from '../../../shared/theme';
-import { ChartLabel } from '../../common/ChartLabel';
-import { HourAxis } from '../../common/HourAxis';
+import { HOURS_PER_DAY } from '../../../shared/utils/calendar';
 
 // Lightness rises with the level, so the scale does not depend on hue. Level 0 is a count of 0.
 const LEVEL_COLORS = [colors.surfaceRaised, '#41357F', '#8552A6', '#D9808F', colors.amber];

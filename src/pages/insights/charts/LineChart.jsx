@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { ChartLabel } from '../../../shared/components/charts/ChartLabel';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Gradient } from '../../../shared/components/svg/Gradient';
 import { buildPolylinePath } from '../../../shared/components/svg/pathData';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, radii } from '../../../shared/theme';
-import { ChartLabel } from '../../common/ChartLabel';
 
 const WIDTH = 320;
 const HEIGHT = 96;

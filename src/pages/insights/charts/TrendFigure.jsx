@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { ChartLabel } from '../../../shared/components/charts/ChartLabel';
 import { Row } from '../../../shared/components/Stack';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { ChartLabel } from '../../common/ChartLabel';
 import { ChartFigure } from './ChartFigure';
 
 const MONTHS_PER_QUARTER = 3;

@@ -3,19 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useController, useWatch } from 'react-hook-form';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { selectNicotineType } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectNicotineType } from '../../../services/store/slices/profileSlice';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { NumberField } from '../../../shared/components/TextField';
 import { MEDICATION_NOTE } from '../../../shared/content/medicationNote';
-import { clampNumber } from '../../../shared/domain/numbers';
-import { getSlipAmountLimits } from '../../../shared/domain/slipLimits';
 import { UNIT_NAMES } from '../../../shared/content/unitNames';
+import { getSlipAmountLimits } from '../../../shared/domain/log/slipLimits';
 import { parseDecimal } from '../../../shared/format/parseDecimal';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { spacing } from '../../../shared/theme';
+import { clampNumber } from '../../../shared/utils/numbers';
 import { PuffPresets } from './PuffPresets';
 
 /** The amount of a slip, typed, stepped by 1 or, for a vape user, estimated. */

@@ -4,7 +4,7 @@ import { Field } from '../../../shared/components/Field';
 import { RatingScale } from '../../../shared/components/RatingScale';
 import { TextField } from '../../../shared/components/TextField';
 import { MAX_NOTE_LENGTH } from '../../../shared/domain/records/logRecords';
-import { TriggerPicker } from '../../common/TriggerPicker';
+import { TriggerPicker } from '../../common/triggers/TriggerPicker';
 
 export function IntensityField({ control, name }) {
   const { field, fieldState } = useController({ control, name });

@@ -6,14 +6,14 @@ import { Field, FieldError } from '../../../shared/components/Field';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { toLocalDate } from '../../../shared/domain/calendar';
 import {
   isFromOtherTimeZone,
   resolveNewTimestamp,
   toDateAndTime,
-} from '../../../shared/domain/entryTime';
-import { useClockValue } from '../../../shared/hooks/useNow';
+} from '../../../shared/domain/log/entryTime';
+import { useClockValue } from '../../../shared/hooks/clockHooks';
 import { useServices } from '../../../shared/hooks/useServices';
+import { toLocalDate } from '../../../shared/utils/calendar';
 
 const OFFSET_LABEL = 'How long ago';
 const CUSTOM_OFFSET = 'custom';

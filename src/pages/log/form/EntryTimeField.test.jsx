@@ -8,7 +8,7 @@ import {
   pickTime,
   pressButton,
   pressRadio,
-} from '../../../../test/userActions';
+} from '../../../../test/support/userActions';
 
 async function openValidWin() {
   const app = await openNewEntry('win');

@@ -1,8 +1,8 @@
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { Chip } from '../../../shared/components/Chip';
 import { Row } from '../../../shared/components/Stack';
-import { listPuffPresets } from '../../../shared/domain/slipPresets';
+import { listPuffPresets } from '../../../shared/domain/log/slipPresets';
 
 const PRESET_LABELS = {
   few: 'A few puffs',

@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
 
-import { selectNicotineType } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectNicotineType } from '../../../services/store/slices/profileSlice';
 import { Chip } from '../../../shared/components/Chip';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { WIN_SUGGESTIONS } from '../../../shared/content/winSuggestions';
-import { toggleItem } from '../../../shared/domain/arrays';
+import { toggleItem } from '../../../shared/utils/arrays';
 import { NoteField } from './EntryFields';
 
 /** The text of a win. A suggestion adds or removes its own line and leaves typed lines alone. */

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openNewEntry } from '../../../../test/flows/openLog';
-import { enterText, pressButton } from '../../../../test/userActions';
+import { enterText, pressButton } from '../../../../test/support/userActions';
 
 async function closeFormWithText() {
   await openNewEntry('win');

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { resolveEditedTimestamp, resolveNewTimestamp } from '../../../shared/domain/entryTime';
+import { resolveEditedTimestamp, resolveNewTimestamp } from '../../../shared/domain/log/entryTime';
+import { getSlipAmountLimits, isSlipTimeAllowed } from '../../../shared/domain/log/slipLimits';
 import { MAX_NOTE_LENGTH } from '../../../shared/domain/records/logRecords';
-import { getSlipAmountLimits, isSlipTimeAllowed } from '../../../shared/domain/slipLimits';
 import {
   createNumberInputSchema,
   createTextInputSchema,

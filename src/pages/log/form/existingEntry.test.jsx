@@ -9,7 +9,7 @@ import {
   pickTime,
   pressButton,
   pressRadio,
-} from '../../../../test/userActions';
+} from '../../../../test/support/userActions';
 
 const CRAVING = buildCraving({
   at: Date.parse('2027-01-07T09:15:42.123+09:00'),

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../../test/factories/records';
 import { NOW } from '../../../../test/factories/time';
 import { openNewEntry } from '../../../../test/flows/openLog';
-import { advanceTimers, renderApp } from '../../../../test/renderApp';
+import { advanceTimers, renderApp } from '../../../../test/support/renderApp';
 import {
   enterText,
   pressButton,
@@ -11,7 +11,7 @@ import {
   pressCheckbox,
   pressRadio,
   pressTab,
-} from '../../../../test/userActions';
+} from '../../../../test/support/userActions';
 
 const NOTE_LABEL = 'Note (optional)';
 

@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { useToast } from '../../../shared/components/Toast';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
 import { ENTRY_KINDS } from '../entryKinds';

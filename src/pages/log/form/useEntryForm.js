@@ -1,7 +1,7 @@
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
-import { toDateAndTime } from '../../../shared/domain/entryTime';
-import { getSlipUnit } from '../../../shared/domain/units';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
+import { toDateAndTime } from '../../../shared/domain/log/entryTime';
+import { getSlipUnit } from '../../../shared/domain/profile/units';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useServices } from '../../../shared/hooks/useServices';

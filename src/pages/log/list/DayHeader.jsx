@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
+import { ChartLabel } from '../../../shared/components/charts/ChartLabel';
 import { Landscape } from '../../../shared/components/landscape/Landscape';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useToday } from '../../../shared/hooks/useNow';
 import { colors, radii, spacing } from '../../../shared/theme';
-import { ChartLabel } from '../../common/ChartLabel';
 import { buildDayLayers } from './buildDayLayers';
 import { SkyHeading } from './SkyHeading';
 

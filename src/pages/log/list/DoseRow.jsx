@@ -1,8 +1,8 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { memo } from 'react';
 
-import { useAppStore } from '../../../services/store/StoreContext';
-import { selectTaperRecords } from '../../../services/store/taperSlice';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectTaperRecords } from '../../../services/store/slices/taperSlice';
 import { DOSE_FRACTION_DIGITS } from '../../../shared/domain/taperDays';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, sizes } from '../../../shared/theme';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { getIntensityName } from '../../../shared/content/intensityNames';
 import { Text } from '../../../shared/components/Text';
+import { getIntensityName } from '../../../shared/content/intensityNames';
 import { MAX_INTENSITY } from '../../../shared/domain/records/fieldSchemas';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { ENTRY_KINDS } from '../entryKinds';

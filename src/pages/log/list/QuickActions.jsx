@@ -2,13 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useProgress } from '../../../services/store/progressHooks';
+import { useProgress } from '../../../services/store/hooks/progressHooks';
+import { useActiveTaper } from '../../../services/store/hooks/useActiveTaper';
 import { Button } from '../../../shared/components/Button';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Row } from '../../../shared/components/Stack';
 import { spacing } from '../../../shared/theme';
 import { DoseCounter } from '../../common/taper/DoseCounter';
-import { useActiveTaper } from '../../common/taper/useActiveTaper';
 import { ENTRY_KINDS } from '../entryKinds';
 
 function QuickAction({ variant = 'secondary', ...buttonProps }) {

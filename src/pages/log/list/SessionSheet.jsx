@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
-import { selectNicotineType } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectNicotineType } from '../../../services/store/slices/profileSlice';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Landscape } from '../../../shared/components/landscape/Landscape';
@@ -11,9 +11,9 @@ import { Row, Stack } from '../../../shared/components/Stack';
 import { Stat } from '../../../shared/components/StatGroup';
 import { Text } from '../../../shared/components/Text';
 import { listProtocols } from '../../../shared/content/protocols';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useToday } from '../../../shared/hooks/useNow';
 import { spacing } from '../../../shared/theme';
 import { useItemDeletion } from '../useItemDeletion';
 import { OUTCOME_LABELS } from './sessionTexts';

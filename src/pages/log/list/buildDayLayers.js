@@ -1,4 +1,4 @@
-import { MS_PER_DAY, toWallClockMs } from '../../../shared/domain/calendar';
+import { MS_PER_DAY, toWallClockMs } from '../../../shared/utils/calendar';
 
 /** The x axis is the wall clock from midnight to midnight. */
 function toLandscapeItem({ at, utcOffsetMinutes, intensity }) {

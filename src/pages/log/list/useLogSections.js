@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import { selectLogEntries } from '../../../services/store/logSlice';
-import { selectSosSessions } from '../../../services/store/sosSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
-import { selectTaperDays } from '../../../services/store/taperSlice';
-import { listLogDays } from '../../../shared/domain/logDays';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectLogEntries } from '../../../services/store/slices/logSlice';
+import { selectSosSessions } from '../../../services/store/slices/sosSlice';
+import { selectTaperDays } from '../../../services/store/slices/taperSlice';
+import { listLogDays } from '../../../shared/domain/log/logDays';
 
 const DAYS_PER_PAGE = 10;
 

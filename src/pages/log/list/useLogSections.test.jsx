@@ -1,10 +1,10 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { createTestStore } from '../../../../test/createTestStore';
 import { buildCraving } from '../../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
-import { StoreContext } from '../../../services/store/StoreContext';
-import { createRange } from '../../../shared/domain/arrays';
+import { createTestStore } from '../../../../test/support/createTestStore';
+import { StoreContext } from '../../../services/store/hooks/useAppStore';
+import { createRange } from '../../../shared/utils/arrays';
 import { useLogSections } from './useLogSections';
 
 /** Renders the hook on a log with one craving on each of 25 days. */

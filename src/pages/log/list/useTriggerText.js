@@ -1,5 +1,5 @@
-import { useAppStore } from '../../../services/store/StoreContext';
-import { selectTriggerLabels } from '../../../services/store/triggerSlice';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectTriggerLabels } from '../../../services/store/slices/triggerSlice';
 
 export function useTriggerText(triggerIds) {
   const labelsById = useAppStore(selectTriggerLabels);

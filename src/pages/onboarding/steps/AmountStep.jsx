@@ -2,8 +2,8 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
-import { DAYS_PER_YEAR } from '../../../shared/domain/calendar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { DAYS_PER_YEAR } from '../../../shared/utils/calendar';
 import { AmountFields } from '../../common/profileForm/AmountFields';
 import { PreviewCard } from '../../common/profileForm/PreviewCard';
 import { AmountSchema } from '../../common/profileForm/profileFormSchemas';

@@ -7,7 +7,7 @@ import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Section } from '../../../shared/components/Section';
 import { NICOTINE_TYPE_DETAILS } from '../../../shared/content/nicotineTypes';
-import { isTaperAvailable } from '../../../shared/domain/quitMethods';
+import { isTaperAvailable } from '../../../shared/domain/profile/quitMethods';
 import { MethodField } from '../../common/profileForm/MethodField';
 import { OnboardingHeading } from '../OnboardingHeading';
 

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { getFirstPlanStart } from '../../../shared/domain/taper';
-import { useToday } from '../../../shared/hooks/useNow';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { AmountSchema } from '../../common/profileForm/profileFormSchemas';
 import { TaperPlanFields } from '../../common/taper/TaperPlanFields';
 import { OnboardingHeading } from '../OnboardingHeading';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { openSetupStep } from '../../../../test/flows/completeOnboarding';
-import { renderApp } from '../../../../test/renderApp';
-import { pickDate, pressButton, pressRadio } from '../../../../test/userActions';
+import { renderApp } from '../../../../test/support/renderApp';
+import { pickDate, pressButton, pressRadio } from '../../../../test/support/userActions';
 
 async function openTaperStep() {
   const app = await renderApp();

@@ -1,16 +1,16 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Rocket from 'lucide-react-native/icons/rocket';
 
-import { selectProfile, selectQuitAttempts } from '../../../services/store/profileSlice';
-import { useProgress, useSavings } from '../../../services/store/progressHooks';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useProgress, useSavings } from '../../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile, selectQuitAttempts } from '../../../services/store/slices/profileSlice';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Section } from '../../../shared/components/Section';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useLifetimeTexts } from '../../common/useLifetimeTexts';
+import { useLifetimeTexts } from '../../common/progress/useLifetimeTexts';
 import { LifetimeSummary } from './LifetimeSummary';
 import { TaperSection } from './TaperSection';
 

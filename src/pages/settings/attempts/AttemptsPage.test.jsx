@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildTaperRecords } from '../../../../test/factories/taper';
 import { openSettings } from '../../../../test/flows/openSettings';
-import { queryButton, queryHeading } from '../../../../test/queries';
-import { pressButton } from '../../../../test/userActions';
+import { queryButton, queryHeading } from '../../../../test/support/queries';
+import { pressButton } from '../../../../test/support/userActions';
 
 function openRecordAfterTaper() {
   const records = { ...buildTaperRecords({ elapsedDays: 30, doses: [8, 7] }), dayZeroPrompt: null };

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useProgressValue } from '../../../services/store/progressHooks';
+import { useProgressValue } from '../../../services/store/hooks/progressHooks';
 import { Card } from '../../../shared/components/Card';
 import { BaseScene } from '../../../shared/components/scene/BaseScene';
 import { Row } from '../../../shared/components/Stack';

@@ -2,9 +2,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
 
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useAttemptValue, useProgressValue } from '../../../services/store/progressHooks';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAttemptValue, useProgressValue } from '../../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { Button } from '../../../shared/components/Button';
 import { DateField } from '../../../shared/components/DateTimeFields';
 import { ListGroup } from '../../../shared/components/ListGroup';
@@ -13,14 +13,14 @@ import { PageHeading } from '../../../shared/components/PageHeading';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Text } from '../../../shared/components/Text';
-import { toLocalDate } from '../../../shared/domain/calendar';
 import {
   calculateRetainedTotals,
   getDefaultRelapseDate,
-} from '../../../shared/domain/quitAttempts';
+} from '../../../shared/domain/profile/quitAttempts';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useToday } from '../../../shared/hooks/useNow';
-import { formatLifetimeTotals } from '../../common/useLifetimeTexts';
+import { toLocalDate } from '../../../shared/utils/calendar';
+import { formatLifetimeTotals } from '../../common/progress/useLifetimeTexts';
 import { LifetimeSummary } from './LifetimeSummary';
 
 export function NewAttemptPage({ navigation }) {

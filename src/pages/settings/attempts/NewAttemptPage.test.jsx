@@ -10,8 +10,8 @@ import {
   pickOption,
   pressButton,
   pressRadio,
-} from '../../../../test/userActions';
-import { getStartOfDate, MS_PER_DAY, MS_PER_HOUR } from '../../../shared/domain/calendar';
+} from '../../../../test/support/userActions';
+import { getStartOfDate, MS_PER_DAY, MS_PER_HOUR } from '../../../shared/utils/calendar';
 
 async function openSchedulePage(
   records = { profile: buildProfile({ quitAt: getTimestampDaysAgo(40) }) },
@@ -74,7 +74,10 @@ test('rejects a quit date before the relapse date', async () => {
 });
 
 test('summarizes only the second taper on its Day 0 page', async () => {
-  const app = await openSchedulePage({ ...buildTaperRecords({ elapsedDays: 60 }), dayZeroPrompt: null });
+  const app = await openSchedulePage({
+    ...buildTaperRecords({ elapsedDays: 60 }),
+    dayZeroPrompt: null,
+  });
   await pressRadio(/^Taper/);
   await confirmNewAttempt();
 

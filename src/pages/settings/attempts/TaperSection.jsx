@@ -1,11 +1,11 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 
-import { useAttemptValue } from '../../../services/store/progressHooks';
-import { useAppStore } from '../../../services/store/StoreContext';
-import { selectTaperRecords } from '../../../services/store/taperSlice';
+import { useAttemptValue } from '../../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectTaperRecords } from '../../../services/store/slices/taperSlice';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { Section } from '../../../shared/components/Section';
-import { calculateAttemptTaperSavings } from '../../../shared/domain/quitAttempts';
+import { calculateAttemptTaperSavings } from '../../../shared/domain/profile/quitAttempts';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { RouteRow } from '../RouteRow';
 

@@ -3,8 +3,8 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { selectIsUnregistrationPending } from '../../../services/store/beaconSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectIsUnregistrationPending } from '../../../services/store/slices/beaconSlice';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Section } from '../../../shared/components/Section';

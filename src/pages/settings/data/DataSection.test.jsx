@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { deleteAllData, openDataSettings } from '../../../../test/flows/openDataSettings';
-import { pressButton } from '../../../../test/userActions';
+import { pressButton } from '../../../../test/support/userActions';
 
 describe.each([
   [

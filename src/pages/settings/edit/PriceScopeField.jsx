@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { Field } from '../../../shared/components/Field';
 import { OptionCard } from '../../../shared/components/OptionCard';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';

@@ -2,14 +2,14 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { StoreContext, useAppStore } from '../../../services/store/StoreContext';
+import { StoreContext, useAppStore } from '../../../services/store/hooks/useAppStore';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Stack } from '../../../shared/components/Stack';
 import { useToast } from '../../../shared/components/Toast';
-import { previewProfileEdit } from '../../../shared/domain/profileEditPreview';
+import { previewProfileEdit } from '../../../shared/domain/profile/profileEditPreview';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
 import { useFormatters } from '../../../shared/hooks/useFormatters';

@@ -1,11 +1,11 @@
-import { selectProfile, selectQuitAttempts } from '../../../services/store/profileSlice';
-import { useProgress } from '../../../services/store/progressHooks';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useProgress } from '../../../services/store/hooks/progressHooks';
+import { useActiveTaper } from '../../../services/store/hooks/useActiveTaper';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile, selectQuitAttempts } from '../../../services/store/slices/profileSlice';
 import { PageHeading } from '../../../shared/components/PageHeading';
-import { getMinimumQuitAt } from '../../../shared/domain/quitAttempts';
+import { getMinimumQuitAt } from '../../../shared/domain/profile/quitAttempts';
 import { QuitDateFields } from '../../common/profileForm/QuitDateFields';
 import { StartingDayCard } from '../../common/profileForm/StartingDayCard';
-import { useActiveTaper } from '../../common/taper/useActiveTaper';
 import { NewAttemptLink, TaperEditLink } from './AlternativeLinks';
 import { ProfileEditScreen } from './ProfileEditScreen';
 import { ScheduleFields } from './ScheduleFields';

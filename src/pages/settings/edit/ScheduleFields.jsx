@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
-import { isTaperAvailable } from '../../../shared/domain/quitMethods';
+import { isTaperAvailable } from '../../../shared/domain/profile/quitMethods';
 import { getFirstPlanStart } from '../../../shared/domain/taper';
-import { useToday } from '../../../shared/hooks/useNow';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { MethodField } from '../../common/profileForm/MethodField';
 import { AmountSchema } from '../../common/profileForm/profileFormSchemas';
 import { QuitDateFields } from '../../common/profileForm/QuitDateFields';

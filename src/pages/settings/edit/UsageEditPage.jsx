@@ -1,6 +1,6 @@
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useProgress } from '../../../services/store/progressHooks';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useProgress } from '../../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { PageHeading } from '../../../shared/components/PageHeading';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';

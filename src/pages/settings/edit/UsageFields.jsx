@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { Section } from '../../../shared/components/Section';
 import { SelectField } from '../../../shared/components/SelectField';
 import { NICOTINE_TYPE_DETAILS } from '../../../shared/content/nicotineTypes';

@@ -1,5 +1,5 @@
 import { METHOD_NAMES } from '../../../shared/content/methodNames';
-import { toLocalDate } from '../../../shared/domain/calendar';
+import { toLocalDate } from '../../../shared/utils/calendar';
 
 /** The displayed keys of a `previewProfileEdit` summary, in display order. */
 const EFFECT_FIELDS = [

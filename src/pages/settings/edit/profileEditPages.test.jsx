@@ -11,7 +11,7 @@ import {
   pickOption,
   pressButton,
   pressRadio,
-} from '../../../../test/userActions';
+} from '../../../../test/support/userActions';
 
 function openEditPage(
   rowTitle,

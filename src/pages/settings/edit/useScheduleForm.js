@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useServices } from '../../../shared/hooks/useServices';

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pin from 'lucide-react-native/icons/pin';
 
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -10,7 +10,7 @@ import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Section } from '../../../shared/components/Section';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { getTotalDurationMs } from '../../../shared/domain/sosTimeline';
+import { getTotalDurationMs } from '../../../shared/domain/sos/sosTimeline';
 import { formatDuration } from '../../../shared/format/durations';
 import { colors } from '../../../shared/theme';
 import { PROTOCOL_ICONS } from '../../common/protocolIcons';

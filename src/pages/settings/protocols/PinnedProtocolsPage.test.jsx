@@ -1,6 +1,6 @@
 import { buildProfile } from '../../../../test/factories/records';
 import { openSettings } from '../../../../test/flows/openSettings';
-import { pressButton } from '../../../../test/userActions';
+import { pressButton } from '../../../../test/support/userActions';
 
 test.each([
   ['Pin On the road', ['morning', 'weekend', 'buy-urge', 'driving']],

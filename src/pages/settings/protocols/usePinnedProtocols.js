@@ -1,7 +1,7 @@
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { listProtocols } from '../../../shared/content/protocols';
-import { createProtocolCatalog } from '../../../shared/domain/protocolSelection';
+import { createProtocolCatalog } from '../../../shared/domain/sos/protocolSelection';
 
 /** Returns the user's `pinnedProtocols`, in pinned order, and the `unpinnedProtocols`. */
 export function usePinnedProtocols() {

@@ -1,12 +1,12 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trophy from 'lucide-react-native/icons/trophy';
 
-import { selectQuitAttempts } from '../../../services/store/profileSlice';
-import { useProgress } from '../../../services/store/progressHooks';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useProgress } from '../../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectQuitAttempts } from '../../../services/store/slices/profileSlice';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { Section } from '../../../shared/components/Section';
-import { useLifetimeTexts } from '../../common/useLifetimeTexts';
+import { useLifetimeTexts } from '../../common/progress/useLifetimeTexts';
 import { RouteRow } from '../RouteRow';
 
 export function AttemptsSection() {

@@ -3,10 +3,10 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 
-import { useIsPremium } from '../../../services/store/premiumHooks';
-import { selectReminderSettings } from '../../../services/store/reminderSlice';
-import { selectSettings } from '../../../services/store/settingsSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useIsPremium } from '../../../services/store/hooks/premiumHooks';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectReminderSettings } from '../../../services/store/slices/reminderSlice';
+import { selectSettings } from '../../../services/store/slices/settingsSlice';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { Section } from '../../../shared/components/Section';
 import { SwitchRow } from '../../../shared/components/SwitchRow';

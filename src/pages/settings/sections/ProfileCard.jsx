@@ -1,9 +1,9 @@
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useProgress } from '../../../services/store/progressHooks';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useProgress } from '../../../services/store/hooks/progressHooks';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { METHOD_NAMES } from '../../../shared/content/methodNames';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { DayCard } from '../../common/DayCard';
+import { DayCard } from '../../common/progress/DayCard';
 
 export function ProfileCard() {
   const { method } = useAppStore(selectProfile);

@@ -3,13 +3,13 @@ import Heart from 'lucide-react-native/icons/heart';
 import Package from 'lucide-react-native/icons/package';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 
-import { selectProfile } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { Section } from '../../../shared/components/Section';
 import { getPriceAt } from '../../../shared/domain/savings';
+import { useClockValue } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useClockValue } from '../../../shared/hooks/useNow';
 import { describePrice, describeUsage } from '../profileTexts';
 import { RouteRow } from '../RouteRow';
 

@@ -3,9 +3,9 @@ import Pin from 'lucide-react-native/icons/pin';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Tag from 'lucide-react-native/icons/tag';
 
-import { selectIfThenPlans } from '../../../services/store/insightSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
-import { selectActiveCustomTriggers } from '../../../services/store/triggerSlice';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectIfThenPlans } from '../../../services/store/slices/insightSlice';
+import { selectActiveCustomTriggers } from '../../../services/store/slices/triggerSlice';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { Section } from '../../../shared/components/Section';
 import { usePinnedProtocols } from '../protocols/usePinnedProtocols';

@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 
-import { useAppStore } from '../../../services/store/StoreContext';
-import { selectActiveCustomTriggers } from '../../../services/store/triggerSlice';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectActiveCustomTriggers } from '../../../services/store/slices/triggerSlice';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ListGroup } from '../../../shared/components/ListGroup';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openSettings } from '../../../../test/flows/openSettings';
-import { enterText, pressButton } from '../../../../test/userActions';
+import { enterText, pressButton } from '../../../../test/support/userActions';
 
 const CALLS = { id: 'calls', label: 'Calls', isArchived: false };
 

@@ -1,7 +1,7 @@
-import { useAppStore } from '../../../services/store/StoreContext';
-import { selectCustomTriggers, selectTriggers } from '../../../services/store/triggerSlice';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectCustomTriggers, selectTriggers } from '../../../services/store/slices/triggerSlice';
 import { useToast } from '../../../shared/components/Toast';
-import { TriggerLabelSheet } from '../../common/TriggerLabelSheet';
+import { TriggerLabelSheet } from '../../common/triggers/TriggerLabelSheet';
 
 export function NewTriggerSheet({ onClose }) {
   const triggers = useAppStore(selectTriggers);

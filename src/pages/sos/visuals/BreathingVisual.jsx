@@ -3,10 +3,10 @@ import { Circle } from 'react-native-svg';
 
 import { Glow } from '../../../shared/components/svg/Glow';
 import { Text } from '../../../shared/components/Text';
-import { MS_PER_SECOND } from '../../../shared/domain/calendar';
-import { BREATH_CYCLE_MS, getBreathPhase } from '../../../shared/domain/sosTimeline';
-import { useClockValue } from '../../../shared/hooks/useNow';
+import { BREATH_CYCLE_MS, getBreathPhase } from '../../../shared/domain/sos/sosTimeline';
+import { useClockValue } from '../../../shared/hooks/clockHooks';
 import { colors } from '../../../shared/theme';
+import { MS_PER_SECOND } from '../../../shared/utils/calendar';
 import { TICK_INTERVAL_MS } from '../tickInterval';
 import { Sphere } from './gradients';
 import { ProgressRing } from './ProgressRing';

@@ -2,9 +2,9 @@ import { Circle, Path } from 'react-native-svg';
 
 import { Glow } from '../../../shared/components/svg/Glow';
 import { buildSparklesPath } from '../../../shared/components/svg/pathData';
-import { createRange } from '../../../shared/domain/arrays';
 import { useEntranceProgress } from '../../../shared/hooks/useEntranceProgress';
 import { colors } from '../../../shared/theme';
+import { createRange } from '../../../shared/utils/arrays';
 import { Layer, VisualFrame } from './VisualFrame';
 
 const UNIT_STAR_PATH = buildSparklesPath([[0, 0, 1]]);

@@ -1,5 +1,5 @@
 import { listProtocols } from '../../../shared/content/protocols';
-import { NICOTINE_TYPES } from '../../../shared/domain/units';
+import { NICOTINE_TYPES } from '../../../shared/domain/profile/units';
 import { ACTION_ICONS } from './actionIcons';
 
 test('has one icon for each iconName of an action step', () => {

@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Animated, Easing, useAnimatedValue } from 'react-native';
 
-import { createRange } from '../../../shared/domain/arrays';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../shared/domain/calendar';
-import { clampNumber } from '../../../shared/domain/numbers';
-import { subscribeToClock } from '../../../shared/hooks/subscribeToClock';
 import { useReducedMotion } from '../../../shared/hooks/useReducedMotion';
 import { useServices } from '../../../shared/hooks/useServices';
+import { createRange } from '../../../shared/utils/arrays';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../shared/utils/calendar';
+import { clampNumber } from '../../../shared/utils/numbers';
+import { subscribeToClock } from '../../../shared/utils/subscribeToClock';
 
 // The native driver interpolates only linearly, so a curve is sampled at these fractions.
 const SAMPLE_COUNT = 60;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';

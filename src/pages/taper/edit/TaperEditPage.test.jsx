@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openTaperPage, renderTaperApp } from '../../../../test/flows/openTaper';
-import { enterText, pickDate, pressButton, pressRadio } from '../../../../test/userActions';
+import { enterText, pickDate, pressButton, pressRadio } from '../../../../test/support/userActions';
 
 async function openEditPage() {
   const app = await openTaperPage({ elapsedDays: 6 });

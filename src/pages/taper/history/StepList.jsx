@@ -3,8 +3,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { Section } from '../../../shared/components/Section';
 import { getMaxDose, groupDaysByStep } from '../../../shared/domain/taperDays';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useToday } from '../../../shared/hooks/useNow';
 import { spacing } from '../../../shared/theme';
 import { DayRow } from './DayRow';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { SectionList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { findNextBadge, listBadges, listEarnedBadges } from '../../../shared/domain/badges';
-import { useClockValue } from '../../../shared/hooks/useNow';
+import { findNextBadge, listBadges, listEarnedBadges } from '../../../shared/domain/badges/badges';
+import { useClockValue } from '../../../shared/hooks/clockHooks';
 import { useServices } from '../../../shared/hooks/useServices';
 import { spacing } from '../../../shared/theme';
 import { BadgeSheet } from '../../common/badges/BadgeSheet';

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { addBadgeUnlocks, buildCompleteHistory } from '../../../../test/factories/badges';
 import { buildProfile } from '../../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
-import { renderApp } from '../../../../test/renderApp';
-import { pressButton, pressRadio, pressTab } from '../../../../test/userActions';
-import { MS_PER_DAY } from '../../../shared/domain/calendar';
+import { renderApp } from '../../../../test/support/renderApp';
+import { pressButton, pressRadio, pressTab } from '../../../../test/support/userActions';
+import { MS_PER_DAY } from '../../../shared/utils/calendar';
 
 async function openBadges(records) {
   const app = await renderApp({ records: addBadgeUnlocks(records) });

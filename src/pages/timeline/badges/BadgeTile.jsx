@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { toLocalDate } from '../../../shared/domain/calendar';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { useContentWidth } from '../../../shared/hooks/useContentWidth';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useToday } from '../../../shared/hooks/useNow';
 import { spacing } from '../../../shared/theme';
+import { toLocalDate } from '../../../shared/utils/calendar';
 import { BadgeEmblem } from '../../common/badges/BadgeEmblem';
 import { formatProgress, formatRequirement } from '../../common/badges/badgeTexts';
 

@@ -2,8 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../shared/components/Card';
-import { RowContent } from '../../../shared/components/RowContent';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { RowContent } from '../../../shared/components/RowContent';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useFormatters } from '../../../shared/hooks/useFormatters';

@@ -1,6 +1,6 @@
 import { BADGE_FAMILIES } from '../../../shared/content/badges';
-import { splitIntoChunks } from '../../../shared/domain/arrays';
-import { listEarnedBadges } from '../../../shared/domain/badges';
+import { listEarnedBadges } from '../../../shared/domain/badges/badges';
+import { splitIntoChunks } from '../../../shared/utils/arrays';
 
 const RECENT_BADGE_COUNT = 6;
 

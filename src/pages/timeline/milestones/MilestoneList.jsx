@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
-import { useProgressValue } from '../../../services/store/progressHooks';
+import { useProgressValue } from '../../../services/store/hooks/progressHooks';
 import { getNextMilestone, listMilestones } from '../../../shared/domain/milestones';
-import { useToday } from '../../../shared/hooks/useNow';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { useServices } from '../../../shared/hooks/useServices';
-import { MilestoneSheet } from '../../common/MilestoneSheet';
+import { MilestoneSheet } from '../../common/progress/MilestoneSheet';
 import { ProgressSummary } from '../ProgressSummary';
 import { useScrollToRow } from '../useScrollToRow';
 import { MilestoneRow } from './MilestoneRow';

@@ -1,17 +1,17 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
+import { useMilestone } from '../../../services/store/hooks/useMilestone';
 import { Card } from '../../../shared/components/Card';
-import { RowContent } from '../../../shared/components/RowContent';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { RowContent } from '../../../shared/components/RowContent';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { MS_PER_DAY, toLocalDate } from '../../../shared/domain/calendar';
 import { formatRemainingTime } from '../../../shared/format/durations';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { gradients, spacing } from '../../../shared/theme';
-import { useMilestone } from '../../common/useMilestone';
+import { MS_PER_DAY, toLocalDate } from '../../../shared/utils/calendar';
 import { CurrentMarker, PathMarker } from '../PathMarker';
 import { PathRow } from '../PathRow';
 import { MILESTONE_ICONS } from './milestoneIcons';

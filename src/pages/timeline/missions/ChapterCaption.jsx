@@ -1,6 +1,6 @@
+import { useChapterCounts } from '../../../services/store/hooks/missionHooks';
 import { Text } from '../../../shared/components/Text';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useChapterCounts } from '../../common/missions/missionHooks';
 
 export function ChapterCaption({ chapter }) {
   const { completedCount, missionCount } = useChapterCounts(chapter);

@@ -1,8 +1,8 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { selectNicotineType } from '../../../services/store/profileSlice';
-import { useAppStore } from '../../../services/store/StoreContext';
+import { useAppStore } from '../../../services/store/hooks/useAppStore';
+import { selectNicotineType } from '../../../services/store/slices/profileSlice';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { ChapterArtwork } from '../../../shared/components/chapterArtwork/ChapterArtwork';

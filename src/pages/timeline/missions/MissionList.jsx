@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { getChapterForDay } from '../../../shared/domain/missions';
-import { useMissionSchedule } from '../../common/missions/missionHooks';
+import { useMissionSchedule } from '../../../services/store/hooks/missionHooks';
+import { getChapterForDay } from '../../../shared/domain/missions/missions';
 import { ChapterPath } from './ChapterPath';
 import { ChapterSelector } from './ChapterSelector';
 

@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
-import { createRange } from '../../domain/arrays';
 import { colors } from '../../theme';
+import { createRange } from '../../utils/arrays';
 import { TasteArray } from '../scene/modules/TasteArray';
 import { PALETTE } from '../scene/palette';
 import { Glow } from '../svg/Glow';

@@ -1,4 +1,4 @@
-import { clampNumber } from '../../domain/numbers';
+import { clampNumber } from '../../utils/numbers';
 import { buildCirclesPath } from '../svg/pathData';
 
 export const LANDSCAPE_WIDTH = 360;

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import Svg from 'react-native-svg';
 
-import { createRange } from '../../domain/arrays';
+import { createRange } from '../../utils/arrays';
 import { BaseScene } from './BaseScene';
 import { getLighting } from './lighting';
 import { CirculationCore } from './modules/CirculationCore';

@@ -1,6 +1,6 @@
 import { G, Path } from 'react-native-svg';
 
-import { clampNumber } from '../../domain/numbers';
+import { clampNumber } from '../../utils/numbers';
 import { GradientPath } from '../svg/GradientPath';
 import { PALETTE } from './palette';
 

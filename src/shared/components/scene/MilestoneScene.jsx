@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-import { interpolateNumber } from '../../domain/numbers';
 import { colors } from '../../theme';
+import { interpolateNumber } from '../../utils/numbers';
 import { Drawing } from '../svg/Drawing';
 import { Glow } from '../svg/Glow';
 import { Gradient } from '../svg/Gradient';

@@ -1,6 +1,6 @@
 import { Path } from 'react-native-svg';
 
-import { createRange } from '../../domain/arrays';
+import { createRange } from '../../utils/arrays';
 import { GradientPath } from '../svg/GradientPath';
 import { buildArchesPath } from '../svg/pathData';
 

@@ -1,4 +1,4 @@
-import { clampNumber, interpolateNumber } from '../../domain/numbers';
+import { clampNumber, interpolateNumber } from '../../utils/numbers';
 
 // Night, first light, dawn, sunrise, golden hour, early morning, morning.
 const KEYFRAME_DAYS = [0, 4, 11, 30, 90, 200, 365];

@@ -1,5 +1,5 @@
-import { createRange, sumBy } from '../../domain/arrays';
 import { colors } from '../../theme';
+import { createRange, sumBy } from '../../utils/arrays';
 import { getLighting } from './lighting';
 
 /** Returns the WCAG relative luminance of `hexColor`. */

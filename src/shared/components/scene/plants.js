@@ -1,5 +1,5 @@
-import { createRange } from '../../domain/arrays';
-import { createSeededRandom } from '../../domain/random';
+import { createRange } from '../../utils/arrays';
+import { createSeededRandom } from '../../utils/random';
 
 /** `count` plants on the line from `start` to `end`. The rows avoid the buildings. */
 const PLANT_ROWS = [

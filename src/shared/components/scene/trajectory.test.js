@@ -1,4 +1,4 @@
-import { createRange } from '../../domain/arrays';
+import { createRange } from '../../utils/arrays';
 import { getLanderPose, LANDING_PAD } from './trajectory';
 
 test('lowers the lander on each of the 365 days before Day 0', () => {

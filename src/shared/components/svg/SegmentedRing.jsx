@@ -1,6 +1,6 @@
 import { Circle } from 'react-native-svg';
 
-import { createRange } from '../../domain/arrays';
+import { createRange } from '../../utils/arrays';
 
 /** SVG part: `segmentCount` arcs, clockwise from `startDegrees`, of which `filledCount` are lit. */
 export function SegmentedRing({

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
-import { createRange } from '../../domain/arrays';
-import { createSeededRandom } from '../../domain/random';
 import { colors } from '../../theme';
+import { createRange } from '../../utils/arrays';
+import { createSeededRandom } from '../../utils/random';
 import { buildCirclesPath } from './pathData';
 
 const SEED = 11;

@@ -1,5 +1,5 @@
-import { createTestStore } from '../../../../test/createTestStore';
 import { buildCompleteHistory } from '../../../../test/factories/badges';
+import { createTestStore } from '../../../../test/support/createTestStore';
 import { BADGES } from '.';
 
 async function listUnearnedNames(user) {

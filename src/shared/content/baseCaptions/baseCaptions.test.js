@@ -1,8 +1,8 @@
 import {
   HEALTH_CLAIM_PATTERN,
   SMOKING_ONLY_CLAIM_PATTERN,
-} from '../../../../test/healthClaimPatterns';
-import { NICOTINE_TYPES } from '../../domain/units';
+} from '../../../../test/support/healthClaimPatterns';
+import { NICOTINE_TYPES } from '../../domain/profile/units';
 import { BASE_MODULES } from '../baseModules';
 import { SOURCES } from '../sources';
 import { BASE_CAPTIONS } from '.';

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/calendar';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/calendar';
 import { SOURCES } from '../sources';
 
 /**

@@ -1,8 +1,8 @@
 import {
   HEALTH_CLAIM_PATTERN,
   SMOKING_ONLY_CLAIM_PATTERN,
-} from '../../../../test/healthClaimPatterns';
-import { NICOTINE_TYPES } from '../../domain/units';
+} from '../../../../test/support/healthClaimPatterns';
+import { NICOTINE_TYPES } from '../../domain/profile/units';
 import { MILESTONES_BY_NICOTINE_TYPE } from '.';
 import { COMMON_MILESTONES } from './commonMilestones';
 import { PRODUCT_TEXTS } from './productTexts';

@@ -1,5 +1,5 @@
-import { createInclusiveRange } from '../../domain/arrays';
-import { NICOTINE_TYPES } from '../../domain/units';
+import { NICOTINE_TYPES } from '../../domain/profile/units';
+import { createInclusiveRange } from '../../utils/arrays';
 import { SOURCES } from '../sources';
 import { listAllMissions, listChapterMissions } from '.';
 import { CHAPTERS } from './chapters';

@@ -1,4 +1,4 @@
-import { createInclusiveRange } from '../../domain/arrays';
+import { createInclusiveRange } from '../../utils/arrays';
 
 /** Preparation missions that do not depend on Day 0 being near, and so are never locked. */
 export const HEAD_START_DAYS = createInclusiveRange(-20, -9);

@@ -1,6 +1,6 @@
-import { BREATH_CYCLE_MS, getTotalDurationMs } from '../../domain/sosTimeline';
-import { listTriggers } from '../../domain/triggers';
-import { NICOTINE_TYPES } from '../../domain/units';
+import { listTriggers } from '../../domain/log/triggers';
+import { NICOTINE_TYPES } from '../../domain/profile/units';
+import { BREATH_CYCLE_MS, getTotalDurationMs } from '../../domain/sos/sosTimeline';
 import { listProtocols } from '.';
 import { PULL_OVER_STEP } from './pullOverStep';
 

@@ -1,4 +1,4 @@
-import { sumBy } from '../arrays';
+import { sumBy } from '../../utils/arrays';
 
 /** Tracing scores are points, so higher is better; Mind Clear scores are moves, so lower is. */
 export function isBetterScore(game, score, otherScore) {

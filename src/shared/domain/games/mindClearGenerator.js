@@ -1,5 +1,5 @@
-import { createRange } from '../arrays';
-import { createSeededRandom } from '../random';
+import { createRange } from '../../utils/arrays';
+import { createSeededRandom } from '../../utils/random';
 import {
   DIRECTIONS,
   getNeighborIndex,

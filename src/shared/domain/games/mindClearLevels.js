@@ -1,4 +1,4 @@
-import { createRange } from '../arrays';
+import { createRange } from '../../utils/arrays';
 import { DOWN, LEFT, listSolutionMoves, RIGHT, UP } from './mindClearBoard';
 import { generateBoard } from './mindClearGenerator';
 

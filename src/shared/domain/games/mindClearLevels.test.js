@@ -1,5 +1,5 @@
 import { SECTORS } from '../../content/mindClear';
-import { createRange } from '../arrays';
+import { createRange } from '../../utils/arrays';
 import { getOpenDirections, getPowerState, listSolutionMoves, rotateTile } from './mindClearBoard';
 import { createLevelBoard, getMoveTarget, getSuggestedLevel, LEVEL_COUNT } from './mindClearLevels';
 

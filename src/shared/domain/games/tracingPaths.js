@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 
-import { createRange } from '../arrays';
-import { interpolateNumber } from '../numbers';
+import { createRange } from '../../utils/arrays';
+import { interpolateNumber } from '../../utils/numbers';
 
 // Lengths are in field units, with the origin at the center of the field and y pointing down.
 export const FIELD_SIZE = { width: 360, height: 520 };

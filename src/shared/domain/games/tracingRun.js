@@ -1,4 +1,4 @@
-import { MS_PER_SECOND } from '../calendar';
+import { MS_PER_SECOND } from '../../utils/calendar';
 import { getCoursePath, getPointAtDistance } from './tracingPaths';
 
 /** In field units. The ring must be wider than a thumb on the smallest screen. */

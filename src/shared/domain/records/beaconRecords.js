@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { NICOTINE_TYPES } from '../units';
+import { NICOTINE_TYPES } from '../profile/units';
 import { CountSchema, IdSchema, TimestampSchema } from './fieldSchemas';
 
 export const SignalSchema = v.object({

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { UNITS } from '../units';
+import { UNITS } from '../profile/units';
 import { createCollectionType } from './createCollectionType';
 import * as fields from './fieldSchemas';
 

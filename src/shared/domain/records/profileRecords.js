@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { NICOTINE_TYPES, UNITS } from '../units';
+import { NICOTINE_TYPES, UNITS } from '../profile/units';
 import {
   CountSchema,
   CurrencySchema,

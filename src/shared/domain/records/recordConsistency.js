@@ -1,6 +1,6 @@
-import { addDays } from '../calendar';
+import { addDays } from '../../utils/calendar';
+import { UNITS_BY_NICOTINE_TYPE } from '../profile/units';
 import { getActiveTaperPlan } from '../taper';
-import { UNITS_BY_NICOTINE_TYPE } from '../units';
 
 function isUnitOfProfile(unit, profile) {
   return UNITS_BY_NICOTINE_TYPE[profile.nicotineType].includes(unit);

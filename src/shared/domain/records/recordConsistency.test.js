@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { buildTaperRecords, DEVICE_USAGE, LIQUID_USAGE } from '../../../../test/factories/taper';
-import { PROPERTY_OPTIONS } from '../../../../test/propertyOptions';
-import { addDays } from '../calendar';
+import { PROPERTY_OPTIONS } from '../../../../test/support/propertyOptions';
+import { addDays } from '../../utils/calendar';
 import { applyTaperPlanEdit, getStepSizeRange } from '../taperEdits';
 import { areRecordsConsistent } from './recordConsistency';
 import { DEFAULT_RECORDS } from './recordTypes';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { countDaysBetween } from '../calendar';
-import { DOSE_INCREMENTS } from '../units';
+import { countDaysBetween } from '../../utils/calendar';
+import { DOSE_INCREMENTS } from '../profile/units';
 import {
   CountSchema,
   DateSchema,

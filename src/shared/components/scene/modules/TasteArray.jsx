@@ -1,6 +1,6 @@
 import { G, Path } from 'react-native-svg';
 
-import { createRange } from '../../../domain/arrays';
+import { createRange } from '../../../utils/arrays';
 import { Glow } from '../../svg/Glow';
 import {
   buildArchesPath,

@@ -1,0 +1,42 @@
+import { DEFAULT_RECORDS, RECORD_TYPES } from '../../../shared/domain/records/recordTypes';
+import { exportBackup, exportLog } from '../../backup/backupFiles';
+import { selectLogEntries } from './logSlice';
+import { selectTriggerLabels } from './triggerSlice';
+
+function pickDeviceOnlyRecords(records) {
+  return Object.fromEntries(
+    Object.entries(records).filter(([name]) => RECORD_TYPES[name].isDeviceOnly),
+  );
+}
+
+/** Ignores `isRegistered`, because a registration that timed out may have reached the server. */
+function getRecordsAfterDeletion({ beaconDevice, anonIdsToUnregister }) {
+  const currentAnonIds = beaconDevice === null ? [] : [beaconDevice.anonId];
+  return { ...DEFAULT_RECORDS, anonIdsToUnregister: [...anonIdsToUnregister, ...currentAnonIds] };
+}
+
+/** `restoreBackup` and `deleteAllData` also end a failed load. */
+export function createBackupSlice({ getState, services, replaceRecords }) {
+  return {
+    exportBackup: () => exportBackup(services, getState().records),
+
+    exportLog: () =>
+      exportLog(services, selectLogEntries(getState()), selectTriggerLabels(getState())),
+
+    /** `backup` comes from `parseBackup`. The `isDeviceOnly` records keep their values. */
+    restoreBackup: backup =>
+      replaceRecords(records => ({ ...backup.records, ...pickDeviceOnlyRecords(records) })),
+
+    /** Resolves without waiting for the Beacon server. */
+    async deleteAllData() {
+      const { resetBeaconState, unregisterDeletedDevices } = getState();
+      const result = await replaceRecords(getRecordsAfterDeletion);
+      if (result.ok) {
+        resetBeaconState();
+        unregisterDeletedDevices();
+        await services.fileSystem.clearCache();
+      }
+      return result;
+    },
+  };
+}

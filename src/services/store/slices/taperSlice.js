@@ -1,0 +1,77 @@
+import { createSelector, createStructuredSelector } from 'reselect';
+
+import {
+  createTaperPlan,
+  getActiveTaperPlan,
+  listCurrentPlans,
+  replaceLastPlan,
+} from '../../../shared/domain/taper';
+import {
+  getCompletedTaperPlan,
+  getEarlyQuitChanges,
+  getNextPlanStart,
+  getPlanStartChanges,
+} from '../../../shared/domain/taperCompletion';
+import { listLoggedDays, listTaperDays } from '../../../shared/domain/taperDays';
+import { getDoseChanges, setDayTotal } from '../../../shared/domain/taperDoses';
+import { applyTaperPlanEdit } from '../../../shared/domain/taperEdits';
+import { toLocalDate } from '../../../shared/utils/calendar';
+import { selectProfile, selectQuitAttempts } from './profileSlice';
+
+const selectTaperPlans = createSelector(
+  [state => state.records.taperPlans, selectQuitAttempts],
+  (taperPlans, quitAttempts) => listCurrentPlans({ taperPlans, quitAttempts }),
+);
+
+const selectLoggedDays = createSelector(
+  [selectTaperPlans, state => state.records.taperDays],
+  (taperPlans, taperDays) => listLoggedDays({ taperPlans, taperDays }),
+);
+
+/** Returns the records of the current taper, without the plans and days of earlier ones. */
+export const selectTaperRecords = createStructuredSelector({
+  profile: selectProfile,
+  taperPlans: selectTaperPlans,
+  taperDays: selectLoggedDays,
+});
+
+/** Returns the result of `listTaperDays`. */
+export const selectTaperDays = createSelector(
+  [selectTaperPlans, selectLoggedDays],
+  (taperPlans, taperDays) => listTaperDays({ taperPlans, taperDays }),
+);
+
+export function createTaperSlice({ services, updateRecords }) {
+  return {
+    /** Adds to the stored total, so every call of a rapid series counts. `amount` may be negative. */
+    addDose: amount => updateRecords((records, now) => getDoseChanges(records, amount, now)),
+
+    setDoseTotal: ({ date, actual }) =>
+      updateRecords(({ taperDays }) => ({ taperDays: setDayTotal(taperDays, { date, actual }) })),
+
+    /** Takes the `edit` of `applyTaperPlanEdit`. */
+    editTaperPlan: edit =>
+      updateRecords(({ taperPlans }, now) => {
+        const plan = getActiveTaperPlan({ taperPlans });
+        if (plan === null) {
+          return null;
+        }
+        const editedPlan = applyTaperPlanEdit(plan, edit, toLocalDate(now));
+        return { taperPlans: replaceLastPlan(taperPlans, editedPlan) };
+      }),
+
+    endTaperNow: () => updateRecords(getEarlyQuitChanges),
+
+    /** Starts a new plan from the last limit of the completed one. */
+    extendTaper: ({ endDate, stepDays }) =>
+      updateRecords((records, now) => {
+        const completedPlan = getCompletedTaperPlan(records);
+        if (completedPlan === null) {
+          return null;
+        }
+        const start = getNextPlanStart(completedPlan, toLocalDate(now));
+        const plan = createTaperPlan({ id: services.generateId(), ...start, endDate, stepDays });
+        return getPlanStartChanges(records, plan);
+      }),
+  };
+}

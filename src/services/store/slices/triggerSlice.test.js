@@ -1,0 +1,30 @@
+import { buildCraving, buildProfile } from '../../../../test/factories/records';
+import { createTestStore } from '../../../../test/support/createTestStore';
+import { selectTriggers } from './triggerSlice';
+
+async function listTriggerIds(records) {
+  const { store } = await createTestStore({ records: { profile: buildProfile(), ...records } });
+  return selectTriggers(store.getState()).map(trigger => trigger.id);
+}
+
+test('selectTriggers omits the triggers of other nicotine types', async () => {
+  expect(await listTriggerIds({})).not.toContain('friends-vaping');
+});
+
+test('selectTriggers omits archived custom triggers', async () => {
+  const customTriggers = [{ id: 'calls', label: 'Calls', isArchived: true }];
+
+  expect(await listTriggerIds({ customTriggers })).not.toContain('calls');
+});
+
+test('selectTriggers lists the most used trigger first', async () => {
+  const [firstId] = await listTriggerIds({ logEntries: [buildCraving({ triggerIds: ['pain'] })] });
+
+  expect(firstId).toBe('pain');
+});
+
+test('addCustomTrigger returns the existing trigger for a label in another case', async () => {
+  const { actions } = await createTestStore({ records: { profile: buildProfile() } });
+
+  expect(await actions.addCustomTrigger('COFFEE')).toEqual({ ok: true, id: 'coffee' });
+});

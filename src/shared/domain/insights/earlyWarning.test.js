@@ -1,0 +1,82 @@
+import {
+  buildDailyCravings,
+  buildInsightRecords,
+  buildPastCraving,
+} from '../../../../test/factories/insights';
+import { buildProfile } from '../../../../test/factories/records';
+import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
+import { toEpochHour } from '../../utils/calendar';
+import { findEarlyWarning } from './earlyWarning';
+
+const STRESS_CRAVINGS = buildDailyCravings(4, '09:00', { triggerIds: ['stress'] });
+
+function findWarning(logEntries) {
+  return findEarlyWarning(buildInsightRecords({ logEntries }), toEpochHour(NOW));
+}
+
+function buildStrongCravings(dayOffsets) {
+  return dayOffsets.map(daysAgo => buildPastCraving(daysAgo, '12:00', { intensity: 7 }));
+}
+
+describe('a dominant trigger', () => {
+  test('is reported with its counts', () => {
+    expect(findWarning([...STRESS_CRAVINGS, buildPastCraving(1, '12:00')])).toMatchObject({
+      type: 'dominantTrigger',
+      count: 4,
+      totalCount: 5,
+    });
+  });
+
+  test('requires 4 events', () => {
+    expect(findWarning(STRESS_CRAVINGS.slice(1))).toBeNull();
+  });
+
+  test('requires twice the count of the second trigger', () => {
+    expect(
+      findWarning([
+        ...STRESS_CRAVINGS,
+        ...buildDailyCravings(3, '12:00', { triggerIds: ['coffee'] }),
+      ]),
+    ).toBeNull();
+  });
+
+  test('requires 40% of all events', () => {
+    expect(
+      findWarning([
+        ...STRESS_CRAVINGS,
+        ...buildDailyCravings(4, '12:00'),
+        ...buildDailyCravings(3, '18:00'),
+      ]),
+    ).toBeNull();
+  });
+});
+
+describe('a rise in strong cravings', () => {
+  test('is reported with its counts', () => {
+    expect(findWarning(buildStrongCravings([3, 2, 1, 0]))).toMatchObject({
+      type: 'strongCravingRise',
+      count: 3,
+      previousCount: 1,
+    });
+  });
+
+  test('requires twice the previous count', () => {
+    expect(findWarning(buildStrongCravings([4, 3, 2, 1, 0]))).toBeNull();
+  });
+
+  test('is reported after tracked days without a craving', () => {
+    expect(findWarning(buildStrongCravings([2, 1, 0]))).toMatchObject({
+      count: 3,
+      previousCount: 0,
+    });
+  });
+
+  test('requires the previous window to be tracked', () => {
+    const records = buildInsightRecords({
+      profile: buildProfile({ quitAt: getTimestampDaysAgo(4) }),
+      logEntries: buildStrongCravings([2, 1, 0]),
+    });
+
+    expect(findEarlyWarning(records, toEpochHour(NOW))).toBeNull();
+  });
+});
