@@ -11,7 +11,7 @@ import { NextMilestoneCard } from './NextMilestoneCard';
 
 export function TaperStats({ taper: { plan, currentDay, records } }) {
   const navigation = useNavigation();
-  const { formatAmount, formatCount, formatMoney } = useFormatters();
+  const { formatAmount, formatCount, formatMoney, formatWholeMoney } = useFormatters();
   const steps = listUpcomingSteps(plan, currentDay.date);
   const [nextStep] = steps;
   const daysUntilStep = countDaysBetween(currentDay.date, nextStep.date);
@@ -24,6 +24,7 @@ export function TaperStats({ taper: { plan, currentDay, records } }) {
         <StatCard
           label="Saved by tapering"
           value={formatMoney(savings, records.profile.currency)}
+          shortValue={formatWholeMoney(Math.floor(savings), records.profile.currency)}
           valueColor="amber"
           caption="up to yesterday"
         />

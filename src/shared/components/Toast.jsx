@@ -39,6 +39,14 @@ export function ToastProvider({ children }) {
     setLatestToast(nextToast);
   }, []);
 
+  /** Returns a function that unregisters the outlet. */
+  const registerOutlet = useCallback(outletId => {
+    // An earlier confirmation would cover the last row of the Sheet that is opening.
+    setLatestToast(current => (current?.isError || current?.onUndo ? current : null));
+    setOutletIds(ids => [...ids, outletId]);
+    return () => setOutletIds(ids => ids.filter(id => id !== outletId));
+  }, []);
+
   async function runUndo() {
     setVisibleToast(null);
     const result = await toast.onUndo();
@@ -56,7 +64,7 @@ export function ToastProvider({ children }) {
 
   return (
     <ShowToastContext value={showToast}>
-      <ToastStateContext value={{ toast, runUndo, topOutletId: outletIds.at(-1), setOutletIds }}>
+      <ToastStateContext value={{ toast, runUndo, topOutletId: outletIds.at(-1), registerOutlet }}>
         {children}
         <ToastOutlet bottom={footerHeight + bannerHeight} />
       </ToastStateContext>
@@ -69,13 +77,10 @@ export function ToastProvider({ children }) {
  * outlet, so each Modal has its own, and only the most recently mounted outlet renders.
  */
 export function ToastOutlet({ bottom }) {
-  const { toast, runUndo, topOutletId, setOutletIds } = useContext(ToastStateContext);
+  const { toast, runUndo, topOutletId, registerOutlet } = useContext(ToastStateContext);
   const outletId = useId();
 
-  useEffect(() => {
-    setOutletIds(ids => [...ids, outletId]);
-    return () => setOutletIds(ids => ids.filter(id => id !== outletId));
-  }, [outletId, setOutletIds]);
+  useEffect(() => registerOutlet(outletId), [outletId, registerOutlet]);
 
   if (toast === null || outletId !== topOutletId) {
     return null;

@@ -1,23 +1,28 @@
-import { act, renderHook, screen } from '@testing-library/react-native';
+import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { createFakeAccessibilityInfo } from '../../../test/fakes/createFakeAccessibilityInfo';
 import { advanceTimers } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
 import { ServicesContext } from '../hooks/useServices';
+import { Button } from './Button';
 import { OverlayLayoutProvider } from './OverlayLayout';
-import { ToastProvider, useToast } from './Toast';
+import { ToastOutlet, ToastProvider, useToast } from './Toast';
 
-/** Shows `toast` and returns `showToast`. */
-async function renderToast(toast, accessibilitySettings) {
+function createWrapper(accessibilitySettings) {
   const services = { accessibilityInfo: createFakeAccessibilityInfo(accessibilitySettings) };
-  const wrapper = ({ children }) => (
+  return ({ children }) => (
     <ServicesContext value={services}>
       <OverlayLayoutProvider>
         <ToastProvider>{children}</ToastProvider>
       </OverlayLayoutProvider>
     </ServicesContext>
   );
+}
+
+/** Shows `toast` and returns `showToast`. */
+async function renderToast(toast, accessibilitySettings) {
+  const wrapper = createWrapper(accessibilitySettings);
   const { result } = await renderHook(useToast, { wrapper });
   await act(async () => result.current(toast));
   return result.current;
@@ -113,3 +118,24 @@ test('queues an announcement that mentions Undo', async () => {
     { queue: true },
   );
 });
+
+function ToastButton({ toast }) {
+  const showToast = useToast();
+  return <Button label="Show" onPress={() => showToast(toast)} />;
+}
+
+test.each([
+  { toast: { message: 'Saved.' }, expectedCount: 0 },
+  { toast: { message: 'Failed.', isError: true }, expectedCount: 1 },
+  { toast: { message: 'Deleted.', onUndo: jest.fn() }, expectedCount: 1 },
+])(
+  'shows $toast.message $expectedCount times after another outlet mounts',
+  async ({ toast, expectedCount }) => {
+    await render(<ToastButton toast={toast} />, { wrapper: createWrapper() });
+    await pressButton('Show');
+
+    await screen.rerender(<ToastOutlet bottom={0} />);
+
+    expect(screen.queryAllByRole('alert')).toHaveLength(expectedCount);
+  },
+);

@@ -13,5 +13,5 @@ test('the Android notification shade interrupts a diagnostic run', async () => {
 
   await act(async () => app.services.appState.emitBlur());
 
-  expect(queryButton('Start again')).toBeOnTheScreen();
+  expect(queryButton('Try again')).toBeOnTheScreen();
 });

@@ -111,13 +111,13 @@ export const DAY_FAMILY = {
           threshold: 180,
           name: 'Half a world',
           iconName: 'eclipse',
-          description: 'Six months. You are on the far side of the sun from where you began.',
+          description: 'About six months. You are on the far side of the sun from where you began.',
         },
         {
           threshold: 270,
           name: 'Local',
           iconName: 'house',
-          description: 'Nine months in, you could give a newcomer directions.',
+          description: 'About nine months in, you could give a newcomer directions.',
         },
         {
           threshold: 365,
@@ -135,7 +135,7 @@ export const DAY_FAMILY = {
           threshold: 730,
           name: 'Second harvest',
           iconName: 'wheat',
-          description: 'Two years. The first one was no accident.',
+          description: 'About two years. The first one was no accident.',
         },
         {
           threshold: 1000,
