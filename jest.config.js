@@ -15,5 +15,7 @@ module.exports = {
   transform: { '\\.(jsx|mjs)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   fakeTimers: { enableGlobally: true },
+  clearMocks: true,
+  restoreMocks: true,
   testTimeout: 120_000,
 };

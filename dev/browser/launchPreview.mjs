@@ -5,6 +5,7 @@ import path from 'node:path';
 import { chromium } from 'playwright-core';
 import { build, preview } from 'vite';
 
+import { NOW } from '../../test/factories/now.mjs';
 import { HIGH_LIMITS } from '../beacon/highLimits.mjs';
 import { startFakeServer } from '../beacon/startFakeServer.mjs';
 import { createBeaconProxy, VITE_CONFIG } from '../viteConfig.mjs';
@@ -22,7 +23,7 @@ const DEFAULT_CONTEXT_OPTIONS = {
 };
 
 /** The time that the fixtures set on the app's clock. */
-const FIXTURE_CLOCK = { getTimestamp: () => Date.parse('2027-01-08T20:00:00Z') };
+const FIXTURE_CLOCK = { getTimestamp: () => NOW };
 
 /**
  * Builds the preview, serves it on a free loopback port and starts Chromium. /beacon leads to the

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { getBaseDayCount, listBaseModules } from '../../src/shared/domain/baseModules';
 import { MS_PER_HOUR } from '../../src/shared/utils/calendar';
-import { buildProfile } from '../factories/records';
+import { buildProfile } from '../factories/profiles';
 import { getTimestampDaysAgo } from '../factories/time';
 import { createTestStore } from '../support/createTestStore';
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MS_PER_DAY } from '../../src/shared/utils/calendar';
-import { buildProfile } from '../factories/records';
+import { buildProfile } from '../factories/profiles';
 import { buildSignal } from '../factories/signals';
 import { getTimestampDaysAgo } from '../factories/time';
 import { openBeacon, pullToRefresh, renderAppWithBeacon } from '../flows/openBeacon';
@@ -9,7 +9,7 @@ import { pressButton } from '../support/userActions';
 
 const SIGNAL = buildSignal({ text: 'The fog does lift.' });
 
-function renderAppOnDayOne() {
+function renderAppWithLockedBeacon() {
   const profile = buildProfile({ quitAt: getTimestampDaysAgo(1) });
   return renderAppWithBeacon({ records: { profile }, signals: [SIGNAL] });
 }
@@ -22,7 +22,7 @@ async function flagSignalAs(beaconClient, anonIds) {
 }
 
 test('Beacon is locked on day 1', async () => {
-  await renderAppOnDayOne();
+  await renderAppWithLockedBeacon();
 
   await pressButton('Beacon, locked');
 
@@ -31,7 +31,7 @@ test('Beacon is locked on day 1', async () => {
 });
 
 test('a locked Beacon sends nothing', async () => {
-  const { beaconClient } = await renderAppOnDayOne();
+  const { beaconClient } = await renderAppWithLockedBeacon();
 
   await pressButton('Beacon, locked');
 
@@ -39,7 +39,7 @@ test('a locked Beacon sends nothing', async () => {
 });
 
 test('an unlocked Beacon sends nothing before it is opened', async () => {
-  const { beaconClient, restartApp } = await renderAppOnDayOne();
+  const { beaconClient, restartApp } = await renderAppWithLockedBeacon();
 
   await restartApp(MS_PER_DAY);
 
@@ -47,7 +47,7 @@ test('an unlocked Beacon sends nothing before it is opened', async () => {
 });
 
 test('Beacon loads on day 2', async () => {
-  const { suspendApp } = await renderAppOnDayOne();
+  const { suspendApp } = await renderAppWithLockedBeacon();
   await suspendApp(MS_PER_DAY);
 
   await pressButton('Beacon');

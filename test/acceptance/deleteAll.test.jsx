@@ -6,7 +6,7 @@ import { createSubscribedBilling } from '../factories/premium';
 import { buildSignal } from '../factories/signals';
 import { completeOnboarding } from '../flows/completeOnboarding';
 import { deleteAllData, openDataSettings } from '../flows/openDataSettings';
-import { advanceTimers } from '../support/renderApp';
+import { advanceTimers } from '../support/timers';
 import { pressButton } from '../support/userActions';
 
 const queryPendingNotice = () => screen.queryByText('Still deleting your Beacon data');

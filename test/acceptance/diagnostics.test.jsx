@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MS_PER_DAY } from '../../src/shared/utils/calendar';
 import { buildDiagnosticHistory } from '../factories/diagnosticRuns';
-import { buildProfile } from '../factories/records';
+import { buildProfile } from '../factories/profiles';
 import { playDiagnosticRun } from '../flows/playDiagnostics';
 import { renderApp } from '../support/renderApp';
 

@@ -36,10 +36,12 @@ test('a free user sees the success rate of each protocol after three SOS session
 describe('with a mild and a strong craving', () => {
   async function openStrongCraving() {
     await openInsights({
-      logEntries: [
-        buildPastCraving(1, '09:00', { intensity: 2 }),
-        buildPastCraving(0, '09:00', { intensity: 8 }),
-      ],
+      records: {
+        logEntries: [
+          buildPastCraving(1, '09:00', { intensity: 2 }),
+          buildPastCraving(0, '09:00', { intensity: 8 }),
+        ],
+      },
     });
     await pressTab('Log');
     await pressButton(/^Strong craving, /);
@@ -59,10 +61,18 @@ describe('with a mild and a strong craving', () => {
     expect(
       screen.getByRole('heading', { name: 'Intensity averaged 3 out of 10' }),
     ).toBeOnTheScreen();
+  });
+
+  test('editing an intensity keeps the count in Insights', async () => {
+    await openStrongCraving();
+
+    await saveIntensity(4);
+    await pressTab('Insights');
+
     expect(screen.getByRole('heading', { name: '2 cravings in 7 days' })).toBeOnTheScreen();
   });
 
-  test('deleting the edited entry updates the count in Insights', async () => {
+  test('deleting the edited entry updates the mean in Insights', async () => {
     await openStrongCraving();
     await saveIntensity(4);
 
@@ -73,6 +83,16 @@ describe('with a mild and a strong craving', () => {
     expect(
       screen.getByRole('heading', { name: 'Intensity averaged 2 out of 10' }),
     ).toBeOnTheScreen();
+  });
+
+  test('deleting the edited entry updates the count in Insights', async () => {
+    await openStrongCraving();
+    await saveIntensity(4);
+
+    await pressButton(/^Moderate craving, /);
+    await pressButton('Delete craving');
+    await pressTab('Insights');
+
     expect(screen.getByRole('heading', { name: '1 craving in 7 days' })).toBeOnTheScreen();
   });
 });

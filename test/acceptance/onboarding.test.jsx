@@ -6,26 +6,26 @@ import { renderApp } from '../support/renderApp';
 import { pressTab } from '../support/userActions';
 
 describe('a vape user who quits cold turkey on a fresh install', () => {
-  async function setUpVapeUser() {
+  async function completeVapeOnboarding() {
     const app = await renderApp();
     await completeOnboarding({ nicotineType: 'vape', method: 'cold' });
     return app;
   }
 
   test('starts on Day 0', async () => {
-    await setUpVapeUser();
+    await completeVapeOnboarding();
 
     expect(screen.getByRole('heading', { name: /Day 0$/ })).toBeOnTheScreen();
   });
 
   test('has saved nothing yet', async () => {
-    await setUpVapeUser();
+    await completeVapeOnboarding();
 
     expect(screen.getByText('$0.00')).toBeOnTheScreen();
   });
 
   test('has no log entries', async () => {
-    await setUpVapeUser();
+    await completeVapeOnboarding();
 
     await pressTab('Log');
 
@@ -33,7 +33,7 @@ describe('a vape user who quits cold turkey on a fresh install', () => {
   });
 
   test('opens on the home page after a restart', async () => {
-    const app = await setUpVapeUser();
+    const app = await completeVapeOnboarding();
 
     await app.restartApp();
 
@@ -43,19 +43,15 @@ describe('a vape user who quits cold turkey on a fresh install', () => {
 
 describe('method selection', () => {
   test.each(['cigarette', 'snus'])('offers only cold turkey to a %s user', async nicotineType => {
-    await renderApp();
+    await openSetupStep('method', { answers: { nicotineType } });
 
-    await openSetupStep('method', { nicotineType });
-
-    expect(screen.getByText('Cold turkey')).toBeVisible();
+    expect(screen.getByText('Cold turkey')).toBeOnTheScreen();
     expect(screen.queryByText('Taper')).not.toBeOnTheScreen();
   });
 
   test.each(['vape', 'pouch'])('offers a taper to a %s user', async nicotineType => {
-    await renderApp();
+    await openSetupStep('method', { answers: { nicotineType } });
 
-    await openSetupStep('method', { nicotineType });
-
-    expect(screen.getByRole('radio', { name: /^Taper/ })).toBeVisible();
+    expect(screen.getByRole('radio', { name: /^Taper/ })).toBeOnTheScreen();
   });
 });

@@ -5,7 +5,7 @@ import { buildGameScore } from '../factories/gameScores';
 import { buildPastCraving } from '../factories/insights';
 import { openInsights } from '../flows/openInsights';
 import { completeSosSteps, startSosMission } from '../flows/sosActions';
-import { advanceTimers } from '../support/renderApp';
+import { advanceTimers } from '../support/timers';
 import { pressButton, pressRadio, pressTab } from '../support/userActions';
 
 const records = {
@@ -26,7 +26,7 @@ describe('a subscriber whose network is off', () => {
   }
 
   beforeEach(async () => {
-    app = await openInsights(records);
+    app = await openInsights({ records });
     await pressRadio('All time');
     await pressButton('See Premium');
     await pressButton('Subscribe yearly');
@@ -85,7 +85,7 @@ describe('a subscriber whose network is off', () => {
 
 describe('a free user', () => {
   test('sees no Premium prompt in an SOS mission', async () => {
-    await openInsights(records);
+    await openInsights({ records });
 
     await startSosMission('Stress spike');
 
@@ -93,7 +93,7 @@ describe('a free user', () => {
   });
 
   test('sees no Premium prompt in Slip Review', async () => {
-    const app = await openInsights(records);
+    const app = await openInsights({ records });
     await startSosMission('Stress spike');
     await completeSosSteps(app);
 

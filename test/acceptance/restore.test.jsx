@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { SYNC_DELAY_MS } from '../../src/services/store/subscribeToRecords';
 import { buildBackupText } from '../factories/backups';
 import { buildGameScore } from '../factories/gameScores';
 import { buildDailyCravings, buildIfThenPlan } from '../factories/insights';
+import { buildSlip } from '../factories/logEntries';
 import { buildMissionCompletion, buildMissionReflection } from '../factories/missions';
-import { buildProfile, buildSlip, buildSosSession } from '../factories/records';
+import { buildProfile } from '../factories/profiles';
+import { buildSosSession } from '../factories/sosSessions';
 import { buildTaperRecords } from '../factories/taper';
 import { getTimestampDaysAgo, NOW } from '../factories/time';
 import { openDataSettings } from '../flows/openDataSettings';
-import { advanceTimers, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { waitForSync } from '../support/timers';
 import { pressButton, pressTab } from '../support/userActions';
 import { findCurrentEntry } from '../support/widgetEntries';
 
@@ -28,7 +30,7 @@ async function restoreRecords({ services }, records) {
   services.fileSystem.setPickedFile({ text: buildBackupText(records) });
   await pressButton(/^Restore (from a )?backup/);
   await pressButton('Restore');
-  await advanceTimers(SYNC_DELAY_MS);
+  await waitForSync();
 }
 
 describe.each([

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { MS_PER_DAY } from '../../src/shared/utils/calendar';
-import { buildProfile } from '../factories/records';
-import { getTimestampDaysAgo } from '../factories/time';
-import { renderApp } from '../support/renderApp';
+import { renderAppOnDay } from '../support/renderApp';
 import { pickDate, pressButton, pressRadio, pressTab } from '../support/userActions';
-
-function renderDay10() {
-  return renderApp({ records: { profile: buildProfile({ quitAt: getTimestampDaysAgo(10.4) }) } });
-}
 
 /** Logs a slip now, or at the current time of day on `date`, and returns to the Home tab. */
 async function logSlip(date) {
@@ -30,7 +24,7 @@ function getBaseLabel() {
 
 describe('a first slip on Day 10', () => {
   test('keeps days off at 10', async () => {
-    await renderDay10();
+    await renderAppOnDay(10.4);
 
     await logSlip();
 
@@ -38,7 +32,7 @@ describe('a first slip on Day 10', () => {
   });
 
   test('resets the streak to 0', async () => {
-    await renderDay10();
+    await renderAppOnDay(10.4);
 
     await logSlip();
 
@@ -46,7 +40,7 @@ describe('a first slip on Day 10', () => {
   });
 
   test('subtracts one clean day once its day is complete', async () => {
-    const app = await renderDay10();
+    const app = await renderAppOnDay(10.4);
     await logSlip();
 
     await app.restartApp(1.6 * MS_PER_DAY);
@@ -55,7 +49,7 @@ describe('a first slip on Day 10', () => {
   });
 
   test('restarts the streak at its own time when backdated', async () => {
-    await renderDay10();
+    await renderAppOnDay(10.4);
 
     await logSlip('2027-01-05');
 
@@ -63,7 +57,7 @@ describe('a first slip on Day 10', () => {
   });
 
   test('lowers no base module level, even when backdated', async () => {
-    await renderDay10();
+    await renderAppOnDay(10.4);
     const initialBaseLabel = getBaseLabel();
 
     await logSlip('2027-01-05');
@@ -75,7 +69,7 @@ describe('a first slip on Day 10', () => {
     { timing: 'logged now', date: undefined },
     { timing: 'backdated', date: '2027-01-05' },
   ])('keeps the level unlocked on Day 10 on the Base page when $timing', async ({ date }) => {
-    await renderDay10();
+    await renderAppOnDay(10.4);
 
     await logSlip(date);
     await pressButton('Base');
@@ -84,7 +78,7 @@ describe('a first slip on Day 10', () => {
   });
 
   test('no longer affects the streak after it is deleted', async () => {
-    await renderDay10();
+    await renderAppOnDay(10.4);
     await logSlip();
 
     await pressTab('Log');

@@ -5,7 +5,7 @@ import { renderApp } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 
 describe('a pouch user who tapers from 10 over 20 days with a step every 2 days', () => {
-  async function setUpTaper() {
+  async function completeTaperOnboarding() {
     const app = await renderApp();
     await completeOnboarding({
       nicotineType: 'pouch',
@@ -18,19 +18,19 @@ describe('a pouch user who tapers from 10 over 20 days with a step every 2 days'
   }
 
   test('starts on Day −20', async () => {
-    await setUpTaper();
+    await completeTaperOnboarding();
 
     expect(screen.getByRole('heading', { name: 'Day −20' })).toBeOnTheScreen();
   });
 
   test('has a limit of 10 today', async () => {
-    await setUpTaper();
+    await completeTaperOnboarding();
 
     expect(screen.getByLabelText('Pouches today: not logged, limit 10')).toBeOnTheScreen();
   });
 
   test('sees a chart that reaches 0 on the end date', async () => {
-    await setUpTaper();
+    await completeTaperOnboarding();
 
     await pressButton(/^Your taper/);
 
@@ -42,7 +42,7 @@ describe('a pouch user who tapers from 10 over 20 days with a step every 2 days'
   });
 
   test('keeps the schedule after a restart', async () => {
-    const app = await setUpTaper();
+    const app = await completeTaperOnboarding();
 
     await app.restartApp();
 

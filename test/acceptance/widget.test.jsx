@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { SYNC_DELAY_MS } from '../../src/services/store/subscribeToRecords';
 import { toTimestamp } from '../../src/shared/utils/calendar';
-import { buildProfile } from '../factories/records';
+import { buildProfile } from '../factories/profiles';
 import { createFakeLinking } from '../fakes/createFakeLinking';
 import { completeSosSteps } from '../flows/sosActions';
-import { advanceTimers, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { waitForSync } from '../support/timers';
 import { pressButton } from '../support/userActions';
 import { findCurrentEntry } from '../support/widgetEntries';
 
-function renderFromWidget() {
+function renderAppFromWidget() {
   return renderApp({
     records: { profile: buildProfile() },
     linking: createFakeLinking({ initialUrl: 'landfall://sos?source=widget' }),
@@ -17,14 +17,14 @@ function renderFromWidget() {
 }
 
 test('SOS from the widget starts a mission for a free user, with no paywall', async () => {
-  await renderFromWidget();
+  await renderAppFromWidget();
 
   expect(screen.getByText(/^Step 1 of/)).toBeOnTheScreen();
   expect(screen.queryByText(/premium/i)).not.toBeOnTheScreen();
 });
 
 test('SOS from the widget is recorded with source "widget"', async () => {
-  const app = await renderFromWidget();
+  const app = await renderAppFromWidget();
 
   await completeSosSteps(app);
   await pressButton('It passed');
@@ -41,7 +41,7 @@ test.each([
   const quitAt = toTimestamp('2027-03-01', '21:00');
   const reopenedAt = toTimestamp('2027-03-05', time);
   const app = await renderApp({ records: { profile: buildProfile({ quitAt }) }, now: quitAt });
-  await advanceTimers(SYNC_DELAY_MS);
+  await waitForSync();
   const snapshot = app.services.widget.snapshots.at(-1);
 
   await app.restartApp(reopenedAt - quitAt);

@@ -1,4 +1,4 @@
-import { buildProfile } from './records';
+import { buildProfile } from './profiles';
 import { NOW } from './time';
 
 /**

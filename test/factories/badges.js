@@ -11,9 +11,11 @@ import { createRange } from '../../src/shared/utils/arrays';
 import { buildDiagnosticHistory } from './diagnosticRuns';
 import { buildGameScore } from './gameScores';
 import { buildIfThenPlan } from './insights';
+import { buildCraving, buildWin } from './logEntries';
 import { buildMissionCompletion, buildMissionReflection } from './missions';
-import { buildCraving, buildProfile, buildSosSession, buildWin } from './records';
+import { buildProfile } from './profiles';
 import { buildSavingsGoal } from './savingsGoals';
+import { buildSosSession } from './sosSessions';
 import { buildTaperRecords } from './taper';
 import { getTimestampDaysAgo, NOW } from './time';
 

@@ -6,7 +6,7 @@ import {
   toLocalDate,
 } from '../../src/shared/utils/calendar';
 import { createSeededRandom } from '../../src/shared/utils/random';
-import { buildCraving, buildWin } from './records';
+import { buildCraving, buildWin } from './logEntries';
 import { NOW } from './time';
 
 const DAILY_PEAKS = [

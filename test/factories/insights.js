@@ -1,7 +1,7 @@
 import { createRange } from '../../src/shared/utils/arrays';
-import { addDays, toLocalDate, toTimestamp } from '../../src/shared/utils/calendar';
-import { buildCraving, buildProfile } from './records';
-import { getTimestampDaysAgo, NOW } from './time';
+import { buildCraving } from './logEntries';
+import { buildProfile } from './profiles';
+import { getPastTimestamp, getTimestampDaysAgo } from './time';
 
 export function buildIfThenPlan({ createdAt = getTimestampDaysAgo(5), ...overrides } = {}) {
   return {
@@ -12,11 +12,6 @@ export function buildIfThenPlan({ createdAt = getTimestampDaysAgo(5), ...overrid
     effectiveAt: createdAt,
     ...overrides,
   };
-}
-
-/** Returns the timestamp of the local `time` ('HH:mm') on the date `daysAgo` days before NOW. */
-export function getPastTimestamp(daysAgo, time) {
-  return toTimestamp(addDays(toLocalDate(NOW), -daysAgo), time);
 }
 
 export function buildPastCraving(daysAgo, time, overrides) {

@@ -1,6 +1,6 @@
 import { createTaperPlan, getFirstPlanStart } from '../../src/shared/domain/taper';
 import { addDays, getStartOfDate, toLocalDate } from '../../src/shared/utils/calendar';
-import { buildProfile } from './records';
+import { buildProfile } from './profiles';
 import { NOW } from './time';
 
 /**

@@ -1,8 +1,13 @@
-import { MS_PER_DAY } from '../../src/shared/utils/calendar';
+import { addDays, MS_PER_DAY, toLocalDate, toTimestamp } from '../../src/shared/utils/calendar';
+import { NOW } from './now.mjs';
 
-/** Friday 8 January 2027 at 15:00 in America/New_York, the default time zone of the tests. */
-export const NOW = Date.parse('2027-01-08T20:00:00Z');
+export { NOW };
 
 export function getTimestampDaysAgo(dayCount) {
   return Math.round(NOW - dayCount * MS_PER_DAY);
+}
+
+/** Returns the timestamp of the local `time` ('HH:mm') on the date `daysAgo` days before NOW. */
+export function getPastTimestamp(daysAgo, time) {
+  return toTimestamp(addDays(toLocalDate(NOW), -daysAgo), time);
 }

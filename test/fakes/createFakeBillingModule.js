@@ -74,7 +74,7 @@ export function createFakeBillingModule({ initialPurchases = [], onChange = () =
         purchaseResult = result;
       },
       /** Makes `purchase` and `restore` reject with `errorCode`. */
-      failPrompts(errorCode) {
+      setPromptFailure(errorCode) {
         promptErrorCode = errorCode;
       },
       setOnline(value) {

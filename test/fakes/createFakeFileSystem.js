@@ -1,19 +1,15 @@
+import { createFailureInjector } from './createFailureInjector';
+
 /**
  * The result of createFileSystem. Saved files are recorded in `savedFiles`. The user cancels the
  * picker until `setPickedFile` is called, and confirms the save dialog until `cancelSaving`.
  */
 export function createFakeFileSystem() {
+  const { throwIfFailing, failureControls } = createFailureInjector('fileSystem');
   const savedFiles = [];
   let pickedFile = null;
   let isSavingCancelled = false;
-  let isFailing = false;
   let isCacheCleared = false;
-
-  function throwIfFailing(methodName) {
-    if (isFailing) {
-      throw new Error(`Injected failure in fileSystem.${methodName}`);
-    }
-  }
 
   return {
     async pickTextFile({ maxByteCount }) {
@@ -45,8 +41,6 @@ export function createFakeFileSystem() {
     cancelSaving() {
       isSavingCancelled = true;
     },
-    failCalls() {
-      isFailing = true;
-    },
+    ...failureControls,
   };
 }

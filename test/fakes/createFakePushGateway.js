@@ -1,16 +1,17 @@
+import { createFailureInjector } from './createFailureInjector';
 import { createListenerSet } from './createListenerSet';
 
 /**
  * An in-memory PushGateway that registers with `beaconClient`. Each asynchronous method records its
- * arguments, and rejects after `failCalls`.
+ * arguments.
  */
 export function createFakePushGateway(beaconClient) {
+  const { throwIfFailing, failureControls } = createFailureInjector('pushGateway');
   const calls = [];
   const urlListeners = createListenerSet();
   let initialUrl = null;
   let permissionStatus = 'undetermined';
   let scheduledNotifications = [];
-  let failingMethodNames = [];
 
   const handlers = {
     schedule(notifications) {
@@ -32,9 +33,7 @@ export function createFakePushGateway(beaconClient) {
   function createMethod(methodName) {
     return async (...args) => {
       calls.push({ methodName, args });
-      if (failingMethodNames.includes(methodName)) {
-        throw new Error(`Injected failure in pushGateway.${methodName}`);
-      }
+      throwIfFailing(methodName);
       return handlers[methodName](...args);
     };
   }
@@ -56,11 +55,6 @@ export function createFakePushGateway(beaconClient) {
     setPermissionStatus(status) {
       permissionStatus = status;
     },
-    failCalls(methodNames = Object.keys(handlers)) {
-      failingMethodNames = methodNames;
-    },
-    clearFailures() {
-      failingMethodNames = [];
-    },
+    ...failureControls,
   };
 }

@@ -1,3 +1,5 @@
+import { createFailureInjector } from './createFailureInjector';
+
 const MAX_KEYS_PER_BATCH = 999;
 
 /**
@@ -5,14 +7,12 @@ const MAX_KEYS_PER_BATCH = 999;
  * to fail rejects without any effect.
  */
 export function createFakeStorage({ initialValues = {}, onChange = () => {} } = {}) {
+  const { throwIfFailing, failureControls } = createFailureInjector('storage');
   const values = { ...initialValues };
-  let shouldFailCall = () => false;
   let writeLatencyMs = 0;
 
-  function throwIfFailing(methodName, keys = []) {
-    if (shouldFailCall(methodName)) {
-      throw new Error(`Injected failure in storage.${methodName}`);
-    }
+  function validateCall(methodName, keys = []) {
+    throwIfFailing(methodName);
     if (keys.length > MAX_KEYS_PER_BATCH) {
       throw new Error(`storage.${methodName} received ${keys.length} keys`);
     }
@@ -20,23 +20,23 @@ export function createFakeStorage({ initialValues = {}, onChange = () => {} } = 
 
   return {
     async getAllKeys() {
-      throwIfFailing('getAllKeys');
+      validateCall('getAllKeys');
       return Object.keys(values);
     },
     async getMany(keys) {
-      throwIfFailing('getMany', keys);
+      validateCall('getMany', keys);
       return Object.fromEntries(keys.map(key => [key, values[key] ?? null]));
     },
     async setMany(entries) {
       if (writeLatencyMs > 0) {
         await new Promise(resolve => setTimeout(resolve, writeLatencyMs));
       }
-      throwIfFailing('setMany');
+      validateCall('setMany');
       Object.assign(values, entries);
       onChange(values);
     },
     async removeMany(keys) {
-      throwIfFailing('removeMany', keys);
+      validateCall('removeMany', keys);
       keys.forEach(key => delete values[key]);
       onChange(values);
     },
@@ -45,18 +45,6 @@ export function createFakeStorage({ initialValues = {}, onChange = () => {} } = 
     setWriteLatency(latencyMs) {
       writeLatencyMs = latencyMs;
     },
-    /** Without `methodNames`, every method fails. */
-    failCalls(methodNames) {
-      shouldFailCall = methodName => methodNames?.includes(methodName) ?? true;
-    },
-    failCallsWhen(shouldFail) {
-      shouldFailCall = shouldFail;
-    },
-    failWrites() {
-      shouldFailCall = methodName => methodName === 'setMany';
-    },
-    clearFailures() {
-      shouldFailCall = () => false;
-    },
+    ...failureControls,
   };
 }

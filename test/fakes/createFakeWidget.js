@@ -1,22 +1,17 @@
-/** Records each written snapshot in `snapshots`, or rejects after `failWrites()`. */
+import { createFailureInjector } from './createFailureInjector';
+
+/** Records each written snapshot in `snapshots`. */
 export function createFakeWidget() {
+  const { throwIfFailing, failureControls } = createFailureInjector('widget');
   const snapshots = [];
-  let isFailing = false;
 
   return {
     async setSnapshot(snapshot) {
-      if (isFailing) {
-        throw new Error('Injected failure in widget.setSnapshot');
-      }
+      throwIfFailing('setSnapshot');
       snapshots.push(snapshot);
     },
 
     snapshots,
-    failWrites() {
-      isFailing = true;
-    },
-    clearFailures() {
-      isFailing = false;
-    },
+    ...failureControls,
   };
 }

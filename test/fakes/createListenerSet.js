@@ -1,4 +1,4 @@
-/** The event plumbing of a fake, with React Native's subscription shape. */
+/** The event listeners of a fake, with React Native's subscription shape. */
 export function createListenerSet() {
   const listeners = new Set();
 

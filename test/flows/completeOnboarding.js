@@ -1,5 +1,6 @@
 import { STEP_TRANSITION_MS } from '../../src/pages/onboarding/useStepPager';
-import { advanceTimers } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { advanceTimers } from '../support/timers';
 import { enterText, pickDate, pressButton, pressRadio } from '../support/userActions';
 
 // The default answers equal the defaults of buildProfile.
@@ -28,7 +29,10 @@ export async function pressContinue() {
  * Goes from the welcome page to `stepName`, one of STEP_NAMES. The optional answers are
  * `nicotineType`, `method`, and `amount` and `price` as typed text.
  */
-export async function openSetupStep(stepName, { nicotineType = 'cigarette', ...answers } = {}) {
+export async function advanceToSetupStep(
+  stepName,
+  { nicotineType = 'cigarette', ...answers } = {},
+) {
   await pressButton('Get started');
   for (const name of STEP_NAMES.slice(0, STEP_NAMES.indexOf(stepName))) {
     await STEP_ACTIONS[name]({ ...ANSWERS_BY_NICOTINE_TYPE[nicotineType], ...answers });
@@ -36,10 +40,17 @@ export async function openSetupStep(stepName, { nicotineType = 'cigarette', ...a
   }
 }
 
+/** Opens `stepName` with the `answers` of advanceToSetupStep. Takes the options of renderApp. */
+export async function openSetupStep(stepName, { answers, ...options } = {}) {
+  const app = await renderApp(options);
+  await advanceToSetupStep(stepName, answers);
+  return app;
+}
+
 /**
- * Completes setup from the welcome page with the answers of `openSetupStep`. A cold-turkey user
- * quits now, or at the current time of day on `pastQuitDate`. `taperEndDate` and `stepDays` replace
- * the defaults of a taper.
+ * Completes setup from the welcome page with the answers of `advanceToSetupStep`. A cold-turkey
+ * user quits now, or at the current time of day on `pastQuitDate`. `taperEndDate` and `stepDays`
+ * replace the defaults of a taper.
  */
 export async function completeOnboarding({
   pastQuitDate,
@@ -47,7 +58,7 @@ export async function completeOnboarding({
   stepDays,
   ...answers
 } = {}) {
-  await openSetupStep('schedule', answers);
+  await advanceToSetupStep('schedule', answers);
   if (pastQuitDate !== undefined) {
     await pressRadio('Already quit');
     await pickDate('Quit date', pastQuitDate);
@@ -59,4 +70,13 @@ export async function completeOnboarding({
     await pressRadio(String(stepDays));
   }
   await pressButton('Finish setup');
+}
+
+/** Accepts `stepCount` steps as they are, then the last one, and returns the stored profile. */
+export async function finishSetup(app, { stepCount = 0 } = {}) {
+  for (let index = 0; index < stepCount; index += 1) {
+    await pressContinue();
+  }
+  await pressButton('Finish setup');
+  return (await app.readRecords()).profile;
 }

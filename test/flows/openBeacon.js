@@ -1,14 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../factories/records';
-import { getTimestampDaysAgo } from '../factories/time';
-import { renderApp } from '../support/renderApp';
+import { renderAppOnDay } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 
-/** Launches the app on Day 12 with `signals` on the server. `records` are added to the profile. */
-export async function renderAppWithBeacon({ signals = [], records, ...serviceOptions } = {}) {
-  const profile = buildProfile({ quitAt: getTimestampDaysAgo(12) });
-  const app = await renderApp({ records: { profile, ...records }, ...serviceOptions });
+/** Renders Day 12 with `signals` on the server. The other options are those of renderAppOnDay. */
+export async function renderAppWithBeacon({ signals = [], ...options } = {}) {
+  const app = await renderAppOnDay(12, options);
   const { beaconClient } = app.services;
   beaconClient.addSignals(signals);
   return { ...app, beaconClient };

@@ -1,8 +1,9 @@
-import { SYNC_DELAY_MS } from '../../src/services/store/subscribeToRecords';
 import { addBadgeUnlocks } from '../factories/badges';
-import { buildCraving, buildProfile } from '../factories/records';
+import { buildCraving } from '../factories/logEntries';
+import { buildProfile } from '../factories/profiles';
 import { getTimestampDaysAgo } from '../factories/time';
-import { advanceTimers, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { waitForSync } from '../support/timers';
 import { pressButton } from '../support/userActions';
 
 /**
@@ -20,7 +21,7 @@ export async function openDataSettings({ records, ...options } = {}) {
   });
   app.services.pushGateway.setPermissionStatus('granted');
   await app.suspendApp(0);
-  await advanceTimers(SYNC_DELAY_MS);
+  await waitForSync();
   await pressButton('Settings');
   return app;
 }

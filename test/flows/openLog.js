@@ -1,22 +1,19 @@
-import { buildProfile } from '../factories/records';
-import { getTimestampDaysAgo } from '../factories/time';
-import { renderApp } from '../support/renderApp';
+import { renderAppOnDay } from '../support/renderApp';
 import { pressButton, pressTab } from '../support/userActions';
 
 /**
- * Launches the app and opens the Log tab. The default profile is a smoker who quit on 29 December
- * 2026 at 15:00, 10 days before NOW.
+ * Opens the Log tab on Day 10, for a smoker who quit on 29 December 2026 at 15:00. Takes the
+ * options of renderAppOnDay.
  */
-export async function openLog(records, appOptions) {
-  const profile = buildProfile({ quitAt: getTimestampDaysAgo(10) });
-  const app = await renderApp({ records: { profile, ...records }, ...appOptions });
+export async function openLog(options) {
+  const app = await renderAppOnDay(10, options);
   await pressTab('Log');
   return { ...app, readLogEntries: async () => (await app.readRecords()).logEntries };
 }
 
-/** Opens the form for a new entry of `kind`. */
-export async function openNewEntry(kind, records) {
-  const app = await openLog(records);
+/** Opens the form for a new entry of `kind`. Takes the options of openLog. */
+export async function openNewEntry(kind, options) {
+  const app = await openLog(options);
   await pressButton(`Log a ${kind}`);
   return app;
 }

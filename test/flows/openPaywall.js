@@ -1,15 +1,11 @@
 import { addBadgeUnlocks } from '../factories/badges';
-import { buildProfile } from '../factories/records';
-import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { buildProfile } from '../factories/profiles';
+import { openSettingsRow } from './openSettings';
 
-/** Launches the app and opens the paywall from Settings. `options` go to renderApp. */
-export async function openPaywall(options) {
-  const app = await renderApp({
-    records: addBadgeUnlocks({ profile: buildProfile() }),
+/** Opens the paywall from Settings. Takes the options of renderApp. */
+export function openPaywall({ records, ...options } = {}) {
+  return openSettingsRow('Premium', {
+    records: addBadgeUnlocks({ profile: buildProfile(), ...records }),
     ...options,
   });
-  await pressButton('Settings');
-  await pressButton(/^Premium/);
-  return app;
 }

@@ -1,20 +1,29 @@
 import { addBadgeUnlocks } from '../factories/badges';
-import { buildProfile } from '../factories/records';
+import { buildProfile } from '../factories/profiles';
 import { getTimestampDaysAgo, NOW } from '../factories/time';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { pressSettingsRow } from './openSettings';
 
-/** Launches the app at 15:00 on the day of its installation, with check-ins at `times`. */
+/**
+ * Renders the app at 15:00 on the day of its installation, with check-ins at `times`. The other
+ * options are those of renderApp.
+ */
 export async function renderAppWithReminders({
   permissionStatus = 'granted',
   times = ['15:05'],
   hasUnseenBadges = false,
+  records,
+  ...options
 } = {}) {
-  const records = {
+  const allRecords = {
     profile: buildProfile({ quitAt: getTimestampDaysAgo(200), createdAt: NOW }),
     reminderSettings: { times, areMilestonesEnabled: true, areForecastWarningsEnabled: false },
+    ...records,
   };
-  const app = await renderApp({ records: hasUnseenBadges ? records : addBadgeUnlocks(records) });
+  const app = await renderApp({
+    records: hasUnseenBadges ? allRecords : addBadgeUnlocks(allRecords),
+    ...options,
+  });
   const { pushGateway } = app.services;
 
   async function changePermission(status) {
@@ -29,7 +38,6 @@ export async function renderAppWithReminders({
 /** Takes the options of renderAppWithReminders. */
 export async function openReminders(options) {
   const app = await renderAppWithReminders(options);
-  await pressButton('Settings');
-  await pressButton(/^Reminders/);
+  await pressSettingsRow('Reminders');
   return app;
 }

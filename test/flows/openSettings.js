@@ -1,13 +1,22 @@
-import { buildProfile } from '../factories/records';
-import { renderApp } from '../support/renderApp';
+import { renderAppOnDay } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 
-/** Launches the app on `records` and opens Settings, then the row titled `rowTitle`, if given. */
-export async function openSettings({ records, rowTitle } = {}) {
-  const app = await renderApp({ records: { profile: buildProfile(), ...records } });
+/** Goes from the home page to Settings and presses the row titled `rowTitle`. */
+export async function pressSettingsRow(rowTitle) {
   await pressButton('Settings');
-  if (rowTitle !== undefined) {
-    await pressButton(new RegExp(`^${rowTitle}`));
-  }
+  await pressButton(new RegExp(`^${rowTitle}`));
+}
+
+/** Opens Settings on Day 0. Takes the options of renderAppOnDay. */
+export async function openSettings(options) {
+  const app = await renderAppOnDay(0, options);
+  await pressButton('Settings');
+  return app;
+}
+
+/** Opens the page of the row titled `rowTitle` on Day 0. Takes the options of renderAppOnDay. */
+export async function openSettingsRow(rowTitle, options) {
+  const app = await renderAppOnDay(0, options);
+  await pressSettingsRow(rowTitle);
   return app;
 }

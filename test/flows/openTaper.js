@@ -2,13 +2,14 @@ import { buildTaperRecords } from '../factories/taper';
 import { renderApp } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 
-/** Launches the app on the home page with the records of `buildTaperRecords(options)`. */
-export function renderTaperApp(options) {
-  return renderApp({ records: buildTaperRecords(options) });
+/** Renders the app with `buildTaperRecords(taper)`. The other options are those of renderApp. */
+export function renderAppWithTaper({ taper, records, ...options } = {}) {
+  return renderApp({ records: { ...buildTaperRecords(taper), ...records }, ...options });
 }
 
+/** Takes the options of renderAppWithTaper. */
 export async function openTaperPage(options) {
-  const app = await renderTaperApp(options);
+  const app = await renderAppWithTaper(options);
   await pressButton(/^Your taper/);
   return app;
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTimers } from '../support/renderApp';
+import { advanceTimers } from '../support/timers';
 import { pressButton } from '../support/userActions';
 
 const POLL_INTERVAL_MS = 500;

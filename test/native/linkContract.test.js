@@ -1,4 +1,4 @@
-import { buildProfile } from '../factories/records';
+import { buildProfile } from '../factories/profiles';
 import { createFakeLinking } from '../fakes/createFakeLinking';
 import { renderApp } from '../support/renderApp';
 import { KOTLIN_DIRECTORY } from './nativeModules';

@@ -1,7 +1,7 @@
 import { SYNC_DELAY_MS } from '../../src/services/store/subscribeToRecords';
 import { createWidget } from '../../src/services/widget/createWidget';
 import { startWidgetSync } from '../../src/services/widget/startWidgetSync';
-import { buildProfile } from '../factories/records';
+import { buildProfile } from '../factories/profiles';
 import { buildTaperRecords } from '../factories/taper';
 import { getTimestampDaysAgo } from '../factories/time';
 import { createTestStore } from '../support/createTestStore';

@@ -3,28 +3,26 @@ import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
+import { buildProfile } from '../factories/profiles';
+import { getTimestampDaysAgo } from '../factories/time';
 import { fakeNativeComponents } from '../fakes/fakeNativeComponents';
 import { SAFE_AREA_METRICS } from '../fakes/safeAreaMetrics';
 import { createTestServices } from './createTestStore';
 import { readStoredRecords } from './storedRecords';
+import { advanceTimers } from './timers';
 
 const DEFAULT_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const SMALL_WINDOW = { width: 320, height: 568 };
 
-/** Runs the timers due within `durationMs`, as time passing in the foreground does. */
-export function advanceTimers(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 /**
- * Launches the whole app on fake services. `window` overrides fields of DEFAULT_WINDOW; the other
+ * Renders the whole app on fake services. `window` overrides fields of DEFAULT_WINDOW; the other
  * options are those of createTestServices.
  */
 export async function renderApp({ nativeComponents, window, ...serviceOptions } = {}) {
   Dimensions.set({ window: { ...DEFAULT_WINDOW, ...window } });
   const services = await createTestServices(serviceOptions);
 
-  async function launchApp() {
+  async function renderRoot() {
     await render(
       <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
         <App
@@ -36,7 +34,7 @@ export async function renderApp({ nativeComponents, window, ...serviceOptions } 
     await advanceTimers(0);
   }
 
-  await launchApp();
+  await renderRoot();
 
   return {
     services,
@@ -45,11 +43,11 @@ export async function renderApp({ nativeComponents, window, ...serviceOptions } 
     /** Delivers `url` to the running app, as a tap on a widget does. */
     openLink: url => act(async () => services.linking.receiveUrl(url)),
 
-    /** Quits the app and launches it again `closedDurationMs` later. */
+    /** Unmounts the app and renders it again `closedDurationMs` later. */
     async restartApp(closedDurationMs = 0) {
       await screen.unmount();
       services.clock.advanceTime(closedDurationMs);
-      await launchApp();
+      await renderRoot();
     },
 
     /** Sends the app to the background and returns to it `durationMs` later. */
@@ -59,4 +57,18 @@ export async function renderApp({ nativeComponents, window, ...serviceOptions } 
       await act(async () => services.appState.setState('active'));
     },
   };
+}
+
+/**
+ * Renders the app for a user who quit `day` days before NOW. `profile` overrides fields of
+ * buildProfile, and `records.profile` replaces it; the other options are those of renderApp.
+ */
+export function renderAppOnDay(day, { profile, records, ...options } = {}) {
+  return renderApp({
+    records: {
+      profile: buildProfile({ quitAt: getTimestampDaysAgo(day), ...profile }),
+      ...records,
+    },
+    ...options,
+  });
 }

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildSlip } from '../../../test/factories/logEntries';
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
-import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderAppOnDay } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
 import { MS_PER_DAY } from '../../shared/utils/calendar';
 
@@ -13,12 +13,7 @@ const BACKDATED_SLIP = {
 };
 
 async function openBase(daysOff, { nicotineType, maxCleanDays = 0, ...records } = {}) {
-  const profile = buildProfile({
-    nicotineType,
-    maxCleanDays,
-    quitAt: getTimestampDaysAgo(daysOff),
-  });
-  const app = await renderApp({ records: { profile, ...records } });
+  const app = await renderAppOnDay(daysOff, { profile: { nicotineType, maxCleanDays }, records });
   await pressButton('Base');
   return app;
 }

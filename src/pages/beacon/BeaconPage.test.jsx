@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { buildSignal, buildSignals } from '../../../test/factories/signals';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { openBeacon, pullToRefresh, renderAppWithBeacon } from '../../../test/flows/openBeacon';
 import { queryButton } from '../../../test/support/queries';
-import { advanceTimers } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import { pressButton } from '../../../test/support/userActions';
 import { MS_PER_MINUTE } from '../../shared/utils/calendar';
 
@@ -26,6 +26,13 @@ describe('five minutes before it unlocks', () => {
     await advanceTimers(MS_PER_MINUTE);
 
     expect(screen.getByText('Opens in 4 min')).toBeOnTheScreen();
+  });
+
+  test('shows the opening time', async () => {
+    await openLockedBeacon();
+
+    await advanceTimers(MS_PER_MINUTE);
+
     expect(screen.getByText('Today at 3:05 pm')).toBeOnTheScreen();
   });
 
@@ -116,10 +123,15 @@ describe('offline', () => {
     return app;
   }
 
-  test('shows the signals loaded before a restart', async () => {
+  test('shows the offline message with cached signals', async () => {
     await reopenBeaconOffline(buildSignals(1));
 
     expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('shows the signals loaded before a restart', async () => {
+    await reopenBeaconOffline(buildSignals(1));
+
     expect(screen.getByText('Signal 1')).toBeOnTheScreen();
   });
 

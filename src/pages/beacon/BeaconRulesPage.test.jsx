@@ -35,7 +35,7 @@ test('accepted rules are skipped after a restart', async () => {
 test('the rules stay open if the acceptance cannot be saved', async () => {
   const { services } = await openBeacon();
   await pressButton('Send a signal');
-  services.storage.failWrites();
+  services.storage.failCalls(['setMany']);
 
   await pressButton('Agree and continue');
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { openBeacon } from '../../../test/flows/openBeacon';
-import { advanceTimers } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import {
   enterText,
   pressButton,
@@ -73,32 +73,51 @@ test('140 emoji fit in a signal', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Signal sent.');
 });
 
-test.each([
+describe.each([
   ['blank', ' \n', 'Write a few words.'],
   ['too long', 'a'.repeat(141), 'Keep it to 140 characters. This is 1 over.'],
-])('text that is %s is refused without a request', async (description, text, message) => {
-  const { beaconClient } = await openComposer();
+])('text that is %s', (description, text, message) => {
+  test('is refused with a message', async () => {
+    await openComposer();
 
-  await sendSignal(text);
+    await sendSignal(text);
 
-  expect(screen.getByRole('alert')).toHaveTextContent(message);
-  expect(beaconClient.listCalls('postSignal')).toEqual([]);
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+
+  test('sends no request', async () => {
+    const { beaconClient } = await openComposer();
+
+    await sendSignal(text);
+
+    expect(beaconClient.listCalls('postSignal')).toEqual([]);
+  });
 });
 
-test.each([
+describe.each([
   ['refused', { message: 'Remove the link.' }, 'Remove the link.'],
   ['rateLimited', { retryAfterMs: 1_470_000 }, 'That’s the limit for now. Try again in 25 min.'],
   ['rateLimited', {}, 'That’s the limit for now. Wait a little, then try again.'],
   ['banned', {}, 'This phone can no longer take part in Beacon. You can still read signals.'],
   ['unreachable', {}, 'Couldn’t reach Beacon. Check your connection and try again.'],
-])('the failure %s %j is explained and keeps the draft', async (reason, details, message) => {
-  const { beaconClient } = await openComposer();
-  beaconClient.setFailure(reason, details);
+])('the failure %s %j', (reason, details, message) => {
+  test('is explained', async () => {
+    const { beaconClient } = await openComposer();
+    beaconClient.setFailure(reason, details);
 
-  await sendSignal('My draft');
+    await sendSignal('My draft');
 
-  expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Your signal')).toHaveDisplayValue('My draft');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test('keeps the draft', async () => {
+    const { beaconClient } = await openComposer();
+    beaconClient.setFailure(reason, details);
+
+    await sendSignal('My draft');
+
+    expect(screen.getByLabelText('Your signal')).toHaveDisplayValue('My draft');
+  });
 });
 
 describe('while a post is pending', () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { openTaperPage, renderTaperApp } from '../../../test/flows/openTaper';
+import { openTaperPage, renderAppWithTaper } from '../../../test/flows/openTaper';
 import { queryHeading } from '../../../test/support/queries';
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
@@ -11,7 +11,7 @@ import { MS_PER_DAY } from '../../shared/utils/calendar';
 const LAST_DAY = { elapsedDays: 19 };
 
 async function reachEndDate() {
-  const app = await renderTaperApp(LAST_DAY);
+  const app = await renderAppWithTaper({ taper: LAST_DAY });
   await app.suspendApp(MS_PER_DAY);
   return app;
 }
@@ -23,7 +23,7 @@ test('opens on the end date', async () => {
 });
 
 test('names the past date when the app was closed for a week', async () => {
-  const app = await renderTaperApp(LAST_DAY);
+  const app = await renderAppWithTaper({ taper: LAST_DAY });
 
   await app.restartApp(8 * MS_PER_DAY);
 
@@ -31,7 +31,7 @@ test('names the past date when the app was closed for a week', async () => {
 });
 
 test('replaces an open Taper page', async () => {
-  const app = await openTaperPage(LAST_DAY);
+  const app = await openTaperPage({ taper: LAST_DAY });
 
   await app.suspendApp(MS_PER_DAY);
 
@@ -49,7 +49,7 @@ test('does not open again after it is dismissed', async () => {
 
 test('continues to the home page even if the dismissal cannot be saved', async () => {
   const app = await reachEndDate();
-  app.services.storage.failWrites();
+  app.services.storage.failCalls(['setMany']);
 
   await pressButton('Continue');
 
@@ -58,7 +58,7 @@ test('continues to the home page even if the dismissal cannot be saved', async (
 
 describe('when the end date arrives during SOS', () => {
   async function reachEndDateInSos() {
-    const app = await renderTaperApp(LAST_DAY);
+    const app = await renderAppWithTaper({ taper: LAST_DAY });
     await pressButton('SOS');
     await app.suspendApp(MS_PER_DAY);
   }

@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildDiagnosticRun } from '../../../test/factories/diagnosticRuns';
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { playDiagnosticRun, startDiagnosticRun } from '../../../test/flows/playDiagnostics';
-import { advanceTimers, renderApp } from '../../../test/support/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import { pressButton } from '../../../test/support/userActions';
 
-function renderWithRuns(diagnosticRuns = []) {
+function renderAppWithRuns(diagnosticRuns = []) {
   return renderApp({ records: { profile: buildProfile(), diagnosticRuns } });
 }
 
@@ -18,7 +19,7 @@ async function waitForRunToEnd() {
 }
 
 test('keeps the display on during a run', async () => {
-  const { services } = await renderWithRuns();
+  const { services } = await renderAppWithRuns();
 
   await startDiagnosticRun();
 
@@ -26,7 +27,7 @@ test('keeps the display on during a run', async () => {
 });
 
 test('explains why a run without responses is not counted', async () => {
-  await renderWithRuns();
+  await renderAppWithRuns();
   await startDiagnosticRun();
 
   await waitForRunToEnd();
@@ -36,7 +37,7 @@ test('explains why a run without responses is not counted', async () => {
 
 describe('a second run on one date', () => {
   test('is labeled practice', async () => {
-    await renderWithRuns([buildDiagnosticRun()]);
+    await renderAppWithRuns([buildDiagnosticRun()]);
 
     await playDiagnosticRun();
 
@@ -45,7 +46,7 @@ describe('a second run on one date', () => {
 
   test('is not stored', async () => {
     const countedRun = buildDiagnosticRun();
-    const app = await renderWithRuns([countedRun]);
+    const app = await renderAppWithRuns([countedRun]);
 
     await playDiagnosticRun();
 
@@ -55,7 +56,7 @@ describe('a second run on one date', () => {
 
 describe('an interrupted run', () => {
   test.each(['inactive', 'background'])('is discarded in app state "%s"', async appState => {
-    const { services } = await renderWithRuns();
+    const { services } = await renderAppWithRuns();
     await startDiagnosticRun();
 
     await act(async () => services.appState.setState(appState));
@@ -64,7 +65,7 @@ describe('an interrupted run', () => {
   });
 
   test('restarts from the first countdown', async () => {
-    const app = await renderWithRuns();
+    const app = await renderAppWithRuns();
     await startDiagnosticRun();
     await advanceTimers(5000);
     await app.suspendApp(1000);
@@ -75,7 +76,7 @@ describe('an interrupted run', () => {
   });
 
   test('is reported as discarded when its page closes', async () => {
-    await renderWithRuns();
+    await renderAppWithRuns();
     await startDiagnosticRun();
 
     await pressButton('Close');
@@ -86,7 +87,7 @@ describe('an interrupted run', () => {
 
 describe('a completed run', () => {
   test('is not reported as discarded when its page closes', async () => {
-    await renderWithRuns();
+    await renderAppWithRuns();
     await playDiagnosticRun();
 
     await pressButton('Done');
@@ -95,8 +96,8 @@ describe('a completed run', () => {
   });
 
   test('can be saved again after a failed write', async () => {
-    const app = await renderWithRuns();
-    app.services.storage.failWrites();
+    const app = await renderAppWithRuns();
+    app.services.storage.failCalls(['setMany']);
     await playDiagnosticRun();
     app.services.storage.clearFailures();
 

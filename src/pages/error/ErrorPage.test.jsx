@@ -24,7 +24,7 @@ function ignoreNextConsoleError() {
 }
 
 async function openThrowingPage() {
-  await openLog({}, { nativeComponents: { DatePicker: ThrowingDatePicker } });
+  await openLog({ nativeComponents: { DatePicker: ThrowingDatePicker } });
   await pressButton('Log a win');
   await pressRadio('Other');
   ignoreNextConsoleError();
@@ -62,7 +62,7 @@ test('goes back to the previous page, which still renders', async () => {
 });
 
 test('opens the helplines when the SOS tiles throw', async () => {
-  await openLog({}, { nativeComponents: { LinearGradient: GradientThrowingInSos } });
+  await openLog({ nativeComponents: { LinearGradient: GradientThrowingInSos } });
   ignoreNextConsoleError();
   await pressButton('SOS');
 

@@ -13,17 +13,21 @@ test('shows the size of a game that was never played', async () => {
 
 test('shows the best Tracing score of all courses', async () => {
   await openGames({
-    gameScores: [
-      buildGameScore({ game: 'tracing', score: 2840 }),
-      buildGameScore({ game: 'tracing', level: 2, score: 900 }),
-    ],
+    records: {
+      gameScores: [
+        buildGameScore({ game: 'tracing', score: 2840 }),
+        buildGameScore({ game: 'tracing', level: 2, score: 900 }),
+      ],
+    },
   });
 
   expect(screen.getByRole('button', { name: /^Tracing, .*Best 2,840/ })).toBeOnTheScreen();
 });
 
 test('shows the progress in Mind Clear', async () => {
-  await openGames({ gameScores: [buildGameScore(), buildGameScore({ level: 2, starCount: 1 })] });
+  await openGames({
+    records: { gameScores: [buildGameScore(), buildGameScore({ level: 2, starCount: 1 })] },
+  });
 
   expect(screen.getByRole('button', { name: /2 of 60 levels, 4 of 180 stars$/ })).toBeOnTheScreen();
 });

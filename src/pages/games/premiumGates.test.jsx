@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createSubscribedBilling } from '../../../test/factories/premium';
 import { openGames } from '../../../test/flows/openGames';
-import { advanceTimers } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import { pressButton, pressElement, pressRadio } from '../../../test/support/userActions';
 import { listSolutionMoves } from '../../shared/domain/games/mindClearBoard';
 import { createLevelBoard } from '../../shared/domain/games/mindClearLevels';

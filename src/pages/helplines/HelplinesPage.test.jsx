@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import { renderApp } from '../../../test/support/renderApp';
 import { pickOption, pressButton, pressLink } from '../../../test/support/userActions';
@@ -49,7 +49,7 @@ describe('country', () => {
 
   test('changes even when the write fails', async () => {
     const app = await openHelplines();
-    app.services.storage.failWrites();
+    app.services.storage.failCalls(['setMany']);
 
     await pickOption('Country', 'New Zealand');
 
@@ -68,7 +68,7 @@ describe('links', () => {
 
   test('repeats the phone number when the dialer cannot open', async () => {
     const app = await openHelplines();
-    app.services.linking.failOpening();
+    app.services.linking.failCalls();
 
     await pressButton('Call 988');
 
@@ -93,7 +93,7 @@ describe('links', () => {
 
   test('reports a source that cannot open', async () => {
     const app = await openHelplines();
-    app.services.linking.failOpening();
+    app.services.linking.failCalls();
 
     await pressLink('Source: SAMHSA');
 

@@ -9,21 +9,21 @@ import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
 import { MS_PER_HOUR } from '../../shared/utils/calendar';
 
-function renderStressCravings(dayCount, records) {
+function renderAppWithStressCravings(dayCount, records) {
   const logEntries = buildDailyCravings(dayCount, '16:00', { triggerIds: ['stress'] });
   return renderApp({ records: buildInsightRecords({ logEntries, ...records }) });
 }
 
 describe('before the backtest supports a forecast', () => {
   test('a dominant trigger is stated instead', async () => {
-    await renderStressCravings(5);
+    await renderAppWithStressCravings(5);
 
     expect(screen.getByText('“Stress” keeps coming up')).toBeOnTheScreen();
     expect(screen.queryByText(/^Cravings likely/)).not.toBeOnTheScreen();
   });
 
   test('the card starts the protocol for the dominant trigger', async () => {
-    await renderStressCravings(5);
+    await renderAppWithStressCravings(5);
 
     await pressButton('Start “Stress spike”');
 
@@ -33,14 +33,14 @@ describe('before the backtest supports a forecast', () => {
 
 describe('a supported forecast', () => {
   test('states the next hours and their usual trigger', async () => {
-    await renderStressCravings(14);
+    await renderAppWithStressCravings(14);
 
     expect(screen.getByText('Cravings likely 3–6 pm')).toBeOnTheScreen();
     expect(screen.getByText('Usual trigger: Stress')).toBeOnTheScreen();
   });
 
   test('moves to tomorrow after the last period of today', async () => {
-    const app = await renderStressCravings(14);
+    const app = await renderAppWithStressCravings(14);
 
     await app.suspendApp(3 * MS_PER_HOUR);
 
@@ -48,7 +48,9 @@ describe('a supported forecast', () => {
   });
 
   test('shows the plan for its trigger', async () => {
-    await renderStressCravings(14, { ifThenPlans: [buildIfThenPlan({ action: 'Stretch' })] });
+    await renderAppWithStressCravings(14, {
+      ifThenPlans: [buildIfThenPlan({ action: 'Stretch' })],
+    });
 
     await pressButton(/^Cravings likely/);
 
@@ -56,7 +58,7 @@ describe('a supported forecast', () => {
   });
 
   test('starts a plan for its trigger', async () => {
-    await renderStressCravings(14);
+    await renderAppWithStressCravings(14);
 
     await pressButton(/^Cravings likely/);
     await pressButton(/^3–6 pm/);
@@ -65,7 +67,7 @@ describe('a supported forecast', () => {
   });
 
   test('is withdrawn when the routine changes', async () => {
-    await renderStressCravings(14);
+    await renderAppWithStressCravings(14);
 
     await pressButton(/^Cravings likely/);
     await pressButton('My routine changed');
@@ -74,7 +76,7 @@ describe('a supported forecast', () => {
   });
 
   test('returns when the routine change is undone', async () => {
-    await renderStressCravings(14);
+    await renderAppWithStressCravings(14);
     await pressButton(/^Cravings likely/);
     await pressButton('My routine changed');
 

@@ -1,26 +1,30 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildSlip } from '../../../test/factories/logEntries';
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
-import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { advanceTimers, renderApp, SMALL_WINDOW } from '../../../test/support/renderApp';
+import { renderAppOnDay, SMALL_WINDOW } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import { pressButton, pressLink } from '../../../test/support/userActions';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/utils/calendar';
 
-function renderHome({ day, logEntries = [], quitAttempts = [], window, ...profileFields }) {
-  const profile = buildProfile({ quitAt: getTimestampDaysAgo(day), ...profileFields });
-  return renderApp({ records: { profile, logEntries, quitAttempts }, window });
+function renderHomePage({ day, logEntries = [], quitAttempts = [], window, ...profileFields }) {
+  return renderAppOnDay(day, {
+    profile: profileFields,
+    records: { logEntries, quitAttempts },
+    window,
+  });
 }
 
 describe('day count', () => {
   test('shows clean days and the streak after a slip', async () => {
-    await renderHome({ day: 12, logEntries: [buildSlip({ at: getTimestampDaysAgo(1.6) })] });
+    await renderHomePage({ day: 12, logEntries: [buildSlip({ at: getTimestampDaysAgo(1.6) })] });
 
     expect(screen.getByText('11 clean days · 1-day streak')).toBeOnTheScreen();
   });
 
   test('advances the minutes on Day 0', async () => {
-    await renderHome({ day: 0 });
+    await renderHomePage({ day: 0 });
 
     await advanceTimers(3 * MS_PER_MINUTE);
 
@@ -28,25 +32,25 @@ describe('day count', () => {
   });
 
   test('shows no elapsed time in the first minute of a day', async () => {
-    await renderHome({ day: 3 });
+    await renderHomePage({ day: 3 });
 
     expect(screen.queryByText('+ 0 min')).not.toBeOnTheScreen();
   });
 
   test('omits the minutes after the hours in a narrow window', async () => {
-    await renderHome({ day: 12.3, window: SMALL_WINDOW });
+    await renderHomePage({ day: 12.3, window: SMALL_WINDOW });
 
     expect(screen.getByText('+ 7 h')).toBeOnTheScreen();
   });
 
   test('says that the base is kept on Day 0 of a later attempt', async () => {
-    await renderHome({ day: 0, quitAttempts: [buildQuitAttempt()] });
+    await renderHomePage({ day: 0, quitAttempts: [buildQuitAttempt()] });
 
     expect(screen.getByText('Your base is still standing.')).toBeOnTheScreen();
   });
 
   test('is current on return from the background', async () => {
-    const app = await renderHome({ day: 0.5 });
+    const app = await renderHomePage({ day: 0.5 });
 
     await app.suspendApp(2 * MS_PER_DAY);
 
@@ -56,7 +60,7 @@ describe('day count', () => {
 
 describe('scene', () => {
   test('raises a module level when a clean day completes', async () => {
-    await renderHome({ day: 0.9999 });
+    await renderHomePage({ day: 0.9999 });
 
     await advanceTimers(MS_PER_MINUTE);
 
@@ -64,7 +68,7 @@ describe('scene', () => {
   });
 
   test('does not re-render on the minute timer', async () => {
-    await renderHome({ day: 12.3 });
+    await renderHomePage({ day: 12.3 });
     const initialProps = screen.getByRole('img').props;
 
     await advanceTimers(MS_PER_MINUTE);
@@ -75,13 +79,13 @@ describe('scene', () => {
 
 describe('before quitAt', () => {
   test('shows the quit date', async () => {
-    await renderHome({ day: -5 });
+    await renderHomePage({ day: -5 });
 
     expect(screen.getByText('Landfall on Wednesday, January 13')).toBeOnTheScreen();
   });
 
   test('counts down at local midnight', async () => {
-    const app = await renderHome({ day: -5 });
+    const app = await renderHomePage({ day: -5 });
     await app.suspendApp(9 * MS_PER_HOUR - MS_PER_MINUTE);
 
     await advanceTimers(MS_PER_MINUTE);
@@ -90,13 +94,13 @@ describe('before quitAt', () => {
   });
 
   test('shows the quit time when it is later today', async () => {
-    await renderHome({ day: -0.25 });
+    await renderHomePage({ day: -0.25 });
 
     expect(screen.getByText('Landfall at 9:00 pm')).toBeOnTheScreen();
   });
 
   test('switches to Day 0 at the quit time, after the Day 0 page', async () => {
-    await renderHome({ day: -0.0001 });
+    await renderHomePage({ day: -0.0001 });
 
     await advanceTimers(MS_PER_MINUTE);
     await pressButton('Continue');
@@ -105,13 +109,13 @@ describe('before quitAt', () => {
   });
 
   test('shows the savings of earlier attempts', async () => {
-    await renderHome({ day: -5, quitAttempts: [buildQuitAttempt({ savings: 225 })] });
+    await renderHomePage({ day: -5, quitAttempts: [buildQuitAttempt({ savings: 225 })] });
 
     expect(screen.getByText('a year, on top of $225.00 saved')).toBeOnTheScreen();
   });
 
   test('shows no amount avoided', async () => {
-    await renderHome({ day: -5 });
+    await renderHomePage({ day: -5 });
 
     expect(screen.queryByText(/not smoked/)).not.toBeOnTheScreen();
   });
@@ -119,7 +123,7 @@ describe('before quitAt', () => {
 
 describe('savings', () => {
   test('refreshes each minute', async () => {
-    await renderHome({ day: 0, baselineDaily: 30 });
+    await renderHomePage({ day: 0, baselineDaily: 30 });
 
     await advanceTimers(MS_PER_MINUTE);
 
@@ -127,19 +131,19 @@ describe('savings', () => {
   });
 
   test('keeps the minor unit where it fits in a narrow window', async () => {
-    await renderHome({ day: 480, window: SMALL_WINDOW });
+    await renderHomePage({ day: 480, window: SMALL_WINDOW });
 
     expect(screen.getByText('$2,400.00')).toBeOnTheScreen();
   });
 
   test('omits the minor unit where it does not fit', async () => {
-    await renderHome({ day: 480.15, currency: 'SEK', window: SMALL_WINDOW });
+    await renderHomePage({ day: 480.15, currency: 'SEK', window: SMALL_WINDOW });
 
     expect(screen.getByText('SEK 2,400')).toBeOnTheScreen();
   });
 
   test('includes the font scale in the width of the amount', async () => {
-    await renderHome({
+    await renderHomePage({
       day: 480.15,
       currency: 'SEK',
       window: { width: 390, height: 844, fontScale: 1.4 },
@@ -152,7 +156,7 @@ describe('savings', () => {
     { day: 2.29, expected: '392 puffs not vaped' },
     { day: 4.5, expected: '1.2 devices not vaped' },
   ])('shows "$expected" to a device user on day $day', async ({ day, expected }) => {
-    await renderHome({ day, nicotineType: 'vape' });
+    await renderHomePage({ day, nicotineType: 'vape' });
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -163,7 +167,7 @@ describe('savings', () => {
       { effectiveAt: getTimestampDaysAgo(5), packagePrice: 12, packageSize: 20 },
     ];
 
-    await renderHome({ day: 15, prices });
+    await renderHomePage({ day: 15, prices });
 
     expect(screen.getByText('On track for $2,190 a year')).toBeOnTheScreen();
   });
@@ -173,7 +177,7 @@ describe('savings', () => {
     { nicotineType: 'snus', expected: '27 portions not used' },
     { nicotineType: 'pouch', expected: '34 pouches not used' },
   ])('rounds the amount avoided down to "$expected"', async ({ nicotineType, expected }) => {
-    await renderHome({ day: 2.29, nicotineType });
+    await renderHomePage({ day: 2.29, nicotineType });
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -181,7 +185,7 @@ describe('savings', () => {
 
 describe('milestone', () => {
   test('shows the next milestone with the remaining time', async () => {
-    await renderHome({ day: 11 });
+    await renderHomePage({ day: 11 });
 
     expect(
       screen.getByRole('button', { name: /Next milestone.*2 weeks.*3 days to go/ }),
@@ -189,7 +193,7 @@ describe('milestone', () => {
   });
 
   test('says that an interval restarted by a slip counts in a row', async () => {
-    await renderHome({ day: 3, logEntries: [buildSlip({ at: getTimestampDaysAgo(0.75) })] });
+    await renderHomePage({ day: 3, logEntries: [buildSlip({ at: getTimestampDaysAgo(0.75) })] });
 
     expect(
       screen.getByRole('button', { name: /72 hours.*in a row\s2 days to go/ }),
@@ -200,7 +204,7 @@ describe('milestone', () => {
     { day: 13, expected: 'Tomorrow at 3:00 pm' },
     { day: 11, expected: 'Monday, January 11' },
   ])('dates the milestone "$expected" on day $day', async ({ day, expected }) => {
-    await renderHome({ day });
+    await renderHomePage({ day });
 
     await pressButton(/Next milestone/);
 
@@ -208,7 +212,7 @@ describe('milestone', () => {
   });
 
   test('opens the source of a health claim', async () => {
-    const app = await renderHome({ day: 11 });
+    const app = await renderHomePage({ day: 11 });
 
     await pressButton(/Next milestone/);
     await pressLink('Source: NHS Better Health');
@@ -217,7 +221,7 @@ describe('milestone', () => {
   });
 
   test('shows no source for a habit description', async () => {
-    await renderHome({ day: 11, nicotineType: 'pouch' });
+    await renderHomePage({ day: 11, nicotineType: 'pouch' });
 
     await pressButton(/Next milestone/);
 
@@ -226,7 +230,7 @@ describe('milestone', () => {
   });
 
   test('marks the open milestone as reached when its time arrives', async () => {
-    await renderHome({ day: 13.9999 });
+    await renderHomePage({ day: 13.9999 });
     await pressButton(/Next milestone/);
 
     await advanceTimers(MS_PER_MINUTE);
@@ -235,14 +239,14 @@ describe('milestone', () => {
   });
 
   test('shows the last milestone when all are reached', async () => {
-    await renderHome({ day: 4000 });
+    await renderHomePage({ day: 4000 });
 
     expect(screen.getByRole('button', { name: /10 years.*All reached/ })).toBeOnTheScreen();
   });
 });
 
 test('shows three reasons and the count of the rest', async () => {
-  await renderHome({ day: 1, reasons: ['Sleep', 'Money', 'Family', 'Running', 'Taste'] });
+  await renderHomePage({ day: 1, reasons: ['Sleep', 'Money', 'Family', 'Running', 'Taste'] });
 
   expect(
     screen.getByRole('button', { name: /Sleep.*Money.*Family\s*and 2 more/ }),

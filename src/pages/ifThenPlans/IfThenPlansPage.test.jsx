@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDailyCravings, buildIfThenPlan } from '../../../test/factories/insights';
-import { buildCraving, buildSlip } from '../../../test/factories/records';
+import { buildCraving, buildSlip } from '../../../test/factories/logEntries';
 import { openInsights } from '../../../test/flows/openInsights';
 import {
   enterText,
@@ -14,7 +14,7 @@ import {
 const PLAN = buildIfThenPlan({ triggerId: 'stress' });
 
 async function openPlans(records) {
-  const app = await openInsights(records);
+  const app = await openInsights({ records });
   await pressButton('If-then plans');
   return { ...app, readPlans: async () => (await app.readRecords()).ifThenPlans };
 }
@@ -84,7 +84,7 @@ describe('a new plan', () => {
 
   test('keeps its text when the write fails', async () => {
     const app = await startCoffeePlan('Switch to tea');
-    app.services.storage.failWrites();
+    app.services.storage.failCalls(['setMany']);
 
     await pressButton('Save plan');
 
@@ -108,7 +108,7 @@ describe('a new plan', () => {
   });
 
   test('starts from a trigger row in Insights', async () => {
-    await openInsights({ logEntries: [buildCraving({ triggerIds: ['pain'] })] });
+    await openInsights({ records: { logEntries: [buildCraving({ triggerIds: ['pain'] })] } });
 
     await pressButton(/^Pain, 1 time/);
 

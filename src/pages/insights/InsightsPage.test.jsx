@@ -2,13 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildDailyCravings, buildPastCraving } from '../../../test/factories/insights';
+import { buildCraving, buildWin } from '../../../test/factories/logEntries';
 import { createSubscribedBilling } from '../../../test/factories/premium';
-import {
-  buildCraving,
-  buildProfile,
-  buildSosSession,
-  buildWin,
-} from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
+import { buildSosSession } from '../../../test/factories/sosSessions';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { openInsights } from '../../../test/flows/openInsights';
 import { queryHeading } from '../../../test/support/queries';
@@ -16,7 +13,7 @@ import { pressButton, pressRadio, pressTab } from '../../../test/support/userAct
 import { createRange } from '../../shared/utils/arrays';
 
 const openPremiumInsights = records =>
-  openInsights(records, { billing: createSubscribedBilling() });
+  openInsights({ records, billing: createSubscribedBilling() });
 
 describe('without a craving', () => {
   test('the next step opens the craving form', async () => {
@@ -28,7 +25,7 @@ describe('without a craving', () => {
   });
 
   test('a win leaves the page in its empty state', async () => {
-    await openInsights({ logEntries: [buildWin()] });
+    await openInsights({ records: { logEntries: [buildWin()] } });
 
     expect(queryHeading('Find your pattern')).toBeOnTheScreen();
   });
@@ -38,7 +35,7 @@ describe('with 1 entry', () => {
   const records = { profile: buildProfile(), logEntries: [buildPastCraving(0, '09:00')] };
 
   test('each chart says what to log next', async () => {
-    await openInsights(records);
+    await openInsights({ records });
 
     expect(screen.getByText('Too early for a trend')).toBeOnTheScreen();
     expect(screen.getByText(/^Log 5 cravings to see them\./)).toBeOnTheScreen();
@@ -59,29 +56,34 @@ describe('with 30 entries', () => {
   const logEntries = buildDailyCravings(30, '09:00', { triggerIds: ['coffee'] });
 
   test('the count is compared with the week before', async () => {
-    await openInsights({ logEntries });
+    await openInsights({ records: { logEntries } });
 
     expect(queryHeading('6 cravings in 7 days')).toBeOnTheScreen();
     expect(screen.getByText('1 fewer than the week before')).toBeOnTheScreen();
   });
 
   test('a trigger states its change from the week before', async () => {
-    await openInsights({ logEntries });
+    await openInsights({ records: { logEntries } });
 
     expect(
       screen.getByRole('button', { name: /^Coffee, 6 times, 1 fewer than/ }),
     ).toBeOnTheScreen();
   });
 
-  test('the time-of-day chart has a finding and a text equivalent', async () => {
-    await openInsights({ logEntries });
+  test('the time-of-day chart has a finding', async () => {
+    await openInsights({ records: { logEntries } });
 
     expect(queryHeading('Cravings peak at 9–10 am')).toBeOnTheScreen();
+  });
+
+  test('the time-of-day chart has a text equivalent', async () => {
+    await openInsights({ records: { logEntries } });
+
     expect(screen.getByRole('img', { name: 'Cravings by hour. 9 am: 6.' })).toBeOnTheScreen();
   });
 
   test('stepping back announces the week', async () => {
-    await openInsights({ logEntries });
+    await openInsights({ records: { logEntries } });
 
     await pressButton('Previous week');
 
@@ -89,7 +91,7 @@ describe('with 30 entries', () => {
   });
 
   test('stepping back stops at the fourth week', async () => {
-    await openInsights({ logEntries });
+    await openInsights({ records: { logEntries } });
 
     await pressButton('Previous week');
     await pressButton('Previous week');
@@ -100,7 +102,7 @@ describe('with 30 entries', () => {
   });
 
   test('the 4-week range omits older entries', async () => {
-    await openInsights({ logEntries });
+    await openInsights({ records: { logEntries } });
 
     await pressRadio('4 weeks');
 
@@ -137,12 +139,14 @@ test.each([
 
 test('a partly tracked previous week is compared by daily rate', async () => {
   await openInsights({
-    profile: buildProfile({ quitAt: getTimestampDaysAgo(10) }),
-    logEntries: [
-      ...buildDailyCravings(10, '09:00'),
-      buildPastCraving(9, '12:00'),
-      buildPastCraving(8, '12:00'),
-    ],
+    records: {
+      profile: buildProfile({ quitAt: getTimestampDaysAgo(10) }),
+      logEntries: [
+        ...buildDailyCravings(10, '09:00'),
+        buildPastCraving(9, '12:00'),
+        buildPastCraving(8, '12:00'),
+      ],
+    },
   });
 
   expect(screen.getByText('0.9 a day, down from 1.5')).toBeOnTheScreen();
@@ -150,23 +154,27 @@ test('a partly tracked previous week is compared by daily rate', async () => {
 
 test('a change in intensity states the mean of both weeks', async () => {
   await openInsights({
-    logEntries: [
-      buildPastCraving(9, '09:00', { intensity: 8 }),
-      buildPastCraving(1, '09:00', { intensity: 5 }),
-    ],
+    records: {
+      logEntries: [
+        buildPastCraving(9, '09:00', { intensity: 8 }),
+        buildPastCraving(1, '09:00', { intensity: 5 }),
+      ],
+    },
   });
 
   expect(queryHeading('Intensity eased from 8 to 5')).toBeOnTheScreen();
 });
 
 test('a session that ended early is listed without a success rate', async () => {
-  await openInsights({ sosSessions: [buildSosSession({ outcome: 'abandoned' })] });
+  await openInsights({ records: { sosSessions: [buildSosSession({ outcome: 'abandoned' })] } });
 
   expect(screen.getByLabelText('Withdrawal wave, No result, 1 ended early')).toBeOnTheScreen();
 });
 
 test('only protocols without a session are listed as not tried', async () => {
-  await openInsights({ sosSessions: [buildSosSession({ protocolId: 'withdrawal-wave' })] });
+  await openInsights({
+    records: { sosSessions: [buildSosSession({ protocolId: 'withdrawal-wave' })] },
+  });
 
   expect(
     screen.getByLabelText(/^Not tried yet: Just one cigarette, Stress spike, /),
@@ -175,8 +183,10 @@ test('only protocols without a session are listed as not tried', async () => {
 
 test('the day of the installation is not the baseline of the 4-week range', async () => {
   await openInsights({
-    profile: buildProfile({ quitAt: getTimestampDaysAgo(14) }),
-    logEntries: createRange(14).map(daysAgo => buildPastCraving(daysAgo, '09:00')),
+    records: {
+      profile: buildProfile({ quitAt: getTimestampDaysAgo(14) }),
+      logEntries: createRange(14).map(daysAgo => buildPastCraving(daysAgo, '09:00')),
+    },
   });
 
   await pressRadio('4 weeks');
@@ -185,7 +195,7 @@ test('the day of the installation is not the baseline of the 4-week range', asyn
 });
 
 test('a forecast that is still learning opens the craving form', async () => {
-  await openInsights({ logEntries: buildDailyCravings(5, '09:00') });
+  await openInsights({ records: { logEntries: buildDailyCravings(5, '09:00') } });
   await pressButton(/^Your forecast is still learning 5 of 7 days/);
 
   await pressButton('Log a craving');

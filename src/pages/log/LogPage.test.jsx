@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildCraving,
-  buildProfile,
-  buildSlip,
-  buildSosSession,
-  buildWin,
-} from '../../../test/factories/records';
+import { buildCraving, buildSlip, buildWin } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
+import { buildSosSession } from '../../../test/factories/sosSessions';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { openLog } from '../../../test/flows/openLog';
-import { advanceTimers } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import { enterText, pressButton, pressRadio } from '../../../test/support/userActions';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/utils/calendar';
 
@@ -26,10 +22,12 @@ test('shows the empty state without entries', async () => {
 
 test('lists the newest entry first', async () => {
   await openLog({
-    logEntries: [
-      buildWin({ at: getTimestampDaysAgo(1), note: 'Older' }),
-      buildWin({ note: 'Newer' }),
-    ],
+    records: {
+      logEntries: [
+        buildWin({ at: getTimestampDaysAgo(1), note: 'Older' }),
+        buildWin({ note: 'Newer' }),
+      ],
+    },
   });
 
   expect(listRowLabels()).toEqual(['Win, 3:00 pm, Newer', 'Win, 3:00 pm, Older']);
@@ -37,20 +35,24 @@ test('lists the newest entry first', async () => {
 
 test('states the intensity, time, triggers and note of a craving', async () => {
   await openLog({
-    logEntries: [buildCraving({ intensity: 7, triggerIds: ['coffee', 'stress'], note: 'At work' })],
+    records: {
+      logEntries: [
+        buildCraving({ intensity: 7, triggerIds: ['coffee', 'stress'], note: 'At work' }),
+      ],
+    },
   });
 
   expect(listRowLabels()).toEqual(['Strong craving, 7 of 10, 3:00 pm, Coffee, Stress, At work']);
 });
 
 test('states an intensity of 0', async () => {
-  await openLog({ logEntries: [buildCraving({ intensity: 0 })] });
+  await openLog({ records: { logEntries: [buildCraving({ intensity: 0 })] } });
 
   expect(listRowLabels()).toEqual(['Craving, 0 of 10, 3:00 pm']);
 });
 
 test('states the amount of a slip in its recorded unit', async () => {
-  await openLog({ logEntries: [buildSlip({ amount: 12, unit: 'puff' })] });
+  await openLog({ records: { logEntries: [buildSlip({ amount: 12, unit: 'puff' })] } });
 
   expect(listRowLabels()).toEqual(['Slip, 12 puffs, 3:00 pm']);
 });
@@ -59,19 +61,19 @@ test('shows the recorded wall-clock time after a time zone change', async () => 
   const logEntries = [buildWin({ note: 'In New York' })];
   setTimeZone('Asia/Tokyo');
 
-  await openLog({ logEntries });
+  await openLog({ records: { logEntries } });
 
   expect(listRowLabels()).toEqual(['Win, 3:00 pm, In New York']);
 });
 
 test('summarizes a day by kind', async () => {
-  await openLog({ logEntries: [buildWin(), buildCraving(), buildCraving()] });
+  await openLog({ records: { logEntries: [buildWin(), buildCraving(), buildCraving()] } });
 
   expect(screen.getByRole('heading', { name: 'Today: 2 cravings, 1 win' })).toBeOnTheScreen();
 });
 
 test('renames today to yesterday after midnight', async () => {
-  const app = await openLog({ logEntries: [buildWin()] });
+  const app = await openLog({ records: { logEntries: [buildWin()] } });
 
   await app.suspendApp(10 * MS_PER_HOUR);
 
@@ -79,7 +81,7 @@ test('renames today to yesterday after midnight', async () => {
 });
 
 test('filters by kind', async () => {
-  await openLog({ logEntries: [buildCraving(), buildSlip(), buildWin()] });
+  await openLog({ records: { logEntries: [buildCraving(), buildSlip(), buildWin()] } });
 
   await pressRadio('Slips');
 
@@ -91,7 +93,7 @@ test.each([
   { filter: 'Wins', entry: buildCraving(), expectedTitle: 'No wins logged yet' },
   { filter: 'Slips', entry: buildCraving(), expectedTitle: 'No slips logged' },
 ])('shows the empty state of the $filter filter', async ({ filter, entry, expectedTitle }) => {
-  await openLog({ logEntries: [entry] });
+  await openLog({ records: { logEntries: [entry] } });
 
   await pressRadio(filter);
 
@@ -99,7 +101,7 @@ test.each([
 });
 
 test('clears a filter that would hide a new entry', async () => {
-  await openLog({ logEntries: [buildCraving()] });
+  await openLog({ records: { logEntries: [buildCraving()] } });
   await pressRadio('Cravings');
 
   await pressButton('Log a win');
@@ -110,13 +112,13 @@ test('clears a filter that would hide a new entry', async () => {
 });
 
 test('does not offer a slip before Day 0', async () => {
-  await openLog({ profile: buildProfile({ quitAt: NOW + MS_PER_MINUTE }) });
+  await openLog({ records: { profile: buildProfile({ quitAt: NOW + MS_PER_MINUTE }) } });
 
   expect(screen.queryByRole('button', { name: 'Log a slip' })).not.toBeOnTheScreen();
 });
 
 test('offers a slip once quitAt passes while the page is open', async () => {
-  await openLog({ profile: buildProfile({ quitAt: NOW + MS_PER_MINUTE }) });
+  await openLog({ records: { profile: buildProfile({ quitAt: NOW + MS_PER_MINUTE }) } });
 
   await advanceTimers(MS_PER_MINUTE);
 
@@ -134,13 +136,15 @@ describe('an SOS session', () => {
     { fields: { before: 4, after: 4 }, expectedText: 'It passed, steady at 4' },
     { fields: { outcome: 'slipped', after: null }, expectedText: 'You used' },
   ])('is listed as "$expectedText"', async ({ fields, expectedText }) => {
-    await openLog({ sosSessions: [buildSosSession(fields)] });
+    await openLog({ records: { sosSessions: [buildSosSession(fields)] } });
 
     expect(listRowLabels()).toEqual([`SOS mission, 2:57 pm, ${expectedText}`]);
   });
 
   test('opens a sheet with its protocol and triggers', async () => {
-    await openLog({ sosSessions: [buildSosSession({ triggerIds: ['coffee', 'stress'] })] });
+    await openLog({
+      records: { sosSessions: [buildSosSession({ triggerIds: ['coffee', 'stress'] })] },
+    });
 
     await pressButton(/^SOS mission, /);
 
@@ -149,7 +153,7 @@ describe('an SOS session', () => {
   });
 
   test('can be deleted', async () => {
-    const app = await openLog({ sosSessions: [buildSosSession()] });
+    const app = await openLog({ records: { sosSessions: [buildSosSession()] } });
 
     await deleteSession();
 
@@ -158,7 +162,7 @@ describe('an SOS session', () => {
 
   test('is restored unchanged by Undo', async () => {
     const sosSessions = [buildSosSession()];
-    const app = await openLog({ sosSessions });
+    const app = await openLog({ records: { sosSessions } });
     await deleteSession();
 
     await pressButton('Undo');
@@ -169,7 +173,7 @@ describe('an SOS session', () => {
 
 describe('during a taper', () => {
   test('lists the total of each logged day', async () => {
-    await openLog(buildTaperRecords({ elapsedDays: 2, doses: [11, null, 4] }));
+    await openLog({ records: buildTaperRecords({ elapsedDays: 2, doses: [11, null, 4] }) });
 
     expect(listRowLabels()).toEqual([
       '4 of 9 pouches, Day total, Within plan',
@@ -178,7 +182,7 @@ describe('during a taper', () => {
   });
 
   test('edits a total from its row', async () => {
-    await openLog(buildTaperRecords({ elapsedDays: 1, doses: [11] }));
+    await openLog({ records: buildTaperRecords({ elapsedDays: 1, doses: [11] }) });
 
     await pressButton(/^11 of 10 pouches/);
     await enterText('Pouches in total', '7');

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMissionCompletion, buildMissionReflection } from '../../../test/factories/missions';
+import { buildProfile } from '../../../test/factories/profiles';
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
-import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { queryButton } from '../../../test/support/queries';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderAppOnDay } from '../../../test/support/renderApp';
 import { enterText, pressButton, pressLink } from '../../../test/support/userActions';
 import { listAllMissions } from '../../shared/content/missions';
 import { FEATURE_LINKS } from './missionFeatures';
@@ -18,8 +18,7 @@ const COMPLETED_RECORDS = {
 };
 
 async function openMission({ day = 0, ...records } = {}) {
-  const profile = buildProfile({ quitAt: getTimestampDaysAgo(day) });
-  const app = await renderApp({ records: { profile, ...records } });
+  const app = await renderAppOnDay(day, { records });
   await pressButton(/^(Today’s mission|Mission complete)/);
   return app;
 }
@@ -120,7 +119,7 @@ test('rejects a reflection over the length limit at the field', async () => {
 
 test('asks before discarding a reflection that failed to save', async () => {
   const app = await openMission();
-  app.services.storage.failWrites();
+  app.services.storage.failCalls(['setMany']);
   await enterText(FIELD_LABEL, 'Ready.');
   await pressButton('Complete mission');
 

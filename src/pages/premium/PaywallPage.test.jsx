@@ -5,7 +5,7 @@ import {
   buildPurchase,
   createSubscribedBilling,
 } from '../../../test/factories/premium';
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { createFakeBilling } from '../../../test/fakes/createFakeBilling';
 import { openPaywall } from '../../../test/flows/openPaywall';
@@ -108,7 +108,7 @@ describe('purchase', () => {
   });
 
   test('explains a failure', async () => {
-    billing.failPrompts('unverified');
+    billing.setPromptFailure('unverified');
     await openPaywall({ billing });
 
     await pressButton('Subscribe yearly');
@@ -118,7 +118,7 @@ describe('purchase', () => {
 
   test('explains a failed save', async () => {
     const { services } = await openPaywall();
-    services.storage.failWrites();
+    services.storage.failCalls(['setMany']);
 
     await pressButton('Subscribe yearly');
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/factories/records';
-import { advanceTimers, renderApp } from '../../../test/support/renderApp';
+import { buildProfile } from '../../../test/factories/profiles';
+import { renderApp } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import {
   enterText,
   pressButton,
@@ -83,7 +84,7 @@ test.each([
 
 test('keeps the typed text when the write fails', async () => {
   const app = await openReasons();
-  app.services.storage.failWrites();
+  app.services.storage.failCalls(['setMany']);
 
   await submitReason('Write your own', 'To run again');
 

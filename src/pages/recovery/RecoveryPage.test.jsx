@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import { getHomeTab } from '../../../test/support/queries';
 import { renderApp } from '../../../test/support/renderApp';
@@ -8,11 +8,11 @@ import { pressButton } from '../../../test/support/userActions';
 
 const UNREADABLE_VALUES = { profile: '{"version":1,"da' };
 
-function renderWithValues(initialValues) {
+function renderAppWithValues(initialValues) {
   return renderApp({ storage: createFakeStorage({ initialValues }) });
 }
 
-async function renderWithFailingStorage() {
+async function renderAppWithFailingStorage() {
   const app = await renderApp({ records: { profile: buildProfile() } });
   app.services.storage.failCalls();
   await app.restartApp();
@@ -21,19 +21,19 @@ async function renderWithFailingStorage() {
 
 describe('explanation', () => {
   test('reports an unreadable value', async () => {
-    await renderWithValues(UNREADABLE_VALUES);
+    await renderAppWithValues(UNREADABLE_VALUES);
 
     expect(screen.getByRole('heading', { name: 'Your data won’t open' })).toBeOnTheScreen();
   });
 
   test('reports a value of a newer version', async () => {
-    await renderWithValues({ profile: '{"version":2,"data":{}}' });
+    await renderAppWithValues({ profile: '{"version":2,"data":{}}' });
 
     expect(screen.getByRole('heading', { name: 'Landfall needs an update' })).toBeOnTheScreen();
   });
 
   test('reports a failed read', async () => {
-    await renderWithFailingStorage();
+    await renderAppWithFailingStorage();
 
     expect(screen.getByRole('heading', { name: 'Storage isn’t responding' })).toBeOnTheScreen();
   });
@@ -41,7 +41,7 @@ describe('explanation', () => {
 
 describe('retry', () => {
   test('opens the home page once storage can be read', async () => {
-    const app = await renderWithFailingStorage();
+    const app = await renderAppWithFailingStorage();
     app.services.storage.clearFailures();
 
     await pressButton('Try again');
@@ -50,7 +50,7 @@ describe('retry', () => {
   });
 
   test('reports a repeated failure', async () => {
-    await renderWithValues(UNREADABLE_VALUES);
+    await renderAppWithValues(UNREADABLE_VALUES);
 
     await pressButton('Try again');
 
@@ -60,7 +60,7 @@ describe('retry', () => {
 
 describe('export', () => {
   test('saves the unreadable value', async () => {
-    const app = await renderWithValues(UNREADABLE_VALUES);
+    const app = await renderAppWithValues(UNREADABLE_VALUES);
 
     await pressButton(/^Export your data/);
 
@@ -69,7 +69,7 @@ describe('export', () => {
   });
 
   test('reports a failure', async () => {
-    const app = await renderWithValues(UNREADABLE_VALUES);
+    const app = await renderAppWithValues(UNREADABLE_VALUES);
     app.services.fileSystem.failCalls();
 
     await pressButton(/^Export your data/);
@@ -78,7 +78,7 @@ describe('export', () => {
   });
 
   test('reports nothing when the user cancels', async () => {
-    const app = await renderWithValues(UNREADABLE_VALUES);
+    const app = await renderAppWithValues(UNREADABLE_VALUES);
     app.services.fileSystem.cancelSaving();
 
     await pressButton(/^Export your data/);
@@ -89,7 +89,7 @@ describe('export', () => {
 
 describe('reset', () => {
   test('keeps the stored values when the user cancels', async () => {
-    const app = await renderWithValues(UNREADABLE_VALUES);
+    const app = await renderAppWithValues(UNREADABLE_VALUES);
 
     await pressButton(/^Delete all data/);
     await pressButton('Cancel');
@@ -98,7 +98,7 @@ describe('reset', () => {
   });
 
   test('offers an export before erasing', async () => {
-    await renderWithValues(UNREADABLE_VALUES);
+    await renderAppWithValues(UNREADABLE_VALUES);
 
     await pressButton(/^Delete all data/);
     await pressButton('Export first');
@@ -107,7 +107,7 @@ describe('reset', () => {
   });
 
   test('erases the stored values after confirmation', async () => {
-    const app = await renderWithValues(UNREADABLE_VALUES);
+    const app = await renderAppWithValues(UNREADABLE_VALUES);
 
     await pressButton(/^Delete all data/);
     await pressButton('Delete everything');
@@ -117,7 +117,7 @@ describe('reset', () => {
 
   test('unregisters a readable Beacon device', async () => {
     const beaconDevice = '{"version":1,"data":{"anonId":"stored","isRegistered":true}}';
-    const app = await renderWithValues({ ...UNREADABLE_VALUES, beaconDevice });
+    const app = await renderAppWithValues({ ...UNREADABLE_VALUES, beaconDevice });
 
     await pressButton(/^Delete all data/);
     await pressButton('Delete everything');
@@ -126,7 +126,7 @@ describe('reset', () => {
   });
 
   test('opens the welcome page after confirmation', async () => {
-    await renderWithValues(UNREADABLE_VALUES);
+    await renderAppWithValues(UNREADABLE_VALUES);
 
     await pressButton(/^Delete all data/);
     await pressButton('Delete everything');

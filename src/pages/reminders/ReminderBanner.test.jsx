@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { openReminders, renderAppWithReminders } from '../../../test/flows/openReminders';
 import { getHomeTab } from '../../../test/support/queries';
-import { advanceTimers } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import { pressButton } from '../../../test/support/userActions';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/utils/calendar';
 
 const queryBanner = () => screen.queryByRole('button', { name: /^3:05 pm reminder: / });
 const waitForReminderTime = () => advanceTimers(5 * MS_PER_MINUTE);
 
-async function renderDueBanner(options) {
+async function renderAppWithDueReminder(options) {
   const app = await renderAppWithReminders({ permissionStatus: 'denied', ...options });
   await app.restartApp(MS_PER_HOUR);
   return app;
@@ -31,7 +31,7 @@ test('appears at the reminder time after the permission is revoked', async () =>
 });
 
 test('appears at the next launch after the reminder time', async () => {
-  await renderDueBanner();
+  await renderAppWithDueReminder();
 
   expect(queryBanner()).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ test('appears with an undetermined permission once the user has changed the time
 });
 
 test('stays dismissed after a restart', async () => {
-  const app = await renderDueBanner();
+  const app = await renderAppWithDueReminder();
   await pressButton('Dismiss reminder');
 
   await app.restartApp();
@@ -75,7 +75,7 @@ test('stays dismissed after a restart', async () => {
 });
 
 test('returns for the next reminder', async () => {
-  const app = await renderDueBanner();
+  const app = await renderAppWithDueReminder();
   await pressButton('Dismiss reminder');
 
   await app.suspendApp(MS_PER_DAY);
@@ -95,13 +95,13 @@ test('is not mounted during SOS', async () => {
 });
 
 test('is absent while the badge banner is shown', async () => {
-  await renderDueBanner({ hasUnseenBadges: true });
+  await renderAppWithDueReminder({ hasUnseenBadges: true });
 
   expect(queryBanner()).not.toBeOnTheScreen();
 });
 
 test('appears once the badge banner is hidden', async () => {
-  await renderDueBanner({ hasUnseenBadges: true });
+  await renderAppWithDueReminder({ hasUnseenBadges: true });
 
   await pressButton('Hide badge banner');
 
@@ -109,7 +109,7 @@ test('appears once the badge banner is hidden', async () => {
 });
 
 test('opens the home page', async () => {
-  await renderDueBanner();
+  await renderAppWithDueReminder();
   await pressButton('Log');
 
   await pressButton(/^3:05 pm reminder: /);
@@ -118,7 +118,7 @@ test('opens the home page', async () => {
 });
 
 test('links to the notification settings', async () => {
-  await renderDueBanner();
+  await renderAppWithDueReminder();
 
   await pressButton('Notification settings');
 

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { openReminders } from '../../../test/flows/openReminders';
-import { advanceTimers } from '../../../test/support/renderApp';
+import { waitForSync } from '../../../test/support/timers';
 import { enterText, pressButton, setSwitch } from '../../../test/support/userActions';
-import { SYNC_DELAY_MS } from '../../services/store/subscribeToRecords';
 
 async function setTime(buttonName, time) {
   await pressButton(buttonName);
@@ -20,7 +19,7 @@ describe('times', () => {
     const { pushGateway } = await openReminders({ times: [] });
 
     await setTime('Add a time', '18:30');
-    await advanceTimers(SYNC_DELAY_MS);
+    await waitForSync();
 
     expect(pushGateway.listScheduledNotifications()[0].at).toBe(
       Date.parse('2027-01-08T18:30-05:00'),
@@ -36,11 +35,18 @@ describe('times', () => {
   });
 
   test('a duplicate time is refused with a message', async () => {
-    const app = await openReminders({ times: ['09:00', '12:00'] });
+    await openReminders({ times: ['09:00', '12:00'] });
 
     await setTime('9:00 am', '12:00');
 
     expect(screen.getByText('You already have a check-in at 12:00 pm.')).toBeOnTheScreen();
+  });
+
+  test('a duplicate time is not stored', async () => {
+    const app = await openReminders({ times: ['09:00', '12:00'] });
+
+    await setTime('9:00 am', '12:00');
+
     expect(await readTimes(app)).toEqual(['09:00', '12:00']);
   });
 
@@ -90,7 +96,7 @@ describe('permission', () => {
     const { pushGateway } = await openReminders({ permissionStatus: 'undetermined' });
 
     await pressButton('Turn on notifications');
-    await advanceTimers(SYNC_DELAY_MS);
+    await waitForSync();
 
     expect(pushGateway.listScheduledNotifications()[0].id).toBe('check-in-2027-01-08-15:05');
   });

@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/factories/records';
 import { buildSavingsGoal } from '../../../test/factories/savingsGoals';
-import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderAppOnDay } from '../../../test/support/renderApp';
 import { enterText, pressButton } from '../../../test/support/userActions';
 
 /** The user has saved 50, at 5 a day. */
 async function openGoalPage({ savingsGoals = [], ...profileFields } = {}) {
-  const profile = buildProfile({ quitAt: getTimestampDaysAgo(10), ...profileFields });
-  const app = await renderApp({ records: { profile, savingsGoals } });
+  const app = await renderAppOnDay(10, { profile: profileFields, records: { savingsGoals } });
   await pressButton(/^(Set a savings goal|A new bike)/);
   return { ...app, readGoals: async () => (await app.readRecords()).savingsGoals };
 }
@@ -76,7 +73,7 @@ test('rejects a price of 0 at the field', async () => {
 
 test('keeps the input after a failed save', async () => {
   const app = await openGoalPage();
-  app.services.storage.failWrites();
+  app.services.storage.failCalls(['setMany']);
 
   await submitGoal('Set a goal', { price: '80' });
 

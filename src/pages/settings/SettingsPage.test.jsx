@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import packageConfig from '../../../package.json';
 import { buildTaperRecords } from '../../../test/factories/taper';
-import { openSettings } from '../../../test/flows/openSettings';
+import { openSettings, openSettingsRow } from '../../../test/flows/openSettings';
 import { pressButton, setSwitch } from '../../../test/support/userActions';
 
 test('keeps haptics disabled after a restart', async () => {
@@ -17,7 +17,7 @@ test('keeps haptics disabled after a restart', async () => {
 
 test('shows an error when a write fails', async () => {
   const app = await openSettings();
-  app.services.storage.failWrites();
+  app.services.storage.failCalls(['setMany']);
 
   await setSwitch('Haptics', false);
 
@@ -27,7 +27,7 @@ test('shows an error when a write fails', async () => {
 test.each(['Your reasons', 'Talk to a person', 'If-then plans', 'Sources'])(
   'opens the page "%s"',
   async rowTitle => {
-    await openSettings({ rowTitle });
+    await openSettingsRow(rowTitle);
 
     expect(screen.getByRole('heading', { name: rowTitle })).toBeOnTheScreen();
   },

@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCraving, buildProfile, buildSlip } from '../../../test/factories/records';
+import { buildCraving, buildSlip } from '../../../test/factories/logEntries';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { completeSosSteps, startSosMission } from '../../../test/flows/sosActions';
 import { getHomeTab } from '../../../test/support/queries';
-import { renderApp, SMALL_WINDOW } from '../../../test/support/renderApp';
+import { renderAppOnDay, SMALL_WINDOW } from '../../../test/support/renderApp';
 import { enterText, pressButton, pressCheckbox } from '../../../test/support/userActions';
 
-async function openSlipReview({ logEntries = [], window, ...profileOverrides } = {}) {
-  const profile = buildProfile({ quitAt: getTimestampDaysAgo(10), ...profileOverrides });
-  const app = await renderApp({ records: { profile, logEntries }, window });
+async function openSlipReview({ logEntries = [], window, ...profileFields } = {}) {
+  const app = await renderAppOnDay(10, { profile: profileFields, records: { logEntries }, window });
   await startSosMission('Buy-urge');
   await completeSosSteps(app);
   await pressButton('I slipped');
@@ -129,7 +128,7 @@ describe('adjustment', () => {
 describe('after a failed trigger write', () => {
   async function selectUnsavedTrigger() {
     const app = await openSlipReview();
-    app.services.storage.failWrites();
+    app.services.storage.failCalls(['setMany']);
     await pressCheckbox('Stress');
     return app;
   }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSosSessions } from '../../../test/factories/protocols';
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
+import { buildSosSessions } from '../../../test/factories/sosSessions';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import {
   completeSosSteps,
@@ -12,14 +12,14 @@ import { getHomeTab } from '../../../test/support/queries';
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton, pressCheckbox, pressRadio } from '../../../test/support/userActions';
 
-async function openMission(records) {
+async function openSosMission(records) {
   const app = await renderApp({ records: { profile: buildProfile(), ...records } });
   await startSosMission('Stress spike');
   return app;
 }
 
 async function openOutcomeScreen(records) {
-  const app = await openMission(records);
+  const app = await openSosMission(records);
   await completeSosSteps(app);
   return app;
 }
@@ -30,7 +30,7 @@ async function rateCraving({ before, after }) {
 }
 
 test('prefills the first rating from the first step', async () => {
-  const app = await openMission();
+  const app = await openSosMission();
 
   await pressRadio('Strong');
   await completeSosSteps(app);
@@ -66,7 +66,7 @@ test('saves the ratings, triggers and outcome', async () => {
 test('keeps the answers for a retry after a failed write', async () => {
   const app = await openOutcomeScreen();
   await rateCraving({ before: 7, after: 8 });
-  app.services.storage.failWrites();
+  app.services.storage.failCalls(['setMany']);
   await pressButton('I slipped');
   app.services.storage.clearFailures();
 

@@ -12,7 +12,7 @@ const PLANS = [
   buildIfThenPlan({ triggerId: 'stress', action: 'Stretch' }),
 ];
 
-async function startMission(title, viewportHeight = 844) {
+async function openSosMission(title, viewportHeight = 844) {
   const app = await renderApp({
     records: buildInsightRecords({ ifThenPlans: PLANS }),
     window: { height: viewportHeight },
@@ -22,13 +22,13 @@ async function startMission(title, viewportHeight = 844) {
 }
 
 test('shows the newest plan for a trigger of the protocol', async () => {
-  await startMission('Stress spike');
+  await openSosMission('Stress spike');
 
   expect(screen.getByText('Stretch')).toBeOnTheScreen();
 });
 
 test('shows the next matching plan on a press', async () => {
-  await startMission('Stress spike');
+  await openSosMission('Stress spike');
 
   await pressButton(/^If I feel stressed/);
 
@@ -36,7 +36,7 @@ test('shows the next matching plan on a press', async () => {
 });
 
 test('shows the remaining plan after the visible one is deleted', async () => {
-  const app = await startMission('Stress spike');
+  const app = await openSosMission('Stress spike');
   await pressButton(/1 of 2/);
   await app.openLink('landfall://plans');
 
@@ -48,26 +48,26 @@ test('shows the remaining plan after the visible one is deleted', async () => {
 });
 
 test('shows no plan during a protocol for other triggers', async () => {
-  await startMission('Buy-urge');
+  await openSosMission('Buy-urge');
 
   expect(screen.queryByText(/^If I feel/)).not.toBeOnTheScreen();
 });
 
 test('shows no plan beside the instruction to pull over', async () => {
-  await startMission('On the road');
+  await openSosMission('On the road');
 
   expect(screen.queryByText('Start a playlist')).not.toBeOnTheScreen();
 });
 
 describe('in a short viewport', () => {
   test('omits the plan from the breathing step', async () => {
-    await startMission('Stress spike', 568);
+    await openSosMission('Stress spike', 568);
 
     expect(screen.queryByText('Stretch')).not.toBeOnTheScreen();
   });
 
   test('shows the plan in the action step', async () => {
-    const app = await startMission('Stress spike', 568);
+    const app = await openSosMission('Stress spike', 568);
 
     await app.suspendApp(ACTION_START_MS);
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSosSessions } from '../../../test/factories/protocols';
-import { buildCraving, buildProfile } from '../../../test/factories/records';
+import { buildCraving } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
+import { buildSosSessions } from '../../../test/factories/sosSessions';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import { completeSosSteps, pressProtocolTile } from '../../../test/flows/sosActions';
 import { renderApp } from '../../../test/support/renderApp';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { completeSosSteps, pressProtocolTile } from '../../../test/flows/sosActions';
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';

@@ -2,10 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { addBadgeUnlocks } from '../../../test/factories/badges';
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { NOW } from '../../../test/factories/time';
 import { completeSosSteps, startSosMission } from '../../../test/flows/sosActions';
-import { advanceTimers, renderApp, SMALL_WINDOW } from '../../../test/support/renderApp';
+import { renderApp, SMALL_WINDOW } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import { doubleTapButtons, pressButton, pressElement } from '../../../test/support/userActions';
 
 // The steps of this protocol last 60, 45, 50 and 25 seconds.

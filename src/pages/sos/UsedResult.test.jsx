@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEVICE_USAGE, LIQUID_USAGE } from '../../../test/factories/taper';
-import { renderTaperApp } from '../../../test/flows/openTaper';
+import { renderAppWithTaper } from '../../../test/flows/openTaper';
 import { completeSosSteps, startSosMission } from '../../../test/flows/sosActions';
 import { pressButton } from '../../../test/support/userActions';
 
@@ -10,7 +10,7 @@ test.each([
   ['devices', DEVICE_USAGE, /^We counted 1 puff\./],
   ['liquid', LIQUID_USAGE, /^We counted 1 puff \(0\.1 ml is about 30 puffs\)\./],
 ])('states the amount added to a taper of %s', async (_, usage, expectedText) => {
-  const app = await renderTaperApp({ usage });
+  const app = await renderAppWithTaper({ taper: { usage } });
   await startSosMission('Withdrawal wave');
   await completeSosSteps(app);
 

@@ -6,7 +6,7 @@ import { renderApp } from '../../../test/support/renderApp';
 import { enterText, pressButton } from '../../../test/support/userActions';
 
 test('describes the logged days in the label of the chart', async () => {
-  await openTaperPage({ elapsedDays: 2, doses: [11, null, 4] });
+  await openTaperPage({ taper: { elapsedDays: 2, doses: [11, null, 4] } });
 
   expect(screen.getByRole('img', { name: /^Chart/ })).toHaveAccessibleName(
     /2 days logged, 1 above plan\.$/,
@@ -14,7 +14,7 @@ test('describes the logged days in the label of the chart', async () => {
 });
 
 test('draws the chart once its width is known', async () => {
-  await openTaperPage({ elapsedDays: 2, doses: [11, null, 4] });
+  await openTaperPage({ taper: { elapsedDays: 2, doses: [11, null, 4] } });
   const chart = screen.getByRole('img', { name: /^Chart/ });
 
   await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 316 } } });
@@ -43,7 +43,7 @@ test.each([
   [[10, 11, null, 9], '2 of 3 logged days within plan'],
   [[11], '1 day logged'],
 ])('heads the history of the doses %j with "%s"', async (doses, expected) => {
-  await openTaperPage({ elapsedDays: 4, doses });
+  await openTaperPage({ taper: { elapsedDays: 4, doses } });
 
   await pressButton('All earlier days');
 
@@ -51,7 +51,7 @@ test.each([
 });
 
 test('saves the total of an earlier day', async () => {
-  const app = await openTaperPage({ elapsedDays: 5 });
+  const app = await openTaperPage({ taper: { elapsedDays: 5 } });
   await pressButton('All earlier days');
   await pressButton(/^Jan 3/);
   await enterText('Pouches in total', '7');
@@ -66,13 +66,13 @@ test.each([
   [12, 'One last can'],
   [19, 'Nothing more to buy'],
 ])('on day %i states the supply as "%s"', async (elapsedDays, expected) => {
-  await openTaperPage({ elapsedDays });
+  await openTaperPage({ taper: { elapsedDays } });
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test('tells a vape user that not smoking comes first', async () => {
-  await openTaperPage({ usage: DEVICE_USAGE });
+  await openTaperPage({ taper: { usage: DEVICE_USAGE } });
 
   expect(screen.getByText('Not smoking comes first')).toBeOnTheScreen();
 });

@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMissionCompletion } from '../../../test/factories/missions';
-import { buildProfile } from '../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderAppOnDay } from '../../../test/support/renderApp';
 import { pressButton, pressRadio, pressTab } from '../../../test/support/userActions';
 import { MS_PER_DAY } from '../../shared/utils/calendar';
 
 async function openTimeline({ daysOff = 12, ...records } = {}) {
-  const profile = buildProfile({ quitAt: getTimestampDaysAgo(daysOff) });
-  const app = await renderApp({ records: { profile, ...records } });
+  const app = await renderAppOnDay(daysOff, { records });
   await pressTab('Journey');
   return app;
 }

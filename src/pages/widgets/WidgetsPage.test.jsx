@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
-import { renderApp } from '../../../test/support/renderApp';
+import { openSettingsRow } from '../../../test/flows/openSettings';
 import { pressButton } from '../../../test/support/userActions';
 import { MS_PER_DAY } from '../../shared/utils/calendar';
 
@@ -12,11 +12,8 @@ const DAY_12_RECORDS = { profile: buildProfile({ quitAt: getTimestampDaysAgo(12)
 
 const queryPreview = name => screen.queryByRole('img', { name });
 
-async function openWidgets(records) {
-  const app = await renderApp({ records });
-  await pressButton('Settings');
-  await pressButton('Widgets');
-  return app;
+function openWidgets(records) {
+  return openSettingsRow('Widgets', { records });
 }
 
 test('previews the day count and the next milestone', async () => {
@@ -56,11 +53,9 @@ test('explains how to add a widget on iOS', async () => {
 });
 
 describe('on Android', () => {
-  let replacedProperty;
   beforeEach(() => {
-    replacedProperty = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.replaceProperty(Platform, 'OS', 'android');
   });
-  afterEach(() => replacedProperty.restore());
 
   test('has no Lock Screen preview', async () => {
     await openWidgets(DAY_12_RECORDS);

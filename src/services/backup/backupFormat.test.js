@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
 import { buildBackupText } from '../../../test/factories/backups';
-import { buildCraving, buildProfile, buildSosSession } from '../../../test/factories/records';
+import { buildCraving } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
+import { buildSosSession } from '../../../test/factories/sosSessions';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';

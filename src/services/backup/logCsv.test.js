@@ -1,6 +1,6 @@
 import { parse } from 'papaparse';
 
-import { buildCraving, buildSlip } from '../../../test/factories/records';
+import { buildCraving, buildSlip } from '../../../test/factories/logEntries';
 import { serializeLog } from './logCsv';
 
 const HEADER = '\uFEFFDate,Time,Time zone,Type,Intensity,Triggers,Amount,Unit,Note';

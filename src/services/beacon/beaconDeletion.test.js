@@ -1,5 +1,5 @@
 import { buildBackupText } from '../../../test/factories/backups';
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { buildSignal } from '../../../test/factories/signals';
 import { createTestStore } from '../../../test/support/createTestStore';
 import { parseBackup } from '../backup/backupFormat';

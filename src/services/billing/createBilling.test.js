@@ -34,7 +34,7 @@ describe('purchase', () => {
     ['cancelled', 'cancelled'],
   ])('maps the error code %s to %s', async (errorCode, expectedStatus) => {
     const billing = createFakeBilling();
-    billing.failPrompts(errorCode);
+    billing.setPromptFailure(errorCode);
 
     expect(await billing.purchase(YEARLY_ID)).toEqual({ status: expectedStatus });
   });
@@ -74,7 +74,7 @@ describe('restore', () => {
     ['unavailable', 'unknown'],
   ])('maps the error code %s to %s', async (errorCode, expectedStatus) => {
     const billing = createFakeBilling();
-    billing.failPrompts(errorCode);
+    billing.setPromptFailure(errorCode);
 
     expect(await billing.restore()).toEqual({ status: expectedStatus });
   });

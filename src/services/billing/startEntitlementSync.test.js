@@ -3,7 +3,7 @@ import {
   buildPurchase,
   createSubscribedBilling,
 } from '../../../test/factories/premium';
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { NOW } from '../../../test/factories/time';
 import { createTestServices } from '../../../test/support/createTestStore';
 import { createAppStore } from '../store/createAppStore';

@@ -80,12 +80,19 @@ describe('pickTextFile', () => {
 });
 
 describe('saveTextFile', () => {
-  test('saves the text under fileName', async () => {
-    const { fileSystem, savedDocuments } = createTestFileSystem();
+  test('returns the status "saved"', async () => {
+    const { fileSystem } = createTestFileSystem();
 
     const result = await fileSystem.saveTextFile(FILE);
 
     expect(result).toEqual({ status: 'saved' });
+  });
+
+  test('saves the text under fileName', async () => {
+    const { fileSystem, savedDocuments } = createTestFileSystem();
+
+    await fileSystem.saveTextFile(FILE);
+
     expect(savedDocuments).toEqual([FILE]);
   });
 

@@ -147,9 +147,16 @@ describe('registration', () => {
   });
 
   test('unregister reports a confirmed deletion', async () => {
-    const { gateway, beaconClient } = createGateway();
+    const { gateway } = createGateway();
 
     expect(await gateway.unregister('anon')).toEqual({ ok: true });
+  });
+
+  test('unregister deletes the device on the server', async () => {
+    const { gateway, beaconClient } = createGateway();
+
+    await gateway.unregister('anon');
+
     expect(beaconClient.calls).toEqual([{ methodName: 'deleteDevice', anonId: 'anon' }]);
   });
 

@@ -1,6 +1,6 @@
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { createTestStore } from '../../../test/support/createTestStore';
-import { waitForSync } from '../../../test/support/waitForSync';
+import { waitForSync } from '../../../test/support/timers';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../shared/utils/calendar';
 import { startReminderSync } from './startReminderSync';
 
@@ -88,6 +88,16 @@ test('a failed load leaves the pending notifications untouched', async () => {
 });
 
 test('a failed schedule is retried until it succeeds', async () => {
+  const { pushGateway } = await startSync(context => context.pushGateway.failCalls(['schedule']));
+  await jest.advanceTimersByTimeAsync(MS_PER_SECOND);
+
+  pushGateway.clearFailures();
+  await jest.advanceTimersByTimeAsync(MS_PER_MINUTE);
+
+  expect(findFirstCheckIn(pushGateway)).toBeDefined();
+});
+
+test('a successful retry clears hasSchedulingFailed', async () => {
   const { pushGateway, store } = await startSync(context =>
     context.pushGateway.failCalls(['schedule']),
   );
@@ -96,7 +106,6 @@ test('a failed schedule is retried until it succeeds', async () => {
   pushGateway.clearFailures();
   await jest.advanceTimersByTimeAsync(MS_PER_MINUTE);
 
-  expect(findFirstCheckIn(pushGateway)).toBeDefined();
   expect(store.getState().hasSchedulingFailed).toBe(false);
 });
 

@@ -1,4 +1,5 @@
-import { buildCraving, buildProfile } from '../../../test/factories/records';
+import { buildCraving } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
 import { createRange } from '../../shared/utils/arrays';

@@ -1,5 +1,6 @@
 import { buildBackupText } from '../../../test/factories/backups';
-import { buildCraving, buildProfile } from '../../../test/factories/records';
+import { buildCraving } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { createTestStore } from '../../../test/support/createTestStore';
 import { readStoredRecords } from '../../../test/support/storedRecords';

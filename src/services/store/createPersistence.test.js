@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import { createTestStore } from '../../../test/support/createTestStore';
@@ -24,14 +24,14 @@ test('persists every one of several concurrent actions', async () => {
 
 test('resolves to ok: false when a write fails', async () => {
   const { actions, services } = await createDay10Store();
-  services.storage.failWrites();
+  services.storage.failCalls(['setMany']);
 
   expect(await actions.addLogEntry(CRAVING)).toMatchObject({ ok: false });
 });
 
 test('leaves memory unchanged when a write fails', async () => {
   const { actions, services, getRecords } = await createDay10Store();
-  services.storage.failWrites();
+  services.storage.failCalls(['setMany']);
 
   await actions.addLogEntry(CRAVING);
 
@@ -40,7 +40,7 @@ test('leaves memory unchanged when a write fails', async () => {
 
 test('accepts a write after a failed one', async () => {
   const { actions, services, getRecords } = await createDay10Store();
-  services.storage.failWrites();
+  services.storage.failCalls(['setMany']);
   await actions.addLogEntry(CRAVING);
   services.storage.clearFailures();
 

@@ -1,7 +1,7 @@
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import { createTestServices, createTestStore } from '../../../test/support/createTestStore';
-import { waitForSync } from '../../../test/support/waitForSync';
+import { waitForSync } from '../../../test/support/timers';
 import { MS_PER_HOUR } from '../../shared/utils/calendar';
 import { createAppStore } from './createAppStore';
 import { subscribeToRecords } from './subscribeToRecords';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { buildProfile, buildSlip } from '../../../test/factories/records';
+import { buildSlip } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
 import { buildTaperRecords, LIQUID_USAGE } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
@@ -193,14 +194,14 @@ describe('during a taper', () => {
 });
 
 describe('agreement with the Home page', () => {
-  const arbitraryDurationMs = (minDays, maxDays) =>
+  const createDurationArbitrary = (minDays, maxDays) =>
     fc
       .noBias(fc.integer({ min: minDays * 1440, max: maxDays * 1440 }))
       .map(minutes => minutes * MS_PER_MINUTE);
   const arbitraryColdRecords = fc
     .tuple(
-      fc.oneof(arbitraryDurationMs(-10, 5), arbitraryDurationMs(5, 400)),
-      fc.array(arbitraryDurationMs(0, 6), { maxLength: 5 }),
+      fc.oneof(createDurationArbitrary(-10, 5), createDurationArbitrary(5, 400)),
+      fc.array(createDurationArbitrary(0, 6), { maxLength: 5 }),
     )
     .map(([quitAgeMs, slipAgesMs]) => ({
       profile: buildProfile({ quitAt: NOW - quitAgeMs }),
@@ -237,7 +238,9 @@ describe('agreement with the Home page', () => {
   test('holds at any instant of the next 60 days', () => {
     const property = fc.property(
       fc.oneof(arbitraryColdRecords, arbitraryTaperRecords),
-      fc.array(fc.oneof(arbitraryDurationMs(0, 3), arbitraryDurationMs(0, 60)), { minLength: 10 }),
+      fc.array(fc.oneof(createDurationArbitrary(0, 3), createDurationArbitrary(0, 60)), {
+        minLength: 10,
+      }),
       (records, delaysMs) => {
         const storedRecords = reconcileState({ ...DEFAULT_RECORDS, ...records }, NOW);
 

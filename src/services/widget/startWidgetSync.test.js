@@ -1,8 +1,9 @@
-import { buildProfile, buildSlip } from '../../../test/factories/records';
+import { buildSlip } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { createTestStore } from '../../../test/support/createTestStore';
-import { waitForSync } from '../../../test/support/waitForSync';
+import { waitForSync } from '../../../test/support/timers';
 import { MS_PER_MINUTE } from '../../shared/utils/calendar';
 import { startWidgetSync } from './startWidgetSync';
 
@@ -61,7 +62,7 @@ test('writes an empty snapshot after all data is deleted', async () => {
 
 test('retries a failed write within a minute', async () => {
   const { actions, widget } = await startSync(buildTaperRecords());
-  widget.failWrites();
+  widget.failCalls();
   await actions.addDose(1);
   await waitForSync();
 

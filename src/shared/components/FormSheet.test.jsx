@@ -1,5 +1,6 @@
-import { buildProfile } from '../../../test/factories/records';
-import { advanceTimers, renderApp } from '../../../test/support/renderApp';
+import { buildProfile } from '../../../test/factories/profiles';
+import { renderApp } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import {
   enterText,
   pressButton,

@@ -9,7 +9,7 @@ test('a toast is placed above the measured footer', async () => {
   await fireEvent(queryButton('Save slip').parent, 'layout', {
     nativeEvent: { layout: { height: 94 } },
   });
-  app.services.storage.failWrites();
+  app.services.storage.failCalls(['setMany']);
 
   await pressButton('Save slip');
 

@@ -2,7 +2,7 @@ import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { createFakeAccessibilityInfo } from '../../../test/fakes/createFakeAccessibilityInfo';
-import { advanceTimers } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import { pressButton } from '../../../test/support/userActions';
 import { ServicesContext } from '../hooks/useServices';
 import { Button } from './Button';

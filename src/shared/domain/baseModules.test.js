@@ -1,5 +1,6 @@
+import { buildSlip } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
-import { buildProfile, buildSlip } from '../../../test/factories/records';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { findLevelUnlock, getBaseDayCount, listBaseModules } from './baseModules';
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { buildProfile, buildSlip } from '../../../test/factories/records';
+import { buildSlip } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
 import { NOW } from '../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, toTimestamp } from '../utils/calendar';

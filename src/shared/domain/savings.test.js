@@ -1,4 +1,5 @@
-import { buildProfile, buildSlip } from '../../../test/factories/records';
+import { buildSlip } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import {
   calculateAmountAvoided,

@@ -1,4 +1,5 @@
-import { buildProfile, buildSlip } from '../../../test/factories/records';
+import { buildSlip } from '../../../test/factories/logEntries';
+import { buildProfile } from '../../../test/factories/profiles';
 import { buildSavingsGoal } from '../../../test/factories/savingsGoals';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';

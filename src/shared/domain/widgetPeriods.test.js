@@ -1,6 +1,5 @@
-import { getPastTimestamp } from '../../../test/factories/insights';
-import { buildProfile } from '../../../test/factories/records';
-import { NOW } from '../../../test/factories/time';
+import { buildProfile } from '../../../test/factories/profiles';
+import { getPastTimestamp, NOW } from '../../../test/factories/time';
 import { MS_PER_DAY, MS_PER_HOUR } from '../utils/calendar';
 import { getNextMilestone } from './milestones';
 import { DEFAULT_RECORDS } from './records/recordTypes';

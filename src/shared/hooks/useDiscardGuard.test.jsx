@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openNewEntry } from '../../../test/flows/openLog';
 import { openTaperPage } from '../../../test/flows/openTaper';
 import { queryButton } from '../../../test/support/queries';
-import { advanceTimers } from '../../../test/support/renderApp';
+import { advanceTimers } from '../../../test/support/timers';
 import {
   pressButton,
   pressButtonWithoutWaiting,

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { buildProfile } from '../../../test/factories/records';
+import { buildProfile } from '../../../test/factories/profiles';
 import { startDiagnosticRun } from '../../../test/flows/playDiagnostics';
 import { queryButton } from '../../../test/support/queries';
 import { renderApp } from '../../../test/support/renderApp';

@@ -40,14 +40,31 @@ describe('support', () => {
     expect(beaconClient.listCalls('supportSignal')).toHaveLength(1);
   });
 
-  test('is reverted with a retry message while offline', async () => {
+  test('shows a retry message while offline', async () => {
     const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
     beaconClient.setFailure('unreachable');
 
     await pressButton('Send support, 14 so far');
 
     expect(screen.getByRole('alert')).toHaveTextContent(RETRY_MESSAGE);
+  });
+
+  test('is reverted while offline', async () => {
+    const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
+    beaconClient.setFailure('unreachable');
+
+    await pressButton('Send support, 14 so far');
+
     expect(screen.getByRole('button', { name: 'Send support, 14 so far' })).toBeOnTheScreen();
+  });
+
+  test('reports a signal that the server no longer has', async () => {
+    const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
+    beaconClient.setFailure('notFound');
+
+    await pressButton('Send support, 14 so far');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('That signal is no longer on Beacon.');
   });
 
   test('removes a signal that the server no longer has', async () => {
@@ -56,7 +73,6 @@ describe('support', () => {
 
     await pressButton('Send support, 14 so far');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('That signal is no longer on Beacon.');
     expect(screen.queryByText('First')).not.toBeOnTheScreen();
   });
 });
@@ -79,13 +95,21 @@ describe('a flag', () => {
     expect(screen.queryByText('First')).not.toBeOnTheScreen();
   });
 
-  test('is refused with a retry message while offline', async () => {
+  test('shows a retry message while offline', async () => {
     const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
     beaconClient.setFailure('unreachable');
 
     await flagFirstSignal();
 
     expect(screen.getByRole('alert')).toHaveTextContent(RETRY_MESSAGE);
+  });
+
+  test('keeps the signal while offline', async () => {
+    const { beaconClient } = await openBeacon({ signals: [SIGNAL] });
+    beaconClient.setFailure('unreachable');
+
+    await flagFirstSignal();
+
     expect(screen.getByText('First')).toBeOnTheScreen();
   });
 

@@ -2,17 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { addBadgeUnlocks } from '../../../../test/factories/badges';
-import { buildProfile } from '../../../../test/factories/records';
-import { getTimestampDaysAgo } from '../../../../test/factories/time';
-import { advanceTimers, renderApp } from '../../../../test/support/renderApp';
+import { buildProfile } from '../../../../test/factories/profiles';
+import { renderApp, renderAppOnDay } from '../../../../test/support/renderApp';
+import { advanceTimers } from '../../../../test/support/timers';
 import { pressButton } from '../../../../test/support/userActions';
 import { MS_PER_DAY } from '../../../shared/utils/calendar';
-
-function renderOnDay(daysOff) {
-  return renderApp({
-    records: { profile: buildProfile({ quitAt: getTimestampDaysAgo(daysOff) }) },
-  });
-}
 
 function countBanners() {
   return screen.queryAllByLabelText(/^View new badge/, { includeHiddenElements: true }).length;
@@ -26,7 +20,7 @@ async function unlockBadgeDuringSos() {
 }
 
 test('announces a new badge', async () => {
-  await renderOnDay(0);
+  await renderAppOnDay(0);
 
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'New badge: Touchdown, Done: Reach Day 0',
@@ -34,10 +28,15 @@ test('announces a new badge', async () => {
   );
 });
 
-test('gives one summary to a user who quit 200 days before installing', async () => {
-  const { services } = await renderOnDay(200);
+test('plays one haptic effect for a user who quit 200 days before installing', async () => {
+  const { services } = await renderAppOnDay(200);
 
   expect(services.haptics.playedEffects).toEqual(['success']);
+});
+
+test('announces one summary to a user who quit 200 days before installing', async () => {
+  await renderAppOnDay(200);
+
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     '22 new badges: Half a world, and 21 more',
     { queue: true },
@@ -48,7 +47,7 @@ test.each([
   [5999, 1],
   [6000, 0],
 ])('after %i ms the banner count is %i', async (elapsedMs, expectedCount) => {
-  await renderOnDay(200);
+  await renderAppOnDay(200);
 
   await advanceTimers(elapsedMs);
 
@@ -56,7 +55,7 @@ test.each([
 });
 
 test('a dismissed banner does not return after a restart', async () => {
-  const app = await renderOnDay(0);
+  const app = await renderAppOnDay(0);
   await pressButton('Hide badge banner');
 
   await app.restartApp();
@@ -65,8 +64,8 @@ test('a dismissed banner does not return after a restart', async () => {
 });
 
 test('the banner closes even if the write fails', async () => {
-  const { services } = await renderOnDay(0);
-  services.storage.failWrites();
+  const { services } = await renderAppOnDay(0);
+  services.storage.failCalls(['setMany']);
 
   await pressButton('Hide badge banner');
 
@@ -74,7 +73,7 @@ test('the banner closes even if the write fails', async () => {
 });
 
 test('pressing the banner opens the badge', async () => {
-  await renderOnDay(0);
+  await renderAppOnDay(0);
 
   await pressButton('View new badge');
 
@@ -82,7 +81,7 @@ test('pressing the banner opens the badge', async () => {
 });
 
 test('pressing a summary opens the badge grid', async () => {
-  await renderOnDay(200);
+  await renderAppOnDay(200);
 
   await pressButton('View new badges');
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildProfile } from '../../../../test/factories/profiles';
 import { buildQuitAttempt } from '../../../../test/factories/quitAttempts';
-import { buildProfile } from '../../../../test/factories/records';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
-import { openSettings } from '../../../../test/flows/openSettings';
+import { openSettingsRow } from '../../../../test/flows/openSettings';
 import { pickDate, pressRadio } from '../../../../test/support/userActions';
 
 describe('after picking a quit date before the end of the last attempt', () => {
@@ -12,7 +12,7 @@ describe('after picking a quit date before the end of the last attempt', () => {
       profile: buildProfile({ quitAt: Date.parse('2027-01-15T05:00:00Z') }),
       quitAttempts: [buildQuitAttempt({ endedAt: getTimestampDaysAgo(3) })],
     };
-    await openSettings({ records, rowTitle: 'Quit date' });
+    await openSettingsRow('Quit date', { records });
     await pressRadio('Already quit');
     await pickDate('Quit date', '2027-01-01');
   });

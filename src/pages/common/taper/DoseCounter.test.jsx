@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEVICE_USAGE, LIQUID_USAGE } from '../../../../test/factories/taper';
-import { renderTaperApp } from '../../../../test/flows/openTaper';
+import { renderAppWithTaper } from '../../../../test/flows/openTaper';
 import { completeSosSteps, startSosMission } from '../../../../test/flows/sosActions';
 import { queryButton } from '../../../../test/support/queries';
 import { enterText, pressButton, pressTab } from '../../../../test/support/userActions';
@@ -15,7 +15,7 @@ test.each([
   ['Add 10 puffs', DEVICE_USAGE, 'Puffs today: 11, limit 172'],
   ['Add 0.1 ml', LIQUID_USAGE, 'Milliliters today: 1.1, limit 2'],
 ])('"%s" changes the total', async (buttonName, usage, expected) => {
-  await renderTaperApp({ usage, doses: [1] });
+  await renderAppWithTaper({ taper: { usage, doses: [1] } });
 
   await pressButton(buttonName);
 
@@ -23,13 +23,13 @@ test.each([
 });
 
 test('counts single puffs once the limit is low', async () => {
-  await renderTaperApp({ usage: DEVICE_USAGE, elapsedDays: 19 });
+  await renderAppWithTaper({ taper: { usage: DEVICE_USAGE, elapsedDays: 19 } });
 
   expect(screen.getByRole('button', { name: 'Add 1 puff' })).toBeOnTheScreen();
 });
 
 test('shows the time since the last dose', async () => {
-  const app = await renderTaperApp();
+  const app = await renderAppWithTaper();
   await pressButton('Add 1 pouch');
 
   await app.suspendApp(160 * MS_PER_MINUTE);
@@ -41,7 +41,7 @@ test.each([
   [1, 'Not logged yet · Last one 1 d ago'],
   [2, 'Not logged yet. Tap + as you go.'],
 ])('with dayCount %i since the last logged dose, the hint is "%s"', async (dayCount, expected) => {
-  const app = await renderTaperApp();
+  const app = await renderAppWithTaper();
   await pressButton('Add 1 pouch');
 
   await app.suspendApp(dayCount * MS_PER_DAY);
@@ -50,13 +50,13 @@ test.each([
 });
 
 test('asks for earlier doses on the first date of a plan', async () => {
-  await renderTaperApp();
+  await renderAppWithTaper();
 
   expect(screen.getByText('Include any you’ve already had today.')).toBeOnTheScreen();
 });
 
 test('starts the next date unlogged with its own limit', async () => {
-  const app = await renderTaperApp({ elapsedDays: 1, doses: [null, 8] });
+  const app = await renderAppWithTaper({ taper: { elapsedDays: 1, doses: [null, 8] } });
 
   await app.suspendApp(MS_PER_DAY);
 
@@ -64,15 +64,15 @@ test('starts the next date unlogged with its own limit', async () => {
 });
 
 describe('typed total', () => {
-  async function typeTotal(text) {
-    const app = await renderTaperApp({ usage: LIQUID_USAGE });
+  async function enterTotal(text) {
+    const app = await renderAppWithTaper({ taper: { usage: LIQUID_USAGE } });
     await pressButton(/^Milliliters today/);
     await enterText('Milliliters in total', text);
     return app;
   }
 
   test('accepts a decimal comma', async () => {
-    await typeTotal('1,5');
+    await enterTotal('1,5');
 
     await pressButton('Save');
 
@@ -80,7 +80,7 @@ describe('typed total', () => {
   });
 
   test('explains a negative number', async () => {
-    await typeTotal('-1');
+    await enterTotal('-1');
 
     await pressButton('Save');
 
@@ -88,8 +88,8 @@ describe('typed total', () => {
   });
 
   test('keeps the input after a failed save', async () => {
-    const app = await typeTotal('1,5');
-    app.services.storage.failWrites();
+    const app = await enterTotal('1,5');
+    app.services.storage.failCalls(['setMany']);
 
     await pressButton('Save');
 
@@ -100,7 +100,7 @@ describe('typed total', () => {
     ['I used none', 'Pouches today: 0, limit 10'],
     ['Delete total', 'Pouches today: not logged, limit 10'],
   ])('"%s" replaces the total', async (buttonName, expected) => {
-    await renderTaperApp({ doses: [1] });
+    await renderAppWithTaper({ taper: { doses: [1] } });
     await pressButton(/^Pouches today/);
 
     await pressButton(buttonName);
@@ -109,7 +109,7 @@ describe('typed total', () => {
   });
 
   test('a deletion can be undone', async () => {
-    await renderTaperApp({ doses: [4] });
+    await renderAppWithTaper({ taper: { doses: [4] } });
     await pressButton(/^Pouches today/);
     await pressButton('Delete total');
 
@@ -121,7 +121,7 @@ describe('typed total', () => {
 
 describe('"Add yesterday’s total"', () => {
   test('saves the total for the previous date', async () => {
-    const app = await renderTaperApp({ elapsedDays: 1 });
+    const app = await renderAppWithTaper({ taper: { elapsedDays: 1 } });
     await pressButton('Add yesterday’s total');
     await enterText('Pouches in total', '7');
 
@@ -134,14 +134,14 @@ describe('"Add yesterday’s total"', () => {
     ['on the first date', {}],
     ['after a logged 0', { elapsedDays: 1, doses: [0] }],
   ])('is absent %s', async (_, options) => {
-    await renderTaperApp(options);
+    await renderAppWithTaper({ taper: options });
 
     expect(queryButton('Add yesterday’s total')).not.toBeOnTheScreen();
   });
 });
 
 test('shows a tip once the dose exceeds the limit', async () => {
-  await renderTaperApp({ doses: [10] });
+  await renderAppWithTaper({ taper: { doses: [10] } });
 
   await pressButton('Add 1 pouch');
 
@@ -149,7 +149,7 @@ test('shows a tip once the dose exceeds the limit', async () => {
 });
 
 test('logs a dose from the Log tab', async () => {
-  const app = await renderTaperApp();
+  const app = await renderAppWithTaper();
   await pressTab('Log');
   await pressButton('Log a dose');
 
@@ -159,7 +159,7 @@ test('logs a dose from the Log tab', async () => {
 });
 
 test('shows the increased dose after "I used" in SOS', async () => {
-  const app = await renderTaperApp({ doses: [3] });
+  const app = await renderAppWithTaper({ taper: { doses: [3] } });
   await startSosMission('Withdrawal wave');
   await completeSosSteps(app);
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCraving } from '../../../../test/factories/records';
+import { buildCraving } from '../../../../test/factories/logEntries';
 import { openLog, openNewEntry } from '../../../../test/flows/openLog';
 import {
   enterText,
@@ -26,7 +26,9 @@ test('offers 5 triggers while collapsed', async () => {
 });
 
 test('offers the most used trigger first', async () => {
-  await openNewEntry('craving', { logEntries: [buildCraving({ triggerIds: ['driving'] })] });
+  await openNewEntry('craving', {
+    records: { logEntries: [buildCraving({ triggerIds: ['driving'] })] },
+  });
 
   expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Driving');
 });
@@ -50,8 +52,10 @@ test('selects several triggers', async () => {
 
 test('keeps the chip of an archived trigger after it is deselected', async () => {
   await openLog({
-    customTriggers: [{ id: 'calls', label: 'Calls', isArchived: true }],
-    logEntries: [buildCraving({ triggerIds: ['calls'] })],
+    records: {
+      customTriggers: [{ id: 'calls', label: 'Calls', isArchived: true }],
+      logEntries: [buildCraving({ triggerIds: ['calls'] })],
+    },
   });
   await pressButton(/^Moderate craving/);
 
@@ -110,7 +114,7 @@ describe('a custom trigger', () => {
 
   test('keeps its label when the write fails', async () => {
     const app = await enterCustomLabel('Phone calls');
-    app.services.storage.failWrites();
+    app.services.storage.failCalls(['setMany']);
 
     await pressButton('Add trigger');
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBackupText } from '../../../../test/factories/backups';
-import { buildCraving, buildProfile } from '../../../../test/factories/records';
+import { buildCraving } from '../../../../test/factories/logEntries';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { createFakeStorage } from '../../../../test/fakes/createFakeStorage';
 import { getHomeTab } from '../../../../test/support/queries';
@@ -89,7 +90,7 @@ test('opens the home page after restoring', async () => {
 
 test('keeps the summary open when the write fails', async () => {
   const app = await pickFile({ text: BACKUP_TEXT });
-  app.services.storage.failWrites();
+  app.services.storage.failCalls(['setMany']);
 
   await pressButton('Restore');
 

@@ -5,7 +5,7 @@ import { buildGameScore } from '../../../../test/factories/gameScores';
 import { createSubscribedBilling } from '../../../../test/factories/premium';
 import { openGames } from '../../../../test/flows/openGames';
 import { queryButton, queryHeading } from '../../../../test/support/queries';
-import { advanceTimers } from '../../../../test/support/renderApp';
+import { advanceTimers } from '../../../../test/support/timers';
 import { pressButton, pressRadio } from '../../../../test/support/userActions';
 
 const STARTING_TILE = /^Row 1, column 2, straight, open up and down, no power/;
@@ -47,10 +47,15 @@ describe('playing', () => {
     expect(screen.getByText(/^Some tiles need more than one turn/)).toBeOnTheScreen();
   });
 
-  test('undoes a move and its count', async () => {
+  test('undoes the rotation', async () => {
     await pressButton('Undo');
 
     expect(queryButton(STARTING_TILE)).toBeOnTheScreen();
+  });
+
+  test('undoes the move count', async () => {
+    await pressButton('Undo');
+
     expect(screen.getByLabelText('Moves: 0')).toBeOnTheScreen();
   });
 
@@ -112,7 +117,7 @@ describe('result', () => {
     [5, 'New best'],
     [4, 'Power restored'],
   ])('titles 4 moves after a best of %i “%s”', async (score, expectedHeading) => {
-    await openFirstLevel({ gameScores: [buildGameScore({ score })] });
+    await openFirstLevel({ records: { gameScores: [buildGameScore({ score })] } });
 
     await solveLevel();
 
@@ -131,23 +136,41 @@ describe('result', () => {
 
   test('stays on screen when the save fails', async () => {
     const app = await openFirstLevel();
-    app.services.storage.failWrites();
+    app.services.storage.failCalls(['setMany']);
 
     await solveLevel();
 
     expect(screen.getByLabelText('4 moves')).toBeOnTheScreen();
+  });
+
+  test('marks the score as unsaved when the save fails', async () => {
+    const app = await openFirstLevel();
+    app.services.storage.failCalls(['setMany']);
+
+    await solveLevel();
+
     expect(screen.getByText('This score isn’t saved yet.')).toBeOnTheScreen();
   });
 
   test('saves one record on a retry', async () => {
     const app = await openFirstLevel();
-    app.services.storage.failWrites();
+    app.services.storage.failCalls(['setMany']);
     await solveLevel();
     app.services.storage.clearFailures();
 
     await pressButton('Try again');
 
     expect((await app.readRecords()).gameScores).toMatchObject([{ score: 4 }]);
+  });
+
+  test('removes the retry button after a successful retry', async () => {
+    const app = await openFirstLevel();
+    app.services.storage.failCalls(['setMany']);
+    await solveLevel();
+    app.services.storage.clearFailures();
+
+    await pressButton('Try again');
+
     expect(queryButton('Try again')).not.toBeOnTheScreen();
   });
 });

@@ -4,7 +4,7 @@ import { buildGameScore } from '../../../../test/factories/gameScores';
 import { FakePanGestureView } from '../../../../test/fakes/components/FakePanGestureView';
 import { openGames } from '../../../../test/flows/openGames';
 import { queryButton } from '../../../../test/support/queries';
-import { advanceTimers } from '../../../../test/support/renderApp';
+import { advanceTimers } from '../../../../test/support/timers';
 import { pressButton } from '../../../../test/support/userActions';
 import { findCourse } from '../../../shared/content/tracingCourses';
 import { FIELD_SIZE } from '../../../shared/domain/games/tracingPaths';
@@ -125,7 +125,9 @@ test.each([
   [10, 'New best'],
   [5000, 'The comet got away'],
 ])('titles a short run after a best of %i “%s”', async (score, expectedHeading) => {
-  await openFirstCourse({ gameScores: [buildGameScore({ game: 'tracing', score, starCount: 0 })] });
+  await openFirstCourse({
+    records: { gameScores: [buildGameScore({ game: 'tracing', score, starCount: 0 })] },
+  });
 
   await finishRun(1000);
 

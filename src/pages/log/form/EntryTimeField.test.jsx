@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { openNewEntry } from '../../../../test/flows/openLog';
 import {
   enterText,
@@ -86,7 +86,7 @@ describe('a future time', () => {
 
 test('explains why a slip cannot precede quitAt', async () => {
   const profile = buildProfile({ quitAt: Date.parse('2027-01-08T14:30-05:00') });
-  await openNewEntry('slip', { profile });
+  await openNewEntry('slip', { records: { profile } });
 
   await pressRadio('1 h');
   await pressButton('Save slip');

@@ -42,7 +42,7 @@ test('returns to the empty list after "Discard"', async () => {
 test('still asks after a failed save', async () => {
   const app = await openNewEntry('win');
   await enterText('Your win', 'Ran 5 km');
-  app.services.storage.failWrites();
+  app.services.storage.failCalls(['setMany']);
   await pressButton('Save win');
 
   await pressButton('Close');

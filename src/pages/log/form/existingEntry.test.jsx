@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCraving, buildSlip } from '../../../../test/factories/records';
+import { buildCraving, buildSlip } from '../../../../test/factories/logEntries';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { openLog } from '../../../../test/flows/openLog';
 import {
@@ -19,7 +19,7 @@ const CRAVING = buildCraving({
 });
 
 async function openEntry(entry) {
-  const app = await openLog({ logEntries: [entry] });
+  const app = await openLog({ records: { logEntries: [entry] } });
   await pressButton(/^(Moderate craving|Slip), /);
   return app;
 }
@@ -131,7 +131,7 @@ describe('deleting', () => {
 
   test('stays on the form when the write fails', async () => {
     const app = await openEntry(CRAVING);
-    app.services.storage.failWrites();
+    app.services.storage.failCalls(['setMany']);
 
     await pressButton('Delete craving');
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { NOW } from '../../../../test/factories/time';
 import { openNewEntry } from '../../../../test/flows/openLog';
-import { advanceTimers, renderApp } from '../../../../test/support/renderApp';
+import { renderApp } from '../../../../test/support/renderApp';
+import { advanceTimers } from '../../../../test/support/timers';
 import {
   enterText,
   pressButton,
@@ -51,7 +52,7 @@ describe('craving', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Pick a number from 0 to 10.');
   });
 
-  test('reports an over-long note without truncating it', async () => {
+  test('reports an over-long note', async () => {
     await openNewEntry('craving');
     await pressRadio('Intensity: 7');
 
@@ -61,6 +62,15 @@ describe('craving', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Keep it to 500 characters. This is 3 over.',
     );
+  });
+
+  test('does not truncate an over-long note', async () => {
+    await openNewEntry('craving');
+    await pressRadio('Intensity: 7');
+
+    await enterText(NOTE_LABEL, 'a'.repeat(503));
+    await pressButton('Save craving');
+
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('a'.repeat(503));
   });
 });
@@ -76,7 +86,9 @@ describe('win', () => {
   });
 
   test('stores a suggestion for the nicotine type', async () => {
-    const app = await openNewEntry('win', { profile: buildProfile({ nicotineType: 'pouch' }) });
+    const app = await openNewEntry('win', {
+      records: { profile: buildProfile({ nicotineType: 'pouch' }) },
+    });
 
     await pressCheckbox('Skipped a pouch');
     await pressButton('Save win');
@@ -118,7 +130,9 @@ describe('slip', () => {
   ])(
     'is stored in $label for $nicotineType',
     async ({ nicotineType, label, text, amount, unit }) => {
-      const app = await openNewEntry('slip', { profile: buildProfile({ nicotineType }) });
+      const app = await openNewEntry('slip', {
+        records: { profile: buildProfile({ nicotineType }) },
+      });
 
       await enterText(`Number of ${label}`, text);
       await pressButton('Save slip');
@@ -135,7 +149,7 @@ describe('slip', () => {
     { text: '99999', expectedMessage: 'That looks too high. Enter 5000 or less.' },
     { text: '1,250', expectedMessage: /Leave out the separator/ },
   ])('rejects "$text" puffs at the field', async ({ text, expectedMessage }) => {
-    await openNewEntry('slip', { profile: buildProfile({ nicotineType: 'vape' }) });
+    await openNewEntry('slip', { records: { profile: buildProfile({ nicotineType: 'vape' }) } });
 
     await enterText('Number of puffs', text);
     await pressButton('Save slip');
@@ -144,7 +158,9 @@ describe('slip', () => {
   });
 
   test('stores the puffs of a whole device from its preset', async () => {
-    const app = await openNewEntry('slip', { profile: buildProfile({ nicotineType: 'vape' }) });
+    const app = await openNewEntry('slip', {
+      records: { profile: buildProfile({ nicotineType: 'vape' }) },
+    });
 
     await pressRadio('A whole device');
     await pressButton('Save slip');
@@ -200,19 +216,27 @@ describe('saving', () => {
     return app;
   }
 
-  test('shows an error and keeps the input when the write fails', async () => {
+  test('shows an error when the write fails', async () => {
     const app = await openWinWithText();
-    app.services.storage.failWrites();
+    app.services.storage.failCalls(['setMany']);
 
     await pressButton('Save win');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
+  });
+
+  test('keeps the input when the write fails', async () => {
+    const app = await openWinWithText();
+    app.services.storage.failCalls(['setMany']);
+
+    await pressButton('Save win');
+
     expect(screen.getByLabelText('Your win')).toHaveDisplayValue('Ran 5 km');
   });
 
   test('stores one entry when a failed write is retried', async () => {
     const app = await openWinWithText();
-    app.services.storage.failWrites();
+    app.services.storage.failCalls(['setMany']);
     await pressButton('Save win');
 
     app.services.storage.clearFailures();

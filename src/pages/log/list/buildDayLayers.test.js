@@ -1,4 +1,4 @@
-import { buildCraving } from '../../../../test/factories/records';
+import { buildCraving } from '../../../../test/factories/logEntries';
 import { buildDayLayers } from './buildDayLayers';
 
 const NOON = Date.parse('2027-01-08T12:00-05:00');

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { buildCraving } from '../../../../test/factories/records';
+import { buildCraving } from '../../../../test/factories/logEntries';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { createTestStore } from '../../../../test/support/createTestStore';
 import { StoreContext } from '../../../services/store/hooks/useAppStore';

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { openSetupStep } from '../../../../test/flows/completeOnboarding';
-import { renderApp } from '../../../../test/support/renderApp';
 import { pickDate, pressButton, pressRadio } from '../../../../test/support/userActions';
 
-async function openTaperStep() {
-  const app = await renderApp();
-  await openSetupStep('schedule', { nicotineType: 'vape', method: 'taper' });
-  return app;
+function openTaperStep() {
+  return openSetupStep('schedule', { answers: { nicotineType: 'vape', method: 'taper' } });
 }
 
 test('previews the schedule for the selected days per step', async () => {

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTaperRecords } from '../../../../test/factories/taper';
-import { openSettings } from '../../../../test/flows/openSettings';
+import { openSettingsRow } from '../../../../test/flows/openSettings';
 import { queryButton, queryHeading } from '../../../../test/support/queries';
 import { pressButton } from '../../../../test/support/userActions';
 
 function openRecordAfterTaper() {
   const records = { ...buildTaperRecords({ elapsedDays: 30, doses: [8, 7] }), dayZeroPrompt: null };
-  return openSettings({ records, rowTitle: 'Your record' });
+  return openSettingsRow('Your record', { records });
 }
 
 test('lists the completed taper with its savings', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { buildTaperRecords } from '../../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
-import { openSettings } from '../../../../test/flows/openSettings';
+import { openSettingsRow, pressSettingsRow } from '../../../../test/flows/openSettings';
 import {
   enterText,
   pickDate,
@@ -16,7 +16,7 @@ import { getStartOfDate, MS_PER_DAY, MS_PER_HOUR } from '../../../shared/utils/c
 async function openSchedulePage(
   records = { profile: buildProfile({ quitAt: getTimestampDaysAgo(40) }) },
 ) {
-  const app = await openSettings({ records, rowTitle: 'Start again' });
+  const app = await openSettingsRow('Start again', { records });
   await pressButton('Choose a new Day 0');
   return app;
 }
@@ -30,8 +30,7 @@ test('lists the closed attempt with its best streak and savings', async () => {
   await openSchedulePage();
 
   await confirmNewAttempt();
-  await pressButton('Settings');
-  await pressButton(/^Your record/);
+  await pressSettingsRow('Your record');
 
   expect(screen.getByText('Nov 29, 2026 – Jan 8, 2027')).toBeOnTheScreen();
   expect(screen.getByText('Best streak 40 days · $200.00 saved')).toBeOnTheScreen();
@@ -88,7 +87,7 @@ test('summarizes only the second taper on its Day 0 page', async () => {
 
 test('previews the totals up to the chosen relapse date', async () => {
   const profile = buildProfile({ quitAt: getStartOfDate('2026-12-01') });
-  await openSettings({ records: { profile }, rowTitle: 'Start again' });
+  await openSettingsRow('Start again', { records: { profile } });
 
   await pickDate('When did you start using again\\?', '2026-12-10');
   await pressButton('Choose a new Day 0');

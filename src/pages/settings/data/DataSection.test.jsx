@@ -64,13 +64,21 @@ describe('the delete-all confirmation', () => {
     expect(screen.getByText(/doesn’t cancel a Premium subscription/)).toBeOnTheScreen();
   });
 
-  test('stays open with an error when the write fails', async () => {
+  test('stays open when the write fails', async () => {
     const { services } = await openDataSettings();
-    services.storage.failWrites();
+    services.storage.failCalls(['setMany']);
 
     await deleteAllData();
 
     expect(screen.getByRole('heading', { name: 'Delete all data?' })).toBeOnTheScreen();
+  });
+
+  test('shows an error when the write fails', async () => {
+    const { services } = await openDataSettings();
+    services.storage.failCalls(['setMany']);
+
+    await deleteAllData();
+
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
   });
 });

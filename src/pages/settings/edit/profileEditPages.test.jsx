@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildProfile } from '../../../../test/factories/profiles';
 import { buildQuitAttempt } from '../../../../test/factories/quitAttempts';
-import { buildProfile } from '../../../../test/factories/records';
 import { buildTaperRecords } from '../../../../test/factories/taper';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
-import { openSettings } from '../../../../test/flows/openSettings';
+import { openSettingsRow } from '../../../../test/flows/openSettings';
 import {
   enterText,
   pickDate,
@@ -17,7 +17,7 @@ function openEditPage(
   rowTitle,
   records = { profile: buildProfile({ quitAt: getTimestampDaysAgo(10) }) },
 ) {
-  return openSettings({ records, rowTitle });
+  return openSettingsRow(rowTitle, { records });
 }
 
 async function reviewPriceCorrection() {
@@ -78,7 +78,7 @@ describe('price', () => {
   test('keeps the input when the write fails', async () => {
     const app = await openEditPage('Price');
     await reviewPriceCorrection();
-    app.services.storage.failWrites();
+    app.services.storage.failCalls(['setMany']);
 
     await pressButton('Save changes');
 

@@ -1,5 +1,5 @@
-import { buildProfile } from '../../../../test/factories/records';
-import { openSettings } from '../../../../test/flows/openSettings';
+import { buildProfile } from '../../../../test/factories/profiles';
+import { openSettingsRow } from '../../../../test/flows/openSettings';
 import { pressButton } from '../../../../test/support/userActions';
 
 test.each([
@@ -9,7 +9,7 @@ test.each([
   ['Move Buy-urge up', ['morning', 'buy-urge', 'weekend']],
 ])('"%s" stores the order %j', async (buttonName, expectedIds) => {
   const profile = buildProfile({ pinnedProtocolIds: ['morning', 'weekend', 'buy-urge'] });
-  const app = await openSettings({ records: { profile }, rowTitle: 'Pinned protocols' });
+  const app = await openSettingsRow('Pinned protocols', { records: { profile } });
 
   await pressButton(buttonName);
 

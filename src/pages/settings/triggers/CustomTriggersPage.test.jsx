@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSettings } from '../../../../test/flows/openSettings';
+import { openSettingsRow } from '../../../../test/flows/openSettings';
 import { enterText, pressButton } from '../../../../test/support/userActions';
 
 const CALLS = { id: 'calls', label: 'Calls', isArchived: false };
 
 function openTriggers(customTriggers) {
-  return openSettings({ records: { customTriggers }, rowTitle: 'Custom triggers' });
+  return openSettingsRow('Custom triggers', { records: { customTriggers } });
 }
 
 async function saveLabel(buttonName, label) {

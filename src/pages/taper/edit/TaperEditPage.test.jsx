@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTaperPage, renderTaperApp } from '../../../../test/flows/openTaper';
+import { openTaperPage, renderAppWithTaper } from '../../../../test/flows/openTaper';
 import { enterText, pickDate, pressButton, pressRadio } from '../../../../test/support/userActions';
 
 async function openEditPage() {
-  const app = await openTaperPage({ elapsedDays: 6 });
+  const app = await openTaperPage({ taper: { elapsedDays: 6 } });
   await pressButton('Edit plan');
   return app;
 }
 
-async function typeStepSize(text) {
+async function enterStepSize(text) {
   const app = await openEditPage();
   await pressRadio('Step size');
   await enterText('Each step lowers the limit by', text);
@@ -21,13 +21,13 @@ async function readEndDate(app) {
 }
 
 test('previews the end date of a new step size', async () => {
-  await typeStepSize('2');
+  await enterStepSize('2');
 
   expect(screen.getByLabelText('Day 0: from Jan 22 to Jan 16')).toBeOnTheScreen();
 });
 
 test('explains that an edit restarts the current step', async () => {
-  await typeStepSize('2');
+  await enterStepSize('2');
 
   expect(
     screen.getByText('Your current step starts again today: 7 pouches a day until Jan 10.'),
@@ -44,7 +44,7 @@ test('saves a new end date', async () => {
 });
 
 test('names the allowed range of an invalid step size', async () => {
-  await typeStepSize('5');
+  await enterStepSize('5');
 
   await pressButton('Save plan');
 
@@ -54,8 +54,8 @@ test('names the allowed range of an invalid step size', async () => {
 });
 
 test('keeps the input for a retry after a failed save', async () => {
-  const app = await typeStepSize('2');
-  app.services.storage.failWrites();
+  const app = await enterStepSize('2');
+  app.services.storage.failCalls(['setMany']);
   await pressButton('Save plan');
   app.services.storage.clearFailures();
 
@@ -65,7 +65,7 @@ test('keeps the input for a retry after a failed save', async () => {
 });
 
 test('asks before discarding a typed step size', async () => {
-  await typeStepSize('2');
+  await enterStepSize('2');
 
   await pressButton('Close');
 
@@ -73,7 +73,7 @@ test('asks before discarding a typed step size', async () => {
 });
 
 test('"Start Day 0 now" opens the Day 0 page, also with unsaved input', async () => {
-  await typeStepSize('2');
+  await enterStepSize('2');
   await pressButton('Start Day 0 now');
 
   await pressButton('End taper and start');
@@ -83,7 +83,7 @@ test('"Start Day 0 now" opens the Day 0 page, also with unsaved input', async ()
 
 describe('accepting the offer after three days over the limit', () => {
   async function acceptHoldOffer() {
-    const app = await renderTaperApp({ elapsedDays: 2, doses: [11, 11, 11] });
+    const app = await renderAppWithTaper({ taper: { elapsedDays: 2, doses: [11, 11, 11] } });
     await pressButton('Hold this step');
     await pressButton('Save plan');
     return app;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addBadgeUnlocks, buildCompleteHistory } from '../../../../test/factories/badges';
-import { buildProfile } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { renderApp } from '../../../../test/support/renderApp';
 import { pressButton, pressRadio, pressTab } from '../../../../test/support/userActions';

@@ -1,4 +1,5 @@
-import { buildProfile, buildSlip } from '../../../../test/factories/records';
+import { buildSlip } from '../../../../test/factories/logEntries';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { createTestStore } from '../../../../test/support/createTestStore';
 import { selectProgressRecords } from './progressHooks';
 

@@ -1,5 +1,6 @@
 import { buildBackupText } from '../../../../test/factories/backups';
-import { buildCraving, buildProfile } from '../../../../test/factories/records';
+import { buildCraving } from '../../../../test/factories/logEntries';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { createTestStore } from '../../../../test/support/createTestStore';
 import { readStoredRecords } from '../../../../test/support/storedRecords';
@@ -89,7 +90,7 @@ describe('deleteAllData', () => {
 
   test('does not unregister the device when the write fails', async () => {
     const { actions, services, storage } = await createPopulatedStore();
-    storage.failWrites();
+    storage.failCalls(['setMany']);
 
     await actions.deleteAllData();
     await actions.unregisterDeletedDevices();

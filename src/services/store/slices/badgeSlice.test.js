@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { generateLogHistory } from '../../../../test/factories/generateLogHistory';
-import { buildProfile } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { buildTaperRecords } from '../../../../test/factories/taper';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { createTestStore } from '../../../../test/support/createTestStore';

@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { buildSignal, buildSignals } from '../../../../test/factories/signals';
 import { createTestStore } from '../../../../test/support/createTestStore';
 import { readStoredRecords } from '../../../../test/support/storedRecords';
@@ -37,7 +37,7 @@ describe('registration', () => {
 
   test('sends nothing if the anonId cannot be stored', async () => {
     const { actions, beaconClient, storage } = await createBeaconStore();
-    storage.failWrites();
+    storage.failCalls(['setMany']);
 
     await actions.refreshSignals();
 

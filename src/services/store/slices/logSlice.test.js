@@ -1,9 +1,6 @@
-import {
-  buildCraving,
-  buildProfile,
-  buildSlip,
-  buildSosSession,
-} from '../../../../test/factories/records';
+import { buildCraving, buildSlip } from '../../../../test/factories/logEntries';
+import { buildProfile } from '../../../../test/factories/profiles';
+import { buildSosSession } from '../../../../test/factories/sosSessions';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import { createTestStore } from '../../../../test/support/createTestStore';
 

@@ -2,7 +2,7 @@ import {
   buildCachedEntitlement,
   createSubscribedBilling,
 } from '../../../../test/factories/premium';
-import { buildProfile } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import { createTestStore } from '../../../../test/support/createTestStore';
 import { YEARLY_PRODUCT_ID } from '../../../shared/domain/premium';

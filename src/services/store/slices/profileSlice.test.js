@@ -1,22 +1,14 @@
-import { buildProfile, buildSlip } from '../../../../test/factories/records';
+import { buildSlip } from '../../../../test/factories/logEntries';
+import { buildQuitRecords, SNUS_EDIT } from '../../../../test/factories/profileEdits';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { buildTaperRecords } from '../../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
+import { applyProfileEdits } from '../../../../test/support/applyProfileEdits';
 import { createTestStore } from '../../../../test/support/createTestStore';
-import { getBaseDayCount } from '../../../shared/domain/baseModules';
 import { isDayZeroPromptDue } from '../../../shared/domain/dayZero';
-import { calculateLifetimeTotals } from '../../../shared/domain/profile/quitAttempts';
 import { calculateSavings } from '../../../shared/domain/savings';
 import { getStartOfDate } from '../../../shared/utils/calendar';
 
-const SNUS_EDIT = {
-  kind: 'usage',
-  nicotineType: 'snus',
-  unit: 'portion',
-  baselineDaily: 8,
-  puffsPerUnit: null,
-  currency: 'USD',
-  price: { packagePrice: 6, packageSize: 24 },
-};
 const PRICE_EDIT = {
   kind: 'price',
   currency: 'USD',
@@ -25,27 +17,11 @@ const PRICE_EDIT = {
 };
 const TAPER = { endDate: '2027-01-28', stepDays: 2 };
 
-/** Returns the records after `editProfile` applies each of `edits` at NOW. */
-async function applyEdits(records, ...edits) {
-  const { actions, getRecords } = await createTestStore({ records });
-  for (const edit of edits) {
-    expect(await actions.editProfile(edit)).toEqual({ ok: true });
-  }
-  return getRecords();
-}
-
-function buildRecords({ quitDaysAgo, slipDaysAgo = [], ...profileFields }) {
-  return {
-    profile: buildProfile({ quitAt: getTimestampDaysAgo(quitDaysAgo), ...profileFields }),
-    logEntries: slipDaysAgo.map(daysAgo => buildSlip({ at: getTimestampDaysAgo(daysAgo) })),
-  };
-}
-
 describe('price edit', () => {
   test('saves 80.00 over 10 days at 0.50 and 5 days at 0.60', async () => {
     const profile = buildProfile({ quitAt: getStartOfDate('2026-12-29') });
 
-    const records = await applyEdits({ profile }, PRICE_EDIT);
+    const records = await applyProfileEdits({ profile }, PRICE_EDIT);
 
     expect(calculateSavings(records, getStartOfDate('2027-01-13'))).toBeCloseTo(80);
   });
@@ -53,7 +29,11 @@ describe('price edit', () => {
   test('replaces a price set on the same date', async () => {
     const secondEdit = { ...PRICE_EDIT, price: { packagePrice: 13, packageSize: 20 } };
 
-    const { profile } = await applyEdits(buildRecords({ quitDaysAgo: 10 }), PRICE_EDIT, secondEdit);
+    const { profile } = await applyProfileEdits(
+      buildQuitRecords({ quitDaysAgo: 10 }),
+      PRICE_EDIT,
+      secondEdit,
+    );
 
     expect(profile.prices.map(price => price.packagePrice)).toEqual([10, 13]);
   });
@@ -70,7 +50,7 @@ describe('price edit', () => {
       ];
       const edit = { ...PRICE_EDIT, scope, price: { packagePrice: 14, packageSize: 20 } };
 
-      const records = await applyEdits(buildRecords({ quitDaysAgo: 15, prices }), edit);
+      const records = await applyProfileEdits(buildQuitRecords({ quitDaysAgo: 15, prices }), edit);
 
       expect(calculateSavings(records, NOW)).toBeCloseTo(expectedSavings);
     },
@@ -79,7 +59,7 @@ describe('price edit', () => {
   test.each([{ scope: 'latest' }, { scope: 'all' }, { currency: 'EUR' }])(
     'applies from the start with %j',
     async fields => {
-      const records = await applyEdits(buildRecords({ quitDaysAgo: 10 }), {
+      const records = await applyProfileEdits(buildQuitRecords({ quitDaysAgo: 10 }), {
         ...PRICE_EDIT,
         ...fields,
       });
@@ -91,16 +71,16 @@ describe('price edit', () => {
 
 describe('usage edit', () => {
   test('still subtracts a slip of pouches after a change to snus', async () => {
-    const { profile } = buildRecords({ quitDaysAgo: 10, nicotineType: 'pouch' });
+    const { profile } = buildQuitRecords({ quitDaysAgo: 10, nicotineType: 'pouch' });
     const logEntries = [buildSlip({ amount: 4, unit: 'pouch' })];
 
-    const records = await applyEdits({ profile, logEntries }, SNUS_EDIT);
+    const records = await applyProfileEdits({ profile, logEntries }, SNUS_EDIT);
 
     expect(calculateSavings(records, NOW)).toBe(19);
   });
 
   test('abandons the taper for another unit', async () => {
-    const records = await applyEdits(buildTaperRecords(), SNUS_EDIT);
+    const records = await applyProfileEdits(buildTaperRecords(), SNUS_EDIT);
 
     expect(records).toMatchObject({
       profile: { method: 'cold' },
@@ -117,7 +97,7 @@ describe('usage edit', () => {
       puffsPerUnit: null,
     };
 
-    const { taperPlans } = await applyEdits(buildTaperRecords(), edit);
+    const { taperPlans } = await applyProfileEdits(buildTaperRecords(), edit);
 
     expect(taperPlans).toMatchObject([{ status: 'active' }]);
   });
@@ -125,9 +105,9 @@ describe('usage edit', () => {
 
 describe('quit date edit', () => {
   test('recalculates maxCleanDays without the slips before the new date', async () => {
-    const records = buildRecords({ quitDaysAgo: 40, slipDaysAgo: [20.5, 2.5] });
+    const records = buildQuitRecords({ quitDaysAgo: 40, slipDaysAgo: [20.5, 2.5] });
 
-    const { profile } = await applyEdits(records, {
+    const { profile } = await applyProfileEdits(records, {
       kind: 'quitDate',
       quitAt: getTimestampDaysAgo(5),
     });
@@ -136,9 +116,9 @@ describe('quit date edit', () => {
   });
 
   test('keeps the days credited before backdated slips', async () => {
-    const records = buildRecords({ quitDaysAgo: 10.5, slipDaysAgo: [7, 3], maxCleanDays: 10 });
+    const records = buildQuitRecords({ quitDaysAgo: 10.5, slipDaysAgo: [7, 3], maxCleanDays: 10 });
 
-    const { profile } = await applyEdits(records, {
+    const { profile } = await applyProfileEdits(records, {
       kind: 'quitDate',
       quitAt: getTimestampDaysAgo(10.4),
     });
@@ -147,7 +127,7 @@ describe('quit date edit', () => {
   });
 
   test('closes no attempt', async () => {
-    const records = await applyEdits(buildRecords({ quitDaysAgo: 40 }), {
+    const records = await applyProfileEdits(buildQuitRecords({ quitDaysAgo: 40 }), {
       kind: 'quitDate',
       quitAt: NOW,
     });
@@ -156,7 +136,10 @@ describe('quit date edit', () => {
   });
 
   test('abandons an active taper', async () => {
-    const { taperPlans } = await applyEdits(buildTaperRecords(), { kind: 'quitDate', quitAt: NOW });
+    const { taperPlans } = await applyProfileEdits(buildTaperRecords(), {
+      kind: 'quitDate',
+      quitAt: NOW,
+    });
 
     expect(taperPlans).toMatchObject([{ status: 'abandoned' }]);
   });
@@ -170,7 +153,7 @@ describe('quit date edit', () => {
     async ({ quitDaysAgo, newDaysAgo, expected }) => {
       const edit = { kind: 'quitDate', quitAt: getTimestampDaysAgo(newDaysAgo) };
 
-      const records = await applyEdits(buildRecords({ quitDaysAgo }), edit);
+      const records = await applyProfileEdits(buildQuitRecords({ quitDaysAgo }), edit);
 
       expect(isDayZeroPromptDue(records, NOW)).toBe(expected);
     },
@@ -180,120 +163,12 @@ describe('quit date edit', () => {
     const vapeEdit = { ...SNUS_EDIT, nicotineType: 'vape', unit: 'puff', puffsPerUnit: 1 };
     const records = buildTaperRecords({ elapsedDays: 1, doses: [9, 4] });
 
-    const { taperDays } = await applyEdits(records, vapeEdit, { kind: 'quitDate', taper: TAPER });
+    const { taperDays } = await applyProfileEdits(records, vapeEdit, {
+      kind: 'quitDate',
+      taper: TAPER,
+    });
 
     expect(taperDays.map(day => day.date)).toEqual(['2027-01-07']);
-  });
-});
-
-describe('new attempt', () => {
-  const edit = {
-    kind: 'newAttempt',
-    relapseDate: '2027-01-08',
-    quitAt: NOW,
-    nicotineType: 'cigarette',
-    unit: 'cigarette',
-    baselineDaily: 10,
-    puffsPerUnit: null,
-  };
-
-  test('stores the results of the closed attempt', async () => {
-    const records = buildRecords({ quitDaysAgo: 40, slipDaysAgo: [2.5, 1.5] });
-
-    const { quitAttempts } = await applyEdits(records, edit);
-
-    expect(quitAttempts).toMatchObject([
-      {
-        quitAt: getTimestampDaysAgo(40),
-        endedAt: NOW,
-        maxProgressDays: 38,
-        bestStreakDays: 37,
-        savings: 199,
-        currency: 'USD',
-      },
-    ]);
-  });
-
-  test('measures savings and the best streak at the first slip of relapseDate', async () => {
-    const records = buildRecords({ quitDaysAgo: 100, slipDaysAgo: [70, 69] });
-
-    const { quitAttempts } = await applyEdits(records, { ...edit, relapseDate: '2026-10-30' });
-
-    expect(quitAttempts).toMatchObject([
-      { endedAt: getTimestampDaysAgo(70), bestStreakDays: 30, savings: 150 },
-    ]);
-  });
-
-  test('ends the attempt with a relapseDate that has no slip', async () => {
-    const records = buildRecords({ quitDaysAgo: 40 });
-
-    const { quitAttempts } = await applyEdits(records, { ...edit, relapseDate: '2026-12-09' });
-
-    expect(quitAttempts).toMatchObject([
-      { endedAt: getStartOfDate('2026-12-10') - 1, bestStreakDays: 10 },
-    ]);
-  });
-
-  test('keeps the base that was built after relapseDate', async () => {
-    const records = await applyEdits(buildRecords({ quitDaysAgo: 40 }), {
-      ...edit,
-      relapseDate: '2026-12-09',
-    });
-
-    expect(getBaseDayCount(records, NOW)).toBe(40);
-  });
-
-  test('measures the closed attempt with the previous product', async () => {
-    const records = await applyEdits(buildRecords({ quitDaysAgo: 40 }), {
-      ...edit,
-      ...SNUS_EDIT,
-      kind: 'newAttempt',
-    });
-
-    expect(records).toMatchObject({
-      profile: { unit: 'portion' },
-      quitAttempts: [{ savings: 200 }],
-    });
-  });
-
-  test('counts the taper savings of the closed attempt once', async () => {
-    const taperRecords = buildTaperRecords({ elapsedDays: 20, doses: [8, 7] });
-    const logEntries = [buildSlip({ at: taperRecords.profile.quitAt, unit: 'pouch' })];
-
-    const records = await applyEdits(
-      { ...taperRecords, logEntries },
-      { ...edit, nicotineType: 'pouch', unit: 'pouch' },
-    );
-
-    expect(calculateLifetimeTotals(records, NOW).savings).toEqual([
-      { amount: 1.5, currency: 'USD' },
-    ]);
-  });
-
-  test('resets maxCleanDays and the milestones', async () => {
-    const records = await applyEdits(buildRecords({ quitDaysAgo: 40 }), edit);
-
-    expect(records).toMatchObject({ profile: { maxCleanDays: 0 }, milestoneUnlocks: [] });
-  });
-
-  test.each([3, 0, -3])('keeps the base with a quitAt %d days ago', async daysAgo => {
-    const records = await applyEdits(buildRecords({ quitDaysAgo: 40 }), {
-      ...edit,
-      quitAt: getTimestampDaysAgo(daysAgo),
-    });
-
-    expect(getBaseDayCount(records, NOW)).toBe(40);
-  });
-
-  test.each([3, 0, -3])('keeps the total savings with a quitAt %d days ago', async daysAgo => {
-    const records = await applyEdits(buildRecords({ quitDaysAgo: 40, slipDaysAgo: [1] }), {
-      ...edit,
-      quitAt: getTimestampDaysAgo(daysAgo),
-    });
-
-    expect(calculateLifetimeTotals(records, NOW).savings).toEqual([
-      { amount: 199.5, currency: 'USD' },
-    ]);
   });
 });
 

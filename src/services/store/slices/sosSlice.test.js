@@ -1,4 +1,5 @@
-import { buildProfile, buildSosSession } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
+import { buildSosSession } from '../../../../test/factories/sosSessions';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import { createTestStore } from '../../../../test/support/createTestStore';
 

@@ -1,4 +1,4 @@
-import { buildSosSession } from '../../../../test/factories/records';
+import { buildSosSession } from '../../../../test/factories/sosSessions';
 import { buildTaperRecords, DEVICE_USAGE, LIQUID_USAGE } from '../../../../test/factories/taper';
 import { NOW } from '../../../../test/factories/time';
 import { createTestStore } from '../../../../test/support/createTestStore';

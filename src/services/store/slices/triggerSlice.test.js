@@ -1,4 +1,5 @@
-import { buildCraving, buildProfile } from '../../../../test/factories/records';
+import { buildCraving } from '../../../../test/factories/logEntries';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { createTestStore } from '../../../../test/support/createTestStore';
 import { selectTriggers } from './triggerSlice';
 

@@ -1,3 +1,4 @@
+import { PRODUCT_PATTERNS } from '../../../../test/support/productPatterns';
 import { NICOTINE_TYPES } from '../../domain/profile/units';
 import { createInclusiveRange } from '../../utils/arrays';
 import { SOURCES } from '../sources';
@@ -5,14 +6,6 @@ import { listAllMissions, listChapterMissions } from '.';
 import { CHAPTERS } from './chapters';
 import { TECHNIQUE_NAMES } from './techniques';
 import { REVIEW_DAYS } from './undatedDays';
-
-const PRODUCT_PATTERNS = {
-  cigarette:
-    /cigar|smok(?!eless)|\b(lighters?|ash|ashtrays?|tar|carbon monoxide|lungs?(?! Bay))\b/i,
-  vape: /\bvap(e|ing|or)|puff|disposable/i,
-  snus: /snus/i,
-  pouch: /pouch/i,
-};
 
 // These missions attribute evidence to another product or warn against switching products.
 const CROSS_PRODUCT_DAYS = {

@@ -1,15 +1,9 @@
+import { PRODUCT_PATTERNS } from '../../../../test/support/productPatterns';
 import { listTriggers } from '../../domain/log/triggers';
 import { NICOTINE_TYPES } from '../../domain/profile/units';
 import { BREATH_CYCLE_MS, getTotalDurationMs } from '../../domain/sos/sosTimeline';
 import { listProtocols } from '.';
 import { PULL_OVER_STEP } from './pullOverStep';
-
-const PRODUCT_PATTERNS = {
-  cigarette: /cigarette|smok|lighter/i,
-  vape: /vap(e|ing)|puff|disposable/i,
-  snus: /snus|portion/i,
-  pouch: /pouch/i,
-};
 
 describe.each([...NICOTINE_TYPES, null])('protocols for nicotineType %s', nicotineType => {
   const protocols = listProtocols(nicotineType);

@@ -1,15 +1,11 @@
 import { buildGameScore } from '../../../../test/factories/gameScores';
-import { getPastTimestamp } from '../../../../test/factories/insights';
+import { buildCraving, buildWin } from '../../../../test/factories/logEntries';
 import { buildMissionCompletion } from '../../../../test/factories/missions';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { buildQuitAttempt } from '../../../../test/factories/quitAttempts';
-import {
-  buildCraving,
-  buildProfile,
-  buildSosSession,
-  buildWin,
-} from '../../../../test/factories/records';
+import { buildSosSession } from '../../../../test/factories/sosSessions';
 import { buildTaperRecords } from '../../../../test/factories/taper';
-import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
+import { getPastTimestamp, getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import { createRange } from '../../utils/arrays';
 import { DEFAULT_RECORDS } from '../records/recordTypes';
 import { findNextBadge, listBadges, reconcileBadges } from './badges';

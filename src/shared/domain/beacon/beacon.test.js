@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { buildSignal } from '../../../../test/factories/signals';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import { addViewerSupport, isBeaconUnlocked, mergeSignals } from './beacon';

@@ -13,8 +13,8 @@ const SEED = 1;
 
 const isWaiting = session => session.phase === 'waiting';
 const isFinished = session => session.phase === 'finished';
-const showsTarget = session => session.phase === 'stimulus' && !getCurrentTrial(session).isDecoy;
-const showsDecoy = session => session.phase === 'stimulus' && getCurrentTrial(session).isDecoy;
+const isTargetShown = session => session.phase === 'stimulus' && !getCurrentTrial(session).isDecoy;
+const isDecoyShown = session => session.phase === 'stimulus' && getCurrentTrial(session).isDecoy;
 
 function endPhase(session) {
   return advanceDiagnosticSession(session, session.phaseEndsAt);
@@ -31,7 +31,7 @@ function runSessionUntil(isDone, { seed = SEED, reactionMs = Infinity } = {}) {
   while (!isDone(session)) {
     const isInTime = session.phaseStartedAt + reactionMs < session.phaseEndsAt;
     session =
-      showsTarget(session) && isInTime ? touchStimulus(session, reactionMs) : endPhase(session);
+      isTargetShown(session) && isInTime ? touchStimulus(session, reactionMs) : endPhase(session);
   }
   return session;
 }
@@ -53,11 +53,13 @@ describe('a touch', () => {
     { reactionMs: 99, expected: 'falseStart' },
     { reactionMs: 100, expected: 'hit' },
   ])('is a $expected $reactionMs ms after the stimulus', ({ reactionMs, expected }) => {
-    expect(getLastOutcome(touchStimulus(runSessionUntil(showsTarget), reactionMs))).toBe(expected);
+    expect(getLastOutcome(touchStimulus(runSessionUntil(isTargetShown), reactionMs))).toBe(
+      expected,
+    );
   });
 
   test('is a miss at another position', () => {
-    const session = runSessionUntil(showsTarget);
+    const session = runSessionUntil(isTargetShown);
     const otherIndex = getCurrentTrial(session).positionIndex === 0 ? 1 : 0;
 
     const nextSession = recordTouch(session, otherIndex, session.phaseStartedAt + 300);
@@ -66,7 +68,7 @@ describe('a touch', () => {
   });
 
   test('is a false alarm on a decoy', () => {
-    expect(getLastOutcome(touchStimulus(runSessionUntil(showsDecoy), 300))).toBe('falseAlarm');
+    expect(getLastOutcome(touchStimulus(runSessionUntil(isDecoyShown), 300))).toBe('falseAlarm');
   });
 
   test('postpones a stimulus that has not appeared', () => {
@@ -78,11 +80,11 @@ describe('a touch', () => {
 
 describe('a timeout', () => {
   test('is a miss on a target', () => {
-    expect(getLastOutcome(endPhase(runSessionUntil(showsTarget)))).toBe('miss');
+    expect(getLastOutcome(endPhase(runSessionUntil(isTargetShown)))).toBe('miss');
   });
 
   test('is a correct rejection on a decoy', () => {
-    expect(getLastOutcome(endPhase(runSessionUntil(showsDecoy)))).toBe('correctRejection');
+    expect(getLastOutcome(endPhase(runSessionUntil(isDecoyShown)))).toBe('correctRejection');
   });
 });
 

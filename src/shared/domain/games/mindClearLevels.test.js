@@ -61,6 +61,11 @@ test('never scrambles fewer tiles than in the previous level', () => {
   const counts = LEVELS.map(level => new Set(listSolutionMoves(createLevelBoard(level))).size);
 
   expect(counts).toEqual([...counts].sort((first, second) => first - second));
+});
+
+test('scrambles 3 tiles in the first level and 42 in the last', () => {
+  const counts = LEVELS.map(level => new Set(listSolutionMoves(createLevelBoard(level))).size);
+
   expect([counts[0], counts.at(-1)]).toEqual([3, 42]);
 });
 

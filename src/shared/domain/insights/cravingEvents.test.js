@@ -1,9 +1,5 @@
-import {
-  buildCraving,
-  buildSlip,
-  buildSosSession,
-  buildWin,
-} from '../../../../test/factories/records';
+import { buildCraving, buildSlip, buildWin } from '../../../../test/factories/logEntries';
+import { buildSosSession } from '../../../../test/factories/sosSessions';
 import { NOW } from '../../../../test/factories/time';
 import { convertDateToEpochDay, MS_PER_MINUTE } from '../../utils/calendar';
 import { listCravingEvents, sliceRecordsByDay } from './cravingEvents';

@@ -1,6 +1,7 @@
 import { generateLogHistory } from '../../../../test/factories/generateLogHistory';
 import { buildInsightRecords, buildPastCraving } from '../../../../test/factories/insights';
-import { buildProfile, buildSlip } from '../../../../test/factories/records';
+import { buildSlip } from '../../../../test/factories/logEntries';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import { sumBy } from '../../utils/arrays';
 import { toEpochHour } from '../../utils/calendar';

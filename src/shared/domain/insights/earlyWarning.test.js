@@ -3,7 +3,7 @@ import {
   buildInsightRecords,
   buildPastCraving,
 } from '../../../../test/factories/insights';
-import { buildProfile } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import { toEpochHour } from '../../utils/calendar';
 import { findEarlyWarning } from './earlyWarning';

@@ -4,9 +4,10 @@ import {
   buildDailyCravings,
   buildInsightRecords,
   buildPastCraving,
-  getPastTimestamp,
 } from '../../../../test/factories/insights';
-import { buildSlip, buildSosSession } from '../../../../test/factories/records';
+import { buildSlip } from '../../../../test/factories/logEntries';
+import { buildSosSession } from '../../../../test/factories/sosSessions';
+import { getPastTimestamp } from '../../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../../test/support/propertyOptions';
 import { sumBy } from '../../utils/arrays';
 import { addDays, toEpochHour } from '../../utils/calendar';

@@ -2,10 +2,10 @@ import {
   buildIfThenPlan,
   buildInsightRecords,
   buildPastCraving,
-  getPastTimestamp,
 } from '../../../../test/factories/insights';
-import { buildSlip, buildSosSession } from '../../../../test/factories/records';
-import { NOW } from '../../../../test/factories/time';
+import { buildSlip } from '../../../../test/factories/logEntries';
+import { buildSosSession } from '../../../../test/factories/sosSessions';
+import { getPastTimestamp, NOW } from '../../../../test/factories/time';
 import { calculateIfThenPlanResult, editIfThenPlan, listPlansForProtocol } from './ifThenPlans';
 
 const PLAN = buildIfThenPlan({ triggerId: 'stress', createdAt: getPastTimestamp(5, '12:00') });

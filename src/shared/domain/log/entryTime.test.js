@@ -1,4 +1,4 @@
-import { buildCraving } from '../../../../test/factories/records';
+import { buildCraving } from '../../../../test/factories/logEntries';
 import { resolveEditedTimestamp } from './entryTime';
 
 test('keeps an unchanged time in the hour that repeats when daylight saving ends', () => {

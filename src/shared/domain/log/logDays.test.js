@@ -1,12 +1,8 @@
 import fc from 'fast-check';
 
 import { generateLogHistory } from '../../../../test/factories/generateLogHistory';
-import {
-  buildCraving,
-  buildSlip,
-  buildSosSession,
-  buildWin,
-} from '../../../../test/factories/records';
+import { buildCraving, buildSlip, buildWin } from '../../../../test/factories/logEntries';
+import { buildSosSession } from '../../../../test/factories/sosSessions';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../../test/support/propertyOptions';
 import { createRange } from '../../utils/arrays';

@@ -1,4 +1,4 @@
-import { buildCraving } from '../../../../test/factories/records';
+import { buildCraving } from '../../../../test/factories/logEntries';
 import { NOW } from '../../../../test/factories/time';
 import { editLogEntry } from './logEntries';
 

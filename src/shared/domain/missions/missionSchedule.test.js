@@ -1,5 +1,6 @@
+import { buildSlip } from '../../../../test/factories/logEntries';
 import { buildMissionCompletion } from '../../../../test/factories/missions';
-import { buildProfile, buildSlip } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import { createRange } from '../../utils/arrays';
 import { DEFAULT_RECORDS } from '../records/recordTypes';

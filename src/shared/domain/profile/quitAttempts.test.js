@@ -1,5 +1,6 @@
+import { buildSlip } from '../../../../test/factories/logEntries';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { buildQuitAttempt } from '../../../../test/factories/quitAttempts';
-import { buildProfile, buildSlip } from '../../../../test/factories/records';
 import { buildTaperRecords } from '../../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import {

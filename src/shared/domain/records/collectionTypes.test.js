@@ -2,11 +2,12 @@ import * as v from 'valibot';
 
 import { buildDiagnosticRun } from '../../../../test/factories/diagnosticRuns';
 import { buildGameScore } from '../../../../test/factories/gameScores';
+import { buildSlip } from '../../../../test/factories/logEntries';
 import {
   buildMissionCompletion,
   buildMissionReflection,
 } from '../../../../test/factories/missions';
-import { buildSlip, buildSosSession } from '../../../../test/factories/records';
+import { buildSosSession } from '../../../../test/factories/sosSessions';
 import { RECORD_TYPES } from './recordTypes';
 
 const COLLECTIONS = [

@@ -1,5 +1,5 @@
 import { buildDailyCravings } from '../../../../test/factories/insights';
-import { buildProfile } from '../../../../test/factories/records';
+import { buildProfile } from '../../../../test/factories/profiles';
 import { buildTaperRecords } from '../../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import {

@@ -1,5 +1,9 @@
-import { buildSosSessions, buildVapeCatalog } from '../../../../test/factories/protocols';
-import { buildCraving, buildSlip, buildSosSession } from '../../../../test/factories/records';
+import { buildCraving, buildSlip } from '../../../../test/factories/logEntries';
+import {
+  buildSosSession,
+  buildSosSessions,
+  buildVapeCatalog,
+} from '../../../../test/factories/sosSessions';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
 import {
   chooseDefaultProtocol,

@@ -1,5 +1,8 @@
-import { buildSosSessions, buildVapeCatalog } from '../../../../test/factories/protocols';
-import { buildSosSession } from '../../../../test/factories/records';
+import {
+  buildSosSession,
+  buildSosSessions,
+  buildVapeCatalog,
+} from '../../../../test/factories/sosSessions';
 import { calculateSessionStatistics, findBestProtocol, rankProtocols } from './protocolStatistics';
 
 function buildProtocols(...sessionGroups) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildVapeCatalog } from '../../../../test/factories/protocols';
+import { buildVapeCatalog } from '../../../../test/factories/sosSessions';
 import { PROPERTY_OPTIONS } from '../../../../test/support/propertyOptions';
 import { listProtocols } from '../../content/protocols';
 import { BUILT_IN_TRIGGERS } from '../../content/triggers';

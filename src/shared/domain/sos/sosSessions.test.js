@@ -1,4 +1,4 @@
-import { buildSosSession } from '../../../../test/factories/records';
+import { buildSosSession } from '../../../../test/factories/sosSessions';
 import { NOW } from '../../../../test/factories/time';
 import { listProtocols } from '../../content/protocols';
 import { findRunningSession } from './sosSessions';
