@@ -48,6 +48,18 @@ export function listTaperDays({ taperPlans, taperDays }) {
   );
 }
 
+/** Returns the logged days of all `taperPlans` as items of `listTaperDays` with their plan's `unit`. */
+export function listDoseTotals({ taperPlans, taperDays }) {
+  return taperDays.flatMap(({ date, actual }) => {
+    const plan = taperPlans.findLast(({ startDate }) => startDate <= date);
+    if (plan === undefined) {
+      return [];
+    }
+    const planned = plan.limits[getDayIndex(plan, date)] ?? 0;
+    return [{ ...createDay({ date, planned, actual }), unit: plan.unit }];
+  });
+}
+
 /** Returns the `taperDays` from the start of the first of `taperPlans`. */
 export function listLoggedDays({ taperPlans: [firstPlan], taperDays }) {
   return firstPlan === undefined ? [] : taperDays.filter(day => day.date >= firstPlan.startDate);

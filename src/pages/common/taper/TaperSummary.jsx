@@ -1,12 +1,11 @@
+import { useAttemptValue } from '../../../services/store/hooks/progressHooks';
 import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { selectTaperRecords } from '../../../services/store/slices/taperSlice';
 import { Stat, StatGroup } from '../../../shared/components/StatGroup';
 import { UNIT_NAMES } from '../../../shared/content/unitNames';
-import { calculateTaperSavings } from '../../../shared/domain/taperCosts';
+import { calculateAttemptTaperSavings } from '../../../shared/domain/profile/quitAttempts';
 import { listEndedTaperDays } from '../../../shared/domain/taperDays';
-import { useClockValue } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { toLocalDate } from '../../../shared/utils/calendar';
 
 /** The totals of the current taper's plans, once the last one has ended. */
 export function TaperSummary() {
@@ -16,8 +15,8 @@ export function TaperSummary() {
   const { unit, limits } = taperPlans[0];
   const days = listEndedTaperDays(records);
   const finalLimit = taperPlans.at(-1).status === 'abandoned' ? days[0].planned : 0;
-  const endDate = useClockValue(now => toLocalDate(Math.min(now, profile.quitAt)));
-  const savings = calculateTaperSavings(records, endDate);
+  // 0 for the taper of a closed attempt, whose baseline and prices the profile may no longer have.
+  const savings = useAttemptValue(calculateAttemptTaperSavings);
 
   return (
     <StatGroup>

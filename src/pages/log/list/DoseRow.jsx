@@ -1,8 +1,6 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { memo } from 'react';
 
-import { useAppStore } from '../../../services/store/hooks/useAppStore';
-import { selectTaperRecords } from '../../../services/store/slices/taperSlice';
 import { DOSE_FRACTION_DIGITS } from '../../../shared/domain/taperDays';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, sizes } from '../../../shared/theme';
@@ -10,12 +8,9 @@ import { useDoseSheet } from '../../common/taper/useDoseSheet';
 import { RingBadge } from './ItemBadges';
 import { ItemRow } from './ItemRow';
 
-const selectDoseUnit = state => selectTaperRecords(state).taperPlans.at(-1)?.unit;
-
-/** The total of `day`, a logged item of `listTaperDays`. */
+/** The total of `day`, an item of `listDoseTotals`. */
 export const DoseRow = memo(function DoseRow({ day, isLast }) {
-  const { planned, actual, overLimit } = day;
-  const unit = useAppStore(selectDoseUnit);
+  const { planned, actual, overLimit, unit } = day;
   const { editDay, doseSheet } = useDoseSheet(unit);
   const { formatAmount, formatNumber } = useFormatters();
   const color = overLimit ? 'amber' : 'primary';

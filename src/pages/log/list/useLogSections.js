@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { selectLogEntries } from '../../../services/store/slices/logSlice';
 import { selectSosSessions } from '../../../services/store/slices/sosSlice';
-import { selectTaperDays } from '../../../services/store/slices/taperSlice';
+import { selectDoseTotals } from '../../../services/store/slices/taperSlice';
 import { listLogDays } from '../../../shared/domain/log/logDays';
 
 const DAYS_PER_PAGE = 10;
@@ -12,7 +12,7 @@ const DAYS_PER_PAGE = 10;
 export function useLogSections() {
   const logEntries = useAppStore(selectLogEntries);
   const sosSessions = useAppStore(selectSosSessions);
-  const taperDays = useAppStore(selectTaperDays);
+  const taperDays = useAppStore(selectDoseTotals);
   const [kind, setKind] = useState(null);
   const [dayCount, setDayCount] = useState(DAYS_PER_PAGE);
 

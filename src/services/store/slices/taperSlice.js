@@ -12,7 +12,7 @@ import {
   getNextPlanStart,
   getPlanStartChanges,
 } from '../../../shared/domain/taperCompletion';
-import { listLoggedDays, listTaperDays } from '../../../shared/domain/taperDays';
+import { listDoseTotals, listLoggedDays, listTaperDays } from '../../../shared/domain/taperDays';
 import { getDoseChanges, setDayTotal } from '../../../shared/domain/taperDoses';
 import { applyTaperPlanEdit } from '../../../shared/domain/taperEdits';
 import { toLocalDate } from '../../../shared/utils/calendar';
@@ -39,6 +39,12 @@ export const selectTaperRecords = createStructuredSelector({
 export const selectTaperDays = createSelector(
   [selectTaperPlans, selectLoggedDays],
   (taperPlans, taperDays) => listTaperDays({ taperPlans, taperDays }),
+);
+
+/** Returns the result of `listDoseTotals`, which includes earlier tapers. */
+export const selectDoseTotals = createSelector(
+  [state => state.records.taperPlans, state => state.records.taperDays],
+  (taperPlans, taperDays) => listDoseTotals({ taperPlans, taperDays }),
 );
 
 export function createTaperSlice({ services, updateRecords }) {

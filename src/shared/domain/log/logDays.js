@@ -58,7 +58,7 @@ function isSessionListed(session, logEntries) {
 /**
  * Returns the newest `dayCount` days that have a log item of `kind` (null for any kind), each as
  * `{ date, items }`, newest first. An SOS session counts as a craving, and a day's dose total
- * precedes its other items. `taperDays` is the result of `listTaperDays`.
+ * precedes its other items. `taperDays` are items of `listTaperDays`.
  */
 export function listLogDays({ logEntries, sosSessions, taperDays, kind, dayCount }) {
   const entriesByDate = groupNewestRecords({
