@@ -37,6 +37,10 @@ export function ToastProvider({ children }) {
     // The keyboard would cover the toast.
     Keyboard.dismiss();
     setLatestToast(nextToast);
+    // A later change, such as deleting all data, can make the failed undo invalid.
+    if (!nextToast.isError) {
+      setRetryToast(null);
+    }
   }, []);
 
   /** Returns a function that unregisters the outlet. */
