@@ -50,11 +50,10 @@ export function getPlanStartChanges({ profile, taperPlans }, plan) {
 }
 
 /** Returns the record changes that start a taper from `profile.baselineDaily` today. */
-export function getTaperStartChanges(
-  { profile, taperPlans, taperDays },
-  { id, endDate, stepDays },
-  now,
-) {
+export function getTaperStartChanges(records, { id, endDate, stepDays }, now) {
+  const { taperDays } = records;
+  // Only the last plan may be active.
+  const { profile, taperPlans } = getTaperEndChanges(records);
   const start = getFirstPlanStart(profile, toLocalDate(now));
   const plan = createTaperPlan({ id, ...start, endDate, stepDays });
   const isUnitUnchanged = taperPlans.at(-1)?.unit === plan.unit;

@@ -1,3 +1,5 @@
+import { useWatch } from 'react-hook-form';
+
 import { useProgress } from '../../../services/store/hooks/progressHooks';
 import { useActiveTaper } from '../../../services/store/hooks/useActiveTaper';
 import { useAppStore } from '../../../services/store/hooks/useAppStore';
@@ -5,6 +7,7 @@ import { selectProfile, selectQuitAttempts } from '../../../services/store/slice
 import { PageHeading } from '../../../shared/components/PageHeading';
 import { getMinimumQuitAt } from '../../../shared/domain/profile/quitAttempts';
 import { QuitDateFields } from '../../common/profileForm/QuitDateFields';
+import { getQuitMethod } from '../../common/profileForm/scheduleForm';
 import { StartingDayCard } from '../../common/profileForm/StartingDayCard';
 import { NewAttemptLink, TaperEditLink } from './AlternativeLinks';
 import { ProfileEditScreen } from './ProfileEditScreen';
@@ -57,11 +60,14 @@ export function QuitDateEditPage() {
     minimumQuitAt: getMinimumQuitAt(quitAttempts),
     minimumReason: 'when your last attempt ended',
   });
+  const method = useWatch({ control: form.control, compute: getQuitMethod });
+  // The countdown can end while a taper is selected, and the form would still submit that taper.
+  const isCorrection = hasQuit && method === 'cold';
   const FutureContent = isTapering ? TaperContent : CountdownContent;
 
   return (
     <ProfileEditScreen title="Quit date" kind="quitDate" form={form}>
-      {hasQuit ? <CorrectionContent form={form} /> : <FutureContent form={form} />}
+      {isCorrection ? <CorrectionContent form={form} /> : <FutureContent form={form} />}
     </ProfileEditScreen>
   );
 }

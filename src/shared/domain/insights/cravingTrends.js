@@ -23,8 +23,10 @@ export const RECENT_WEEK_COUNT = 4;
 const MAX_BUCKET_COUNT = 6;
 const MONTH_COUNT_BY_UNIT = { month: 1, quarter: 3, year: MONTHS_PER_YEAR };
 
-function getFirstTrackedDay({ profile, logEntries, sosSessions }) {
+/** Today is tracked even if travel west or a clock change puts it before every record. */
+function getFirstTrackedDay({ profile, logEntries, sosSessions }, currentEpochHour) {
   return Math.min(
+    convertEpochHourToDay(currentEpochHour),
     toEpochDay(profile.createdAt),
     ...logEntries.slice(0, 1).map(entry => toEpochDay(entry.at, entry.utcOffsetMinutes)),
     ...sosSessions
@@ -35,7 +37,9 @@ function getFirstTrackedDay({ profile, logEntries, sosSessions }) {
 
 /** Counts the tracked days up to and including today. The result is at least 1. */
 export function countTrackedDays(records, currentEpochHour) {
-  return Math.max(1, convertEpochHourToDay(currentEpochHour) - getFirstTrackedDay(records) + 1);
+  return (
+    convertEpochHourToDay(currentEpochHour) - getFirstTrackedDay(records, currentEpochHour) + 1
+  );
 }
 
 function createSummary({ events, firstDay, lastDay, firstTrackedDay }) {
@@ -53,9 +57,10 @@ function createSummary({ events, firstDay, lastDay, firstTrackedDay }) {
 }
 
 /** `startDays` has the first epoch day of each bucket, ascending. The last bucket ends on `lastDay`. */
-function buildTrend(records, { bucketUnit, startDays, lastDay, lastEpochHour = Infinity }) {
+function buildTrend(records, currentEpochHour, range) {
+  const { bucketUnit, startDays, lastDay, lastEpochHour = Infinity } = range;
   const [firstDay] = startDays;
-  const firstTrackedDay = getFirstTrackedDay(records);
+  const firstTrackedDay = getFirstTrackedDay(records, currentEpochHour);
   const events = listCravingEvents(sliceRecordsByDay(records, firstDay, lastDay)).filter(
     event => event.epochHour <= lastEpochHour,
   );
@@ -113,12 +118,12 @@ function createCalendarRange(firstDay, lastDay, bucketUnit) {
  */
 export function buildWeekTrend(records, currentEpochHour, weeksAgo) {
   const lastDay = convertEpochHourToDay(currentEpochHour) - weeksAgo * DAYS_PER_WEEK;
-  const previousWeek = buildTrend(records, {
+  const previousWeek = buildTrend(records, currentEpochHour, {
     ...createDailyRange(lastDay - DAYS_PER_WEEK),
     lastEpochHour: currentEpochHour - DAYS_PER_WEEK * HOURS_PER_DAY,
   });
   return {
-    ...buildTrend(records, createDailyRange(lastDay)),
+    ...buildTrend(records, currentEpochHour, createDailyRange(lastDay)),
     previousWeek: previousWeek.trackedDayCount === 0 ? null : previousWeek,
   };
 }
@@ -126,7 +131,7 @@ export function buildWeekTrend(records, currentEpochHour, weeksAgo) {
 /** Returns the weekly trend of the RECENT_WEEK_COUNT weeks that end today. */
 export function buildRecentTrend(records, currentEpochHour) {
   const lastDay = convertEpochHourToDay(currentEpochHour);
-  return buildTrend(records, createWeeklyRange(lastDay, RECENT_WEEK_COUNT));
+  return buildTrend(records, currentEpochHour, createWeeklyRange(lastDay, RECENT_WEEK_COUNT));
 }
 
 /** Returns the trend of every tracked day, in the smallest unit that fits MAX_BUCKET_COUNT buckets. */
@@ -139,7 +144,11 @@ export function buildLongRangeTrend(records, currentEpochHour) {
     createCalendarRange(firstDay, lastDay, 'month'),
     createCalendarRange(firstDay, lastDay, 'quarter'),
   ].find(({ startDays }) => startDays.length <= MAX_BUCKET_COUNT);
-  return buildTrend(records, range ?? createCalendarRange(firstDay, lastDay, 'year'));
+  return buildTrend(
+    records,
+    currentEpochHour,
+    range ?? createCalendarRange(firstDay, lastDay, 'year'),
+  );
 }
 
 /**

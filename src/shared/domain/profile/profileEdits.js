@@ -1,6 +1,5 @@
 import { getStartOfDate, toLocalDate } from '../../utils/calendar';
 import { calculateQuitProgress } from '../progress';
-import { getPriceAt } from '../savings';
 import { getTaperEndChanges, getTaperStartChanges } from '../taperCompletion';
 import { createQuitAttempt, getRelapseTimestamp } from './quitAttempts';
 
@@ -31,7 +30,7 @@ export function getProfileCreationChanges(
 function getPriceChanges({ profile }, { currency, price, scope }, { now }) {
   const timestampsByScope = {
     today: getStartOfDate(toLocalDate(now)),
-    latest: getPriceAt(profile, now).effectiveAt,
+    latest: profile.prices.at(-1).effectiveAt,
     all: 0,
   };
   const effectiveAt = timestampsByScope[currency === profile.currency ? scope : 'all'];
@@ -100,7 +99,7 @@ const CHANGE_GETTERS = {
 /**
  * Returns the record changes of an edit. `context` is `{ now, generateId }`. The fields by `kind`:
  * - 'price': `currency`, `price` and `scope`, which is 'today' to add a price from today, 'latest'
- *   to replace the current one, or 'all' to replace every price, as a new `currency` always does;
+ *   to replace the last one, or 'all' to replace every price, as a new `currency` always does;
  * - 'usage': `nicotineType`, `unit`, `baselineDaily`, `puffsPerUnit`, and with a new `unit` also
  *   `currency` and `price`;
  * - 'quitDate', which moves Day 0 of the current attempt: `quitAt` or `taper: { endDate, stepDays }`;

@@ -66,7 +66,8 @@ function calculateFinalResults(records, endedAt) {
 export function createQuitAttempt(records, { id, endedAt }, now) {
   return {
     id,
-    quitAt: records.profile.quitAt,
+    // A clock that was set back can put `endedAt` before `quitAt`.
+    quitAt: Math.min(records.profile.quitAt, endedAt),
     endedAt,
     // Measured at `now`, so a backdated `endedAt` cannot lower the base.
     maxProgressDays: calculateQuitProgress(records, now).progressDays,
