@@ -1,16 +1,17 @@
 import { parseBackup, serializeBackup } from '../../src/services/backup/backupFormat';
 import { MS_PER_DAY } from '../../src/shared/utils/calendar';
-import { buildCraving, buildProfile } from '../factories/records';
+import { buildCraving } from '../factories/logEntries';
+import { buildProfile } from '../factories/profiles';
 import { buildTaperRecords } from '../factories/taper';
 import { getTimestampDaysAgo, NOW } from '../factories/time';
-import { openSettings } from '../flows/openSettings';
+import { openSettingsRow } from '../flows/openSettings';
 import { queryButton, queryHeading } from '../support/queries';
 import { renderApp } from '../support/renderApp';
 import { enterText, pressButton, pressRadio, pressTab } from '../support/userActions';
 
 test('the quit date form keeps showing a selected taper when the countdown ends', async () => {
   const profile = buildProfile({ nicotineType: 'pouch', quitAt: NOW + MS_PER_DAY });
-  const app = await openSettings({ records: { profile }, rowTitle: 'Quit date' });
+  const app = await openSettingsRow('Quit date', { records: { profile } });
   await pressRadio(/^Taper/);
 
   await app.suspendApp(MS_PER_DAY);
@@ -34,7 +35,7 @@ test('correcting the latest price keeps the earlier one when the clock is set ba
     { effectiveAt: getTimestampDaysAgo(1), packagePrice: 120, packageSize: 20 },
   ];
   const profile = buildProfile({ quitAt: getTimestampDaysAgo(10), prices });
-  const app = await openSettings({ records: { profile }, rowTitle: 'Price' });
+  const app = await openSettingsRow('Price', { records: { profile } });
   await app.suspendApp(-2 * MS_PER_DAY);
 
   await pressRadio('Correct a mistake');
@@ -48,7 +49,7 @@ test('correcting the latest price keeps the earlier one when the clock is set ba
 describe('starting again with a taper after the clock resumed the completed one', () => {
   async function startSecondTaper() {
     const records = { ...buildTaperRecords({ elapsedDays: 21 }), dayZeroPrompt: null };
-    const app = await openSettings({ records, rowTitle: 'Start again' });
+    const app = await openSettingsRow('Start again', { records });
     await pressButton('Choose a new Day 0');
     await pressRadio(/^Taper/);
     await app.suspendApp(-3 * MS_PER_DAY);

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTaperRecords } from '../factories/taper';
-import { openSettings } from '../flows/openSettings';
+import { openSettingsRow } from '../flows/openSettings';
 import { queryButton } from '../support/queries';
 import { enterText, pickOption, pressButton, pressRadio, pressTab } from '../support/userActions';
 
 /** Opens the usage fields of "Start again" after a taper whose only total is 8 of 10 pouches. */
 async function openNewAttemptUsage() {
   const records = { ...buildTaperRecords({ elapsedDays: 30, doses: [8] }), dayZeroPrompt: null };
-  await openSettings({ records, rowTitle: 'Start again' });
+  await openSettingsRow('Start again', { records });
   await pressButton('Choose a new Day 0');
   await pressButton(/^Same as last time/);
 }
