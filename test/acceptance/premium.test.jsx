@@ -5,6 +5,7 @@ import { buildGameScore } from '../factories/gameScores';
 import { buildPastCraving } from '../factories/insights';
 import { openInsights } from '../flows/openInsights';
 import { completeSosSteps, startSosMission } from '../flows/sosActions';
+import { queryButton, queryHeading } from '../support/queries';
 import { advanceTimers } from '../support/timers';
 import { pressButton, pressRadio, pressTab } from '../support/userActions';
 
@@ -13,8 +14,8 @@ const records = {
   gameScores: [buildGameScore({ level: 16 })],
 };
 
-const queryWeekdayMap = () => screen.queryByRole('heading', { name: 'No weekly pattern yet' });
-const queryPremiumButton = () => screen.queryByRole('button', { name: 'See Premium' });
+const queryWeekdayMap = () => queryHeading('No weekly pattern yet');
+const queryPremiumButton = () => queryButton('See Premium');
 
 describe('a subscriber whose network is off', () => {
   let app;

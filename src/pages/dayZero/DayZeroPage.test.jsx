@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { openTaperPage, renderAppWithTaper } from '../../../test/flows/openTaper';
-import { queryHeading } from '../../../test/support/queries';
+import { queryButton, queryHeading } from '../../../test/support/queries';
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
 import { MS_PER_DAY } from '../../shared/utils/calendar';
@@ -134,7 +134,7 @@ describe('cold turkey', () => {
   test('does not offer more time', async () => {
     await reachQuitDate();
 
-    expect(screen.queryByRole('button', { name: 'I need more time' })).not.toBeOnTheScreen();
+    expect(queryButton('I need more time')).not.toBeOnTheScreen();
   });
 
   test('does not open for a user who quit during setup', async () => {

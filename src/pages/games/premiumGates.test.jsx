@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { createSubscribedBilling } from '../../../test/factories/premium';
 import { openGames } from '../../../test/flows/openGames';
+import { queryButton } from '../../../test/support/queries';
 import { advanceTimers } from '../../../test/support/timers';
 import { pressButton, pressElement, pressRadio } from '../../../test/support/userActions';
 import { listSolutionMoves } from '../../shared/domain/games/mindClearBoard';
 import { createLevelBoard } from '../../shared/domain/games/mindClearLevels';
 
-const queryPaywallButton = () => screen.queryByRole('button', { name: 'Subscribe yearly' });
+const queryPaywallButton = () => queryButton('Subscribe yearly');
 
 async function pressLockedLevel() {
   await pressButton(/^Mind Clear, /);

@@ -6,6 +6,7 @@ import { buildSosSession } from '../../../test/factories/sosSessions';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { openLog } from '../../../test/flows/openLog';
+import { queryButton } from '../../../test/support/queries';
 import { advanceTimers } from '../../../test/support/timers';
 import { enterText, pressButton, pressRadio } from '../../../test/support/userActions';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/utils/calendar';
@@ -114,7 +115,7 @@ test('clears a filter that would hide a new entry', async () => {
 test('does not offer a slip before Day 0', async () => {
   await openLog({ records: { profile: buildProfile({ quitAt: NOW + MS_PER_MINUTE }) } });
 
-  expect(screen.queryByRole('button', { name: 'Log a slip' })).not.toBeOnTheScreen();
+  expect(queryButton('Log a slip')).not.toBeOnTheScreen();
 });
 
 test('offers a slip once quitAt passes while the page is open', async () => {

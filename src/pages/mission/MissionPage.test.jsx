@@ -33,7 +33,7 @@ test('offers a preparation mission five days before the quit date', async () => 
   expect(screen.getByText(/^Day −5 · /)).toBeOnTheScreen();
 });
 
-test('heads the mission of Day 0 with the title of chapter 1', async () => {
+test('shows the title of chapter 1 above the mission of Day 0', async () => {
   await openMission({ day: 0 });
 
   expect(screen.getByRole('heading', { name: /^Prologue.*Landfall$/ })).toBeOnTheScreen();

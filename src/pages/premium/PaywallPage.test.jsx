@@ -9,7 +9,7 @@ import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { createFakeBilling } from '../../../test/fakes/createFakeBilling';
 import { openPaywall } from '../../../test/flows/openPaywall';
-import { queryHeading } from '../../../test/support/queries';
+import { queryButton, queryHeading } from '../../../test/support/queries';
 import { SMALL_WINDOW } from '../../../test/support/renderApp';
 import { pressButton, pressLink, pressRadio } from '../../../test/support/userActions';
 
@@ -187,7 +187,7 @@ test('tells a subscriber why Premium locked while offline', async () => {
 test('offers no plan to a subscriber', async () => {
   await openPaywall({ billing: createSubscribedBilling() });
 
-  expect(screen.queryByRole('button', { name: /^Subscribe/ })).not.toBeOnTheScreen();
+  expect(queryButton(/^Subscribe/)).not.toBeOnTheScreen();
 });
 
 test.each([

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { openReminders, renderAppWithReminders } from '../../../test/flows/openReminders';
-import { getHomeTab } from '../../../test/support/queries';
+import { getHomeTab, queryButton } from '../../../test/support/queries';
 import { advanceTimers } from '../../../test/support/timers';
 import { pressButton } from '../../../test/support/userActions';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/utils/calendar';
 
-const queryBanner = () => screen.queryByRole('button', { name: /^3:05 pm reminder: / });
+const queryBanner = () => queryButton(/^3:05 pm reminder: /);
 const waitForReminderTime = () => advanceTimers(5 * MS_PER_MINUTE);
 
 async function renderAppWithDueReminder(options) {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openReminders } from '../../../test/flows/openReminders';
+import { queryButton } from '../../../test/support/queries';
 import { waitForSync } from '../../../test/support/timers';
 import { enterText, pressButton, setSwitch } from '../../../test/support/userActions';
 
@@ -70,7 +71,7 @@ describe('times', () => {
   test('a fifth time cannot be added', async () => {
     await openReminders({ times: ['08:00', '12:00', '16:00', '20:00'] });
 
-    expect(screen.queryByRole('button', { name: 'Add a time' })).not.toBeOnTheScreen();
+    expect(queryButton('Add a time')).not.toBeOnTheScreen();
   });
 });
 

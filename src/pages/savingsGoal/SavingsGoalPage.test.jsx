@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSavingsGoal } from '../../../test/factories/savingsGoals';
+import { queryButton } from '../../../test/support/queries';
 import { renderAppOnDay } from '../../../test/support/renderApp';
 import { enterText, pressButton } from '../../../test/support/userActions';
 
@@ -91,7 +92,7 @@ test('carries the surplus of a reached goal over to the next', async () => {
 test('does not offer a next goal before the active one is reached', async () => {
   await openGoalPage({ savingsGoals: [buildSavingsGoal()] });
 
-  expect(screen.queryByRole('button', { name: 'Set the next goal' })).not.toBeOnTheScreen();
+  expect(queryButton('Set the next goal')).not.toBeOnTheScreen();
 });
 
 test('does not prefill a price in another currency', async () => {

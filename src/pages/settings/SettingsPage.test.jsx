@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import packageConfig from '../../../package.json';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { openSettings, openSettingsRow } from '../../../test/flows/openSettings';
+import { queryButton } from '../../../test/support/queries';
 import { pressButton, setSwitch } from '../../../test/support/userActions';
 
 test('keeps haptics disabled after a restart', async () => {
@@ -54,5 +55,5 @@ test('shows the version of package.json', async () => {
 test('offers no new attempt before quitAt', async () => {
   await openSettings({ records: buildTaperRecords() });
 
-  expect(screen.queryByRole('button', { name: /^Start again/ })).not.toBeOnTheScreen();
+  expect(queryButton(/^Start again/)).not.toBeOnTheScreen();
 });

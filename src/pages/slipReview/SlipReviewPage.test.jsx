@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCraving, buildSlip } from '../../../test/factories/logEntries';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { completeSosSteps, startSosMission } from '../../../test/flows/sosActions';
-import { getHomeTab } from '../../../test/support/queries';
+import { getHomeTab, queryButton } from '../../../test/support/queries';
 import { renderAppOnDay, SMALL_WINDOW } from '../../../test/support/renderApp';
 import { enterText, pressButton, pressCheckbox } from '../../../test/support/userActions';
 
@@ -64,7 +64,7 @@ test('keeps the selected triggers when the page is closed', async () => {
 test('offers no new quit date after one slip', async () => {
   await openSlipReview();
 
-  expect(screen.queryByRole('button', { name: /^Choose a new quit date/ })).not.toBeOnTheScreen();
+  expect(queryButton(/^Choose a new quit date/)).not.toBeOnTheScreen();
 });
 
 test('leads to a new attempt after slips on three consecutive days', async () => {

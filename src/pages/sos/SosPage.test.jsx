@@ -5,6 +5,7 @@ import { buildProfile } from '../../../test/factories/profiles';
 import { buildSosSessions } from '../../../test/factories/sosSessions';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import { completeSosSteps, pressProtocolTile } from '../../../test/flows/sosActions';
+import { queryButton } from '../../../test/support/queries';
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
 
@@ -92,7 +93,7 @@ test('offers protocols without pinning before onboarding', async () => {
   await pressButton(/Open SOS/);
 
   expect(getFirstTile()).toHaveAccessibleName('Withdrawal wave, 5 min');
-  expect(screen.queryByRole('button', { name: /^Pin / })).not.toBeOnTheScreen();
+  expect(queryButton(/^Pin /)).not.toBeOnTheScreen();
 });
 
 test('completes a mission from the recovery page without writing to storage', async () => {

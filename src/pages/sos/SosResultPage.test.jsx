@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/factories/profiles';
 import { completeSosSteps, pressProtocolTile } from '../../../test/flows/sosActions';
+import { queryButton } from '../../../test/support/queries';
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
 
@@ -24,5 +25,5 @@ test('links to the games', async () => {
 test('does not link to the games before onboarding', async () => {
   await openResultPage(null);
 
-  expect(screen.queryByRole('button', { name: 'Play a game' })).not.toBeOnTheScreen();
+  expect(queryButton('Play a game')).not.toBeOnTheScreen();
 });

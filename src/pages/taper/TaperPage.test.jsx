@@ -42,7 +42,7 @@ test('counts the steps that are not listed before Day 0', async () => {
 test.each([
   [[10, 11, null, 9], '2 of 3 logged days within plan'],
   [[11], '1 day logged'],
-])('heads the history of the doses %j with "%s"', async (doses, expected) => {
+])('titles the history of the doses %j with "%s"', async (doses, expected) => {
   await openTaperPage({ taper: { elapsedDays: 4, doses } });
 
   await pressButton('All earlier days');

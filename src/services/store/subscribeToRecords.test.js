@@ -8,7 +8,7 @@ import { subscribeToRecords } from './subscribeToRecords';
 
 const selectValues = state => ({ reasons: state.records.profile?.reasons });
 
-/** Subscribes to the reasons at 15:00 and forgets the first call of `onChange`. */
+/** Subscribes to the reasons at 15:00 and clears the first call of `onChange`. */
 async function subscribeToReasons() {
   const { store, services, actions } = await createTestStore({
     records: { profile: buildProfile() },

@@ -13,7 +13,7 @@ test.each([
   ['over 14 days after', 14 * MS_PER_DAY + 1, false],
   ['14 days before', -14 * MS_PER_DAY, true],
   ['over 14 days before', -14 * MS_PER_DAY - 1, false],
-])('judges the cached entitlement %s its check', (description, offsetMs, expectedValidity) => {
+])('validates the cached entitlement %s its check', (description, offsetMs, expectedValidity) => {
   expect(isEntitlementValid(buildCachedEntitlement(), NOW + offsetMs)).toBe(expectedValidity);
 });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildSignal } from '../../../../test/factories/signals';
 import { openBeacon, pullToRefresh } from '../../../../test/flows/openBeacon';
+import { queryButton } from '../../../../test/support/queries';
 import {
   pressButton,
   pressButtonWithoutWaiting,
@@ -145,7 +146,7 @@ describe('the user’s own signal', () => {
     await openBeacon({ signals: [SIGNAL], records });
 
     expect(screen.getByText('14 pilots sent support')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Send support/ })).not.toBeOnTheScreen();
+    expect(queryButton(/^Send support/)).not.toBeOnTheScreen();
   });
 
   test('can be deleted from the server', async () => {

@@ -5,7 +5,7 @@ import { buildCraving } from '../../../../test/factories/logEntries';
 import { buildProfile } from '../../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { createFakeStorage } from '../../../../test/fakes/createFakeStorage';
-import { getHomeTab } from '../../../../test/support/queries';
+import { getHomeTab, queryButton } from '../../../../test/support/queries';
 import { renderApp } from '../../../../test/support/renderApp';
 import { pressButton } from '../../../../test/support/userActions';
 
@@ -100,7 +100,7 @@ test('keeps the summary open when the write fails', async () => {
 test('shows no sheet when the user closes the file dialog', async () => {
   await pickFile(null);
 
-  expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+  expect(queryButton('Cancel')).not.toBeOnTheScreen();
 });
 
 test.each([

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { addBadgeUnlocks, buildCompleteHistory } from '../../../../test/factories/badges';
 import { buildProfile } from '../../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
+import { queryButton } from '../../../../test/support/queries';
 import { renderApp } from '../../../../test/support/renderApp';
 import { pressButton, pressRadio, pressTab } from '../../../../test/support/userActions';
 import { MS_PER_DAY } from '../../../shared/utils/calendar';
@@ -77,5 +78,5 @@ test('names no next badge once all are earned', async () => {
   await openBadges(buildCompleteHistory({ nicotineType: 'vape', isPremium: true }));
 
   expect(screen.getByText('135 of 135 earned')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Next badge/ })).not.toBeOnTheScreen();
+  expect(queryButton(/^Next badge/)).not.toBeOnTheScreen();
 });

@@ -172,7 +172,7 @@ describe('quit date edit', () => {
   });
 });
 
-test('pinProtocols moves IDs ahead of the other pinned IDs', async () => {
+test('pinProtocols moves IDs before the other pinned IDs', async () => {
   const profile = buildProfile({ pinnedProtocolIds: ['morning', 'weekend', 'driving'] });
   const { actions, getRecords } = await createTestStore({ records: { profile } });
 

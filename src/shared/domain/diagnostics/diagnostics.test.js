@@ -30,7 +30,7 @@ test.each([
   expect(evaluateRun(run, HISTORY).verdict).toBe(expected);
 });
 
-test('includes a bound that has floating-point residue', () => {
+test('includes a bound that has a floating-point error', () => {
   const history = buildDiagnosticHistory(Array(7).fill(300), { accuracy: 0.8 });
 
   expect(evaluateRun(buildDiagnosticRun({ accuracy: 0.7 }), history).verdict).toBe('inside');

@@ -11,7 +11,7 @@ function getAdjustment({ pinnedProtocolIds, slipTriggerIds = [], triggerCounts =
   return suggestAdjustment({ catalog, slipTriggerIds, triggerCounts });
 }
 
-test('puts the match for the trigger of the slip ahead of a pinned protocol', () => {
+test('ranks the match for the trigger of the slip above a pinned protocol', () => {
   const adjustment = getAdjustment({ slipTriggerIds: ['alcohol'], pinnedProtocolIds: ['morning'] });
 
   expect(adjustment).toMatchObject({ protocol: { id: 'night-out' }, precedingProtocol: null });
