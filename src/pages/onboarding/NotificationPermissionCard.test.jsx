@@ -65,3 +65,17 @@ describe.each(UNSUCCESSFUL_REQUESTS)('a $outcome request', ({ configureGateway, 
     expect(getHomeTab()).toBeSelected();
   });
 });
+
+test.each([
+  { status: 'undetermined', expectedCount: 1 },
+  { status: 'denied', expectedCount: 0 },
+])(
+  'finishing setup makes $expectedCount requests when the permission is $status',
+  async ({ status, expectedCount }) => {
+    const app = await openScheduleStep(status);
+
+    await pressButton('Finish setup');
+
+    expect(app.services.pushGateway.listCalls('requestPermission')).toHaveLength(expectedCount);
+  },
+);

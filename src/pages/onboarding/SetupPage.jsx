@@ -13,6 +13,7 @@ import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 import { useServices } from '../../shared/hooks/useServices';
+import { useNotificationPermission } from '../common/notifications/useNotificationPermission';
 import { createScheduleFormValues } from '../common/profileForm/scheduleForm';
 import { SosPill } from '../common/SosPill';
 import { SetupPager } from './SetupPager';
@@ -23,6 +24,7 @@ export function SetupPage({ navigation }) {
   const { clock, locale } = useServices();
   const createProfile = useAppStore(state => state.createProfile);
   const playHaptic = useHaptics();
+  const permission = useNotificationPermission();
   const pager = useStepPager();
   const { stepIndex, maxVisitedIndex, isTransitioning, showStep } = pager;
   const [defaultValues] = useState(() =>
@@ -33,8 +35,13 @@ export function SetupPage({ navigation }) {
 
   async function saveProfile(profileFields) {
     const { ok } = await createProfile(profileFields);
-    if (ok) {
-      playHaptic('success');
+    if (!ok) {
+      return;
+    }
+    playHaptic('success');
+    // The last step's permission card can be outside the viewport.
+    if (permission.status === 'undetermined') {
+      await permission.requestPermission();
     }
   }
 
