@@ -61,6 +61,13 @@ const UNLOCKED_SCENARIOS = [
   { name: 'beacon-rules', run: openRules },
   { name: 'beacon-composer', run: openComposer },
   {
+    name: 'beacon-composer-crisis',
+    async run(app) {
+      await openComposer(app);
+      await app.enterText('Your signal', 'Day 12 and I feel suicidal.');
+    },
+  },
+  {
     name: 'beacon-last-page',
     scrollToText: END_OF_FEED_TEXT,
     async run(app) {

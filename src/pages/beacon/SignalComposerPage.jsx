@@ -23,6 +23,7 @@ import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+import { CrisisNotice } from './CrisisNotice';
 import { DraftCard } from './DraftCard';
 import { describeFailure } from './failureTexts';
 
@@ -83,6 +84,7 @@ export function SignalComposerPage() {
         placeholder={selectedPrompt.placeholder}
         readOnly={isSending}
       />
+      <CrisisNotice control={form.control} />
       {!form.formState.isDirty && (
         <Row role="radiogroup" aria-label="Ideas" wrap gap="sm">
           {SIGNAL_PROMPTS.map(prompt => (

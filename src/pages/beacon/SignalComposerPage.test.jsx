@@ -147,3 +147,12 @@ describe('while a post is pending', () => {
     expect(screen.getByRole('heading', { name: 'Beacon' })).toBeOnTheScreen();
   });
 });
+
+test('a draft that mentions self-harm links to the crisis line', async () => {
+  await openComposer();
+  await enterText('Your signal', 'I want to kill myself');
+
+  await pressButton('Talk to a person');
+
+  expect(screen.getByText('Call 988')).toBeOnTheScreen();
+});
