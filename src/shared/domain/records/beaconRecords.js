@@ -23,9 +23,9 @@ export const BEACON_RECORD_TYPES = {
   beaconDevice: { schema: v.nullable(BeaconDeviceSchema), defaultValue: null, isDeviceOnly: true },
   // The anonIds of deleted profiles, each kept until the server confirms its deletion.
   anonIdsToUnregister: { schema: v.array(IdSchema), defaultValue: [], isDeviceOnly: true },
-  hasAcceptedBeaconRules: { schema: v.boolean(), defaultValue: false, isDeviceOnly: true },
+  hasAcceptedBeaconRules: { schema: v.boolean(), defaultValue: false },
   cachedSignals: { schema: v.array(SignalSchema), defaultValue: [], isDeviceOnly: true },
   // The server keeps returning a signal until three devices have flagged it.
-  flaggedSignalIds: { schema: v.array(IdSchema), defaultValue: [], isDeviceOnly: true },
+  flaggedSignalIds: { schema: v.array(IdSchema), defaultValue: [] },
   beaconActivity: { schema: BeaconActivitySchema, defaultValue: { postCount: 0, supportCount: 0 } },
 };
