@@ -9,18 +9,15 @@ import { Text } from '../../shared/components/Text';
 import { useContentWidth } from '../../shared/hooks/useContentWidth';
 import { sizes, spacing, typography } from '../../shared/theme';
 import { BeaconButton } from './BeaconButton';
-import { useIsHeadingNarrow } from './useIsHeadingNarrow';
 
 const MAX_SUFFIX_FONT_SCALE = 1.4;
-/** The width reserved for "+ 23 h 59 min" and for "+ 59 min", including the title's margin. */
+/** The width reserved for "+ 23 h 59 min", including the title's margin. */
 const SUFFIX_WIDTH = 116;
-const NARROW_SUFFIX_WIDTH = 80;
 const TITLE_CHARACTER_WIDTH_EM = 0.55;
 
 /** Returns the largest font size at which `title` leaves room for a suffix on its line. */
 function useTitleFontSize(title) {
-  const suffixWidth = useIsHeadingNarrow() ? NARROW_SUFFIX_WIDTH : SUFFIX_WIDTH;
-  const titleWidth = useContentWidth() - suffixWidth;
+  const titleWidth = useContentWidth() - SUFFIX_WIDTH;
   return Math.min(
     typography.display.fontSize,
     Math.floor(titleWidth / (title.length * TITLE_CHARACTER_WIDTH_EM)),

@@ -37,10 +37,10 @@ describe('day count', () => {
     expect(screen.queryByText('+ 0 min')).not.toBeOnTheScreen();
   });
 
-  test('omits the minutes after the hours in a narrow window', async () => {
+  test('shows hours and minutes in a narrow window', async () => {
     await renderHomePage({ day: 12.3, window: SMALL_WINDOW });
 
-    expect(screen.getByText('+ 7 h')).toBeOnTheScreen();
+    expect(screen.getByText('+ 7 h 12 min')).toBeOnTheScreen();
   });
 
   test('says that the base is kept on Day 0 of a later attempt', async () => {

@@ -2,16 +2,12 @@ import { useProgressValue } from '../../services/store/hooks/progressHooks';
 import { isBaseFromEarlierAttempt } from '../../shared/domain/baseModules';
 import { formatDuration } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../shared/utils/calendar';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../shared/utils/calendar';
 import { DurationSuffix, HeroHeading } from './HeroHeading';
-import { useIsHeadingNarrow } from './useIsHeadingNarrow';
 
 function ElapsedTime() {
   const elapsedMs = useProgressValue(({ profile }, now) => (now - profile.quitAt) % MS_PER_DAY);
-  const precisionMs =
-    useIsHeadingNarrow() && elapsedMs >= MS_PER_HOUR ? MS_PER_HOUR : MS_PER_MINUTE;
-  const displayedMs = elapsedMs - (elapsedMs % precisionMs);
-  return displayedMs > 0 && <DurationSuffix text={`+ ${formatDuration(displayedMs)}`} />;
+  return elapsedMs >= MS_PER_MINUTE && <DurationSuffix text={`+ ${formatDuration(elapsedMs)}`} />;
 }
 
 export function ProgressHeading({ progress: { daysOff, cleanDays, streakDays } }) {
