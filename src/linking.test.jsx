@@ -140,9 +140,19 @@ describe('SOS link on a warm start', () => {
     expect(queryHeading('Stress spike')).toBeOnTheScreen();
   });
 
-  test('replaces a finished mission that has no outcome', async () => {
+  test('keeps the outcome screen of a mission that has just finished', async () => {
     const app = await renderAppWithLinking({ initialUrl: SOS_URL });
     await completeSosSteps(app);
+
+    await app.openLink(SOS_URL);
+
+    expect(screen.getByRole('button', { name: 'It passed' })).toBeOnTheScreen();
+  });
+
+  test('replaces a mission that finished 5 minutes ago without an outcome', async () => {
+    const app = await renderAppWithLinking({ initialUrl: SOS_URL });
+    await completeSosSteps(app);
+    await app.suspendApp(5 * 60_000);
 
     await app.openLink(SOS_URL);
 

@@ -9,8 +9,11 @@ import { RatingScale } from '../../shared/components/RatingScale';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Row, Stack } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { MEDICATION_NOTE } from '../../shared/content/medicationNote';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
+import { spacing } from '../../shared/theme';
 import { TriggerPicker } from '../common/triggers/TriggerPicker';
 import { RatingComparison } from './RatingComparison';
 import { useCue } from './useCue';
@@ -41,6 +44,11 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
       header={<ScreenHeader title={title} leadingButton="close" />}
       footer={
         <>
+          {!isTapering && (
+            <Text variant="tiny" color="textSecondary" align="center" style={styles.note}>
+              {MEDICATION_NOTE}
+            </Text>
+          )}
           <Row wrap>
             {listOutcomeButtons(isTapering).map(({ outcome, ...buttonProps }) => (
               <Button
@@ -84,5 +92,6 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
 }
 
 const styles = StyleSheet.create({
+  note: { marginBottom: spacing.xs },
   outcomeButton: { flexGrow: 1 },
 });

@@ -165,3 +165,9 @@ describe('after a slipped session', () => {
     expect(screen.getByRole('heading', { name: 'That was still practice' })).toBeOnTheScreen();
   });
 });
+
+test('states that nicotine replacement is not a slip', async () => {
+  await openOutcomeScreen();
+
+  expect(screen.getByText(/^Nicotine replacement.* not slips/)).toBeOnTheScreen();
+});

@@ -1,17 +1,14 @@
 import { Card } from '../../shared/components/Card';
 import { Text } from '../../shared/components/Text';
-import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { gradients } from '../../shared/theme';
 
 export function ReasonsCard({ reasons }) {
-  const visibleReasons = useIsViewportShort() ? reasons.slice(0, 1) : reasons;
-
   return (
     <Card accessible gradient={gradients.accent} gap="sm">
       <Text variant="label" color="textOnGradient" align="center">
         Why you’re doing this
       </Text>
-      {visibleReasons.map(reason => (
+      {reasons.map(reason => (
         <Text key={reason} variant="bodyStrong" align="center">
           “{reason}”
         </Text>

@@ -1,6 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import { isSessionResumable } from '../../shared/domain/sos/sosSessions';
+import { useServices } from '../../shared/hooks/useServices';
 import { OutcomeScreen } from './OutcomeScreen';
 import { StepScreen } from './StepScreen';
 import { useSosSession } from './useSosSession';
@@ -20,20 +22,21 @@ function replaceSosRoutes(navigation, route) {
 
 /**
  * Params: `source`; `protocolId`, without which the default protocol starts; and `linkId`, which
- * differs for each opened link. A link resumes a running mission and replaces a finished one.
+ * differs for each opened link. A link replaces a mission that is no longer resumable.
  */
 export function SosMissionPage({ navigation, route }) {
   const { session, protocol, updateSession, saveOutcome } = useSosSession(route.params);
   const { currentStep, skipStep } = useStepTimeline(protocol.steps, session.startedAt);
+  const { clock } = useServices();
   const { source, linkId } = route.params;
 
-  const replaceFinishedMission = useEffectEvent(() => {
-    if (currentStep === null) {
+  const replaceStaleMission = useEffectEvent(() => {
+    if (!isSessionResumable({ session, protocol }, clock.getTimestamp())) {
       navigation.replace('SosMission', { source });
     }
   });
   useEffect(() => {
-    replaceFinishedMission();
+    replaceStaleMission();
   }, [linkId]);
 
   async function submitOutcome(outcome) {

@@ -11,6 +11,7 @@ import { DOSE_INCREMENTS } from '../../shared/domain/profile/units';
 import { getDefaultUsage } from '../../shared/domain/sos/sosSessions';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { DoseCard } from '../common/taper/DoseCard';
+import { OverLimitNotice } from '../common/taper/OverLimitNotice';
 
 const DESCENDING_PEAKS = [
   { xFraction: 0.22, intensity: 10 },
@@ -48,6 +49,7 @@ function DoseResult({ taper }) {
       message={`We counted ${formatAmount(amount, unit)}${conversionText}. If you used more, adjust the total.`}
     >
       <DoseCard taper={taper} />
+      <OverLimitNotice taper={taper} />
     </EmptyState>
   );
 }

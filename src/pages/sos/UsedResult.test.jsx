@@ -18,3 +18,13 @@ test.each([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test('shows a tip when the added amount exceeds the limit', async () => {
+  const app = await renderAppWithTaper({ taper: { doses: [10] } });
+  await startSosMission('Withdrawal wave');
+  await completeSosSteps(app);
+
+  await pressButton('I used');
+
+  expect(screen.getByText(/^Above plan today/)).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ import {
   chooseDefaultProtocol,
   countRecentTriggers,
 } from '../../shared/domain/sos/protocolSelection';
-import { createSosSession, findRunningSession } from '../../shared/domain/sos/sosSessions';
+import { createSosSession, findResumableSession } from '../../shared/domain/sos/sosSessions';
 import { useServices } from '../../shared/hooks/useServices';
 
 /** Returns the session that a link resumes, or a new one. */
@@ -15,12 +15,12 @@ function getInitialSession({ state, services, protocolId, source, linkId }) {
   const now = services.clock.getTimestamp();
   const catalog = selectProtocolCatalog(state);
   const { protocols } = catalog;
-  const runningSession = findRunningSession(
+  const resumableSession = findResumableSession(
     { sosSessions: selectSosSessions(state), protocols },
     now,
   );
-  if (linkId !== undefined && runningSession !== undefined) {
-    return runningSession;
+  if (linkId !== undefined && resumableSession !== undefined) {
+    return resumableSession;
   }
   const protocol =
     protocols.find(({ id }) => id === protocolId) ??

@@ -167,3 +167,13 @@ test('shows the increased dose after "I used" in SOS', async () => {
 
   expect(getTotalButton()).toHaveAccessibleName('Pouches today: 4, limit 10');
 });
+
+test('shows a tip when a dose from the Log tab exceeds the limit', async () => {
+  await renderAppWithTaper({ taper: { doses: [10] } });
+  await pressTab('Log');
+  await pressButton('Log a dose');
+
+  await pressButton('Add 1 pouch');
+
+  expect(screen.getByText(/^Above plan today/)).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ import { Sheet } from '../../../shared/components/Sheet';
 import { Row } from '../../../shared/components/Stack';
 import { spacing } from '../../../shared/theme';
 import { DoseCounter } from '../../common/taper/DoseCounter';
+import { OverLimitNotice } from '../../common/taper/OverLimitNotice';
 import { ENTRY_KINDS } from '../entryKinds';
 
 function QuickAction({ variant = 'secondary', ...buttonProps }) {
@@ -40,6 +41,7 @@ function DoseAction({ taper }) {
           footer={<Button label="Done" variant="secondary" onPress={closeSheet} />}
         >
           <DoseCounter taper={taper} />
+          <OverLimitNotice taper={taper} />
         </Sheet>
       )}
     </>

@@ -1,5 +1,5 @@
 import { upsertSorted } from '../../utils/arrays';
-import { getUtcOffsetMinutes } from '../../utils/calendar';
+import { getUtcOffsetMinutes, MS_PER_MINUTE } from '../../utils/calendar';
 import { createLogEntry, upsertLogEntry } from '../log/logEntries';
 import { convertToProfileUnit, getSlipUnit } from '../profile/units';
 import { getActiveTaperPlan } from '../taper';
@@ -7,6 +7,8 @@ import { getDoseChanges } from '../taperDoses';
 import { isSessionCompleted } from './sosOutcomes';
 import { getTotalDurationMs } from './sosTimeline';
 
+// The time in which a link returns to the outcome screen instead of starting another session.
+const RESUME_GRACE_MS = 5 * MS_PER_MINUTE;
 /** Returns the `{ amount, unit }` that a slipped session records. */
 export function getDefaultUsage(profile) {
   return { amount: 1, unit: getSlipUnit(profile) };
@@ -28,15 +30,19 @@ export function createSosSession({ id, protocolId, source }, now) {
   };
 }
 
-/** Returns the latest session if it was never ended and its steps are still running at `now`. */
-export function findRunningSession({ sosSessions, protocols }, now) {
+/** True while the steps of `session` run, and for RESUME_GRACE_MS after them. */
+export function isSessionResumable({ session, protocol }, now) {
+  const stepsEndAt = session.startedAt + getTotalDurationMs(protocol.steps);
+  return session.endedAt === null && now < stepsEndAt + RESUME_GRACE_MS;
+}
+
+/** Returns the latest session if it is resumable. */
+export function findResumableSession({ sosSessions, protocols }, now) {
   const session = sosSessions.at(-1);
   const protocol = protocols.find(({ id }) => id === session?.protocolId);
-  const isRunning =
-    protocol !== undefined &&
-    session.endedAt === null &&
-    now < session.startedAt + getTotalDurationMs(protocol.steps);
-  return isRunning ? session : undefined;
+  return protocol !== undefined && isSessionResumable({ session, protocol }, now)
+    ? session
+    : undefined;
 }
 
 export function upsertSosSession(sosSessions, session) {

@@ -1,11 +1,11 @@
 import { buildSosSession } from '../../../../test/factories/sosSessions';
 import { NOW } from '../../../../test/factories/time';
 import { listProtocols } from '../../content/protocols';
-import { findRunningSession } from './sosSessions';
+import { findResumableSession } from './sosSessions';
 
-describe('findRunningSession', () => {
+describe('findResumableSession', () => {
   const protocols = listProtocols('vape');
-  const runningSession = buildSosSession({
+  const resumableSession = buildSosSession({
     protocolId: 'just-one-hit',
     startedAt: NOW - 179_000,
     endedAt: null,
@@ -13,18 +13,18 @@ describe('findRunningSession', () => {
   });
 
   test('returns a session with time left', () => {
-    expect(findRunningSession({ sosSessions: [runningSession], protocols }, NOW)).toBe(
-      runningSession,
+    expect(findResumableSession({ sosSessions: [resumableSession], protocols }, NOW)).toBe(
+      resumableSession,
     );
   });
 
   test.each([
-    ['has no time left', { startedAt: NOW - 180_000 }],
+    ['finished its steps 5 minutes ago', { startedAt: NOW - 480_000 }],
     ['was closed', { endedAt: NOW - 1000 }],
     ['uses a protocol of another nicotine type', { protocolId: 'empty-mouth' }],
   ])('ignores a session that %s', (_, overrides) => {
-    const sosSessions = [{ ...runningSession, ...overrides }];
+    const sosSessions = [{ ...resumableSession, ...overrides }];
 
-    expect(findRunningSession({ sosSessions, protocols }, NOW)).toBeUndefined();
+    expect(findResumableSession({ sosSessions, protocols }, NOW)).toBeUndefined();
   });
 });
