@@ -1,6 +1,6 @@
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/shared/theme/doubleTap.mjs';
 
-/** Wraps a Playwright `page` in the actions of test/userActions.js. `name` is a string or RegExp. */
+/** Wraps a Playwright `page` in the actions of test/support/userActions.js. `name` is a string or RegExp. */
 export function createAppDriver(page) {
   const pageErrors = [];
   page.on('pageerror', error => pageErrors.push(error.stack));

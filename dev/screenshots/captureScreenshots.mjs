@@ -5,12 +5,12 @@
 // build/screenshots/<size>/<name>.png for each size, and side by side to build/screenshots/<name>.png.
 
 import { readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 
 import { launchPreview } from '../browser/launchPreview.mjs';
 import { captureScenario } from './captureScenario.mjs';
 
 const SCENARIO_DIRECTORY = new URL('scenarios/', import.meta.url);
-const CONCURRENCY = 2;
 
 async function loadScenarios(prefixes) {
   const fileNames = await readdir(SCENARIO_DIRECTORY);
@@ -44,5 +44,5 @@ async function captureRemainingScenarios() {
   }
 }
 
-await Promise.all(Array.from({ length: CONCURRENCY }, captureRemainingScenarios));
+await Promise.all(Array.from({ length: availableParallelism() }, captureRemainingScenarios));
 await preview.close();
