@@ -51,6 +51,7 @@ export const SCENARIOS = [
   createScenario('attempt-countdown', 'settings-second-attempt', ['Back']),
   createScenario('record', 'settings-second-attempt', [/^Your record/]),
   createScenario('record-taper', 'settings-after-taper', [/^Your record/]),
+  createScenario('ended-taper', 'settings-after-taper', [/^Your record/, /^From 10/]),
   createScenario('protocols', 'settings-daily-slips', [/^Pinned protocols/]),
   createScenario('triggers-empty', 'day-0', [/^Custom triggers/]),
   createScenario('triggers-list', 'settings-daily-slips', [/^Custom triggers/]),

@@ -4,9 +4,13 @@ import { useFormatters } from '../../../shared/hooks/useFormatters';
 
 /** Returns a result of `calculateLifetimeTotals` as `{ bestStreakText, savingsText }`. */
 export function formatLifetimeTotals({ bestStreakDays, savings }, { formatCount, formatMoney }) {
+  const nonZeroSavings = savings.filter(({ amount }) => amount > 0);
+  const displayedSavings = nonZeroSavings.length > 0 ? nonZeroSavings : [savings[0]];
   return {
     bestStreakText: formatCount(bestStreakDays, 'day'),
-    savingsText: savings.map(({ amount, currency }) => formatMoney(amount, currency)).join(' + '),
+    savingsText: displayedSavings
+      .map(({ amount, currency }) => formatMoney(amount, currency))
+      .join(' + '),
   };
 }
 

@@ -109,3 +109,11 @@ test('starts a taper from the amount of another product', async () => {
   const [plan] = (await app.readRecords()).taperPlans;
   expect([plan.limits[0], plan.unit]).toEqual([8, 'pouch']);
 });
+
+test('omits a best streak of 0 days from the retained totals', async () => {
+  await openSchedulePage({ profile: buildProfile({ quitAt: getTimestampDaysAgo(0.5) }) });
+
+  await pressButton('Continue');
+
+  expect(screen.getByText(/^\$2.50 saved, your base/)).toBeOnTheScreen();
+});

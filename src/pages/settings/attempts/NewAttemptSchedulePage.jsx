@@ -35,6 +35,8 @@ function NewAttemptEffects({ effects, after }) {
     after.lifetimeTotals,
     useFormatters(),
   );
+  const streakText =
+    after.lifetimeTotals.bestStreakDays > 0 ? `your best streak of ${bestStreakText}, ` : '';
 
   return (
     <>
@@ -43,7 +45,7 @@ function NewAttemptEffects({ effects, after }) {
         icon={ShieldCheck}
         color="primary"
         title="What you keep"
-        message={`${savingsText} saved, your best streak of ${bestStreakText}, your base, your badges and your log.`}
+        message={`${savingsText} saved, ${streakText}your base, your badges and your log.`}
       />
     </>
   );
