@@ -2,9 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { ChartLabel } from '../../../shared/components/charts/ChartLabel';
+import { HourAxis } from '../../../shared/components/charts/HourAxis';
 import { Landscape } from '../../../shared/components/landscape/Landscape';
-import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useToday } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
@@ -12,22 +11,7 @@ import { colors, radii, spacing } from '../../../shared/theme';
 import { buildDayLayers } from './buildDayLayers';
 import { SkyHeading } from './SkyHeading';
 
-// Labels are centered on their hour, so one for midnight would cross the card's edge.
-const AXIS_HOURS = [6, 12, 18];
 const NOUNS_BY_KIND = { craving: 'craving', sos: 'SOS mission', win: 'win', slip: 'slip' };
-
-function DayAxis() {
-  const { formatHour } = useFormatters();
-  return (
-    <Row aria-hidden gap="none" justify="center" style={styles.axis}>
-      {AXIS_HOURS.map(hour => (
-        <ChartLabel key={hour} align="center" style={styles.hour}>
-          {formatHour(hour)}
-        </ChartLabel>
-      ))}
-    </Row>
-  );
-}
 
 // Regrouping creates new `items` arrays that hold the same items.
 function arePropsEqual(previous, next) {
@@ -62,7 +46,9 @@ export const DayHeader = memo(function DayHeader({ date, items }) {
       <Landscape {...buildDayLayers(items)} isHighlighted={date === today}>
         <SkyHeading title={title} details={hasCounts ? countTexts : ['No cravings logged']} />
       </Landscape>
-      <DayAxis />
+      <View aria-hidden style={styles.axis}>
+        <HourAxis />
+      </View>
     </View>
   );
 }, arePropsEqual);
@@ -81,5 +67,4 @@ const styles = StyleSheet.create({
   },
   // The 1-point overlap hides the seam below a chart of fractional height.
   axis: { marginTop: -1, paddingBottom: spacing.sm, backgroundColor: colors.surface },
-  hour: { width: '25%' },
 });
