@@ -7,6 +7,19 @@ async function openEditPage(app) {
 
 const waitForDayZeroPage = app => app.waitForText('Landfall');
 
+async function openDoseSheet(app) {
+  await app.pressTab('Log');
+  await app.pressButton('Log a dose');
+}
+
+async function logDoseAfterSos(app) {
+  await app.pressButton('SOS');
+  await app.pressButton(/^Withdrawal wave, /);
+  await app.advanceClock(300_000);
+  await app.pressButton('I used');
+  await app.waitForText('Added to today’s dose');
+}
+
 export const SCENARIOS = [
   { name: 'taper-home', fixture: 'taper-halfway' },
   { name: 'taper-home-first-day', fixture: 'taper-first-day' },
@@ -65,25 +78,10 @@ export const SCENARIOS = [
       await app.pressButton('Start Day 0 now');
     },
   },
-  {
-    name: 'taper-log-dose',
-    fixture: 'taper-180-days',
-    async run(app) {
-      await app.pressTab('Log');
-      await app.pressButton('Log a dose');
-    },
-  },
-  {
-    name: 'taper-sos-used',
-    fixture: 'taper-halfway',
-    async run(app) {
-      await app.pressButton('SOS');
-      await app.pressButton(/^Withdrawal wave, /);
-      await app.advanceClock(300_000);
-      await app.pressButton('I used');
-      await app.waitForText('Added to today’s dose');
-    },
-  },
+  { name: 'taper-log-dose', fixture: 'taper-180-days', run: openDoseSheet },
+  { name: 'taper-log-dose-over-limit', fixture: 'taper-over-limit', run: openDoseSheet },
+  { name: 'taper-sos-used', fixture: 'taper-halfway', run: logDoseAfterSos },
+  { name: 'taper-sos-used-over-limit', fixture: 'taper-over-limit', run: logDoseAfterSos },
   { name: 'day-zero', fixture: 'taper-completed-today', run: waitForDayZeroPage },
   { name: 'day-zero-late', fixture: 'taper-completed-last-week', run: waitForDayZeroPage },
   { name: 'day-zero-cold-turkey', fixture: 'quit-date-arrived', run: waitForDayZeroPage },

@@ -40,8 +40,9 @@ function DoseAction({ taper }) {
           onClose={closeSheet}
           footer={<Button label="Done" variant="secondary" onPress={closeSheet} />}
         >
-          <DoseCounter taper={taper} />
+          {/* The sheet grows upward, so a notice below the counter would move its buttons. */}
           <OverLimitNotice taper={taper} />
+          <DoseCounter taper={taper} />
         </Sheet>
       )}
     </>
