@@ -24,7 +24,7 @@ export function SetupPage({ navigation }) {
   const { clock, locale } = useServices();
   const createProfile = useAppStore(state => state.createProfile);
   const playHaptic = useHaptics();
-  const permission = useNotificationPermission();
+  const { requestPermissionIfUndetermined } = useNotificationPermission();
   const pager = useStepPager();
   const { stepIndex, maxVisitedIndex, isTransitioning, showStep } = pager;
   const [defaultValues] = useState(() =>
@@ -40,9 +40,7 @@ export function SetupPage({ navigation }) {
     }
     playHaptic('success');
     // The last step's permission card can be outside the viewport.
-    if (permission.status === 'undetermined') {
-      await permission.requestPermission();
-    }
+    await requestPermissionIfUndetermined();
   }
 
   const [handleSave, isSaving] = useAsyncAction(form.handleSubmit(saveProfile));

@@ -25,5 +25,13 @@ export function useNotificationPermission() {
   });
 
   const hasFailed = permission === 'unknown' || (permission === 'undetermined' && hasRequestFailed);
-  return { status: hasFailed ? 'failed' : permission, isRequesting, requestPermission };
+  const status = hasFailed ? 'failed' : permission;
+
+  async function requestPermissionIfUndetermined() {
+    if (status === 'undetermined') {
+      await requestPermission();
+    }
+  }
+
+  return { status, isRequesting, requestPermission, requestPermissionIfUndetermined };
 }

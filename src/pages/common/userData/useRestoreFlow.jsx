@@ -19,7 +19,7 @@ function hasReminders({ times, areMilestonesEnabled, areForecastWarningsEnabled 
 export function useRestoreFlow() {
   const services = useServices();
   const restoreBackup = useAppStore(state => state.restoreBackup);
-  const permission = useNotificationPermission();
+  const { requestPermissionIfUndetermined } = useNotificationPermission();
   const showToast = useToast();
   const [pickResult, setPickResult] = useState(null);
 
@@ -40,8 +40,8 @@ export function useRestoreFlow() {
     setPickResult(null);
     showToast({ message: 'Backup restored.' });
     // A restore on a new phone skips onboarding, which is where the permission is requested.
-    if (permission.status === 'undetermined' && hasReminders(backup.records.reminderSettings)) {
-      await permission.requestPermission();
+    if (hasReminders(backup.records.reminderSettings)) {
+      await requestPermissionIfUndetermined();
     }
   });
 

@@ -9,6 +9,7 @@ import { getTotalDurationMs } from './sosTimeline';
 
 // The time in which a link returns to the outcome screen instead of starting another session.
 const RESUME_GRACE_MS = 5 * MS_PER_MINUTE;
+
 /** Returns the `{ amount, unit }` that a slipped session records. */
 export function getDefaultUsage(profile) {
   return { amount: 1, unit: getSlipUnit(profile) };
