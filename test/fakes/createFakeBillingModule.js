@@ -2,8 +2,8 @@ import { MONTHLY_PRODUCT_ID, YEARLY_PRODUCT_ID } from '../../src/shared/domain/p
 import { createListenerSet } from './createListenerSet';
 
 const PRODUCTS = [
-  { id: MONTHLY_PRODUCT_ID, displayPrice: '$3.99', price: 3.99, currency: 'USD' },
-  { id: YEARLY_PRODUCT_ID, displayPrice: '$24.99', price: 24.99, currency: 'USD' },
+  { id: MONTHLY_PRODUCT_ID, displayPrice: '$3.99', price: 3.99 },
+  { id: YEARLY_PRODUCT_ID, displayPrice: '$24.99', price: 24.99 },
 ];
 
 function createNativeError(code) {
