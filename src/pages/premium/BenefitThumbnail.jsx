@@ -60,15 +60,15 @@ function CourseArtwork({ color }) {
   );
 }
 
-const ARTWORK_BY_ICON_NAME = {
-  'chart-line': HeatMapArtwork,
-  puzzle: BoardArtwork,
-  orbit: CourseArtwork,
+const ARTWORK_BY_BENEFIT_ID = {
+  insights: HeatMapArtwork,
+  mindClear: BoardArtwork,
+  tracing: CourseArtwork,
 };
 
 /** A miniature of the feature that an item of PREMIUM_BENEFITS unlocks. */
-export function BenefitThumbnail({ iconName, color }) {
-  const Artwork = ARTWORK_BY_ICON_NAME[iconName];
+export function BenefitThumbnail({ benefitId, color }) {
+  const Artwork = ARTWORK_BY_BENEFIT_ID[benefitId];
 
   return (
     <View style={styles.thumbnail}>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../shared/components/Button';
 import { Stack } from '../../shared/components/Stack';
@@ -16,56 +15,63 @@ import { useProducts } from './useProducts';
 
 const CONTENT_HEIGHT = 610;
 
-function SubscribeButton({ product, isPending, ...buttonProps }) {
+/** Omits the price while `product` is undefined. */
+function RenewalTerms({ product }) {
   const { storeName } = useServices().billing;
-  const { name, period } = PLANS_BY_PRODUCT_ID[product.id];
+  const priceText = product
+    ? ` at ${product.displayPrice} a ${PLANS_BY_PRODUCT_ID[product.id].period}`
+    : '';
 
   return (
-    <>
-      <Button
-        label={isPending ? 'Purchase pending' : `Subscribe ${name.toLowerCase()}`}
-        disabled={isPending}
-        {...buttonProps}
-      />
-      <Text variant="tiny" color="textSecondary" align="center" style={styles.renewalTerms}>
-        {`Renews automatically at ${product.displayPrice} a ${period} until you cancel in your ${storeName} account.`}
-      </Text>
-    </>
+    <Text variant="tiny" color="textSecondary" align="center">
+      {`Renews automatically${priceText}\nuntil you cancel in your ${storeName} account.`}
+    </Text>
   );
 }
 
 /** `checkout` is the result of `useCheckout`. */
 function PurchaseControls({ checkout }) {
-  const { products, isLoading, reloadProducts } = useProducts();
+  const { products, reloadProducts } = useProducts();
   const [selectedProductId, setSelectedProductId] = useState(null);
-  const product = products.find(({ id }) => id === selectedProductId) ?? products[0];
 
-  if (product === undefined) {
+  if (products === null) {
     return (
       <>
-        {isLoading ? <ProductPickerSkeleton /> : <StatusNotice status="unavailable" />}
-        <Button
-          variant="secondary"
-          label={isLoading ? 'Loading plans' : 'Try again'}
-          isLoading={isLoading}
-          onPress={reloadProducts}
-        />
+        <StatusNotice status={checkout.status} />
+        <ProductPickerSkeleton />
+        <Button variant="secondary" label="Loading plans" isLoading />
+        <RenewalTerms />
       </>
     );
   }
+  if (products.length === 0) {
+    return (
+      <>
+        <StatusNotice status={checkout.status ?? 'unavailable'} />
+        <Button variant="secondary" label="Reload plans" onPress={reloadProducts} />
+      </>
+    );
+  }
+
+  const product = products.find(({ id }) => id === selectedProductId) ?? products[0];
+  const planName = PLANS_BY_PRODUCT_ID[product.id].name.toLowerCase();
+  const isPending = checkout.status === 'pending';
+
   return (
     <>
+      <StatusNotice status={checkout.status} />
       <ProductPicker
         products={products}
         selectedProductId={product.id}
         onChange={setSelectedProductId}
       />
-      <SubscribeButton
-        product={product}
-        isPending={checkout.status === 'pending'}
+      <Button
+        label={isPending ? 'Purchase pending' : `Subscribe ${planName}`}
+        disabled={isPending}
         isLoading={checkout.isPurchasing}
         onPress={() => checkout.purchaseProduct(product.id)}
       />
+      <RenewalTerms product={product} />
     </>
   );
 }
@@ -80,7 +86,6 @@ export function OfferScreen() {
       footer={
         <>
           <Stack gap="sm">
-            <StatusNotice status={checkout.status} />
             <PurchaseControls checkout={checkout} />
           </Stack>
           <PaywallLinks>
@@ -102,7 +107,3 @@ export function OfferScreen() {
     </PremiumScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  renewalTerms: { maxWidth: 300, alignSelf: 'center' },
-});

@@ -5,7 +5,6 @@ import {
   buildPurchase,
   createSubscribedBilling,
 } from '../../../test/factories/premium';
-import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { createFakeBilling } from '../../../test/fakes/createFakeBilling';
 import { openPaywall } from '../../../test/flows/openPaywall';
@@ -39,6 +38,15 @@ describe('plans', () => {
     expect(screen.getByText(/^Renews automatically at \$3\.99 a month until/)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['ios', /in your App Store account\.$/],
+    ['android', /in your Google Play account\.$/],
+  ])('says where to cancel on %s', async (platform, expectedText) => {
+    await openPaywall({ billing: createFakeBilling({ platform }) });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('shows that the prices are loading', async () => {
     billing.getProducts = createUnsettledPromise;
 
@@ -60,7 +68,7 @@ describe('plans', () => {
     await openPaywall({ billing });
     billing.setOnline(true);
 
-    await pressButton('Try again');
+    await pressButton('Reload plans');
 
     expect(screen.getByRole('radio', { name: /^Yearly/ })).toBeChecked();
   });
@@ -140,6 +148,12 @@ describe('with a purchase pending since an earlier launch', () => {
     expect(screen.getByRole('button', { name: 'Purchase pending' })).toBeDisabled();
   });
 
+  test('still says that it is pending after a restore', async () => {
+    await pressButton('Restore purchases');
+
+    expect(screen.getByText(/^Your purchase is pending/)).toBeOnTheScreen();
+  });
+
   test('activates Premium when the app store approves it', async () => {
     billing.setPurchases([buildPurchase()]);
 
@@ -175,13 +189,20 @@ describe('restore', () => {
   });
 });
 
-test('tells a subscriber why Premium locked while offline', async () => {
-  const cachedEntitlement = buildCachedEntitlement({ premiumCheckedAt: getTimestampDaysAgo(15) });
-  billing.setOnline(false);
+describe('offline after the cached entitlement expired', () => {
+  beforeEach(async () => {
+    const cachedEntitlement = buildCachedEntitlement({ premiumCheckedAt: getTimestampDaysAgo(15) });
+    billing.setOnline(false);
+    await openPaywall({ billing, records: { cachedEntitlement } });
+  });
 
-  await openPaywall({ billing, records: { profile: buildProfile(), cachedEntitlement } });
+  test('says why Premium is locked', () => {
+    expect(screen.getByText(/^Premium is locked until the store confirms/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/^Premium is locked until the store confirms/)).toBeOnTheScreen();
+  test('shows no second notice about the plans', () => {
+    expect(screen.queryByText(/^Plans aren’t available/)).not.toBeOnTheScreen();
+  });
 });
 
 test('offers no plan to a subscriber', async () => {

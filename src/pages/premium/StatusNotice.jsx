@@ -36,7 +36,7 @@ const NOTICES_BY_STATUS = {
   unavailable: {
     icon: CloudOff,
     color: 'amber',
-    message: 'Plans aren’t available right now. Check your connection and try again.',
+    message: 'Plans aren’t available right now. Check your connection.',
   },
 };
 

@@ -31,7 +31,8 @@ export function useCheckout() {
   });
 
   return {
-    status: lastRequest.status ?? lockStatus,
+    // A restore reports a pending purchase as 'inactive'.
+    status: lockStatus === 'pending' ? lockStatus : (lastRequest.status ?? lockStatus),
     isPurchasing: isRunning && lastRequest.type === 'purchase',
     isRestoring: isRunning && lastRequest.type === 'restore',
     purchaseProduct: productId => runRequest('purchase', () => purchasePremium(productId)),

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../shared/hooks/useServices';
 
-/** Loads the products on sale. `products` is empty while loading and when none is available. */
+/** Loads the products on sale. `products` is null while loading, and empty if none is available. */
 export function useProducts() {
   const { billing } = useServices();
   const [products, setProducts] = useState(null);
@@ -14,5 +14,5 @@ export function useProducts() {
     }
   }, [billing, isLoading]);
 
-  return { products: products ?? [], isLoading, reloadProducts: () => setProducts(null) };
+  return { products, reloadProducts: () => setProducts(null) };
 }

@@ -10,19 +10,19 @@ export const PLANS_BY_PRODUCT_ID = {
 /** `color` is a key of the theme's `colors`. */
 export const PREMIUM_BENEFITS = [
   {
-    iconName: 'chart-line',
+    id: 'insights',
     color: 'amber',
     title: 'All-time Insights',
-    description: 'Long trends and a weekday-by-hour map',
+    description: 'Long trends and your weekly pattern',
   },
   {
-    iconName: 'puzzle',
+    id: 'mindClear',
     color: 'blue',
     title: `${LEVEL_COUNT - FREE_LEVEL_COUNT} more Mind Clear levels`,
     description: `Levels ${FREE_LEVEL_COUNT + 1} to ${LEVEL_COUNT}, on growing boards`,
   },
   {
-    iconName: 'orbit',
+    id: 'tracing',
     color: 'violet',
     title: `${ADVANCED_COURSES.length} advanced Tracing courses`,
     description: 'Longer runs with a faster comet',
