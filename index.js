@@ -63,7 +63,7 @@ const services = {
   }),
   storage: createAsyncStorage('landfall'),
   supportEmail,
-  widget: createWidget({ widgetModule: NativeModules.LandfallWidget }),
+  widget: createWidget({ widgetModule: NativeModules.LandfallWidget, platform: Platform.OS }),
 };
 
 const nativeComponents = { DatePicker, LinearGradient, OptionPicker, PagerView, PanGestureView };

@@ -6,6 +6,7 @@ import { NOW } from '../../test/factories/time';
 import { createFakeLinking } from '../../test/fakes/createFakeLinking';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createFakeStorage } from '../../test/fakes/createFakeStorage';
+import { createFakeWidget } from '../../test/fakes/createFakeWidget';
 import { writeStoredRecords } from '../../test/support/storedRecords';
 import { browserFileSystem } from './browserFileSystem';
 import { readClockOffset, saveClockOffset } from './clockOffset';
@@ -35,16 +36,18 @@ function listFixturePurchases({ cachedEntitlement }) {
 /** Returns stand-ins whose data, purchases and clock survive a reload. A fixture resets them. */
 export async function createPreviewServices() {
   const fixtureName = takeFixtureName();
+  const platform = navigator.userAgent.includes('Android') ? 'android' : 'ios';
   const services = createFakeServices({
     now: fixtureName === null ? Date.now() + readClockOffset() : NOW,
     beaconClient: createPreviewBeaconClient(),
-    billing: createPreviewBilling(),
+    billing: createPreviewBilling({ platform }),
     fileSystem: browserFileSystem,
     linking: createBrowserLinking(),
     locale: readLocale({
       localizeModule: { getCountry, getCurrencies, getLocales, uses24HourClock },
     }),
     storage: createBrowserStorage(),
+    widget: createFakeWidget({ platform }),
   });
 
   if (fixtureName !== null) {

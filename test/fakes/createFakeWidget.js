@@ -1,17 +1,16 @@
+import { createWidget } from '../../src/services/widget/createWidget';
 import { createFailureInjector } from './createFailureInjector';
 
-/** Records each written snapshot in `snapshots`. */
-export function createFakeWidget() {
+/** The real widget service on a fake native module, which records each snapshot in `snapshots`. */
+export function createFakeWidget({ platform = 'ios' } = {}) {
   const { throwIfFailing, failureControls } = createFailureInjector('widget');
   const snapshots = [];
-
-  return {
-    async setSnapshot(snapshot) {
+  const widgetModule = {
+    async setSnapshot(json) {
       throwIfFailing('setSnapshot');
-      snapshots.push(snapshot);
+      snapshots.push(JSON.parse(json));
     },
-
-    snapshots,
-    ...failureControls,
   };
+
+  return { ...createWidget({ widgetModule, platform }), snapshots, ...failureControls };
 }

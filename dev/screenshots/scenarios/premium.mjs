@@ -2,6 +2,7 @@ import { openGame } from '../../browser/gameActions.mjs';
 import { openPaywall } from '../../browser/premiumActions.mjs';
 
 const fixture = 'day-0';
+const EXPIRED_CACHE_AGE_MS = 15 * 24 * 60 * 60 * 1000;
 
 function callBillingControl({ page }, controlName, value) {
   return page.evaluate(
@@ -23,6 +24,12 @@ async function openLegalPage(app, name) {
 
 export const SCENARIOS = [
   { name: 'premium-paywall', fixture, run: openPaywall },
+  {
+    name: 'premium-paywall-android',
+    fixture,
+    contextOptions: { userAgent: 'Android' },
+    run: openPaywall,
+  },
   {
     name: 'premium-loading',
     fixture,
@@ -51,8 +58,49 @@ export const SCENARIOS = [
     fixture,
     run: app => startPurchase(app, 'setPurchaseResult', 'cancelled'),
   },
-  { name: 'premium-failed', fixture, run: app => startPurchase(app, 'failPrompts', 'failed') },
+  { name: 'premium-failed', fixture, run: app => startPurchase(app, 'setPromptFailure', 'failed') },
+  {
+    name: 'premium-save-failed',
+    fixture,
+    async run(app) {
+      await openPaywall(app);
+      await app.page.evaluate(() => window.previewControls.services.storage.failCalls(['setMany']));
+      await app.pressButton(/^Subscribe/);
+    },
+  },
+  {
+    name: 'premium-restore-empty',
+    fixture,
+    async run(app) {
+      await openPaywall(app);
+      await app.pressButton('Restore purchases');
+    },
+  },
+  {
+    name: 'premium-restore-offline',
+    fixture,
+    async run(app) {
+      await openPaywall(app);
+      await callBillingControl(app, 'setOnline', false);
+      await app.pressButton('Restore purchases');
+    },
+  },
+  {
+    name: 'premium-cache-expired',
+    fixture: 'premium-day-0',
+    async run(app) {
+      await openPaywall(app);
+      await callBillingControl(app, 'setOnline', false);
+      await app.advanceClock(EXPIRED_CACHE_AGE_MS);
+    },
+  },
   { name: 'premium-owned', fixture: 'premium-day-0', run: openPaywall },
+  {
+    name: 'premium-owned-android',
+    fixture: 'premium-day-0',
+    contextOptions: { userAgent: 'Android' },
+    run: openPaywall,
+  },
   { name: 'premium-terms', fixture, run: app => openLegalPage(app, 'Terms of use') },
   { name: 'premium-privacy', fixture, run: app => openLegalPage(app, 'Privacy policy') },
   {

@@ -11,6 +11,13 @@ async function openReminders(app, permissionStatus) {
   await setPermission(app, permissionStatus);
 }
 
+function failGatewayMethod(app, methodName) {
+  return app.page.evaluate(
+    name => window.previewControls.services.pushGateway.failCalls([name]),
+    methodName,
+  );
+}
+
 async function addSuggestedTime(app) {
   await app.pressButton('Add a time');
   await app.pressButton('Set time');
@@ -39,11 +46,17 @@ export const SCENARIOS = [
     },
   },
   {
+    name: 'reminders-request-failed',
+    async run(app) {
+      await failGatewayMethod(app, 'requestPermission');
+      await openReminders(app, 'undetermined');
+      await app.pressButton('Turn on notifications');
+    },
+  },
+  {
     name: 'reminders-scheduling-failed',
     async run(app) {
-      await app.page.evaluate(() =>
-        window.previewControls.services.pushGateway.failCalls(['schedule']),
-      );
+      await failGatewayMethod(app, 'schedule');
       await openReminders(app, 'granted');
       await app.waitForText('Couldn’t schedule notifications');
     },

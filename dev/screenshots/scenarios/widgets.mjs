@@ -1,3 +1,5 @@
+const ANDROID_OPTIONS = { fixture: 'vape-day-12', contextOptions: { userAgent: 'Android' } };
+
 async function openWidgets(app) {
   await app.pressButton('Settings');
   await app.pressButton('Widgets');
@@ -21,6 +23,8 @@ export const SCENARIOS = [
   { name: 'widgets-quit-time-today', fixture: 'quit-time-today', run: openWidgets },
   { name: 'widgets-all-milestones', fixture: 'eleven-years', run: openWidgets },
   { name: 'widgets-instructions', fixture: 'vape-day-12', run: openInstructions },
+  { name: 'widgets-android', ...ANDROID_OPTIONS, run: openWidgets },
+  { name: 'widgets-android-instructions', ...ANDROID_OPTIONS, run: openInstructions },
   {
     name: 'widgets-sos-link-over-sheet',
     fixture: 'vape-day-12',

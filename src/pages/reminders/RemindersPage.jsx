@@ -35,8 +35,8 @@ export function RemindersPage() {
             title="Milestones"
             description={
               isTapering
-                ? 'Each taper step and milestone. Never at night.'
-                : 'As you reach them, but never at night.'
+                ? 'Each taper step and milestone, but never during the night.'
+                : 'Each one as you reach it, but never during the night.'
             }
             value={areMilestonesEnabled}
             onChange={isEnabled => updateSettings({ areMilestonesEnabled: isEnabled })}

@@ -1,11 +1,10 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../shared/components/Button';
 import { Section } from '../../shared/components/Section';
 import { Sheet } from '../../shared/components/Sheet';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { ANDROID_WIDGET_GUIDES, IOS_WIDGET_GUIDES } from '../../shared/content/widgetGuides';
 import { applyOpacity, colors, radii, spacing } from '../../shared/theme';
 
 function InstructionStep({ stepNumber, text }) {
@@ -21,9 +20,7 @@ function InstructionStep({ stepNumber, text }) {
   );
 }
 
-export function InstructionsSheet({ onClose }) {
-  const guides = Platform.OS === 'android' ? ANDROID_WIDGET_GUIDES : IOS_WIDGET_GUIDES;
-
+export function InstructionsSheet({ guides, onClose }) {
   return (
     <Sheet
       title="Add a widget"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { formatWidgetEntry } from '../../services/widget/formatWidgetEntry';
@@ -13,6 +13,7 @@ import { Text } from '../../shared/components/Text';
 import { listWidgetPeriods } from '../../shared/domain/widgetPeriods';
 import { useNow } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { useServices } from '../../shared/hooks/useServices';
 import { InstructionsSheet } from './InstructionsSheet';
 import { LockScreenPreview, MediumWidgetPreview, SmallWidgetPreview } from './widgetPreviews';
 
@@ -26,6 +27,7 @@ function useWidgetEntry() {
 }
 
 export function WidgetsPage() {
+  const { guides, hasLockScreenWidgets, isResizable } = useServices().widget;
   const entry = useWidgetEntry();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -35,13 +37,9 @@ export function WidgetsPage() {
       header={<ScreenHeader title="Widgets" />}
       footer={<Button label="How to add a widget" onPress={() => setIsSheetOpen(true)} />}
     >
-      <Text color="textSecondary">
-        Your day count at a glance, and SOS one tap from your home screen.
-      </Text>
-      <Section title="Medium">
+      <Text color="textSecondary">Your day count at a glance, without opening Landfall.</Text>
+      <Section title="Home screen">
         <MediumWidgetPreview entry={entry} />
-      </Section>
-      <Section title="Small">
         <Row wrap gap="lg">
           <SmallWidgetPreview entry={entry} />
           <Stack gap="xs" style={styles.sosNote}>
@@ -51,16 +49,21 @@ export function WidgetsPage() {
             </Text>
           </Stack>
         </Row>
+        {isResizable && (
+          <Text variant="caption" color="textSecondary">
+            Resize the widget to switch between the two.
+          </Text>
+        )}
       </Section>
-      {Platform.OS !== 'android' && (
+      {hasLockScreenWidgets && (
         <Section title="Lock Screen">
           <LockScreenPreview entry={entry} />
           <Text variant="caption" color="textSecondary">
-            Discreet: they don’t show what you’re counting.
+            These never say what you’re counting.
           </Text>
         </Section>
       )}
-      {isSheetOpen && <InstructionsSheet onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <InstructionsSheet guides={guides} onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { buildProfile } from '../../../test/factories/profiles';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { createFakeWidget } from '../../../test/fakes/createFakeWidget';
 import { openSettingsRow } from '../../../test/flows/openSettings';
 import { pressButton } from '../../../test/support/userActions';
 import { MS_PER_DAY } from '../../shared/utils/calendar';
@@ -12,8 +12,8 @@ const DAY_12_RECORDS = { profile: buildProfile({ quitAt: getTimestampDaysAgo(12)
 
 const queryPreview = name => screen.queryByRole('img', { name });
 
-function openWidgets(records) {
-  return openSettingsRow('Widgets', { records });
+function openWidgets(records, platform = 'ios') {
+  return openSettingsRow('Widgets', { records, widget: createFakeWidget({ platform }) });
 }
 
 test('previews the day count and the next milestone', async () => {
@@ -53,19 +53,17 @@ test('explains how to add a widget on iOS', async () => {
 });
 
 describe('on Android', () => {
-  beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-  });
+  beforeEach(() => openWidgets(DAY_12_RECORDS, 'android'));
 
-  test('has no Lock Screen preview', async () => {
-    await openWidgets(DAY_12_RECORDS);
-
+  test('has no Lock Screen preview', () => {
     expect(queryPreview(/^Lock Screen/)).not.toBeOnTheScreen();
   });
 
-  test('explains how to add a widget', async () => {
-    await openWidgets(DAY_12_RECORDS);
+  test('says that one widget has both sizes', () => {
+    expect(screen.getByText(/^Resize the widget/)).toBeOnTheScreen();
+  });
 
+  test('explains how to add a widget', async () => {
     await pressButton('How to add a widget');
 
     expect(screen.getByText('Tap Widgets and find Landfall.')).toBeOnTheScreen();

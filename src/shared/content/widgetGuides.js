@@ -4,7 +4,7 @@ export const IOS_WIDGET_GUIDES = [
     steps: [
       'Touch and hold an empty spot on your Home Screen.',
       'Tap Edit, then Add Widget. On older iPhones, tap +.',
-      'Search for Landfall, pick a size and tap Add Widget.',
+      'Search for Landfall and add a size. It needs iOS 16 or later.',
     ],
   },
   {
