@@ -51,6 +51,14 @@ export const SCENARIOS = [
     fixture: 'vape-day-12',
     run: app => completeSteps(app, 'Just one hit'),
   },
+  {
+    name: 'sos-outcome-before-rated',
+    fixture: 'vape-day-12',
+    async run(app) {
+      await completeSteps(app, 'Just one hit');
+      await app.pressRadio('Craving before: 8');
+    },
+  },
   { name: 'sos-outcome', fixture: 'vape-day-12', run: app => rateMission(app, 'Just one hit') },
   {
     name: 'sos-result-passed',
@@ -65,7 +73,7 @@ export const SCENARIOS = [
   {
     name: 'sos-result-before-quit-date',
     fixture: 'quit-date-ahead',
-    run: app => endMission(app, 'Buy-urge', 'I slipped'),
+    run: app => endMission(app, 'Buy-urge', 'I used'),
   },
   {
     name: 'sos-slip-review',
@@ -89,6 +97,12 @@ export const SCENARIOS = [
     name: 'sos-slip-review-day-0',
     fixture: 'day-0',
     run: app => endMission(app, 'Buy-urge', 'I slipped'),
+  },
+  {
+    name: 'sos-slip-review-daily-slips',
+    fixture: 'sos-daily-slips',
+    run: app => endMission(app, 'Buy-urge', 'I slipped'),
+    scrollToText: 'Choose a new quit date',
   },
   {
     name: 'sos-slip-review-backup',

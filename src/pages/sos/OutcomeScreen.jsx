@@ -1,35 +1,38 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useActiveTaper } from '../../services/store/hooks/useActiveTaper';
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { Button } from '../../shared/components/Button';
 import { Field } from '../../shared/components/Field';
-import { PageHeading } from '../../shared/components/PageHeading';
-import { RatingScale } from '../../shared/components/RatingScale';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { Row, Stack } from '../../shared/components/Stack';
+import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { MEDICATION_NOTE } from '../../shared/content/medicationNote';
+import { useClockValue } from '../../shared/hooks/clockHooks';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { spacing } from '../../shared/theme';
 import { TriggerPicker } from '../common/triggers/TriggerPicker';
 import { RatingComparison } from './RatingComparison';
+import { SessionRatings } from './SessionRatings';
 import { useCue } from './useCue';
 
 const HEADING = 'How did it go?';
 
-function listOutcomeButtons(isTapering) {
+/** Use before Day 0 is not a slip. */
+function listOutcomeButtons(hasQuit) {
   return [
-    { outcome: 'slipped', label: isTapering ? 'I used' : 'I slipped', variant: 'secondary' },
+    { outcome: 'slipped', label: hasQuit ? 'I slipped' : 'I used', variant: 'secondary' },
     { outcome: 'passed', label: 'It passed', variant: 'primary' },
   ];
 }
 
 /** Passes edited fields of `session` to `onChange`, and the chosen outcome to `onSubmit`. */
 export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtocolList }) {
-  const isTapering = useActiveTaper() !== null;
+  const profile = useAppStore(selectProfile);
+  const hasQuit = useClockValue(now => profile !== null && now >= profile.quitAt);
   const isViewportShort = useIsViewportShort();
   const [chosenOutcome, setChosenOutcome] = useState(null);
   const [submitOutcome, isSubmitting] = useAsyncAction(outcome => {
@@ -41,16 +44,11 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
   return (
     <Screen
       glow="violet"
-      header={<ScreenHeader title={title} leadingButton="close" />}
+      header={<ScreenHeader title={isViewportShort ? HEADING : title} leadingButton="close" />}
       footer={
         <>
-          {!isTapering && (
-            <Text variant="tiny" color="textSecondary" align="center" style={styles.note}>
-              {MEDICATION_NOTE}
-            </Text>
-          )}
           <Row wrap>
-            {listOutcomeButtons(isTapering).map(({ outcome, ...buttonProps }) => (
+            {listOutcomeButtons(hasQuit).map(({ outcome, ...buttonProps }) => (
               <Button
                 key={outcome}
                 isLoading={isSubmitting && outcome === chosenOutcome}
@@ -64,34 +62,28 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
         </>
       }
     >
-      {isViewportShort ? (
-        <PageHeading title={HEADING} />
-      ) : (
-        <RatingComparison title={HEADING} before={session.before} after={session.after} />
+      <SessionRatings session={session} onChange={onChange}>
+        {!isViewportShort && (
+          <RatingComparison title={HEADING} before={session.before} after={session.after} />
+        )}
+      </SessionRatings>
+      <Field label="What set it off (optional)" style={styles.triggers}>
+        <TriggerPicker
+          selectedIds={session.triggerIds}
+          onChange={triggerIds => onChange({ triggerIds })}
+        />
+      </Field>
+      {hasQuit && (
+        <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
+          {MEDICATION_NOTE}
+        </Text>
       )}
-      <Stack gap="lg">
-        <RatingScale
-          label="Craving before"
-          value={session.before}
-          onChange={before => onChange({ before })}
-        />
-        <RatingScale
-          label="Craving now"
-          value={session.after}
-          onChange={after => onChange({ after })}
-        />
-        <Field label="What set it off (optional)">
-          <TriggerPicker
-            selectedIds={session.triggerIds}
-            onChange={triggerIds => onChange({ triggerIds })}
-          />
-        </Field>
-      </Stack>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { marginBottom: spacing.xs },
+  triggers: { marginTop: spacing.sm },
+  note: { marginTop: 'auto' },
   outcomeButton: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildProfile } from '../../../test/factories/profiles';
 import { buildSosSessions } from '../../../test/factories/sosSessions';
@@ -10,7 +11,12 @@ import {
 } from '../../../test/flows/sosActions';
 import { getHomeTab } from '../../../test/support/queries';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton, pressCheckbox, pressRadio } from '../../../test/support/userActions';
+import {
+  pressButton,
+  pressCheckbox,
+  pressElement,
+  pressRadio,
+} from '../../../test/support/userActions';
 
 async function openSosMission(records) {
   const app = await renderApp({ records: { profile: buildProfile(), ...records } });
@@ -29,13 +35,59 @@ async function rateCraving({ before, after }) {
   await pressRadio(`Craving now: ${after}`);
 }
 
-test('prefills the first rating from the first step', async () => {
-  const app = await openSosMission();
+describe('the rating of the first step', () => {
+  beforeEach(async () => {
+    const app = await openSosMission();
+    await pressRadio('Strong');
+    await completeSosSteps(app);
+  });
 
-  await pressRadio('Strong');
-  await completeSosSteps(app);
+  test('prefills "Before"', () => {
+    expect(screen.getByRole('radio', { name: 'Before: 8' })).toBeOnTheScreen();
+  });
 
-  expect(screen.getByRole('radio', { name: 'Craving before: 8' })).toBeChecked();
+  test('starts the scale at "Now"', () => {
+    expect(screen.getByRole('radio', { name: 'Now: not rated' })).toBeChecked();
+  });
+});
+
+describe('the scale', () => {
+  test('lists its options in ascending order', async () => {
+    await openOutcomeScreen();
+
+    expect(screen.getByLabelText('Craving before')).toHaveTextContent('012345678910');
+  });
+
+  test('announces that it has moved on to "Now"', async () => {
+    await openOutcomeScreen();
+
+    await pressRadio('Craving before: 0');
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      'Craving now',
+      { queue: true },
+    );
+  });
+
+  test('rates only "Before" on a double tap', async () => {
+    await openOutcomeScreen();
+    const event = { nativeEvent: { pageX: 200, pageY: 400 } };
+
+    await pressElement(screen.getByRole('radio', { name: 'Craving before: 8' }), event);
+    await pressElement(screen.getByRole('radio', { name: 'Craving now: 8' }), event);
+
+    expect(screen.getByRole('radio', { name: 'Now: not rated' })).toBeOnTheScreen();
+  });
+
+  test('stays on "Before" when that is corrected after "Now" is rated', async () => {
+    await openOutcomeScreen();
+    await rateCraving({ before: 8, after: 0 });
+
+    await pressRadio('Before: 8');
+    await pressRadio('Craving before: 9');
+
+    expect(screen.getByRole('radio', { name: 'Before: 9' })).toBeChecked();
+  });
 });
 
 test.each([
@@ -160,7 +212,7 @@ describe('after a slipped session', () => {
   test('skips Slip Review before the quit date', async () => {
     await openOutcomeScreen({ profile: buildProfile({ quitAt: getTimestampDaysAgo(-3) }) });
 
-    await pressButton('I slipped');
+    await pressButton('I used');
 
     expect(screen.getByRole('heading', { name: 'That was still practice' })).toBeOnTheScreen();
   });

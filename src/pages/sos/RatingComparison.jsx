@@ -1,14 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../shared/components/Card';
 import { Landscape } from '../../shared/components/landscape/Landscape';
-import { Row, Stack } from '../../shared/components/Stack';
+import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { spacing } from '../../shared/theme';
 
 function describeChange(before, after) {
-  if (before === null || after === null) {
-    return 'Rate it to learn what works for you.';
+  if (before === null) {
+    return 'Rate how strong it was before.';
+  }
+  if (after === null) {
+    return 'And how strong is it now?';
   }
   if (after === before) {
     return after === 0 ? 'Calm before and calm now.' : 'No change yet. Some take longer.';
@@ -18,42 +20,25 @@ function describeChange(before, after) {
     : `Up ${after - before}. Some peak before they ease.`;
 }
 
-/** Draws the ratings `before` and `after`, each null until chosen, as two peaks under `title`. */
+/** Draws a peak under `title` for each of the ratings `before` and `after` that is not null. */
 export function RatingComparison({ title, before, after }) {
   const peaks = [
-    { label: 'Before', xFraction: 0.25, intensity: before ?? 0 },
-    { label: 'Now', xFraction: 0.75, intensity: after ?? 0 },
-  ];
+    { xFraction: 0.25, intensity: before },
+    { xFraction: 0.75, intensity: after },
+  ].filter(peak => peak.intensity !== null);
 
   return (
-    <Card gap="none" style={styles.card}>
-      <Landscape peaks={peaks} isHighlighted>
-        <Stack gap="none" style={styles.heading}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color="textOnGradient">{describeChange(before, after)}</Text>
-        </Stack>
-      </Landscape>
-      <Row aria-hidden gap="none">
-        {peaks.map(({ label }) => (
-          <Text
-            key={label}
-            variant="label"
-            color="textSecondary"
-            align="center"
-            style={styles.label}
-          >
-            {label}
-          </Text>
-        ))}
-      </Row>
-    </Card>
+    <Landscape peaks={peaks} isHighlighted>
+      <Stack gap="xs" style={styles.heading}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="textOnGradient">{describeChange(before, after)}</Text>
+      </Stack>
+    </Landscape>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, marginBottom: spacing.xs },
-  heading: { padding: spacing.lg, paddingBottom: spacing.xs },
-  label: { flex: 1, paddingBottom: spacing.sm },
+  heading: { padding: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,77 +1,26 @@
 import { StyleSheet, View } from 'react-native';
-import { Path } from 'react-native-svg';
 
 import { getIntensityName } from '../content/intensityNames';
 import { MAX_INTENSITY } from '../domain/records/fieldSchemas';
 import { useHaptics } from '../hooks/useHaptics';
-import { applyOpacity, colors, glowColors, radii, sizes } from '../theme';
-import { createRange } from '../utils/arrays';
+import { applyOpacity, colors, radii } from '../theme';
+import { interpolateNumber } from '../utils/numbers';
 import { Field } from './Field';
-import { Drawing } from './svg/Drawing';
-import { buildPolylinePath } from './svg/pathData';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const RATINGS = createRange(MAX_INTENSITY + 1);
+// Eleven 44-point targets do not fit one row of a phone. Six do, so 0 stands beside these rows.
+const RATING_ROWS = [
+  [1, 2, 3, 4, 5],
+  [6, 7, 8, 9, 10],
+];
+const OPTION_HEIGHT = 48;
+const OPTION_GAP = 2;
+const TINT_COLOR = '#7A6BE8';
 
-// Eleven 44-point targets do not fit one row of a phone, so the ratings alternate between two rows
-// that are offset by half a target. The value still increases from left to right.
-const VIEW_BOX_WIDTH = 360;
-const TARGET_WIDTH = VIEW_BOX_WIDTH / Math.ceil(RATINGS.length / 2);
-const TARGET_HEIGHT = sizes.touchTarget;
-const SCALE_HEIGHT = 2 * TARGET_HEIGHT;
-const MIN_NODE_SIZE = 32;
-const NODE_SIZE_PER_RATING = 1;
-// The largest font scale at which a digit's line fits MIN_NODE_SIZE.
-const MAX_DIGIT_SCALE = 1.2;
-
-function getTargetOrigin(rating) {
-  return { x: (rating * TARGET_WIDTH) / 2, y: rating % 2 === 0 ? TARGET_HEIGHT : 0 };
-}
-
-function toWidthPercentage(length) {
-  return `${(100 * length) / VIEW_BOX_WIDTH}%`;
-}
-
-/** SVG part: the line through the nodes from 0 to `lastRating`. */
-function ConnectingLine({ lastRating, color }) {
-  const points = RATINGS.slice(0, lastRating + 1)
-    .map(getTargetOrigin)
-    .map(({ x, y }) => ({ x: x + TARGET_WIDTH / 2, y: y + TARGET_HEIGHT / 2 }));
-  return <Path d={buildPolylinePath(points)} fill="none" stroke={color} strokeWidth={2.5} />;
-}
-
-function RatingOption({ label, rating, value, onSelect }) {
-  const { x, y } = getTargetOrigin(rating);
-  const nodeSize = MIN_NODE_SIZE + rating * NODE_SIZE_PER_RATING;
-  const isSelected = rating === value;
-
-  return (
-    <Touchable
-      role="radio"
-      aria-label={`${label}: ${rating}`}
-      aria-checked={isSelected}
-      onPress={() => onSelect(rating)}
-      style={[styles.target, { left: toWidthPercentage(x), top: y }]}
-    >
-      <View
-        style={[
-          styles.node,
-          { width: nodeSize, height: nodeSize },
-          value !== null && rating < value && styles.belowValue,
-          isSelected && styles.selected,
-        ]}
-      >
-        <Text
-          variant="headline"
-          color={isSelected ? 'background' : 'text'}
-          maxFontSizeMultiplier={MAX_DIGIT_SCALE}
-        >
-          {rating}
-        </Text>
-      </View>
-    </Touchable>
-  );
+/** A higher rating has a stronger tint. */
+function getOptionColor(rating) {
+  return applyOpacity(TINT_COLOR, interpolateNumber(0.16, 0.5, rating / MAX_INTENSITY));
 }
 
 /** Rates a craving from 0 to 10 with one tap. `value` is null until the user rates it. */
@@ -82,6 +31,26 @@ export function RatingScale({ label, error, value, onChange }) {
   function selectRating(rating) {
     playHaptic('selection');
     onChange(rating);
+  }
+
+  function renderOption(rating) {
+    const isSelected = rating === value;
+    const backgroundColor = isSelected ? colors.violet : getOptionColor(rating);
+
+    return (
+      <Touchable
+        key={rating}
+        role="radio"
+        aria-label={`${label}: ${rating}`}
+        aria-checked={isSelected}
+        onPress={() => selectRating(rating)}
+        style={[styles.option, { backgroundColor }]}
+      >
+        <Text variant="headline" color={isSelected ? 'background' : 'text'}>
+          {rating}
+        </Text>
+      </Touchable>
+    );
   }
 
   const valueName = (
@@ -95,48 +64,29 @@ export function RatingScale({ label, error, value, onChange }) {
 
   return (
     <Field label={label} labelAccessory={valueName} error={error}>
-      <View role="radiogroup" aria-label={label} style={styles.scale}>
-        <Drawing viewBox={`0 0 ${VIEW_BOX_WIDTH} ${SCALE_HEIGHT}`} preserveAspectRatio="none">
-          <ConnectingLine lastRating={MAX_INTENSITY} color={colors.progressTrack} />
-          {isRated && <ConnectingLine lastRating={value} color={colors.violet} />}
-        </Drawing>
-        {RATINGS.map(rating => (
-          <RatingOption
-            key={rating}
-            label={label}
-            rating={rating}
-            value={value}
-            onSelect={selectRating}
-          />
-        ))}
+      <View role="radiogroup" aria-label={label} style={[styles.scale, styles.row]}>
+        {renderOption(0)}
+        <View style={styles.rows}>
+          {RATING_ROWS.map(ratings => (
+            <View key={ratings[0]} style={styles.row}>
+              {ratings.map(renderOption)}
+            </View>
+          ))}
+        </View>
       </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  scale: { height: SCALE_HEIGHT },
-  target: {
-    position: 'absolute',
-    width: toWidthPercentage(TARGET_WIDTH),
-    height: TARGET_HEIGHT,
+  scale: { borderRadius: radii.md, overflow: 'hidden' },
+  rows: { flex: RATING_ROWS[0].length, gap: OPTION_GAP },
+  row: { flexDirection: 'row', gap: OPTION_GAP },
+  option: {
+    flex: 1,
+    minHeight: OPTION_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  node: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceRaised,
-  },
-  belowValue: { borderColor: colors.violet, backgroundColor: glowColors.violet },
-  selected: {
-    width: TARGET_HEIGHT,
-    height: TARGET_HEIGHT,
-    borderColor: colors.text,
-    backgroundColor: colors.violet,
-    boxShadow: `0 0 18px ${applyOpacity(colors.violet, 0.7)}`,
+    borderRadius: 2 * OPTION_GAP,
   },
 });
