@@ -53,6 +53,15 @@ test('shows no plan during a protocol for other triggers', async () => {
   expect(screen.queryByText(/^If I feel/)).not.toBeOnTheScreen();
 });
 
+test('shows a plan for a trigger of an earlier nicotine type', async () => {
+  const ifThenPlans = [buildIfThenPlan({ triggerId: 'brain-fog', action: 'Open a window' })];
+  await renderApp({ records: buildInsightRecords({ ifThenPlans }) });
+
+  await startSosMission('Buy-urge');
+
+  expect(screen.getByText('Open a window')).toBeOnTheScreen();
+});
+
 test('shows no plan beside the instruction to pull over', async () => {
   await openSosMission('On the road');
 

@@ -1,11 +1,11 @@
 import { createSelector, createStructuredSelector } from 'reselect';
 
+import { listProtocols } from '../../../shared/content/protocols';
 import { editIfThenPlan, listPlansForProtocol } from '../../../shared/domain/insights/ifThenPlans';
 import { removeById, upsertSorted } from '../../../shared/utils/arrays';
 import { selectLogEntries } from './logSlice';
-import { selectProfile } from './profileSlice';
+import { selectNicotineType, selectProfile } from './profileSlice';
 import { selectSosSessions } from './sosSlice';
-import { selectCustomTriggers } from './triggerSlice';
 
 /** Returns all if-then plans, oldest first. */
 export const selectIfThenPlans = state => state.records.ifThenPlans;
@@ -27,9 +27,9 @@ export const selectHasCravingEvents = createSelector(
 );
 
 export const selectPlansForProtocol = createSelector(
-  [selectIfThenPlans, selectCustomTriggers, (state, protocol) => protocol],
-  (ifThenPlans, customTriggers, protocol) =>
-    listPlansForProtocol({ ifThenPlans, customTriggers }, protocol),
+  [selectIfThenPlans, selectNicotineType, (state, protocol) => protocol],
+  (ifThenPlans, nicotineType, protocol) =>
+    listPlansForProtocol({ ifThenPlans, protocols: listProtocols(nicotineType) }, protocol),
 );
 
 export function createInsightSlice({ services, updateRecords }) {

@@ -5,13 +5,10 @@ import {
   findKnownTrigger,
   getTriggerAdditionChanges,
   listTriggers,
-  sortTriggersByUsage,
 } from '../../../shared/domain/log/triggers';
 import { updateById } from '../../../shared/utils/arrays';
 import { selectLogEntries } from './logSlice';
 import { selectNicotineType } from './profileSlice';
-
-const RECENT_ENTRY_COUNT = 100;
 
 export const selectCustomTriggers = state => state.records.customTriggers;
 
@@ -19,14 +16,10 @@ export const selectActiveCustomTriggers = createSelector([selectCustomTriggers],
   customTriggers.filter(trigger => !trigger.isArchived),
 );
 
-/** Returns the triggers on offer, those of the most recent entries first. */
 export const selectTriggers = createSelector(
   [selectNicotineType, selectCustomTriggers, selectLogEntries],
   (nicotineType, customTriggers, logEntries) =>
-    sortTriggersByUsage(
-      listTriggers({ nicotineType, customTriggers }),
-      logEntries.slice(-RECENT_ENTRY_COUNT),
-    ),
+    listTriggers({ nicotineType, customTriggers, logEntries }),
 );
 
 /** Returns labels by trigger ID, including archived triggers and those of other nicotine types. */

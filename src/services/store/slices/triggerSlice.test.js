@@ -29,3 +29,31 @@ test('addCustomTrigger returns the existing trigger for a label in another case'
 
   expect(await actions.addCustomTrigger('COFFEE')).toEqual({ ok: true, id: 'coffee' });
 });
+
+describe('after a change of nicotine type to cigarettes', () => {
+  const logEntries = [buildCraving({ triggerIds: ['brain-fog'] })];
+
+  test.each([
+    { isArchived: false, expectedId: 'custom' },
+    { isArchived: true, expectedId: 'work-break' },
+  ])(
+    'selectTriggers offers only $expectedId for a shared label if isArchived is $isArchived',
+    async ({ isArchived, expectedId }) => {
+      const customTriggers = [{ id: 'custom', label: 'work BREAK', isArchived }];
+
+      const ids = await listTriggerIds({ customTriggers });
+
+      expect(ids.filter(id => ['custom', 'work-break'].includes(id))).toEqual([expectedId]);
+    },
+  );
+
+  test('selectTriggers keeps a recently used trigger of the previous type', async () => {
+    expect(await listTriggerIds({ logEntries })).toContain('brain-fog');
+  });
+
+  test('addCustomTrigger returns a recently used trigger of the previous type', async () => {
+    const { actions } = await createTestStore({ records: { profile: buildProfile(), logEntries } });
+
+    expect(await actions.addCustomTrigger('Brain fog')).toEqual({ ok: true, id: 'brain-fog' });
+  });
+});

@@ -1,5 +1,5 @@
 import { PRODUCT_PATTERNS } from '../../../../test/support/productPatterns';
-import { listTriggers } from '../../domain/log/triggers';
+import { listBuiltInTriggers } from '../../domain/log/triggers';
 import { NICOTINE_TYPES } from '../../domain/profile/units';
 import { BREATH_CYCLE_MS, getTotalDurationMs } from '../../domain/sos/sosTimeline';
 import { listProtocols } from '.';
@@ -47,7 +47,7 @@ describe.each([...NICOTINE_TYPES, null])('protocols for nicotineType %s', nicoti
 });
 
 test.each(NICOTINE_TYPES)('%s protocols list exactly the triggers of that type', nicotineType => {
-  const triggers = listTriggers({ nicotineType, customTriggers: [] });
+  const triggers = listBuiltInTriggers(nicotineType);
 
   const listedIds = listProtocols(nicotineType).flatMap(protocol => protocol.triggerIds);
 

@@ -1,4 +1,4 @@
-import { createInclusiveRange, sumBy } from '../../utils/arrays';
+import { createInclusiveRange } from '../../utils/arrays';
 import {
   convertDateToEpochDay,
   convertEpochDayToDate,
@@ -8,7 +8,7 @@ import {
   MONTHS_PER_YEAR,
   toEpochDay,
 } from '../../utils/calendar';
-import { countTriggers } from '../log/triggers';
+import { countTriggers, countTriggersById } from '../log/triggers';
 import { listCravingEvents, sliceRecordsByDay } from './cravingEvents';
 
 // A summary is `{ firstDate, lastDate, events, trackedDayCount, dailyRate, meanIntensity }`. A day
@@ -42,9 +42,19 @@ export function countTrackedDays(records, currentEpochHour) {
   );
 }
 
+function calculateMeanIntensity(events) {
+  let totalIntensity = 0;
+  let ratedCount = 0;
+  for (const { intensity } of events) {
+    if (intensity !== null) {
+      totalIntensity += intensity;
+      ratedCount += 1;
+    }
+  }
+  return ratedCount === 0 ? null : totalIntensity / ratedCount;
+}
+
 function createSummary({ events, firstDay, lastDay, firstTrackedDay }) {
-  const ratedEvents = events.filter(event => event.intensity !== null);
-  const totalIntensity = sumBy(ratedEvents, event => event.intensity);
   const trackedDayCount = Math.max(0, lastDay - Math.max(firstDay, firstTrackedDay) + 1);
   return {
     firstDate: convertEpochDayToDate(firstDay),
@@ -52,7 +62,7 @@ function createSummary({ events, firstDay, lastDay, firstTrackedDay }) {
     events,
     trackedDayCount,
     dailyRate: trackedDayCount === 0 ? null : events.length / trackedDayCount,
-    meanIntensity: ratedEvents.length === 0 ? null : totalIntensity / ratedEvents.length,
+    meanIntensity: calculateMeanIntensity(events),
   };
 }
 
@@ -66,7 +76,11 @@ function buildTrend(records, currentEpochHour, range) {
   );
   const eventsByBucket = startDays.map(() => []);
   for (const event of events) {
-    eventsByBucket[startDays.findLastIndex(startDay => startDay <= event.epochDay)].push(event);
+    let index = startDays.length - 1;
+    while (startDays[index] > event.epochDay) {
+      index -= 1;
+    }
+    eventsByBucket[index].push(event);
   }
 
   const lastDays = [...startDays.slice(1).map(startDay => startDay - 1), lastDay];
@@ -156,9 +170,7 @@ export function buildLongRangeTrend(records, currentEpochHour) {
  * that week is tracked.
  */
 export function listTriggerChanges({ events, previousWeek }) {
-  const previousCountsById = new Map(
-    countTriggers(previousWeek?.events ?? []).map(({ triggerId, count }) => [triggerId, count]),
-  );
+  const previousCountsById = countTriggersById(previousWeek?.events ?? []);
   const isComparable = previousWeek?.trackedDayCount === DAYS_PER_WEEK;
   return countTriggers(events).map(({ triggerId, count }) => ({
     triggerId,

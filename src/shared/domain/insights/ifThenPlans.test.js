@@ -90,7 +90,7 @@ test('listPlansForProtocol lists matching plans before those of custom triggers'
   );
 
   const plans = listPlansForProtocol(
-    { ifThenPlans, customTriggers: [{ id: 'custom' }] },
+    { ifThenPlans, protocols: [{ triggerIds }, { triggerIds: ['coffee'] }] },
     { triggerIds },
   );
 

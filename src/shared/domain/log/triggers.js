@@ -2,26 +2,62 @@ import { BUILT_IN_TRIGGERS } from '../../content/triggers';
 import { updateById } from '../../utils/arrays';
 import { NICOTINE_TYPES } from '../profile/units';
 
-/** Lists the triggers on offer. A null `nicotineType` selects those that apply to every type. */
-export function listTriggers({ nicotineType, customTriggers }) {
-  const requiredTypes = nicotineType === null ? NICOTINE_TYPES : [nicotineType];
-  return [
-    ...BUILT_IN_TRIGGERS.filter(trigger =>
-      requiredTypes.every(type => trigger.nicotineTypes.includes(type)),
-    ),
-    ...customTriggers.filter(trigger => !trigger.isArchived),
-  ];
+const RECENT_ENTRY_COUNT = 100;
+
+/** Returns a Map from each ID in the `triggerIds` of `events` to its count. */
+export function countTriggersById(events) {
+  const countsById = new Map();
+  for (const { triggerIds } of events) {
+    for (const triggerId of triggerIds) {
+      countsById.set(triggerId, (countsById.get(triggerId) ?? 0) + 1);
+    }
+  }
+  return countsById;
+}
+
+/** Returns `{ triggerId, count }` for the `triggerIds` of `events`, most frequent first. */
+export function countTriggers(events) {
+  return Array.from(countTriggersById(events), ([triggerId, count]) => ({ triggerId, count })).sort(
+    (first, second) => second.count - first.count,
+  );
 }
 
 export function findTriggerByLabel(triggers, label) {
   return triggers.find(trigger => trigger.label.toLowerCase() === label.toLowerCase());
 }
 
+/** A null `nicotineType` selects the triggers that apply to every type. */
+export function listBuiltInTriggers(nicotineType) {
+  const requiredTypes = nicotineType === null ? NICOTINE_TYPES : [nicotineType];
+  return BUILT_IN_TRIGGERS.filter(trigger =>
+    requiredTypes.every(type => trigger.nicotineTypes.includes(type)),
+  );
+}
+
+/**
+ * Lists the triggers on offer, the most used in the recent entries first. A label keeps its ID
+ * across a change of nicotine type: a recently used built-in trigger stays on offer, and a custom
+ * trigger replaces a built-in one with its label.
+ */
+export function listTriggers({ nicotineType, customTriggers, logEntries }) {
+  const countsById = countTriggersById(logEntries.slice(-RECENT_ENTRY_COUNT));
+  const getCount = trigger => countsById.get(trigger.id) ?? 0;
+  const triggersOfType = listBuiltInTriggers(nicotineType);
+  const activeCustomTriggers = customTriggers.filter(trigger => !trigger.isArchived);
+
+  return BUILT_IN_TRIGGERS.filter(
+    trigger => triggersOfType.includes(trigger) || getCount(trigger) > 0,
+  )
+    .filter(({ label }) => findTriggerByLabel(activeCustomTriggers, label) === undefined)
+    .concat(activeCustomTriggers)
+    .sort((first, second) => getCount(second) - getCount(first));
+}
+
 /** Finds the trigger with `label` among those on offer, and then among the archived ones. */
-export function findKnownTrigger({ profile, customTriggers }, label) {
+export function findKnownTrigger({ profile, customTriggers, logEntries }, label) {
   const nicotineType = profile?.nicotineType ?? null;
-  const triggers = [...listTriggers({ nicotineType, customTriggers }), ...customTriggers];
-  return findTriggerByLabel(triggers, label);
+  const offeredTriggers = listTriggers({ nicotineType, customTriggers, logEntries });
+  return findTriggerByLabel([...offeredTriggers, ...customTriggers], label);
 }
 
 /** Returns the record changes that offer a trigger with `label`, or null if one is on offer. */
@@ -34,26 +70,4 @@ export function getTriggerAdditionChanges(records, { id, label }) {
   return knownTrigger.isArchived
     ? { customTriggers: updateById(customTriggers, knownTrigger.id, { label, isArchived: false }) }
     : null;
-}
-
-/** Returns `{ triggerId, count }` for the `triggerIds` of `events`, most frequent first. */
-export function countTriggers(events) {
-  const countsById = new Map();
-  for (const { triggerIds } of events) {
-    for (const triggerId of triggerIds) {
-      countsById.set(triggerId, (countsById.get(triggerId) ?? 0) + 1);
-    }
-  }
-  return Array.from(countsById, ([triggerId, count]) => ({ triggerId, count })).sort(
-    (first, second) => second.count - first.count,
-  );
-}
-
-/** Orders `triggers` by how many of `events` name them. Ties keep their order. */
-export function sortTriggersByUsage(triggers, events) {
-  const countsById = new Map(
-    countTriggers(events).map(({ triggerId, count }) => [triggerId, count]),
-  );
-  const getCount = trigger => countsById.get(trigger.id) ?? 0;
-  return [...triggers].sort((first, second) => getCount(second) - getCount(first));
 }
