@@ -15,17 +15,19 @@ import {
 
 const MERGE_WINDOW_MS = 10 * MS_PER_MINUTE;
 
-function createEvent({ at, utcOffsetMinutes, intensity, triggerIds, startedAt = null }, outcome) {
-  const epochHour = toEpochHour(at, utcOffsetMinutes);
+/** `record` is a log entry or a session. `session` is the one that the event belongs to, if any. */
+function createEvent(record, outcome, session) {
+  const at = record.at ?? record.startedAt;
+  const epochHour = toEpochHour(at, record.utcOffsetMinutes);
   return {
     at,
     epochHour,
     epochDay: convertEpochHourToDay(epochHour),
     hour: epochHour % HOURS_PER_DAY,
-    intensity,
-    triggerIds,
+    intensity: session ? session.before : record.intensity,
+    triggerIds: record.triggerIds,
     outcome,
-    sessionStartedAt: startedAt,
+    sessionStartedAt: session ? session.startedAt : null,
   };
 }
 
@@ -53,14 +55,12 @@ export function listRecordedEvents({ logEntries, sosSessions }) {
     if (entry.kind === 'craving') {
       events.push(createEvent(entry, null));
     } else if (entry.kind === 'slip') {
-      const { before = null, startedAt } = unpairedSessionsById.get(entry.id) ?? {};
-      events.push(createEvent({ ...entry, intensity: before, startedAt }, 'slipped'));
+      events.push(createEvent(entry, 'slipped', unpairedSessionsById.get(entry.id)));
       unpairedSessionsById.delete(entry.id);
     }
   }
   for (const session of unpairedSessionsById.values()) {
-    const { startedAt, before, outcome } = session;
-    events.push(createEvent({ ...session, at: startedAt, intensity: before }, outcome));
+    events.push(createEvent(session, session.outcome, session));
   }
   return events.sort((first, second) => first.at - second.at);
 }
@@ -114,18 +114,29 @@ export function sliceRecordsFrom({ logEntries, sosSessions }, startTimestamp) {
   };
 }
 
-/** Returns the `logEntries` and `sosSessions` whose own date is in the inclusive range. */
-export function sliceRecordsByDay(records, firstEpochDay, lastEpochDay) {
-  // A local date starts less than one day before the same UTC date.
-  const { logEntries, sosSessions } = sliceRecordsFrom(records, (firstEpochDay - 1) * MS_PER_DAY);
+/**
+ * Returns the `items` whose own date is in the inclusive range. That date is at most one day from
+ * the UTC date, so only the items near an end of the range are converted.
+ */
+function sliceItemsByDay(items, timestampKey, firstEpochDay, lastEpochDay) {
+  const startIndex = findLowerBound(items, timestampKey, (firstEpochDay - 1) * MS_PER_DAY);
+  const interiorStart = (firstEpochDay + 1) * MS_PER_DAY;
+  const interiorEnd = lastEpochDay * MS_PER_DAY;
 
-  function isInRange(timestamp, { utcOffsetMinutes }) {
-    const epochDay = toEpochDay(timestamp, utcOffsetMinutes);
+  return items.slice(startIndex).filter(item => {
+    const timestamp = item[timestampKey];
+    if (timestamp >= interiorStart && timestamp < interiorEnd) {
+      return true;
+    }
+    const epochDay = toEpochDay(timestamp, item.utcOffsetMinutes);
     return epochDay >= firstEpochDay && epochDay <= lastEpochDay;
-  }
+  });
+}
 
+/** Returns the `logEntries` and `sosSessions` whose own date is in the inclusive range. */
+export function sliceRecordsByDay({ logEntries, sosSessions }, firstEpochDay, lastEpochDay) {
   return {
-    logEntries: logEntries.filter(entry => isInRange(entry.at, entry)),
-    sosSessions: sosSessions.filter(session => isInRange(session.startedAt, session)),
+    logEntries: sliceItemsByDay(logEntries, 'at', firstEpochDay, lastEpochDay),
+    sosSessions: sliceItemsByDay(sosSessions, 'startedAt', firstEpochDay, lastEpochDay),
   };
 }

@@ -1,7 +1,8 @@
 import { buildCraving, buildSlip, buildWin } from '../../../../test/factories/logEntries';
 import { buildSosSession } from '../../../../test/factories/sosSessions';
 import { NOW } from '../../../../test/factories/time';
-import { convertDateToEpochDay, MS_PER_MINUTE } from '../../utils/calendar';
+import { createRange } from '../../utils/arrays';
+import { convertDateToEpochDay, MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/calendar';
 import { listCravingEvents, sliceRecordsByDay } from './cravingEvents';
 
 const TOKYO_CRAVING = buildCraving({
@@ -97,3 +98,20 @@ test.each([
 
   expect(logEntries).toHaveLength(expectedCount);
 });
+
+test.each([-720, 0, 840])(
+  'sliceRecordsByDay keeps 72 hourly entries for 3 dates at offset %i',
+  utcOffsetMinutes => {
+    const hourlyEntries = createRange(240).map(index =>
+      buildCraving({ at: Date.parse('2027-01-01') + index * MS_PER_HOUR, utcOffsetMinutes }),
+    );
+
+    const { logEntries } = sliceRecordsByDay(
+      { logEntries: hourlyEntries, sosSessions: [] },
+      convertDateToEpochDay('2027-01-04'),
+      convertDateToEpochDay('2027-01-06'),
+    );
+
+    expect(logEntries).toHaveLength(72);
+  },
+);

@@ -30,11 +30,11 @@ export function countEventsByHour(events) {
 
 /** Returns seven rows of hourly counts, Monday first. */
 export function countEventsByWeekdayAndHour(events) {
-  const eventsByWeekday = createRange(DAYS_PER_WEEK).map(() => []);
-  for (const event of events) {
-    eventsByWeekday[getWeekdayIndex(event.epochDay)].push(event);
+  const rows = createRange(DAYS_PER_WEEK).map(() => Array(HOURS_PER_DAY).fill(0));
+  for (const { epochDay, hour } of events) {
+    rows[getWeekdayIndex(epochDay)][hour] += 1;
   }
-  return eventsByWeekday.map(countEventsByHour);
+  return rows;
 }
 
 /**
