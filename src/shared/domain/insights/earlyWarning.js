@@ -52,10 +52,13 @@ function findDominantTrigger(events) {
  */
 export function findEarlyWarning(records, currentEpochHour) {
   const lastDay = convertEpochHourToDay(currentEpochHour);
-  const events = listCravingEvents(
-    sliceRecordsByDay(records, lastDay - DAYS_PER_WEEK + 1, lastDay),
-  );
-  const areBothWindowsTracked = countTrackedDays(records, currentEpochHour) >= 2 * RISE_WINDOW_DAYS;
+  const weekRecords = {
+    profile: records.profile,
+    ...sliceRecordsByDay(records, lastDay - DAYS_PER_WEEK + 1, lastDay),
+  };
+  const events = listCravingEvents(weekRecords);
+  const areBothWindowsTracked =
+    countTrackedDays(weekRecords, currentEpochHour) >= 2 * RISE_WINDOW_DAYS;
   const rise = areBothWindowsTracked ? findStrongCravingRise(events, lastDay) : null;
   return rise ?? findDominantTrigger(events);
 }

@@ -71,10 +71,13 @@ describe('a rise in strong cravings', () => {
     });
   });
 
-  test('requires the previous window to be tracked', () => {
+  test.each([
+    ['without an older entry', [2, 1, 0]],
+    ['despite an entry backdated to before the week', [40, 2, 1, 0]],
+  ])('requires the previous window to be tracked %s', (description, dayOffsets) => {
     const records = buildInsightRecords({
       profile: buildProfile({ quitAt: getTimestampDaysAgo(4) }),
-      logEntries: buildStrongCravings([2, 1, 0]),
+      logEntries: buildStrongCravings(dayOffsets),
     });
 
     expect(findEarlyWarning(records, toEpochHour(NOW))).toBeNull();
