@@ -25,7 +25,7 @@ const OFFSET_OPTIONS = [
   { value: CUSTOM_OFFSET, label: 'Other' },
 ];
 
-function OffsetField({ selection, onChange }) {
+function OffsetField({ selection, error, onChange }) {
   const { clock } = useServices();
 
   function selectOffset(offset) {
@@ -37,7 +37,7 @@ function OffsetField({ selection, onChange }) {
   }
 
   return (
-    <Field label={OFFSET_LABEL}>
+    <Field label={OFFSET_LABEL} error={error}>
       <SegmentedControl
         label={OFFSET_LABEL}
         options={OFFSET_OPTIONS}
@@ -74,6 +74,7 @@ function DateAndTimeFields({ selection, utcOffsetMinutes, onChange }) {
 /** Edits a time selection. Only a new entry is offered the offsets from now. */
 export function EntryTimeField({ control, name, entry }) {
   const { field, fieldState } = useController({ control, name });
+  const error = fieldState.error?.message;
   const hasOtherTimeZone = entry !== undefined && isFromOtherTimeZone(entry);
 
   function changeSelection(selection) {
@@ -84,7 +85,11 @@ export function EntryTimeField({ control, name, entry }) {
 
   return (
     <Stack>
-      {entry === undefined && <OffsetField selection={field.value} onChange={changeSelection} />}
+      {entry === undefined ? (
+        <OffsetField selection={field.value} error={error} onChange={changeSelection} />
+      ) : (
+        <FieldError message={error} />
+      )}
       {field.value.minutesAgo === undefined && (
         <DateAndTimeFields
           selection={field.value}
@@ -97,7 +102,6 @@ export function EntryTimeField({ control, name, entry }) {
           In the time zone where you logged it.
         </Text>
       )}
-      <FieldError message={fieldState.error?.message} />
     </Stack>
   );
 }

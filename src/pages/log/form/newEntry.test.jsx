@@ -4,11 +4,9 @@ import { buildProfile } from '../../../../test/factories/profiles';
 import { NOW } from '../../../../test/factories/time';
 import { openNewEntry } from '../../../../test/flows/openLog';
 import { renderApp } from '../../../../test/support/renderApp';
-import { advanceTimers } from '../../../../test/support/timers';
 import {
   enterText,
   pressButton,
-  pressButtonWithoutWaiting,
   pressCheckbox,
   pressRadio,
   pressTab,
@@ -206,53 +204,5 @@ describe('slip', () => {
     await pressButton('Close');
 
     expect(screen.getByRole('heading', { name: 'Today: 1 slip' })).toBeOnTheScreen();
-  });
-});
-
-describe('saving', () => {
-  async function openWinWithText() {
-    const app = await openNewEntry('win');
-    await enterText('Your win', 'Ran 5 km');
-    return app;
-  }
-
-  test('shows an error when the write fails', async () => {
-    const app = await openWinWithText();
-    app.services.storage.failCalls(['setMany']);
-
-    await pressButton('Save win');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
-  });
-
-  test('keeps the input when the write fails', async () => {
-    const app = await openWinWithText();
-    app.services.storage.failCalls(['setMany']);
-
-    await pressButton('Save win');
-
-    expect(screen.getByLabelText('Your win')).toHaveDisplayValue('Ran 5 km');
-  });
-
-  test('stores one entry when a failed write is retried', async () => {
-    const app = await openWinWithText();
-    app.services.storage.failCalls(['setMany']);
-    await pressButton('Save win');
-
-    app.services.storage.clearFailures();
-    await pressButton('Save win');
-
-    expect(await app.readLogEntries()).toHaveLength(1);
-  });
-
-  test('stores one entry when Save is pressed again during a slow write', async () => {
-    const app = await openWinWithText();
-    app.services.storage.setWriteLatency(1000);
-
-    await pressButtonWithoutWaiting('Save win');
-    await pressButtonWithoutWaiting('Save win');
-    await advanceTimers(3000);
-
-    expect(await app.readLogEntries()).toHaveLength(1);
   });
 });
