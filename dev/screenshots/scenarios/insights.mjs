@@ -1,4 +1,5 @@
 const fixture = 'insights-forecast';
+const MS_PER_HOUR = 3_600_000;
 const FORECAST_TITLE = /^Cravings likely/;
 
 const openInsights = app => app.pressTab('Insights');
@@ -27,6 +28,20 @@ export const SCENARIOS = [
   { name: 'insights-30-entries', fixture: 'insights-30-entries', run: openInsights },
   { name: 'insights-week', fixture, run: openInsights },
   { name: 'insights-earlier-week', fixture, run: app => pressInInsights(app, 'Previous week') },
+  {
+    name: 'insights-week-without-cravings',
+    fixture: 'insights-30-entries',
+    async run(app) {
+      await app.advanceClock(7 * 24 * MS_PER_HOUR);
+      await openInsights(app);
+    },
+  },
+  {
+    name: 'insights-no-triggers',
+    fixture: 'insights-strong-cravings',
+    run: openInsights,
+    scrollToText: 'No triggers tagged here',
+  },
   { name: 'insights-triggers', fixture, run: openInsights, scrollToText: 'Automatic reaching' },
   { name: 'insights-protocols', fixture, run: openInsights, scrollToText: 'Not tried yet' },
   { name: 'insights-4-weeks', fixture, run: app => openRange(app, '4 weeks') },
@@ -38,6 +53,14 @@ export const SCENARIOS = [
   { name: 'insights-forecast-card', fixture, scrollToText: FORECAST_TITLE },
   { name: 'insights-forecast-sheet', fixture, run: app => app.pressButton(FORECAST_TITLE) },
   {
+    name: 'insights-forecast-tomorrow',
+    fixture,
+    async run(app) {
+      await app.advanceClock(7 * MS_PER_HOUR);
+      await app.pressButton(FORECAST_TITLE);
+    },
+  },
+  {
     name: 'insights-forecast-learning',
     fixture: 'insights-dominant-trigger',
     run: app => pressInInsights(app, /^Your forecast is still learning/),
@@ -46,6 +69,11 @@ export const SCENARIOS = [
     name: 'insights-early-warning',
     fixture: 'insights-dominant-trigger',
     scrollToText: /keeps coming up$/,
+  },
+  {
+    name: 'insights-early-warning-rise',
+    fixture: 'insights-strong-cravings',
+    scrollToText: 'Strong cravings are up',
   },
   {
     name: 'insights-plans-empty',

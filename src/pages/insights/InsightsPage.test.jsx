@@ -191,7 +191,7 @@ test('the day of the installation is not the baseline of the 4-week range', asyn
 
   await pressRadio('4 weeks');
 
-  expect(screen.getByText('1 a day, much as before')).toBeOnTheScreen();
+  expect(screen.getByText('1 a day lately, much as before')).toBeOnTheScreen();
 });
 
 test('a forecast that is still learning opens the craving form', async () => {

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { selectLogEntries } from '../../services/store/slices/logSlice';
 import { Button } from '../../shared/components/Button';
 import { CenteredHeading } from '../../shared/components/CenteredHeading';
+import { Notice } from '../../shared/components/Notice';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Text } from '../../shared/components/Text';
@@ -24,7 +26,7 @@ import { useAdjustment } from './useAdjustment';
 import { useSlipTriggers } from './useSlipTriggers';
 
 const DELAY_NOTE =
-  'Missions and your base follow clean days, so a day with a slip makes them wait a day. Milestones up to 72 hours take an unbroken stretch. What you’ve reached stays yours.';
+  'A day with a slip makes missions and your base wait one day. Milestones up to 72 hours need an unbroken stretch.';
 const HEADER = <ScreenHeader title="Course correction" leadingButton="close" />;
 
 function ReviewScreen({ entry }) {
@@ -66,10 +68,13 @@ function ReviewScreen({ entry }) {
       <AdjustmentCard adjustment={adjustment} />
       <PlanPrompt triggerId={triggerIds[0] ?? null} />
       <NewAttemptPrompt />
-      <Text variant="caption" color="textSecondary">
-        {DELAY_NOTE}
-      </Text>
-      <Text variant="caption" color="textSecondary">
+      <Notice
+        icon={ShieldCheck}
+        color="primary"
+        title="What you’ve reached stays yours"
+        message={DELAY_NOTE}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
         {MEDICATION_NOTE}
       </Text>
       <Button label="Continue without changes" variant="text" onPress={navigation.goBack} />

@@ -41,7 +41,9 @@ test('omits the base in a short viewport', async () => {
 test('explains what the slip delays', async () => {
   await openSlipReview();
 
-  expect(screen.getByText(/^Missions and your base follow clean days/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^A day with a slip makes missions and your base wait/),
+  ).toBeOnTheScreen();
 });
 
 test('omits the counters on Day 0', async () => {

@@ -7,9 +7,14 @@ import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Row } from '../../shared/components/Stack';
 import { sortProtocolsForDisplay } from '../../shared/domain/sos/protocolSelection';
 import { findBestProtocol } from '../../shared/domain/sos/protocolStatistics';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { FeaturedProtocolTile, ProtocolTile } from './ProtocolTile';
 
+const HEADING = 'What’s pulling at\u00A0you?';
+
 export function SosPage({ navigation }) {
+  // In a short viewport, the large heading would leave room for only one tile.
+  const isViewportShort = useIsViewportShort();
   const catalog = useAppStore(selectProtocolCatalog);
   const [firstProtocol, ...otherProtocols] = sortProtocolsForDisplay(catalog);
   const bestProtocol = findBestProtocol(catalog.protocols);
@@ -26,7 +31,7 @@ export function SosPage({ navigation }) {
   return (
     <Screen
       glow="plum"
-      header={<ScreenHeader leadingButton="close" />}
+      header={<ScreenHeader title={isViewportShort ? HEADING : undefined} leadingButton="close" />}
       footer={
         <>
           <Button label="Not sure, pick for me" onPress={() => navigation.navigate('SosMission')} />
@@ -38,10 +43,9 @@ export function SosPage({ navigation }) {
         </>
       }
     >
-      <PageHeading
-        title={'What’s pulling at\u00A0you?'}
-        description="It will pass. Let’s fly it together."
-      />
+      {!isViewportShort && (
+        <PageHeading title={HEADING} description="It will pass. Let’s fly it together." />
+      )}
       <FeaturedProtocolTile {...getTileProps(firstProtocol)} />
       <Row wrap align="stretch">
         {otherProtocols.map(protocol => (

@@ -36,7 +36,7 @@ export function TimeOfDayCard({ events }) {
   return (
     <FindingCard {...describePeak(peak, events.length, formatters)}>
       <ChartFigure label={`Cravings by hour. ${countTexts.join('. ')}.`}>
-        <BarChart bars={bars} highlightColor="amber" />
+        <BarChart bars={bars} />
         <HourAxis />
       </ChartFigure>
     </FindingCard>

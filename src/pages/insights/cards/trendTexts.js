@@ -48,7 +48,9 @@ export function describeCountChange(trend, formatters) {
   const { formatNumber } = formatters;
   const changeText =
     direction === 'steady' ? 'much as before' : `${direction} from ${formatNumber(first)}`;
-  return { text: `${formatNumber(last)} a day, ${changeText}`, isDecrease: direction === 'down' };
+  // In a trend longer than a week, `last` is the rate of its end and not of the whole.
+  const rateText = `${formatNumber(last)} a day${trend.bucketUnit === 'day' ? '' : ' lately'}`;
+  return { text: `${rateText}, ${changeText}`, isDecrease: direction === 'down' };
 }
 
 /** Returns the props of a FindingCard. */
