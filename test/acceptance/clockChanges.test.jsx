@@ -46,6 +46,16 @@ test('correcting the latest price keeps the earlier one when the clock is set ba
   expect(records.profile.prices.map(price => price.packagePrice)).toEqual([10, 12]);
 });
 
+test('the summary of a completed taper becomes its plan when the clock resumes it', async () => {
+  const records = { ...buildTaperRecords({ elapsedDays: 21 }), dayZeroPrompt: null };
+  const app = await openSettingsRow('Your record', { records });
+  await pressButton(/^From 10\spouches a day/);
+
+  await app.suspendApp(-3 * MS_PER_DAY);
+
+  expect(queryButton('Edit plan')).toBeOnTheScreen();
+});
+
 describe('starting again with a taper after the clock resumed the completed one', () => {
   async function startSecondTaper() {
     const records = { ...buildTaperRecords({ elapsedDays: 21 }), dayZeroPrompt: null };

@@ -11,10 +11,10 @@ import { sizes, spacing } from '../../shared/theme';
 import { SosPill } from '../common/SosPill';
 import { DayZeroScene } from './DayZeroScene';
 
-export function DayZeroHero({ quitDate, isLate, onOpenSos }) {
+export function DayZeroHero({ quitAt, isLate, onOpenSos }) {
   const insets = useSafeAreaInsets();
   const baseDayCount = useProgressValue(getBaseDayCount);
-  const { formatDate } = useFormatters();
+  const { formatDateAt } = useFormatters();
   const isViewportShort = useIsViewportShort();
 
   return (
@@ -29,7 +29,7 @@ export function DayZeroHero({ quitDate, isLate, onOpenSos }) {
         <Text role="heading" variant={isViewportShort ? 'largeTitle' : 'display'}>
           Landfall
         </Text>
-        <Text>{isLate ? `Day 0 was ${formatDate(quitDate, 'long')}.` : 'This is Day 0.'}</Text>
+        <Text>{isLate ? `Day 0 was ${formatDateAt(quitAt, 'long')}.` : 'This is Day 0.'}</Text>
         {!isViewportShort && <Text>{`Your days off count from ${isLate ? 'then' : 'here'}.`}</Text>}
       </View>
     </DayZeroScene>

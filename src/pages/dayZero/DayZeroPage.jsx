@@ -1,24 +1,24 @@
 import { useEffect } from 'react';
 
+import { useProgress } from '../../services/store/hooks/progressHooks';
 import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectProfile } from '../../services/store/slices/profileSlice';
 import { Button } from '../../shared/components/Button';
 import { Screen } from '../../shared/components/Screen';
 import { getCompletedTaperPlan } from '../../shared/domain/taperCompletion';
-import { useToday } from '../../shared/hooks/clockHooks';
 import { useHaptics } from '../../shared/hooks/useHaptics';
-import { toLocalDate } from '../../shared/utils/calendar';
+import { HomeRedirect } from '../common/progress/HomeRedirect';
 import { TaperSummary } from '../common/taper/TaperSummary';
 import { DayZeroHero } from './DayZeroHero';
 import { NextSteps } from './NextSteps';
 
-/** Params: `quitAt`, the Day 0 that has arrived. */
-export function DayZeroPage({ navigation, route }) {
-  const { quitAt } = route.params;
+export function DayZeroPage({ navigation }) {
+  const { quitAt } = useAppStore(selectProfile);
+  const { hasQuit, daysOff } = useProgress();
   const hasCompletedTaper = useAppStore(state => getCompletedTaperPlan(state.records) !== null);
   const dismissDayZeroPrompt = useAppStore(state => state.dismissDayZeroPrompt);
   const playHaptic = useHaptics();
-  const quitDate = toLocalDate(quitAt);
-  const isLate = useToday() > quitDate;
+  const isLate = daysOff > 0;
 
   useEffect(() => playHaptic('success'), [playHaptic]);
   useEffect(
@@ -26,14 +26,13 @@ export function DayZeroPage({ navigation, route }) {
     [navigation, dismissDayZeroPrompt, quitAt],
   );
 
+  if (!hasQuit) {
+    return <HomeRedirect />;
+  }
   return (
     <Screen
       hero={
-        <DayZeroHero
-          quitDate={quitDate}
-          isLate={isLate}
-          onOpenSos={() => navigation.navigate('Sos')}
-        />
+        <DayZeroHero quitAt={quitAt} isLate={isLate} onOpenSos={() => navigation.navigate('Sos')} />
       }
       footer={
         <>

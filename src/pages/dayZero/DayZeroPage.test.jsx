@@ -1,17 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/factories/profiles';
-import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { openTaperPage, renderAppWithTaper } from '../../../test/flows/openTaper';
 import { queryButton, queryHeading } from '../../../test/support/queries';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderAppOnDay } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
-import { MS_PER_DAY } from '../../shared/utils/calendar';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../shared/utils/calendar';
 
 const LAST_DAY = { elapsedDays: 19 };
 
 async function reachEndDate() {
   const app = await renderAppWithTaper({ taper: LAST_DAY });
+  await app.suspendApp(MS_PER_DAY);
+  return app;
+}
+
+async function reachQuitDate(records) {
+  const app = await renderAppOnDay(-1, { records });
   await app.suspendApp(MS_PER_DAY);
   return app;
 }
@@ -102,13 +107,6 @@ describe('"I need more time"', () => {
 });
 
 describe('cold turkey', () => {
-  async function reachQuitDate(records) {
-    const app = await renderApp({
-      records: { profile: buildProfile({ quitAt: getTimestampDaysAgo(-1) }), ...records },
-    });
-    await app.suspendApp(MS_PER_DAY);
-  }
-
   test('opens when a future quit date arrives', async () => {
     await reachQuitDate();
 
@@ -116,19 +114,17 @@ describe('cold turkey', () => {
   });
 
   test('says that the base of an earlier attempt is retained', async () => {
-    const attempt = {
-      id: crypto.randomUUID(),
-      quitAt: getTimestampDaysAgo(40),
-      endedAt: getTimestampDaysAgo(10),
-      maxProgressDays: 30,
-      bestStreakDays: 30,
-      savings: 100,
-      currency: 'USD',
-    };
-
-    await reachQuitDate({ quitAttempts: [attempt] });
+    await reachQuitDate({ quitAttempts: [buildQuitAttempt()] });
 
     expect(screen.getByText('Your base is still standing')).toBeOnTheScreen();
+  });
+
+  test('is still Day 0 after midnight within 24 hours of quitAt', async () => {
+    const app = await reachQuitDate();
+
+    await app.suspendApp(12 * MS_PER_HOUR);
+
+    expect(screen.getByText('This is Day 0.')).toBeOnTheScreen();
   });
 
   test('does not offer more time', async () => {
@@ -138,8 +134,40 @@ describe('cold turkey', () => {
   });
 
   test('does not open for a user who quit during setup', async () => {
-    await renderApp({ records: { profile: buildProfile() } });
+    await renderAppOnDay(0);
 
     expect(queryHeading('Landfall')).not.toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  ['a taper', reachEndDate],
+  ['a countdown', reachQuitDate],
+])('when the clock is set back to before the end of %s', (_, reachDayZero) => {
+  test('returns to the home page', async () => {
+    const app = await reachDayZero();
+
+    await app.suspendApp(-MS_PER_DAY);
+
+    expect(queryHeading('Day −1')).toBeOnTheScreen();
+  });
+
+  test('opens again at quitAt', async () => {
+    const app = await reachDayZero();
+    await app.suspendApp(-MS_PER_DAY);
+
+    await app.suspendApp(MS_PER_DAY);
+
+    expect(queryHeading('Landfall')).toBeOnTheScreen();
+  });
+
+  test('opens again at quitAt even if it was dismissed', async () => {
+    const app = await reachDayZero();
+    await pressButton('Continue');
+    await app.suspendApp(-MS_PER_DAY);
+
+    await app.suspendApp(MS_PER_DAY);
+
+    expect(queryHeading('Landfall')).toBeOnTheScreen();
   });
 });

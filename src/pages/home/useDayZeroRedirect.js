@@ -12,15 +12,15 @@ export function useDayZeroRedirect() {
   const profile = useAppStore(selectProfile);
   const dayZeroPrompt = useAppStore(selectDayZeroPrompt);
   const isDue = useClockValue(now => isDayZeroPromptDue({ profile, dayZeroPrompt }, now));
-  // Focus returns before the dismissal is stored, and that write can fail.
-  const openedPrompt = useRef(null);
+  // `isDue` is still true when focus returns: the dismissal is stored later, and that can fail.
+  const wasDue = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      if (isDue && openedPrompt.current !== dayZeroPrompt) {
-        openedPrompt.current = dayZeroPrompt;
-        navigation.navigate('DayZero', { quitAt: dayZeroPrompt.quitAt });
+      if (isDue && !wasDue.current) {
+        navigation.navigate('DayZero');
       }
-    }, [isDue, dayZeroPrompt, navigation]),
+      wasDue.current = isDue;
+    }, [isDue, navigation]),
   );
 }

@@ -5,9 +5,9 @@ import { useActiveTaper } from '../../services/store/hooks/useActiveTaper';
 import { IconButton } from '../../shared/components/IconButton';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { HomeRedirect } from '../common/progress/HomeRedirect';
 import { DoseCard } from '../common/taper/DoseCard';
 import { OverLimitNotice } from '../common/taper/OverLimitNotice';
-import { ActiveTaperGuard } from './ActiveTaperGuard';
 import { EndedTaperScreen } from './EndedTaperScreen';
 import { EarlierDays } from './history/EarlierDays';
 import { SupplyCard } from './SupplyCard';
@@ -36,15 +36,11 @@ function ActiveTaperScreen({ taper, onEdit }) {
 
 /** Shows the active taper, or a summary of the last one if it ended before the page opened. */
 export function TaperPage({ navigation }) {
-  const [wasActiveOnOpen] = useState(useActiveTaper() !== null);
-  const openEditPage = () => navigation.navigate('TaperEdit');
+  const taper = useActiveTaper();
+  const [wasActiveOnOpen] = useState(taper !== null);
 
-  if (!wasActiveOnOpen) {
-    return <EndedTaperScreen />;
+  if (taper === null) {
+    return wasActiveOnOpen ? <HomeRedirect /> : <EndedTaperScreen />;
   }
-  return (
-    <ActiveTaperGuard
-      renderPage={taper => <ActiveTaperScreen taper={taper} onEdit={openEditPage} />}
-    />
-  );
+  return <ActiveTaperScreen taper={taper} onEdit={() => navigation.navigate('TaperEdit')} />;
 }

@@ -33,7 +33,6 @@ function reconcileCompletedPlan(records, now) {
     ...records,
     profile: { ...records.profile, maxCleanDays: 0 },
     taperPlans: replaceLastPlan(records.taperPlans, activePlan),
-    dayZeroPrompt: null,
   };
 }
 
