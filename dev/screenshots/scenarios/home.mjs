@@ -11,6 +11,7 @@ export const SCENARIOS = [
   { name: 'home-day-400', fixture: 'snus-day-400' },
   { name: 'home-after-slip', fixture: 'day-3-after-slip' },
   { name: 'home-second-attempt', fixture: 'second-attempt-ahead', scrollToText: 'You’ll save' },
+  { name: 'home-second-attempt-day-3', fixture: 'base-from-earlier-attempt' },
   { name: 'home-stats-dollars', fixture: 'cigarette-day-200', scrollToText: 'Saved so far' },
   { name: 'home-stats-kronor', fixture: 'eleven-years', scrollToText: 'Saved so far' },
   { name: 'home-stats-rupiah', fixture: 'savings-in-rupiah', scrollToText: 'Saved so far' },

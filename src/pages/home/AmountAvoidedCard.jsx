@@ -2,7 +2,7 @@ import CigaretteOff from 'lucide-react-native/icons/cigarette-off';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
-import { useProgress, useProgressValue } from '../../services/store/hooks/progressHooks';
+import { useProgressValue } from '../../services/store/hooks/progressHooks';
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { selectProfile } from '../../services/store/slices/profileSlice';
 import { Card } from '../../shared/components/Card';
@@ -34,11 +34,10 @@ function getDisplayedAmount(records, now) {
 
 export function AmountAvoidedCard() {
   const { nicotineType, unit, baselineDaily } = useAppStore(selectProfile);
-  const { hasQuit } = useProgress();
   const avoided = useProgressValue(getDisplayedAmount);
   const { formatAmount } = useFormatters();
 
-  if (!hasQuit) {
+  if (avoided.amount === 0) {
     return null;
   }
 

@@ -24,7 +24,7 @@ function FeatureTile({ name, icon: Icon, isDoneToday = false }) {
   return (
     <Card
       aria-label={isDoneToday ? `${name}, done today` : name}
-      gap="sm"
+      gap="xs"
       onPress={() => navigation.navigate(name)}
       style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
@@ -53,7 +53,12 @@ export function FeatureLinks() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.none },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.none,
+    paddingVertical: spacing.md,
+  },
   doneMark: {
     position: 'absolute',
     top: spacing.sm,

@@ -15,9 +15,9 @@ const MAX_SUFFIX_FONT_SCALE = 1.4;
 const SUFFIX_WIDTH = 116;
 const TITLE_CHARACTER_WIDTH_EM = 0.55;
 
-/** Returns the largest font size at which `title` leaves room for a suffix on its line. */
-function useTitleFontSize(title) {
-  const titleWidth = useContentWidth() - SUFFIX_WIDTH;
+/** Returns the largest font size at which `title` leaves `suffixWidth` free on its line. */
+function useTitleFontSize(title, suffixWidth) {
+  const titleWidth = useContentWidth() - suffixWidth;
   return Math.min(
     typography.display.fontSize,
     Math.floor(titleWidth / (title.length * TITLE_CHARACTER_WIDTH_EM)),
@@ -39,7 +39,7 @@ export function DurationSuffix({ text }) {
 export function HeroHeading({ overline, title, titleSuffix, description }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const fontSize = useTitleFontSize(title);
+  const fontSize = useTitleFontSize(title, titleSuffix ? SUFFIX_WIDTH : 0);
 
   return (
     <View style={[styles.heading, { paddingTop: insets.top + spacing.xs }]}>
@@ -66,7 +66,8 @@ export function HeroHeading({ overline, title, titleSuffix, description }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
+  // The negative margin puts the description's baseline at the top of the landscape.
+  heading: { paddingHorizontal: sizes.screenMargin, marginBottom: -spacing.sm },
   overline: { flex: 1 },
   // The negative margin overlaps the buttons, which must keep their whole touch target.
   titleRow: { marginTop: -spacing.md, pointerEvents: 'none' },

@@ -1,7 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
 import { useProgress, useProgressValue } from '../../services/store/hooks/progressHooks';
 import { BaseScene } from '../../shared/components/scene/BaseScene';
 import { CountdownScene } from '../../shared/components/scene/CountdownScene';
 import { getBaseDayCount } from '../../shared/domain/baseModules';
+import { spacing } from '../../shared/theme';
 import { CountdownHeading } from './CountdownHeading';
 import { ProgressHeading } from './ProgressHeading';
 
@@ -9,16 +12,22 @@ export function HomeHero() {
   const progress = useProgress();
   const baseDayCount = useProgressValue(getBaseDayCount);
 
-  if (!progress.hasQuit) {
-    return (
-      <CountdownScene remainingDays={-progress.dayNumber} dayCount={baseDayCount}>
-        <CountdownHeading dayNumber={progress.dayNumber} />
-      </CountdownScene>
-    );
-  }
   return (
-    <BaseScene dayCount={baseDayCount}>
-      <ProgressHeading progress={progress} />
-    </BaseScene>
+    <View style={styles.hero}>
+      {progress.hasQuit ? (
+        <BaseScene dayCount={baseDayCount}>
+          <ProgressHeading progress={progress} />
+        </BaseScene>
+      ) : (
+        <CountdownScene remainingDays={-progress.dayNumber} dayCount={baseDayCount}>
+          <CountdownHeading dayNumber={progress.dayNumber} />
+        </CountdownScene>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The first cards overlap the scene's shaded foreground.
+  hero: { marginBottom: -spacing.xxl },
+});

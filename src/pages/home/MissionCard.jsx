@@ -12,6 +12,8 @@ import { UnlockCountdown } from '../common/missions/UnlockCountdown';
 /** The day on which a slip makes a mission repeat ends within this many days of the slip. */
 const DELAY_NOTE_DAYS = 2;
 const DELAY_NOTE = 'Missions follow clean days.';
+/** Each label leaves room for the duration on its line in a window that is 320 points wide. */
+const SHORT_LABELS = { ...PHASE_LABELS, weekly: 'This week', review: 'Another look' };
 
 export function MissionCard() {
   const { phase, missionDay, reviewDay } = useMissionSchedule();
@@ -35,7 +37,7 @@ export function MissionCard() {
   return (
     <FeaturedMissionCard
       mission={mission}
-      overline={`${isReview ? 'Worth another look' : PHASE_LABELS[phase]} · ${mission.minutes}\u00A0min`}
+      overline={`${SHORT_LABELS[isReview ? 'review' : phase]} · ${mission.minutes}\u00A0min`}
       caption={isDelayed && DELAY_NOTE}
       accessory={<MissionStatusIcon isCompleted={false} />}
     />

@@ -7,8 +7,8 @@ import { renderAppOnDay, SMALL_WINDOW } from '../../../test/support/renderApp';
 test.each([
   [-60, /^Head start/],
   [200, /^Today’s mission/],
-  [400, /^This week’s mission/],
-  [4000, /^Worth another look/],
+  [400, /^This week ·/],
+  [4000, /^Another look/],
 ])('offers a mission %d days after quitAt, labeled %s', async (daysOff, name) => {
   await renderAppOnDay(daysOff);
 

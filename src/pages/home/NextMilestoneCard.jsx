@@ -11,7 +11,6 @@ import {
 } from '../../shared/domain/milestones';
 import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { spacing } from '../../shared/theme';
 import { MilestoneSheet } from '../common/progress/MilestoneSheet';
 
 /**
@@ -62,5 +61,6 @@ export function NextMilestoneCard() {
 }
 
 const styles = StyleSheet.create({
-  progress: { marginTop: 'auto', paddingVertical: spacing.xs },
+  // The bar lies on the card's bottom edge, which clips it, and so adds no height.
+  progress: { position: 'absolute', left: 0, right: 0, bottom: -2 },
 });

@@ -32,11 +32,7 @@ export function SavingsCard() {
       value={formatMoney(savings, currency)}
       shortValue={formatWholeMoney(Math.floor(savings), currency)}
       valueColor="amber"
-      caption={
-        hasEarlierAttempts
-          ? `${lifetimeSavingsText} in total`
-          : `On track for\n${yearlyText} a\u00A0year`
-      }
+      caption={hasEarlierAttempts ? `${lifetimeSavingsText} in total` : `${yearlyText} a\u00A0year`}
     />
   );
 }

@@ -32,10 +32,7 @@ function buildFootnote(milestone) {
   const countingRule = isIntervalMilestone(milestone)
     ? 'It takes one unbroken stretch, then stays yours.'
     : 'It counts clean days, so a slip only delays it.';
-  return [
-    !milestone.isReached && countingRule,
-    milestone.source && 'These are typical times. Yours may differ.',
-  ]
+  return [!milestone.isReached && countingRule, milestone.source && 'Recovery times vary.']
     .filter(Boolean)
     .join(' ');
 }

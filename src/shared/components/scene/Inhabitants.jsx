@@ -35,7 +35,7 @@ function Settlers({ dayCount }) {
 
 function Airship() {
   return (
-    <G transform="translate(184 14)">
+    <G transform="translate(184 22)">
       <Path d="M-14 0l-9-8h6l9 5v6l-9 5h-6zM-3 6h12l-2 4h-8z" fill={PALETTE.stripe} />
       <Path d="M-20 0C-12-9 20-11 20 0S-12 9-20 0z" fill={PALETTE.hull} />
       <Path d="M-20 0C-8 4 12 5 20 0 20 11-12 9-20 0z" fill={PALETTE.hullShade} />

@@ -5,4 +5,4 @@ export const SCENE_WIDTH = 390;
 export const LANDSCAPE_HEIGHT = 230;
 /** Exceeds the height of a heading at the largest font scale. The excess is cropped. */
 export const SKY_HEIGHT = 600;
-export const PLANET_POSITION = { x: 334, y: 24 };
+export const PLANET_POSITION = { x: 334, y: 31 };
