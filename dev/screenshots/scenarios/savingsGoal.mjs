@@ -16,4 +16,13 @@ export const SCENARIOS = [
       await app.pressButton('Edit goal');
     },
   },
+  {
+    name: 'savings-goal-errors',
+    fixture: 'day-0',
+    async run(app) {
+      await openGoal(app);
+      await app.pressButton('Set a goal');
+      await app.pressButton('Save goal');
+    },
+  },
 ];

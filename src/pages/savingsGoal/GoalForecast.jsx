@@ -40,7 +40,10 @@ function formatDueText(dayCount, { formatCount }) {
   if (dayCount > MAX_EXACT_DAY_COUNT) {
     return `in about ${formatCount(Math.round(dayCount / DAYS_PER_YEAR), 'year')}`;
   }
-  return dayCount === 0 ? 'later today' : `in ${formatCount(dayCount, 'day')}`;
+  if (dayCount > 1) {
+    return `in ${formatCount(dayCount, 'day')}`;
+  }
+  return dayCount === 1 ? 'tomorrow' : 'later today';
 }
 
 function ExpectedDate({ date, hasStarted }) {
@@ -60,13 +63,13 @@ function ExpectedDate({ date, hasStarted }) {
 }
 
 /** The expected date of a goal, or the reason that it has none. */
-export function GoalForecast({ progress: { status, expectedDate } }) {
+export function GoalForecast({ progress: { status, savedAmount, expectedDate } }) {
   return (
     <Card accessible>
       {expectedDate === undefined ? (
         <RowContent iconColor="amber" {...CONTENT_BY_STATUS[status]} />
       ) : (
-        <ExpectedDate date={expectedDate} hasStarted={status === 'inProgress'} />
+        <ExpectedDate date={expectedDate} hasStarted={status === 'inProgress' || savedAmount > 0} />
       )}
     </Card>
   );

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSavingsGoal } from '../../../test/factories/savingsGoals';
+import { getTimestampDaysAgo } from '../../../test/factories/time';
+import { renderAppWithTaper } from '../../../test/flows/openTaper';
 import { queryButton } from '../../../test/support/queries';
 import { renderAppOnDay } from '../../../test/support/renderApp';
 import { enterText, pressButton } from '../../../test/support/userActions';
@@ -40,10 +42,34 @@ test('shows the expected date', async () => {
   expect(screen.getByText('February 7, 2027')).toBeOnTheScreen();
 });
 
-test('rounds a distant expected date to years', async () => {
-  await openGoalPage({ savingsGoals: [buildSavingsGoal({ price: 12500 })] });
+test.each([
+  { price: 51, expected: 'Expected later today' },
+  { price: 55, expected: 'Expected tomorrow' },
+  { price: 200, expected: 'Expected in 30 days' },
+  { price: 12500, expected: 'Expected in about 7 years' },
+])('forecasts a price of $price as "$expected"', async ({ price, expected }) => {
+  await openGoalPage({ savingsGoals: [buildSavingsGoal({ price })] });
 
-  expect(screen.getByText('Expected in about 7 years')).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+describe('before quitAt', () => {
+  test('says when saving starts', async () => {
+    await openGoalPage({ savingsGoals: [buildSavingsGoal()], quitAt: getTimestampDaysAgo(-5) });
+
+    expect(screen.getByText(/Saving starts on Day\s0/)).toBeOnTheScreen();
+  });
+
+  test('does not say so once a taper has saved money', async () => {
+    await renderAppWithTaper({
+      taper: { elapsedDays: 1, doses: [5] },
+      records: { savingsGoals: [buildSavingsGoal()] },
+    });
+
+    await pressButton(/^A new bike/);
+
+    expect(screen.getByText('Expected in 85 days')).toBeOnTheScreen();
+  });
 });
 
 test.each([
