@@ -5,6 +5,17 @@ async function openEditPage(app) {
   await app.pressButton('Edit plan');
 }
 
+async function enterStepSize(app, text) {
+  await openEditPage(app);
+  await app.pressRadio('Step size');
+  await app.enterText('Each step lowers the limit by', text);
+}
+
+async function openQuitNowSheet(app) {
+  await openEditPage(app);
+  await app.pressButton('Start Day 0 now');
+}
+
 const waitForDayZeroPage = app => app.waitForText('Landfall');
 
 async function openDoseSheet(app) {
@@ -23,9 +34,17 @@ async function logDoseAfterSos(app) {
 export const SCENARIOS = [
   { name: 'taper-home', fixture: 'taper-halfway' },
   { name: 'taper-home-first-day', fixture: 'taper-first-day' },
+  { name: 'taper-home-over-limit', fixture: 'taper-7-days' },
   { name: 'taper-home-hold-offer', fixture: 'taper-over-limit', scrollToText: 'Hold this step' },
   { name: 'taper-home-missed-day', fixture: 'taper-missed-day' },
   { name: 'taper-page', fixture: 'taper-halfway', run: openTaperPage },
+  { name: 'taper-page-first-day', fixture: 'taper-first-day', run: openTaperPage },
+  {
+    name: 'taper-page-last-day',
+    fixture: 'taper-last-day',
+    run: openTaperPage,
+    scrollToText: 'Nothing more to buy',
+  },
   { name: 'taper-page-7-days', fixture: 'taper-7-days', run: openTaperPage },
   { name: 'taper-page-180-days', fixture: 'taper-180-days', run: openTaperPage },
   {
@@ -47,6 +66,7 @@ export const SCENARIOS = [
     fixture: 'taper-halfway',
     run: app => app.pressButton(/^Pouches today/),
   },
+  { name: 'taper-edit-unchanged', fixture: 'taper-7-days', run: openEditPage },
   {
     name: 'taper-edit-end-date',
     fixture: 'taper-halfway',
@@ -55,13 +75,12 @@ export const SCENARIOS = [
       await app.pickDate('Taper end date', '2027-01-28');
     },
   },
+  { name: 'taper-edit-step-size', fixture: 'taper-halfway', run: app => enterStepSize(app, '1.5') },
   {
     name: 'taper-edit-invalid-step',
     fixture: 'taper-halfway',
     async run(app) {
-      await openEditPage(app);
-      await app.pressRadio('Step size');
-      await app.enterText('Each step lowers the limit by', '4');
+      await enterStepSize(app, '4');
       await app.pressButton('Save plan');
     },
   },
@@ -70,12 +89,17 @@ export const SCENARIOS = [
     fixture: 'taper-over-limit',
     run: app => app.pressButton('Hold this step'),
   },
+  { name: 'taper-edit-quit-now', fixture: 'taper-halfway', run: openQuitNowSheet },
   {
-    name: 'taper-edit-quit-now',
+    name: 'taper-ended-early',
     fixture: 'taper-halfway',
     async run(app) {
-      await openEditPage(app);
-      await app.pressButton('Start Day 0 now');
+      await openQuitNowSheet(app);
+      await app.pressButton('End taper and start');
+      await app.pressButton('Continue');
+      await app.pressButton('Settings');
+      await app.pressButton(/^Your record/);
+      await app.pressButton(/^From 10/);
     },
   },
   { name: 'taper-log-dose', fixture: 'taper-180-days', run: openDoseSheet },

@@ -23,7 +23,7 @@ function EndedTaperHeading({ taperPlans }) {
   return (
     <PageHeading
       title="All the way down"
-      description={`Started ${startText}, finished ${formatInlineDate(endDate, today)}.`}
+      description={`From ${startText} to ${formatInlineDate(endDate, today)}.`}
     />
   );
 }

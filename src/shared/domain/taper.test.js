@@ -97,7 +97,7 @@ test('roundUpToMultiple ignores floating-point error above a multiple', () => {
 
 test.each([
   ['pouch', ['completed', 'active']],
-  ['cigarette', ['active']],
+  ['ml', ['active']],
 ])('for a pouch plan after a completed %s plan, listCurrentPlans lists %j', (unit, expected) => {
   const taperPlans = [
     { status: 'completed', unit, completedAt: NOW },

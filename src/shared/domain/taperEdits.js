@@ -20,6 +20,7 @@ export function getStepSizeRange(plan, today) {
   const minStepCount = Math.ceil(minimumDays / plan.stepDays);
   const maxStepCount = Math.floor(maximumDays / plan.stepDays);
   const precision = getStepSizePrecision(plan.unit);
+  // A step of this size would reach 0 in one step fewer than `minStepCount`.
   const exclusiveMaximum = roundUpToMultiple(limit / (minStepCount - 1), precision);
   return {
     minimum: roundUpToMultiple(limit / maxStepCount, precision),

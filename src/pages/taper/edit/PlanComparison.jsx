@@ -44,6 +44,7 @@ export function PlanComparison({ taper: { plan, days, currentDay, records }, edi
       />
       <TaperLegend items={isEdited ? EDITED_LEGEND_ITEMS : CURRENT_LEGEND_ITEMS} />
       <Stack gap="none" style={styles.rows}>
+        <ChangeRow label="Day 0" beforeText={before.endDate} afterText={after.endDate} />
         <ChangeRow
           label="Next step"
           beforeText={before.nextStepDate}
@@ -54,7 +55,6 @@ export function PlanComparison({ taper: { plan, days, currentDay, records }, edi
           beforeText={before.stepSize}
           afterText={after.stepSize}
         />
-        <ChangeRow label="Day 0" beforeText={before.endDate} afterText={after.endDate} />
       </Stack>
     </Card>
   );

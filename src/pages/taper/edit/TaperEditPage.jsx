@@ -66,10 +66,10 @@ function PlanEditForm({ taper, initialKind }) {
     >
       <Stack gap="lg">
         <PlanEditFields control={form.control} taper={taper} />
+        <PlanComparison taper={taper} editedPlan={editedPlan} />
         {isFieldChanged && success && (
           <StepRestartNotice editedPlan={editedPlan} currentDay={currentDay} />
         )}
-        <PlanComparison taper={taper} editedPlan={editedPlan} />
       </Stack>
       {discardSheet}
     </Screen>
