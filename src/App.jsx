@@ -61,7 +61,7 @@ export function App({ services, nativeComponents }) {
   const [store] = useState(() => createAppStore(services));
 
   useEffect(() => {
-    store.getState().loadRecords();
+    store.getState().hydrateStore();
     return startSubscriptions({ store, services });
   }, [store, services]);
 

@@ -22,7 +22,7 @@ const NAVIGATION_THEME = {
 };
 
 function selectNavigationMode(state) {
-  if (state.loadStatus !== 'loaded') {
+  if (state.loadStatus !== 'loaded' && state.loadStatus !== 'partial') {
     return 'recovery';
   }
   return selectProfile(state) === null ? 'onboarding' : 'main';
@@ -40,16 +40,22 @@ function renderPageLayout(layoutProps) {
   return <LazyPage>{renderWithErrorBoundary(layoutProps)}</LazyPage>;
 }
 
-/** `linkRoute` is the result of `useLinkRoute`. */
-export function RootNavigator({ linkRoute }) {
-  const mode = useAppStore(selectNavigationMode);
-  const navigationRef = useNavigationContainerRef();
-
+function useLinkNavigation(navigationRef, linkRoute) {
   useEffect(() => {
     if (linkRoute !== null) {
       openLinkRoute(navigationRef, linkRoute);
     }
   }, [navigationRef, linkRoute]);
+}
+
+/** `linkRoute` is the result of `useLinkRoute`. */
+export function RootNavigator({ linkRoute }) {
+  const mode = useAppStore(selectNavigationMode);
+  const navigationRef = useNavigationContainerRef();
+
+  useLinkNavigation(navigationRef, linkRoute);
+  // A load can fail after a link has opened SOS, and the change of mode closes that page.
+  useLinkNavigation(navigationRef, mode === 'recovery' ? linkRoute : null);
 
   return (
     <NavigationContainer

@@ -2,11 +2,21 @@ import { createFailureInjector } from './createFailureInjector';
 
 const MAX_KEYS_PER_BATCH = 999;
 
+async function simulateLatency(latencyMs) {
+  if (latencyMs > 0) {
+    await new Promise(resolve => setTimeout(resolve, latencyMs));
+  }
+}
+
 /**
- * An in-memory AsyncStorage. `onChange` receives all values after each write. A call that is made
- * to fail rejects without any effect.
+ * An in-memory AsyncStorage. `onChange` receives all values after each write, and `getMany` takes
+ * `readLatencyMs`. A call that is made to fail rejects without any effect.
  */
-export function createFakeStorage({ initialValues = {}, onChange = () => {} } = {}) {
+export function createFakeStorage({
+  initialValues = {},
+  onChange = () => {},
+  readLatencyMs = 0,
+} = {}) {
   const { throwIfFailing, failureControls } = createFailureInjector('storage');
   const values = { ...initialValues };
   let writeLatencyMs = 0;
@@ -24,13 +34,12 @@ export function createFakeStorage({ initialValues = {}, onChange = () => {} } = 
       return Object.keys(values);
     },
     async getMany(keys) {
+      await simulateLatency(readLatencyMs);
       validateCall('getMany', keys);
       return Object.fromEntries(keys.map(key => [key, values[key] ?? null]));
     },
     async setMany(entries) {
-      if (writeLatencyMs > 0) {
-        await new Promise(resolve => setTimeout(resolve, writeLatencyMs));
-      }
+      await simulateLatency(writeLatencyMs);
       validateCall('setMany');
       Object.assign(values, entries);
       onChange(values);

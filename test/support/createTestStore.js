@@ -16,6 +16,6 @@ export async function createTestServices({ records, now = NOW, ...overrides } = 
 export async function createTestStore(options) {
   const services = await createTestServices(options);
   const store = createAppStore(services);
-  await store.getState().loadRecords();
+  await store.getState().hydrateStore();
   return { store, services, actions: store.getState(), getRecords: () => store.getState().records };
 }

@@ -1,6 +1,10 @@
-import { buildCraving } from '../../../test/factories/logEntries';
+import fc from 'fast-check';
+
+import { buildCraving, buildSlip } from '../../../test/factories/logEntries';
 import { buildProfile } from '../../../test/factories/profiles';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
+import { listSlips } from '../../shared/domain/log/slips';
 import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
 import { createRange } from '../../shared/utils/arrays';
 import { createRecordRepository } from './createRecordRepository';
@@ -60,6 +64,45 @@ describe('loadRecords', () => {
     const repository = createRecordRepository(createFakeStorage({ initialValues }));
 
     await expect(repository.loadRecords()).rejects.toMatchObject({ reason });
+  });
+});
+
+describe('loadPartialRecords', () => {
+  test('omits the cravings of the months before that of logStartAt', async () => {
+    const { repository } = await createPopulatedRepository();
+
+    const records = await repository.loadPartialRecords(Date.parse('2027-01-20'));
+
+    expect(records).toEqual({ ...RECORDS, logEntries: [JANUARY_ENTRY] });
+  });
+
+  test('returns every record if the log has no earlier month', async () => {
+    const { repository } = await createPopulatedRepository();
+
+    expect(await repository.loadPartialRecords(DECEMBER_ENTRY.at)).toEqual(RECORDS);
+  });
+
+  test('returns each slip once after any sequence of saves', async () => {
+    const entries = createRange(12).map(index =>
+      (index % 3 === 0 ? buildCraving : buildSlip)({ at: Date.UTC(2027, 0, 10 * (index + 1)) }),
+    );
+    const logsArbitrary = fc.array(fc.subarray(entries), { minLength: 1 });
+
+    const property = fc.asyncProperty(logsArbitrary, async logs => {
+      const { repository } = await createPopulatedRepository();
+      let records = RECORDS;
+      for (const log of logs) {
+        const nextRecords = { ...records, logEntries: [DECEMBER_ENTRY, ...log] };
+        await repository.saveChanges(records, nextRecords);
+        records = nextRecords;
+      }
+
+      const { logEntries } = await repository.loadPartialRecords(Date.parse('2027-03-01'));
+
+      expect(listSlips(logEntries)).toEqual(listSlips(records.logEntries));
+    });
+
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });
 

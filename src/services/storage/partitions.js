@@ -1,7 +1,7 @@
 import { findLowerBound } from '../../shared/utils/arrays';
 
 /** Returns the UTC month that contains `timestamp`: its 'YYYY-MM' name and its time range. */
-function getMonth(timestamp) {
+export function getMonth(timestamp) {
   const date = new Date(timestamp);
   return {
     name: date.toISOString().slice(0, 7),
@@ -47,6 +47,9 @@ function countUnchangedItems({ previousItems, nextItems, partitionField }) {
  * Both arrays must be in ascending order by `partitionField`.
  */
 export function findChangedPartitions({ previousItems, nextItems, partitionField }) {
+  if (previousItems === nextItems) {
+    return [];
+  }
   const startIndex = countUnchangedItems({ previousItems, nextItems, partitionField });
   const previousPartitions = groupByMonth(previousItems.slice(startIndex), partitionField);
   const nextPartitions = groupByMonth(nextItems.slice(startIndex), partitionField);

@@ -22,25 +22,25 @@ import { createTriggerSlice } from './slices/triggerSlice';
 
 export function createAppStore(services) {
   return createStore((setState, getState) => {
-    const { loadRecords, reconcileRecords, updateRecords, replaceRecords } = createPersistence({
-      getState,
-      setState,
-      services,
-    });
-    const sliceContext = { getState, setState, services, updateRecords, replaceRecords };
+    const persistence = createPersistence({ getState, setState, services });
+    const sliceContext = { getState, setState, services, ...persistence };
 
     return {
       /** Everything that is persisted; see RECORD_TYPES. */
       records: DEFAULT_RECORDS,
-      /** 'pending', 'loaded', or the cause of failure: 'readFailed', 'unreadable', 'newerVersion'. */
+      /**
+       * 'pending', 'partial' (see `hydrateStore`), 'loaded', or the cause of failure: 'readFailed',
+       * 'unreadable' or 'newerVersion'.
+       */
       loadStatus: 'pending',
-      /** True once the first load and the reconciliation after it have settled. */
+      /** True once the first load has settled. */
       isHydrated: false,
       /** The error of the most recent failed write. */
       saveError: null,
 
-      loadRecords,
-      reconcileRecords,
+      hydrateStore: persistence.hydrateStore,
+      loadRecords: persistence.loadRecords,
+      reconcileRecords: persistence.reconcileRecords,
       ...createBackupSlice(sliceContext),
       ...createProfileSlice(sliceContext),
       ...createReasonSlice(sliceContext),

@@ -1,6 +1,11 @@
 import { reconcileState } from '../../shared/domain/reconcileState';
+import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
+import { MS_PER_DAY } from '../../shared/utils/calendar';
 import { createRecordRepository } from '../storage/createRecordRepository';
 import { StoredValueError } from '../storage/storedValue';
+
+// Covers the longest window of cravings that the first page reads: the forecast's 28 local days.
+const PARTIAL_LOG_DURATION_MS = 35 * MS_PER_DAY;
 
 /**
  * Connects the store's `records` to storage. Operations run one at a time, and memory changes only
@@ -69,19 +74,59 @@ export function createPersistence({ getState, setState, services }) {
     return updateRecords(() => null);
   }
 
-  /** Resolves to `{ ok }`. After a failure, `loadStatus` holds its cause. */
-  async function loadRecords() {
-    await enqueueOperation(async () => {
-      try {
-        setState({ records: await repository.loadRecords(), loadStatus: 'loaded' });
-      } catch (error) {
-        setState({ loadStatus: error instanceof StoredValueError ? error.reason : 'readFailed' });
-      }
-    });
-    await reconcileRecords();
-    setState({ isHydrated: true });
-    return { ok: isLoaded() };
+  /** Resolves to the reconciled records, or to `storedRecords` if those cannot be saved. */
+  async function saveReconciledRecords(storedRecords) {
+    try {
+      const records = reconcileState(storedRecords, services.clock.getTimestamp());
+      await repository.saveChanges(storedRecords, records);
+      return records;
+    } catch (error) {
+      setState({ saveError: error });
+      return storedRecords;
+    }
   }
 
-  return { loadRecords, reconcileRecords, updateRecords, replaceRecords };
+  /** Resolves to `{ ok }`. After a failure, `loadStatus` holds its cause. */
+  function loadRecords() {
+    return enqueueOperation(async () => {
+      try {
+        const records = await saveReconciledRecords(await repository.loadRecords());
+        setState({ records, loadStatus: 'loaded', isHydrated: true });
+      } catch (error) {
+        const loadStatus = error instanceof StoredValueError ? error.reason : 'readFailed';
+        setState({ records: DEFAULT_RECORDS, loadStatus, isHydrated: true });
+      }
+      return { ok: isLoaded() };
+    });
+  }
+
+  async function loadPartialRecords() {
+    const now = services.clock.getTimestamp();
+    const records = await repository.loadPartialRecords(now - PARTIAL_LOG_DURATION_MS);
+    setState({ records: reconcileState(records, now), loadStatus: 'partial', isHydrated: true });
+  }
+
+  /**
+   * Lets the first page render without old cravings and wins, then loads everything. Both loads are
+   * enqueued at once, so no write runs on the partial records.
+   */
+  function hydrateStore() {
+    // The complete load reports any failure.
+    enqueueOperation(() => loadPartialRecords().catch(() => {}));
+    return loadRecords();
+  }
+
+  /** Waits for pending operations, then resolves to whether memory holds every stored record. */
+  function waitForRecords() {
+    return enqueueOperation(isLoaded);
+  }
+
+  return {
+    hydrateStore,
+    loadRecords,
+    waitForRecords,
+    reconcileRecords,
+    updateRecords,
+    replaceRecords,
+  };
 }

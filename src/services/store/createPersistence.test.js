@@ -72,6 +72,16 @@ test('writes nothing when reconciliation changes nothing', async () => {
   expect(setMany).not.toHaveBeenCalled();
 });
 
+test('loads the stored records when their reconciliation cannot be saved', async () => {
+  const { actions, services, getRecords } = await createDay10Store();
+  services.clock.advanceTime(MS_PER_DAY);
+  services.storage.failCalls(['setMany']);
+
+  await actions.loadRecords();
+
+  expect(getRecords().profile.maxCleanDays).toBe(10);
+});
+
 test('sets loadStatus to readFailed when storage cannot be read', async () => {
   const storage = createFakeStorage();
   storage.failCalls();

@@ -16,12 +16,19 @@ function getRecordsAfterDeletion({ beaconDevice, anonIdsToUnregister }) {
 }
 
 /** `restoreBackup` and `deleteAllData` also end a failed load. */
-export function createBackupSlice({ getState, services, replaceRecords }) {
+export function createBackupSlice({ getState, services, replaceRecords, waitForRecords }) {
+  async function exportWhenLoaded(exportState) {
+    const isLoaded = await waitForRecords();
+    return isLoaded ? exportState(getState()) : { ok: false, reason: 'readFailed' };
+  }
+
   return {
-    exportBackup: () => exportBackup(services, getState().records),
+    exportBackup: () => exportWhenLoaded(state => exportBackup(services, state.records)),
 
     exportLog: () =>
-      exportLog(services, selectLogEntries(getState()), selectTriggerLabels(getState())),
+      exportWhenLoaded(state =>
+        exportLog(services, selectLogEntries(state), selectTriggerLabels(state)),
+      ),
 
     /** `backup` comes from `parseBackup`. The `isDeviceOnly` records keep their values. */
     restoreBackup: backup =>

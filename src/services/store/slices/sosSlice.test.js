@@ -36,7 +36,7 @@ describe('endSosSession', () => {
     await actions.endSosSession(SLIPPED_SESSION);
 
     expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([
-      ['logEntries/2027-01', 'sosSessions/2027-01', 'badgeUnlocks'],
+      ['logEntries/2027-01', 'sosSessions/2027-01', 'badgeUnlocks', 'logEntries/2027-01/slips'],
     ]);
   });
 
