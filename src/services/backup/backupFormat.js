@@ -61,7 +61,7 @@ export function serializeBackup(records, exportedAt) {
     exportedAt,
     records: Object.fromEntries(BACKUP_RECORD_NAMES.map(name => [name, records[name]])),
   };
-  return JSON.stringify(backup, null, 2);
+  return JSON.stringify(backup);
 }
 
 /**
