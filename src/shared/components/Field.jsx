@@ -29,9 +29,9 @@ export function FieldError({ message }) {
  * A control with its label and hint. `error` is above the control, where the keyboard cannot cover
  * it. `labelAccessory` ends the label row.
  */
-export function Field({ ref, label, labelAccessory, hint, error, style, children }) {
+export function Field({ label, labelAccessory, hint, error, children, ...viewProps }) {
   return (
-    <Stack ref={ref} gap="sm" style={style}>
+    <Stack gap="sm" {...viewProps}>
       <Row>
         <Text variant="captionStrong" color="textSecondary" style={styles.fill}>
           {label}

@@ -1,40 +1,69 @@
-import { createContext, useContext, useEffect, useImperativeHandle, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { createContext, useContext, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
 
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { spacing } from '../theme';
+import { calculateFieldOffset } from './calculateFieldOffset';
 
-const ScrollRefContext = createContext(null);
+const ViewportContext = createContext(null);
 
-/** A ScrollView whose descendants can call `useScrollIntoView`. */
-export function FormScrollView({ ref, ...scrollProps }) {
+/**
+ * A ScrollView, or another `component` with its props, whose fields can call `useKeepInView`.
+ * `topInset` is the height of a header that covers it.
+ */
+export function FormScrollView({
+  ref,
+  component: Scroller = ScrollView,
+  topInset = 0,
+  ...scrollProps
+}) {
   const scrollRef = useRef(null);
+  const [{ height }, handleLayout] = useLayoutSize({ height: Infinity });
+  const viewport = useMemo(() => ({ scrollRef, height, topInset }), [height, topInset]);
   useImperativeHandle(ref, () => scrollRef.current, []);
 
   return (
-    <ScrollRefContext value={scrollRef}>
-      <ScrollView ref={scrollRef} {...scrollProps} />
-    </ScrollRefContext>
+    <ViewportContext value={viewport}>
+      <Scroller ref={scrollRef} onLayout={handleLayout} {...scrollProps} />
+    </ViewportContext>
   );
 }
 
 /**
- * Returns a ref for a View. When `isEnabled` becomes true, the enclosing FormScrollView, if there
- * is one, scrolls that View to its top.
+ * Returns the props of a field's outer View, which the enclosing FormScrollView keeps visible while
+ * `isFocused`. The system reveals only the input, without its label and error, and leaves it under
+ * the ScrollFade.
  */
-export function useScrollIntoView(isEnabled) {
-  const scrollRef = useContext(ScrollRefContext);
-  const viewRef = useRef(null);
+export function useKeepInView({ isFocused, hasError }) {
+  const viewport = useContext(ViewportContext);
   const isMotionReduced = useReducedMotion();
+  const ref = useRef(null);
+  const [layout, onLayout] = useLayoutSize(null);
+  // Returning to the error after each added or deleted line would hide the caret of a long text.
+  const trackedLayout = hasError ? null : layout;
 
   useEffect(() => {
-    if (isEnabled && scrollRef !== null) {
-      const scrollView = scrollRef.current;
-      viewRef.current.measureLayout(scrollView.getInnerViewRef(), (left, top) =>
-        scrollView.scrollTo({ y: Math.max(0, top - spacing.sm), animated: !isMotionReduced }),
-      );
+    if (!isFocused || viewport === null) {
+      return undefined;
     }
-  }, [isEnabled, isMotionReduced, scrollRef]);
+    const scrollView = viewport.scrollRef.current;
+    const fieldView = ref.current;
 
-  return viewRef;
+    function scrollToField() {
+      fieldView.measureLayout(scrollView.getInnerViewRef(), (left, top, width, height) => {
+        const offset = scrollView.scrollTop;
+        const y = calculateFieldOffset({ top, height, hasError }, { ...viewport, offset });
+        if (y !== offset) {
+          scrollView.scrollTo({ y, animated: !isMotionReduced });
+        }
+      });
+    }
+
+    scrollToField();
+    // iOS limits scrollTo by the viewport's current height, which shrinks as the keyboard slides in.
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToField);
+    return () => subscription.remove();
+  }, [hasError, isFocused, isMotionReduced, trackedLayout, viewport]);
+
+  return { ref, onLayout };
 }

@@ -1,7 +1,9 @@
 import { Animated, StyleSheet, useAnimatedValue, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import { colors, spacing } from '../theme';
+import { FormScrollView } from './FormScrollView';
 
 /**
  * Scrolls a full-width `hero`, which starts under the status bar, and then `children`. A backdrop
@@ -16,6 +18,7 @@ export function HeroScrollView({
   ...scrollProps
 }) {
   const insets = useSafeAreaInsets();
+  const [topBarSize, handleTopBarLayout] = useLayoutSize({ height: 0 });
   const scrollY = useAnimatedValue(0);
   const handleScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
     useNativeDriver: true,
@@ -29,11 +32,16 @@ export function HeroScrollView({
 
   return (
     <>
-      <Animated.ScrollView onScroll={handleScroll} {...scrollProps}>
+      <FormScrollView
+        component={Animated.ScrollView}
+        topInset={topBarSize.height}
+        onScroll={handleScroll}
+        {...scrollProps}
+      >
         {hero}
         <View style={contentContainerStyle}>{children}</View>
-      </Animated.ScrollView>
-      <View style={[styles.topBar, { paddingTop: insets.top }]}>
+      </FormScrollView>
+      <View onLayout={handleTopBarLayout} style={[styles.topBar, { paddingTop: insets.top }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity }]} />
         {header}
       </View>

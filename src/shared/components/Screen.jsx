@@ -45,7 +45,7 @@ export function Screen({
   const listProps = {
     ref: scrollRef,
     keyboardShouldPersistTaps: 'handled',
-    keyboardDismissMode: 'on-drag',
+    keyboardDismissMode: 'interactive',
     onScroll: handleScroll,
     contentContainerStyle: [
       styles.content,

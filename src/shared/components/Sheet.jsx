@@ -72,7 +72,6 @@ export function Sheet({ title, action, footer, onClose, children }) {
           <View style={styles.viewport}>
             <FormScrollView
               keyboardShouldPersistTaps="handled"
-              keyboardDismissMode="on-drag"
               alwaysBounceVertical={false}
               onScroll={handleScroll}
               contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}

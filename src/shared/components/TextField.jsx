@@ -5,7 +5,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { countCodePoints } from '../domain/beacon/signalRules.mjs';
 import { colors, fonts, getMaxFontScale, spacing } from '../theme';
 import { Field, FieldBox } from './Field';
-import { useScrollIntoView } from './FormScrollView';
+import { useKeepInView } from './FormScrollView';
 import { Text } from './Text';
 
 function CharacterCounter({ text, limit }) {
@@ -40,8 +40,7 @@ export function TextField({
 }) {
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
-  // The error moves the input down, and the system scrolls to an input only when it gains focus.
-  const fieldRef = useScrollIntoView(isFocused && fieldState.invalid);
+  const viewProps = useKeepInView({ isFocused, hasError: fieldState.invalid });
 
   function handleBlur() {
     setIsFocused(false);
@@ -50,7 +49,6 @@ export function TextField({
 
   return (
     <Field
-      ref={fieldRef}
       label={label}
       labelAccessory={
         characterLimit !== undefined && (
@@ -60,6 +58,7 @@ export function TextField({
       hint={hint}
       error={fieldState.error?.message}
       style={style}
+      {...viewProps}
     >
       <FieldBox isFocused={isFocused} hasError={fieldState.invalid}>
         <TextInput

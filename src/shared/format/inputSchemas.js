@@ -10,9 +10,11 @@ function formatRequirement({ requirement, lang }) {
 
 function describeInvalidNumber(text, isInteger) {
   if (isAmbiguousDecimal(text)) {
+    const integerText = text.replace(/[.,]/, '');
+    const decimalText = text.replace(/([.,]\d\d)\d/, '$1');
     return isInteger
-      ? `Leave out the separator, like ${text.replace(/[.,]/, '')}.`
-      : `“${text}” can be read two ways. Leave out the thousands separator, or use up to two decimals.`;
+      ? `Leave out the separator, like ${integerText}.`
+      : `“${text}” can be read two ways. Write it like ${integerText} or ${decimalText}.`;
   }
   if (/^\D*[-−–]\D*\d/.test(text)) {
     return 'This can’t be negative.';

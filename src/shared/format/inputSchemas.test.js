@@ -17,7 +17,9 @@ describe('createNumberInputSchema', () => {
   test('reports an ambiguous separator in a field that allows decimals', () => {
     const decimalSchema = createNumberInputSchema({ minimum: 0, maximum: 5000 });
 
-    expect(getFirstMessage(decimalSchema, '1,250')).toContain('“1,250” can be read two ways.');
+    expect(getFirstMessage(decimalSchema, '1,250')).toBe(
+      '“1,250” can be read two ways. Write it like 1250 or 1,25.',
+    );
   });
 
   test.each([
