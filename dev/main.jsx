@@ -16,6 +16,10 @@ if (window.innerWidth > MAX_PHONE_WIDTH) {
   root.render(<DesktopFrame />);
 } else {
   const services = await createPreviewServices();
-  window.previewControls = createPreviewControls(services);
+  window.previewControls = {
+    ...createPreviewControls(services),
+    setKeyboardVisible: isVisible =>
+      root.render(<PhoneScreen services={services} isKeyboardVisible={isVisible} />),
+  };
   root.render(<PhoneScreen services={services} />);
 }

@@ -1,4 +1,5 @@
 import BatteryFull from 'lucide-react-native/icons/battery-full';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -37,14 +38,23 @@ function SystemBars({ services, insets }) {
   );
 }
 
-/** The app on stand-ins, under the system bars and safe-area insets of a phone of this size. */
-export function PhoneScreen({ services }) {
+/**
+ * The app on stand-ins, under the system bars and safe-area insets of a phone of this size.
+ * KeyboardAvoidingView does nothing in a browser, so `isKeyboardVisible` reproduces its result: the
+ * app ends at the keyboard, which covers the bottom inset, and the window keeps its size.
+ */
+export function PhoneScreen({ services, isKeyboardVisible = false }) {
   const { width } = useWindowDimensions();
   const insets = width >= MIN_NOTCH_PHONE_WIDTH ? NOTCH_INSETS : HOME_BUTTON_INSETS;
 
   return (
-    <SafeAreaInsetsContext value={insets}>
+    <SafeAreaInsetsContext value={isKeyboardVisible ? { ...insets, bottom: 0 } : insets}>
       <App services={services} nativeComponents={fakeNativeComponents} />
+      {isKeyboardVisible && (
+        <div aria-hidden className="keyboard">
+          <Keyboard size={56} strokeWidth={1} />
+        </div>
+      )}
       <SystemBars services={services} insets={insets} />
     </SafeAreaInsetsContext>
   );

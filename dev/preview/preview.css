@@ -63,7 +63,7 @@ body,
 }
 
 .home-bar {
-  bottom: 0;
+  bottom: calc(100% - 100dvh);
 }
 
 .status-icons {
@@ -78,6 +78,32 @@ body,
   margin: auto auto 8px;
   border-radius: 3px;
   background: #f4f6ff66;
+}
+
+/* `contain` makes a Modal, whose position is fixed, end at the keyboard too. */
+body:has(.keyboard) {
+  --keyboard-height: 260px;
+  height: calc(100% - var(--keyboard-height));
+  contain: layout;
+
+  @media (width >= 390px) {
+    --keyboard-height: 336px;
+  }
+
+  @media (width >= 430px) {
+    --keyboard-height: 346px;
+  }
+}
+
+.keyboard {
+  position: fixed;
+  top: 100%;
+  inset-inline: 0;
+  display: grid;
+  place-items: center;
+  height: var(--keyboard-height);
+  background: #2b2b30;
+  color: #77777f;
 }
 
 .desktop {

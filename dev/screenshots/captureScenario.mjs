@@ -9,11 +9,27 @@ const SIZES = [
   { name: '390x844-large-text', viewport: { width: 390, height: 844 }, fontScale: 1.4 },
 ];
 
-async function captureSize({ page, getByText }, scenario, size) {
+async function setKeyboardVisible(page, isVisible) {
+  await page.evaluate(value => window.previewControls.setKeyboardVisible(value), isVisible);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+/** Focuses the field `label` and then shows the keyboard, in the order of a phone. */
+async function openKeyboard({ page, getByRole }, label) {
+  await setKeyboardVisible(page, false);
+  await getByRole('textbox', label).click();
+  await setKeyboardVisible(page, true);
+}
+
+async function captureSize(app, scenario, size) {
+  const { page, getByText } = app;
   await page.setViewportSize(size.viewport);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   if (size.fontScale) {
     await page.evaluate(scale => window.previewControls.scaleFonts(scale), size.fontScale);
+  }
+  if (scenario.focusedField) {
+    await openKeyboard(app, scenario.focusedField);
   }
   if (scenario.scrollToText) {
     await getByText(scenario.scrollToText).evaluate(element =>

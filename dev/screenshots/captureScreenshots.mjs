@@ -1,7 +1,8 @@
 // Usage: npm run screenshots -- [NAME_PREFIX...]
 //
 // Each module in scenarios/ exports SCENARIOS, a list of
-// `{ name, fixture, run?(app), scrollToText?, contextOptions? }`. A scenario is written to
+// `{ name, fixture, run?(app), scrollToText?, focusedField?, contextOptions? }`, where `focusedField`
+// is the label of a text field to capture with the keyboard open. A scenario is written to
 // build/screenshots/<size>/<name>.png for each size, and side by side to build/screenshots/<name>.png.
 
 import { readdir } from 'node:fs/promises';
