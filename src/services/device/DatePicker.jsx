@@ -2,8 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { Button } from '../../shared/components/Button';
-import { Sheet } from '../../shared/components/Sheet';
+import { DatePickerSheet } from '../../shared/components/PickerSheets';
 import { colors } from '../../shared/theme';
 import { toLocalDate, toLocalTime, toTimestamp } from '../../shared/utils/calendar';
 
@@ -45,26 +44,20 @@ function AndroidDatePicker({ title, onConfirm, onCancel, ...pickerProps }) {
   return picker;
 }
 
-function IosDatePicker({ title, value, onConfirm, onCancel, ...pickerProps }) {
-  const [draftValue, setDraftValue] = useState(value);
-
+function InlinePicker(props) {
   return (
-    <Sheet
-      title={title}
-      onClose={onCancel}
-      footer={<Button label="Done" onPress={() => onConfirm(draftValue)} />}
-    >
-      <SystemPicker
-        value={draftValue}
-        onChange={setDraftValue}
-        display={MODES[pickerProps.mode].iosDisplay}
-        themeVariant="dark"
-        accentColor={colors.primary}
-        style={styles.picker}
-        {...pickerProps}
-      />
-    </Sheet>
+    <SystemPicker
+      display={MODES[props.mode].iosDisplay}
+      themeVariant="dark"
+      accentColor={colors.primary}
+      style={styles.picker}
+      {...props}
+    />
   );
+}
+
+function IosDatePicker(props) {
+  return <DatePickerSheet picker={InlinePicker} {...props} />;
 }
 
 /**

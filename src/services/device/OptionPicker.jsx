@@ -1,11 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { Button } from '../../shared/components/Button';
-import { FieldBox, FieldButton } from '../../shared/components/Field';
-import { Sheet } from '../../shared/components/Sheet';
+import { FieldBox } from '../../shared/components/Field';
+import { OptionPickerButton } from '../../shared/components/PickerSheets';
 import { colors, spacing } from '../../shared/theme';
 
 function SystemPicker({ label, options, value, onChange, ...pickerProps }) {
@@ -36,40 +33,12 @@ function AndroidOptionPicker(props) {
   );
 }
 
-function IosOptionPicker({ label, options, value, onChange }) {
-  // null while the sheet is closed.
-  const [draftValue, setDraftValue] = useState(null);
+function WheelPicker(props) {
+  return <SystemPicker itemStyle={styles.iosItem} {...props} />;
+}
 
-  function confirmDraft() {
-    setDraftValue(null);
-    onChange(draftValue);
-  }
-
-  return (
-    <>
-      <FieldButton
-        label={label}
-        valueText={options.find(option => option.value === value).label}
-        icon={ChevronsUpDown}
-        onPress={() => setDraftValue(value)}
-      />
-      {draftValue !== null && (
-        <Sheet
-          title={label}
-          onClose={() => setDraftValue(null)}
-          footer={<Button label="Done" onPress={confirmDraft} />}
-        >
-          <SystemPicker
-            label={label}
-            options={options}
-            value={draftValue}
-            onChange={setDraftValue}
-            itemStyle={styles.iosItem}
-          />
-        </Sheet>
-      )}
-    </>
-  );
+function IosOptionPicker(props) {
+  return <OptionPickerButton picker={WheelPicker} {...props} />;
 }
 
 /** A field that opens the system's list of `options` (`{ value, label }`). */

@@ -1,38 +1,19 @@
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useState } from 'react';
+import { createContext, useContext } from 'react';
 
-import { FieldButton } from '../../../src/shared/components/Field';
-import { OptionCard } from '../../../src/shared/components/OptionCard';
-import { Sheet } from '../../../src/shared/components/Sheet';
+import { OptionPickerButton } from '../../../src/shared/components/PickerSheets';
+import { FakeWheel } from './FakeWheel';
 
-export function FakeOptionPicker({ label, options, value, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
+const OnChangeContext = createContext(null);
 
-  function selectOption(option) {
-    setIsOpen(false);
-    onChange(option.value);
-  }
+function ConfirmingWheel(props) {
+  return <FakeWheel {...props} onChange={useContext(OnChangeContext)} />;
+}
 
+/** The sheet of iOS. As on Android, a press on an option confirms it: `key` closes the sheet. */
+export function FakeOptionPicker(props) {
   return (
-    <>
-      <FieldButton
-        label={label}
-        valueText={options.find(option => option.value === value).label}
-        icon={ChevronsUpDown}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
-          {options.map(option => (
-            <OptionCard
-              key={option.value}
-              title={option.label}
-              isSelected={option.value === value}
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </Sheet>
-      )}
-    </>
+    <OnChangeContext value={props.onChange}>
+      <OptionPickerButton key={props.value} picker={ConfirmingWheel} {...props} />
+    </OnChangeContext>
   );
 }
