@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
 import { useReducedMotion } from '../../shared/hooks/useReducedMotion';
 
 export const STEP_TRANSITION_MS = 350;
@@ -11,12 +12,7 @@ export function useStepPager() {
   const isMotionReduced = useReducedMotion();
   const [stepIndex, setStepIndex] = useState(0);
   const [maxVisitedIndex, setMaxVisitedIndex] = useState(0);
-  const [settledIndex, setSettledIndex] = useState(0);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setSettledIndex(stepIndex), STEP_TRANSITION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [stepIndex]);
+  const settledIndex = useDebouncedValue(stepIndex, STEP_TRANSITION_MS);
 
   function showStep(index) {
     Keyboard.dismiss();

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { getTotalDurationMs, locateSegment } from '../../shared/domain/sos/sosTimeline';
 import { useClockValue } from '../../shared/hooks/clockHooks';
+import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
 import { useServices } from '../../shared/hooks/useServices';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../shared/theme/doubleTap.mjs';
 import { TICK_INTERVAL_MS } from './tickInterval';
@@ -14,14 +15,12 @@ export function useStepTimeline(steps, startedAt) {
   const { clock } = useServices();
   const [timelineStart, setTimelineStart] = useState(startedAt);
   const position = useClockValue(now => locateSegment(steps, timelineStart, now), TICK_INTERVAL_MS);
-  const lastSkipTimeRef = useRef(-Infinity);
+  const isTransitioning = useDebouncedValue(timelineStart, DOUBLE_TAP_TIMEOUT_MS) !== timelineStart;
 
   function skipStep() {
-    const time = clock.getMonotonicTime();
-    if (time - lastSkipTimeRef.current < DOUBLE_TAP_TIMEOUT_MS) {
+    if (isTransitioning) {
       return;
     }
-    lastSkipTimeRef.current = time;
     const completedMs = getTotalDurationMs(steps.slice(0, position.index + 1));
     setTimelineStart(clock.getTimestamp() - completedMs);
   }
