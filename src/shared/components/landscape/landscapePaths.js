@@ -1,5 +1,5 @@
 import { clampNumber } from '../../utils/numbers';
-import { buildCirclesPath } from '../svg/pathData';
+import { buildCirclesPath, buildSparklesPath } from '../svg/pathData';
 
 export const LANDSCAPE_WIDTH = 360;
 export const LANDSCAPE_HEIGHT = 64;
@@ -8,7 +8,8 @@ const EDGE_MARGIN = 8;
 const MIN_PEAK_HEIGHT = 14;
 const PEAK_HEIGHT_PER_INTENSITY = 4.4;
 // Consecutive stars take different rows, so that close ones do not overlap.
-const STAR_ROW_TOPS = [13, 0, 26];
+const STAR_ROW_CENTERS = [21, 8, 34];
+const STAR_RADIUS = 8;
 const MARKER_Y = 57;
 const MARKER_RADIUS = 6;
 
@@ -47,9 +48,8 @@ function buildPeakPath({ xFraction, intensity }, points) {
   return `M${coordinates.join('L')}z`;
 }
 
-function buildStarPath({ xFraction }, index) {
-  const top = STAR_ROW_TOPS[index % STAR_ROW_TOPS.length];
-  return `M${getX(xFraction)} ${top}q1 6 7 7-6 1-7 7-1-6-7-7 6-1 7-7z`;
+function locateStar({ xFraction }, index) {
+  return [getX(xFraction), STAR_ROW_CENTERS[index % STAR_ROW_CENTERS.length], STAR_RADIUS];
 }
 
 /** Returns path data by layer. A layer is one path however many items it has. */
@@ -57,7 +57,7 @@ export function buildLandscapePaths({ peaks, stars, markers }) {
   return {
     peaks: peaks.map(peak => buildPeakPath(peak, PEAK_OUTLINE)).join(''),
     peakShades: peaks.map(peak => buildPeakPath(peak, PEAK_SHADE)).join(''),
-    stars: stars.map(buildStarPath).join(''),
+    stars: buildSparklesPath(stars.map(locateStar)),
     markers: buildCirclesPath(
       markers.map(({ xFraction }) => [getX(xFraction), MARKER_Y, MARKER_RADIUS]),
     ),
