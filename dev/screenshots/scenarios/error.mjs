@@ -21,4 +21,13 @@ export const SCENARIOS = [
       await app.pressButton('Log a craving');
     },
   },
+  {
+    name: 'error-in-sos',
+    fixture: 'vape-day-12',
+    async run(app) {
+      await app.pressButton('SOS');
+      await app.page.evaluate(() => delete window.previewControls.services.keepAwake);
+      await app.pressButton(/^Not sure/);
+    },
+  },
 ];

@@ -30,16 +30,24 @@ export function ErrorPage({ onRetry }) {
     ? HELPLINES_LINK
     : SOS_LINK;
 
+  function renderFooter() {
+    // The tab bar has its own SOS button.
+    if (isInTabs) {
+      return <Button label="Try again" onPress={onRetry} />;
+    }
+    return (
+      <>
+        <Button label={label} variant={variant} onPress={() => navigation.navigate(routeName)} />
+        <Button label="Try again" variant="text" onPress={onRetry} />
+      </>
+    );
+  }
+
   return (
     <Screen
       glow="violet"
       header={!isInTabs && navigation.canGoBack() && <ScreenHeader />}
-      footer={
-        <>
-          <Button label={label} variant={variant} onPress={() => navigation.navigate(routeName)} />
-          <Button label="Try again" variant="text" onPress={onRetry} />
-        </>
-      }
+      footer={renderFooter()}
     >
       <EmptyState
         icon={Wrench}

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 
 import { openLog } from '../../../test/flows/openLog';
 import { queryButton } from '../../../test/support/queries';
-import { pressButton, pressRadio } from '../../../test/support/userActions';
+import { renderAppOnDay } from '../../../test/support/renderApp';
+import { pressButton, pressRadio, pressTab } from '../../../test/support/userActions';
 import { gradients } from '../../shared/theme';
 
 function ThrowingDatePicker() {
@@ -13,6 +14,13 @@ function ThrowingDatePicker() {
 /** Throws in the featured SOS tile only, because the error page draws gradients too. */
 function GradientThrowingInSos({ colors }) {
   if (useRoute().name === 'Sos' && colors === gradients.sos) {
+    throw new Error('Injected failure in LinearGradient');
+  }
+  return null;
+}
+
+function GradientThrowingInLog() {
+  if (useRoute().name === 'Log') {
     throw new Error('Injected failure in LinearGradient');
   }
   return null;
@@ -59,6 +67,16 @@ test('goes back to the previous page, which still renders', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Your flight log' })).toBeOnTheScreen();
+});
+
+test('leaves SOS to the tab bar when a tab throws', async () => {
+  await renderAppOnDay(10, { nativeComponents: { LinearGradient: GradientThrowingInLog } });
+  ignoreNextConsoleError();
+
+  await pressTab('Log');
+
+  expect(queryButton('Try again')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /SOS/ })).toHaveLength(1);
 });
 
 test('opens the helplines when the SOS tiles throw', async () => {
