@@ -1,45 +1,66 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Link from 'lucide-react-native/icons/link';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Scale from 'lucide-react-native/icons/scale';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
+import { IconTile } from '../../shared/components/IconTile';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { Stack } from '../../shared/components/Stack';
+import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { PRIVACY_POLICY } from '../../shared/content/legal/privacyPolicy';
 import { TERMS } from '../../shared/content/legal/terms';
 import { useServices } from '../../shared/hooks/useServices';
-import { gradients, spacing } from '../../shared/theme';
+import { SunriseHero } from '../common/SunriseHero';
 import { SupportEmailRow } from '../common/SupportEmailRow';
+import { DocumentEmblem, LockedPhoneEmblem } from './emblems';
 
-function LegalSection({ title, paragraphs }) {
+const SECTION_ICONS = {
+  availability: { icon: Scale, color: 'blue' },
+  beacon: { icon: RadioTower, color: 'violet' },
+  cancellation: { icon: CircleX, color: 'blue' },
+  deletion: { icon: Trash, color: 'rose' },
+  links: { icon: Link, color: 'blue' },
+  medical: { icon: Stethoscope, color: 'rose' },
+  premium: { icon: Sparkles, color: 'amber' },
+  records: { icon: Smartphone, color: 'primary' },
+};
+
+function LegalSection({ id, title, paragraphs }) {
   return (
-    <Stack style={styles.section}>
-      <Text role="heading" variant="subtitle">
-        {title}
-      </Text>
+    <Card>
+      <Row>
+        <IconTile size={36} {...SECTION_ICONS[id]} />
+        <Text role="heading" variant="headline" style={styles.title}>
+          {title}
+        </Text>
+      </Row>
       {paragraphs.map(paragraph => (
-        <Text key={paragraph} style={styles.paragraph}>
+        <Text key={paragraph} color="textSecondary" style={styles.paragraph}>
           {paragraph}
         </Text>
       ))}
-    </Stack>
+    </Card>
   );
 }
 
-function LegalScreen({ title, summary, sections }) {
+function LegalScreen({ title, headline, summary, sections, emblem }) {
   const { supportEmail } = useServices();
 
   return (
-    <Screen glow="blue" header={<ScreenHeader title={title} />}>
-      <Card gap="sm" gradient={gradients.accent}>
-        <Text variant="label" color="textOnGradient">
-          In short
-        </Text>
-        <Text variant="bodyLarge">{summary}</Text>
-      </Card>
+    <Screen
+      hero={<SunriseHero title={headline} message={summary} emblem={emblem} />}
+      header={<ScreenHeader title={title} />}
+    >
       {sections.map(section => (
-        <LegalSection key={section.title} {...section} />
+        <LegalSection key={section.id} {...section} />
       ))}
       {supportEmail !== null && (
         <ListGroup>
@@ -51,14 +72,14 @@ function LegalScreen({ title, summary, sections }) {
 }
 
 export function TermsPage() {
-  return <LegalScreen {...TERMS} />;
+  return <LegalScreen {...TERMS} emblem={<DocumentEmblem />} />;
 }
 
 export function PrivacyPage() {
-  return <LegalScreen {...PRIVACY_POLICY} />;
+  return <LegalScreen {...PRIVACY_POLICY} emblem={<LockedPhoneEmblem />} />;
 }
 
 const styles = StyleSheet.create({
-  section: { marginVertical: spacing.sm },
+  title: { flex: 1 },
   paragraph: { lineHeight: 23 },
 });

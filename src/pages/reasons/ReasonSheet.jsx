@@ -66,7 +66,7 @@ export function ReasonSheet({ reason, reasons, onClose }) {
         control={form.control}
         name="text"
         label="Why you’re quitting"
-        placeholder="Someone or something that matters to you"
+        placeholder="Who or what is it for?"
         characterLimit={MAX_REASON_LENGTH}
         multiline
         autoFocus={isNew}

@@ -16,8 +16,8 @@ import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { REASON_SUGGESTIONS_BY_NICOTINE_TYPE } from '../../shared/content/reasonSuggestions';
 import { colors, sizes, spacing } from '../../shared/theme';
+import { SunriseHero } from '../common/SunriseHero';
 import { ReasonSheet } from './ReasonSheet';
-import { ReasonsHero } from './ReasonsHero';
 
 const EMPTY_HEADING = {
   title: 'Why are you quitting?',
@@ -73,7 +73,7 @@ export function ReasonsPage() {
 
   return (
     <Screen
-      hero={<ReasonsHero {...(reasons.length === 0 ? EMPTY_HEADING : LIST_HEADING)} />}
+      hero={<SunriseHero {...(reasons.length === 0 ? EMPTY_HEADING : LIST_HEADING)} />}
       header={<ScreenHeader title="Your reasons" />}
       footer={<Button label="Write your own" icon={Pencil} onPress={() => setSheetProps({})} />}
     >

@@ -3,10 +3,12 @@ import { ENTITLEMENT_CACHE_DAYS } from '../../domain/premium';
 
 export const TERMS = {
   title: 'Terms of use',
+  headline: 'The ground rules',
   summary:
     'Landfall is a self-help app for adults who are quitting nicotine. By using it, you agree to these terms.',
   sections: [
     {
+      id: 'medical',
       title: 'Not medical care',
       paragraphs: [
         'Landfall doesn’t diagnose or treat any condition, and it can’t promise a result. Milestones, forecasts and savings are estimates, and Diagnostics is not a medical test.',
@@ -14,6 +16,7 @@ export const TERMS = {
       ],
     },
     {
+      id: 'premium',
       title: 'Premium',
       paragraphs: [
         `Premium is an optional monthly or yearly subscription. It adds Mind Clear levels ${FREE_LEVEL_COUNT + 1} and up, the advanced Tracing courses and all-time Insights. Everything else is free.`,
@@ -22,6 +25,7 @@ export const TERMS = {
       ],
     },
     {
+      id: 'cancellation',
       title: 'Canceling and refunds',
       paragraphs: [
         'Cancel in your app store’s subscription settings. Premium stays until the end of the period you paid for. Removing the app or deleting your data doesn’t cancel it.',
@@ -29,6 +33,7 @@ export const TERMS = {
       ],
     },
     {
+      id: 'beacon',
       title: 'Beacon',
       paragraphs: [
         'What you post stays yours, and you allow it to be shown publicly in Beacon. Posts are other people’s experience, not advice.',
@@ -36,12 +41,14 @@ export const TERMS = {
       ],
     },
     {
+      id: 'records',
       title: 'Your records',
       paragraphs: [
         'Your records are stored on your phone. If you lose the phone or remove the app, they can be recovered only from a backup file that you saved.',
       ],
     },
     {
+      id: 'availability',
       title: 'Availability',
       paragraphs: [
         'Landfall is for your personal use and is provided as is, to the extent the law allows. Features can change, and Beacon can be unavailable at times. Nothing here limits your rights under consumer law.',

@@ -15,8 +15,8 @@ const BOUNDS = { x: -195, y: -366, width: 390, height: 500 };
 const VIEW_BOX = `${BOUNDS.x} ${BOUNDS.y} ${BOUNDS.width} ${BOUNDS.height}`;
 const LANDSCAPE_HEIGHT = 170;
 
-/** The page's heading above the sunrise that accompanies the reasons in SOS. */
-export function ReasonsHero({ title, message }) {
+/** A page's heading above a sunrise. `emblem` is an optional SVG part that stands on the ground. */
+export function SunriseHero({ title, message, emblem }) {
   return (
     <View>
       <Drawing viewBox={VIEW_BOX} preserveAspectRatio="xMidYMax slice">
@@ -33,6 +33,7 @@ export function ReasonsHero({ title, message }) {
         </G>
         <Sun y={40} />
         <SunriseRidges groundColor={colors.background} />
+        <G transform="translate(112 114)">{emblem}</G>
       </Drawing>
       <HeaderSpacer />
       <Stack gap="xs" style={styles.heading}>
