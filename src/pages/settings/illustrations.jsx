@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { ModuleDrawing } from '../../shared/components/scene/ModuleDrawing';
 import { Drawing } from '../../shared/components/svg/Drawing';
@@ -9,15 +9,17 @@ import { BASE_MODULES } from '../../shared/content/baseModules';
 import { colors, radii } from '../../shared/theme';
 
 const VIEW_BOX_SIZE = 120;
+const HEADING_SIZE = 88;
 const PALETTE = {
   sky: ['#1B1850', '#43307F', '#B4609B', '#F29A8A'],
   ridge: '#3B2F78',
   peakShadow: '#7C68D6',
+  pinShadow: '#25A596',
 };
 const NEURAL_DECK = BASE_MODULES.find(baseModule => baseModule.id === 'neural-deck');
 
 /** A round dusk landscape of `size` points. `children` are SVG parts that stand on its ground. */
-function DuskVignette({ size, children }) {
+function DuskVignette({ size = HEADING_SIZE, children }) {
   return (
     <View style={[styles.vignette, { width: size, height: size }]}>
       <Drawing viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
@@ -35,16 +37,31 @@ function DuskVignette({ size, children }) {
 
 export function SourcesIllustration() {
   return (
-    <DuskVignette size={88}>
+    <DuskVignette>
       <ModuleDrawing baseModule={NEURAL_DECK} level={3} x={60} y={102} />
     </DuskVignette>
   );
 }
 
-/** A craving peak, as the log draws it, with a name tag on its summit. */
-export function TriggersIllustration() {
+/** A pushpin in the ground. */
+export function PinIllustration() {
   return (
-    <DuskVignette size={168}>
+    <DuskVignette>
+      <Ellipse cx={54} cy={104} rx={17} ry={4} fill="none" stroke={colors.primary} />
+      <G transform="translate(54 104) rotate(12)">
+        <Path d="M-2.5-30h5L1 0h-2z" fill={colors.text} />
+        <Path d="M-9-66H9l2 24h-22z" fill={PALETTE.pinShadow} />
+        <Path d="M-22-29q1-15 22-15t22 15z" fill={colors.primary} />
+        <Rect x={-16} y={-74} width={32} height={10} rx={5} fill={colors.primary} />
+      </G>
+    </DuskVignette>
+  );
+}
+
+/** A craving peak, as the log draws it, with a name tag on its summit. */
+export function TriggersIllustration({ size }) {
+  return (
+    <DuskVignette size={size}>
       <Path d="M64 101l19-24 20 24z" fill={colors.violet} />
       <Path d="M83 77l20 24H87z" fill={PALETTE.peakShadow} />
       <Path d="M50 58V27" stroke={colors.text} strokeWidth={1.5} strokeLinecap="round" />

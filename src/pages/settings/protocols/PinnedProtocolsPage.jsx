@@ -5,15 +5,16 @@ import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
+import { PageHeading } from '../../../shared/components/PageHeading';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Section } from '../../../shared/components/Section';
 import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
 import { getTotalDurationMs } from '../../../shared/domain/sos/sosTimeline';
 import { formatDuration } from '../../../shared/format/durations';
 import { colors } from '../../../shared/theme';
 import { PROTOCOL_ICONS } from '../../common/protocolIcons';
+import { PinIllustration } from '../illustrations';
 import { usePinnedProtocols } from './usePinnedProtocols';
 
 function PinnedIcon({ size }) {
@@ -45,7 +46,7 @@ function PinnedSection({ protocols }) {
   }
 
   return (
-    <Section title="Pinned">
+    <Section title="First in SOS, in this order">
       <ListGroup>
         {protocols.length === 0 && (
           <ListRow
@@ -83,8 +84,8 @@ export function PinnedProtocolsPage() {
   const pinnedIds = pinnedProtocols.map(protocol => protocol.id);
 
   return (
-    <Screen header={<ScreenHeader title="Pinned protocols" />}>
-      <Text color="textSecondary">SOS shows these first, in this order.</Text>
+    <Screen glow="violet" header={<ScreenHeader title="Pinned protocols" />}>
+      <PageHeading title="Keep what works on top" action={<PinIllustration />} />
       <PinnedSection protocols={pinnedProtocols} />
       {unpinnedProtocols.length > 0 && (
         <Section title="More protocols">

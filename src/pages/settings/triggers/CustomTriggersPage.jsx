@@ -9,6 +9,7 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
+import { PageHeading } from '../../../shared/components/PageHeading';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Text } from '../../../shared/components/Text';
@@ -21,7 +22,7 @@ function TriggerList({ onEdit }) {
   if (triggers.length === 0) {
     return (
       <EmptyState
-        illustration={<TriggersIllustration />}
+        illustration={<TriggersIllustration size={168} />}
         title="What sets it off for you?"
         message="Name a place, person or moment of your own, then pick it whenever you log."
       />
@@ -29,10 +30,7 @@ function TriggerList({ onEdit }) {
   }
   return (
     <>
-      <Text color="textSecondary">
-        These appear beside the built-in triggers when you log. If you delete one, past entries keep
-        it.
-      </Text>
+      <PageHeading title={'What sets it\noff for you'} action={<TriggersIllustration />} />
       <ListGroup>
         {triggers.map(trigger => (
           <ListRow
@@ -45,6 +43,10 @@ function TriggerList({ onEdit }) {
           />
         ))}
       </ListGroup>
+      <Text variant="caption" color="textSecondary">
+        These appear beside the built-in triggers when you log. If you delete one, past entries keep
+        it.
+      </Text>
     </>
   );
 }
@@ -55,6 +57,7 @@ export function CustomTriggersPage() {
 
   return (
     <Screen
+      glow="violet"
       header={<ScreenHeader title="Custom triggers" />}
       footer={<Button label="Add a trigger" icon={Plus} onPress={() => setIsAdding(true)} />}
     >
