@@ -46,6 +46,12 @@ test.each([
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
+test('shows a weekly amount of 0.25 without rounding', async () => {
+  await openSettings({ profile: { nicotineType: 'vape', baselineDaily: 0.25 / 7 } });
+
+  expect(queryButton('Product and amount Vapes · 0.25 devices a week')).toBeOnTheScreen();
+});
+
 test('shows the version of package.json', async () => {
   await openSettings();
 

@@ -17,12 +17,15 @@ import { TaperSection } from './TaperSection';
 function AttemptRow({ attempt }) {
   const { formatCount, formatDateAt, formatMoney } = useFormatters();
   const { quitAt, endedAt, bestStreakDays, savings, currency } = attempt;
+  const [startText, endText] = [quitAt, endedAt].map(at =>
+    formatDateAt(at, 'medium').replaceAll(' ', '\u00A0'),
+  );
 
   return (
     <ListRow
       icon={Flag}
       iconColor="violet"
-      title={[quitAt, endedAt].map(at => formatDateAt(at, 'medium')).join(' – ')}
+      title={startText === endText ? startText : `${startText} – ${endText}`}
       description={`Best streak ${formatCount(bestStreakDays, 'day')} · ${formatMoney(savings, currency)} saved`}
     />
   );

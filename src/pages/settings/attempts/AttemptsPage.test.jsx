@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildQuitAttempt } from '../../../../test/factories/quitAttempts';
 import { buildTaperRecords } from '../../../../test/factories/taper';
+import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { openSettingsRow } from '../../../../test/flows/openSettings';
 import { queryButton, queryHeading } from '../../../../test/support/queries';
 import { pressButton } from '../../../../test/support/userActions';
@@ -28,4 +30,15 @@ test('opens the summary of the completed taper', async () => {
   await pressButton(/^From 10 pouches/);
 
   expect(queryHeading('All the way down')).toBeOnTheScreen();
+});
+
+test('shows one date for an attempt that ended on its first date', async () => {
+  const attempt = buildQuitAttempt({
+    quitAt: getTimestampDaysAgo(3.2),
+    endedAt: getTimestampDaysAgo(3),
+  });
+
+  await openSettingsRow('Your record', { records: { quitAttempts: [attempt] } });
+
+  expect(screen.getByText('Jan 5, 2027')).toBeOnTheScreen();
 });
