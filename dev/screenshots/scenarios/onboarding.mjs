@@ -59,6 +59,11 @@ const ACTIONS_BY_NAME = {
   '2-amount-snus': app => openAmountStep(app, PRODUCTS.snus),
   '2-amount-pouch': app => openAmountStep(app, PRODUCTS.pouch),
   '3-price': app => openPriceStep(app, PRODUCTS.cigarette),
+  async '3-price-rupiah'(app) {
+    await openPriceStep(app, { ...PRODUCTS.cigarette, price: ['Price per pack', '42000'] });
+    await app.pickOption('Currency', /IDR/);
+    await app.getByText('What does it cost?').scrollIntoViewIfNeeded();
+  },
   async '3-price-size-missing'(app) {
     await app.page.setViewportSize(SMALL_VIEWPORT);
     await openPriceStep(app, PRODUCTS.cigarette);
@@ -78,6 +83,12 @@ const ACTIONS_BY_NAME = {
     await app.pressRadio('Already quit');
     await app.pickDate('Quit date', '2026-11-28');
     await app.pressButton('Turn on notifications');
+  },
+  async '5-date-distant'(app) {
+    await openQuitDateStep(app);
+    await app.pressRadio('Already quit');
+    await app.pickDate('Quit date', '2025-11-28');
+    await app.pressButton('Finish setup');
   },
   async '5-date-future'(app) {
     await openQuitDateStep(app);

@@ -23,6 +23,7 @@ export const SCENARIOS = [
     await app.pickOption('What you’re quitting', 'Snus');
     await app.pressButton('Continue');
   }),
+  createScenario('product-countdown', 'settings-second-attempt', [/^Product/]),
   createScenario('price', 'pouch-day-41', [/^Price/]),
   createScenario('price-history', 'settings-price-history', [/^Price/], app =>
     app.pressRadio('Correct a mistake'),
@@ -32,6 +33,9 @@ export const SCENARIOS = [
     await app.enterText('Price per pack', '14');
     await app.pressButton('Continue');
   }),
+  createScenario('price-currency', 'settings-price-history', [/^Price/], app =>
+    app.pickOption('Currency', /EUR/),
+  ),
   createScenario('date-badges', 'vape-day-12', [/^Quit date/], async app => {
     await app.pickDate('Quit date', '2017-01-03');
     await app.pressButton('Continue');
@@ -44,6 +48,11 @@ export const SCENARIOS = [
   createScenario('date-taper', 'settings-second-attempt', [/^Quit date/], app =>
     app.pressRadio(/^Taper/),
   ),
+  createScenario('date-during-taper', 'settings-during-taper', [/^Quit date/]),
+  createScenario('date-taper-ending', 'settings-during-taper', [/^Quit date/], async app => {
+    await app.pressRadio('Right now');
+    await app.pressButton('Continue');
+  }),
   createScenario('attempt-intro', 'settings-daily-slips', [/^Start again/]),
   createScenario('attempt-date', 'settings-daily-slips', NEW_DATE_BUTTONS),
   createScenario('attempt-product', 'settings-daily-slips', [...NEW_DATE_BUTTONS, /^Same as last/]),
@@ -53,6 +62,7 @@ export const SCENARIOS = [
   createScenario('record-taper', 'settings-after-taper', [/^Your record/]),
   createScenario('ended-taper', 'settings-after-taper', [/^Your record/, /^From 10/]),
   createScenario('protocols', 'settings-daily-slips', [/^Pinned protocols/]),
+  createScenario('protocols-empty', 'day-0', [/^Pinned protocols/]),
   createScenario('triggers-empty', 'day-0', [/^Custom triggers/]),
   createScenario('triggers-list', 'settings-daily-slips', [/^Custom triggers/]),
   createScenario('triggers-edit', 'settings-daily-slips', [/^Custom triggers/, 'Night shift']),

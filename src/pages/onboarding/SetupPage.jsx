@@ -2,29 +2,23 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { Button } from '../../shared/components/Button';
 import { SegmentedProgressBar } from '../../shared/components/ProgressBar';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
-import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
-import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 import { useServices } from '../../shared/hooks/useServices';
-import { useNotificationPermission } from '../common/notifications/useNotificationPermission';
 import { createScheduleFormValues } from '../common/profileForm/scheduleForm';
 import { SosPill } from '../common/SosPill';
 import { SetupPager } from './SetupPager';
 import { createSetupSchema, SETUP_STEPS } from './setupSteps';
+import { useSetupCompletion } from './useSetupCompletion';
 import { useStepPager } from './useStepPager';
 
 export function SetupPage({ navigation }) {
   const { clock, locale } = useServices();
-  const createProfile = useAppStore(state => state.createProfile);
-  const playHaptic = useHaptics();
-  const { requestPermissionIfUndetermined } = useNotificationPermission();
   const pager = useStepPager();
   const { stepIndex, maxVisitedIndex, isTransitioning, showStep } = pager;
   const [defaultValues] = useState(() =>
@@ -32,19 +26,8 @@ export function SetupPage({ navigation }) {
   );
   const form = useSchemaForm({ schema: createSetupSchema({ stepIndex, clock }), defaultValues });
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
-
-  async function saveProfile(profileFields) {
-    const { ok } = await createProfile(profileFields);
-    if (!ok) {
-      return;
-    }
-    playHaptic('success');
-    // The last step's permission card can be outside the viewport.
-    await requestPermissionIfUndetermined();
-  }
-
-  const [handleSave, isSaving] = useAsyncAction(form.handleSubmit(saveProfile));
-  const handleContinue = form.handleSubmit(() => showStep(stepIndex + 1));
+  const { finishSetup, isFinishing, confirmationSheet } = useSetupCompletion(form);
+  const showNextStep = form.handleSubmit(() => showStep(stepIndex + 1));
 
   // Clears isSubmitted, which would validate the next step's fields from the first keystroke.
   const { reset } = form;
@@ -77,12 +60,13 @@ export function SetupPage({ navigation }) {
         footer={
           <Button
             label={isLastStep ? 'Finish setup' : 'Continue'}
-            isLoading={isSaving}
-            onPress={isLastStep ? handleSave : handleContinue}
+            isLoading={isFinishing}
+            onPress={isLastStep ? finishSetup : showNextStep}
             style={isTransitioning && styles.nonInteractive}
           />
         }
       />
+      {confirmationSheet}
       {discardSheet}
     </>
   );

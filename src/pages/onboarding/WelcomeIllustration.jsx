@@ -1,32 +1,13 @@
 import { Animated, StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
-import { Gradient } from '../../shared/components/svg/Gradient';
 import { Lander } from '../../shared/components/svg/Lander';
+import { RingedPlanet } from '../../shared/components/svg/RingedPlanet';
 import { useEntranceProgress } from '../../shared/hooks/useEntranceProgress';
 import { colors, gradients } from '../../shared/theme';
 import { DawnBackdrop } from './DawnBackdrop';
 
 const DESCENT_DURATION_MS = 3200;
-
-function RingedMoon() {
-  return (
-    <Svg width="100%" height="100%" viewBox="-38 -21 76 42">
-      <G transform="rotate(-18)" fill="none" strokeWidth={2} strokeLinecap="round">
-        <Path d="M-36 0a36 8 0 0 1 72 0" stroke={colors.violet} strokeOpacity={0.35} />
-        <Gradient
-          stops={[
-            [0.2, gradients.accent[0]],
-            [1, colors.rose],
-          ]}
-        >
-          {fill => <Circle r={19} fill={fill} />}
-        </Gradient>
-        <Path d="M-36 0a36 8 0 0 0 72 0" stroke={colors.violet} strokeOpacity={0.8} />
-      </G>
-    </Svg>
-  );
-}
 
 export function WelcomeIllustration() {
   const progress = useEntranceProgress(DESCENT_DURATION_MS);
@@ -44,7 +25,9 @@ export function WelcomeIllustration() {
     >
       <DawnBackdrop />
       <View style={styles.moon}>
-        <RingedMoon />
+        <Svg width="100%" height="100%" viewBox="-42 -23 84 46">
+          <RingedPlanet x={0} y={0} shadowColor={gradients.accent[0]} />
+        </Svg>
       </View>
       <Animated.View style={[styles.lander, { transform }]}>
         <Svg

@@ -1,1 +1,2 @@
-export const METHOD_NAMES = { coldTurkey: 'Cold turkey', taper: 'Taper' };
+/** Names by `Profile.method`. */
+export const METHOD_NAMES = { cold: 'Cold turkey', taper: 'Taper' };

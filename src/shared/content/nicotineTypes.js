@@ -2,13 +2,13 @@
 export const NICOTINE_TYPE_DETAILS = {
   cigarette: {
     title: 'Cigarettes',
-    description: 'Packs or roll-your-own',
+    description: 'Packs or rolled',
     color: 'amber',
-    sosMoments: 'For meals, breaks and nights out.',
+    sosMoments: 'For meals, breaks and nights\u00A0out.',
   },
   vape: {
     title: 'Vapes',
-    description: 'Disposables, pods, refills',
+    description: 'Disposables too',
     color: 'primary',
     sosMoments: 'For stress and restless hands.',
   },
@@ -20,7 +20,7 @@ export const NICOTINE_TYPE_DETAILS = {
   },
   pouch: {
     title: 'Nicotine pouches',
-    description: 'Tobacco-free, any strength',
+    description: 'Tobacco-free',
     color: 'violet',
     sosMoments: 'For brain fog and missing the buzz.',
   },

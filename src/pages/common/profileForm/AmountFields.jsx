@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../shared/components/Chip';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
@@ -26,13 +27,14 @@ function AmountPresets({ form, presets }) {
   return (
     <Row wrap gap="sm" role="radiogroup" aria-label="Common amounts">
       {presets.map(preset => (
-        <Chip
-          key={preset}
-          role="radio"
-          label={formatNumber(preset)}
-          isSelected={preset === amount}
-          onPress={() => selectPreset(preset)}
-        />
+        <View key={preset} style={styles.preset}>
+          <Chip
+            role="radio"
+            label={formatNumber(preset)}
+            isSelected={preset === amount}
+            onPress={() => selectPreset(preset)}
+          />
+        </View>
       ))}
     </Row>
   );
@@ -70,3 +72,7 @@ export function AmountFields({ form }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  preset: { flexGrow: 1 },
+});

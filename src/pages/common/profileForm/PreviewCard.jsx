@@ -1,33 +1,65 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Circle, G } from 'react-native-svg';
 
 import { Card } from '../../../shared/components/Card';
-import { IconTile } from '../../../shared/components/IconTile';
-import { Row, Stack } from '../../../shared/components/Stack';
+import { Drawing } from '../../../shared/components/svg/Drawing';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { StarField } from '../../../shared/components/svg/StarField';
 import { Text } from '../../../shared/components/Text';
-import { gradients, typography } from '../../../shared/theme';
+import { colors, gradients, typography } from '../../../shared/theme';
 
-/** Shows what the current input implies. Without `value`, `label` says what to enter. */
-export function PreviewCard({ icon, color, label, value }) {
+const ILLUSTRATION_WIDTH = 150;
+const ILLUSTRATION_HEIGHT = 112;
+const MAX_LARGE_VALUE_LENGTH = 8;
+
+function PreviewIllustration({ color, children }) {
   return (
-    <Card accessible gradient={gradients.accent}>
-      <Row style={styles.content}>
-        <IconTile icon={icon} color={color} />
-        <Stack fill gap="none">
-          <Text variant="caption" color="textOnGradient">
-            {label}
-          </Text>
-          {value !== undefined && (
-            <Text variant="subtitle" color={color}>
-              {value}
-            </Text>
-          )}
-        </Stack>
-      </Row>
+    <View style={styles.illustration}>
+      <Drawing viewBox={`0 0 ${ILLUSTRATION_WIDTH} ${ILLUSTRATION_HEIGHT}`}>
+        <StarField width={ILLUSTRATION_WIDTH} height={80} />
+        <Glow x={94} y={70} radiusX={66} color={colors[color]} opacity={0.3} />
+        <Circle cx={100} cy={246} r={166} fill={colors.violet} fillOpacity={0.14} />
+        <Circle cx={100} cy={246} r={160} fill={colors.surface} />
+        <G transform="translate(92 97)">{children}</G>
+      </Drawing>
+    </View>
+  );
+}
+
+/**
+ * Shows what the current input implies, or a dash without a `value`. `drawing` is an SVG part that
+ * stands on the origin. Place the card above its fields, where the keyboard cannot cover it.
+ */
+export function PreviewCard({ overline, value = '—', caption, color, drawing }) {
+  return (
+    <Card accessible gap="none" gradient={gradients.accent} style={styles.card}>
+      <PreviewIllustration color={color}>{drawing}</PreviewIllustration>
+      <Text variant="label" color="textOnGradient">
+        {overline}
+      </Text>
+      <Text
+        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'subtitle' : 'largeTitle'}
+        color={color}
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      <Text variant="caption" color="textOnGradient">
+        {caption}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // The height is the same with and without a value, so the fields below do not move.
-  content: { minHeight: typography.caption.lineHeight + typography.subtitle.lineHeight },
+  card: { minHeight: ILLUSTRATION_HEIGHT, justifyContent: 'center', paddingRight: 96 },
+  // The same in both variants, so that the fields below do not move while the user types.
+  value: { lineHeight: typography.largeTitle.lineHeight },
+  illustration: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: ILLUSTRATION_WIDTH,
+    height: ILLUSTRATION_HEIGHT,
+  },
 });

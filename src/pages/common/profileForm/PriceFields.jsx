@@ -8,10 +8,9 @@ import { listCurrencyOptions } from '../../../shared/content/currencies';
 import { UNIT_NAMES } from '../../../shared/content/unitNames';
 import { useServices } from '../../../shared/hooks/useServices';
 import { PRICE_INPUTS } from './unitInputs';
-import { YearlyCostCard } from './YearlyCostCard';
 
-/** The fields of `PriceSchema`, with the yearly cost that they imply. */
-export function PriceFields({ form }) {
+/** The fields of `PriceSchema`. `children` precede the currency, which rarely changes. */
+export function PriceFields({ form, children }) {
   const { control } = form;
   const { locale } = useServices();
   const unit = useWatch({ control, name: 'unit' });
@@ -52,7 +51,7 @@ export function PriceFields({ form }) {
       {priceBasis.value === 'package' && (
         <NumberField control={control} name="packageSize" label={sizeLabel} />
       )}
-      <YearlyCostCard control={control} />
+      {children}
       <SelectField
         label="Currency"
         options={listCurrencyOptions([form.formState.defaultValues.currency, locale.currency])}

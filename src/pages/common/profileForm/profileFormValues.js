@@ -32,6 +32,11 @@ export function createBlankFormValues({ currency, now }) {
   };
 }
 
+/** Writes "12.5" as "12.50", as on a price tag. */
+function padSingleDecimal(priceText) {
+  return /[.,]\d$/.test(priceText) ? `${priceText}0` : priceText;
+}
+
 /** Returns the values of the type, amount and price fields for `profile` at `now`. */
 export function createUsageFormValues(profile, now, { formatInputNumber }) {
   const { nicotineType, unit, currency, baselineDaily, puffsPerUnit } = profile;
@@ -46,7 +51,7 @@ export function createUsageFormValues(profile, now, { formatInputNumber }) {
     amount: formatInputNumber(baselineDaily * AMOUNT_INPUTS[unit].period.dayCount),
     puffsPerUnit: String(puffsPerUnit ?? ''),
     priceBasis: isPricedPerUnit ? 'single' : 'package',
-    packagePrice: formatInputNumber(packagePrice),
+    packagePrice: padSingleDecimal(formatInputNumber(packagePrice)),
     packageSize: formatInputNumber(isPricedPerUnit ? defaultSize : packageSize),
   };
 }

@@ -1,9 +1,16 @@
 import fc from 'fast-check';
 
+import { buildProfile } from '../../../../test/factories/profiles';
 import { NOW } from '../../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../../test/support/propertyOptions';
 import { NICOTINE_TYPES, UNITS_BY_NICOTINE_TYPE } from '../../../shared/domain/profile/units';
-import { changeNicotineType, changeUnit, createBlankFormValues } from './profileFormValues';
+import { createNumberFormatters } from '../../../shared/format/numberFormatters';
+import {
+  changeNicotineType,
+  changeUnit,
+  createBlankFormValues,
+  createUsageFormValues,
+} from './profileFormValues';
 
 const BLANK_VALUES = createBlankFormValues({ currency: 'USD', now: NOW });
 const VAPE_VALUES = {
@@ -59,3 +66,19 @@ test('unit belongs to nicotineType after any sequence of type changes', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+test.each([
+  { packagePrice: 12.5, languageTag: 'en-US', expected: '12.50' },
+  { packagePrice: 8.7, languageTag: 'de-DE', expected: '8,70' },
+  { packagePrice: 54.95, languageTag: 'sv-SE', expected: '54,95' },
+  { packagePrice: 1200, languageTag: 'ja-JP', expected: '1200' },
+])(
+  'createUsageFormValues writes packagePrice $packagePrice as $expected in $languageTag',
+  ({ packagePrice, languageTag, expected }) => {
+    const profile = buildProfile({ prices: [{ effectiveAt: 0, packagePrice, packageSize: 20 }] });
+
+    const values = createUsageFormValues(profile, NOW, createNumberFormatters({ languageTag }));
+
+    expect(values.packagePrice).toBe(expected);
+  },
+);

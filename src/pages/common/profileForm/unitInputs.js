@@ -36,7 +36,7 @@ export const AMOUNT_INPUTS = {
   },
   portion: {
     label: 'Portions a day',
-    hint: 'For loose snus, count each pinch as a portion.',
+    hint: 'A pinch of loose snus is one portion.',
     period: DAY,
     maximum: 100,
     presets: [4, 8, 12, 16, 24],

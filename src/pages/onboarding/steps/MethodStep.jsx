@@ -6,20 +6,43 @@ import { useWatch } from 'react-hook-form';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Section } from '../../../shared/components/Section';
+import { Lander } from '../../../shared/components/svg/Lander';
+import { METHOD_NAMES } from '../../../shared/content/methodNames';
 import { NICOTINE_TYPE_DETAILS } from '../../../shared/content/nicotineTypes';
 import { isTaperAvailable } from '../../../shared/domain/profile/quitMethods';
 import { MethodField } from '../../common/profileForm/MethodField';
+import { PreviewCard } from '../../common/profileForm/PreviewCard';
 import { OnboardingHeading } from '../OnboardingHeading';
 
-const CONTENT_WITH_TAPER = {
-  title: 'How will you land?',
-  description: 'Both routes lead to Day 0, your first day off.',
-};
+function MethodChoice({ form }) {
+  return (
+    <>
+      <OnboardingHeading
+        title="How will you land?"
+        description="Both routes lead to Day 0, your first day off."
+      />
+      <MethodField form={form} />
+    </>
+  );
+}
 
-const CONTENT_WITHOUT_TAPER = {
-  title: 'Your flight plan',
-  description: 'You make one clean stop on Day 0, with support for each day that follows.',
-};
+function ColdTurkeyPlan() {
+  return (
+    <>
+      <OnboardingHeading
+        title="Your flight plan"
+        description="You make one clean stop on Day 0, with support for each day that follows."
+      />
+      <PreviewCard
+        overline="Your route"
+        value={METHOD_NAMES.cold}
+        caption="Stop all at once"
+        color="primary"
+        drawing={<Lander x={0} y={0} scale={1.2} />}
+      />
+    </>
+  );
+}
 
 function SupportSummary({ nicotineType }) {
   return (
@@ -49,14 +72,10 @@ function SupportSummary({ nicotineType }) {
 
 export function MethodStep({ form }) {
   const nicotineType = useWatch({ control: form.control, name: 'nicotineType' });
-  const { title, description } = isTaperAvailable(nicotineType)
-    ? CONTENT_WITH_TAPER
-    : CONTENT_WITHOUT_TAPER;
 
   return (
     <>
-      <OnboardingHeading title={title} description={description} />
-      <MethodField form={form} />
+      {isTaperAvailable(nicotineType) ? <MethodChoice form={form} /> : <ColdTurkeyPlan />}
       <SupportSummary nicotineType={nicotineType} />
     </>
   );

@@ -6,7 +6,7 @@ export function NicotineTypeStep({ form }) {
     <>
       <OnboardingHeading
         title={'What are you\nleaving behind?'}
-        description="Each one has its own habits, so each gets its own flight plan."
+        description="Each one gets its own flight plan."
       />
       <NicotineTypeField form={form} />
     </>

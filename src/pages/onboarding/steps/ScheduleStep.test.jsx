@@ -18,6 +18,14 @@ test('uses the time of confirmation for "Right now"', async () => {
   expect(quitAt).toBe(app.services.clock.getTimestamp());
 });
 
+test('previews Day 0 for "Right now" after a day on the page', async () => {
+  const app = await openSetupStep('schedule');
+
+  await app.suspendApp(MS_PER_DAY);
+
+  expect(screen.getByText('Day 0')).toBeOnTheScreen();
+});
+
 test('counts the days since a past date', async () => {
   await renderApp();
 

@@ -6,7 +6,6 @@ import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
-import { PageHeading } from '../../../shared/components/PageHeading';
 import { Section } from '../../../shared/components/Section';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
@@ -14,23 +13,23 @@ import { useServices } from '../../../shared/hooks/useServices';
 import { PriceFields } from '../../common/profileForm/PriceFields';
 import { PriceSchema } from '../../common/profileForm/profileFormSchemas';
 import { createUsageFormValues } from '../../common/profileForm/profileFormValues';
-import { describePrice } from '../profileTexts';
+import { YearlyCostCard } from '../../common/profileForm/yearlyCards';
 import { PriceScopeField } from './PriceScopeField';
 import { ProfileEditScreen } from './ProfileEditScreen';
 
 const PriceEditSchema = v.intersect([PriceSchema, v.object({ scope: v.string() })]);
 
-function PriceHistory({ profile }) {
-  const formatters = useFormatters();
+function PriceHistory({ profile: { prices, currency, unit } }) {
+  const { formatAmount, formatDateAt, formatMoney } = useFormatters();
 
   return (
     <Section title="Your prices so far">
       <ListGroup>
-        {profile.prices.map((price, index) => (
+        {prices.map(({ effectiveAt, packagePrice, packageSize }, index) => (
           <ListRow
-            key={price.effectiveAt}
-            title={describePrice(profile, price, formatters)}
-            description={`From ${index === 0 ? 'the start' : formatters.formatDateAt(price.effectiveAt, 'medium')}`}
+            key={effectiveAt}
+            title={`${formatMoney(packagePrice, currency)} for ${formatAmount(packageSize, unit)}`}
+            description={`From ${index === 0 ? 'the start' : formatDateAt(effectiveAt, 'medium')}`}
           />
         ))}
       </ListGroup>
@@ -49,14 +48,20 @@ export function PriceEditPage() {
       scope: 'today',
     },
   });
-  const currency = useWatch({ control: form.control, name: 'currency' });
+  const [currency, scope] = useWatch({ control: form.control, name: ['currency', 'scope'] });
   const isSameCurrency = currency === profile.currency;
+  // The scope field can be outside the viewport, so the confirmation repeats it.
+  const message =
+    isSameCurrency && scope === 'today'
+      ? 'The new price applies from today.'
+      : 'Past savings are counted again at this price.';
 
   return (
-    <ProfileEditScreen title="Price" kind="price" form={form}>
-      <PageHeading title="What it costs" />
-      {isSameCurrency && <PriceScopeField control={form.control} />}
-      <PriceFields form={form} />
+    <ProfileEditScreen title="Price" kind="price" form={form} confirmation={{ message }}>
+      <YearlyCostCard form={form} />
+      <PriceFields form={form}>
+        {isSameCurrency && <PriceScopeField control={form.control} />}
+      </PriceFields>
       {!isSameCurrency && (
         <Notice
           message={`Landfall doesn’t convert currencies. Your price in ${currency} applies from the start and replaces any earlier ones.`}

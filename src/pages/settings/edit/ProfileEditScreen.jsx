@@ -38,15 +38,15 @@ function useEditPreview() {
 
 /**
  * The frame of a `form` that outputs the fields of a `getProfileEditChanges` edit of `kind`. It asks
- * for confirmation if the edit has an effect, which `Effects` displays. After saving, it shows
- * `successMessage` and leaves with the stack action `leaveAction`.
+ * for confirmation if the edit has an effect, which `Effects` displays; `confirmation` overrides
+ * the sheet's texts. After saving, it shows `successMessage` and leaves with `leaveAction`.
  */
 export function ProfileEditScreen({
   title,
   kind,
   form,
   canSubmitDefaults = false,
-  confirmation = DEFAULT_CONFIRMATION,
+  confirmation,
   Effects = EditEffects,
   leaveAction = StackActions.pop(),
   successMessage = 'Changes saved.',
@@ -98,6 +98,7 @@ export function ProfileEditScreen({
       <Stack gap="xl">{children}</Stack>
       {preview && (
         <ConfirmSheet
+          {...DEFAULT_CONFIRMATION}
           {...confirmation}
           isLoading={isConfirming}
           onConfirm={confirmEdit}

@@ -8,8 +8,8 @@ import { PageHeading } from '../../../shared/components/PageHeading';
 import { getMinimumQuitAt } from '../../../shared/domain/profile/quitAttempts';
 import { QuitDateFields } from '../../common/profileForm/QuitDateFields';
 import { getQuitMethod } from '../../common/profileForm/scheduleForm';
-import { StartingDayCard } from '../../common/profileForm/StartingDayCard';
 import { NewAttemptLink, TaperEditLink } from './AlternativeLinks';
+import { DayPreviewCard } from './DayPreviewCard';
 import { ProfileEditScreen } from './ProfileEditScreen';
 import { ScheduleFields } from './ScheduleFields';
 import { useScheduleForm } from './useScheduleForm';
@@ -19,10 +19,10 @@ function CorrectionContent({ form }) {
     <>
       <PageHeading
         title={'Correct your Day\u00A00'}
-        description="Days and savings are counted again from the date you set. Earlier slips stay in your log but no longer count."
+        description="Days, savings and slips count from the date you set. Your log stays as it is."
       />
       <QuitDateFields form={form} />
-      <StartingDayCard form={form} />
+      <DayPreviewCard form={form} />
       <NewAttemptLink />
     </>
   );
@@ -37,6 +37,7 @@ function TaperContent({ form }) {
       />
       <QuitDateFields form={form} />
       <TaperEditLink />
+      <DayPreviewCard form={form} />
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { useProgress } from '../../../services/store/hooks/progressHooks';
 import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { selectProfile } from '../../../services/store/slices/profileSlice';
-import { PageHeading } from '../../../shared/components/PageHeading';
+import { Notice } from '../../../shared/components/Notice';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useServices } from '../../../shared/hooks/useServices';
 import { createUsageFormValues } from '../../common/profileForm/profileFormValues';
+import { YearlyAmountCard } from '../../common/profileForm/yearlyCards';
 import { NewAttemptLink } from './AlternativeLinks';
 import { ProfileEditScreen } from './ProfileEditScreen';
 import { createUsageSchema, UsageFields } from './UsageFields';
@@ -22,14 +23,8 @@ export function UsageEditPage() {
 
   return (
     <ProfileEditScreen title="Product" kind="usage" form={form}>
-      <PageHeading
-        title="What you used"
-        description={
-          hasQuit
-            ? 'A change recounts savings from Day\u00A00.'
-            : 'Enter the amount from before you began cutting down.'
-        }
-      />
+      <YearlyAmountCard form={form} />
+      {!hasQuit && <Notice message="Enter the amount from before you began cutting down." />}
       <UsageFields form={form} />
       {hasQuit && <NewAttemptLink />}
     </ProfileEditScreen>

@@ -23,7 +23,7 @@ const EFFECT_FIELDS = [
 export function listEditEffects({ before, after }, formatters) {
   const isSameQuitDate = toLocalDate(before.quitAt) === toLocalDate(after.quitAt);
   const valueFormatters = {
-    method: isTapering => (isTapering ? METHOD_NAMES.taper : METHOD_NAMES.coldTurkey),
+    method: isTapering => (isTapering ? METHOD_NAMES.taper : METHOD_NAMES.cold),
     timestamp: at =>
       isSameQuitDate ? formatters.formatTimeAt(at) : formatters.formatDateAt(at, 'medium'),
     dayNumber: formatters.formatDayNumber,

@@ -41,6 +41,30 @@ describe('price', () => {
     ).not.toBeChecked();
   });
 
+  test('lists the package size of each stored price', async () => {
+    const prices = [
+      { effectiveAt: 0, packagePrice: 12, packageSize: 20 },
+      { effectiveAt: getTimestampDaysAgo(5), packagePrice: 12, packageSize: 18 },
+    ];
+
+    await openEditPage('Price', { profile: buildProfile({ prices }) });
+
+    expect(screen.getByText('$12.00 for 18 cigarettes')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['New price', 'The new price applies from today.'],
+    ['Correct a mistake', 'Past savings are counted again at this price.'],
+  ])('states the scope of "%s" in the confirmation', async (reason, expectedMessage) => {
+    await openEditPage('Price');
+    await enterText('Price per pack', '12');
+    await pressRadio(reason);
+
+    await pressButton('Continue');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   test('explains why an unchanged form is not saved', async () => {
     await openEditPage('Price');
 

@@ -15,7 +15,7 @@ export function ProfileCard() {
 
   return (
     <DayCard
-      overline={method === 'taper' ? METHOD_NAMES.taper : METHOD_NAMES.coldTurkey}
+      overline={METHOD_NAMES[method]}
       progress={progress}
       caption={hasQuit ? progressText : 'Counting down to landfall'}
     />

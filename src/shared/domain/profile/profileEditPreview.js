@@ -5,7 +5,7 @@ import { calculateQuitProgress } from '../progress';
 import { reconcileState } from '../reconcileState';
 import { calculateSavings, calculateYearlySavings } from '../savings';
 import { getActiveTaperPlan } from '../taper';
-import { getProfileEditChanges } from './profileEdits';
+import { getProfileCreationChanges, getProfileEditChanges } from './profileEdits';
 import { calculateAttemptTaperSavings, calculateLifetimeTotals } from './quitAttempts';
 
 function summarizeRecords(records, now) {
@@ -25,6 +25,12 @@ function summarizeRecords(records, now) {
     badgeCount: reconcileState(records, now).badgeUnlocks.length,
     yearlySavings: calculateYearlySavings(records, now),
   };
+}
+
+/** Takes the arguments of `getProfileCreationChanges`. Returns the counters of the new profile. */
+export function previewProfileCreation(records, fields, context) {
+  const changes = getProfileCreationChanges(records, fields, context);
+  return summarizeRecords({ ...records, ...changes }, context.now);
 }
 
 /**

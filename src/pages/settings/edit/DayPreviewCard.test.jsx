@@ -18,12 +18,12 @@ describe('after picking a quit date before the end of the last attempt', () => {
   });
 
   test('shows no preview', () => {
-    expect(screen.queryByText('You start on')).not.toBeOnTheScreen();
+    expect(screen.queryByText('That makes today')).not.toBeOnTheScreen();
   });
 
   test('shows the preview again for a valid timing', async () => {
     await pressRadio('Right now');
 
-    expect(screen.getByText('You start on')).toBeOnTheScreen();
+    expect(screen.getByText('That makes today')).toBeOnTheScreen();
   });
 });
