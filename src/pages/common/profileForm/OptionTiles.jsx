@@ -89,7 +89,7 @@ export function OptionTiles({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: 0 },
   selected: { borderColor: colors.primary },
-  sky: { height: 88 },
+  sky: { height: 100 },
   shortSky: { height: 44 },
   indicator: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   text: { padding: spacing.md, paddingTop: spacing.sm },

@@ -62,6 +62,17 @@ describe('PriceSchema', () => {
     });
   });
 
+  test.each([
+    ['8,70 €', 'EUR', 8.7],
+    ['12,50\u202F€', 'EUR', 12.5],
+    ['54,90 kr', 'SEK', 54.9],
+    ['₹1,200.00', 'INR', 1200],
+    ['￥５８０', 'JPY', 580],
+    ['٨٩٫٥٠', 'EGP', 89.5],
+  ])('reads packagePrice "%s" in %s as %d', (packagePrice, currency, expected) => {
+    expect(parseValues(PriceSchema, { packagePrice, currency }).price.packagePrice).toBe(expected);
+  });
+
   test('ignores the hidden packageSize for the price of a single unit', () => {
     const values = { priceBasis: 'single', packagePrice: '0.50', packageSize: '' };
 

@@ -36,8 +36,8 @@ function TaperContent({ form }) {
         description="Choosing another date here ends the taper."
       />
       <QuitDateFields form={form} />
-      <TaperEditLink />
       <DayPreviewCard form={form} />
+      <TaperEditLink />
     </>
   );
 }

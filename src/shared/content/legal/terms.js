@@ -5,7 +5,7 @@ export const TERMS = {
   title: 'Terms of use',
   headline: 'The ground rules',
   summary:
-    'Landfall is a self-help app for adults who are quitting nicotine. By using it, you agree to these terms.',
+    'Landfall is a self-help app for adults who are quitting nicotine. By using it, you agree to\u00A0these\u00A0terms.',
   sections: [
     {
       id: 'medical',
