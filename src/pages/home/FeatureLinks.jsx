@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import Warehouse from 'lucide-react-native/icons/warehouse';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { selectDiagnosticRuns } from '../../services/store/slices/diagnosticSlice';
@@ -12,14 +12,15 @@ import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { findRunByDate } from '../../shared/domain/diagnostics/diagnostics';
 import { useToday } from '../../shared/hooks/clockHooks';
-import { colors, radii, sizes, spacing } from '../../shared/theme';
+import { colors, sizes, spacing } from '../../shared/theme';
 
 const MIN_TILE_WIDTH = 80;
 
 /** `name` is both the label and the route. */
-function FeatureTile({ name, icon: Icon, isDoneToday = false }) {
+function FeatureTile({ name, icon, isDoneToday = false }) {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
+  const Icon = isDoneToday ? CircleCheck : icon;
 
   return (
     <Card
@@ -30,11 +31,6 @@ function FeatureTile({ name, icon: Icon, isDoneToday = false }) {
     >
       <Icon size={sizes.icon} color={colors.primary} />
       <Text variant="caption">{name}</Text>
-      {isDoneToday && (
-        <View style={styles.doneMark}>
-          <Check size={12} strokeWidth={3.5} color={colors.textOnPrimary} />
-        </View>
-      )}
     </Card>
   );
 }
@@ -58,13 +54,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.none,
     paddingVertical: spacing.md,
-  },
-  doneMark: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    padding: 3,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
   },
 });

@@ -15,9 +15,9 @@ const MAX_SUFFIX_FONT_SCALE = 1.4;
 const SUFFIX_WIDTH = 116;
 const TITLE_CHARACTER_WIDTH_EM = 0.55;
 
-/** Returns the largest font size at which `title` leaves `suffixWidth` free on its line. */
-function useTitleFontSize(title, suffixWidth) {
-  const titleWidth = useContentWidth() - suffixWidth;
+/** Returns the largest font size at which `title` ends before a suffix and the buttons above it. */
+function useTitleFontSize(title) {
+  const titleWidth = useContentWidth() - SUFFIX_WIDTH;
   return Math.min(
     typography.display.fontSize,
     Math.floor(titleWidth / (title.length * TITLE_CHARACTER_WIDTH_EM)),
@@ -39,7 +39,7 @@ export function DurationSuffix({ text }) {
 export function HeroHeading({ overline, title, titleSuffix, description }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const fontSize = useTitleFontSize(title, titleSuffix ? SUFFIX_WIDTH : 0);
+  const fontSize = useTitleFontSize(title);
 
   return (
     <View style={[styles.heading, { paddingTop: insets.top + spacing.xs }]}>

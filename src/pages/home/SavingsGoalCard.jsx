@@ -62,7 +62,7 @@ export function SavingsGoalCard() {
       {goal ? (
         <GoalSummary goal={goal} />
       ) : (
-        <GoalRow title="Set a savings goal" description="Give the money a purpose" />
+        <GoalRow title="Set a savings goal" description="Put the money to use" />
       )}
     </Card>
   );
