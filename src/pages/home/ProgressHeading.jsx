@@ -14,7 +14,7 @@ export function ProgressHeading({ progress: { daysOff, cleanDays, streakDays } }
   const { formatCount, formatDayNumber, formatNumber } = useFormatters();
   const baseText = useProgressValue(isBaseFromEarlierAttempt)
     ? 'Your base is still standing.'
-    : 'Every clean day rebuilds your base.';
+    : 'Clean days rebuild your base.';
   const countersText = `${formatCount(cleanDays, 'clean day')} · ${formatNumber(streakDays)}-day streak`;
 
   return (
