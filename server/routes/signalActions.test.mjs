@@ -89,6 +89,13 @@ describeEachRepository('signal actions', startApi => {
     assert.deepEqual(await viewer.listSignals(), []);
   });
 
+  test('an author deletes a signal that flags have hidden', async () => {
+    const { author, viewers, signal } = await startWithSignal();
+    await flagInOrder(signal, viewers);
+
+    assert.equal((await author.deleteSignal(signal)).status, 204);
+  });
+
   test('another device cannot delete a signal', async () => {
     const { author, viewer, signal } = await startWithSignal();
 

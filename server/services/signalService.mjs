@@ -13,16 +13,15 @@ async function assertNotBanned(transaction, deviceHash) {
   }
 }
 
-async function lockVisibleSignal(transaction, signalId) {
-  const signal = await transaction.lockSignal(signalId);
+function assertVisible(signal) {
   if (signal?.status !== 'visible') {
     throw new ApiError('signal_not_found');
   }
-  return signal;
 }
 
 async function lockSignalOfOtherAuthor(transaction, { deviceHash, signalId }) {
-  const signal = await lockVisibleSignal(transaction, signalId);
+  const signal = await transaction.lockSignal(signalId);
+  assertVisible(signal);
   if (signal.authorHash === deviceHash) {
     throw new ApiError('own_signal');
   }
@@ -104,8 +103,10 @@ export function createSignalService({ repository, clock, limits }) {
 
     deleteSignal({ deviceHash, signalId }) {
       return runWithDeviceLock(deviceHash, async transaction => {
-        const { authorHash } = await lockVisibleSignal(transaction, signalId);
-        if (authorHash !== deviceHash) {
+        // The author may also delete a hidden signal, which an operator could otherwise restore.
+        const signal = await transaction.lockSignal(signalId);
+        if (signal?.authorHash !== deviceHash) {
+          assertVisible(signal);
           throw new ApiError('not_signal_author');
         }
         await transaction.deleteSignal(signalId);
