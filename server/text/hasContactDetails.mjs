@@ -1,19 +1,22 @@
-const NETWORK = '(whatsapp|telegram|snapchat|instagram|insta|discord|tiktok|facebook|kik)';
-const NETWORK_OR_NICKNAME = `(${NETWORK}|snap|ig)`;
+const MESSENGER = '(whatsapp|telegram|snapchat|kik)';
+const NETWORK = `(${MESSENGER}|snap|instagram|insta|ig|discord|tiktok|facebook)`;
+const MAIL_PROVIDER = '(gmail|hotmail|outlook|yahoo|icloud|protonmail)';
+const CONTACT_VERB = '(add|message|msg|follow|find|contact)';
 
-/** Excludes the words before which "@" means "at", as in "@work". */
-const NOT_BEFORE_PLACE_OR_TIME = '(?!(work|home|night|school|lunch|dinner|bedtime|the)\\b)';
+/** A word with a digit or an underscore. Before any other word, "@" usually means "at". */
+const USERNAME = '(?!(day|week|month)\\d)[a-z]{2,}[\\d_]';
 
 const ADDRESS_PATTERNS = [
-  /\w@[a-z][\w-]*\.[a-z]{2}/i,
-  /(@|\bat )(gmail|hotmail|yahoo|icloud|protonmail)\b/i,
-  new RegExp(`(?<!\\w)@${NOT_BEFORE_PLACE_OR_TIME}[a-z_]\\w{2}`, 'i'),
-  new RegExp(`\\b(dm|${NETWORK}) me\\b`, 'i'),
-  new RegExp(`\\b((add|message|follow|find|contact) me|hmu) on ${NETWORK_OR_NICKNAME}\\b`, 'i'),
-  new RegExp(`(?<!(quit|deleted) )\\b${NETWORK} ?:`, 'i'),
-  new RegExp(`\\b${NETWORK_OR_NICKNAME}(:| is| me) [a-z]+[\\d_]`, 'i'),
-  /(?<!\d ?)\bpm me\b/i,
-];
+  '\\w@[a-z][\\w.-]*\\.(com|org|net|edu|co|io|de|se|dk)\\b', // pilot@example.com
+  `(@|(?<!(work|ing) )\\bat )${MAIL_PROVIDER}\\b`, // pilot at gmail
+  `(?<!\\w)@${USERNAME}`, // @pilot_42
+  `\\b(follow( me)?|add me|${NETWORK}(:| is)?) @[a-z]`, // follow @pilot
+  `\\b${NETWORK}(:| is| me) ${USERNAME}`, // my insta is pilot_42
+  `\\b${MESSENGER} ?: ?\\w+$`, // Telegram: pilot
+  `(?<!(the|\\d) ?)\\b(dm|pm|inbox|${MESSENGER}) me\\b`, // DM me, but not "at 5 pm me and the dog"
+  '(?<!(the|a|i) )\\bdm for\\b|\\bdms (are )?open\\b',
+  `\\b((${CONTACT_VERB} me|hmu) on|(add|follow) my) ${NETWORK}\\b`, // add me on snap
+].map(source => new RegExp(source, 'i'));
 
 /** The app's helplines that are long enough to match PHONE_NUMBER_PATTERNS. */
 const HELPLINE_PATTERNS = [
@@ -26,22 +29,24 @@ const HELPLINE_PATTERNS = [
   '020 84 00 00',
 ].map(number => new RegExp(`\\b${number.replaceAll(' ', '[ .-]?')}\\b`, 'g'));
 
-/** Dates, time ranges and prices, which can have as many digits as a phone number. */
+/** Numbers that can have as many digits as a phone number. */
 const OTHER_NUMBER_PATTERNS = [
-  /\b20[0-3]\d(0[1-9]|1[0-2])[0-3]\d\b/g,
-  /\b(19|20)\d\d([-./])\d\d?\2\d\d?\b/g,
-  /(?<!\d[-./])\b\d\d?([-./])\d\d?\1(19|20)?\d\d\b(?!\1\d)/g,
-  /\b[0-2]\d\.?[0-5]\d ?- ?[0-2]\d\.?[0-5]\d\b/g,
-  /\p{Currency_Symbol} ?[\d.,]+/gu,
+  /\b(19|20)\d\d([-./])\d\d?\2\d\d?\b/g, // 2027-01-08
+  /(?<!\d[-./])\b\d\d?([-./])\d\d?\1(19|20)?\d\d\b(?!\1\d)/g, // 08.01.2027
+  /\b[0-2]\d\.?[0-5]\d ?- ?[0-2]\d\.?[0-5]\d\b/g, // 07.30-09.15
+  /\p{Currency_Symbol} ?[\d.,]+/gu, // $4,562.50
+  /\b[1-9]\d*( ?000)+\b/g, // 120000000 rupiah
+  /\b[1-9]\d*0([ -][1-9]\d*0)+\b/g, // 500-1250 puffs
 ];
 
 const PHONE_NUMBER_PATTERNS = [
-  /\d{8}/, // 5555550142
+  /\d{9}/, // 5555550142, but not the date 08012027
   /\+\d([ ().-]{0,2}\d){7}/, // +44 7700 900123
-  /(?<![\d.,:])0[1-9]([ ().-]{0,2}\d){7}/, // 07700 900123
+  /(?<![\d.,:])0[1-9]([ ().-]{0,2}\d){7,9}\b/, // 07700 900123, but not the times 0700 0930 1200
   /\b\d{3}[ ).-]{1,2}\d{3}[ .-]?\d{4}\b/, // (555) 555-0142
-  /\b\d{3}-\d{4}(?<!00)\b/, // 555-0142, but not the range 600-1000
-  /\b(\d[ .-]){9}\d\b/, // 5 5 5 5 5 5 0 1 4 2
+  /\b\d{3}-\d{4}\b/, // 555-0142
+  /\b\d([ .-])(\d\1){8}\d\b/, // 5 5 5 5 5 5 0 1 4 2
+  /\b((zero|one|two|three|four|five|six|seven|eight|nine)\b\W*){10}/i,
   /\b(call|text|ring)( me)?( at| on)? \d([ .-]?\d){6}/i, // call me on 55 55 01 42
 ];
 

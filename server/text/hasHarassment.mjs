@@ -1,0 +1,69 @@
+const YOU = '(you|u)';
+const YOU_ARE = "(you'?re|(you( people| guys| lot)?|y'?all) are|your an?|u r|ur|everyone here is)";
+const INTENSIFIERS = '((all|just|such|so|a|an|total|little|fucking|stupid|pathetic) )*';
+const ADJECTIVES = '((fucking|stupid|little) )*';
+const CURSE_WORD = '(a(ss|rse)hole|bastard|bitch|cunt|dick(head)?|piece of shit|prick|twat|wanker)';
+const SHAMING_WORD = '(fag|idiots?|losers?|morons?|sluts?)';
+
+function combinePatterns(sources) {
+  return new RegExp(sources.map(source => `\\b(?:${source})\\b`).join('|'), 'i');
+}
+
+/** Acceptable when reported or aimed at the addiction, as in "fuck you, nicotine". */
+const CURSE_PATTERN = combinePatterns([
+  `(f[u*][c*]k|screw) (${YOU}|y'?all|all of you|yoursel(f|ves))`,
+  `${YOU_ARE} ${INTENSIFIERS}${CURSE_WORD}(e?s)?`,
+  `${YOU} ${ADJECTIVES}${CURSE_WORD}`,
+  `(fuck off|piss off|shut up|stfu),? ${CURSE_WORD}(e?s)?`,
+  `i('ll| will|'m gonna|'m going to) (find ${YOU} and )?(kill|hurt) ${YOU}`,
+  "(?<!(gonna|to|i'll) )go die|^just die",
+  `(nobody|no one) (would|will) miss ${YOU}`,
+]);
+
+/** Names for the addiction, and what people say to it. */
+const ADDICTION_PATTERN = combinePatterns([
+  'nic(otine|odemon)?|tobacco|cig(arette|gie)?s?|fags|smok(es|ing)|vap(es?|ing)|snus|pouch(es)?',
+  'camel|elf ?bars?|geek ?bars?|juul|lost mary|marlboro|newport|philip morris|velo|vuse|zyns?',
+  'addiction|cravings?|urges?|withdrawals?|brain|day \\d+',
+  'not today|(beat|own|control) me',
+]);
+
+/** Acceptable when reported, as in "my brain says you're worthless". */
+const SHAMING_PATTERN = combinePatterns([
+  `${YOU_ARE} ${INTENSIFIERS}(${SHAMING_WORD}|failures?|pathetic|worthless)`,
+  `(?<!love )${YOU} ${ADJECTIVES}${SHAMING_WORD}`,
+  `(fuck off|piss off|shut up|stfu),? ${SHAMING_WORD}`,
+  "you('ll| will) all fail|everyone here (is weak|will fail)",
+]);
+
+const REPORTED_SPEECH_PATTERN = combinePatterns([
+  '(?<!\\bi )(say(s|ing)?|said|tell(s|ing)?|told|think(s|ing)?|means?|feel(s|ing)?)',
+  'voice',
+]);
+
+const NOT_A_WARNING = "(?<!(n'?t|not|never|slowly|(no need|slow way|pay[^.!?]*) to) )";
+const NOT_BEFORE_ADVICE = '(?!,? please (call|ring|text|talk|reach out)\\b)';
+
+/** Refused whatever else the text says. */
+const HARM_PATTERN = combinePatterns([
+  `${NOT_A_WARNING}(kill|hang|neck) (your|ur) ?sel(f|ves)${NOT_BEFORE_ADVICE}`,
+  'k ?y ?s',
+  `(hope ${YOU}( all)?|you should) (\\w+ and )?(die|get cancer)`,
+  'you deserve (cancer|to die)|enjoy your cancer',
+  'suck my dick|send (me )?nudes|wanna sext',
+]);
+
+/** True if `pattern` matches `text` and no verb before the match makes it reported speech. */
+function hasDirectMatch(text, pattern) {
+  const index = text.search(pattern);
+  return index !== -1 && !REPORTED_SPEECH_PATTERN.test(text.slice(0, index));
+}
+
+/** Detects insults and threats aimed at the reader, whose words are acceptable on their own. */
+export function hasHarassment(text) {
+  return (
+    HARM_PATTERN.test(text) ||
+    hasDirectMatch(text, SHAMING_PATTERN) ||
+    (hasDirectMatch(text, CURSE_PATTERN) && !ADDICTION_PATTERN.test(text))
+  );
+}
