@@ -105,6 +105,17 @@ test('starts over from the pause sheet', async () => {
   expect(screen.getByLabelText('Score: 0')).toBeOnTheScreen();
 });
 
+test('pauses instead of closing while a resumed run waits for a touch', async () => {
+  await openFirstCourse();
+  await trackTarget(1000);
+  await pressButton('Pause');
+  await pressButton('Resume');
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
+});
+
 test('keeps the display on during a run', async () => {
   const app = await openFirstCourse();
 

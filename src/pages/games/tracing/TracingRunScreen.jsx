@@ -15,7 +15,8 @@ export function TracingRunScreen({ level, onFinish, onRestart }) {
     onFinish,
   );
   const isRunning = status === 'running';
-  useAutoPause(isRunning, pauseRun);
+  const isResuming = status === 'waiting' && runStore.getState().elapsedMs > 0;
+  useAutoPause(isRunning || isResuming, pauseRun);
   useKeepAwake();
 
   return (
