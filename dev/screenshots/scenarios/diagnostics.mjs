@@ -5,7 +5,8 @@ import {
 } from '../../browser/diagnosticActions.mjs';
 
 const openDiagnostics = app => app.pressButton(/^Diagnostics/);
-const playToResult = app => playRunUntil(app, app.getByRole('button', 'Done'), 394);
+const playToResult = (app, reactionMs = 394) =>
+  playRunUntil(app, app.getByRole('heading', 'Result'), reactionMs);
 const advanceToButton = name => app => advanceRunUntil(app, app.getByRole('button', name));
 
 function buildRunScenario(name, continueRun, fixture = 'diagnostics-calibrated') {
@@ -35,6 +36,13 @@ export const SCENARIOS = [
   buildRunScenario('diagnostics-interrupted', app => app.advanceClock(0)),
   buildRunScenario('diagnostics-too-few-responses', advanceToButton('Try again')),
   buildRunScenario('diagnostics-result-inside', playToResult),
+  buildRunScenario('diagnostics-result-better', app => playToResult(app, 320)),
+  buildRunScenario('diagnostics-result-save-failed', async app => {
+    await app.page.evaluate(() => window.previewControls.services.storage.failCalls(['setMany']));
+    await playToResult(app);
+    // The toast's position depends on the footer's layout event, which needs timers.
+    await app.page.clock.resume();
+  }),
   buildRunScenario('diagnostics-result-calibrating', playToResult, 'diagnostics-calibrating'),
   buildRunScenario('diagnostics-result-practice', playToResult, 'diagnostics-slow-today'),
 ];

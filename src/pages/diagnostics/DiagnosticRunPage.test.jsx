@@ -3,17 +3,23 @@ import { act, screen } from '@testing-library/react-native';
 import { buildDiagnosticRun } from '../../../test/factories/diagnosticRuns';
 import { buildProfile } from '../../../test/factories/profiles';
 import { playDiagnosticRun, startDiagnosticRun } from '../../../test/flows/playDiagnostics';
+import { queryButton } from '../../../test/support/queries';
 import { renderApp } from '../../../test/support/renderApp';
 import { advanceTimers } from '../../../test/support/timers';
 import { pressButton } from '../../../test/support/userActions';
+
+const MAX_RUN_SECONDS = 75;
 
 function renderAppWithRuns(diagnosticRuns = []) {
   return renderApp({ records: { profile: buildProfile(), diagnosticRuns } });
 }
 
 /** Advances in steps, because each phase schedules the next one only after it renders. */
-async function waitForRunToEnd() {
-  for (let elapsedSeconds = 0; elapsedSeconds < 75; elapsedSeconds += 1) {
+async function advanceToButton(name) {
+  for (let elapsedSeconds = 0; queryButton(name) === null; elapsedSeconds += 1) {
+    if (elapsedSeconds === MAX_RUN_SECONDS) {
+      throw new Error(`The button "${name}" did not appear within ${MAX_RUN_SECONDS} s`);
+    }
     await advanceTimers(1000);
   }
 }
@@ -30,9 +36,20 @@ test('explains why a run without responses is not counted', async () => {
   await renderAppWithRuns();
   await startDiagnosticRun();
 
-  await waitForRunToEnd();
+  await advanceToButton('Try again');
 
   expect(screen.getByText('A check needs 30 correct taps. This run had 0.')).toBeOnTheScreen();
+});
+
+test('does not show the previous miss below a triangle', async () => {
+  await renderAppWithRuns();
+  await startDiagnosticRun();
+  await advanceToButton('Triangle');
+  await advanceToButton('Circle');
+
+  await advanceToButton('Triangle');
+
+  expect(screen.queryByText('Missed')).not.toBeOnTheScreen();
 });
 
 describe('a second run on one date', () => {

@@ -28,7 +28,7 @@ export const VERDICT_MESSAGES = {
   calibrating: 'Landfall is learning what is usual for you. There is no good or bad score.',
   calibrated: 'Your range is ready. Your next daily check will be compared with it.',
   inside: 'Your speed and accuracy are as usual.',
-  better: 'A sharp day.',
+  better: 'This is one of your sharper days.',
   worse: 'Sleep, stress or a distraction can do that. One day is not a trend.',
   mixed: 'One is better and one is worse: speed and accuracy often trade off.',
 };

@@ -29,7 +29,9 @@ function getFeedback({ phase, partIndex, results }) {
     return { text: 'Get ready', color: 'textSecondary' };
   }
   const result = results.at(-1);
-  if (result?.partIndex !== partIndex) {
+  // The previous trial's "Missed" below a decoy would read as a prompt to tap it.
+  const canShowDecoy = phase === 'stimulus' && DIAGNOSTIC_PARTS[partIndex].hasDecoys;
+  if (canShowDecoy || result?.partIndex !== partIndex) {
     return EMPTY_FEEDBACK;
   }
   return {
