@@ -5,7 +5,7 @@ import { launchPreview } from '../../dev/browser/launchPreview.mjs';
 import { startTestServer } from '../server/startTestServer.mjs';
 
 const MS_PER_DAY = 86_400_000;
-const LOADED_FEED_TEXT = /^(Anonymous signals from other pilots|All quiet out here)$/;
+const LOADED_FEED_TEXT = /^(Everyone is anonymous|All quiet out here)$/;
 
 const openApps = [];
 let server;
@@ -135,7 +135,7 @@ test('shows an author the support of another user', async () => {
   await pendingResponse;
 
   await reopenFeed(author);
-  assert.match(await getSignal(author, text).textContent(), /1 pilot sent support/);
+  assert.equal(await getSignal(author, text).getByLabel('1 pilot sent support').count(), 1);
 });
 
 test('omits a blocked author’s signal after a restart', async () => {

@@ -14,7 +14,7 @@ function goOffline(app) {
 
 async function openFeed(app) {
   await openBeacon(app);
-  await app.waitForText('Anonymous signals from other pilots');
+  await app.waitForText('Everyone is anonymous');
 }
 
 async function openOptions(app) {
@@ -32,27 +32,46 @@ async function openComposer(app) {
   await app.pressButton('Agree and continue');
 }
 
-// All scenarios share one server, so `response` replaces it for the post.
-async function sendSignal(app, text, response) {
+async function writeDraft(app, text) {
   await openComposer(app);
-  await app.page.route(SIGNALS_URL, route => route.fulfill(response));
   await app.enterText('Your signal', text);
+}
+
+// All scenarios share one server, so `response` replaces it for the post.
+async function sendSignal(app, response) {
+  await writeDraft(app, DRAFT);
+  await app.page.route(SIGNALS_URL, route => route.fulfill(response));
   await app.pressButton('Send signal');
 }
 
-async function sendAcceptedSignal(app) {
-  const json = {
+async function buildSignal(app, overrides) {
+  return {
     id: 'own-signal',
     day: 12,
     nicotineType: 'vape',
     text: DRAFT,
     supportCount: 0,
     createdAt: await app.page.evaluate(() => window.previewControls.services.clock.getTimestamp()),
-    isAuthor: true,
+    isAuthor: false,
     hasViewerSupported: false,
+    ...overrides,
   };
-  await sendSignal(app, DRAFT, { status: 201, json });
+}
+
+async function sendAcceptedSignal(app) {
+  await sendSignal(app, { status: 201, json: await buildSignal(app, { isAuthor: true }) });
   await app.waitForText('Signal sent.');
+}
+
+/** The first page has the longest and the shortest signal, and the second page fails. */
+async function openFeedWithExtremes(app) {
+  const signals = [
+    await buildSignal(app, { id: '2', day: 3652, text: 'W'.repeat(140), supportCount: 12_345 }),
+    await buildSignal(app, { id: '1', day: -180, text: 'Hi', createdAt: Date.UTC(2026, 10, 28) }),
+  ];
+  await app.page.route(SIGNALS_URL, route => route.fulfill({ json: { signals, nextCursor: '1' } }));
+  await app.page.route(/cursor=1$/, route => route.fulfill({ status: 503 }));
+  await openFeed(app);
 }
 
 const UNLOCKED_SCENARIOS = [
@@ -60,12 +79,13 @@ const UNLOCKED_SCENARIOS = [
   { name: 'beacon-options', run: openOptions },
   { name: 'beacon-rules', run: openRules },
   { name: 'beacon-composer', run: openComposer },
+  { name: 'beacon-composer-crisis', run: app => writeDraft(app, 'Day 12 and I feel suicidal.') },
+  { name: 'beacon-composer-too-long', run: app => writeDraft(app, `${DRAFT} `.repeat(3)) },
+  { name: 'beacon-feed-extremes', run: openFeedWithExtremes },
   {
-    name: 'beacon-composer-crisis',
-    async run(app) {
-      await openComposer(app);
-      await app.enterText('Your signal', 'Day 12 and I feel suicidal.');
-    },
+    name: 'beacon-older-failed',
+    scrollToText: 'Load older signals',
+    run: openFeedWithExtremes,
   },
   {
     name: 'beacon-last-page',
@@ -147,18 +167,15 @@ const UNLOCKED_SCENARIOS = [
   },
   {
     name: 'beacon-refused',
-    run: app =>
-      sendSignal(app, 'This helped me: example.com', {
-        status: 422,
-        json: {
-          code: 'text_has_link',
-          message: 'Signals can’t include links. Remove it and try again.',
-        },
-      }),
+    async run(app) {
+      await writeDraft(app, 'This helped me: example.com');
+      await app.pressButton('Send signal');
+      await app.waitForText(/^Remove the link/);
+    },
   },
   {
     name: 'beacon-rate-limited',
-    run: app => sendSignal(app, DRAFT, { status: 429, headers: { 'Retry-After': '1500' } }),
+    run: app => sendSignal(app, { status: 429, headers: { 'Retry-After': '1500' } }),
   },
 ];
 

@@ -5,7 +5,7 @@ import { Button } from '../../shared/components/Button';
 import { IconButton } from '../../shared/components/IconButton';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { FeedAction } from './feed/FeedAction';
+import { FeedActions } from './feed/FeedActions';
 import { SignalList } from './feed/SignalList';
 import { LockedState } from './LockedState';
 
@@ -37,12 +37,7 @@ export function BeaconPage({ navigation }) {
       glow="violet"
       header={header}
       renderList={listProps => <SignalList {...listProps} />}
-      footer={
-        <>
-          <FeedAction />
-          <Button label="Talk to a person" variant="text" onPress={openHelplines} />
-        </>
-      }
+      footer={<FeedActions />}
     />
   );
 }

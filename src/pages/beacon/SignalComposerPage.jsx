@@ -26,6 +26,7 @@ import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 import { CrisisNotice } from './CrisisNotice';
 import { DraftCard } from './DraftCard';
 import { describeFailure } from './failureTexts';
+import { TowerIllustration } from './TowerIllustration';
 
 const SignalFormSchema = v.object({
   text: createTextInputSchema({ maxLength: MAX_SIGNAL_LENGTH, emptyMessage: 'Write a few words.' }),
@@ -102,6 +103,8 @@ export function SignalComposerPage() {
         Anyone on Beacon can read this card, and it’s all they see of you. Leave out names, links
         and contact details.
       </Text>
+      {/* Last, so that the draft and the crisis notice stay above the keyboard. */}
+      <TowerIllustration lampState="transmitting" />
       {discardSheet}
     </Screen>
   );

@@ -27,7 +27,8 @@ test('a sent signal appears in the feed as the user’s own', async () => {
 
   await sendSignal('Coffee without one.');
 
-  expect(screen.getByText('Day 12 · You')).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: 'Day 12' })).toBeOnTheScreen();
+  expect(screen.getByText('You')).toBeOnTheScreen();
   expect(screen.getByText('Coffee without one.')).toBeOnTheScreen();
 });
 

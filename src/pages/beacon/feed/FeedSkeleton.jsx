@@ -1,33 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../shared/components/Card';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { colors, radii, sizes, spacing } from '../../../shared/theme';
+import { Stack } from '../../../shared/components/Stack';
+import { colors, radii, spacing } from '../../../shared/theme';
+import { PANEL_HEIGHT, PANEL_WIDTH } from '../OutpostPanel';
 import { FeedHeader } from './FeedHeader';
 
-const CARD_OPACITIES = [1, 0.6, 0.3];
-
-function Placeholder({ width, height = spacing.md }) {
-  return <View style={[styles.placeholder, { width, height }]} />;
-}
+const CARD_OPACITIES = [1, 0.7, 0.45, 0.2];
+const LINE_WIDTHS = ['95%', '80%', '45%'];
 
 export function FeedSkeleton() {
   return (
     <View>
       <FeedHeader />
-      <Stack aria-hidden>
+      <Stack aria-hidden gap="sm">
         {CARD_OPACITIES.map(opacity => (
-          <Card key={opacity} style={{ opacity }}>
-            <Row>
-              <Placeholder width={sizes.touchTarget} height={sizes.touchTarget} />
-              <Stack fill gap="sm">
-                <Placeholder width="25%" />
-                <Placeholder width="50%" />
-              </Stack>
-            </Row>
-            <Placeholder width="95%" />
-            <Placeholder width="60%" />
-            <Placeholder width={64} height={sizes.touchTarget} />
+          <Card key={opacity} gap="none" style={[styles.card, { opacity }]}>
+            <View style={styles.panel} />
+            <Stack fill style={styles.body}>
+              {LINE_WIDTHS.map(width => (
+                <View key={width} style={[styles.line, { width }]} />
+              ))}
+            </Stack>
           </Card>
         ))}
       </Stack>
@@ -36,5 +30,8 @@ export function FeedSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { borderRadius: radii.pill, backgroundColor: colors.track },
+  card: { flexDirection: 'row', padding: spacing.none },
+  panel: { width: PANEL_WIDTH, height: PANEL_HEIGHT, backgroundColor: colors.surfaceRaised },
+  body: { padding: spacing.lg },
+  line: { height: spacing.md, borderRadius: radii.pill, backgroundColor: colors.track },
 });

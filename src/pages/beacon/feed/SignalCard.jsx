@@ -1,60 +1,68 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Text } from '../../../shared/components/Text';
 import { formatElapsedTime } from '../../../shared/format/durations';
 import { useClockValue } from '../../../shared/hooks/clockHooks';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { spacing } from '../../../shared/theme';
+import { applyOpacity, colors, spacing } from '../../../shared/theme';
 import { MS_PER_DAY, toLocalDate } from '../../../shared/utils/calendar';
-import { SignalByline } from '../SignalByline';
-import { ReceivedSupport } from './ReceivedSupport';
+import { SignalFrame } from '../SignalFrame';
 import { SupportButton } from './SupportButton';
+import { SupportCount } from './SupportCount';
 
 const MAX_RELATIVE_AGE_MS = 14 * MS_PER_DAY;
 
-function CardHeader({ signal, onOpenOptions }) {
-  const { day, nicotineType, isAuthor, createdAt } = signal;
+function SignalAge({ createdAt }) {
   const { formatShortDate } = useFormatters();
-  const ageText = useClockValue(now =>
+
+  return useClockValue(now =>
     now - createdAt < MAX_RELATIVE_AGE_MS
       ? formatElapsedTime(now - createdAt)
       : formatShortDate(toLocalDate(createdAt), toLocalDate(now)),
   );
+}
+
+function ReceivedSupport({ count }) {
+  const { formatCount } = useFormatters();
+  const label = `${formatCount(count, 'pilot')} sent support`;
 
   return (
-    <SignalByline day={day} nicotineType={nicotineType} isAuthor={isAuthor} detail={ageText}>
-      <View style={styles.optionsButton}>
-        <IconButton
-          icon={Ellipsis}
-          label="Signal options"
-          variant="plain"
-          onPress={() => onOpenOptions(signal)}
-        />
-      </View>
-    </SignalByline>
+    <SupportCount accessible role="img" aria-label={label} count={count} isFilled={count > 0} />
   );
 }
 
 export const SignalCard = memo(function SignalCard({ signal, onOpenOptions }) {
+  const { day, nicotineType, text, supportCount, createdAt, isAuthor } = signal;
+
   return (
-    <Card role="listitem" style={styles.card}>
-      <CardHeader signal={signal} onOpenOptions={onOpenOptions} />
-      <Text style={styles.text}>{signal.text}</Text>
-      {signal.isAuthor ? (
-        <ReceivedSupport count={signal.supportCount} />
-      ) : (
-        <SupportButton signal={signal} />
-      )}
-    </Card>
+    <SignalFrame
+      role="listitem"
+      day={day}
+      nicotineType={nicotineType}
+      isAuthor={isAuthor}
+      age={<SignalAge createdAt={createdAt} />}
+      accessory={
+        <>
+          {isAuthor ? <ReceivedSupport count={supportCount} /> : <SupportButton signal={signal} />}
+          <IconButton
+            icon={Ellipsis}
+            label="Signal options"
+            variant="plain"
+            onPress={() => onOpenOptions(signal)}
+          />
+        </>
+      }
+      style={[styles.card, isAuthor && styles.ownCard]}
+    >
+      <Text>{text}</Text>
+    </SignalFrame>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md },
-  optionsButton: { marginHorizontal: -spacing.sm },
-  text: { fontSize: 16, lineHeight: 23 },
+  card: { marginBottom: spacing.sm },
+  ownCard: { borderColor: applyOpacity(colors.primary, 0.5) },
 });

@@ -142,10 +142,10 @@ test('a block removes every signal of that author and no other', async () => {
 describe('the user’s own signal', () => {
   const records = { beaconDevice: { anonId: 'author', isRegistered: false } };
 
-  test('shows its support as text instead of a button', async () => {
+  test('shows its support without a button', async () => {
     await openBeacon({ signals: [SIGNAL], records });
 
-    expect(screen.getByText('14 pilots sent support')).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: '14 pilots sent support' })).toBeOnTheScreen();
     expect(queryButton(/^Send support/)).not.toBeOnTheScreen();
   });
 
