@@ -1,7 +1,8 @@
 const YOU = '(you|u)';
 const YOU_ARE = "(you'?re|(you( people| guys| lot)?|y'?all) are|your an?|u r|ur|everyone here is)";
-const INTENSIFIERS = '((all|just|such|so|a|an|total|little|fucking|stupid|pathetic) )*';
-const ADJECTIVES = '((fucking|stupid|little) )*';
+const ADJECTIVE = '(dumb|fat|fucking|little|pathetic|stupid|ugly|weak|whiny)';
+const ADJECTIVES = `(${ADJECTIVE} )*`;
+const INTENSIFIERS = `((all|just|such|so|a|an|total|${ADJECTIVE}) )*`;
 const CURSE_WORD = '(a(ss|rse)hole|bastard|bitch|cunt|dick(head)?|piece of shit|prick|twat|wanker)';
 const SHAMING_WORD = '(fag|idiots?|losers?|morons?|sluts?)';
 
@@ -13,7 +14,7 @@ function combinePatterns(sources) {
 const CURSE_PATTERN = combinePatterns([
   `(f[u*][c*]k|screw) (${YOU}|y'?all|all of you|yoursel(f|ves))`,
   `${YOU_ARE} ${INTENSIFIERS}${CURSE_WORD}(e?s)?`,
-  `${YOU} ${ADJECTIVES}${CURSE_WORD}`,
+  `(?<!love )${YOU} ${ADJECTIVES}${CURSE_WORD}(e?s)?`,
   `(fuck off|piss off|shut up|stfu),? ${CURSE_WORD}(e?s)?`,
   `i('ll| will|'m gonna|'m going to) (find ${YOU} and )?(kill|hurt) ${YOU}`,
   "(?<!(gonna|to|i'll) )go die|^just die",
