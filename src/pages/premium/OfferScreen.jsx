@@ -34,6 +34,18 @@ function PurchaseControls({ checkout }) {
   const { products, reloadProducts } = useProducts();
   const [selectedProductId, setSelectedProductId] = useState(null);
 
+  if (checkout.needsRestore) {
+    return (
+      <>
+        <StatusNotice status={checkout.status} />
+        <Button
+          label="Restore Premium"
+          isLoading={checkout.isRestoring}
+          onPress={checkout.restorePurchases}
+        />
+      </>
+    );
+  }
   if (products === null) {
     return (
       <>

@@ -123,14 +123,32 @@ describe('purchase', () => {
 
     expect(screen.getByText(/^The purchase didn’t finish/)).toBeOnTheScreen();
   });
+});
 
-  test('explains a failed save', async () => {
+describe('after a purchase that could not be saved', () => {
+  let storage;
+
+  beforeEach(async () => {
     const { services } = await openPaywall();
-    services.storage.failCalls(['setMany']);
-
+    storage = services.storage;
+    storage.failCalls(['setMany']);
     await pressButton('Subscribe yearly');
+  });
 
+  test('explains the failure', () => {
     expect(screen.getByText(/^You’re subscribed, but this phone/)).toBeOnTheScreen();
+  });
+
+  test('offers no second purchase', () => {
+    expect(queryButton(/^Subscribe/)).not.toBeOnTheScreen();
+  });
+
+  test('restores Premium once storage works', async () => {
+    storage.clearFailures();
+
+    await pressButton('Restore Premium');
+
+    expect(queryHeading('Premium is active')).toBeOnTheScreen();
   });
 });
 
@@ -202,6 +220,15 @@ describe('offline after the cached entitlement expired', () => {
 
   test('shows no second notice about the plans', () => {
     expect(screen.queryByText(/^Plans aren’t available/)).not.toBeOnTheScreen();
+  });
+
+  test('restores Premium once online', async () => {
+    billing.setPurchases([buildPurchase()]);
+    billing.setOnline(true);
+
+    await pressButton('Restore Premium');
+
+    expect(queryHeading('Premium is active')).toBeOnTheScreen();
   });
 });
 

@@ -19,8 +19,7 @@ const NOTICES_BY_STATUS = {
   saveFailed: {
     icon: CircleAlert,
     color: 'amber',
-    message:
-      'You’re subscribed, but this phone couldn’t save it. Free up space, then choose Restore.',
+    message: 'You’re subscribed, but this phone couldn’t save it. Free up space, then restore it.',
   },
   inactive: { message: 'This store account has no active subscription to restore.' },
   unknown: {
@@ -31,7 +30,7 @@ const NOTICES_BY_STATUS = {
   cacheExpired: {
     icon: CloudOff,
     message:
-      'Premium is locked until the store confirms your subscription. Go online, then choose Restore.',
+      'Premium is locked until the store confirms your subscription. Go online to restore it.',
   },
   unavailable: {
     icon: CloudOff,

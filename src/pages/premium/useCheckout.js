@@ -33,6 +33,7 @@ export function useCheckout() {
   return {
     // A restore reports a pending purchase as 'inactive'.
     status: lockStatus === 'pending' ? lockStatus : (lastRequest.status ?? lockStatus),
+    needsRestore: lockStatus === 'cacheExpired' || lastRequest.status === 'saveFailed',
     isPurchasing: isRunning && lastRequest.type === 'purchase',
     isRestoring: isRunning && lastRequest.type === 'restore',
     purchaseProduct: productId => runRequest('purchase', () => purchasePremium(productId)),

@@ -13,7 +13,7 @@ export const PREMIUM_BENEFITS = [
     id: 'insights',
     color: 'amber',
     title: 'All-time Insights',
-    description: 'Long trends and your weekly pattern',
+    description: 'Long trends and a weekly map',
   },
   {
     id: 'mindClear',
