@@ -59,6 +59,12 @@ describe.each(TARGET_NAMES)('target %s', targetName => {
     expect(listBuildFilePaths(targetName, 'Resources')).toContain(privacyManifestPath);
   });
 
+  test('bundles its asset catalog', () => {
+    const catalogPath = `ios/${targetName}/Images.xcassets`;
+
+    expect(listBuildFilePaths(targetName, 'Resources')).toContain(catalogPath);
+  });
+
   test('stores nothing in UserDefaults, which system backups include', () => {
     const sourcePaths = listBuildFilePaths(targetName, 'Sources');
 
@@ -79,13 +85,22 @@ describe('App Group', () => {
 });
 
 describe('widget extension', () => {
+  test('names exactly the images of its asset catalog', () => {
+    const imageNames = readValues('ios/LandfallWidgets/StatusWidget.swift', /imageName: "(\w+)"/);
+
+    const expectedEntries = ['Contents.json', ...imageNames.map(name => `${name}.imageset`)];
+    expect(new Set(readdirSync('ios/LandfallWidgets/Images.xcassets'))).toEqual(
+      new Set(expectedEntries),
+    );
+  });
+
   test('uses exactly the theme fonts', () => {
     const fontNames = readValues(WIDGET_THEME_PATH, /Font\.custom\("(.+?)"/);
 
     expect(new Set(fontNames)).toEqual(new Set(Object.values(fonts)));
   });
 
-  test.each(['text', 'textSecondary', 'textOnSos', 'primary'])(
+  test.each(['text', 'textOnGradient', 'textOnSos', 'primary'])(
     'has the theme color %s',
     themeKey => {
       const [hexDigits] = readValues(WIDGET_THEME_PATH, `let ${themeKey} = Color\\(hex: 0x(\\w+)`);

@@ -107,6 +107,9 @@ describe('Android project', () => {
     ['primary', 'primary'],
     ['surface', 'surface'],
     ['surface_raised', 'surfaceRaised'],
+    ['text', 'text'],
+    ['text_on_gradient', 'textOnGradient'],
+    ['text_on_sos', 'textOnSos'],
   ])('defines @color/%s as the theme color %s', (resourceName, themeKey) => {
     const colorsPath = `${ANDROID_SOURCE_DIRECTORY}/res/values/colors.xml`;
 

@@ -12,7 +12,7 @@ import { useClockValue } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { applyOpacity, colors, gradients, radii, spacing } from '../../shared/theme';
 import { toLocalDate } from '../../shared/utils/calendar';
-import { LockScreenWallpaper } from './LockScreenWallpaper';
+import { LockScreenWallpaper } from '../common/notifications/LockScreenWallpaper';
 
 const EMPTY_PREVIEW_TEXTS = {
   caption: 'Nothing scheduled',

@@ -37,7 +37,9 @@ export function WidgetsPage() {
       header={<ScreenHeader title="Widgets" />}
       footer={<Button label="How to add a widget" onPress={() => setIsSheetOpen(true)} />}
     >
-      <Text color="textSecondary">Your day count at a glance, without opening Landfall.</Text>
+      <Text color="textSecondary">
+        See your day count and reach SOS without opening the app first.
+      </Text>
       <Section title="Home screen">
         <MediumWidgetPreview entry={entry} />
         <Row wrap gap="lg">

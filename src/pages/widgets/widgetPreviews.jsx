@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
+import { GradientFill } from '../../shared/components/GradientFill';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
-import { colors, gradients, radii, spacing } from '../../shared/theme';
-
-// The native widgets use the same colors.
-const BACKGROUND_GRADIENT = ['#0B1030', '#2A2466', '#6A3F80'];
-const SOS_COLOR = '#FF7A6B';
+import { colors, fonts, gradients, radii, spacing } from '../../shared/theme';
+import { LockScreenWallpaper } from '../common/notifications/LockScreenWallpaper';
+import { WidgetScene } from './WidgetScene';
 
 const SOS_LABEL = 'SOS';
 const SMALL_WIDGET_SIZE = 158;
+const OUTPOST_WIDTH = 120;
 const LOCK_SCREEN_WIDGET_HEIGHT = 68;
 const MAX_FULL_SIZE_TITLE_LENGTH = 'Day 999'.length;
 
@@ -32,46 +32,56 @@ function WidgetFrame({ name, entry, ...cardProps }) {
 function SosPill() {
   return (
     <View style={styles.sosPill}>
-      <PreviewText variant="captionStrong" color="textOnSos">
+      <GradientFill colors={gradients.sos} />
+      <PreviewText color="textOnSos" style={styles.sosLabel}>
         {SOS_LABEL}
       </PreviewText>
     </View>
   );
 }
 
-function SummaryText({ entry, ...textProps }) {
+function SummaryText({ entry }) {
   return (
-    <PreviewText variant="caption" color="textOnGradient" {...textProps}>
+    <PreviewText variant="caption" color="textOnGradient">
       {entry.doseText ?? `${entry.milestoneName} ${entry.milestoneCountdown}`}
     </PreviewText>
   );
 }
 
 export function MediumWidgetPreview({ entry }) {
+  const hasDose = entry.doseText !== null;
+
   return (
-    <WidgetFrame
-      name="Medium widget"
-      entry={entry}
-      gradient={BACKGROUND_GRADIENT}
-      style={styles.widget}
-    >
+    <WidgetFrame name="Medium widget" entry={entry} style={styles.widget}>
+      <WidgetScene size="medium" />
       <Row align="flex-start">
         <Stack fill gap="none">
-          <PreviewText variant="label" color="textSecondary">
+          <PreviewText variant="label" color="textOnGradient">
             {entry.label}
           </PreviewText>
-          <PreviewText variant="largeTitle" style={!isTitleLong(entry) && styles.mediumTitle}>
+          <PreviewText
+            variant="largeTitle"
+            style={!hasDose && !isTitleLong(entry) && styles.mediumTitle}
+          >
             {entry.title}
           </PreviewText>
-          {entry.doseText !== null && <SummaryText entry={entry} />}
         </Stack>
         <SosPill />
       </Row>
-      <Stack gap="xs">
-        <Row justify="space-between">
-          <PreviewText variant="bodyStrong">{entry.milestoneName}</PreviewText>
-          <PreviewText variant="caption">{entry.milestoneCountdown}</PreviewText>
-        </Row>
+      <Stack gap="xs" style={styles.progressBlock}>
+        <View>
+          <Row gap="xs">
+            <PreviewText variant="captionStrong">{entry.milestoneName}</PreviewText>
+            <PreviewText variant="caption" color="textOnGradient">
+              {entry.milestoneCountdown}
+            </PreviewText>
+          </Row>
+          {hasDose && (
+            <PreviewText variant="captionStrong" color="primary">
+              {entry.doseText}
+            </PreviewText>
+          )}
+        </View>
         <ProgressBar fraction={entry.progress} />
       </Stack>
     </WidgetFrame>
@@ -80,18 +90,14 @@ export function MediumWidgetPreview({ entry }) {
 
 export function SmallWidgetPreview({ entry }) {
   return (
-    <WidgetFrame
-      name="Small widget"
-      entry={entry}
-      gradient={BACKGROUND_GRADIENT}
-      style={[styles.widget, styles.smallWidget]}
-    >
+    <WidgetFrame name="Small widget" entry={entry} style={[styles.widget, styles.smallWidget]}>
+      <WidgetScene size="small" />
       <Stack gap="xs">
         <View>
           <PreviewText variant="subtitle" style={!isTitleLong(entry) && styles.smallTitle}>
             {entry.title}
           </PreviewText>
-          <SummaryText entry={entry} numberOfLines={2} />
+          <SummaryText entry={entry} />
         </View>
         <ProgressBar fraction={entry.progress} />
       </Stack>
@@ -103,7 +109,8 @@ export function SmallWidgetPreview({ entry }) {
 export function LockScreenPreview({ entry }) {
   return (
     <WidgetFrame name="Lock Screen widgets" entry={entry} gradient={gradients.accent}>
-      <Row justify="center" gap="xl">
+      <LockScreenWallpaper />
+      <Row gap="lg">
         <View style={styles.circularWidget}>
           <PreviewText variant={isTitleLong(entry) ? 'headline' : 'subtitle'}>
             {entry.shortTitle}
@@ -125,13 +132,15 @@ const styles = StyleSheet.create({
   smallWidget: { width: SMALL_WIDGET_SIZE },
   smallTitle: { fontSize: 26, lineHeight: 34 },
   mediumTitle: { fontSize: 42, lineHeight: 52 },
+  progressBlock: { marginRight: OUTPOST_WIDTH },
   sosPill: {
     alignSelf: 'flex-start',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
-    backgroundColor: SOS_COLOR,
+    overflow: 'hidden',
   },
+  sosLabel: { fontFamily: fonts.display },
   circularWidget: {
     width: LOCK_SCREEN_WIDGET_HEIGHT,
     height: LOCK_SCREEN_WIDGET_HEIGHT,

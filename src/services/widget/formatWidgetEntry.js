@@ -59,8 +59,8 @@ function formatFieldsAfterQuit({ dayNumber, milestone, countdown }, formatters) 
   if (milestone === null) {
     return {
       ...dayFields,
-      milestoneName: 'All milestones',
-      milestoneCountdown: 'reached',
+      milestoneName: 'Milestones',
+      milestoneCountdown: 'all done',
       progress: 1,
       accessibilityLabel: `${title} off nicotine. All milestones reached.`,
     };

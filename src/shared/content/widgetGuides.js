@@ -11,7 +11,7 @@ export const IOS_WIDGET_GUIDES = [
     title: 'Lock Screen',
     steps: [
       'Touch and hold your Lock Screen, then tap Customize.',
-      'Tap the widget area and choose Landfall.',
+      'Choose Lock Screen if asked, tap Add Widgets and pick Landfall.',
     ],
   },
 ];

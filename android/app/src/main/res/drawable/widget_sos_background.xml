@@ -4,7 +4,10 @@
     <item android:bottom="4dp" android:top="4dp">
         <shape>
             <corners android:radius="20dp" />
-            <solid android:color="@color/widget_sos" />
+            <gradient
+                android:angle="315"
+                android:endColor="@color/sos_end"
+                android:startColor="@color/sos_start" />
         </shape>
     </item>
 </ripple>

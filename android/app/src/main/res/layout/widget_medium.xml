@@ -4,6 +4,7 @@
     style="@style/WidgetRoot"
     android:layout_width="match_parent"
     android:layout_height="match_parent"
+    android:background="@drawable/widget_background_medium"
     android:orientation="vertical">
 
     <LinearLayout
@@ -35,49 +36,56 @@
                 android:layout_marginEnd="8dp"
                 android:layout_weight="1"
                 android:text="@string/widget_preview_title" />
-
-            <TextView
-                android:id="@+id/widget_dose"
-                style="@style/WidgetText"
-                android:layout_width="match_parent"
-                android:layout_height="wrap_content"
-                android:textColor="@color/primary"
-                android:textStyle="bold"
-                android:visibility="gone" />
         </LinearLayout>
 
         <include layout="@layout/widget_sos_button" />
     </LinearLayout>
 
+    <!-- The end margin is the part of the background that is too bright for text. -->
     <LinearLayout
         android:layout_width="match_parent"
         android:layout_height="wrap_content"
-        android:orientation="horizontal">
+        android:layout_marginEnd="108dp"
+        android:orientation="vertical">
+
+        <LinearLayout
+            android:layout_width="match_parent"
+            android:layout_height="wrap_content"
+            android:orientation="horizontal">
+
+            <TextView
+                android:id="@+id/widget_milestone_name"
+                style="@style/WidgetText"
+                android:layout_width="wrap_content"
+                android:layout_height="wrap_content"
+                android:layout_marginEnd="4dp"
+                android:text="@string/widget_preview_milestone_name"
+                android:textStyle="bold" />
+
+            <TextView
+                android:id="@+id/widget_milestone_countdown"
+                style="@style/WidgetText.Secondary"
+                android:layout_width="wrap_content"
+                android:layout_height="wrap_content"
+                android:text="@string/widget_preview_milestone_countdown" />
+        </LinearLayout>
 
         <TextView
-            android:id="@+id/widget_milestone_name"
+            android:id="@+id/widget_dose"
             style="@style/WidgetText"
-            android:layout_width="0dp"
+            android:layout_width="match_parent"
             android:layout_height="wrap_content"
-            android:layout_marginEnd="8dp"
-            android:layout_weight="1"
-            android:text="@string/widget_preview_milestone_name"
-            android:textStyle="bold" />
+            android:textColor="@color/primary"
+            android:textStyle="bold"
+            android:visibility="gone" />
 
-        <TextView
-            android:id="@+id/widget_milestone_countdown"
-            style="@style/WidgetText"
-            android:layout_width="wrap_content"
-            android:layout_height="wrap_content"
-            android:text="@string/widget_preview_milestone_countdown" />
+        <ProgressBar
+            android:id="@+id/widget_progress"
+            style="@style/WidgetProgress"
+            android:layout_width="match_parent"
+            android:layout_height="6dp"
+            android:layout_marginBottom="4dp"
+            android:layout_marginTop="6dp"
+            android:progress="86" />
     </LinearLayout>
-
-    <ProgressBar
-        android:id="@+id/widget_progress"
-        style="@style/WidgetProgress"
-        android:layout_width="match_parent"
-        android:layout_height="6dp"
-        android:layout_marginBottom="4dp"
-        android:layout_marginTop="6dp"
-        android:progress="86" />
 </LinearLayout>

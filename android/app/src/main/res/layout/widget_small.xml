@@ -3,6 +3,7 @@
     style="@style/WidgetRoot"
     android:layout_width="match_parent"
     android:layout_height="match_parent"
+    android:background="@drawable/widget_background_small"
     android:orientation="vertical">
 
     <LinearLayout

@@ -1,3 +1,4 @@
 <resources>
-    <dimen name="widget_corner_radius">20dp</dimen>
+    <!-- A widget cannot clip its background image before Android 12. -->
+    <dimen name="widget_corner_radius">0dp</dimen>
 </resources>

@@ -1,7 +1,7 @@
 <!-- Launchers cannot load an app's fonts, so the widget uses the system font. -->
 <resources xmlns:tools="http://schemas.android.com/tools">
     <style name="WidgetRoot" parent="">
-        <item name="android:background">@drawable/widget_background</item>
+        <item name="android:clipToOutline" tools:targetApi="31">true</item>
         <item name="android:paddingBottom">12dp</item>
         <item name="android:paddingLeft">16dp</item>
         <item name="android:paddingRight">16dp</item>
@@ -14,12 +14,11 @@
         <item name="android:importantForAccessibility">no</item>
         <item name="android:maxLines">1</item>
         <item name="android:textColor">@color/text</item>
-        <item name="android:textSize">14sp</item>
+        <item name="android:textSize">13sp</item>
     </style>
 
     <style name="WidgetText.Secondary">
         <item name="android:textColor">@color/text_on_gradient</item>
-        <item name="android:textSize">13sp</item>
     </style>
 
     <style name="WidgetText.Secondary.Label">

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Glow } from '../../shared/components/svg/Glow';
-import { RingedPlanet } from '../../shared/components/svg/RingedPlanet';
-import { StarField } from '../../shared/components/svg/StarField';
-import { colors, gradients } from '../../shared/theme';
+import { Glow } from '../../../shared/components/svg/Glow';
+import { RingedPlanet } from '../../../shared/components/svg/RingedPlanet';
+import { StarField } from '../../../shared/components/svg/StarField';
+import { colors, gradients } from '../../../shared/theme';
 
 const PALETTE = { farRidge: '#45357F', nearRidge: '#231E55' };
 
