@@ -52,7 +52,12 @@ export function PreviewCard({ overline, value = '—', caption, color, drawing }
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: ILLUSTRATION_HEIGHT, justifyContent: 'center', paddingRight: 96 },
+  card: {
+    minHeight: ILLUSTRATION_HEIGHT,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    paddingRight: 96,
+  },
   // The same in both variants, so that the fields below do not move while the user types.
   value: { lineHeight: typography.largeTitle.lineHeight },
   illustration: {
