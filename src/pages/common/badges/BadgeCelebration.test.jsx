@@ -38,7 +38,7 @@ test('announces one summary to a user who quit 200 days before installing', asyn
   await renderAppOnDay(200);
 
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
-    '22 new badges: Half a world, and 21 more',
+    '22 new badges: Half a year, and 21 more',
     { queue: true },
   );
 });

@@ -20,6 +20,7 @@ import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import CircuitBoard from 'lucide-react-native/icons/circuit-board';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Clock from 'lucide-react-native/icons/clock';
 import CloudDrizzle from 'lucide-react-native/icons/cloud-drizzle';
 import CloudFog from 'lucide-react-native/icons/cloud-fog';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
@@ -112,7 +113,6 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Star from 'lucide-react-native/icons/star';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import Target from 'lucide-react-native/icons/target';
 import Telescope from 'lucide-react-native/icons/telescope';
 import Tent from 'lucide-react-native/icons/tent';
@@ -157,6 +157,7 @@ export const BADGE_ICONS = {
   'chevrons-up': ChevronsUp,
   'circuit-board': CircuitBoard,
   'clipboard-check': ClipboardCheck,
+  clock: Clock,
   'cloud-drizzle': CloudDrizzle,
   'cloud-fog': CloudFog,
   'cloud-lightning': CloudLightning,
@@ -249,7 +250,6 @@ export const BADGE_ICONS = {
   star: Star,
   'sticky-note': StickyNote,
   sun: Sun,
-  sunrise: Sunrise,
   target: Target,
   telescope: Telescope,
   tent: Tent,

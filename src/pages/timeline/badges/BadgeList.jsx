@@ -90,6 +90,6 @@ export function BadgeList(listProps) {
 }
 
 const styles = StyleSheet.create({
-  sectionHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  sectionHeader: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
   sectionTitle: { flex: 1 },
 });

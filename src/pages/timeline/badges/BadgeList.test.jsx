@@ -28,7 +28,7 @@ test('shows the earned count', async () => {
 test('an earned badge opens with its requirement and date', async () => {
   await openBadgesOnDay(2);
 
-  await pressButton('First dawn, earned, Yesterday');
+  await pressButton('Around the clock, earned, Yesterday');
 
   expect(screen.getByText('Reach Day 1')).toBeOnTheScreen();
   expect(screen.getByText('Earned January 7, 2027')).toBeOnTheScreen();
@@ -42,12 +42,20 @@ test('shows the requirement and progress of the next badge', async () => {
   );
 });
 
+test('an earned badge describes the achievement', async () => {
+  await openBadgesOnDay(1);
+
+  await pressButton(/^Around the clock, earned/);
+
+  expect(screen.getByText(/every hour of the day/)).toBeOnTheScreen();
+});
+
 test('a locked badge does not describe the achievement', async () => {
-  await openBadgesOnDay(12);
+  await openBadgesOnDay(0);
 
-  await pressButton(/^Next badge/);
+  await pressButton(/^Around the clock, not earned/);
 
-  expect(screen.queryByText(/you have now done twice/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/every hour of the day/)).not.toBeOnTheScreen();
 });
 
 test('the next badge opens from its card', async () => {
@@ -64,7 +72,7 @@ test('the progress of a locked badge follows the clock', async () => {
   await app.suspendApp(MS_PER_DAY);
 
   expect(
-    screen.getByRole('button', { name: 'Over the peak, not earned, 2 of 3 days' }),
+    screen.getByRole('button', { name: 'The steep part, not earned, 2 of 3 days' }),
   ).toBeOnTheScreen();
 });
 

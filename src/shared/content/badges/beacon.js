@@ -51,7 +51,7 @@ export const BEACON_FAMILY = {
           threshold: 50,
           name: 'Guiding light',
           iconName: 'tower-control',
-          description: 'Fifty signals went into the dark, and you answered.',
+          description: 'Fifty times, someone spoke up and you answered.',
           tier: 3,
         },
       ],

@@ -1,7 +1,7 @@
 export const DAY_FAMILY = {
   id: 'days',
   title: 'Days on the ground',
-  note: 'Counted from Day 0. Logging a slip costs no days here.',
+  note: 'Counted from Day 0. A slip doesn’t set these back.',
   series: [
     {
       metric: 'quitDateReached',
@@ -23,23 +23,21 @@ export const DAY_FAMILY = {
       badges: [
         {
           threshold: 1,
-          name: 'First dawn',
-          iconName: 'sunrise',
-          description: 'You have now seen every hour of the clock from this side.',
+          name: 'Around the clock',
+          iconName: 'clock',
+          description: 'You’ve now been through every hour of the day since quitting.',
         },
         {
           threshold: 2,
           name: 'Bootprints',
           iconName: 'footprints',
-          description:
-            'Yesterday’s tracks are still there. Following them is easier than making them.',
+          description: 'Two days in. Whatever today brings, you got through some of it yesterday.',
         },
         {
           threshold: 3,
-          name: 'Over the peak',
+          name: 'The steep part',
           iconName: 'mountain',
-          description:
-            'For many people these first days are the steepest ground of the whole trip.',
+          description: 'For many people, this is the hardest stretch of the whole trip.',
         },
         {
           threshold: 5,
@@ -57,13 +55,13 @@ export const DAY_FAMILY = {
           threshold: 10,
           name: 'Double digits',
           iconName: 'flag-triangle-right',
-          description: 'The counter needed a second column. You gave it one.',
+          description: 'Ten days. From here on, the count needs a second digit.',
         },
         {
           threshold: 14,
           name: 'Two weeks in',
           iconName: 'moon-star',
-          description: 'Most things you do in a week, you have now done twice.',
+          description: 'Most things you do in a week, you’ve now done twice.',
         },
         {
           threshold: 21,
@@ -73,7 +71,7 @@ export const DAY_FAMILY = {
         },
         {
           threshold: 30,
-          name: 'Full orbit',
+          name: 'A whole month',
           iconName: 'orbit',
           description: 'A month ago this was a date on a calendar.',
         },
@@ -81,7 +79,7 @@ export const DAY_FAMILY = {
           threshold: 45,
           name: 'Worn path',
           iconName: 'route',
-          description: 'Walk somewhere often enough and the ground remembers the way.',
+          description: 'After a month and a half, the new routines are getting easier to follow.',
         },
         {
           threshold: 60,
@@ -109,13 +107,13 @@ export const DAY_FAMILY = {
         },
         {
           threshold: 180,
-          name: 'Half a world',
+          name: 'Half a year',
           iconName: 'eclipse',
-          description: 'About six months. You are on the far side of the sun from where you began.',
+          description: 'The Earth has gone halfway around the sun since you quit.',
         },
         {
           threshold: 270,
-          name: 'Local',
+          name: 'Old hand',
           iconName: 'house',
           description: 'About nine months in, you could give a newcomer directions.',
         },

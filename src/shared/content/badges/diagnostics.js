@@ -23,7 +23,7 @@ export const DIAGNOSTIC_FAMILY = {
         },
         {
           threshold: 14,
-          name: 'Steady pulse',
+          name: 'Steady readings',
           iconName: 'activity',
           description: 'One odd day means little. You have enough to see that.',
         },

@@ -37,7 +37,7 @@ export const LOG_FAMILY = {
           threshold: 30,
           name: 'Tide tables',
           iconName: 'chart-spline',
-          description: 'What rises and falls on a schedule can be planned around.',
+          description: 'With a month of entries, you can see when cravings come and go.',
         },
         {
           threshold: 50,

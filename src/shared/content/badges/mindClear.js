@@ -25,7 +25,7 @@ export const MIND_CLEAR_FAMILY = {
           threshold: 10,
           name: 'Bright idea',
           iconName: 'lightbulb',
-          description: 'You are seeing the route before you turn a tile.',
+          description: 'You’re seeing the route before you turn a tile.',
         },
         {
           threshold: 15,

@@ -19,7 +19,7 @@ export const MISSION_FAMILY = {
           threshold: 3,
           name: 'Sleeves rolled',
           iconName: 'hammer',
-          description: 'The first could have been curiosity. The third is a decision.',
+          description: 'Three missions in, and you keep coming back.',
         },
         {
           threshold: 7,
@@ -29,9 +29,9 @@ export const MISSION_FAMILY = {
         },
         {
           threshold: 15,
-          name: 'Rigger',
+          name: 'Electrician',
           iconName: 'cable',
-          description: 'Piece by piece, you are rewiring the day.',
+          description: 'Piece by piece, you’re rewiring the day.',
         },
         {
           threshold: 25,
@@ -43,7 +43,7 @@ export const MISSION_FAMILY = {
           threshold: 50,
           name: 'Mechanic',
           iconName: 'cog',
-          description: 'You can tell what is rattling just by the sound.',
+          description: 'You can tell what’s rattling just by the sound.',
         },
         {
           threshold: 75,

@@ -31,7 +31,7 @@ export const REFLECTION_FAMILY = {
           threshold: 30,
           name: 'Inkwell',
           iconName: 'feather',
-          description: 'You keep going back, and there keeps being more.',
+          description: 'Thirty reflections, and you haven’t run out of things to say.',
         },
         {
           threshold: 50,

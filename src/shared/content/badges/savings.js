@@ -18,13 +18,13 @@ export const SAVINGS_FAMILY = {
     {
       metric: 'yearlyCostPercent',
       unit: 'percent',
-      requirement: 'Keep {count}% of your old yearly spending',
+      requirement: 'Save {count}% of what a year used to cost',
       badges: [
         {
           threshold: 1,
           name: 'Loose change',
           iconName: 'coins',
-          description: 'The first money that stayed where you put it.',
+          description: 'A few days’ spending, still in your pocket.',
         },
         {
           threshold: 3,
@@ -34,9 +34,9 @@ export const SAVINGS_FAMILY = {
         },
         {
           threshold: 5,
-          name: 'Tip jar',
+          name: 'Piggy bank',
           iconName: 'piggy-bank',
-          description: 'Think of it as a tip, from you, for good service.',
+          description: 'More than two weeks’ spending, saved a little at a time.',
         },
         {
           threshold: 10,
@@ -48,13 +48,13 @@ export const SAVINGS_FAMILY = {
           threshold: 20,
           name: 'Cargo hold',
           iconName: 'package',
-          description: 'Supplies are piling up without anyone hauling them.',
+          description: 'More than ten weeks’ spending, and it piles up by itself.',
         },
         {
           threshold: 40,
           name: 'Strongroom',
           iconName: 'vault',
-          description: 'It is getting hard to call this spare change.',
+          description: 'It’s getting hard to call this spare change.',
         },
         {
           threshold: 60,
@@ -66,7 +66,7 @@ export const SAVINGS_FAMILY = {
           threshold: 150,
           name: 'Mother lode',
           iconName: 'gem',
-          description: 'A year and a half of the old budget, and the seam keeps going.',
+          description: 'A year and a half of the old budget, with more to come.',
         },
       ],
     },

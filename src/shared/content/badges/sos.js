@@ -19,7 +19,7 @@ export const SOS_FAMILY = {
           threshold: 3,
           name: 'Sea legs',
           iconName: 'sailboat',
-          description: 'The deck still moves. You are learning to move with it.',
+          description: 'Cravings still rock you, but you’re finding your balance.',
         },
         {
           threshold: 5,
@@ -74,7 +74,7 @@ export const SOS_FAMILY = {
           threshold: 6,
           name: 'All weathers',
           iconName: 'umbrella',
-          description: 'Whatever kind of craving turns up, you have met its cousin.',
+          description: 'Whatever kind of craving turns up, you have something to try.',
         },
       ],
     },

@@ -24,14 +24,14 @@ export const TAPER_FAMILY = {
           threshold: 1,
           name: 'Altimeter',
           iconName: 'gauge',
-          description: 'You can only come down safely if you know how high you are.',
+          description: 'Cutting down starts with knowing the real number.',
           requirement: 'Log a taper day',
         },
         {
           threshold: 3,
-          name: 'Trim and level',
+          name: 'On course',
           iconName: 'sliders-horizontal',
-          description: 'Small corrections, made from honest readings.',
+          description: 'Three days of honest numbers to steer by.',
         },
         {
           threshold: 7,

@@ -59,7 +59,7 @@ export const TRACING_FAMILY = {
           threshold: 25,
           name: 'Frequent flyer',
           iconName: 'tickets-plane',
-          description: 'That is a lot of restless minutes, well spent.',
+          description: 'That’s a lot of restless minutes, well spent.',
           tier: 2,
         },
       ],

@@ -19,19 +19,19 @@ export const WIN_FAMILY = {
           threshold: 3,
           name: 'Kindling',
           iconName: 'flame-kindling',
-          description: 'Small things, stacked well, give off real warmth.',
+          description: 'Three small wins, and something is starting to catch.',
         },
         {
           threshold: 5,
           name: 'Porch light',
           iconName: 'lamp',
-          description: 'Something to steer toward on a dark evening.',
+          description: 'Five good moments to read back on a bad evening.',
         },
         {
           threshold: 10,
           name: 'Evening star',
           iconName: 'star',
-          description: 'Easy to find, once you know where to look.',
+          description: 'Wins get easier to spot once you’re looking for them.',
         },
         {
           threshold: 20,
@@ -55,7 +55,7 @@ export const WIN_FAMILY = {
           threshold: 75,
           name: 'Fireworks',
           iconName: 'party-popper',
-          description: 'Read a few back tonight. You have earned the show.',
+          description: 'Read a few back tonight. You’ve earned the show.',
         },
         {
           threshold: 100,

@@ -150,11 +150,11 @@ describe('getMissionUnlockTimestamp', () => {
 
     expect(getMissionUnlockTimestamp(records, 4)).toBe(Date.parse('2027-01-09T15:00-05:00'));
   });
-});
 
-test('a backdated slip does not delay the unlock of the day at maxCleanDays', () => {
-  const logEntries = [buildSlip({ at: getTimestampDaysAgo(5) })];
-  const records = buildRecords({ daysOff: 10, maxCleanDays: 10, logEntries });
+  test('ignores a backdated slip when day equals maxCleanDays', () => {
+    const logEntries = [buildSlip({ at: getTimestampDaysAgo(5) })];
+    const records = buildRecords({ daysOff: 10, maxCleanDays: 10, logEntries });
 
-  expect(getMissionUnlockTimestamp(records, 10)).toBe(NOW);
+    expect(getMissionUnlockTimestamp(records, 10)).toBe(NOW);
+  });
 });
