@@ -33,6 +33,13 @@ export const SCENARIOS = [
     },
   },
   { name: 'mission-page-today', fixture: 'missions-day-15', run: openMission },
+  { name: 'mission-page-day-0', fixture: 'missions-second-attempt', run: openMission },
+  {
+    name: 'mission-page-source',
+    fixture: 'missions-day-3',
+    scrollToText: 'Source: Nicotine withdrawal review, PubMed',
+    run: openMission,
+  },
   {
     name: 'mission-page-chapter-start',
     fixture: 'quit-date-in-180-days',
@@ -47,6 +54,15 @@ export const SCENARIOS = [
     async run(app) {
       await app.pressTab('Journey');
       await app.pressButton(/Reflection$/);
+    },
+  },
+  {
+    name: 'mission-page-reflection-earlier',
+    fixture: 'missions-second-attempt',
+    scrollToText: 'What you wrote before',
+    async run(app) {
+      await openMission(app);
+      await app.enterText('Your reflection (optional)', 'I know what Day 3 is like this time.');
     },
   },
   ...Array.from({ length: CHAPTER_COUNT }, (_, index) => createChapterScenario(index)),

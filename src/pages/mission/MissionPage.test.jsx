@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildMissionCompletion, buildMissionReflection } from '../../../test/factories/missions';
 import { buildProfile } from '../../../test/factories/profiles';
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
 import { queryButton } from '../../../test/support/queries';
-import { renderAppOnDay } from '../../../test/support/renderApp';
+import { renderAppOnDay, SMALL_WINDOW } from '../../../test/support/renderApp';
 import { enterText, pressButton, pressLink } from '../../../test/support/userActions';
 import { listAllMissions } from '../../shared/content/missions';
+import { getMission } from '../../shared/domain/missions/missions';
 import { FEATURE_LINKS } from './missionFeatures';
 
 const FIELD_LABEL = 'Your reflection (optional)';
@@ -17,8 +19,8 @@ const COMPLETED_RECORDS = {
   missionReflections: [buildMissionReflection({ day: 0, text: 'Ready.' })],
 };
 
-async function openMission({ day = 0, ...records } = {}) {
-  const app = await renderAppOnDay(day, { records });
+async function openMission({ day = 0, window, ...records } = {}) {
+  const app = await renderAppOnDay(day, { records, window });
   await pressButton(/^(Today’s mission|Mission complete)/);
   return app;
 }
@@ -37,6 +39,24 @@ test('shows the title of chapter 1 above the mission of Day 0', async () => {
   await openMission({ day: 0 });
 
   expect(screen.getByRole('heading', { name: /^Prologue.*Landfall$/ })).toBeOnTheScreen();
+});
+
+test('shows the story apart from the advice', async () => {
+  const { story, body } = getMission(15, 'cigarette');
+
+  await openMission({ day: 15 });
+
+  expect(screen.getByLabelText(`Story: ${story}`)).toBeOnTheScreen();
+  expect(screen.getByText(body)).toBeOnTheScreen();
+});
+
+test('puts the action before the advice and the story in a short window', async () => {
+  const { action, body, story } = getMission(15, 'cigarette');
+
+  await openMission({ day: 15, window: SMALL_WINDOW });
+
+  const texts = screen.getAllByText(/./).map(element => element.props.children);
+  expect(texts.filter(text => [story, body, action].includes(text))).toEqual([action, body, story]);
 });
 
 test('opens the source of a health claim', async () => {
@@ -94,6 +114,17 @@ test('edits the reflection of a completed mission', async () => {
   expect((await app.readRecords()).missionReflections).toMatchObject([
     { text: 'More than ready.' },
   ]);
+});
+
+test('does not announce the completion again when a reflection is saved after it', async () => {
+  await openMission();
+  await pressButton('Complete mission');
+
+  await enterText(FIELD_LABEL, 'Ready.');
+  await pressButton('Save reflection');
+
+  const { calls } = AccessibilityInfo.announceForAccessibilityWithOptions.mock;
+  expect(calls.filter(([message]) => message === 'Mission complete')).toHaveLength(1);
 });
 
 test('saves a reflection without completing the mission', async () => {

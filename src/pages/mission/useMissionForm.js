@@ -15,7 +15,7 @@ const ReflectionFormSchema = v.object({
   text: createTextInputSchema({ maxLength: MAX_REFLECTION_LENGTH }),
 });
 
-/** `isNewlyCompleted` is true once the mission has been completed through this form. */
+/** `isNewlyCompleted` is true while the last submission of this form is a completion. */
 export function useMissionForm(day) {
   const savedText = useAppStore(state => selectReflectionsByDay(state).get(day)?.text ?? '');
   const completeMission = useAppStore(state => state.completeMission);
@@ -43,7 +43,10 @@ export function useMissionForm(day) {
     }),
   );
   const [submitReflection, isSavingReflection] = useAsyncAction(
-    createSubmitHandler(saveMissionReflection, () => showToast({ message: 'Reflection saved.' })),
+    createSubmitHandler(saveMissionReflection, () => {
+      showToast({ message: 'Reflection saved.' });
+      setIsNewlyCompleted(false);
+    }),
   );
 
   return {

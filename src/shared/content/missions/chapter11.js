@@ -5,8 +5,10 @@ export const CHAPTER_11_MISSIONS = [
     day: 301,
     technique: 'planning',
     minutes: 5,
-    title: 'Study the route',
-    body: 'There’s a spot of gold on the highest rock of the ridge. The keeper lays out rope, and you both squint at the way up. This chapter looks years ahead, because a settled quit is most often shaken by a change of circumstances, and many of those are visible from here.',
+    title: 'Look three years ahead',
+    story:
+      'There’s a spot of gold on the highest rock of the ridge. A solar panel up there would catch it. The keeper lays out rope, and you both squint at the way up.',
+    body: 'A settled quit is seldom shaken by an ordinary day. The risk comes when circumstances change, with a move, a new job, a baby or a breakup. Many of those can be seen a long way off, which gives you time to plan.',
     action: 'List the big changes that might come in your next three years, welcome ones included.',
     reflectionPrompt: 'Which change would test you most?',
   },
@@ -14,7 +16,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 302,
     technique: 'environment',
     minutes: 3,
-    title: 'A new address',
+    title: 'Stay quit when you move',
+    story:
+      'First camp, at the foot of the ridge. Before the tent is even up you’ve unpacked the teapot, and the place becomes somewhere you live.',
     body: 'Moving is weeks of strain, and it dissolves every routine you own in a single day. It also hands you rooms in which you have never used. The first few evenings set the pattern, so it matters what you do when the last box is in and you sit down on the floor.',
     action: 'Decide which of your routines would be the first thing you unpacked.',
   },
@@ -22,7 +26,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 303,
     technique: 'planning',
     minutes: 3,
-    title: 'First day somewhere new',
+    title: 'Starting somewhere new',
+    story:
+      'You share a fire with a survey team who’ve never heard of you. One tunes in the carrier and offers you the earpiece. “I don’t,” you say, “but is that cocoa?”',
     body: 'At a new job or a new school, nobody knows you quit, and the quickest way into a group may be the one you remember. You’ll be nervous and eager to say yes to things. Whatever you tell them in the first week is what they’ll assume from then on.',
     action: 'Practice “I don’t, but I’ll come get a coffee,” until it sounds like an old fact.',
   },
@@ -30,7 +36,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 304,
     technique: 'planning',
     minutes: 4,
-    title: 'When the reason expires',
+    title: 'When your reason runs out',
+    story:
+      'The keeper says that the first time, she only meant to stay until the roof was fixed. She finished it on a Monday and was gone within the week.',
     body: 'People who stop for a pregnancy, an operation or a sports season often start again when it’s over, without ever deciding to. Some part of them had been holding its breath. If a baby is ever in the picture, the sleepless months afterward deserve a plan and a word with a clinician.',
     action: 'Check whether any of your reasons has an end date, and write what takes over from it.',
     feature: 'reasons',
@@ -39,23 +47,25 @@ export const CHAPTER_11_MISSIONS = [
     day: 305,
     technique: 'body',
     minutes: 3,
+    story:
+      'All day the slope is so gentle that you seem to be getting nowhere. At camp, the altimeter says you’ve climbed two thousand feet.',
     variants: {
       cigarette: {
-        title: 'Interest that keeps accruing',
-        body: 'Some benefits of stopping smoking take years to arrive. The American Cancer Society puts the risk of lung cancer at about half a smoker’s after ten to fifteen years, and coronary risk close to a nonsmoker’s after fifteen. Those are averages, and they build while you think about other things.',
+        title: 'What fifteen years will do',
+        body: 'Some benefits of stopping smoking take years to arrive. Health bodies put the risk of lung cancer at about half a smoker’s after ten to fifteen years, and coronary risk close to a nonsmoker’s after fifteen. Those are averages, and they build while you think about other things.',
         action:
           'Work out how old you’ll be fifteen years after Day 0, and picture an ordinary good day at that age.',
         source: SOURCES.acsTimeline,
       },
       vape: {
-        title: 'Leaving the experiment',
+        title: 'The years you won’t be vaping',
         body: 'Vaping affects the airways, and what decades of it do is still unknown, because nobody has yet vaped for that long. The results will come in over your lifetime. Whatever they say, you’ll be reading them as someone whose exposure stopped adding up.',
         action:
           'Calculate how many years you’d have vaped by seventy, and set that beside your real total.',
         source: SOURCES.vapingAirways,
       },
       oral: {
-        title: 'Hours off the gum',
+        title: 'The hours your gums get back',
         body: 'The long-range health figures you see quoted were measured in smokers, and can’t be borrowed for snus or pouches. Here is one that’s yours. For many hours a day, one patch of your mouth had something pressed against it, and now it has nothing.',
         action:
           'Multiply your old daily hours by 3,650 to see what the next ten years will spare that spot.',
@@ -66,8 +76,10 @@ export const CHAPTER_11_MISSIONS = [
     day: 306,
     technique: 'acceptance',
     minutes: 3,
-    title: '“When I’m eighty-five”',
-    body: 'Plenty of former users keep a plan to take it up again in extreme old age, on a porch. It’s a harmless joke, mostly. It does keep nicotine filed under life’s great rewards, being saved for last, and that filing can leak into a bad week at fifty.',
+    title: 'Don’t save it for old age',
+    story:
+      'The keeper says she used to plan on retiring to the carrier at eighty-five. Now she’s thinking of goats.',
+    body: 'Plenty of former users keep a plan to take it up again at eighty-five, on a porch. It’s mostly a joke. But it treats nicotine as one of life’s great rewards, and in a bad week you may wonder why you should wait so long.',
     action: 'Furnish that porch with three things you’d rather have on it.',
     reflectionPrompt: 'What’s on your porch?',
   },
@@ -75,7 +87,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 307,
     technique: 'planning',
     minutes: 4,
-    title: 'Once a year, every year',
+    title: 'Plan for yearly occasions',
+    story:
+      'You’re sure-footed on scree by now, having crossed so much of it. The first patch of ice puts you flat on your back.',
     body: 'You’ve had three hundred tries at breakfast and at most one at your biggest holiday. Annual events get so little practice that their cues can stay fresh for years. The second time can be the sneakier one, since you’ll arrive without your guard up.',
     action:
       'Put a short note to yourself in the calendar, three days before your biggest yearly gathering, set to repeat.',
@@ -84,7 +98,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 308,
     technique: 'planning',
     minutes: 3,
-    title: 'Hospital corridors',
+    title: 'A long day at the hospital',
+    story:
+      'Spare throws a bearing, and the keeper works on it for six hours. There’s nothing you can do but hold the light. You call the cook, just to hear someone.',
     body: 'At some point you’ll spend a long day in a waiting room, frightened, with nothing to do and bad coffee. There will be a little group outside the entrance who look as if they’ve found the answer. What they’ve mostly found is a reason to go outside and somebody to talk to.',
     action: 'Choose who you’d phone from a hospital bench, and mark them as a favorite.',
   },
@@ -92,8 +108,10 @@ export const CHAPTER_11_MISSIONS = [
     day: 309,
     technique: 'acceptance',
     minutes: 3,
-    title: 'False summit',
-    body: 'You haul yourself over the top and find another top behind it. The keeper laughs until she coughs. If you expected to be entirely finished with nicotine by now, the odd urge can feel like an insult. Turn around, though, and look how small the base has become.',
+    title: 'Still getting the odd urge?',
+    story:
+      'You haul yourself over the top and find another top behind it. The keeper laughs until she has to sit down. Then she points back at how small the base has become.',
+    body: 'If you expected to be entirely finished with nicotine by now, the odd urge can feel like an insult. It’s normal for a few to turn up long after quitting. A fairer measure than whether they come at all is how much of your week they take.',
     action:
       'Estimate how many minutes you spent wanting it this past week, and how many in your first.',
     reflectionPrompt: 'What are the two numbers?',
@@ -102,7 +120,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 310,
     technique: 'planning',
     minutes: 3,
-    title: 'If it all goes wonderfully',
+    title: 'Plan for very good news',
+    story:
+      'In a cave you find a seam of blue crystal, enough to buy the best suite on the carrier for life. You both go quiet. “Or a bridge,” says the keeper.',
     body: 'A promotion or a windfall can undo a quit as neatly as a disaster. You feel bulletproof, the cost stops mattering and someone is handing around something to celebrate. If money has been your main reason, what would hold once you could easily afford it?',
     action: 'Plan the first hour after the best news you can imagine.',
     reflectionPrompt: 'How would you celebrate, and with whom?',
@@ -112,6 +132,8 @@ export const CHAPTER_11_MISSIONS = [
     technique: 'identity',
     minutes: 5,
     title: 'A postcard from five years on',
+    story:
+      'You leave a note in a tin at the halfway mark, for whenever you next come by. It’s hard to know what to tell someone who’ll know so much more than you.',
     body: 'People tend to treat their future self like a stranger who can be left with the bill. Detail makes that person real. Think about what they had for breakfast, what’s annoying them this week and how long it’s been since nicotine crossed their mind.',
     action: 'Write a four-line postcard from that person to you.',
     reflectionPrompt: 'What does the postcard say?',
@@ -120,8 +142,10 @@ export const CHAPTER_11_MISSIONS = [
     day: 312,
     technique: 'routine',
     minutes: 4,
-    title: 'When the rules come off',
-    body: 'Part of your quit may be held in place by other people: a workplace policy, a child in the house, a partner who’d notice. Retirement, an empty nest or just a week alone removes those props without warning. It’s good to know which walls are yours.',
+    title: 'When no one is keeping track',
+    story:
+      'Up here there’s no roster and nobody to see. The keeper is asleep. You find yourself checking the zipper, the stove and the flashlight all the same.',
+    body: 'Part of your quit may be held in place by other people: a workplace policy, a child in the house, a partner who’d notice. Retirement, an empty nest or just a week alone takes those away. It’s good to know beforehand what you’d rely on instead.',
     action:
       'Imagine a month with no one around and nothing scheduled, and name the habit you’d lean on.',
     reflectionPrompt: 'What would hold with no one around?',
@@ -130,6 +154,8 @@ export const CHAPTER_11_MISSIONS = [
     day: 313,
     technique: 'environment',
     minutes: 3,
+    story:
+      'On a ledge, miles from anywhere, stands a brand-new carrier kiosk with a bowl of free tokens. You use its awning to eat lunch out of the wind.',
     variants: {
       cigarette: {
         title: 'Where everyone still smokes',
@@ -138,13 +164,13 @@ export const CHAPTER_11_MISSIONS = [
           'Pick somewhere you’d love to go, and find a different local habit to take up while you’re there.',
       },
       vape: {
-        title: 'Whatever they invent next',
+        title: 'The next new nicotine product',
         body: 'In a few years there’ll be a nicotine product that doesn’t exist yet. It will look nothing like a vape, your friends will have it and it’ll be described as basically harmless. You’ve heard that launch speech before, which is a real advantage.',
         action:
           'Write the one question you’ll ask about any new gadget before it gets near your mouth.',
       },
       oral: {
-        title: 'Free samples',
+        title: 'Turn down the free sample',
         body: 'Cans are turning up in more countries, at festivals and races and checkout counters, sometimes handed out by friendly people in matching shirts. A company gives away the first one because it has worked out what a returning customer is worth.',
         action:
           'Figure out what a free can would cost you over five years, and remember the number.',
@@ -155,8 +181,10 @@ export const CHAPTER_11_MISSIONS = [
     day: 314,
     technique: 'planning',
     minutes: 3,
-    title: 'Out of radio range',
-    body: 'Behind the second summit the link to the base goes dead, and you have only what’s in your head. Years from now you may not have this app, or this phone, or any gum. The method that lasts will be one that needs no equipment.',
+    title: 'Beat a craving without the app',
+    story:
+      'Behind the second summit, the link to the base goes dead. You have the rope, the keeper and whatever is in your head.',
+    body: 'Years from now you may not have this app, or this phone, or any gum, and a craving could still turn up. The method that lasts is one that needs no equipment. Slow breaths, a short walk and one sentence to tell yourself will do.',
     action:
       'Put the phone down and take yourself through a two-minute craving routine from memory.',
   },
@@ -164,7 +192,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 315,
     technique: 'support',
     minutes: 4,
-    title: 'Ropes need checking',
+    title: 'Keep your supporters close',
+    story:
+      'The keeper runs every foot of the rope through her hands each night, though neither of you has fallen yet.',
     body: 'The people who got you through this year won’t all be nearby in five. Friends move, get busy or have troubles of their own, and support thins without anybody meaning it to. Ties that get a little use in good times are the ones that take weight later.',
     action: 'Contact someone you’d hate to lose touch with, and ask about them.',
   },
@@ -172,15 +202,19 @@ export const CHAPTER_11_MISSIONS = [
     day: 316,
     technique: 'routine',
     minutes: 4,
-    title: 'A pace for decades',
-    body: 'The keeper climbs so slowly that it’s irritating, and she never has to stop. Some of what you do to stay well is probably a sprint you’ve been meaning to keep up forever. A smaller amount that you’d still be doing at seventy is worth more.',
+    title: 'Set a pace you can keep',
+    story:
+      'The keeper climbs so slowly that it’s irritating. You bound ahead, stop to gasp and watch her go by. This goes on all day.',
+    body: 'Some of what you do to stay well may be a sprint that you’ve been meaning to keep up forever. Each time you fall short, it feels like failing. A smaller amount that you’d still be doing at seventy is worth more.',
     action: 'Take one good habit you keep failing at and cut the target in half.',
   },
   {
     day: 317,
     technique: 'acceptance',
     minutes: 3,
-    title: 'Homesick for twenty-two',
+    title: 'When you miss being younger',
+    story:
+      'By the stove you get to talking about your early days aboard, and how good they were. It takes a while to notice that all the stories are about being twenty-two.',
     body: 'Around a big birthday you may get a craving that’s really for a time: the old apartment, those friends, a body that could stay up all night. Nicotine is the only piece of it still on sale. You’d be exactly your present age, with a habit.',
     action: 'Play an album from those years, or message someone who was there.',
     reflectionPrompt: 'What do you really miss about that time?',
@@ -190,6 +224,8 @@ export const CHAPTER_11_MISSIONS = [
     technique: 'medication',
     minutes: 3,
     title: 'If you get sick anyway',
+    story:
+      'You did everything right, and a falling stone has cracked the panel anyway. You sit and swear. The keeper tests it and says that it will still give plenty.',
     body: 'Quitting comes with no guarantee, and a diagnosis after all this effort would feel like being cheated. “What was the point?” is a natural thing to think. Put that very question to your clinician before acting on it, since nicotine and tobacco can matter to treatment.',
     action:
       'If there’s a symptom or a screening you’ve been putting off, make the call. Otherwise, note when your next check is due.',
@@ -198,7 +234,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 319,
     technique: 'support',
     minutes: 3,
-    title: 'Someone wonderful who uses',
+    title: 'If you fall for someone who uses',
+    story:
+      'The keeper admits that there was someone on the carrier, the time she went back. He had a wonderful laugh. She never told him she’d been trying to leave.',
     body: 'One day you may be dazzled by a new friend or a new love who happens to use, and everything they do will look charming. Joining in feels like closeness. Mention your history early, while it’s only an interesting fact and before it has to be a request.',
     action: 'Find a light way to say it, such as “I was very good at that, so never give me any.”',
   },
@@ -206,7 +244,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 320,
     technique: 'planning',
     minutes: 3,
-    title: 'The old crew, one night only',
+    title: 'Before a reunion',
+    story:
+      'The carrier passes so close to the ridge that you can see your old table, and everyone at it waving. You wave back with both arms, and go on climbing.',
     body: 'Friends you see every few years have you preserved as you were, and reunions run on doing what you always did. They may even have brought your brand. What they want is the evening back, and you can supply that with the stories and the terrible nicknames.',
     action:
       'Think of who still doesn’t know you’ve quit, and drop it into a message before you next meet.',
@@ -215,23 +255,25 @@ export const CHAPTER_11_MISSIONS = [
     day: 321,
     technique: 'planning',
     minutes: 5,
+    story:
+      '“It wasn’t going back that cost me three years,” the keeper says, over the stove. “I knew in a week that I wanted to come down. I was too ashamed to land.”',
     variants: {
       cigarette: {
-        title: 'If you’re ever a smoker again',
-        body: '“It wasn’t going back that cost me three years,” the keeper says. “I was too ashamed to land.” Should you ever find yourself buying packs again, the thing to shorten is the delay. Set a date within two weeks, and tell your prescriber both times.',
+        title: 'If you ever start smoking again',
+        body: 'Should you ever find yourself buying packs again, the thing to shorten is the delay before you stop. Shame can stretch it into years. Set a date within two weeks. If you take regular medicines, tell your prescriber both when you start and when you quit.',
         action: 'Write a three-step restart note and store it with your important documents.',
         reflectionPrompt: 'What would get you back soonest?',
       },
       vape: {
-        title: 'If a vape moves back in',
-        body: 'Over the camp stove, the keeper admits she knew within a week that she wanted to come back down, and then waited years for the right moment. If you’re ever vaping daily again, skip the wait. You’d be starting with a method that has already worked.',
+        title: 'If you ever start vaping again',
+        body: 'People who go back to vaping often know within days that they want to stop, and then wait years for the right moment. If it ever happens to you, skip the wait. You’d be starting with a method that has already worked for you once.',
         action:
           'Email yourself restart instructions, with a subject line you’d think to search for.',
         reflectionPrompt: 'What would you need to hear?',
       },
       oral: {
-        title: 'If the cans come back',
-        body: '“I kept calling it temporary,” the keeper says of her years on the carrier. Buying one can at a time, each of them the last, can go on indefinitely. Decide now what would count as having started again, so that you’d know when to set a new date.',
+        title: 'If you ever start using again',
+        body: 'It’s possible to buy one can at a time, each of them the last, and call it temporary for years. Decide now what would count as having started again. Then, if it ever happens, you’ll know it’s time to set a new date.',
         action:
           'Write down your line, such as a second can, and the first thing you’d do on crossing it.',
         reflectionPrompt: 'Where’s the line, and what happens then?',
@@ -242,16 +284,21 @@ export const CHAPTER_11_MISSIONS = [
     day: 322,
     technique: 'support',
     minutes: 3,
-    title: 'Appoint a lookout',
+    title: 'Ask someone to watch for signs',
+    story:
+      'You and the keeper make a pact. If either sees the other polishing a lander, they’re to ask, “How’s the pear tree?”',
     body: 'Other people can often see you drifting before you can, and say nothing because it isn’t their place. You can make it their place. Give them the exact words to use, since you’ll be in no mood to hear any others.',
-    action: 'Tell someone: “If I ever seem headed back, ask me how the outpost is doing.”',
+    action:
+      'Tell someone, “If I ever seem headed back to nicotine, ask me about it,” and agree on the words they’ll use.',
   },
   {
     day: 323,
     technique: 'reward',
     minutes: 4,
-    title: 'Ten years of small change',
-    body: 'From this height the river is a thread, and you can see how far it goes. A day’s nicotine money never looked like much, which is how it got away with it. Over a decade, even before price rises, it tends to be the size of something with wheels or a roof.',
+    title: 'Add up ten years of savings',
+    story:
+      'From this height the river is a thread, and you can see how far it goes. It’s the same water that you can step across behind the base.',
+    body: 'A day’s nicotine money never looked like much, which is why it was so easy to keep spending. Over a decade, even before prices rise, it can come to the cost of a car or a good part of a down payment.',
     action:
       'Multiply your old weekly spending by 520 and find something real that costs that much.',
     feature: 'savingsGoal',
@@ -260,7 +307,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 324,
     technique: 'review',
     minutes: 3,
-    title: '“Nicotine is good for you now”',
+    title: 'When nicotine gets good press',
+    story:
+      'The carrier announces new findings that thin air sharpens the mind. You feel a leap of interest, and then try to put your boot on the wrong foot.',
     body: 'Every so often a podcast or a headline will announce that nicotine sharpens the mind, and you’ll feel a leap of interest that other science news never gets. That leap is worth noticing. Whatever a study found, you’ve run a long trial of your own on whether you can take it or leave it.',
     action: 'Write the one-sentence finding of your personal study.',
     reflectionPrompt: 'What did your own trial show?',
@@ -269,8 +318,10 @@ export const CHAPTER_11_MISSIONS = [
     day: 325,
     technique: 'review',
     minutes: 5,
-    title: 'The view from the pass',
-    body: 'You step up into sunlight, the first on your face in nearly a year. Behind you the whole route is laid out, with the lake, the hut and the tiny lamp. Stretches that felt like wandering turn out to have been fairly straight. Your own record may look that way from here.',
+    title: 'See how your cravings changed',
+    story:
+      'You step up into sunlight, the first on your face in nearly a year. Behind you the whole route is laid out: the lake, the hut, the river and one tiny lamp.',
+    body: 'From day to day, progress can feel like wandering, with good weeks followed by bad ones for no clear reason. Over many months it usually has a direction. Your own record is the best place to see it, even if you’ve only logged now and then.',
     action: 'Look over your craving history and find one thing that has clearly changed.',
     feature: 'insights',
   },
@@ -278,7 +329,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 326,
     technique: 'planning',
     minutes: 4,
-    title: 'The one you’ve walked around',
+    title: 'The situation you still avoid',
+    story:
+      'The panel is bolted down. One small peak is left, which you’ve been walking around for days. You look at it properly and decide that it can stay unclimbed.',
     body: 'There may be a single situation you’ve never faced since quitting, and have arranged your life to miss. That’s a legitimate choice if you don’t want it back. If you do, it’s better met on a day you pick, with company, than whenever it happens to find you.',
     action: 'Name it, then either retire it for good or set a date and a companion.',
     reflectionPrompt: 'What’s left, and do you want it back?',
@@ -287,7 +340,9 @@ export const CHAPTER_11_MISSIONS = [
     day: 327,
     technique: 'review',
     minutes: 4,
-    title: 'Luck and skill',
+    title: 'When luck saved your quit',
+    story:
+      'In the light you can see the snow bridge you strolled across in the dark, and what’s under it. You’ll be roping up for that on the way back.',
     body: 'Some of your escapes this year were your own doing, and some were because the store was closed. It’s no disgrace to have been lucky. Over enough years, though, every situation comes around again with the store open, so those are the ones to think through.',
     action: 'Recall a time chance saved you, and write an if-then plan for the rerun.',
     feature: 'ifThenPlans',
@@ -296,8 +351,10 @@ export const CHAPTER_11_MISSIONS = [
     day: 328,
     technique: 'acceptance',
     minutes: 5,
-    title: 'Something very large',
-    body: 'On the far side of the pass there’s an ocean. Nobody had any idea. You and the keeper stand there for a long time, and even Spare stops fidgeting. Feeling small in front of something vast is one of the few states in which people want nothing at all.',
+    title: 'Look at something vast',
+    story:
+      'On the far side of the pass there’s an ocean. Nobody had any idea. You and the keeper stand there for a long time, and even Spare stops fidgeting.',
+    body: 'Quitting keeps your attention on yourself, on what you feel and what you want. Standing in front of something enormous is a rest from all that. For a few minutes you feel small, in a good way, and don’t want anything at all.',
     action:
       'Spend five minutes with the biggest thing available: the sky, an old tree or pictures from a space telescope.',
   },
@@ -305,16 +362,20 @@ export const CHAPTER_11_MISSIONS = [
     day: 329,
     technique: 'planning',
     minutes: 3,
-    title: 'Most falls are on the way down',
-    body: 'Climbers are warned about the descent, when the goal is behind them and they’re thinking about dinner. Your one-year mark is five weeks off, and it has been pulling you along for some time. Put something on the far side of it, so the path visibly continues.',
+    title: 'Plan beyond the one-year mark',
+    story:
+      'You make the whole climb without a scratch, and turn your ankle on the way down, thinking about pancakes.',
+    body: 'Your one-year mark is five weeks off, and it has been pulling you along for some time. People often relax just after reaching a goal, and feel oddly flat. It helps to have something waiting on the other side of it.',
     action: 'Schedule something you’ll look forward to for about a month after Day 365.',
   },
   {
     day: 330,
     technique: 'review',
     minutes: 4,
-    title: 'Sunlight by cable',
-    body: 'You walk into the settlement paying out the last of the line, and plug it in. The Energy Grid hums with light from a morning that hasn’t reached the valley yet. Looking ahead can work like that, with a good future supplying some power to the present.',
+    title: 'Add a reason for the long run',
+    story:
+      'You limp into the settlement behind the last of the cable, and the cook plugs it in. The Energy Grid hums with light from a morning that hasn’t reached the valley yet.',
+    body: 'The reasons you started with were probably about getting away from something. A reason set in the future works differently, because it can’t be used up. Think of something you want to be doing, or someone you want to be there for, years from now.',
     action: 'Add a reason that’s about something at least five years away.',
     feature: 'reasons',
   },

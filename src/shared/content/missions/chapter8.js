@@ -3,8 +3,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 211,
     technique: 'review',
     minutes: 3,
-    title: 'All readings normal',
-    body: 'The glass is replaced, the air is still and for the first time nothing needs you. You skip the evening rounds and nothing happens. Easy stretches are what you worked for, so enjoy this one. It’s also when people forget which of their habits were holding the roof up.',
+    title: 'When it starts to feel easy',
+    story:
+      'The glass is replaced, the air is still and for the first time nothing needs you. You skip the evening rounds, and nothing happens.',
+    body: 'Easy stretches are what you worked for, so enjoy this one. They’re also when people drop the habits that made things easy, usually without deciding to. Some of those precautions really are finished with, and a few may still be doing a job.',
     action:
       'Name one precaution you’ve dropped, and decide on purpose whether it should stay dropped.',
   },
@@ -12,7 +14,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 212,
     technique: 'acceptance',
     minutes: 3,
-    title: 'Maybe you were never hooked',
+    title: 'If you doubt you were hooked',
+    story:
+      'Looking up from a deck chair, you wonder whether you were ever really stuck on the carrier. Then you remember crawling through a duct at four in the morning to reach the supply deck.',
     body: 'It’s a thought that only occurs to people who are doing well: perhaps it wasn’t much of an addiction after all. Feeling free is the result of not using, in the way that being dry is the result of the umbrella. Consult the evidence before folding it.',
     action: 'Write down the most inconvenient thing you ever did to get nicotine.',
     reflectionPrompt: 'What did you do, and would a casual user have done it?',
@@ -21,23 +25,25 @@ export const CHAPTER_8_MISSIONS = [
     day: 213,
     technique: 'review',
     minutes: 4,
+    story:
+      'It occurs to you that a person could live down here and just spend weekends aboard. You did try that once. It was a Friday, and you stayed six years.',
     variants: {
       cigarette: {
-        title: 'The social smoker fantasy',
+        title: 'The social smoker trap',
         body: 'Everyone knows someone who has three cigarettes a year. You very likely tried being that person, with rules about weekends or only when drinking. Even when the rules held, they meant thinking about smoking all week. None takes far less administration.',
         action: 'List the smoking rules you once made for yourself and how long each lasted.',
         reflectionPrompt: 'What happened to your rules?',
       },
       vape: {
-        title: '“I just won’t own one”',
-        body: 'The plan sounds airtight: only other people’s, only when out. Then you find you’re going out more, and standing near certain friends, and feeling awkward about how much of theirs you’ve used. Buying your own starts to look like good manners.',
+        title: 'The borrowed vape trap',
+        body: 'The plan sounds airtight: you won’t own a vape, you’ll only use other people’s. Then you find you’re going out more, and standing near certain friends, and feeling awkward about how much of theirs you’ve used. Buying your own starts to look like good manners.',
         action:
           'Write out the steps from one borrowed hit to owning a vape, with your honest guess at the dates.',
         reflectionPrompt: 'How long would it really take?',
       },
       oral: {
-        title: 'A can for special occasions',
-        body: 'Just for fishing trips, or long drives, or the odd late night. But a can holds about twenty, they dry out once it’s open and there’s nowhere you can’t use one. Occasions have a way of getting less and less special.',
+        title: 'The special occasion trap',
+        body: 'You could keep a can just for fishing trips, long drives or the odd late night. But a can holds about twenty, they dry out once it’s open and there’s nowhere you can’t use one. Occasions have a way of getting less and less special.',
         action: 'Recall what you first reserved it for, and list how the exceptions grew.',
         reflectionPrompt: 'How did sometimes become always?',
       },
@@ -47,8 +53,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 214,
     technique: 'review',
     minutes: 5,
-    title: 'Read your own handwriting',
-    body: 'Looking for a fuse, you come across the notes you made in your first week, and hardly recognize the person gripping that pencil. Forgetting pain is mostly a mercy. The drawback is that it makes going back look cheap, so reread the receipt from time to time.',
+    title: 'Reread your first week',
+    story:
+      'Looking for a fuse, you come across the notes you made in your first week. The pencil has gone through the paper in two places.',
+    body: 'You’ve probably forgotten most of how the first week felt, which is mainly a mercy. The drawback is that going back starts to look cheap, since quitting again doesn’t seem so bad. What you wrote at the time will remind you what it cost.',
     action:
       'Look up your earliest log entries, or messages you sent in the first week, and read them slowly.',
   },
@@ -56,7 +64,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 215,
     technique: 'reward',
     minutes: 3,
-    title: 'After the applause',
+    title: 'When nobody asks anymore',
+    story:
+      'The flight desk has moved you from daily calls to a card at the holidays. You fix a tricky valve, look around for someone to tell and award yourself a radish.',
     body: 'Nobody has asked about it in months. To everyone else your quit is finished business, which is a compliment, though it can be lonely on a day when it still took work. From here on, most of the recognition will have to be arranged in-house.',
     action: 'Log a win that nobody else would have noticed.',
     feature: 'logWin',
@@ -65,7 +75,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 216,
     technique: 'review',
     minutes: 4,
-    title: 'A series of innocent choices',
+    title: 'Spot the steps toward a slip',
+    story:
+      'You only polished the lander because it was dusty, and only fueled it to test the pump. Spare looks at the packed bag by the door, and then at you.',
     body: 'You happen to take the old route, happen to need something from that store, happen to have cash. Relapse counselors call these seemingly irrelevant decisions. Each has a good excuse, and together they deliver you to the counter looking surprised. They’re easiest to spot by the quality of the excuse.',
     action:
       'Invent the three innocent steps by which you would end up there, so you’ll know the first on sight.',
@@ -75,8 +87,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 217,
     technique: 'acceptance',
     minutes: 3,
-    title: 'Out of a clear sky',
-    body: 'After weeks of silence the recall signal comes through at full strength, in the middle of breakfast, and then it’s gone. A stray craving this late can be frightening. It usually means you’ve brushed against a rare cue, and it stands out because the background has become so quiet.',
+    title: 'A craving out of nowhere',
+    story:
+      'After weeks of silence, the recall signal comes through at full strength in the middle of breakfast. You’re still holding the spoon when it stops.',
+    body: 'A strong craving after a long quiet spell can be frightening. It doesn’t mean you’re back at the start. Usually you’ve run into a rare cue that you haven’t practiced, and it stands out because the rest of your days have become so calm.',
     action:
       'Log your last surprise urge and hunt for its cue, which could be as slight as a smell or a song.',
     feature: 'logCraving',
@@ -85,7 +99,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 218,
     technique: 'identity',
     minutes: 4,
-    title: 'Reasons wear out',
+    title: 'Update your reasons',
+    story:
+      'You find your descent form. Under “Reason for leaving” you put the noise, the bills and the smell. There’s nothing about tomatoes, because you didn’t know.',
     body: 'The things that drove you to quit were mostly complaints, and quitting has fixed many of them. That leaves the list looking a bit historical. What keeps someone going at seven months tends to be what they now have and would hate to give back.',
     action: 'Reread your reasons and add one you could only have discovered by quitting.',
     feature: 'reasons',
@@ -94,7 +110,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 219,
     technique: 'acceptance',
     minutes: 3,
-    title: 'The experiment you can skip',
+    title: 'Don’t test yourself with one',
+    story:
+      'You wonder whether the call button on the supply pad even works anymore. It’s a purely scientific question. You put a bucket over it.',
     body: 'Curiosity suggests trying it once, just to confirm you don’t like it anymore. Consider the possible results. If it’s pleasant, you’re in trouble. If it’s horrible, you’ll conclude that you’re safe to have one whenever you want. Your very first was probably horrible too.',
     action:
       'Write down what you’d hope to learn from trying it, then answer from what you already know.',
@@ -103,19 +121,21 @@ export const CHAPTER_8_MISSIONS = [
     day: 220,
     technique: 'environment',
     minutes: 5,
+    story:
+      'Getting out your warm-weather gear, you find a carrier boarding token in a pocket. It skips five times on the lake, a personal best.',
     variants: {
       cigarette: {
-        title: 'Last season’s jacket',
+        title: 'Check last season’s pockets',
         body: 'The weather has changed since you quit, and clothes are coming out that you last wore as a smoker. One of them may have half a pack in it. Found by accident, it feels like a gift from fate. Found on purpose, it’s just stale.',
         action: 'Go through the pockets of your off-season coats and your luggage.',
       },
       vape: {
-        title: 'It might still have charge',
-        body: 'One day a vape will roll out from under a car seat or the back of a drawer, and your first thought will be a purely technical question about whether it still works. There’s only one way to find out, which is the trick.',
+        title: 'If you find an old vape',
+        body: 'One day a vape will roll out from under a car seat or the back of a drawer, and you’ll wonder whether it still works. It feels like simple curiosity, but the only way to find out is to take a hit. Know beforehand where it’s going.',
         action: 'Look up your nearest battery drop-off, then check under one seat or bed.',
       },
       oral: {
-        title: 'The can in the tackle box',
+        title: 'Find the cans you missed',
         body: 'Your clear-out covered the places you go every week. It may have missed the toolbox, the ski jacket, the freezer and the suit you wear to weddings. Those come out on exactly the sort of day when one would seem fitting.',
         action: 'Search two things you use only once or twice a year, and toss any can unopened.',
       },
@@ -125,7 +145,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 221,
     technique: 'planning',
     minutes: 4,
-    title: 'Read the fine print',
+    title: 'Close your secret loophole',
+    story:
+      'Rereading your resident’s papers, you find a line in your own writing, very small: “unless the pear tree dies.” You don’t remember adding it. You cross it out.',
     body: 'Many people quit with a secret clause. I’m done, unless I get divorced, or go to that festival, or the world is ending. It sits there unexamined until the day it applies. You can find yours by imagining situations until one makes you think “well, then, obviously.”',
     action:
       'Finish the sentence “I’d probably use again if…” and write a different ending for that day.',
@@ -135,7 +157,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 222,
     technique: 'reward',
     minutes: 5,
-    title: 'Missing the drama',
+    title: 'If you miss the challenge',
+    story:
+      'You catch yourself tapping the barometer, half hoping. When it won’t budge, you announce to Spare that you’re going to learn to juggle.',
     body: 'You catch yourself half wishing for another storm. Early quitting was miserable, but it was also a quest, with daily victories and people asking after you. When life goes level, blowing it up can hold a faint appeal. That appetite is better fed with a new difficulty.',
     action: 'Pick a thirty-day challenge that has nothing to do with health, and do day one.',
   },
@@ -143,7 +167,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 223,
     technique: 'environment',
     minutes: 3,
-    title: 'It looks great on camera',
+    title: 'When it looks good on screen',
+    story:
+      'You watch the outpost’s one movie again and notice that it’s set on a carrier. Nobody in it ever stands in line or gets a bill.',
     body: 'On screen, nicotine comes with cheekbones and good lighting. Nobody in the scene is checking how many are left or digging through the trash. Actors, athletes and streamers can set off an urge before you’ve registered what you saw, and it helps to catch them at it.',
     action:
       'Think of a scene or a person that makes it look good, and script the dull next five minutes.',
@@ -152,8 +178,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 224,
     technique: 'planning',
     minutes: 5,
-    title: 'Unscheduled drill',
-    body: 'Spare sets off the pressure alarm, apparently on purpose, and it takes you an embarrassing while to remember where the masks are. Skills you haven’t needed for months get slow. One run-through on a calm day puts them back near the front.',
+    title: 'Practice SOS on a calm day',
+    story:
+      'Spare sets off the pressure alarm, apparently on purpose. It takes you an embarrassing while to remember where the masks are.',
+    body: 'Skills you haven’t needed for a while get slow, and the next strong craving won’t wait for you to remember them. One run-through on a calm day brings them back. You may also find that a different protocol suits you better now.',
     action: 'Run an SOS session, choosing one you’ve never tried if you can.',
     feature: 'sos',
   },
@@ -161,7 +189,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 225,
     technique: 'identity',
     minutes: 3,
-    title: 'More than the counter',
+    title: 'You’re more than your day count',
+    story:
+      'A power blip resets the outpost’s day counter to zero. You stare at it in horror. Then you look around at the turbine, the greenhouse and the map, all still there.',
     body: 'A big number can start to feel like a vase you’re carrying, and people who drop one sometimes decide that nothing’s left. If you’ve slipped along the way, you already know better. The count is a record of practice, and what you learned doesn’t reset.',
     action: 'List three things you can do now that no slip could take away.',
     reflectionPrompt: 'What do you know how to do now?',
@@ -170,20 +200,22 @@ export const CHAPTER_8_MISSIONS = [
     day: 226,
     technique: 'environment',
     minutes: 3,
+    story:
+      'The carrier has been repainted and is now called a Sky Residence. Through the telescope you can see the same dent by the supply deck.',
     variants: {
       cigarette: {
-        title: 'New, improved, smoke-free',
+        title: 'Smoke-free is still nicotine',
         body: 'Heated tobacco, sleek vapes and little white pouches are advertised as better than smoking. That comparison is addressed to someone who smokes. For you, the thing to compare them with is what you have now, which is free and never needs charging.',
         action:
           'Think of the product that has made you most curious, and say what it would add to your day.',
       },
       vape: {
-        title: 'Zero percent',
+        title: 'What about nicotine-free vapes?',
         body: 'A nicotine-free vape looks like a way to have the fun with no strings. It would also rehearse the exact movement you’ve spent months forgetting, and make you a customer again in a shop where the real ones are an inch to the left.',
         action: 'Decide your policy on nicotine-free vapes now, and put it in one sentence.',
       },
       oral: {
-        title: 'A flavor you never got to try',
+        title: 'When a new flavor tempts you',
         body: 'New cans keep appearing, and it’s strangely galling that they went on without you. Some contain caffeine in place of nicotine and keep your lip in training. Launches are partly aimed at former customers, and you already know how nearly all of them taste after five minutes.',
         action:
           'Pick a gum, tea or candy you’ve never had, and give your curiosity that to work on.',
@@ -194,7 +226,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 227,
     technique: 'review',
     minutes: 5,
-    title: 'Shoulds and wants',
+    title: 'Make room for something fun',
+    story:
+      'You look at the week’s list and find that every item begins with “clean” or “check.” At the bottom you add “raft.”',
     body: 'When a week is all obligation, a feeling builds up that you’re owed something, and nicotine is the payment your brain remembers. This can happen with no crisis at all. The ratio drifts quietly, one sensible commitment at a time.',
     action:
       'Mark each thing you did yesterday as a should or a want, and add one want to tomorrow.',
@@ -204,8 +238,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 228,
     technique: 'planning',
     minutes: 4,
-    title: 'Plans past their date',
-    body: 'The emergency chart by the airlock still shows a corridor you sealed months ago. Your own plans may be just as dated, all about mornings and mealtimes that stopped being a problem long since. The risks that remain are rarer and farther from home.',
+    title: 'Refresh your if-then plans',
+    story:
+      'The emergency chart by the airlock still shows a corridor you sealed months ago. It doesn’t show the greenhouse at all.',
+    body: 'The plans you made early on were probably about mornings and mealtimes, which may have stopped being a problem long ago. The risks that remain are rarer and farther from home: a trip, a reunion, a piece of bad news. Those need plans more.',
     action: 'Review your if-then plans, and replace one you’ve outgrown with one you might need.',
     feature: 'ifThenPlans',
   },
@@ -213,8 +249,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 229,
     technique: 'acceptance',
     minutes: 3,
-    title: 'Somebody’s grandfather',
-    body: 'He used every day and lived to ninety-six. Every family has heard of him, and he tends to come up when you’re wavering. The less lucky aren’t around to be cited. And even he had to pay for it, carry it everywhere and get twitchy when it ran out.',
+    title: 'Find a reason besides health',
+    story:
+      'The carrier broadcasts an interview with its oldest passenger, who is ninety-six and has never felt better. He has to leave halfway through for the supply deck.',
+    body: 'Every family has heard of someone who used every day and lived to ninety-six, and he tends to come up when you’re wavering. The less lucky aren’t around to be cited. And even he had to pay for it, carry it everywhere and get twitchy when it ran out.',
     action: 'Add a reason you’d stay quit even with a guarantee of perfect health.',
     feature: 'reasons',
   },
@@ -222,7 +260,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 230,
     technique: 'reward',
     minutes: 4,
-    title: 'Things that stopped happening',
+    title: 'Count the hassles you’ve lost',
+    story:
+      'It comes to you in the bath that you haven’t stood in a line since you landed. You try to remember what else has stopped, and the water goes cold.',
     body: 'It’s hard to feel grateful for an absence. Nobody wakes up delighted that they didn’t have to go out in the rain last night to restock. The benefits of quitting are largely of this invisible kind, and they need to be counted deliberately or they drop out of the calculation.',
     action: 'List five nuisances that haven’t happened to you in months.',
     reflectionPrompt: 'Which one do you miss least?',
@@ -231,7 +271,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 231,
     technique: 'acceptance',
     minutes: 3,
-    title: '“I could always quit again”',
+    title: 'Don’t count on quitting again',
+    story:
+      'You know the way down now, you think, so you could always go up and land again. Then you recall how many years you spent at that window, meaning to.',
     body: 'Success produces its own argument for going back: now you know how it’s done. You probably could do it again. The part that gets left out is how long it took to become ready last time, all those Mondays and New Years, and readiness doesn’t come when called.',
     action: 'Work out the time between first thinking you should stop and your Day 0.',
     reflectionPrompt: 'How long did it take you to be ready?',
@@ -240,8 +282,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 232,
     technique: 'body',
     minutes: 4,
-    title: 'Check the other dials',
-    body: 'With one gauge pinned at zero, it’s easy not to look at its neighbors. Some people find their drinking, caffeine or something else has crept up since quitting, slowly enough to escape notice. If a number surprises you, talk to a clinician before making any sudden change.',
+    title: 'Has anything else crept up?',
+    story:
+      'You’ve been so pleased with the air gauge that you haven’t glanced at the others. The coffee gauge, if there were one, would be in the red.',
+    body: 'With nicotine at zero, it’s easy not to look at anything else. Some people find that their drinking or caffeine has crept up since quitting, slowly enough to escape notice. If a number surprises you, talk to a clinician before making any sudden change.',
     action:
       'Count last week’s caffeinated drinks, and alcoholic ones if you have them, and compare with a year ago.',
   },
@@ -249,8 +293,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 233,
     technique: 'identity',
     minutes: 5,
-    title: 'Tired of being good',
-    body: 'Perhaps nicotine was your one bit of bad behavior, proof that you weren’t entirely sensible. Months of virtue can leave that side of you pacing. It deserves an outing, and it can do better than a subscription to a multinational.',
+    title: 'When you’re tired of being good',
+    story:
+      'You’ve been sensible for a very long time. Today you ride a cargo lid down the hill behind the base, twice, yelling.',
+    body: 'Perhaps nicotine was your one bit of bad behavior, proof that you weren’t entirely sensible. After months of virtue, that side of you may be getting restless. Give it something else to do, so that it doesn’t go looking for the old thing.',
     action:
       'Do something harmless and unwise today, like dessert first, a ridiculous shirt or leaving early.',
   },
@@ -258,7 +304,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 234,
     technique: 'medication',
     minutes: 4,
-    title: 'What’s in the cabinet',
+    title: 'Review your quit medication',
+    story:
+      'You clean out the medical hut. Some of the landing kit is still in use, some expired long ago, and one bottle has been within Spare’s reach the whole time.',
     body: 'Some people are still using nicotine gum or lozenges at this stage and feel sheepish about it. That isn’t a slip, and a pharmacist can help you decide whether to continue or step down. Others have leftovers in a drawer, where a child or a pet could find them.',
     action:
       'Check any quit medication you have. Note a question about it, or bag what’s expired for the pharmacy.',
@@ -267,8 +315,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 235,
     technique: 'planning',
     minutes: 5,
-    title: 'Write the accident report early',
-    body: 'You reread the keeper’s last entry, “Doing fine,” and understand it better than you did. Engineers sometimes imagine that a project has already failed and then explain why. People who can’t think of any risks turn out to know exactly how it would have happened.',
+    title: 'Find your plan’s weak point',
+    story:
+      'You reread the keeper’s last entry. “Doing fine.” It used to baffle you that she could leave on a good day, and now it doesn’t.',
+    body: 'Ask people what could go wrong, and they often can’t think of anything. Ask them to imagine that it already has, and they know exactly how it happened. Engineers use this trick on their projects, and it works just as well on a quit.',
     action:
       'Pretend you’re using again six months from now. Tell the story in three sentences, then change the first.',
     reflectionPrompt: 'How did it happen, and what would have stopped it?',
@@ -277,8 +327,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 236,
     technique: 'acceptance',
     minutes: 2,
-    title: 'Stand down for a day',
-    body: 'Being on guard is tiring, and some people go back simply to stop having to think about it. You can rest without leaving. A lock works while you’re asleep, and most of what you’ve set up works that way too.',
+    title: 'Give your vigilance a rest',
+    story:
+      'You sit up half the night watching the door, in case you should try to leave. Eventually it strikes you that the door is shut and you’re tired.',
+    body: 'Being on guard is tiring, and some people go back simply to stop having to think about it. You can stay quit without watching yourself all day. The routines and rules you’ve set up keep working while your mind is on other things.',
     action:
       'Close this app and spend the next few minutes on something that improves you in no way.',
   },
@@ -286,7 +338,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 237,
     technique: 'reward',
     minutes: 5,
-    title: 'Leave it to chance',
+    title: 'Make your rewards a surprise',
+    story:
+      'The good rations have stopped tasting like an occasion. You soak the labels off six cans and let Spare choose. Peaches!',
     body: 'Predictable rewards go stale, which is why the monthly milestone no longer gives you much of a thrill. Surprise keeps its flavor far longer. Game designers and casinos know this, and there’s no rule against using it on yourself for a good cause.',
     action:
       'Write six small treats on scraps of paper, put them in a cup and draw one. Save the rest for dull days.',
@@ -295,8 +349,10 @@ export const CHAPTER_8_MISSIONS = [
     day: 238,
     technique: 'environment',
     minutes: 3,
-    title: 'Just listening',
-    body: 'You’ve taken to leaving the radio on the carrier’s frequency in the evenings, only for background. There are everyday versions of this: standing a bit nearer to people who are using, reading the shelf behind the register, checking what it costs these days. Window shopping is still a kind of shopping.',
+    title: 'Are you drifting toward it?',
+    story:
+      'You’ve taken to leaving the radio on the carrier’s frequency in the evenings, only for background. Tonight you notice that you’ve moved your chair closer.',
+    body: 'A return to nicotine often starts with getting nearer to it: standing by people who are using, reading the shelf behind the register, checking what it costs these days. None of that is a slip. Each makes the next step shorter, though, so it’s worth noticing.',
     action:
       'Name one way you’ve been hovering near it, and choose where you’ll look or stand from now on.',
   },
@@ -304,7 +360,9 @@ export const CHAPTER_8_MISSIONS = [
     day: 239,
     technique: 'support',
     minutes: 3,
-    title: 'Say the quiet thought',
+    title: 'Say the tempting thought aloud',
+    story:
+      '“I’ve been thinking about popping up for a visit,” you tell the card players. It had sounded quite reasonable in your head. “Ah,” says one. “That one.”',
     body: 'An idea about using again grows best in private, where it never has to hear how it sounds. You may keep it to yourself so as not to worry anyone. Spoken aloud to a friend, in a tone of mild interest, it generally shrivels within the sentence.',
     action:
       'Tell someone, “My brain’s latest pitch is…” and give them the best one you’ve had lately.',
@@ -313,9 +371,11 @@ export const CHAPTER_8_MISSIONS = [
     day: 240,
     technique: 'routine',
     minutes: 3,
-    title: 'A hairline crack',
-    body: 'Spare won’t move from the east door until you come and look. There’s a split in the seal, thin as a hair, a two-minute job today and a very bad night if left. You fix it and resume your rounds. On the way back you see a new light in the sky, descending.',
-    action: 'Set a weekly reminder that asks “Any cracks?” and answer it for this week.',
+    title: 'Set up a weekly check-in',
+    story:
+      'Spare won’t leave the east door until you look. There’s a hairline split in the seal, a two-minute job. You fix it and resume your rounds. Overhead is a new light, descending.',
+    body: 'Trouble in a settled quit starts small, with a thought you keep returning to or a routine that has lapsed. Caught early, it takes a few minutes to put right. You won’t notice it unless you look, and once a week is often enough.',
+    action: 'Set a weekly reminder that asks “Is anything slipping?” and answer it for this week.',
     reflectionPrompt: 'What small thing is worth fixing now?',
   },
 ];

@@ -11,7 +11,7 @@ export const CHAPTERS = [
     id: 'chapter-1',
     title: 'Landfall',
     story:
-      'The outpost is dark, and the carrier’s recall signal sounds every time it passes overhead. Somebody kept this place before you, and left things in the drawers and under the tarps. Those can wait. First you need heat.',
+      'The night here lasts a year, and the carrier calls you back every time it passes overhead. Somebody kept this outpost before you, and left things in the drawers and under the tarps. Those can wait. First you need heat.',
     firstDay: 1,
     lastDay: 30,
   },
@@ -35,7 +35,7 @@ export const CHAPTERS = [
     id: 'chapter-4',
     title: 'The Valley',
     story:
-      'There is just enough light to travel by. The keeper left half a map, and you mean to finish it. Everything you learned indoors now has to work a long way from the airlock.',
+      'There is just enough light to travel by. The keeper started a map, and you mean to finish it. Everything you learned indoors now has to work a long way from the airlock.',
     firstDay: 91,
     lastDay: 120,
   },
@@ -91,7 +91,7 @@ export const CHAPTERS = [
     id: 'chapter-11',
     title: 'The High Pass',
     story:
-      'Sunlight has touched the top of the ridge. Two of you set out to put a solar panel there, with Spare hauling cable. From that height you should be able to see years of country.',
+      'Sunlight has touched the top of the ridge. Two of you set out to put a solar panel there, with Spare hauling cable. Nobody knows what’s on the other side.',
     firstDay: 301,
     lastDay: 330,
   },

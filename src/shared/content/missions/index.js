@@ -38,9 +38,12 @@ function resolveVariant({ variants, ...mission }, nicotineType) {
 
 /**
  * Lists the missions of `chapterId` in day order, with the variant for `nicotineType` merged in.
- * A mission is `{ day, technique, minutes, title, body, action, reflectionPrompt?, feature? }`.
- * One that states a health or research fact also has a `source`.
- * The `oral` variant applies to both 'snus' and 'pouch'.
+ * The `oral` variant applies to both 'snus' and 'pouch'. A mission has `day`, `technique`,
+ * `minutes` and:
+ * - `title`, which must make sense alone, as it appears on the home page;
+ * - `story`, the day's installment of the fiction, the same for every nicotine type;
+ * - `body` and `action`, the advice and the task, which must make sense without `story`;
+ * - optionally `reflectionPrompt`, `feature`, and the `source` of a health or research claim.
  */
 export function listChapterMissions(chapterId, nicotineType) {
   const missions = MISSION_LOADERS_BY_CHAPTER_ID[chapterId]();

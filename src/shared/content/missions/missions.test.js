@@ -21,6 +21,8 @@ const RESEARCH_CLAIM_PATTERN =
 const ELAPSED_TIME_PATTERN =
   /Day [1-9]|(four|five|seven|eight|nine) months|(months|a year) ago|(half a|this|first) year|hundred (days|tries)/i;
 
+const STORY_TERM_PATTERN = /\b(Spare|[Cc]arrier|[Kk]eeper|lander|outpost|logbook|airlock|rover)\b/;
+
 function findMission(day, nicotineType) {
   return listAllMissions(nicotineType).find(mission => mission.day === day);
 }
@@ -34,8 +36,8 @@ function listTypeSpecificDays(chapterId) {
     .map(mission => mission.day);
 }
 
-function joinText({ title, body, action, reflectionPrompt = '' }) {
-  return [title, body, action, reflectionPrompt].join(' ');
+function joinText({ title, story, body, action, reflectionPrompt = '' }) {
+  return [title, story, body, action, reflectionPrompt].join(' ');
 }
 
 function countWords(text) {
@@ -59,7 +61,8 @@ describe('variants', () => {
       day: 3,
       technique: 'acceptance',
       minutes: 5,
-      title: 'When it feels nonstop',
+      title: 'When the craving feels nonstop',
+      story: expect.any(String),
       body: expect.any(String),
       action: expect.any(String),
       feature: 'sos',
@@ -68,12 +71,12 @@ describe('variants', () => {
   });
 
   test.each(['snus', 'pouch'])('resolve to the oral variant for %s', nicotineType => {
-    expect(findMission(1, nicotineType).title).toBe('A morning with an empty lip');
+    expect(findMission(1, nicotineType).title).toBe('Mornings with an empty lip');
   });
 
   test.each([
-    ['snus', 'Look where the snus sat'],
-    ['pouch', 'Check the pouch’s parking spot'],
+    ['snus', 'Check where the snus sat'],
+    ['pouch', 'Check where the pouch sat'],
   ])('resolve to the %s variant where the oral products differ', (nicotineType, expectedTitle) => {
     expect(findMission(14, nicotineType).title).toBe(expectedTitle);
   });
@@ -87,7 +90,7 @@ describe('variants', () => {
   });
 });
 
-test.each(['title', 'body', 'action'])('no two days share a %s', field => {
+test.each(['title', 'story', 'body', 'action'])('no two days share a %s', field => {
   const missions = NICOTINE_TYPES.flatMap(listAllMissions);
   const daysByText = new Map(missions.map(mission => [mission[field], mission.day]));
 
@@ -109,6 +112,18 @@ describe.each(NICOTINE_TYPES)('missions for nicotineType %s', nicotineType => {
 
   test('have a title of 1 to 32 characters', () => {
     expect(listDaysWhere(({ title }) => !title || title.length > 32)).toEqual([]);
+  });
+
+  test('have a story of 1 to 45 words', () => {
+    expect(listDaysWhere(({ story }) => !story || countWords(story) > 45)).toEqual([]);
+  });
+
+  test('use the terms of the fiction only in story', () => {
+    const days = listDaysWhere(mission =>
+      STORY_TERM_PATTERN.test(joinText({ ...mission, story: '' })),
+    );
+
+    expect(days).toEqual([]);
   });
 
   test('have a body of 30 to 60 words', () => {
