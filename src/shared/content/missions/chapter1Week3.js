@@ -85,7 +85,7 @@ export const CHAPTER_1_WEEK_3_MISSIONS = [
     variants: {
       cigarette: {
         title: 'Travel without lighting up',
-        body: 'There was one for the walk to the stop, or one that got lit at the same traffic light. Regular trips are full of these invisible markers. Something absorbing in your ears can carry you past several before you notice.',
+        body: 'Maybe you had a cigarette on the walk to the bus, or always lit one at the same traffic light. A familiar trip has cues like that all along it. Something absorbing to listen to can carry you past several before you notice.',
         action: 'Download something you’ll only let yourself listen to on your most familiar trip.',
       },
       vape: {
@@ -97,7 +97,8 @@ export const CHAPTER_1_WEEK_3_MISSIONS = [
       oral: {
         title: 'Set off without the can',
         body: 'Seat belt, mirror, can. Or ticket, seat, can. Setting off has its own small routine, and your hand will keep following it for a while yet. Change what it finds in the cup holder or the front of your bag.',
-        action: 'Wipe out the spot where the can traveled and stock it with water and mints.',
+        action:
+          'Wipe out the place where you kept the can on trips, and stock it with water and mints.',
       },
     },
   },
@@ -118,7 +119,7 @@ export const CHAPTER_1_WEEK_3_MISSIONS = [
         title: 'Plan for a room full of vapes',
         body: 'At a friend’s place there may be three devices lying on the table, and after a drink or a long evening they start to look communal. Where you sit will matter more than how determined you felt on the way over.',
         action:
-          'Make an if-then plan for finding a vape within reach, including where you’ll move to.',
+          'Make an if-then plan for when someone’s vape is within your reach, including where you’ll move to.',
         feature: 'ifThenPlans',
       },
       oral: {
@@ -171,7 +172,8 @@ export const CHAPTER_1_WEEK_3_MISSIONS = [
       vape: {
         title: 'Answer “just one hit”',
         body: 'One hit sounds too small to matter, which is why the thought keeps coming back. Try to recall a time when one was all you wanted. You don’t have to argue with the thought or get rid of it. It’s enough to know what comes next.',
-        action: 'Write down what the second and third thoughts would be after “just one hit.”',
+        action:
+          'Write down what would really happen after one hit: that evening, the next day and a week later.',
         reflectionPrompt: 'Where has one hit led before?',
       },
       snus: {

@@ -48,13 +48,13 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
         title: 'Still patting your pockets?',
         body: 'You stand up and feel a jolt: where’s my vape? Then you remember. After so long keeping track of one small object, the checking carries on by itself. Let each false alarm remind you that there’s nothing to lose or charge anymore.',
         action:
-          'Pat your pocket on purpose, say “nothing to lose” and stretch your fingers wide. Repeat whenever it happens.',
+          'Put a stone or a key ring in your vape pocket. Whenever your hand checks, hold it for one slow breath.',
       },
       oral: {
         title: 'Find something to fidget with',
         body: 'The can was a toy as well as a container, and you probably opened and shut it far more than you needed to. Fiddling with an empty one keeps reminding you of a full one, so find something else that clicks.',
         action:
-          'Choose a pocket object with a good action, such as a carabiner or a pen, and carry it today.',
+          'Choose a small object that clicks or snaps, such as a carabiner or a pen, and carry it today.',
       },
     },
   },
@@ -107,7 +107,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
       },
       snus: {
         title: 'Plan around your low hour',
-        body: 'Snus could sit there for an hour, keeping you level through the dullest part of the day. Without it you may notice hills and dips again. They tend to keep a schedule, and you can arrange your chores around it.',
+        body: 'Snus could sit under your lip for an hour, keeping you going through the dullest part of the day. Without it, you may notice your energy rising and dipping again. The dips tend to come at the same times, so you can plan around them.',
         action: 'Name your lowest hour and move one easy, active job into it.',
       },
       pouch: {
@@ -165,7 +165,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
       },
       oral: {
         title: 'Movie night with an empty lip',
-        body: 'A movie or a long game used to begin with getting comfortable, and that included your lip. The urge comes in the first few minutes and often fades once you’re absorbed. You mainly need to cover the opening scene.',
+        body: 'A movie or a long game used to begin with getting comfortable and putting one in. The urge comes in the first few minutes and often fades once you’re absorbed. You mainly need something to get you past the opening scene.',
         action:
           'Set out something slow, like seeds in the shell or a hot drink, before you press play.',
       },
