@@ -12,6 +12,9 @@ import { FeedHeader } from './FeedHeader';
 import { SignalCard } from './SignalCard';
 import { SignalOptionsSheet } from './SignalOptionsSheet';
 
+// Each card has a drawing, and FlatList's default of 21 screens would keep about 100 mounted.
+const MOUNTED_SCREEN_COUNT = 7;
+
 /** The feed, which it refreshes on mount. Its props are those of Screen's `renderList`. */
 export function SignalList({ ref: listRef, ...listProps }) {
   const signals = useAppStore(selectSignals);
@@ -41,6 +44,7 @@ export function SignalList({ ref: listRef, ...listProps }) {
         ref={listRef}
         aria-label="Signals"
         data={signals}
+        windowSize={MOUNTED_SCREEN_COUNT}
         renderItem={({ item }) => <SignalCard signal={item} onOpenOptions={setSelectedSignal} />}
         ListHeaderComponent={hasSignals ? FeedHeader : null}
         ListFooterComponent={hasSignals ? FeedFooter : null}
