@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
 import { openLinkRoute } from './linking';
-import { renderWithErrorBoundary } from './pages/error/renderWithErrorBoundary';
+import { renderPageLayout } from './renderPageLayout';
 import { ROUTES_BY_MODE } from './routes';
 import { useAppStore } from './services/store/hooks/useAppStore';
 import { selectProfile } from './services/store/slices/profileSlice';
@@ -36,16 +36,17 @@ function getInitialState(mode, linkRoute) {
   return { routes: [{ name: ROUTES_BY_MODE[mode][0].name }, linkRoute] };
 }
 
-function renderPageLayout(layoutProps) {
-  return <LazyPage>{renderWithErrorBoundary(layoutProps)}</LazyPage>;
+function renderLazyPageLayout(layoutProps) {
+  return <LazyPage>{renderPageLayout(layoutProps)}</LazyPage>;
 }
 
-function useLinkNavigation(navigationRef, linkRoute) {
-  useEffect(() => {
-    if (linkRoute !== null) {
-      openLinkRoute(navigationRef, linkRoute);
-    }
-  }, [navigationRef, linkRoute]);
+/** Every mode has the help pages, so a change of mode can leave only those in the stack. */
+function restoreInitialRoute(navigation, mode) {
+  const { name } = ROUTES_BY_MODE[mode][0];
+  const { routes } = navigation.getRootState();
+  if (routes[0].name !== name) {
+    navigation.reset({ routes: [{ name }, ...routes] });
+  }
 }
 
 /** `linkRoute` is the result of `useLinkRoute`. */
@@ -53,9 +54,13 @@ export function RootNavigator({ linkRoute }) {
   const mode = useAppStore(selectNavigationMode);
   const navigationRef = useNavigationContainerRef();
 
-  useLinkNavigation(navigationRef, linkRoute);
-  // A load can fail after a link has opened SOS, and the change of mode closes that page.
-  useLinkNavigation(navigationRef, mode === 'recovery' ? linkRoute : null);
+  useEffect(() => restoreInitialRoute(navigationRef, mode), [navigationRef, mode]);
+
+  useEffect(() => {
+    if (linkRoute !== null) {
+      openLinkRoute(navigationRef, linkRoute);
+    }
+  }, [navigationRef, linkRoute]);
 
   return (
     <NavigationContainer
@@ -63,13 +68,10 @@ export function RootNavigator({ linkRoute }) {
       theme={NAVIGATION_THEME}
       initialState={getInitialState(mode, linkRoute)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderPageLayout}>
-        {/* navigationKey closes the pages that two modes share when the mode changes. */}
-        <Stack.Group navigationKey={mode}>
-          {ROUTES_BY_MODE[mode].map(route => (
-            <Stack.Screen key={route.name} {...route} />
-          ))}
-        </Stack.Group>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderLazyPageLayout}>
+        {ROUTES_BY_MODE[mode].map(route => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

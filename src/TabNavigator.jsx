@@ -5,13 +5,14 @@ import Orbit from 'lucide-react-native/icons/orbit';
 import Route from 'lucide-react-native/icons/route';
 
 import { BadgeCelebration } from './pages/common/badges/BadgeCelebration';
+import { LoadGate } from './pages/common/LoadGate';
 import { TabBar } from './pages/common/TabBar';
-import { renderWithErrorBoundary } from './pages/error/renderWithErrorBoundary';
 import { HomePage } from './pages/home/HomePage';
 import { InsightsPage } from './pages/insights/InsightsPage';
 import { LogPage } from './pages/log/LogPage';
 import { ReminderBanner } from './pages/reminders/ReminderBanner';
 import { TimelinePage } from './pages/timeline/TimelinePage';
+import { renderPageLayout } from './renderPageLayout';
 
 const Tab = createBottomTabNavigator();
 
@@ -40,13 +41,15 @@ export function TabNavigator() {
       <Tab.Navigator
         tabBar={renderTabBar}
         screenOptions={{ headerShown: false }}
-        screenLayout={renderWithErrorBoundary}
+        screenLayout={renderPageLayout}
       >
         {TAB_ROUTES.map(route => (
           <Tab.Screen key={route.name} {...route} />
         ))}
       </Tab.Navigator>
-      <BadgeCelebration fallback={<ReminderBanner />} />
+      <LoadGate>
+        <BadgeCelebration fallback={<ReminderBanner />} />
+      </LoadGate>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { addBadgeUnlocks } from '../factories/badges';
 import { generateLogHistory } from '../factories/generateLogHistory';
@@ -7,32 +7,54 @@ import { buildProfile } from '../factories/profiles';
 import { getTimestampDaysAgo } from '../factories/time';
 import { createFakeLinking } from '../fakes/createFakeLinking';
 import { createFakeStorage } from '../fakes/createFakeStorage';
+import { completeSosSteps } from '../flows/sosActions';
 import { queryButton, queryHeading } from '../support/queries';
 import { renderApp } from '../support/renderApp';
-import { advanceTimers } from '../support/timers';
+import { pressButton, pressTab } from '../support/userActions';
 
-const READ_LATENCY_MS = 1000;
-
-const RECORDS = addBadgeUnlocks({
+const OLD_PARTITION_KEY = 'logEntries/2026-08';
+const RECORDS = {
   profile: buildProfile({ quitAt: getTimestampDaysAgo(200) }),
   logEntries: [
-    buildSlip({ at: getTimestampDaysAgo(150), amount: 20 }),
+    buildSlip({ at: Date.parse('2026-08-10T12:00:00Z'), amount: 20 }),
     ...generateLogHistory({ entryCount: 600, dayCount: 120 }),
   ],
-});
+};
 
-/** Resolves after the partial load, while the complete load is pending. */
-async function renderFirstPage(options) {
-  const storage = createFakeStorage({ readLatencyMs: READ_LATENCY_MS });
-  await renderApp({ records: RECORDS, storage, ...options });
-  await advanceTimers(READ_LATENCY_MS);
-  return storage;
+/** Renders the app with the read of an old log partition pending, until a returned function is called. */
+async function renderFirstPage({ records = addBadgeUnlocks(RECORDS), initialUrl } = {}) {
+  const storage = createFakeStorage();
+  let resolveRead;
+  const pendingRead = new Promise(resolve => {
+    resolveRead = resolve;
+  });
+
+  async function getMany(keys) {
+    if (keys.includes(OLD_PARTITION_KEY)) {
+      await pendingRead;
+    }
+    return storage.getMany(keys);
+  }
+
+  function finishLoad() {
+    return act(async () => resolveRead());
+  }
+
+  function failLoad() {
+    storage.failCalls();
+    return finishLoad();
+  }
+
+  const app = await renderApp({
+    records,
+    storage: { ...storage, getMany },
+    linking: createFakeLinking({ initialUrl }),
+  });
+  return { app, finishLoad, failLoad };
 }
 
 function renderFirstPageFromWidget() {
-  return renderFirstPage({
-    linking: createFakeLinking({ initialUrl: 'landfall://sos?source=widget' }),
-  });
+  return renderFirstPage({ initialUrl: 'landfall://sos?source=widget' });
 }
 
 function listTexts() {
@@ -41,43 +63,89 @@ function listTexts() {
     .flatMap(element => element.children.filter(child => typeof child === 'string'));
 }
 
-test('the Home page counts an old slip before the complete load', async () => {
-  await renderFirstPage();
+describe('before the complete load', () => {
+  test('the Home page counts an old slip', async () => {
+    await renderFirstPage();
 
-  expect(screen.getByText(/199 clean days/)).toBeOnTheScreen();
+    expect(screen.getByText(/199 clean days/)).toBeOnTheScreen();
+  });
+
+  test('the widget link starts SOS', async () => {
+    await renderFirstPageFromWidget();
+
+    expect(queryButton('Skip this step')).toBeOnTheScreen();
+  });
+
+  test('the Insights page is not rendered', async () => {
+    await renderFirstPage();
+
+    await pressTab('Insights');
+
+    expect(queryHeading('Insights')).not.toBeOnTheScreen();
+  });
+
+  test('new badges are not celebrated', async () => {
+    await renderFirstPage({ records: RECORDS });
+
+    expect(queryButton(/badges/)).not.toBeOnTheScreen();
+  });
 });
 
-test('the complete load changes no text on the Home page', async () => {
-  await renderFirstPage();
-  const previousTexts = listTexts();
+describe('the complete load', () => {
+  test('changes no text on the Home page', async () => {
+    const { finishLoad } = await renderFirstPage();
+    const previousTexts = listTexts();
 
-  await advanceTimers(READ_LATENCY_MS);
+    await finishLoad();
 
-  expect(listTexts()).toEqual(previousTexts);
+    expect(listTexts()).toEqual(previousTexts);
+  });
+
+  test('renders the page that was opened before it', async () => {
+    const { finishLoad } = await renderFirstPage();
+    await pressTab('Insights');
+
+    await finishLoad();
+
+    expect(queryHeading('Insights')).toBeOnTheScreen();
+  });
+
+  test('celebrates new badges', async () => {
+    const { finishLoad } = await renderFirstPage({ records: RECORDS });
+
+    await finishLoad();
+
+    expect(queryButton(/badges/)).toBeOnTheScreen();
+  });
 });
 
-test('the widget link starts SOS before the complete load', async () => {
-  await renderFirstPageFromWidget();
+describe('a failure of the complete load', () => {
+  test('replaces the Home page with the recovery page', async () => {
+    const { failLoad } = await renderFirstPage();
 
-  expect(queryButton('Skip this step')).toBeOnTheScreen();
-});
-
-describe('when the complete load fails', () => {
-  test('the recovery page replaces the Home page', async () => {
-    const storage = await renderFirstPage();
-    storage.failCalls();
-
-    await advanceTimers(READ_LATENCY_MS);
+    await failLoad();
 
     expect(queryHeading('Storage isn’t responding')).toBeOnTheScreen();
   });
 
-  test('SOS from the widget link is still open', async () => {
-    const storage = await renderFirstPageFromWidget();
-    storage.failCalls();
+  test('leaves a running SOS on its protocol and step', async () => {
+    const { failLoad } = await renderFirstPageFromWidget();
+    await pressButton('Skip this step');
+    const previousTexts = listTexts();
 
-    await advanceTimers(READ_LATENCY_MS);
+    await failLoad();
 
-    expect(queryButton('Skip this step')).toBeOnTheScreen();
+    expect(listTexts()).toEqual(previousTexts);
+  });
+
+  test('puts the recovery page beneath a running SOS', async () => {
+    const { app, failLoad } = await renderFirstPageFromWidget();
+    await failLoad();
+
+    await completeSosSteps(app);
+    await pressButton('It passed');
+    await pressButton('Done');
+
+    expect(queryHeading('Storage isn’t responding')).toBeOnTheScreen();
   });
 });

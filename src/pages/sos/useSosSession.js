@@ -43,6 +43,8 @@ export function useSosSession({ protocolId, source, linkId }) {
     getInitialSession({ state: store.getState(), services, protocolId, source, linkId }),
   );
   const [session, setSession] = useState(initialSession);
+  // The catalog changes with the profile, which a failed load removes.
+  const [protocol] = useState(() => protocols.find(({ id }) => id === session.protocolId));
 
   useEffect(() => {
     startSosSession(initialSession);
@@ -55,7 +57,7 @@ export function useSosSession({ protocolId, source, linkId }) {
 
   return {
     session,
-    protocol: protocols.find(({ id }) => id === session.protocolId),
+    protocol,
     updateSession: changes => setSession(current => ({ ...current, ...changes })),
     saveOutcome: outcome => endSosSession({ ...session, outcome }),
   };

@@ -23,7 +23,15 @@ import { createTriggerSlice } from './slices/triggerSlice';
 export function createAppStore(services) {
   return createStore((setState, getState) => {
     const persistence = createPersistence({ getState, setState, services });
-    const sliceContext = { getState, setState, services, ...persistence };
+    const { updateRecords, replaceRecords, waitForRecords } = persistence;
+    const sliceContext = {
+      getState,
+      setState,
+      services,
+      updateRecords,
+      replaceRecords,
+      waitForRecords,
+    };
 
     return {
       /** Everything that is persisted; see RECORD_TYPES. */

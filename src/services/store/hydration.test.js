@@ -4,6 +4,9 @@ import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import { createTestServices } from '../../../test/support/createTestStore';
 import { readStoredRecords } from '../../../test/support/storedRecords';
+import { FORECAST_HISTORY_DAYS } from '../../shared/domain/insights/forecast';
+import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
+import { MS_PER_DAY } from '../../shared/utils/calendar';
 import { createAppStore } from './createAppStore';
 
 const READ_LATENCY_MS = 1000;
@@ -12,17 +15,19 @@ const OLD_PARTITION_KEY = 'logEntries/2026-10';
 const RECENT_WIN = buildWin({ at: getTimestampDaysAgo(1) });
 
 /** Returns a store whose partial load has finished and whose complete load has not. */
-async function createPartialStore() {
+async function createPartialStore({ now, logEntries = [OLD_WIN, RECENT_WIN] } = {}) {
   const services = await createTestServices({
+    now,
     records: {
       profile: buildProfile({ quitAt: getTimestampDaysAgo(100) }),
-      logEntries: [OLD_WIN, RECENT_WIN],
+      logEntries,
     },
     storage: createFakeStorage({ readLatencyMs: READ_LATENCY_MS }),
   });
   const store = createAppStore(services);
   store.getState().hydrateStore();
   await finishRead();
+  expect(store.getState().loadStatus).toBe('partial');
   return { getState: store.getState, ...services };
 }
 
@@ -35,6 +40,15 @@ describe('the partial load', () => {
     const { getState } = await createPartialStore();
 
     expect(getState().records.logEntries).toEqual([RECENT_WIN]);
+  });
+
+  test('includes the oldest craving that the forecast reads, from the previous month', async () => {
+    const craving = buildCraving({ at: Date.parse('2026-12-31T23:59:00Z') });
+    const now = craving.at + (FORECAST_HISTORY_DAYS + 1) * MS_PER_DAY;
+
+    const { getState } = await createPartialStore({ now, logEntries: [craving] });
+
+    expect(getState().records.logEntries).toEqual([craving]);
   });
 
   test('reconciles the records in memory', async () => {
@@ -71,6 +85,15 @@ describe('the complete load', () => {
     await finishRead();
 
     expect(storage.getValues()).toEqual(previousValues);
+  });
+
+  test('discards the partial records if it fails', async () => {
+    const { getState, storage } = await createPartialStore();
+    storage.failCalls();
+
+    await finishRead();
+
+    expect(getState().records).toEqual(DEFAULT_RECORDS);
   });
 
   test('succeeds if only a slip index is unreadable', async () => {
