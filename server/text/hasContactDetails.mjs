@@ -3,14 +3,16 @@ const NETWORK = `(${MESSENGER}|snap|instagram|insta|ig|discord|tiktok|facebook)`
 const MAIL_PROVIDER = '(gmail|hotmail|outlook|yahoo|icloud|protonmail)';
 const CONTACT_VERB = '(add|message|msg|follow|find|contact)';
 
-/** A word with a digit or an underscore. Before any other word, "@" usually means "at". */
-const USERNAME = '(?!(day|week|month)\\d)[a-z]{2,}[\\d_]';
+const DAY_COUNT = '(day|week|month)\\d+';
+/** A word with a digit or an underscore. */
+const USERNAME = `(?!${DAY_COUNT})[a-z]{2,}[\\d_]`;
+/** The words before which "@" means "at", as in "@work". */
+const WORD_AFTER_AT = `(the|work|home|school|gym|airport|m[ou]m'?s|night|lunch|dinner|bedtime|everyone|myself|${DAY_COUNT})`;
 
 const ADDRESS_PATTERNS = [
   '\\w@[a-z][\\w.-]*\\.(com|org|net|edu|co|io|de|se|dk)\\b', // pilot@example.com
   `(@|(?<!(work|ing) )\\bat )${MAIL_PROVIDER}\\b`, // pilot at gmail
-  `(?<!\\w)@${USERNAME}`, // @pilot_42
-  `\\b(follow( me)?|add me|${NETWORK}(:| is)?) @[a-z]`, // follow @pilot
+  `(?<!\\w)@(?!${WORD_AFTER_AT}\\b)[a-z_]\\w{2}`, // @pilot
   `\\b${NETWORK}(:| is| me) ${USERNAME}`, // my insta is pilot_42
   `\\b${MESSENGER} ?: ?\\w+$`, // Telegram: pilot
   `(?<!(the|\\d) ?)\\b(dm|pm|inbox|${MESSENGER}) me\\b`, // DM me, but not "at 5 pm me and the dog"

@@ -21,12 +21,17 @@ const CURSE_PATTERN = combinePatterns([
   `(nobody|no one) (would|will) miss ${YOU}`,
 ]);
 
-/** Names for the addiction, and what people say to it. */
 const ADDICTION_PATTERN = combinePatterns([
-  'nic(otine|odemon)?|tobacco|cig(arette|gie)?s?|fags|smok(es|ing)|vap(es?|ing)|snus|pouch(es)?',
+  'nic(otine|odemon)?|(big )?tobacco|cig(arette|gie)?s?|fags|smok(es|ing)|vap(es?|ing)|snus|pouch(es)?',
   'camel|elf ?bars?|geek ?bars?|juul|lost mary|marlboro|newport|philip morris|velo|vuse|zyns?',
-  'addiction|cravings?|urges?|withdrawals?|brain|day \\d+',
-  'not today|(beat|own|control) me',
+  'addiction|cravings?|urges?|withdrawals?|brain',
+]);
+
+// Most signals mention the addiction, so it is the target only if it is next to the curse.
+const CURSE_AT_ADDICTION_PATTERN = combinePatterns([
+  `(?<!(no|off|quit|without) )(${ADDICTION_PATTERN.source})[,:]? (can )?(${CURSE_PATTERN.source})`,
+  `(${CURSE_PATTERN.source})( already| in a \\w+)?,? (${ADDICTION_PATTERN.source}|day \\d+)`,
+  `(${CURSE_PATTERN.source})[^.!?]* (beat|own|control|kill) me`,
 ]);
 
 /** Acceptable when reported, as in "my brain says you're worthless". */
@@ -65,6 +70,6 @@ export function hasHarassment(text) {
   return (
     HARM_PATTERN.test(text) ||
     hasDirectMatch(text, SHAMING_PATTERN) ||
-    (hasDirectMatch(text, CURSE_PATTERN) && !ADDICTION_PATTERN.test(text))
+    (hasDirectMatch(text, CURSE_PATTERN) && !CURSE_AT_ADDICTION_PATTERN.test(text))
   );
 }
