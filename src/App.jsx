@@ -33,7 +33,7 @@ function SaveErrorToast() {
 }
 
 function AppContent() {
-  const isHydrated = useAppStore(state => state.isHydrated);
+  const isHydrated = useAppStore(state => state.loadStatus !== 'pending');
   const isHapticsEnabled = useAppStore(state => selectSettings(state).isHapticsEnabled);
   const isMotionReduced = useSystemReducedMotion();
   const linkRoute = useLinkRoute();

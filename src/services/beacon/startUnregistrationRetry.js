@@ -9,7 +9,7 @@ export function startUnregistrationRetry({ store, services }) {
   const { unregisterDeletedDevices } = store.getState();
 
   const unsubscribeFromStore = store.subscribe((state, previousState) => {
-    if (state.isHydrated && !previousState.isHydrated) {
+    if (previousState.loadStatus === 'pending' && state.loadStatus !== 'pending') {
       unregisterDeletedDevices();
     }
   });

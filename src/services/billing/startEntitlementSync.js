@@ -1,6 +1,6 @@
 import { selectProfile } from '../store/slices/profileSlice';
 
-const selectIsSetUp = state => state.isHydrated && selectProfile(state) !== null;
+const selectIsSetUp = state => selectProfile(state) !== null;
 
 /**
  * Refreshes the cached entitlement after launch or onboarding, on return to the foreground and on

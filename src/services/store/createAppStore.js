@@ -41,8 +41,6 @@ export function createAppStore(services) {
        * 'unreadable' or 'newerVersion'.
        */
       loadStatus: 'pending',
-      /** True once the first load has settled. */
-      isHydrated: false,
       /** The error of the most recent failed write. */
       saveError: null,
 

@@ -91,10 +91,10 @@ export function createPersistence({ getState, setState, services }) {
     return enqueueOperation(async () => {
       try {
         const records = await saveReconciledRecords(await repository.loadRecords());
-        setState({ records, loadStatus: 'loaded', isHydrated: true });
+        setState({ records, loadStatus: 'loaded' });
       } catch (error) {
         const loadStatus = error instanceof StoredValueError ? error.reason : 'readFailed';
-        setState({ records: DEFAULT_RECORDS, loadStatus, isHydrated: true });
+        setState({ records: DEFAULT_RECORDS, loadStatus });
       }
       return { ok: isLoaded() };
     });
@@ -103,7 +103,7 @@ export function createPersistence({ getState, setState, services }) {
   async function loadPartialRecords() {
     const now = services.clock.getTimestamp();
     const records = await repository.loadPartialRecords(now - PARTIAL_LOG_DURATION_MS);
-    setState({ records: reconcileState(records, now), loadStatus: 'partial', isHydrated: true });
+    setState({ records: reconcileState(records, now), loadStatus: 'partial' });
   }
 
   /**

@@ -7,7 +7,7 @@ import { subscribeToClock } from '../../shared/utils/subscribeToClock';
 export const SYNC_DELAY_MS = 500;
 
 /**
- * Calls `onChange(values, now)` after hydration, and again when the object from
+ * Calls `onChange(values, now)` after the complete load, and again when the object from
  * `selectValues(state)` differs shallowly or the local date or UTC offset changes. Calls never
  * overlap, and none is made after a failed load. If `onChange` rejects, it is called again within a
  * minute. Returns a function that unsubscribes.
@@ -19,7 +19,7 @@ export function subscribeToRecords({ store, services, selectValues, onChange }) 
 
   async function applyChanges() {
     const state = store.getState();
-    if (!state.isHydrated || state.loadStatus !== 'loaded') {
+    if (state.loadStatus !== 'loaded') {
       return;
     }
     const now = services.clock.getTimestamp();
