@@ -1,11 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import * as v from 'valibot';
 
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { selectIfThenPlans } from '../../services/store/slices/insightSlice';
 import { Button } from '../../shared/components/Button';
+import { FormScrollView } from '../../shared/components/FormScrollView';
 import { IconButton } from '../../shared/components/IconButton';
 import { Notice } from '../../shared/components/Notice';
 import { Screen } from '../../shared/components/Screen';
@@ -67,7 +68,7 @@ export function IfThenPlanEditorPage({ route }) {
         <Button label="Save plan" isLoading={isSaving} disabled={isDeleting} onPress={handleSave} />
       }
       renderList={listProps => (
-        <ScrollView {...listProps} ref={scrollRef}>
+        <FormScrollView {...listProps} ref={scrollRef}>
           <Stack>
             <PlanPreview control={control} />
             <View onLayout={event => recordFieldLayout('triggerId', event)}>
@@ -79,7 +80,7 @@ export function IfThenPlanEditorPage({ route }) {
             {plan && <Notice message="Changing a plan restarts its results." />}
           </Stack>
           {discardSheet}
-        </ScrollView>
+        </FormScrollView>
       )}
     />
   );

@@ -1,7 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../shared/components/Button';
+import { FormScrollView } from '../../../shared/components/FormScrollView';
 import { IconButton } from '../../../shared/components/IconButton';
 import { PageHeading } from '../../../shared/components/PageHeading';
 import { Screen } from '../../../shared/components/Screen';
@@ -79,7 +80,7 @@ export function EntryForm({ kind, entry }) {
         />
       }
       renderList={listProps => (
-        <ScrollView {...listProps} ref={scrollRef}>
+        <FormScrollView {...listProps} ref={scrollRef}>
           {!entry && <PageHeading {...heading} />}
           {Object.entries(fields).map(([name, EntryField]) => (
             <View
@@ -91,7 +92,7 @@ export function EntryForm({ kind, entry }) {
             </View>
           ))}
           {discardSheet}
-        </ScrollView>
+        </FormScrollView>
       )}
     />
   );

@@ -58,10 +58,7 @@ function PlanEditForm({ taper, initialKind }) {
       glow="violet"
       header={<ScreenHeader title="Edit taper" leadingButton="close" />}
       footer={
-        <>
-          <Button label="Save plan" disabled={!hasEdit} isLoading={isSaving} onPress={handleSave} />
-          <QuitNowButton />
-        </>
+        <Button label="Save plan" disabled={!hasEdit} isLoading={isSaving} onPress={handleSave} />
       }
     >
       <Stack gap="lg">
@@ -70,6 +67,7 @@ function PlanEditForm({ taper, initialKind }) {
         {isFieldChanged && success && (
           <StepRestartNotice editedPlan={editedPlan} currentDay={currentDay} />
         )}
+        <QuitNowButton />
       </Stack>
       {discardSheet}
     </Screen>
