@@ -35,7 +35,7 @@ describe('a supported forecast', () => {
   test('states the next hours and their usual trigger', async () => {
     await renderAppWithStressCravings(14);
 
-    expect(screen.getByText('Cravings likely 3–6 pm')).toBeOnTheScreen();
+    expect(screen.getByText('Cravings likely 3–\u20606 pm')).toBeOnTheScreen();
     expect(screen.getByText('Usual trigger: Stress')).toBeOnTheScreen();
   });
 
@@ -44,7 +44,7 @@ describe('a supported forecast', () => {
 
     await app.suspendApp(3 * MS_PER_HOUR);
 
-    expect(screen.getByText('Cravings likely 3–6 pm tomorrow')).toBeOnTheScreen();
+    expect(screen.getByText('Cravings likely 3–\u20606 pm tomorrow')).toBeOnTheScreen();
   });
 
   test('shows the plan for its trigger', async () => {
@@ -61,7 +61,7 @@ describe('a supported forecast', () => {
     await renderAppWithStressCravings(14);
 
     await pressButton(/^Cravings likely/);
-    await pressButton(/^3–6 pm/);
+    await pressButton(/^3–\u20606 pm/);
 
     expect(screen.getByRole('radio', { name: 'Stress' })).toBeChecked();
   });
@@ -82,6 +82,6 @@ describe('a supported forecast', () => {
 
     await pressButton('Undo');
 
-    expect(screen.getByText('Cravings likely 3–6 pm')).toBeOnTheScreen();
+    expect(screen.getByText('Cravings likely 3–\u20606 pm')).toBeOnTheScreen();
   });
 });

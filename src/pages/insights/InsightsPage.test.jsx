@@ -73,7 +73,7 @@ describe('with 30 entries', () => {
   test('the time-of-day chart has a finding', async () => {
     await openInsights({ records: { logEntries } });
 
-    expect(queryHeading('Cravings peak at 9–10 am')).toBeOnTheScreen();
+    expect(queryHeading('Cravings peak at 9–\u206010 am')).toBeOnTheScreen();
   });
 
   test('the time-of-day chart has a text equivalent', async () => {
@@ -123,7 +123,7 @@ test('with 10,000 entries the long range counts all of them', async () => {
 
 test.each([
   ['every day', createRange(28), 'No weekday stands out'],
-  ['Saturdays', [6, 13, 20, 27], 'Saturdays at 9–10 am are busiest'],
+  ['Saturdays', [6, 13, 20, 27], 'Saturdays at 9–\u206010 am are busiest'],
 ])(
   'the weekday map states its finding for cravings on %s',
   async (description, dayOffsets, expectedTitle) => {

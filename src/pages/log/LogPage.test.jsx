@@ -31,7 +31,7 @@ test('lists the newest entry first', async () => {
     },
   });
 
-  expect(listRowLabels()).toEqual(['Win, 3:00 pm, Newer', 'Win, 3:00 pm, Older']);
+  expect(listRowLabels()).toEqual(['Win, 3:00\u00A0pm, Newer', 'Win, 3:00\u00A0pm, Older']);
 });
 
 test('states the intensity, time, triggers and note of a craving', async () => {
@@ -43,19 +43,21 @@ test('states the intensity, time, triggers and note of a craving', async () => {
     },
   });
 
-  expect(listRowLabels()).toEqual(['Strong craving, 7 of 10, 3:00 pm, Coffee, Stress, At work']);
+  expect(listRowLabels()).toEqual([
+    'Strong craving, 7 of 10, 3:00\u00A0pm, Coffee, Stress, At work',
+  ]);
 });
 
 test('states an intensity of 0', async () => {
   await openLog({ records: { logEntries: [buildCraving({ intensity: 0 })] } });
 
-  expect(listRowLabels()).toEqual(['Craving, 0 of 10, 3:00 pm']);
+  expect(listRowLabels()).toEqual(['Craving, 0 of 10, 3:00\u00A0pm']);
 });
 
 test('states the amount of a slip in its recorded unit', async () => {
   await openLog({ records: { logEntries: [buildSlip({ amount: 12, unit: 'puff' })] } });
 
-  expect(listRowLabels()).toEqual(['Slip, 12 puffs, 3:00 pm']);
+  expect(listRowLabels()).toEqual(['Slip, 12 puffs, 3:00\u00A0pm']);
 });
 
 test('shows the recorded wall-clock time after a time zone change', async () => {
@@ -64,7 +66,7 @@ test('shows the recorded wall-clock time after a time zone change', async () => 
 
   await openLog({ records: { logEntries } });
 
-  expect(listRowLabels()).toEqual(['Win, 3:00 pm, In New York']);
+  expect(listRowLabels()).toEqual(['Win, 3:00\u00A0pm, In New York']);
 });
 
 test('summarizes a day by kind', async () => {
@@ -86,7 +88,7 @@ test('filters by kind', async () => {
 
   await pressRadio('Slips');
 
-  expect(listRowLabels()).toEqual(['Slip, 1 cigarette, 3:00 pm']);
+  expect(listRowLabels()).toEqual(['Slip, 1 cigarette, 3:00\u00A0pm']);
 });
 
 test.each([
@@ -139,7 +141,7 @@ describe('an SOS session', () => {
   ])('is listed as "$expectedText"', async ({ fields, expectedText }) => {
     await openLog({ records: { sosSessions: [buildSosSession(fields)] } });
 
-    expect(listRowLabels()).toEqual([`SOS mission, 2:57 pm, ${expectedText}`]);
+    expect(listRowLabels()).toEqual([`SOS mission, 2:57\u00A0pm, ${expectedText}`]);
   });
 
   test('opens a sheet with its protocol and triggers', async () => {

@@ -85,7 +85,7 @@ describe('after quitting', () => {
     ['2027-01-12', '09:01', 'in 3 days'],
     ['2027-01-13', '23:59', 'in 2 days'],
     ['2027-01-14', '00:00', 'tomorrow'],
-    ['2027-01-15', '00:00', 'at 9:00 pm'],
+    ['2027-01-15', '00:00', 'at 9:00\u00A0pm'],
   ])('on %s at %s counts down to 15 January at 21:00 as "%s"', (date, time, expectedText) => {
     const snapshot = buildSnapshotAtQuit('2027-01-01', '21:00');
 
@@ -136,8 +136,8 @@ describe('before a quit date', () => {
   test('shows the quit time on the date itself', () => {
     expect(getEntry(buildSnapshot(records), '2027-01-13', '08:00')).toMatchObject({
       title: 'Today',
-      milestoneCountdown: 'at 3:00 pm',
-      accessibilityLabel: 'Landfall today at 3:00 pm.',
+      milestoneCountdown: 'at 3:00\u00A0pm',
+      accessibilityLabel: 'Landfall today at 3:00\u00A0pm.',
     });
   });
 });

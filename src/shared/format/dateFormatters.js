@@ -56,18 +56,18 @@ export function createDateFormatters({ countryCode, uses24HourClock }) {
     return getRelativeDayName(date, today)?.toLowerCase() ?? formatShortDate(date, today);
   }
 
-  /** Formats an 'HH:mm' `time` for the device's clock setting: "3:05 pm" or "15:05". */
+  /** Formats an 'HH:mm' `time` for the device's clock setting: "3:05 pm", unbroken, or "15:05". */
   function formatTime(time) {
     if (uses24HourClock) {
       return time;
     }
     const hour = Number(time.slice(0, 2));
-    return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'am' : 'pm'}`;
+    return `${hour % 12 || 12}:${time.slice(3)}\u00A0${hour < 12 ? 'am' : 'pm'}`;
   }
 
   /** Formats a whole `hour` from 0 to 24: "3 pm" or "15:00". */
   function formatHour(hour) {
-    return formatTime(`${String(hour % 24).padStart(2, '0')}:00`).replace(':00 ', ' ');
+    return formatTime(`${String(hour % 24).padStart(2, '0')}:00`).replace(':00\u00A0', '\u00A0');
   }
 
   function formatDateAt(timestamp, style) {

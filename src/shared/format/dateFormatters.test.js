@@ -18,15 +18,15 @@ test.each([
 });
 
 test.each([
-  ['00:05', '12:05 am'],
-  ['12:00', '12:00 pm'],
-  ['22:40', '10:40 pm'],
+  ['00:05', '12:05\u00A0am'],
+  ['12:00', '12:00\u00A0pm'],
+  ['22:40', '10:40\u00A0pm'],
 ])('formatTime formats %s as "%s" on a 12-hour clock', (time, expected) => {
   expect(usFormatters.formatTime(time)).toBe(expected);
 });
 
 test('formatHour omits minutes on a 12-hour clock', () => {
-  expect(usFormatters.formatHour(15)).toBe('3 pm');
+  expect(usFormatters.formatHour(15)).toBe('3\u00A0pm');
 });
 
 test('formatHour wraps hour 24 on a 24-hour clock', () => {
