@@ -43,6 +43,7 @@ export function createAppDriver(page) {
     async pickOption(label, optionName) {
       await openPicker(label);
       await pressRadio(optionName);
+      await pressButton('Done');
     },
 
     advanceClock: durationMs =>

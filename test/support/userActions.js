@@ -66,4 +66,5 @@ export async function pickTime(label, time) {
 export async function pickOption(label, optionName) {
   await openPicker(label);
   await pressRadio(optionName);
+  await pressButton('Done');
 }

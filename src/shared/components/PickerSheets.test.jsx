@@ -1,13 +1,7 @@
-import { FakeWheel } from '../../../test/fakes/components/FakeWheel';
 import { openNewEntry } from '../../../test/flows/openLog';
 import { queryButton, queryHeading } from '../../../test/support/queries';
 import { renderAppOnDay } from '../../../test/support/renderApp';
 import { pressButton, pressRadio } from '../../../test/support/userActions';
-import { OptionPickerButton } from './PickerSheets';
-
-function WheelOptionPicker(props) {
-  return <OptionPickerButton picker={FakeWheel} {...props} />;
-}
 
 test.each([
   { buttonName: 'Set date', expected: 'Date, Yesterday' },
@@ -27,7 +21,7 @@ test.each([
   { buttonName: 'Done', expected: 'Country, Sweden' },
   { buttonName: 'Dismiss', expected: 'Country, United States' },
 ])('a select field reads "$expected" after "$buttonName"', async ({ buttonName, expected }) => {
-  await renderAppOnDay(10, { nativeComponents: { OptionPicker: WheelOptionPicker } });
+  await renderAppOnDay(10);
   await pressButton('SOS');
   await pressButton('Talk to a person');
   await pressButton('Country, United States');
