@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { Button } from '../../shared/components/Button';
 import { Notice } from '../../shared/components/Notice';
@@ -9,9 +11,16 @@ import { mentionsSelfHarm } from '../../shared/domain/beacon/mentionsSelfHarm';
 /** Offers the helplines while the form's `text` mentions self-harm. It does not block the post. */
 export function CrisisNotice({ control }) {
   const navigation = useNavigation();
-  const text = useWatch({ control, name: 'text' });
+  const isVisible = mentionsSelfHarm(useWatch({ control, name: 'text' }));
 
-  if (!mentionsSelfHarm(text)) {
+  useEffect(() => {
+    if (isVisible) {
+      // The keyboard would cover the notice.
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  if (!isVisible) {
     return null;
   }
   return (

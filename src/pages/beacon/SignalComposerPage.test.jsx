@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
@@ -156,4 +157,14 @@ test('a draft that mentions self-harm links to the crisis line', async () => {
   await pressButton('Talk to a person');
 
   expect(screen.getByText('Call 988')).toBeOnTheScreen();
+});
+
+test('dismisses the keyboard once when the text starts to mention self-harm', async () => {
+  await openComposer();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await enterText('Your signal', 'I feel suicidal');
+  await enterText('Your signal', 'I feel suicidal today');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
