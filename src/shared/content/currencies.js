@@ -48,6 +48,8 @@ const CURRENCIES = {
   VND: { name: 'Vietnamese dong', maximumPrice: 10_000_000 },
 };
 
+export const CURRENCY_CODES = Object.keys(CURRENCIES);
+
 const UNLISTED_MAXIMUM_PRICE = 100_000_000;
 
 export function getMaximumPrice(currency) {

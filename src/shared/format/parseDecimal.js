@@ -1,5 +1,14 @@
-const CURRENCY_MARK = String.raw`(?:[a-z]{0,2}\$|[€£¥₹₩₺₽₪₱฿]|kr\.?|zł|kč|chf|usd|eur|gbp|sek|nok|dkk)`;
-const CURRENCY_AFFIX = new RegExp(`^${CURRENCY_MARK}|(?:${CURRENCY_MARK}|[:,.]-)$`, 'gi');
+import { CURRENCY_CODES } from '../content/currencies';
+
+const CURRENCY_SYMBOL = String.raw`[a-z]{0,2}[$£]|[€¥₹₩₺₽₪₱฿₫円]|\u062C\.\u0645\.?`;
+const CURRENCY_NAME = String.raw`(?:kr|rs)\.?|rp|ft|zł|kč|euros?`;
+const CURRENCY_MARK = `(?:${CURRENCY_SYMBOL}|${CURRENCY_NAME}|${CURRENCY_CODES.join('|')})`;
+const CURRENCY_AFFIX = new RegExp(`^${CURRENCY_MARK} *| *${CURRENCY_MARK}$`, 'gi');
+
+// Price tags write a whole amount as "8,–", "45:-" or "340/-", and cents as "12€50" or "54:90".
+const WHOLE_AMOUNT_SUFFIX = /[:,./][-–]$/;
+const CENTS_SUFFIX = /(\d)[€:](\d{2})$/;
+const DIRECTION_MARK = /[\u061C\u200E\u200F]/g;
 
 // One separator before exactly three digits reads as either a fraction or thousands.
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -20,8 +29,12 @@ function normalizeNumberText(text) {
     .normalize('NFKC')
     .replace(ARABIC_INDIC_DIGIT, getDigitValue)
     .replace('\u066B', '.')
+    .replaceAll('\u066C', ' ')
+    .replace(DIRECTION_MARK, '')
     .trim()
     .replace(CURRENCY_AFFIX, '')
+    .replace(WHOLE_AMOUNT_SUFFIX, '')
+    .replace(CENTS_SUFFIX, '$1.$2')
     .trim();
 }
 

@@ -31,6 +31,15 @@ test.each([
   ['1,250.50', 1250.5],
   ['1.250,50', 1250.5],
   ['1,250,000', 1250000],
+  ['8,– €', 8],
+  ['8,70 Euro', 8.7],
+  ['12€50', 12.5],
+  ['54:90', 54.9],
+  ['Rs. 340/-', 340],
+  ['580円', 580],
+  ['EGP 89', 89],
+  ['18,50 PLN', 18.5],
+  [new Intl.NumberFormat('ar-EG', { style: 'currency', currency: 'EGP' }).format(1200.5), 1200.5],
 ])('parses "%s" as %d', (text, expected) => {
   expect(parseDecimal(text)).toBe(expected);
 });
