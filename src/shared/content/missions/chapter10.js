@@ -142,7 +142,7 @@ export const CHAPTER_10_MISSIONS = [
     title: 'Volunteer an hour',
     story:
       'You’re on the roster to meet new landers on Tuesdays. This Tuesday you wake up out of sorts, but there’s a light coming down, so you get your boots on.',
-    body: 'A good deal of this year has been spent monitoring yourself, necessarily. It’s a relief to point that attention elsewhere. People who are expected at the food bank or a kids’ soccer practice have a sturdy reason to be in working order, and less time to take their own temperature.',
+    body: 'A good deal of this year has been spent monitoring yourself, necessarily. It’s a relief to point that attention elsewhere. People who are expected at the food bank or a kids’ soccer practice have a sturdy reason to be in working order, and less time to wonder how they’re doing.',
     action: 'Look up one local or online group that could use an hour of your help.',
   },
   {
@@ -150,7 +150,7 @@ export const CHAPTER_10_MISSIONS = [
     technique: 'review',
     minutes: 4,
     story:
-      'The carrier dumps its trash over the salt flat every week. You take a party out to clear some, and work out how much of the heap would have been yours.',
+      'The carrier dumps its trash over the salt flat every week. You lead a few volunteers out to clear some, and work out how much of the heap would have been yours.',
     variants: {
       cigarette: {
         title: 'Count the butts you didn’t drop',
@@ -200,7 +200,7 @@ export const CHAPTER_10_MISSIONS = [
     title: 'Learn a neighbor’s name',
     story:
       'You’ve been nodding to the man from the ninth lander for three weeks. Today you admit that you don’t know his name. He’s been calling you Tomatoes.',
-    body: 'There’s someone you’ve nodded to for so long that asking their name has become impossible. Slight acquaintances make a day feel inhabited, and days like that leave fewer hollows for an old habit to settle in. They’ve almost certainly forgotten yours too.',
+    body: 'There’s someone you’ve nodded to for so long that asking their name has become impossible. They’ve almost certainly forgotten yours too. A few friendly faces make a day less lonely, and loneliness is one of the ways an old habit gets back in.',
     action:
       'Say, “I see you all the time and I don’t know your name,” and write it down afterward.',
   },
@@ -219,7 +219,7 @@ export const CHAPTER_10_MISSIONS = [
     minutes: 5,
     title: 'Try your skills on another habit',
     story:
-      'The carpenter wants to stop biting her nails and asks if you know anything about that sort of thing. You start to say no.',
+      'The carpenter wants to stop biting her nails and asks if you know anything about that sort of thing. You tell her to pull up a chair.',
     body: 'Without meaning to, you’ve completed a practical course in changing behavior. You can spot a cue, put distance between yourself and a temptation, wait out an urge and recover from a bad day. None of that is specific to nicotine. Take on just one new thing, and keep it small.',
     action:
       'Choose another habit, identify its cue and move one object to make it easier or harder.',
@@ -335,7 +335,7 @@ export const CHAPTER_10_MISSIONS = [
     minutes: 4,
     title: 'Put a good habit within reach',
     story:
-      'You never practiced the fiddle while it lived in its case. Now it hangs where the carrier timetable used to, and the neighbors have noticed.',
+      'You never practiced the fiddle while it lived in its case. Now it hangs where the carrier’s schedule used to, and the neighbors have noticed.',
     body: 'You once ran a flawless system for making sure one thing was always nearby, in every room and every coat. That’s a large part of why you did it so much. The method works equally well for a sketchbook, a harmonica or a bowl of fruit.',
     action: 'Take something you wish you did more, and put it where your nicotine used to live.',
   },

@@ -7,7 +7,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 5,
     title: 'Look three years ahead',
     story:
-      'There’s a spot of gold on the highest rock of the ridge. A solar panel up there would catch it. The keeper lays out rope, and you both squint at the way up.',
+      'The snow has finally left the high pass. A relay up there would reach pilots who land beyond the mountains, where no radio carries. The keeper lays out rope and a solar panel, and you both squint at the way up.',
     body: 'A settled quit is seldom shaken by an ordinary day. The risk comes when circumstances change, with a move, a new job, a baby or a breakup. Many of those can be seen a long way off, which gives you time to plan.',
     action: 'List the big changes that might come in your next three years, welcome ones included.',
     reflectionPrompt: 'Which change would test you most?',
@@ -78,7 +78,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 3,
     title: 'Don’t save it for old age',
     story:
-      'The keeper says she used to plan on retiring to the carrier at eighty-five. Now she’s thinking of goats.',
+      'Resting on a boulder, you compare retirement plans. The keeper always meant to go back to the carrier at eighty-five. Now she’s thinking of goats.',
     body: 'Plenty of former users keep a plan to take it up again at eighty-five, on a porch. It’s mostly a joke. But it treats nicotine as one of life’s great rewards, and in a bad week you may wonder why you should wait so long.',
     action: 'Furnish that porch with three things you’d rather have on it.',
     reflectionPrompt: 'What’s on your porch?',
@@ -110,7 +110,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 3,
     title: 'Still getting the odd urge?',
     story:
-      'You haul yourself over the top and find another top behind it. The keeper laughs until she has to sit down. Then she points back at how small the base has become.',
+      'You haul yourself over the top and find another top behind it. The keeper lets you finish swearing. Then she turns you around by the shoulders to see how small the base has become.',
     body: 'If you expected to be entirely finished with nicotine by now, the odd urge can feel like an insult. It’s normal for a few to turn up long after quitting. A fairer measure than whether they come at all is how much of your week they take.',
     action:
       'Estimate how many minutes you spent wanting it this past week, and how many in your first.',
@@ -144,7 +144,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 4,
     title: 'When no one is keeping track',
     story:
-      'Up here there’s no roster and nobody to see. The keeper is asleep. You find yourself checking the zipper, the stove and the flashlight all the same.',
+      'Up here there’s no roster and nobody to see. The keeper is asleep. You find yourself checking the zipper, the stove and the boots all the same.',
     body: 'Part of your quit may be held in place by other people: a workplace policy, a child in the house, a partner who’d notice. Retirement, an empty nest or just a week alone takes those away. It’s good to know beforehand what you’d rely on instead.',
     action:
       'Imagine a month with no one around and nothing scheduled, and name the habit you’d lean on.',
@@ -225,7 +225,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 3,
     title: 'If you get sick anyway',
     story:
-      'You did everything right, and a falling stone has cracked the panel anyway. You sit and swear. The keeper tests it and says that it will still give plenty.',
+      'You did everything right, and a falling stone has cracked the panel anyway. You throw the stone a long way. The keeper tests it and says that it will still give plenty.',
     body: 'Quitting comes with no guarantee, and a diagnosis after all this effort would feel like being cheated. “What was the point?” is a natural thing to think. Put that very question to your clinician before acting on it, since nicotine and tobacco can matter to treatment.',
     action:
       'If there’s a symptom or a screening you’ve been putting off, make the call. Otherwise, note when your next check is due.',
@@ -236,7 +236,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 3,
     title: 'If you fall for someone who uses',
     story:
-      'The keeper admits that there was someone on the carrier, the time she went back. He had a wonderful laugh. She never told him she’d been trying to leave.',
+      'The tune that the keeper hums on the steep parts came from a man on the carrier, the time she went back. He had a wonderful laugh. She never told him she’d been trying to leave.',
     body: 'One day you may be dazzled by a new friend or a new love who happens to use, and everything they do will look charming. Joining in feels like closeness. Mention your history early, while it’s only an interesting fact and before it has to be a request.',
     action: 'Find a light way to say it, such as “I was very good at that, so never give me any.”',
   },
@@ -297,7 +297,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 4,
     title: 'Add up ten years of savings',
     story:
-      'From this height the river is a thread, and you can see how far it goes. It’s the same water that you can step across behind the base.',
+      'From this height the river is a thread, and you can see how far it goes. All of it starts up here, as drips off the ice.',
     body: 'A day’s nicotine money never looked like much, which is why it was so easy to keep spending. Over a decade, even before prices rise, it can come to the cost of a car or a good part of a down payment.',
     action:
       'Multiply your old weekly spending by 520 and find something real that costs that much.',
@@ -320,7 +320,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 5,
     title: 'See how your cravings changed',
     story:
-      'You step up into sunlight, the first on your face in nearly a year. Behind you the whole route is laid out: the lake, the hut, the river and one tiny lamp.',
+      'You climb out of the cloud onto the pass. Behind you the whole year is laid out: the lake, the hut, the river and one tiny lamp. Even the new mail airship is below you.',
     body: 'From day to day, progress can feel like wandering, with good weeks followed by bad ones for no clear reason. Over many months it usually has a direction. Your own record is the best place to see it, even if you’ve only logged now and then.',
     action: 'Look over your craving history and find one thing that has clearly changed.',
     feature: 'insights',
@@ -331,7 +331,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 4,
     title: 'The situation you still avoid',
     story:
-      'The panel is bolted down. One small peak is left, which you’ve been walking around for days. You look at it properly and decide that it can stay unclimbed.',
+      'The relay is bolted down, with its panel facing the sun. One small peak is left, which you’ve been walking around for days. You take a good look at it and decide that it can stay unclimbed.',
     body: 'There may be a single situation you’ve never faced since quitting, and have arranged your life to miss. That’s a legitimate choice if you don’t want it back. If you do, it’s better met on a day you pick, with company, than whenever it happens to find you.',
     action: 'Name it, then either retire it for good or set a date and a companion.',
     reflectionPrompt: 'What’s left, and do you want it back?',
@@ -342,7 +342,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 4,
     title: 'When luck saved your quit',
     story:
-      'In the light you can see the snow bridge you strolled across in the dark, and what’s under it. You’ll be roping up for that on the way back.',
+      'With the cloud gone, you can see the snow bridge that you strolled across on the way up, and what’s under it. You’ll be roping up for that on the way back.',
     body: 'Some of your escapes this year were your own doing, and some were because the store was closed. It’s no disgrace to have been lucky. Over enough years, though, every situation comes around again with the store open, so those are the ones to think through.',
     action: 'Recall a time chance saved you, and write an if-then plan for the rerun.',
     feature: 'ifThenPlans',
@@ -364,7 +364,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 3,
     title: 'Plan beyond the one-year mark',
     story:
-      'You make the whole climb without a scratch, and turn your ankle on the way down, thinking about pancakes.',
+      'You make the whole climb without a scratch, and twist your ankle on the way down, thinking about pancakes.',
     body: 'Your one-year mark is five weeks off, and it has been pulling you along for some time. People often relax just after reaching a goal, and feel oddly flat. It helps to have something waiting on the other side of it.',
     action: 'Schedule something you’ll look forward to for about a month after Day 365.',
   },
@@ -374,7 +374,7 @@ export const CHAPTER_11_MISSIONS = [
     minutes: 4,
     title: 'Add a reason for the long run',
     story:
-      'You limp into the settlement behind the last of the cable, and the cook plugs it in. The Energy Grid hums with light from a morning that hasn’t reached the valley yet.',
+      'You limp into Landfall behind the last of the cable, past a windmill that wasn’t there when you left. The cook plugs in the relay, and out comes static from the other half of the world. “Distant Applause,” says the keeper.',
     body: 'The reasons you started with were probably about getting away from something. A reason set in the future works differently, because it can’t be used up. Think of something you want to be doing, or someone you want to be there for, years from now.',
     action: 'Add a reason that’s about something at least five years away.',
     feature: 'reasons',

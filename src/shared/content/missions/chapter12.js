@@ -18,7 +18,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 3,
     title: 'This time last year',
     story:
-      'The ringed planet is back where it stood on the night you first looked down at this valley. For a moment you can smell the carrier’s carpet.',
+      'The ringed planet is back where it stood during your last weeks aboard. For a moment you can smell the carrier’s carpet.',
     body: 'The season has come around to where it was when you were getting ready to stop. The same light and the same weather may bring back those last weeks of using with odd vividness. It’s a memory with a date on it, and next year this season will remind you of now.',
     action: 'Find a photo or message from a year ago and notice what that person didn’t know yet.',
   },
@@ -77,7 +77,7 @@ export const CHAPTER_12_MISSIONS = [
     title: 'Did your fears come true?',
     story:
       'On the back of your descent form is a list of what you were afraid of. “No one to talk to” is there. You have to go outside to read it in peace.',
-    body: 'Before you quit, you had predictions. You’d never enjoy a party again, or get any work done, or stop thinking about it. Some may have been partly right. Marking them now tells you how far to trust that same forecaster about the next frightening change.',
+    body: 'Before you quit, you had predictions. You’d never enjoy a party again, or get any work done, or stop thinking about it. Some may have been partly right. Grading them now tells you how far to trust that same forecaster about the next frightening change.',
     action:
       'List three things you feared about quitting and mark each true, false or only for a while.',
     reflectionPrompt: 'Which fear was furthest off?',
@@ -88,7 +88,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 5,
     title: 'Plan your anniversary',
     story:
-      'The sunlight has reached the top of the mast, and a committee has formed. There’s talk of a cake.',
+      'Only seven stars are left, and the almanac gives the last of them four weeks. A committee has formed to see it off. There’s talk of a cake.',
     body: 'A year since quitting is four weeks away. That’s enough time to book a table, ask for the day off or get a particular person to be there. If you leave it until the week itself, it’s likely to go by like any other day.',
     action: 'Decide what you’ll do on Day 365 and send the first invitation or request.',
   },
@@ -215,7 +215,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 4,
     title: 'Review a year of savings',
     story:
-      'You tip out the buckets of washers, one for every day the purser didn’t bill you. The carpenter needs exactly that many for the bridge.',
+      'You empty the jar and the bucket and count the washers, one for every day the purser didn’t bill you. The carpenter needs exactly that many for the bridge.',
     body: 'Nearly a year of money has gone somewhere other than nicotine. Some became things you can point to, and some just made the end of the month less tight. Both count. Decide where next year’s goes before it starts to feel like it was always there.',
     action: 'Name the best thing this year’s savings did, and set a goal for the next.',
     feature: 'savingsGoal',
@@ -238,7 +238,7 @@ export const CHAPTER_12_MISSIONS = [
     title: 'Keep these few minutes a day',
     story:
       'The sisters have offered to take over the weekday rounds. You stand in the corridor at the usual hour, with ten minutes on your hands.',
-    body: 'For most of a year you’ve kept a few minutes a day for reading a mission and doing something about it. That’s a habit in its own right, and a well-built one. Missions turn weekly after Day 365, which leaves six openings.',
+    body: 'For most of a year you’ve kept a few minutes a day for reading a mission and doing something about it. That’s a habit in its own right, and a well-built one. Missions turn weekly after Day 365, which leaves those minutes free on the other six days.',
     action: 'Choose what will fill these minutes on the other days, and try it right after this.',
   },
   {
@@ -275,7 +275,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 4,
     title: 'Write to someone on Day 1',
     story:
-      'A faint call from the night side of the planet, where a lander has just touched down. It’s the fiddler. The link will hold for about one sentence.',
+      'The relay brings in a faint call from the night side of the planet, where a lander has just touched down. It’s the fiddler. The link will hold for about one sentence.',
     body: 'Somebody is on their first day right now. Think about what you could have taken in on yours, when encouragement sounded like noise. One plain fact might have helped, such as how long the worst part lasted or what you did with your hands.',
     action: 'Post the sentence you needed on Day 1.',
     feature: 'beacon',
@@ -307,7 +307,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 4,
     title: 'Retire a precaution',
     story:
-      'Light is coming, and half the windows are still boarded from the storms. You go around with a crowbar. One board turns out to be holding up the porch.',
+      'It’s a beautiful morning, and half the windows are still boarded from the storms. You go around with a crowbar. One board turns out to be holding up the porch.',
     body: 'Some of your defenses may have outlived their purpose, like the long way around a certain store or the gum in every pocket. Others, like never keeping any in the house, are worth having for life. You know enough by now to tell them apart.',
     action: 'Retire one precaution you no longer need, and name one that stays for life.',
   },
@@ -373,8 +373,8 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 3,
     title: 'Pick a sunrise to watch',
     story:
-      'The light is on the rooftops. People have begun setting out chairs, and there’s a dispute about which way is east.',
-    body: 'You’ve been reading about a sunrise for a year, and there’s a real one available daily at no charge. It would make a fitting appointment for next week. If you aren’t a morning person, a sunset is an acceptable substitute.',
+      'One star is left. People have begun setting out chairs, and there’s a dispute about whether they’ve all been watching the carrier.',
+    body: 'The sun has taken a year to rise over your base, and there’s a much quicker one available daily at no charge. It would make a fitting appointment for next week. If you aren’t a morning person, a sunset is an acceptable substitute.',
     action: 'Look up the time of sunrise on your Day 365, and choose where you’d watch it from.',
   },
   {
@@ -383,7 +383,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 4,
     title: 'Revisit your first reason',
     story:
-      'You turn the telescope on your old window. Someone is standing at it, looking down at one bright speck. You go and give the lamp a polish.',
+      'You turn the telescope on your old window. Someone is standing at it, looking down at one green valley. You go and give the lamp a polish.',
     body: 'Before any of this, you gave a reason. It was written by someone who didn’t know whether it could be done, and who was hoping for something in particular. That person is owed a report, including the parts that turned out differently.',
     action: 'Read your oldest reason and answer it.',
     reflectionPrompt: 'What did you hope for, and what did you get?',
@@ -395,7 +395,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 4,
     title: 'Choose a theme for year two',
     story:
-      'The keeper wants to build a boat. She has passed Day 100 again, and she talks about that ocean constantly.',
+      'The keeper has had a look at your raft and wants to build a real boat. She has passed Day 100 again, and she talks about that ocean constantly.',
     body: 'This year of yours had one big subject, and the reward for handling it is that the next can have a different one. Staying quit will take only a little upkeep. The rest of the effort you’ve been spending is free for something else.',
     action: 'Choose a subject for your second year and take one two-minute step toward it.',
     reflectionPrompt: 'What will next year be about?',
@@ -416,7 +416,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 5,
     title: 'Write to yourself on Day 0',
     story:
-      'You sit in the lander with the door shut and the flashlight off, to remember. Whoever climbed out of here had no idea about the river, the greenhouse or any of it.',
+      'You sit in the lander with the door shut and the flashlight off, to remember. Whoever climbed out of here had no idea about the river, the ocean or any of it.',
     body: 'The hardest part of this was done by someone with none of your experience, who felt dreadful and had no proof it would get better. Everything you now enjoy was paid for by that person in the first few weeks. You’ve thanked the others.',
     action: 'Write a few lines to yourself on Day 0.',
     reflectionPrompt: 'What do you want that person to know?',
@@ -427,7 +427,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 5,
     title: 'One more ordinary day',
     story:
-      'You take the flashlight, though you hardly need it, and go through every room with Spare at your heel. Seals, heaters, pear tree. It’s the same as any other night.',
+      'You take the flashlight, for old times’ sake, and go through every room with Spare at your heel. Seals, heater, shutters, pear tree. It’s the same as any other night.',
     body: 'A few days of this year were dramatic, and you’ll remember those. Nearly all the rest were like today, when you did a few small, sensible things and went to bed without nicotine. That’s what the year was made of. Tomorrow can be special.',
     action:
       'Look over each module of your base, then do your most ordinary helpful routine once more.',
@@ -439,7 +439,7 @@ export const CHAPTER_12_MISSIONS = [
     minutes: 5,
     title: 'One year',
     story:
-      'The sun clears the ridge, and the valley turns out to be green. You plant the pear tree, and Spare waters it and your boot. You climb the mast to switch off the lamp, think of who might be landing and leave it on.',
+      'The last star goes out. It’s morning, and Lungs Bay is in blossom. You plant the pear tree, and Spare waters it and your boot. You climb the mast to switch off the lamp, think of who might be landing and leave it on.',
     body: 'A year ago, you weren’t sure that you could get to bedtime. Since then you’ve been through every season, every holiday and every kind of day, good and terrible. Other people helped, but each time an urge came, you were the one who answered it. Well done.',
     action: 'Spend a few minutes in the daylight, then write down how it feels to be here.',
     reflectionPrompt: 'What do you want to remember about this year?',

@@ -33,7 +33,7 @@ export const CHAPTER_1_WEEK_1_MISSIONS = [
     technique: 'body',
     minutes: 3,
     story:
-      'The heater is dead, so you sleep in your suit. In the galley you find a tin of tea, and the smell of it is the best thing that happens all day.',
+      'The heater is dead, so you sleep in your suit. The greenhouse, which is labeled TASTE ARRAY, has started up without being asked. In the galley you find a tin of tea, and its smell is the best thing that happens all day.',
     variants: {
       cigarette: {
         title: 'Test your sense of smell',
@@ -89,7 +89,7 @@ export const CHAPTER_1_WEEK_1_MISSIONS = [
     technique: 'planning',
     minutes: 4,
     story:
-      'Fog has rolled in off the plain. You read step one of the heater manual five times, then put the screwdriver somewhere safe and never see it again.',
+      'A dull red line has appeared along the ridge, and it shows you that the plain is full of fog. So is your head. You read step one of the heater manual five times, then put the screwdriver somewhere safe and never see it again.',
     source: SOURCES.withdrawalSymptoms,
     variants: {
       cigarette: {

@@ -6,7 +6,7 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
     technique: 'routine',
     minutes: 3,
     story:
-      'You make a rule for the logbook: one entry a day, and no reading ahead. Today’s says, “The coffee here is terrible. Third cup.”',
+      'A sliver of sun has come over the ridge, just enough to read by. You make a rule for the logbook: one entry a day, and no skipping ahead. Today’s says, “The coffee here is terrible. Third cup.”',
     variants: {
       cigarette: {
         title: 'Your coffee just got stronger',
@@ -33,7 +33,7 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
     technique: 'body',
     minutes: 4,
     story:
-      'The filters in Lungs Bay are gray with dust. You knock them clean against the step, and the fans start up with a long, slow sigh.',
+      'The filters in Lungs Bay are gray with dust. You knock them clean against the step, and the fans start up with a long, slow sigh that stirs the saplings.',
     variants: {
       cigarette: {
         title: 'Breathe through a craving',
@@ -115,7 +115,7 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
     technique: 'support',
     minutes: 3,
     story:
-      'The storeroom door sticks. You say several things to it that you’d never say to a person, walk once around the outpost and find that it opens inward.',
+      'The storeroom door sticks. You say several things to it that you’d never say to a person, then go out and glare at the half-risen sun. When you come back, you notice that the door opens inward.',
     variants: {
       cigarette: {
         title: 'Step outside when you’re angry',
@@ -167,7 +167,7 @@ export const CHAPTER_1_WEEK_2_MISSIONS = [
     technique: 'body',
     minutes: 4,
     story:
-      'Two weeks down. You get one bench of the Taste Array working and run a ration bar through it. The readout says, to your surprise, apricot.',
+      'The Taste Array was built to grow ration crops, and today it drops its first fruit into the tray. You bite, expecting cardboard. It’s an apricot.',
     variants: {
       cigarette: {
         title: 'See how food tastes now',

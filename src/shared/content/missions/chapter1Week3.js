@@ -56,7 +56,7 @@ export const CHAPTER_1_WEEK_3_MISSIONS = [
     technique: 'routine',
     minutes: 5,
     story:
-      'With no sunset to go by, the days have been running together. You invent evening rounds: seals, heater, lights. Spare follows you from door to door.',
+      'The sun sits on the ridge at noon and at midnight alike, and the days have been running together. You invent evening rounds: seals, heater, shutters. Spare follows you from door to door.',
     variants: {
       cigarette: {
         title: 'Bedtime without the last smoke',
@@ -81,7 +81,7 @@ export const CHAPTER_1_WEEK_3_MISSIONS = [
     technique: 'environment',
     minutes: 5,
     story:
-      'On the walk to the water tank, you always look up for the carrier at the same boulder. Today Spare gets stuck just there, and you forget to.',
+      'On the walk to the water tank, you always look up for the carrier as you pass the crater. The thaw has put a puddle in it. Today Spare drives straight in, and you’re too busy with the rescue to look.',
     variants: {
       cigarette: {
         title: 'Travel without lighting up',

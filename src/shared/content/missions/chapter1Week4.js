@@ -91,7 +91,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
     technique: 'body',
     minutes: 4,
     story:
-      'The Energy Grid sags at the same hour every afternoon. You take it apart twice looking for the fault, then find the keeper’s note: “It just does that.”',
+      'You put up a windmill, and the Energy Grid still sags at the same hour every afternoon. You take it apart twice looking for the fault, then find the keeper’s note: “It just does that.”',
     variants: {
       cigarette: {
         title: 'Get through the afternoon slump',
@@ -122,7 +122,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
     technique: 'support',
     minutes: 4,
     story:
-      'You climb the mast and get its lamp working. From the top, the radio picks up faint voices from around the planet: other pilots, at other outposts, having the same week.',
+      'You climb the mast and get its lamp working. From the top, the radio picks up faint voices from this side of the mountains: other pilots, at other outposts, having the same week.',
     variants: {
       cigarette: {
         title: 'Find other people quitting',
@@ -234,7 +234,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
     technique: 'review',
     minutes: 5,
     story:
-      'The outpost holds its air and its heat. Inside the logbook’s cover you find an envelope of unlabeled seeds, and you press one into a mug of soil while Spare supervises.',
+      'The sun lifts clear of the ridge, and the outpost holds its heat. Inside the logbook’s cover you find an envelope of unlabeled seeds. You press one into a mug of soil and set it in the light while Spare supervises.',
     variants: {
       cigarette: {
         title: 'Look back on your first month',

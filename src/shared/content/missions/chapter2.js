@@ -119,7 +119,7 @@ export const CHAPTER_2_MISSIONS = [
     minutes: 5,
     title: 'Get through a long phone call',
     story:
-      'A pilot on the far side of the planet calls to talk about her water pump, at length. By the time she signs off, you’ve sorted every screw in the workshop.',
+      'A pilot three valleys over calls to talk about her water pump, at length. By the time she signs off, you’ve sorted every screw in the workshop.',
     body: 'A call ties up your attention and leaves the rest of you idle, which made it an ideal time for nicotine. If you’ve been dodging a favorite talker for that reason, find something for your hands to do and call them back.',
     action: 'Make a short call while doodling, folding laundry or matching socks.',
   },
@@ -139,7 +139,7 @@ export const CHAPTER_2_MISSIONS = [
     technique: 'body',
     minutes: 4,
     story:
-      'You chalk the reading of every gauge on the wall beside it, with the date. None of the needles has seemed to move. According to the wall’s older marks, all of them have.',
+      'You chalk the reading of every gauge on the wall, with the date, because nothing here ever seems to change. Then you look out the window. The snow beyond the hills has sunk far enough to uncover a roof.',
     variants: {
       cigarette: {
         title: 'Test your breath on the stairs',
@@ -151,7 +151,7 @@ export const CHAPTER_2_MISSIONS = [
       },
       vape: {
         title: 'Check how you feel at six weeks',
-        body: 'Nobody has a reliable timetable for recovery after vaping, because the research is still being done. Your own notes are the best guide you’ll get. Six weeks is a good time to take some, including on the things that haven’t changed at all.',
+        body: 'Nobody has a reliable timeline for recovery after vaping, because the research is still being done. Your own notes are the best guide you’ll get. Six weeks is a good time to take some, including on the things that haven’t changed at all.',
         action:
           'Sit quietly, count your pulse for a minute, then rate your throat, sleep and mood out of ten.',
         reflectionPrompt: 'What are today’s readings?',
@@ -215,7 +215,7 @@ export const CHAPTER_2_MISSIONS = [
     title: 'No decisions at 3 a.m.',
     story:
       'At three in the morning you decide that the outpost is doomed and you were a fool to come. At seven it turns out to need a new fuse.',
-    body: 'In the middle of the night every problem is permanent and every bad idea sounds reasonable, including the one about quitting being pointless. You don’t have to win that argument. You only have to tell it the office is closed and give your mind something pointless to chew.',
+    body: 'In the middle of the night every problem is permanent and every bad idea sounds reasonable, including the one about quitting being pointless. You don’t have to win that argument. You only have to tell it the office is closed and give your mind something harmless to chew on.',
     action:
       'Practice a wakeful-night game: pick a category and name one example for each letter of the alphabet.',
   },
@@ -235,7 +235,7 @@ export const CHAPTER_2_MISSIONS = [
     minutes: 5,
     title: 'Add a walk to your day',
     story:
-      'You splice a new line into the Energy Grid by clamping it to one that already carries current. The lamps along the water tank path come on, one after another.',
+      'You splice a field of solar panels into the Energy Grid by clamping it to a line that already works. Somebody has to dust them, so now you stroll out there every day after lunch.',
     body: 'A new habit sticks best when it’s attached to an old one. If you only move when a craving strikes, you’ll stop when the cravings do. A walk after lunch can go on for as long as there’s lunch.',
     action:
       'Choose something you do daily and follow it today with five minutes of walking, wheeling or stretching.',
@@ -258,7 +258,7 @@ export const CHAPTER_2_MISSIONS = [
     minutes: 3,
     title: 'Send a fifty-day update',
     story:
-      'You radio the friend who listened in on your landing. They’ve been sitting by the set for weeks, it turns out, not wanting to bother you.',
+      'You radio the friend who listened in on your landing. They’ve been sitting by the set for weeks, not wanting to bother you.',
     body: 'The people who cheered in your first week have probably gone quiet, unsure whether asking would remind you. They’d like to know. Telling them also makes it easier to get in touch on a bad day, because the subject will still be open.',
     action: 'Send someone a two-line update: one thing that’s easier and one that isn’t yet.',
   },
@@ -295,7 +295,7 @@ export const CHAPTER_2_MISSIONS = [
     title: 'Give your day off some shape',
     story:
       'You give yourself a whole day off, and by two o’clock you’re standing in the radio room for no reason. Next time, you tell Spare, there will be a picnic.',
-    body: 'A busy day carries you along. A free one can be harder, with its slow start, its long middle and its feeling that you deserve something. You don’t need a timetable. One plan before noon and another in the late afternoon are usually enough.',
+    body: 'A busy day carries you along. A free one can be harder, with its slow start, its long middle and its feeling that you deserve something. You don’t need a schedule. One plan before noon and another in the late afternoon are usually enough.',
     action: 'Put two small, pleasant appointments into your next day off.',
   },
   {
@@ -340,7 +340,7 @@ export const CHAPTER_2_MISSIONS = [
     minutes: 5,
     title: 'Fix one small annoyance',
     story:
-      'Spare has squeaked since the day you met, and it turns out to need one drop of oil. Now it can sneak up on you. You consider a bell.',
+      'Spare has squeaked since the day you met, and one drop of oil cures it. Now it can sneak up on you. You consider a bell.',
     body: 'Quitting is a long job with no moment when it’s finished, and that can wear on you. It does a person good to start something and have it done five minutes later, especially something that has been a nuisance for weeks.',
     action: 'Fix one tiny thing you’ve been tolerating: a loose screw, a dead bulb, a wrong clock.',
   },

@@ -42,7 +42,7 @@ export const CHAPTER_3_MISSIONS = [
     technique: 'review',
     minutes: 4,
     story:
-      'You catch yourself missing the carrier’s observation lounge. Then you remember that you went there twice, and spent the other years in line on the supply deck.',
+      'You miss the carrier’s observation lounge terribly. You went there twice. The rest of those years you spent in line on the supply deck.',
     variants: {
       cigarette: {
         title: 'Remember an average cigarette',
@@ -71,8 +71,8 @@ export const CHAPTER_3_MISSIONS = [
     minutes: 4,
     title: 'Be bored on purpose',
     story:
-      'Nothing needs fixing. You watch Spare drive slowly around the table, and on the fortieth lap you remember that you always wanted to learn the stars.',
-    body: 'You may not have been properly bored in years, since there was always something to do with a spare minute. It’s an itchy sensation and easily mistaken for craving. Left alone, it tends to turn into daydreaming, or into remembering something you wanted to look up.',
+      'Nothing needs fixing. You watch Spare drive slowly around the table, and on the fortieth lap you remember that you always wanted to learn the stars. You’d better start, since the sunrise has already taken half of them.',
+    body: 'You may not have been truly bored in years, since there was always something to do with a spare minute. It’s an itchy sensation and easily mistaken for craving. Left alone, it tends to turn into daydreaming, or into remembering something you wanted to look up.',
     action:
       'Sit for four minutes with no phone and nothing in your hands, and see where your mind ends up.',
     reflectionPrompt: 'Where did your mind go?',
@@ -106,7 +106,7 @@ export const CHAPTER_3_MISSIONS = [
     minutes: 3,
     title: 'Ground yourself in a craving',
     story:
-      'The signal catches you daydreaming, and for a moment you’re back aboard. Then you notice the cold mug, the ticking heater and a rover parked on your foot.',
+      'You’re standing an empty suit in the yard to air when the signal comes, and for a moment you’re back aboard. Then you notice the cold buckle, the dripping eaves and a rover parked on your foot.',
     body: 'A craving pulls your attention inward, to the thing you want and the relief it promises. It needs that attention to keep going. Turn to what’s really around you, one detail at a time, and there’s less left over for the craving.',
     action:
       'Find five things you can see, four you can hear and three you can feel, naming each slowly.',
@@ -139,7 +139,7 @@ export const CHAPTER_3_MISSIONS = [
     minutes: 5,
     title: 'When everything feels flat',
     story:
-      'Dark outside, soup inside, same as yesterday. You get out the star chart without the least desire to, and the next time you look up it’s midnight.',
+      'Pink sky outside, soup inside, same as yesterday. You get out the star chart without the least desire to, and the next time you look up it’s midnight.',
     body: 'Some people hit a flat stretch after the drama of the first weeks. Waiting until you feel like doing things can keep it going, because the feeling often comes second. Start something you used to enjoy, and let your mood catch up. If you’ve felt flat for two weeks, tell a clinician too.',
     action:
       'Predict out of ten how much you’ll enjoy a small activity, do it for five minutes and score it again.',
@@ -180,7 +180,7 @@ export const CHAPTER_3_MISSIONS = [
     minutes: 4,
     title: 'When you’re lonely',
     story:
-      '“Said good night to the rover,” reads the logbook. “Should probably call someone.” You’ve been saying good night to it for weeks.',
+      '“Said good night to the rover,” reads the logbook. “Should probably call someone.” You’ve been doing that for weeks, and lately you’ve included the suit in the yard.',
     body: 'Nicotine could make being alone feel like doing something, and without it an empty hour can seem emptier. What feels like a craving then may be a wish for company. It doesn’t take a long talk or a night out to answer that.',
     action: 'Send someone a photo or a voice note about nothing important.',
   },
@@ -249,7 +249,7 @@ export const CHAPTER_3_MISSIONS = [
     minutes: 2,
     title: 'When “never again” is too much',
     story:
-      'You make the mistake of working out how many hours of night are left. Then you work out how many until bed, which is five, and go and do those.',
+      'You make the mistake of working out how many hours this sunrise has left to run. Then you work out how many until bed, which is five, and go and do those.',
     body: '“Never again” can bring on a kind of vertigo, as though you had to resist decades of cravings this afternoon. Those will be handled by later versions of you, who will have more practice and far fewer to deal with. Your own shift is short.',
     action: 'Work out how many hours remain until you go to bed, and sign up for those.',
   },
@@ -334,7 +334,7 @@ export const CHAPTER_3_MISSIONS = [
     minutes: 3,
     title: 'Stop waiting to feel ready',
     story:
-      'You’ve been meaning to climb the knoll behind the outpost, but the carrier might come over. Today you climb it, and the carrier comes over. The view is the same.',
+      'You’ve been meaning to climb the knoll, but the carrier might come over. Today you climb it, and the carrier comes over. You still get your view: three empty towers beyond the hills, built for settlers who never came.',
     body: '“I’d go, but I might get a craving” makes the craving a reason to stay home. Try it with one word changed: “I’ll go, and I might get a craving.” If you’ve been postponing something until you feel completely safe, you can probably handle it now.',
     action:
       'Write one sentence about something you’re putting off, change its “but” to “and” and take the first step.',
@@ -390,7 +390,7 @@ export const CHAPTER_3_MISSIONS = [
     minutes: 5,
     title: 'Mark ninety days',
     story:
-      'You switch off the radio room lamp and can still see your hands. Outside, a gray band has separated the ridge from the sky, and below it lies a whole valley you didn’t know was there.',
+      'You look up from the radio, and the wall has turned gold. The sun is finally high enough to reach the low ground and burn off the fog. Under it lies a whole valley that you didn’t know was there.',
     body: 'For three months, most of your attention has gone to the next few hours. That was the right way to do it, and it has brought you a long way. Take a few minutes today to look further, both back at where you started and ahead.',
     action: 'Go to the best view within easy reach and take a picture to stand for today.',
     reflectionPrompt: 'What can you see from here that you couldn’t on Day 0?',

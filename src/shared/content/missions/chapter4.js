@@ -67,7 +67,7 @@ export const CHAPTER_4_MISSIONS = [
     minutes: 3,
     title: 'Have your own way home',
     story:
-      'The first rule in the logbook’s travel section is underlined twice: “Turn around while it’s still easy.” The second is “Bring more socks.”',
+      'The keeper wrote two rules on the back of her map. The first is underlined: “Turn around while it’s still easy.” The second is “Bring more socks.”',
     body: 'You can go almost anywhere if you’re free to leave. The trouble starts when you’ve had enough, your ride wants to stay, and there’s another hour to fill among people who are using. Sort out your exit before you arrive.',
     action: 'For your next event, work out your own way home and the sentence you’ll leave on.',
   },
@@ -115,7 +115,7 @@ export const CHAPTER_4_MISSIONS = [
     minutes: 3,
     title: 'Wait with empty hands',
     story:
-      'Spare is late at the meeting rock. You stand there with your hands hanging, feeling conspicuous, on a plain where you’re the only person for a thousand miles.',
+      'Spare is late at the meeting rock. You stand there with your hands hanging, feeling conspicuous, on a plain where you’re the only person for a hundred miles.',
     body: 'You’re early, your friend is late and you have no prop. It can feel as though the whole street is wondering what you’re doing. Try to recall a single person you saw waiting yesterday, and you’ll have a fair measure of how closely anyone is watching.',
     action:
       'Wait somewhere public for three minutes with empty hands, spot the best shoes going by and log it as a win.',
@@ -127,7 +127,7 @@ export const CHAPTER_4_MISSIONS = [
     minutes: 3,
     title: 'Break the ice without nicotine',
     story:
-      'There’s a new voice on the radio, and you can’t think how to begin. In the end you ask what the weather’s like there. “Dark,” he says, and you talk for an hour.',
+      'There’s a new voice on the radio, and you can’t think how to begin. In the end you ask what the weather’s like there. “Sunrise,” he says. You tell him it’s the same here, and after that it’s easy.',
     body: 'Asking to borrow some, or comparing brands, was a way to talk to a stranger with no risk at all. If rooms of new people feel harder now, that’s a tool you’ve lost. Any small request or remark about the shared situation does the same work.',
     action:
       'Ask one person a low-stakes question today, such as what they ordered or what the dog is called.',
@@ -138,7 +138,7 @@ export const CHAPTER_4_MISSIONS = [
     minutes: 5,
     title: 'See what a hundred looks like',
     story:
-      'On a rise above the base you pile up a hundred stones, one for each day. It takes much longer than you expected. Spare contributes a bolt.',
+      'On a rise above the base you pile up a hundred stones, one for each day. It takes much longer than you expected. Spare contributes a bolt, and the first three birds you’ve seen here come to inspect it.',
     body: 'A number on a screen is easy to shrug at. Each of these days had a morning, several meals and an evening in it, and some of them were very long. It’s worth seeing them all in one heap, at least once.',
     action: 'Count out a hundred of something, like rice grains or coins, and photograph the pile.',
     reflectionPrompt: 'Which of the hundred days was the heaviest?',
@@ -149,7 +149,7 @@ export const CHAPTER_4_MISSIONS = [
     minutes: 3,
     title: 'Enjoy a whole meal out',
     story:
-      'You cook your first meal on the camp stove, one pan at a time. In the long wait between the beans and the tea, you see two shooting stars.',
+      'You cook your first meal on the camp stove, one pan at a time. In the long wait between the beans and the tea, you watch a herd of something small cross the valley behind its own long shadows.',
     body: 'Meals out have gaps that meals at home don’t: after ordering, before dessert, the long wait for the check. You may have spent those half absent, working out when you could next use. Now you’re there for the part where people start saying interesting things.',
     action:
       'Think of one question you’d really like to ask the next person you eat with, and save it.',
@@ -171,7 +171,7 @@ export const CHAPTER_4_MISSIONS = [
     minutes: 3,
     title: 'Stay quit on vacation',
     story:
-      'Two days from the outpost, it strikes you that its rules can hardly apply out here. You look up. The carrier is exactly as close as it is at home.',
+      'You’re two days from the outpost, and surely its rules don’t reach this far. You look up. The carrier is exactly as close as it is at home.',
     body: 'Away from home, ordinary rules feel suspended, and it seems you could use for a week and leave it at the hotel. But a week is plenty of time to need it again. You’d come home with the habit, and with withdrawal to do over.',
     action: 'Write an if-then plan for the first evening of your next trip.',
     feature: 'ifThenPlans',
@@ -194,7 +194,7 @@ export const CHAPTER_4_MISSIONS = [
     minutes: 3,
     title: 'Take your bedtime routine along',
     story:
-      'You can’t sleep in the tent until you get up and do your rounds. Zipper, stove, flashlight. It takes ten seconds, and you’re out at once.',
+      'You can’t sleep in the tent until you get up and do your rounds. Zipper, stove, boots. It takes ten seconds, and you’re out at once.',
     body: 'Many of your new habits are tied to your own rooms, so in a guest bed or a motel you can simply forget them. Bring one small piece along, like your tea, your floss or your book, and it will remind you of the rest.',
     action:
       'Choose a part of your evening routine that fits in a toiletry bag, and put a spare in there.',
@@ -325,7 +325,7 @@ export const CHAPTER_4_MISSIONS = [
     minutes: 3,
     title: 'When the season changes',
     story:
-      'The air smells of frost for the first time, exactly like the carrier’s cargo deck. It stops you mid-stride. You hadn’t known that one was in there.',
+      'It rains for the first time, and the wet rock smells exactly like the carrier’s cargo deck. It stops you mid-stride. You hadn’t known that one was in there.',
     body: 'You’ve only been quit for a season or so. Somewhere ahead is the first warm evening, the first frost or the first rain on hot pavement, with a craving folded inside like a receipt in last year’s coat. It’s much less alarming when you’ve seen it coming.',
     action:
       'Name the weather you most associate with using, and plan something else to greet it with.',
@@ -337,7 +337,7 @@ export const CHAPTER_4_MISSIONS = [
     minutes: 3,
     title: 'What lowers your guard?',
     story:
-      'You keep going back to her last few entries, looking for the cause. There’s only a cold, two late nights and a line about finishing the plum brandy.',
+      'You keep going back to her last few entries, looking for the cause. There’s only a cold, two late nights and a line about toasting the finished roof with plum brandy.',
     body: 'Alcohol gets the warnings, but anything that makes you care less for a few hours can do the same. That might be cannabis, which is sometimes mixed with tobacco, or a night of gambling, or one particular friend. You probably thought of yours while reading that.',
     action:
       'Name it, and set one condition for the next time, such as who’s there or when you leave.',
@@ -361,7 +361,7 @@ export const CHAPTER_4_MISSIONS = [
     minutes: 10,
     title: 'Go somewhere you never used',
     story:
-      'Taking a new way home, you hear water, and follow it to a river that isn’t on any map. Nobody has ever stood here wanting anything.',
+      'Taking a new way home, you hear water, and follow it to a river that the keeper never found. Nothing on its banks reminds you of anything.',
     body: 'Most of your usual places have some memory of nicotine attached. Within ten minutes of your door, though, there are streets, benches and rooms where you have never once used. Nothing there reminds you, and that can be surprisingly restful.',
     action:
       'Go down a street or into a building you’ve never tried, or find one on a map for tomorrow.',

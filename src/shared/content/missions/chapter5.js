@@ -67,7 +67,7 @@ export const CHAPTER_5_MISSIONS = [
     minutes: 5,
     title: 'Get some daylight',
     story:
-      'You wipe down the old solar panels on the roof. Even this thin gray glow is enough to make the needle on the Energy Grid twitch.',
+      'To tide you over until the turbine runs, you put up a second windmill. The last bolt is tight by nine. You stay at the top of the ladder until ten, with the sun on your face.',
     body: 'Many people get outdoors less after quitting, or never did much to begin with. Even an overcast sky is far brighter than a lit room, and most of us feel more awake under it. You don’t need an excuse to go and stand there.',
     action: 'Spend five minutes outside or at an open window, as early in your day as you can.',
   },
@@ -100,7 +100,7 @@ export const CHAPTER_5_MISSIONS = [
     title: 'What it cost in hours of work',
     story:
       'While you dig, you work out how many shifts a year you put in on the carrier just to pay for being there. You check the answer in the mud with a stick.',
-    body: 'Money is abstract, so try another unit. Take what you spent on nicotine in a year and divide it by what you get for an hour’s work, or by the cost of a week’s groceries. Most people find they had been doing a fair stretch of unpaid labor for a manufacturer.',
+    body: 'Money is abstract, so try another unit. Take what you spent on nicotine in a year and divide it by what you get for an hour’s work, or by the cost of a week’s groceries. You may find that you were doing a fair stretch of unpaid labor for a manufacturer.',
     action: 'Do the division and write the answer somewhere you’ll see it on a hard workday.',
     reflectionPrompt: 'What did a year of it cost, in your own units?',
   },
@@ -113,7 +113,7 @@ export const CHAPTER_5_MISSIONS = [
       'You have to present your turbine plan to the flight desk’s chief engineer. You pace the radio room, plant your feet and say your first sentence to Spare.',
     body: 'Interviews, presentations and awkward appointments all have a waiting period, and you used to know how to spend it. Nicotine speeds up the heart, so it was an odd choice for nerves. Performers use a fixed little routine, the same every time, to get from the corridor into the room.',
     action:
-      'Use an SOS session to settle, then plant your feet and say the opening sentence of your next nervous occasion.',
+      'Use an SOS session to settle, then plant your feet and say the first sentence you’ll need when the moment comes.',
     feature: 'sos',
     source: SOURCES.heartRate,
   },
@@ -158,7 +158,7 @@ export const CHAPTER_5_MISSIONS = [
     minutes: 4,
     title: 'When you’ve botched something',
     story:
-      'You fit the turbine’s main bearing backward and lose two days. You tell the chief engineer. “Everybody does,” she says. “The arrow’s on the wrong side.”',
+      'You fit the turbine’s main bearing backward, fall in the river and have to stand another suit in the yard to dry. You confess to the chief engineer. “Everybody does,” she says. “The arrow’s on the wrong side.”',
     body: 'The hot, sinking feeling after a mistake makes people want to vanish for a few minutes, and nicotine was a way of vanishing. The mistake was still there afterward. The feeling usually passes sooner once you’ve told someone and begun the fix.',
     action:
       'Write a two-line owning-up message to keep on hand: what happened, and what you’re doing about it.',
@@ -224,7 +224,7 @@ export const CHAPTER_5_MISSIONS = [
     minutes: 3,
     title: 'Were you sharper on nicotine?',
     story:
-      'Yesterday you rebuilt a governor from memory. Today you spend ten minutes looking for the pencil behind your ear.',
+      'Yesterday you wired the whole control panel from memory. Today you spend ten minutes looking for the pencil behind your ear.',
     body: 'On a slow-witted day it’s tempting to think you were quicker with nicotine. Alertness moves around for everyone, with sleep, meals and the hour. A reaction test can’t measure recovery, but over several runs it can show you how wide your ordinary range is.',
     action:
       'Guess how sharp you are right now, then run Diagnostics and see whether the result agrees.',
@@ -272,7 +272,7 @@ export const CHAPTER_5_MISSIONS = [
     minutes: 4,
     title: 'Plan for a late night’s work',
     story:
-      'The concrete has to be watched all night. You bring soup, two blankets and the frequency of a pilot on the other side of the planet, where it’s lunchtime.',
+      'The concrete has to be watched all night. You bring soup, two blankets and the frequency of a card player who claims that he never sleeps.',
     body: 'Sooner or later you’ll have to be awake when you shouldn’t be, for work, study or someone who’s ill. Those hours feel off the record, and the only place open sells nicotine. Go in with provisions. If you’re too sleepy to drive safely, nothing you can buy replaces stopping.',
     action:
       'Save a plan for your next forced late night, with a real snack and someone who’s awake at that hour.',
@@ -349,7 +349,7 @@ export const CHAPTER_5_MISSIONS = [
     minutes: 5,
     title: 'Rest without an excuse',
     story:
-      'There are seven jobs left on the list. You lie down on the riverbank anyway, with your hat over your face, and all seven keep.',
+      'There are seven jobs left on the list. You lie down on the riverbank anyway, with your hat over your face, and not one of them gets any worse.',
     body: 'Needing nicotine was a reason to pause that even you couldn’t argue with. Being tired somehow doesn’t carry the same authority. If you only ever stop when everything’s done, part of you will keep lobbying for the thing that used to get you a break.',
     action: 'Lie down or put your feet up for five minutes while something is still unfinished.',
     reflectionPrompt: 'What makes it hard for you to stop?',
@@ -360,7 +360,7 @@ export const CHAPTER_5_MISSIONS = [
     minutes: 4,
     title: 'Set a bigger savings goal',
     story:
-      'With the end in sight, you catch yourself sketching things that would take years: a bridge, a second dome, a proper road to the lake.',
+      'With the end in sight, you fill the back of the turbine plan with things that would take years: a bridge, a meeting hall, a proper road to the lake.',
     body: 'Early goals needed to be close enough to touch. With five months of evidence, you can plan on this money continuing to arrive. That brings slower things into range: a course, a debt cleared, a visit to someone far away, a cushion for bad luck.',
     action: 'Price something that would take six months of savings and make it your goal.',
     feature: 'savingsGoal',
@@ -371,7 +371,7 @@ export const CHAPTER_5_MISSIONS = [
     minutes: 4,
     title: 'See what five months have built',
     story:
-      'You haul on the sluice gate, the river leans into the blades, and up the hill every window in the base brightens at once. It was all just digging.',
+      'You haul on the sluice gate, the river leans into the blades, and up the hill every fan and pump in the base picks up speed. It was all just digging.',
     body: 'Most of the last hundred and fifty days felt like nothing special at the time. Added together, they’ve turned things that took all your effort into things you do without thinking. That’s hard to see from inside any one day, so go and look.',
     action: 'Visit your base and look at what five months of ordinary days have built.',
     reflectionPrompt: 'What runs by itself now that used to take effort?',

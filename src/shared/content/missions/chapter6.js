@@ -7,7 +7,7 @@ export const CHAPTER_6_MISSIONS = [
     minutes: 5,
     title: 'Start something growing',
     story:
-      'The greenhouse lamps flicker on. You carry in the seedling, which has outgrown its mug, and sow everything left in the envelope.',
+      'The heat comes on under the greenhouse’s back benches, where nothing has grown yet. You carry in the seedling, which has outgrown its mug, and sow everything left in the envelope.',
     body: 'A plant asks for a minute of attention at regular intervals, and it gives you a reason to get up, wander over and check. If you miss having a small thing to go and do, this one costs almost nothing and has something to show for it.',
     action:
       'Stand a scallion root or a cutting in a glass of water, or adopt a plant you already own.',
@@ -43,7 +43,7 @@ export const CHAPTER_6_MISSIONS = [
     variants: {
       cigarette: {
         title: 'Use the extra breath',
-        body: 'Coughing tends to ease over the first nine months after smoking, and many people find they have more wind than they’re using. Habits formed around the old limit, like always taking the elevator or mouthing the words, can outlast it. Find out where the edge is now.',
+        body: 'Coughing tends to ease over the first nine months after smoking, and many people find they have breath to spare. Habits formed around the old limit, like always taking the elevator or mouthing the words, can outlast it. Find out where the edge is now.',
         action:
           'Sing a whole song at full volume, or take a hill you usually avoid at a comfortable pace.',
         source: SOURCES.nhsTimeline,
@@ -68,7 +68,7 @@ export const CHAPTER_6_MISSIONS = [
     minutes: 5,
     title: 'Get a kick from food',
     story:
-      'Things grow absurdly fast in this soil, and the first crop is radishes. After so many ration bars, the heat of one makes your eyes water. You have six.',
+      'Things grow absurdly fast in river mud, and the radishes are the first to be ready. After so many mild ration crops, the heat of one makes your eyes water. You have six.',
     body: 'Nicotine came with a small physical jolt, and a day without any can seem bland. The produce aisle and the spice rack are full of them: raw ginger, grapefruit, horseradish, chili. There are probably a few that you’ve never given a fair try.',
     action: 'Taste something sharp, bitter or fiery that you’d normally pass over.',
   },
@@ -119,7 +119,7 @@ export const CHAPTER_6_MISSIONS = [
     technique: 'medication',
     minutes: 4,
     story:
-      'You go down the benches turning over every leaf, though nothing looks wrong. Under one you find three aphids, which is the best number to find.',
+      'You go down the benches turning over every leaf, though nothing looks wrong. Under one you find three aphids. Next week it would have been three hundred.',
     variants: {
       cigarette: {
         title: 'Book a routine checkup',
@@ -188,7 +188,7 @@ export const CHAPTER_6_MISSIONS = [
     minutes: 5,
     title: 'Get to know a bird or a tree',
     story:
-      'Something has come up between the benches that wasn’t in the envelope. It’s blue, and it folds when you cough. It seems that the planet has plants of its own.',
+      'Something has come up between the benches that wasn’t in the envelope. It’s blue, it folds when you cough and the manual has never heard of it.',
     body: 'Some bird, tree or stubborn weed has been living alongside you for years without an introduction. Once you know a thing’s name you start seeing it everywhere, and idle minutes outdoors acquire a point. Those are the same minutes that used to need filling.',
     action: 'Identify one living thing near your door that you can’t currently name.',
     reflectionPrompt: 'Who did you meet?',
@@ -274,7 +274,7 @@ export const CHAPTER_6_MISSIONS = [
     title: 'Draw something badly',
     story:
       'Trying to identify your first seedling, you sit down to sketch it, and notice for the first time that the leaves have tiny teeth.',
-    body: 'Drawing makes you look at a thing closely without judging it or wanting anything from it. That’s the same skill that gets you through an urge, and it’s pleasanter to practice on a mug or a houseplant. The drawing itself doesn’t matter at all.',
+    body: 'Drawing makes you look at a thing closely without judging it or wanting anything from it. That’s the same skill that gets you through an urge, and it’s more fun to practice on a mug or a houseplant. The drawing itself doesn’t matter at all.',
     action: 'Draw something in front of you for three minutes without looking at the paper.',
   },
   {
@@ -347,7 +347,7 @@ export const CHAPTER_6_MISSIONS = [
     minutes: 5,
     title: 'Step out and look at the night',
     story:
-      'The plants need a few hours of dark, so you shut off the lamps and see stars through the glass. It takes you some time to find the carrier among them.',
+      'The plants need a few hours of dark, so you climb onto the roof to unroll the shades. Straight overhead, where the blue is deepest, some stars are holding out. It takes you a while to find the carrier among them.',
     body: 'For many people, a last dose at the door or the window was the only time they stood still and looked at the night. It’s easy to lose that along with the habit. The cool air and the quiet are still out there.',
     action: 'After dark, step outside or open a window, and stay until your eyes adjust.',
   },
@@ -357,7 +357,7 @@ export const CHAPTER_6_MISSIONS = [
     minutes: 4,
     title: 'Plan your half-year celebration',
     story:
-      'You count the lettuces and circle tomorrow on the calendar. There’s no tablecloth, so you iron a piece of the lander’s parachute.',
+      'You count the heads of lettuce and circle tomorrow on the calendar. There’s no tablecloth, so you iron a piece of the lander’s parachute.',
     body: 'You’re almost at half a year. Milestones that aren’t planned for tend to pass in a blur of errands, leaving a faint feeling that all this effort goes unpaid. Yours doesn’t have to be grand, as long as it wouldn’t have happened otherwise.',
     action:
       'Look over your milestones, decide how you’ll mark half a year and make the first arrangement.',
@@ -369,7 +369,7 @@ export const CHAPTER_6_MISSIONS = [
     minutes: 5,
     title: 'Six months: what has grown?',
     story:
-      'Dinner is a salad you grew yourself. Only the first seedling has produced nothing, and you finally match its leaf in the manual. It’s a pear tree, years from fruit. Apparently you’re staying.',
+      'Everything in tonight’s salad came out of the envelope. Only the first seedling has produced nothing, and you finally match its leaf in the manual. It’s a pear tree, years from fruit. Apparently you’re staying.',
     body: 'Some rewards of quitting came quickly, like the money and not having to run out for more. Others are slow, and they only make sense if you expect to stay quit. If you’ve started making plans of that kind, you already believe it.',
     action:
       'Eat something fresh and think of one thing you’ve begun that will take years to pay off.',

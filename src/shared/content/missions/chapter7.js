@@ -26,10 +26,10 @@ export const CHAPTER_7_MISSIONS = [
     day: 183,
     technique: 'reward',
     minutes: 3,
-    title: 'Celebrate half a year',
+    title: 'Celebrate, even in a bad week',
     story:
-      'The midpoint of the long night arrives with the first real gusts. The shutters bang and the lights dip. You open the good rations regardless.',
-    body: 'There will always be some reason why this isn’t the week to celebrate. People who wait for everything to be fine go a long time between parties. Half a year has passed since you quit, whatever else is going on, and it deserves a toast.',
+      'The sunrise is half over, and it marks the occasion with the first real gusts. The shutters bang and the lights dip. You open the good rations regardless.',
+    body: 'There will always be some reason why this isn’t the week to celebrate. People who wait for everything to be fine go a long time between parties. You’re now closer to your first anniversary than to Day 0, whatever else is going on, and that deserves a toast.',
     action: 'Tell someone you’ve passed half a year, and raise a cup of whatever you’re having.',
   },
   {
@@ -88,7 +88,7 @@ export const CHAPTER_7_MISSIONS = [
     title: 'Plan for being sick',
     story:
       'You catch a cold, though there’s nobody to have caught it from. Spare brings you a wrench, a radish and, on the third try, a handkerchief.',
-    body: 'Being sick is boring, and it suspends all the routines that keep you steady. The odd part is that the urge often waits until you’re on the mend, because using again was how you knew you were better. Plan a different way to mark your return to the living.',
+    body: 'Being sick is boring, and it suspends all the routines that keep you steady. The odd part is that the urge often waits until you’re on the mend, because using again may have been how you knew you were better. Plan a different way to mark your return to the living.',
     action:
       'Check that you have tea, soup and tissues, and decide on your first treat for getting well.',
   },
@@ -143,7 +143,7 @@ export const CHAPTER_7_MISSIONS = [
     title: 'When the news gets to you',
     story:
       'The weather channel reports on every storm on the planet, around the clock. You listen for five hours and learn that it’s windy.',
-    body: 'An hour of alarming headlines leaves you keyed up, helpless and inclined to wonder why you’re bothering to look after yourself. You can be well informed on a fraction of that. Whatever is coming, you’d sooner meet it without also needing to find a store.',
+    body: 'An hour of alarming headlines leaves you keyed up, helpless and inclined to wonder why you’re bothering to look after yourself. You can be well informed on a fraction of that. Whatever is coming, you’d rather meet it without also needing to find a store.',
     action: 'Choose one time and one source for news tomorrow, and switch off breaking alerts.',
   },
   {
@@ -204,7 +204,7 @@ export const CHAPTER_7_MISSIONS = [
     minutes: 3,
     title: 'When you just don’t care',
     story:
-      'Sixteen days of wind. Tonight you don’t care about the outpost, the pear tree or any of it. You do the rounds anyway, like someone minding a neighbor’s house.',
+      'Two weeks of wind. Tonight you don’t care about the outpost, the pear tree or any of it. You do the rounds anyway, like someone minding a neighbor’s house.',
     body: 'Some urges skip the arguments. You know all your reasons and, for the moment, feel nothing about them. That mood often lifts after sleep, so all you have to do is put off deciding. If it stays for days or spreads to everything, tell a clinician or call a crisis line.',
     action: 'Add a reason written for that mood, such as “You don’t have to care. Just go to bed.”',
     feature: 'reasons',
@@ -249,7 +249,7 @@ export const CHAPTER_7_MISSIONS = [
     minutes: 3,
     title: 'Tell others about Day 200',
     story:
-      'With power short, you think about switching off the lamp on the mast, since there’s nobody out there to see it. You leave it burning.',
+      'Between squalls the sky is a clean early blue, and it seems silly to spend power on the mast lamp with nobody out there to see it. But more clouds are piling up behind the ridge. You leave it burning.',
     body: 'To a person on their third day, two hundred sounds like a myth. It helps to hear from somebody ordinary who got there, and who still has dull days and the odd craving. You don’t need to be inspiring for that to be useful.',
     action: 'Post a signal saying what Day 200 is like, including the unimpressive parts.',
     feature: 'beacon',
@@ -260,7 +260,7 @@ export const CHAPTER_7_MISSIONS = [
     minutes: 4,
     title: 'Plan for a painful date',
     story:
-      'The almanac says the worst gale comes in the same week every season. You ring the date, and invite the card players to keep you company through it.',
+      'The almanac says the worst gale comes in the same week every season. You circle the date and invite the card players to keep you company through it.',
     body: 'Some storms are on the calendar. An anniversary, a birthday with someone missing or a holiday you’ve always dreaded can darken the whole week before it, sometimes without your noticing why. This may be the first year you meet that date without nicotine.',
     action: 'Find your next difficult date and put some company or a gentle plan on it.',
   },
@@ -340,7 +340,7 @@ export const CHAPTER_7_MISSIONS = [
     minutes: 4,
     title: 'Keep three daily routines',
     story:
-      'Dust has blotted out the horizon and stopped the galley clock. You only know that it’s morning because you’ve made the bed.',
+      'Dust has blotted out the sun and stopped the galley clock. You make the bed, walk the corridor and cook dinner, and it adds up to a day.',
     body: 'Losing a job, or any upheaval that empties the calendar, takes away the routines that have been helping you stay quit. A few tiny fixed points, like getting dressed, a walk at noon and a proper dinner, can hold a day together until there’s more.',
     action: 'Choose three things you’d do at the same times daily, whatever had happened.',
     reflectionPrompt: 'What are your three?',
@@ -352,7 +352,7 @@ export const CHAPTER_7_MISSIONS = [
     title: 'You’ve handled a bad day before',
     story:
       'The great gale comes, right on its date. You spend it in the cellar with Spare and the cocoa. It’s only afterward that you realize you never thought of the lander.',
-    body: 'You may still believe that if something really bad happened, you’d need nicotine. Check the record. In nearly seven months, some things have surely gone wrong, and you dealt with at least one of them on your own power, perhaps without noticing that you had.',
+    body: 'You may still believe that if something really bad happened, you’d need nicotine. Check the record. In nearly seven months, some things have surely gone wrong, and you dealt with at least one of them without it, perhaps without noticing that you had.',
     action: 'Recall the hardest thing you’ve faced without using, and log it as a win.',
     reflectionPrompt: 'What did you do to get through it?',
     feature: 'logWin',

@@ -26,11 +26,11 @@ export const CHAPTER_8_MISSIONS = [
     technique: 'review',
     minutes: 4,
     story:
-      'It occurs to you that a person could live down here and just spend weekends aboard. You did try that once. It was a Friday, and you stayed six years.',
+      'A person could live down here, you tell Spare, and just spend weekends aboard. Spare goes away and comes back with your first ticket. It’s a weekend pass.',
     variants: {
       cigarette: {
         title: 'The social smoker trap',
-        body: 'Everyone knows someone who has three cigarettes a year. You very likely tried being that person, with rules about weekends or only when drinking. Even when the rules held, they meant thinking about smoking all week. None takes far less administration.',
+        body: 'Everyone knows someone who has three cigarettes a year. You very likely tried being that person, with rules about weekends or only when drinking. Even when the rules held, they meant thinking about smoking all week. Having none at all is far less work.',
         action: 'List the smoking rules you once made for yourself and how long each lasted.',
         reflectionPrompt: 'What happened to your rules?',
       },
@@ -137,7 +137,8 @@ export const CHAPTER_8_MISSIONS = [
       oral: {
         title: 'Find the cans you missed',
         body: 'Your clear-out covered the places you go every week. It may have missed the toolbox, the ski jacket, the freezer and the suit you wear to weddings. Those come out on exactly the sort of day when one would seem fitting.',
-        action: 'Search two things you use only once or twice a year, and toss any can unopened.',
+        action:
+          'Search two things you use only once or twice a year, and toss any can without opening it.',
       },
     },
   },
@@ -159,8 +160,8 @@ export const CHAPTER_8_MISSIONS = [
     minutes: 5,
     title: 'If you miss the challenge',
     story:
-      'You catch yourself tapping the barometer, half hoping. When it won’t budge, you announce to Spare that you’re going to learn to juggle.',
-    body: 'You catch yourself half wishing for another storm. Early quitting was miserable, but it was also a quest, with daily victories and people asking after you. When life goes level, blowing it up can hold a faint appeal. That appetite is better fed with a new difficulty.',
+      'You tap the barometer, half hoping for another storm. When it won’t budge, you announce to Spare that you’re going to learn to juggle.',
+    body: 'Early quitting was miserable, but it was also a quest, with daily victories and people asking after you. When life goes level, blowing it up can hold a faint appeal. That appetite is better fed with a new difficulty.',
     action: 'Pick a thirty-day challenge that has nothing to do with health, and do day one.',
   },
   {
@@ -228,8 +229,8 @@ export const CHAPTER_8_MISSIONS = [
     minutes: 5,
     title: 'Make room for something fun',
     story:
-      'You look at the week’s list and find that every item begins with “clean” or “check.” At the bottom you add “raft.”',
-    body: 'When a week is all obligation, a feeling builds up that you’re owed something, and nicotine is the payment your brain remembers. This can happen with no crisis at all. The ratio drifts quietly, one sensible commitment at a time.',
+      'You look at the week’s list and find that every item begins with “clean” or “check.” At the bottom you add “build raft.”',
+    body: 'When a week is all obligation, a feeling builds up that you’re owed something, and nicotine is the payment your brain remembers. This can happen with no crisis at all. The fun just gets crowded out, one sensible commitment at a time.',
     action:
       'Mark each thing you did yesterday as a should or a want, and add one want to tomorrow.',
     reflectionPrompt: 'What was the ratio?',
@@ -240,7 +241,7 @@ export const CHAPTER_8_MISSIONS = [
     minutes: 4,
     title: 'Refresh your if-then plans',
     story:
-      'The emergency chart by the airlock still shows a corridor you sealed months ago. It doesn’t show the greenhouse at all.',
+      'The emergency chart by the airlock still shows a corridor you sealed months ago. It doesn’t show the river at all.',
     body: 'The plans you made early on were probably about mornings and mealtimes, which may have stopped being a problem long ago. The risks that remain are rarer and farther from home: a trip, a reunion, a piece of bad news. Those need plans more.',
     action: 'Review your if-then plans, and replace one you’ve outgrown with one you might need.',
     feature: 'ifThenPlans',
@@ -262,7 +263,7 @@ export const CHAPTER_8_MISSIONS = [
     minutes: 4,
     title: 'Count the hassles you’ve lost',
     story:
-      'It comes to you in the bath that you haven’t stood in a line since you landed. You try to remember what else has stopped, and the water goes cold.',
+      'The raft has acquired a sail. Becalmed on the pond that used to be a crater, you realize that you haven’t stood in a line since you landed. You drift until supper, thinking of what else has stopped.',
     body: 'It’s hard to feel grateful for an absence. Nobody wakes up delighted that they didn’t have to go out in the rain last night to restock. The benefits of quitting are largely of this invisible kind, and they need to be counted deliberately or they drop out of the calculation.',
     action: 'List five nuisances that haven’t happened to you in months.',
     reflectionPrompt: 'Which one do you miss least?',
@@ -273,7 +274,7 @@ export const CHAPTER_8_MISSIONS = [
     minutes: 3,
     title: 'Don’t count on quitting again',
     story:
-      'You know the way down now, you think, so you could always go up and land again. Then you recall how many years you spent at that window, meaning to.',
+      'You know the way down now, so you could always go up and land again. The flight took forty minutes. Standing at the window, meaning to, took years.',
     body: 'Success produces its own argument for going back: now you know how it’s done. You probably could do it again. The part that gets left out is how long it took to become ready last time, all those Mondays and New Years, and readiness doesn’t come when called.',
     action: 'Work out the time between first thinking you should stop and your Day 0.',
     reflectionPrompt: 'How long did it take you to be ready?',
@@ -329,7 +330,7 @@ export const CHAPTER_8_MISSIONS = [
     minutes: 2,
     title: 'Give your vigilance a rest',
     story:
-      'You sit up half the night watching the door, in case you should try to leave. Eventually it strikes you that the door is shut and you’re tired.',
+      'You sit up half the night watching the door, in case you should try to leave. The door stays shut without any help. Around three, you leave it to get on with the job.',
     body: 'Being on guard is tiring, and some people go back simply to stop having to think about it. You can stay quit without watching yourself all day. The routines and rules you’ve set up keep working while your mind is on other things.',
     action:
       'Close this app and spend the next few minutes on something that improves you in no way.',

@@ -7,7 +7,7 @@ export const CHAPTER_9_MISSIONS = [
     minutes: 4,
     title: 'Encourage a beginner',
     story:
-      'The lander comes down crooked, and its pilot climbs out gray-faced and cranky. He was a cook on the carrier. He watched your mast lamp all through the storms, he says, and steered by it.',
+      'The lander comes down crooked. Its pilot, a cook from the carrier, introduces himself to both suits in the yard before he finds you. He watched your mast lamp all through the storms, he says, and he steered by it.',
     body: 'By now you may have forgotten what the second day is like. Someone who’s in it needs very little from you, only a sign that a person got through. Hearing from them will also remind you why you don’t want to do it again.',
     action: 'Find the newest pilot you can on Beacon and send them support.',
     feature: 'beacon',
@@ -19,7 +19,7 @@ export const CHAPTER_9_MISSIONS = [
     title: 'Loving someone who still uses',
     story:
       'The cook’s wife is still aboard. He calls her every night, and after a few bad starts they agree to talk about anything but when she’s coming down.',
-    body: 'If a partner or someone else close to you hasn’t quit, each of you may feel silently judged by the other. Their timing belongs to them, as yours did to you. What you can ask for is practical, and it goes over better when the larger campaign has been called off.',
+    body: 'If a partner or someone else close to you hasn’t quit, each of you may feel silently judged by the other. Their timing belongs to them, as yours did to you. What you can ask for is practical, and it goes over better once you’ve stopped trying to get them to quit.',
     action: 'Thank someone who still uses for one thing they do that makes it easier for you.',
   },
   {
@@ -65,8 +65,8 @@ export const CHAPTER_9_MISSIONS = [
     minutes: 3,
     title: 'Resist the urge to lecture',
     story:
-      'You hear yourself telling the delivery crew what the carrier is doing to them. They have the polite, distant look that you used to wear.',
-    body: 'It’s common to go through a phase of finding other people’s nicotine use revolting, and of wanting to mention it. Some of that is your own fear, keeping its distance. Think of how many lectures you sat through, and how many of them had anything to do with your quitting.',
+      'You explain to the delivery crew, with a diagram, what the carrier is doing to them. They have the polite, distant look that you used to wear.',
+    body: 'It’s common to go through a phase of finding other people’s nicotine use revolting, and of wanting to mention it. Some of that is your own fear of going back. Think of how many lectures you sat through, and how many of them had anything to do with your quitting.',
     action:
       'Recall the least helpful thing anyone said about your habit, and resolve never to say it.',
     reflectionPrompt: 'What didn’t help, and what did?',
@@ -77,7 +77,7 @@ export const CHAPTER_9_MISSIONS = [
     minutes: 4,
     title: 'Reconnect with a friend',
     story:
-      'You call two old bunkmates. With one, there turns out to be nothing to say. The other wants to hear all about the turbine, and asks how cold it gets.',
+      'You call two old bunkmates. With one, you run out of things to say in a minute. The other wants to hear all about the turbine, and asks how cold it gets.',
     body: 'Some friendships turn out to have been mostly a shared habit and a shared schedule. Others were real and have simply lost their meeting place. You can’t tell which from a distance. One invitation to do something else will usually settle it, and either answer is all right.',
     action: 'Message someone you’ve drifted from since quitting, with a specific suggestion.',
   },
@@ -120,7 +120,7 @@ export const CHAPTER_9_MISSIONS = [
     minutes: 4,
     title: 'Explain how you beat a craving',
     story:
-      'The Neural Deck has the most chairs, so it becomes the classroom. Asked what you do when the signal comes, you open your mouth and find that you’ve never put it into words.',
+      'The Neural Deck has the most chairs, so it becomes the classroom. Asked what you do when the signal comes, you have to act it out before you can find the words.',
     body: 'You’ve handled so many urges that you probably do it without thinking. Explaining a skill makes you notice its steps. Once they’re in words, you can pass them on, and they’ll be easier to find on a day when you’re too upset for instinct.',
     action: 'Explain aloud, in under a minute, exactly what you do when an urge comes.',
     reflectionPrompt: 'What are the steps, in your own words?',
@@ -130,7 +130,7 @@ export const CHAPTER_9_MISSIONS = [
     technique: 'identity',
     minutes: 4,
     story:
-      'The younger sister is barely twenty and was aboard only a year. She asks what it was like to stay so long. You tell her about the lines.',
+      'The younger sister is barely twenty and was aboard only a year. She asks what it was like to stay so long. You tell her how much of it was standing in line.',
     variants: {
       cigarette: {
         title: 'If a child asks about smoking',
@@ -221,7 +221,7 @@ export const CHAPTER_9_MISSIONS = [
     title: 'Talk while doing something else',
     story:
       'The elder sister hasn’t said ten words since she landed. You ask her to hold the other end of a fence, and by the fourth post you know her life story.',
-    body: 'Certain conversations only happen when two people are facing the same way with something in their hands. If nicotine used to provide that setting, there may be someone you haven’t properly talked to since. Dishes, drives and dog walks all have the right geometry.',
+    body: 'Certain conversations only happen when two people are facing the same way with something in their hands. If nicotine used to provide that setting, there may be someone you haven’t really talked to since. Dishes, drives and dog walks all have the right geometry.',
     action: 'Ask someone to join you for a chore or an errand, with no agenda.',
   },
   {
@@ -329,7 +329,7 @@ export const CHAPTER_9_MISSIONS = [
     minutes: 5,
     title: 'Give someone your full attention',
     story:
-      'The keeper tells you about her three years back on the carrier, and it takes most of a night. Afterward you realize that you never once wanted to be somewhere else.',
+      'The keeper tells you about her three years back on the carrier, and it takes most of a night. The ship passes over twice while she talks, and neither of you looks up.',
     body: 'When you used, part of your mind was always on the next dose, even in conversations that mattered. People can tell when a listener has nowhere else to be. You have that to give now, and it’s one of the less advertised benefits.',
     action: 'Give someone five minutes with your phone out of sight and no move to wrap up.',
   },

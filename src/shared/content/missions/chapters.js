@@ -3,7 +3,7 @@ export const CHAPTERS = [
     id: 'preparation',
     title: 'Approach',
     story:
-      'You have lived aboard the carrier for a long time, on its schedule and at its prices. Below you is a planet where one night lasts a year, and an empty outpost that could be made to work. You start packing the lander.',
+      'You have lived aboard the carrier for a long time, on its schedule and at its prices. Below you is a slow-turning planet near the end of its night, and an empty outpost that could be made to work. You start packing the lander.',
     firstDay: -20,
     lastDay: 0,
   },
@@ -11,7 +11,7 @@ export const CHAPTERS = [
     id: 'chapter-1',
     title: 'Landfall',
     story:
-      'The night here lasts a year, and the carrier calls you back every time it passes overhead. Somebody kept this outpost before you, and left things in the drawers and under the tarps. Those can wait. First you need heat.',
+      'The sunrise here takes a year, and the carrier calls you back every time it passes overhead. Somebody kept this outpost before you, and left things in the drawers and under the tarps. Those can wait. First you need heat.',
     firstDay: 1,
     lastDay: 30,
   },
@@ -25,9 +25,9 @@ export const CHAPTERS = [
   },
   {
     id: 'chapter-3',
-    title: 'First Light',
+    title: 'Golden Hour',
     story:
-      'With the rattles fixed, it’s quiet enough to hear yourself think. You take to sitting in the radio room, learning the recall signal’s habits. Now and then you catch yourself checking the window.',
+      'With the rattles fixed, it’s quiet enough to hear yourself think. You take to sitting in the radio room, learning the recall signal’s habits. Outside, too slowly to watch, the sky is turning from pink to gold.',
     firstDay: 61,
     lastDay: 90,
   },
@@ -35,7 +35,7 @@ export const CHAPTERS = [
     id: 'chapter-4',
     title: 'The Valley',
     story:
-      'There is just enough light to travel by. The keeper started a map, and you mean to finish it. Everything you learned indoors now has to work a long way from the airlock.',
+      'The fog has lifted, and there is a lot more country than you thought. The keeper started a map, and you mean to finish it. Everything you learned indoors now has to work a long way from the airlock.',
     firstDay: 91,
     lastDay: 120,
   },
@@ -43,7 +43,7 @@ export const CHAPTERS = [
     id: 'chapter-5',
     title: 'The River',
     story:
-      'The base has run on batteries since you landed. The river you found could power it for good, if someone dug out the old turbine. It will be a month of ordinary work and careful accounts.',
+      'Sun and wind barely keep the batteries charged. The river you found could power the base for good, if someone dug out the old turbine. It will be a month of ordinary work and careful accounts.',
     firstDay: 121,
     lastDay: 150,
   },
@@ -51,7 +51,7 @@ export const CHAPTERS = [
     id: 'chapter-6',
     title: 'The Greenhouse',
     story:
-      'For the first time you have more power than you need. You run a cable to the greenhouse and sweep off the benches. Some of what grows there will be food, and some will only smell good.',
+      'For the first time you have more power than you need. The greenhouse has only ever grown rations, so you run a cable to its cold back benches and get out the keeper’s seeds. Some of what comes up will be food, and some will only smell good.',
     firstDay: 151,
     lastDay: 180,
   },
@@ -59,7 +59,7 @@ export const CHAPTERS = [
     id: 'chapter-7',
     title: 'Storm Season',
     story:
-      'The coming day warms the air beyond the ridge, and the wind arrives ahead of it. Some things are going to break. You bolt the shutters and decide what has to stay lit.',
+      'The climbing sun has stirred up the air, and squalls come over the ridge out of a clear blue sky. Some things are going to break. You bolt the shutters and decide what has to stay lit.',
     firstDay: 181,
     lastDay: 210,
   },
@@ -83,7 +83,7 @@ export const CHAPTERS = [
     id: 'chapter-10',
     title: 'The Settlement',
     story:
-      'Paths have worn themselves between the landers, and people are asking what this place is called. Staying alive takes very little of the day now. You get to decide what the rest is for.',
+      'Paths have worn themselves between the landers, there are curtains in the old towers and people are asking what this place is called. Staying alive takes very little of the day now. You get to decide what the rest is for.',
     firstDay: 271,
     lastDay: 300,
   },
@@ -91,7 +91,7 @@ export const CHAPTERS = [
     id: 'chapter-11',
     title: 'The High Pass',
     story:
-      'Sunlight has touched the top of the ridge. Two of you set out to put a solar panel there, with Spare hauling cable. Nobody knows what’s on the other side.',
+      'The thaw has reached the mountains at last. Two of you set out to put a radio relay on the pass, with Spare hauling cable. Nobody knows what’s on the other side.',
     firstDay: 301,
     lastDay: 330,
   },
@@ -99,7 +99,7 @@ export const CHAPTERS = [
     id: 'chapter-12',
     title: 'Morning',
     story:
-      'The light comes a little farther down the valley wall each day. The logbook still has all those blank pages, and it’s your turn with the pencil. You write down what you know.',
+      'The valley is green from end to end, and the last stars are going out one by one. The logbook still has all those blank pages, and it’s your turn with the pencil. You write down what you know.',
     firstDay: 331,
     lastDay: 365,
   },
@@ -107,7 +107,7 @@ export const CHAPTERS = [
     id: 'maintenance',
     title: 'Daylight',
     story:
-      'The sun is up and your first seedling is in the ground. Once a week you walk the rounds with Spare, tighten whatever has worked loose and get on with living here.',
+      'The sunrise is over and your first seedling is in the ground. Once a week you walk the rounds with Spare, tighten whatever has worked loose and get on with living here.',
     firstDay: 366,
     lastDay: 723,
   },

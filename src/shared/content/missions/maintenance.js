@@ -7,7 +7,7 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 3,
     title: 'Start your second year',
     story:
-      'There are chairs to stack and cake to finish. The sun is still up, and it will be for a year.',
+      'There are chairs to stack and cake to finish. It’s still morning, and the almanac says it will be for years.',
     body: 'It can feel a bit flat to pass a great milestone and find a regular day behind it. That’s how it should be. From here there’s one mission a week, which is about the amount of attention a settled quit needs.',
     action: 'Choose a time for your weekly mission, attached to something you already do.',
   },
@@ -39,7 +39,7 @@ export const MAINTENANCE_MISSIONS = [
     title: 'It’s fine to lose count',
     story:
       'A new arrival asks how long you’ve been down. “About a year,” you say, and Spare, who keeps the exact figure, beeps reproachfully.',
-    body: 'Someone asks how long it’s been and you have to work it out. That can bring a twinge, as if you’d neglected something. Days turn into months and then into “a while ago,” and the vagueness is a sign that the subject has moved out of the front room.',
+    body: 'Someone asks how long it’s been and you have to work it out. That can bring a twinge, as if you’d neglected something. Days turn into months and then into “a while ago,” and the vagueness is a sign that you have other things on your mind.',
     action:
       'Guess your day count before looking, then put your quit date in the calendar as a yearly event.',
   },
@@ -70,7 +70,7 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 4,
     title: 'Check on your sleep',
     story:
-      'With the sun up around the clock, nobody has slept properly for a month. The rest of the parachute is cut up for curtains.',
+      'The sun has found the skylights in the Sleep Quarters, and nobody has slept well for a month. The rest of the parachute is cut up for curtains.',
     body: 'Conditions change, and a sleep routine that suited you a year ago may have come apart without your noticing. It’s worth putting back together. Being overtired is still the state in which an old, bad idea sounds most reasonable.',
     action:
       'Compare last week’s bedtimes with the one you’d choose, and move tonight’s fifteen minutes closer.',
@@ -151,7 +151,7 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 4,
     title: 'Is nicotine back within reach?',
     story:
-      'The new lodger in the east room keeps a carrier radio on the windowsill. You’ve been dusting around it for a month.',
+      'The newcomer in the east room keeps a carrier radio on the windowsill. You’ve been dusting around it for a month.',
     body: 'Homes and circles change. A new housemate, a new coworker or a relative who has started again can put nicotine back within arm’s reach without your ever having agreed to it. You did your last thorough check for a household that may no longer exist.',
     action: 'Work out where the nearest nicotine is right now, and add a step if it’s too close.',
   },
@@ -182,7 +182,7 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 5,
     title: 'Take a walk just for pleasure',
     story:
-      'In daylight you spot a shortcut, and the lake turns out to be twenty minutes away. It was an expedition in the dark.',
+      'Someone has worn a shortcut through the new grass, and it puts the lake an easy walk away. The first time you went there, you packed for two days.',
     body: 'The walking or stretching you took up to fight cravings may have faded away along with them. It would be a pity to lose it just because the emergency is over. The same route is a different thing when you aren’t gritting your teeth.',
     action: 'Retrace one of your early craving walks, purely for the scenery.',
   },
@@ -192,7 +192,7 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 4,
     title: 'Book an overdue checkup',
     story:
-      'The turbine has run so well that nobody has greased it since it started. You get there with the can just as it begins to mention this.',
+      'The turbine has run so well that nobody has greased it since it started. You get there with the grease gun just as it begins to mention this.',
     body: 'Having done one very large thing for your health, it’s easy to feel excused from the small ones. Checkups, dental visits and screening invitations still apply. Former use is part of your history, so mention it whenever you see someone new.',
     action: 'Book whichever appointment is most overdue.',
   },
@@ -203,7 +203,7 @@ export const MAINTENANCE_MISSIONS = [
     title: 'Remember that it was hard',
     story:
       'You overhear the story of your landing as the newcomers tell it. It seems that you strolled in and flipped a switch. You go and get the logbook.',
-    body: 'By now you may tell it in a line: “Oh, I just stopped.” Each retelling sands off a bit more difficulty, until you half believe it was easy and could be done again any time. Keep one splinter in it for your own protection.',
+    body: 'By now you may tell it in a line: “Oh, I just stopped.” Each retelling sands off a bit more difficulty, until you half believe it was easy and could be done again any time. Keep one rough detail in, so that you remember what going back would cost.',
     action:
       'Reread something you wrote in the first month, and pick a detail to keep in the story.',
     reflectionPrompt: 'Which detail shouldn’t be forgotten?',
@@ -222,10 +222,10 @@ export const MAINTENANCE_MISSIONS = [
     day: 499,
     technique: 'reward',
     minutes: 3,
-    title: 'Five hundred days tomorrow',
+    title: 'Mark five hundred days',
     story:
       'Spare’s odometer is about to roll over, and a small crowd follows it around the yard to watch. It takes the long way.',
-    body: 'Round numbers mean nothing, and people love them anyway. Tomorrow is one of yours. It’s a fine excuse to get in touch with someone who remembers Day 5, and who may not have heard how the story went on.',
+    body: 'Round numbers mean nothing, and people love them anyway. This week brings one of yours. It’s a fine excuse to get in touch with someone who remembers Day 5, and who may not have heard how the story went on.',
     action:
       'Look over what you’ve earned, then send your number to a person who was there at the start.',
     feature: 'badges',
@@ -236,7 +236,7 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 5,
     title: 'Run through SOS again',
     story:
-      'You hold a pressure drill for the whole settlement, and are the only one who goes to the wrong cupboard.',
+      'You hold a pressure drill for the whole settlement, and are the only one who goes to the wrong locker.',
     body: 'You check a fire alarm when there’s no fire. It may be many months since you needed to get through a strong urge, and the steps that were once automatic could take a moment to find. A few minutes will bring them back.',
     action: 'Go through one SOS session and notice which step you’d forgotten.',
     feature: 'sos',
@@ -314,7 +314,7 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 4,
     title: 'A year and a half',
     story:
-      'The sun stands at the top of the sky, and nothing in the valley has a shadow. The cook declares a holiday and calls it Noon.',
+      'The younger sister calculates that, as this planet tells time, it’s about half past ten. The cook declares a holiday and calls it Brunch.',
     body: 'You’ve now been through half the calendar twice. The second time around, most occasions come with a memory of having managed them already, which is a different thing from hoping you will. Stop for a moment at this marker before it goes by.',
     action: 'Look at your milestones, and do something today that you’d call a celebration.',
     reflectionPrompt: 'What was easier the second time?',
@@ -326,7 +326,7 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 3,
     title: 'Beware the late-night exception',
     story:
-      'At the end of a very good party, someone suggests that you all fly up and look at the old place. It seems a charming idea. You say your sentence, and go to bed.',
+      'At the end of a very good party, someone suggests that you all fly up and look at the old place. It seems a charming idea. “No, but thanks,” you say, and go to bed.',
     body: 'Ask someone who went back after years how it happened, and the story may well start at a party, after midnight, with a drink in hand. They weren’t even craving. It just seemed, for a moment, as though it couldn’t possibly matter anymore.',
     action: 'Say your one-sentence policy aloud, so that it’s fresh for the next late night.',
   },
@@ -560,7 +560,8 @@ export const MAINTENANCE_MISSIONS = [
     technique: 'reward',
     minutes: 4,
     title: 'Plan your second anniversary',
-    story: 'The shadows are getting long. The cake committee has reconvened without being asked.',
+    story:
+      'The ringed planet has nearly come around again. The cake committee has reconvened without being asked.',
     body: 'Two years is about five weeks away. Nobody else is likely to remember, and you could easily let it go by. Doing the same small thing on that date each year turns it into a custom, and a custom will go on reminding you long after any app.',
     action: 'Choose something you could do on every anniversary, and put it in the calendar.',
   },
@@ -570,7 +571,7 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 3,
     title: 'Look back without anger',
     story:
-      'A child points out a speck in the blue, and it takes you a second to think what it is. “I used to live there,” you say.',
+      'The baby is staring at a speck in the blue, and it takes you a second to think what it is. “I used to live there,” you tell her.',
     body: 'Early on, it may have helped to hate nicotine, or you may have missed it badly. With enough distance, both feelings tend to fade. It becomes something you did for a long time, for reasons that made sense then, and don’t do now.',
     action: 'Describe your years with nicotine in one sentence that is fair to everyone involved.',
     reflectionPrompt: 'What’s the sentence?',
@@ -591,7 +592,7 @@ export const MAINTENANCE_MISSIONS = [
     minutes: 4,
     title: 'Welcome someone new',
     story:
-      'You show the fiddler, who has walked here from the far side, how to clean the mast lamp. He asks what to say when someone lands. You tell him it hardly matters, so long as somebody walks out to meet them.',
+      'You show the fiddler, who has hitched a ride here on the mail airship, how to clean the mast lamp. He asks what to say when someone lands. You tell him it hardly matters, so long as somebody walks out to meet them.',
     body: 'Two years ago, you were the one on your first day, wondering whether anybody really got through it. Now you’re the proof. You don’t need the right words for someone who’s just starting. It’s enough that they hear from you.',
     action: 'Find someone at the very beginning on Beacon and let them know they’ve been seen.',
     feature: 'beacon',

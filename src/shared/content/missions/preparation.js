@@ -197,7 +197,7 @@ export const PREPARATION_MISSIONS = [
       },
       vape: {
         title: 'Cancel your vape orders',
-        body: 'A box of pods or liquid landing on the doormat on Day 4 would be terrible timing, and it’s avoidable. Stores make reordering effortless on purpose. Spend a few minutes making it a nuisance again while you’re feeling decisive.',
+        body: 'A box of pods or liquid landing on your doorstep on Day 4 would be terrible timing, and it’s avoidable. Stores make reordering effortless on purpose. Spend a few minutes making it a nuisance again while you’re feeling decisive.',
         action:
           'Cancel any repeat vape order and remove your saved card, or throw out the shop’s loyalty card.',
       },
@@ -325,7 +325,7 @@ export const PREPARATION_MISSIONS = [
     minutes: 5,
     title: 'Just get to bedtime',
     story:
-      'After years aboard the carrier, a ship that billed you for every hour, you’ve taken a lander down. It’s very dark. Somewhere ahead is an empty outpost.',
+      'After years aboard the carrier, a ship that billed you for every hour, you’ve taken a lander down. Ahead of you in the dark is an empty outpost. A sunrise is due, and on this planet it takes a year.',
     body: 'You don’t have to feel ready, or be sure about the rest of your life. Today’s only job is to reach bedtime, one craving at a time. If an urge gets strong, open SOS.',
     action:
       'Get rid of whatever you have left, but keep any quit medication. Then tell one person that you’ve quit.',
