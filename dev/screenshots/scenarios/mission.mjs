@@ -34,6 +34,12 @@ export const SCENARIOS = [
   },
   { name: 'mission-page-today', fixture: 'missions-day-15', run: openMission },
   { name: 'mission-page-day-0', fixture: 'missions-second-attempt', run: openMission },
+  { name: 'mission-page-day-200', fixture: 'cigarette-day-200', run: openMission },
+  {
+    name: 'mission-page-day-400',
+    fixture: 'snus-day-400',
+    run: app => app.pressButton(/^This week/),
+  },
   {
     name: 'mission-page-source',
     fixture: 'missions-day-3',

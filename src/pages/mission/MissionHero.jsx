@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ChapterArtwork } from '../../shared/components/chapterArtwork/ChapterArtwork';
+import {
+  ChapterArtwork,
+  LANDSCAPE_ASPECT_RATIO,
+} from '../../shared/components/chapterArtwork/ChapterArtwork';
 import { HeaderSpacer } from '../../shared/components/HeaderSpacer';
 
-export function MissionHero({ chapter }) {
+export function MissionHero({ day }) {
   return (
     <View>
-      <ChapterArtwork chapterId={chapter.id} style={StyleSheet.absoluteFill} />
+      <ChapterArtwork day={day} style={StyleSheet.absoluteFill} />
       <HeaderSpacer />
       <View style={styles.landscape} />
     </View>
@@ -14,5 +17,5 @@ export function MissionHero({ chapter }) {
 }
 
 const styles = StyleSheet.create({
-  landscape: { width: '100%', aspectRatio: 2.6 },
+  landscape: { width: '100%', aspectRatio: LANDSCAPE_ASPECT_RATIO },
 });

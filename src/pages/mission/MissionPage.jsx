@@ -16,14 +16,17 @@ import { MissionHero } from './MissionHero';
 import { EarlierReflections, ReflectionField } from './Reflection';
 import { useMissionForm } from './useMissionForm';
 
+// A taller header would reach the bright part of the artwork's sky and lose contrast.
+const MAX_HEADER_FONT_SCALE = 1.2;
+
 function ChapterHeader({ day }) {
   return (
     <ScreenHeader>
       <Stack accessible role="heading" gap="none" align="center">
-        <Text variant="label" color="textOnGradient">
+        <Text variant="label" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {getChapterLabel(getChapterForDay(day))}
         </Text>
-        <Text variant="headline" align="center">
+        <Text variant="headline" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {getSceneChapter(day).title}
         </Text>
       </Stack>
@@ -66,7 +69,7 @@ export function MissionPage({ navigation, route }) {
   return (
     <Screen
       header={<ChapterHeader day={day} />}
-      hero={<MissionHero chapter={getSceneChapter(day)} />}
+      hero={<MissionHero day={day} />}
       footer={renderFooter()}
     >
       <MissionContent mission={mission} isCompleted={isCompleted} />

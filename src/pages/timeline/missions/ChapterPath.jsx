@@ -19,7 +19,7 @@ function ChapterStory({ chapter, isCurrent, onShowToday }) {
     <Card gap="sm" style={styles.story}>
       {!isCurrent && (
         <ChapterArtwork
-          chapterId={chapter.id}
+          day={chapter.firstDay}
           groundColor={colors.surface}
           style={styles.artwork}
         />

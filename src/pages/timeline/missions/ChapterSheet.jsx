@@ -20,7 +20,7 @@ function ChapterOption({ chapter, isSelected, isCurrent, onPress }) {
       onPress={onPress}
       style={[styles.option, isSelected && styles.selected]}
     >
-      <ChapterArtwork chapterId={chapter.id} isThumbnail style={styles.artwork} />
+      <ChapterArtwork day={chapter.firstDay} isThumbnail style={styles.artwork} />
       <Stack fill gap="none">
         <Text variant="label" color={isCurrent ? 'primary' : 'textSecondary'}>
           {isCurrent ? `${label} · Now` : label}

@@ -9,7 +9,6 @@ import { ChapterArtwork } from '../../../shared/components/chapterArtwork/Chapte
 import { RowContent } from '../../../shared/components/RowContent';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { getSceneChapter } from '../../../shared/domain/missions/missions';
 import { isMissionUnlocked } from '../../../shared/domain/missions/missionSchedule';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, spacing } from '../../../shared/theme';
@@ -42,11 +41,7 @@ function LockedRow({ mission: { day, title }, schedule, ...pathProps }) {
 function MissionArtwork({ day, isCompleted }) {
   return (
     <View style={styles.artwork}>
-      <ChapterArtwork
-        chapterId={getSceneChapter(day).id}
-        groundColor={colors.transparent}
-        style={styles.landscape}
-      />
+      <ChapterArtwork day={day} groundColor={colors.transparent} style={styles.landscape} />
       <View style={styles.statusIcon}>
         <MissionStatusIcon isCompleted={isCompleted} />
       </View>

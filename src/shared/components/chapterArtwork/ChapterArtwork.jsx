@@ -2,60 +2,65 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
+import { getSceneChapter } from '../../domain/missions/missions';
 import { colors } from '../../theme';
+import { getLighting } from '../scene/lighting';
 import { SCENE_WIDTH } from '../scene/sceneLayout';
-import { GradientPath } from '../svg/GradientPath';
-import { StarField } from '../svg/StarField';
+import { Sky } from '../scene/Sky';
+import { GreenhouseScene, RiverScene, StormScene, ValleyScene } from './goldenHourScenes';
 import {
   ArrivalScene,
+  LakeScene,
+  LastStarScene,
   OrchardScene,
   SettlementScene,
   SummitScene,
-  SunriseScene,
-} from './dawnScenes';
-import { LandingScene, OrbitScene, RadioScene, RepairScene } from './nightScenes';
-import { ARTWORK_BOTTOM, Positioned } from './terrain';
-import { GreenhouseScene, LakeScene, RiverScene, StormScene, ValleyScene } from './twilightScenes';
+} from './morningScenes';
+import { LandingScene, OrbitScene, RadioScene, RepairScene } from './sunriseScenes';
+import { ARTWORK_BOTTOM } from './terrain';
 
 const SKY_TOP = -160;
-const HEIGHT = ARTWORK_BOTTOM - SKY_TOP;
-const FULL_VIEW_BOX = `0 ${SKY_TOP} ${SCENE_WIDTH} ${HEIGHT}`;
-const THUMBNAIL_VIEW_BOX = '100 -6 190 150';
-const SKY_PATH = 'M0-40H390V132H0z';
+const FULL_VIEW_BOX = `0 ${SKY_TOP} ${SCENE_WIDTH} ${ARTWORK_BOTTOM - SKY_TOP}`;
+const THUMBNAIL_VIEW_BOX = '90 -6 190 150';
 const FOREGROUND_PATH = 'M0 140q90 16 195 11t195-13v24H0z';
 
-// `zenith` is behind the status bar and the page title, so it must contrast with white.
-const ARTWORK_BY_CHAPTER_ID = {
-  preparation: { Scene: OrbitScene, zenith: '#0C0F2E', horizon: '#2A1F66', starOpacity: 1 },
-  'chapter-1': { Scene: LandingScene, zenith: '#0C1033', horizon: '#2E2F7C', starOpacity: 1 },
-  'chapter-2': { Scene: RepairScene, zenith: '#0A1533', horizon: '#17566F', starOpacity: 1 },
-  'chapter-3': { Scene: RadioScene, zenith: '#10143A', horizon: '#595E9E', starOpacity: 0.9 },
-  'chapter-4': { Scene: ValleyScene, zenith: '#19164A', horizon: '#9470C4', starOpacity: 0.8 },
-  'chapter-5': { Scene: RiverScene, zenith: '#0F1C52', horizon: '#5C93DB', starOpacity: 0.7 },
-  'chapter-6': { Scene: GreenhouseScene, zenith: '#0B2140', horizon: '#3FA592', starOpacity: 0.7 },
-  'chapter-7': { Scene: StormScene, zenith: '#12172F', horizon: '#4A5A86', starOpacity: 0 },
-  'chapter-8': { Scene: LakeScene, zenith: '#232466', horizon: '#E5A9CF', starOpacity: 0.6 },
-  'chapter-9': { Scene: ArrivalScene, zenith: '#241A5C', horizon: '#DB6F9C', starOpacity: 0.5 },
-  'chapter-10': { Scene: SettlementScene, zenith: '#32206B', horizon: '#F78F7E', starOpacity: 0.4 },
-  'chapter-11': { Scene: SummitScene, zenith: '#263585', horizon: '#F7B7A8', starOpacity: 0.3 },
-  'chapter-12': { Scene: SunriseScene, zenith: '#3A4199', horizon: '#FFC985', starOpacity: 0.15 },
-  maintenance: { Scene: OrchardScene, zenith: '#1B58AE', horizon: '#B5E6F7', starOpacity: 0 },
+/** The aspect ratio of the landscape. Above it, the sky has 4.5:1 contrast with `colors.text`. */
+export const LANDSCAPE_ASPECT_RATIO = SCENE_WIDTH / ARTWORK_BOTTOM;
+
+const SCENES_BY_CHAPTER_ID = {
+  preparation: OrbitScene,
+  'chapter-1': LandingScene,
+  'chapter-2': RepairScene,
+  'chapter-3': RadioScene,
+  'chapter-4': ValleyScene,
+  'chapter-5': RiverScene,
+  'chapter-6': GreenhouseScene,
+  'chapter-7': StormScene,
+  'chapter-8': LakeScene,
+  'chapter-9': ArrivalScene,
+  'chapter-10': SettlementScene,
+  'chapter-11': SummitScene,
+  'chapter-12': LastStarScene,
+  maintenance: OrchardScene,
 };
 
 /**
- * A chapter's decorative landscape, cropped from the top to the size in `style`. Its lower edge is
- * `groundColor`, which should be the color below it. `isThumbnail` crops to the subject.
+ * The decorative landscape of the chapter that contains `day`, under the base's sky for that day.
+ * It is cropped from the top to the size in `style`, or to its subject if `isThumbnail`. Its lower
+ * edge is `groundColor`, which should be the color below it.
  */
 export const ChapterArtwork = memo(function ChapterArtwork({
-  chapterId,
+  day,
   groundColor = colors.background,
   isThumbnail = false,
   style,
 }) {
-  const { Scene, zenith, horizon, starOpacity } = ARTWORK_BY_CHAPTER_ID[chapterId];
+  const Scene = SCENES_BY_CHAPTER_ID[getSceneChapter(day).id];
+  const dayCount = Math.max(day, 0);
+  const lighting = getLighting(dayCount);
 
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: zenith }, style]}>
+    <View aria-hidden style={[styles.frame, style]}>
       <Svg
         width="100%"
         height="100%"
@@ -63,14 +68,9 @@ export const ChapterArtwork = memo(function ChapterArtwork({
         preserveAspectRatio="xMidYMax slice"
         style={StyleSheet.absoluteFill}
       >
-        <GradientPath d={SKY_PATH} topColor={zenith} bottomColor={horizon} />
-        {!isThumbnail && (
-          <Positioned x={0} y={SKY_TOP}>
-            <StarField width={SCENE_WIDTH} height={HEIGHT} opacity={starOpacity} />
-          </Positioned>
-        )}
+        <Sky lighting={lighting} />
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <Scene />
+          <Scene dayCount={dayCount} lighting={lighting} />
         </G>
         <Path d={FOREGROUND_PATH} fill={groundColor} />
       </Svg>

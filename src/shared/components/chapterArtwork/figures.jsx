@@ -1,6 +1,8 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 
+import { listBaseModules } from '../../domain/baseModules';
 import { colors } from '../../theme';
+import { ModuleDrawing } from '../scene/ModuleDrawing';
 import { PALETTE } from '../scene/palette';
 import { Glow } from '../svg/Glow';
 import {
@@ -148,13 +150,23 @@ export function WaterWheel(position) {
   );
 }
 
-export function Campfire(position) {
+export function LongTable(position) {
   return (
     <Positioned {...position}>
-      <Glow y={-6} radiusX={52} radiusY={32} color={colors.amber} opacity={0.85} />
-      <Path d="M0-26q11 12 8 19a9 9 0 0 1-16 0q-2-5 3-12l2 4q3-4 3-11z" fill={PALETTE.stripe} />
-      <Path d="M0-14q7 9 0 12-7-3 0-12z" fill={PALETTE.sun} />
-      <Path d="M-9 1L9-3M-9-3L9 1" stroke={PALETTE.recess} strokeWidth={3} />
+      <Path d="M-18-11L-21 0M18-11L21 0" stroke={PALETTE.recess} strokeWidth={2.5} />
+      <Path d={buildCirclesPath([-14, -8, 12].map(x => [x, -16, 2.6]))} fill={PALETTE.stripe} />
+      <Path d="M-3-19H7a5 5 0 0 1-10 0z" fill={PALETTE.trunk} />
+      <Path d="M-25-12h50" stroke={PALETTE.recess} strokeWidth={4} />
+    </Positioned>
+  );
+}
+
+/** The module of the base with `id`, at its level for `dayCount`. */
+export function BaseModule({ id, dayCount, ...position }) {
+  const baseModule = listBaseModules(dayCount).find(candidate => candidate.id === id);
+  return (
+    <Positioned {...position}>
+      <ModuleDrawing baseModule={baseModule} level={baseModule.level} />
     </Positioned>
   );
 }

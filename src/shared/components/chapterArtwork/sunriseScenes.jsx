@@ -1,51 +1,42 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { colors } from '../../theme';
-import { LungsBay } from '../scene/modules/LungsBay';
-import { NeuralDeck } from '../scene/modules/NeuralDeck';
+import { Mountains } from '../scene/Mountains';
 import { PALETTE } from '../scene/palette';
 import { Glow } from '../svg/Glow';
 import { Lander } from '../svg/Lander';
-import { Astronaut, Carrier, Habitat, Rover } from './figures';
+import { Astronaut, BaseModule, Carrier, Habitat, Rover } from './figures';
 import { OUTLINES, Positioned, Terrain } from './terrain';
 
-const PLANET_OUTLINE = 'M0 132q195-76 390 0';
+const PLANET_OUTLINE = 'M0 104q195-56 390 0';
 
 export function OrbitScene() {
   return (
     <>
-      <Glow x={230} y={106} radiusX={240} radiusY={62} color={colors.violet} opacity={0.9} />
-      <Terrain outline={PLANET_OUTLINE} colors={['#5B3FA8', '#171441']} />
+      <Glow x={230} y={88} radiusX={240} radiusY={62} color={colors.violet} opacity={0.9} />
+      <Terrain outline={PLANET_OUTLINE} colors={['#4A3494', '#12103A']} />
       <Path d={PLANET_OUTLINE} stroke="#D9C8FF" strokeWidth={1.5} />
       <Path
-        d="M86 126h22M158 110h14M286 128h26M176 132h18"
+        d="M76 112h22M152 94h14M300 108h26M166 126h18"
         stroke="#1C174D"
         strokeOpacity={0.45}
         strokeWidth={6}
       />
       <Ellipse cx={250} cy={114} rx={17} ry={4.5} stroke={colors.primary} strokeWidth={1.5} />
       <Circle cx={250} cy={114} r={2} fill={colors.primary} />
-      <Path
-        d="M176 34q30-10 50 2"
-        stroke={colors.primary}
-        strokeWidth={2}
-        strokeDasharray={[1, 7]}
-      />
-      <Carrier x={112} y={46} />
+      <Carrier x={148} y={40} />
       <Lander x={246} y={78} rotation={-10} hasFlame />
     </>
   );
 }
 
-export function LandingScene() {
+export function LandingScene({ dayCount, lighting }) {
   return (
     <>
-      <Carrier x={70} y={20} scale={0.32} />
-      <Terrain outline={OUTLINES.peaks} colors={['#3B3F8F', '#14173F']} />
-      <Terrain outline={OUTLINES.plain} colors={['#2D2F70', '#121538']} />
-      <Positioned x={268} y={120} scale={1.1}>
-        <LungsBay level={0} color={colors.primary} />
-      </Positioned>
+      <Carrier x={326} y={28} scale={0.32} />
+      <Mountains lighting={lighting} />
+      <Terrain outline={OUTLINES.plain} colors={[lighting.ground, lighting.groundShade]} />
+      <BaseModule id="lungs-bay" dayCount={dayCount} x={306} y={128} scale={0.9} />
       <Glow x={132} y={130} radiusX={80} radiusY={18} color={colors.primary} opacity={0.55} />
       <Lander x={130} y={132} scale={1.75} />
       <Glow x={204} y={118} radiusX={34} color={PALETTE.lamp} opacity={0.8} />
@@ -55,42 +46,45 @@ export function LandingScene() {
   );
 }
 
-export function RepairScene() {
+export function RepairScene({ lighting }) {
   return (
     <>
-      <Terrain outline={OUTLINES.lowPeaks} colors={['#1C4C6E', '#0E2142']} />
-      <Terrain outline={OUTLINES.plain} colors={['#1D4A63', '#0D1A38']} />
-      <Habitat x={226} y={130} scale={2.4} />
-      <Path
-        d="M138 132l24-58M150 132l24-58M143 120h12M148 108h12M153 96h12M158 84h12"
-        stroke={colors.amber}
-        strokeWidth={2.2}
-      />
-      <Glow x={184} y={58} radiusX={36} color={colors.primary} opacity={0.95} />
-      <Astronaut x={168} y={76} scale={1.35} />
-      <Path
-        d="M186 52l2-11M191 54l9-9M193 59l9-1M182 50l-2-6"
-        stroke={PALETTE.lamp}
-        strokeWidth={1.8}
-      />
-      <Circle cx={184} cy={60} r={3} fill={PALETTE.sun} />
-      <Rover x={112} y={136} scale={1.2} />
+      <Mountains lighting={lighting} />
+      <Terrain outline={OUTLINES.plain} colors={[lighting.ground, lighting.groundShade]} />
+      <Habitat x={160} y={131} scale={2} />
+      <Positioned x={88} y={134}>
+        <Path
+          d="M0 0l20-48M12 0l20-48M5-12h12M10-24h12M15-36h12"
+          stroke={colors.amber}
+          strokeWidth={2.2}
+        />
+        <Glow x={42} y={-62} radiusX={30} color={colors.primary} opacity={0.95} />
+        <Astronaut x={26} y={-45} scale={1.3} />
+        <Path
+          d="M44-69l2-11M49-67l9-9M51-62l9-1M40-71l-2-6"
+          stroke={PALETTE.sun}
+          strokeWidth={1.8}
+        />
+        <Circle cx={42} cy={-61} r={3} fill={PALETTE.sun} />
+      </Positioned>
+      <Rover x={254} y={138} scale={1.2} />
     </>
   );
 }
 
-export function RadioScene() {
+export function RadioScene({ dayCount, lighting }) {
   return (
     <>
-      <Glow x={195} y={90} radiusX={300} radiusY={60} color="#DAD8F5" opacity={0.85} />
-      <Carrier x={300} y={16} scale={0.4} />
-      <Terrain outline={OUTLINES.lowPeaks} colors={['#343A73', '#161A42']} />
-      <Path d={OUTLINES.lowPeaks} stroke="#E8E6FF" strokeOpacity={0.8} strokeWidth={1.2} />
-      <Terrain outline="M0 146q110-4 150-20h90q50 16 150 20" colors={['#3E4483', '#121538']} />
-      <Glow x={195} y={122} radiusX={70} radiusY={26} color={colors.violet} opacity={0.6} />
-      <Positioned x={192} y={128} scale={1.55}>
-        <NeuralDeck level={2} color={colors.violet} />
-      </Positioned>
+      <Carrier x={84} y={34} scale={0.4} />
+      <Terrain outline={OUTLINES.lowPeaks} colors={[lighting.mountainLight, lighting.mountain]} />
+      <Terrain outline={OUTLINES.hills} colors={[lighting.cloud, lighting.mountainLight]} />
+      <Glow x={250} y={104} radiusX={130} radiusY={22} color={PALETTE.lamp} opacity={0.9} />
+      <Terrain
+        outline="M0 136q90 0 124-14h92q50 18 174 22"
+        colors={[lighting.hill, lighting.groundShade]}
+      />
+      <BaseModule id="neural-deck" dayCount={dayCount} x={166} y={126} scale={1.15} />
+      <Rover x={118} y={136} scale={0.8} />
     </>
   );
 }

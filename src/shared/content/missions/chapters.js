@@ -3,7 +3,7 @@ export const CHAPTERS = [
     id: 'preparation',
     title: 'Approach',
     story:
-      'You have lived aboard the carrier for a long time, on its schedule and at its prices. Below you is a slow-turning planet near the end of its night, and an empty outpost that could be made to work. You start packing the lander.',
+      'You have lived aboard the carrier for a long time, on its schedule and at its prices. Below you is a planet near the end of its night, and an empty outpost that could be made to work. You start packing the lander.',
     firstDay: -20,
     lastDay: 0,
   },
