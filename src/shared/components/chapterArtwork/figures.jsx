@@ -2,27 +2,19 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { listBaseModules } from '../../domain/baseModules';
 import { colors } from '../../theme';
+import { createRange } from '../../utils/arrays';
 import { ModuleDrawing } from '../scene/ModuleDrawing';
 import { PALETTE } from '../scene/palette';
 import { Glow } from '../svg/Glow';
-import {
-  buildArchesPath,
-  buildCirclesPath,
-  buildMirroredCirclesPath,
-  repeatShape,
-} from '../svg/pathData';
+import { buildArchesPath, buildCirclesPath, buildMirroredCirclesPath } from '../svg/pathData';
 import { Positioned } from './terrain';
 
 // Each figure takes the props of Positioned. Its origin is the center of its base.
 
-const PEAR_SHAPE = 'q2 0 2.2 3.2a3.8 3.8 0 1 1-4.4 0q.2-3.2 2.2-3.2z';
-const PEAR_POINTS = [
-  { x: -25, y: -53 },
-  { x: -9, y: -76 },
-  { x: -3, y: -55 },
-  { x: 13, y: -70 },
-  { x: 25, y: -50 },
-];
+const PEAR_PATH = 'M14-50q2 0 2.2 3.2a3.8 3.8 0 1 1-4.4 0q.2-3.2 2.2-3.2z';
+const BLOSSOMS_PATH = buildCirclesPath(
+  createRange(11).map(index => [index * 4.6 - 23, -44 - ((index * 14) % 33), 2.2]),
+);
 
 export function Astronaut({ stripeColor = PALETTE.stripe, ...position }) {
   return (
@@ -104,7 +96,7 @@ export function LampTower(position) {
   );
 }
 
-export function PearTree(position) {
+export function PearTree({ hasBlossoms, hasPear, ...position }) {
   return (
     <Positioned {...position}>
       <Path d="M-6 0q4-14 2-24l-12-14h8l8 8 8-8h8L4-23q-1 12 3 23z" fill="#6B4A3A" />
@@ -123,7 +115,8 @@ export function PearTree(position) {
         ])}
         fill={PALETTE.leaf}
       />
-      <Path d={repeatShape(PEAR_SHAPE, PEAR_POINTS)} fill="#FFE27A" />
+      {hasBlossoms && <Path d={BLOSSOMS_PATH} fill={PALETTE.sun} />}
+      {hasPear && <Path d={PEAR_PATH} fill="#FFE27A" />}
     </Positioned>
   );
 }

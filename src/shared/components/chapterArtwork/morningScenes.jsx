@@ -22,6 +22,10 @@ import {
 } from './figures';
 import { Clouds, OUTLINES, Terrain } from './terrain';
 
+// The pear tree flowers in the mission of BLOSSOM_DAY, and the last mission picks its one pear.
+const BLOSSOM_DAY = 639;
+const PEAR_DAY = 681;
+
 const PENNANTS_PATH = repeatShape(
   'm-4 0h8l-4 9z',
   createRange(9).map(index => ({ x: 121 + index * 16, y: 74 - 0.64 * (index - 4) ** 2 })),
@@ -154,7 +158,7 @@ export function LastStarScene({ dayCount, lighting }) {
   );
 }
 
-export function OrchardScene({ lighting }) {
+export function OrchardScene({ dayCount, lighting }) {
   return (
     <>
       <Clouds positions={[[312, 60]]} color={lighting.cloud} opacity={0.85} />
@@ -164,7 +168,13 @@ export function OrchardScene({ lighting }) {
       <Lander x={326} y={104} scale={0.5} />
       <Terrain outline={OUTLINES.plain} colors={[lighting.foliage, lighting.groundShade]} />
       <Path d={FLOWERS_PATH} fill={PALETTE.sun} />
-      <PearTree x={164} y={130} scale={1.25} />
+      <PearTree
+        x={164}
+        y={130}
+        scale={dayCount < BLOSSOM_DAY ? 0.8 : 1.2}
+        hasBlossoms={dayCount >= BLOSSOM_DAY && dayCount < PEAR_DAY}
+        hasPear={dayCount >= PEAR_DAY}
+      />
       <Astronaut x={118} y={136} scale={1.25} />
       <Rover x={222} y={138} />
     </>
