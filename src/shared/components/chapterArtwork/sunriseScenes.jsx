@@ -76,7 +76,10 @@ export function RadioScene({ dayCount, lighting }) {
   return (
     <>
       <Carrier x={84} y={34} scale={0.4} />
-      <Terrain outline={OUTLINES.lowPeaks} colors={[lighting.mountainLight, lighting.mountain]} />
+      <Terrain
+        outline="M0 92l40-22 36 14 44-34 34-36 30 16 44 58 34 6 50-30 42 26 36-12"
+        colors={[lighting.hill, lighting.mountainLight]}
+      />
       <Terrain outline={OUTLINES.hills} colors={[lighting.cloud, lighting.mountainLight]} />
       <Glow x={250} y={104} radiusX={130} radiusY={22} color={PALETTE.lamp} opacity={0.9} />
       <Terrain
