@@ -6,13 +6,13 @@ const CONTACT_VERB = '(add|message|msg|follow|find|contact)';
 const DAY_COUNT = '(day|week|month)\\d+';
 /** A word with a digit or an underscore. */
 const USERNAME = `(?!${DAY_COUNT})[a-z]{2,}[\\d_]`;
-/** The words before which "@" means "at", as in "@work". */
-const WORD_AFTER_AT = `(the|work|home|school|gym|airport|m[ou]m'?s|night|lunch|dinner|bedtime|everyone|myself|${DAY_COUNT})`;
+/** Excludes the words before which "@" means "at", as in "@work". */
+const NOT_BEFORE_COMMON_WORD = `(?!(the|work|home|school|gym|airport|m[ou]m'?s|night|lunch|dinner|bedtime|everyone|myself|${DAY_COUNT})\\b)`;
 
 const ADDRESS_PATTERNS = [
-  '\\w@[a-z][\\w.-]*\\.(com|org|net|edu|co|io|de|se|dk)\\b', // pilot@example.com
+  `\\w@${NOT_BEFORE_COMMON_WORD}[a-z][\\w-]*\\.[a-z]{2}`, // pilot@example.com
   `(@|(?<!(work|ing) )\\bat )${MAIL_PROVIDER}\\b`, // pilot at gmail
-  `(?<!\\w)@(?!${WORD_AFTER_AT}\\b)[a-z_]\\w{2}`, // @pilot
+  `(?<!\\w)@${NOT_BEFORE_COMMON_WORD}[a-z_]\\w{2}`, // @pilot
   `\\b${NETWORK}(:| is| me) ${USERNAME}`, // my insta is pilot_42
   `\\b${MESSENGER} ?: ?\\w+$`, // Telegram: pilot
   `(?<!(the|\\d) ?)\\b(dm|pm|inbox|${MESSENGER}) me\\b`, // DM me, but not "at 5 pm me and the dog"

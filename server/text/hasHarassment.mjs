@@ -59,10 +59,11 @@ const HARM_PATTERN = combinePatterns([
   'suck my dick|send (me )?nudes|wanna sext',
 ]);
 
-/** True if `pattern` matches `text` and no verb before the match makes it reported speech. */
+/** True if `pattern` matches `text` and no earlier verb in that sentence makes it reported speech. */
 function hasDirectMatch(text, pattern) {
   const index = text.search(pattern);
-  return index !== -1 && !REPORTED_SPEECH_PATTERN.test(text.slice(0, index));
+  const sentencePrefix = text.slice(0, index).replace(/.*[.!?]/, '');
+  return index !== -1 && !REPORTED_SPEECH_PATTERN.test(sentencePrefix);
 }
 
 /** Detects insults and threats aimed at the reader, whose words are acceptable on their own. */
