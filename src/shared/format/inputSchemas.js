@@ -2,16 +2,17 @@ import * as v from 'valibot';
 
 import { countCodePoints } from '../domain/beacon/signalRules.mjs';
 import { createNumberFormatters } from './numberFormatters';
-import { isAmbiguousDecimal, parseDecimal } from './parseDecimal';
+import { AMBIGUOUS_NUMBER, normalizeNumberText, parseDecimal } from './parseDecimal';
 
 function formatRequirement({ requirement, lang }) {
   return createNumberFormatters({ languageTag: lang }).formatInputNumber(requirement);
 }
 
 function describeInvalidNumber(text, isInteger) {
-  if (isAmbiguousDecimal(text)) {
-    const integerText = text.replace(/[.,]/, '');
-    const decimalText = text.replace(/([.,]\d\d)\d/, '$1');
+  const numberText = normalizeNumberText(text);
+  if (AMBIGUOUS_NUMBER.test(numberText)) {
+    const integerText = numberText.replace(/[.,]/, '');
+    const decimalText = numberText.slice(0, -1);
     return isInteger
       ? `Leave out the separator, like ${integerText}.`
       : `“${text}” can be read two ways. Write it like ${integerText} or ${decimalText}.`;

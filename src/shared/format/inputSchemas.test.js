@@ -14,12 +14,14 @@ describe('createNumberInputSchema', () => {
     isInteger: true,
   });
 
-  test('reports an ambiguous separator in a field that allows decimals', () => {
+  test.each([
+    ['1,250', '“1,250” can be read two ways. Write it like 1250 or 1,25.'],
+    ['Rs. 1,250', '“Rs. 1,250” can be read two ways. Write it like 1250 or 1,25.'],
+    ['١٫٢٥٠', '“١٫٢٥٠” can be read two ways. Write it like 1250 or 1.25.'],
+  ])('suggests both readings of "%s" in a field that allows decimals', (text, expected) => {
     const decimalSchema = createNumberInputSchema({ minimum: 0, maximum: 5000 });
 
-    expect(getFirstMessage(decimalSchema, '1,250')).toBe(
-      '“1,250” can be read two ways. Write it like 1250 or 1,25.',
-    );
+    expect(getFirstMessage(decimalSchema, text)).toBe(expected);
   });
 
   test.each([

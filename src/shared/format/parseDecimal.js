@@ -11,7 +11,7 @@ const CENTS_SUFFIX = /(\d)[€:](\d{2})$/;
 const DIRECTION_MARK = /[\u061C\u200E\u200F]/g;
 
 // One separator before exactly three digits reads as either a fraction or thousands.
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+export const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const UNGROUPED_NUMBER = /^(?<integer>\d*)(?:[.,](?<fraction>\d*))?$/;
 const GROUPED_NUMBER =
   /^(?<integer>[1-9]\d{0,2}(?<separator>[.,'’ ])\d{3}(?:\k<separator>\d{3})*)(?:(?!\k<separator>)[.,](?<fraction>\d*))?$/;
@@ -24,7 +24,8 @@ function getDigitValue(digit) {
   return digit.charCodeAt(0) % 16;
 }
 
-function normalizeNumberText(text) {
+/** Returns `text` with ASCII digits and separators, and without currency marks. */
+export function normalizeNumberText(text) {
   return text
     .normalize('NFKC')
     .replace(ARABIC_INDIC_DIGIT, getDigitValue)
@@ -36,10 +37,6 @@ function normalizeNumberText(text) {
     .replace(WHOLE_AMOUNT_SUFFIX, '')
     .replace(CENTS_SUFFIX, '$1.$2')
     .trim();
-}
-
-export function isAmbiguousDecimal(text) {
-  return AMBIGUOUS_NUMBER.test(normalizeNumberText(text));
 }
 
 /** Returns the non-negative number in `text`, or null if `text` is invalid or ambiguous. */
