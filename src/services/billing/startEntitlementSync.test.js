@@ -16,7 +16,7 @@ async function startSync(options) {
   const services = await createTestServices({ records: { profile: buildProfile() }, ...options });
   const store = createAppStore(services);
   const stopSync = startEntitlementSync({ store, services });
-  await store.getState().loadRecords();
+  await store.getState().hydrateStore();
   await flushPromises();
   return { ...services, stopSync, getCache: () => selectCachedEntitlement(store.getState()) };
 }
@@ -47,8 +47,11 @@ test('caches a purchase from outside the app', async () => {
   expect(getCache()).toEqual(buildCachedEntitlement());
 });
 
-test('leaves storage empty for a free user without a profile', async () => {
-  const { appState, storage } = await startSync({ records: {} });
+test('leaves storage empty for a subscriber without a profile', async () => {
+  const { appState, storage } = await startSync({
+    records: {},
+    billing: createSubscribedBilling(),
+  });
 
   appState.setState('active');
   await flushPromises();

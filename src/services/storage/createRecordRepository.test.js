@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { buildGameScore } from '../../../test/factories/gameScores';
 import { buildCraving, buildSlip } from '../../../test/factories/logEntries';
 import { buildProfile } from '../../../test/factories/profiles';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
@@ -80,6 +81,16 @@ describe('loadPartialRecords', () => {
     const { repository } = await createPopulatedRepository();
 
     expect(await repository.loadPartialRecords(DECEMBER_ENTRY.at)).toEqual(RECORDS);
+  });
+
+  test('returns a record type whose key sorts before the log partitions', async () => {
+    const { repository } = await createPopulatedRepository();
+    const gameScores = [buildGameScore({ at: DECEMBER_ENTRY.at })];
+    await repository.saveChanges(RECORDS, { ...RECORDS, gameScores });
+
+    const records = await repository.loadPartialRecords(JANUARY_ENTRY.at);
+
+    expect(records.gameScores).toEqual(gameScores);
   });
 
   test('returns each slip once after any sequence of saves', async () => {
@@ -165,6 +176,15 @@ describe('saveChanges', () => {
 describe('replaceRecords', () => {
   test('removes obsolete keys', async () => {
     const { storage, repository } = await createPopulatedRepository();
+
+    await repository.replaceRecords(DEFAULT_RECORDS);
+
+    expect(storage.getValues()).toEqual({});
+  });
+
+  test('removes obsolete slip indexes', async () => {
+    const { storage, repository } = await createPopulatedRepository();
+    await repository.saveChanges(RECORDS, { ...RECORDS, logEntries: [buildSlip()] });
 
     await repository.replaceRecords(DEFAULT_RECORDS);
 

@@ -1,6 +1,7 @@
 import { buildCraving } from '../../../../test/factories/logEntries';
 import { buildProfile } from '../../../../test/factories/profiles';
 import { createTestStore } from '../../../../test/support/createTestStore';
+import { createRange } from '../../../shared/utils/arrays';
 import { selectTriggers } from './triggerSlice';
 
 async function listTriggerIds(records) {
@@ -47,9 +48,19 @@ describe('after a change of nicotine type to cigarettes', () => {
     },
   );
 
-  test('selectTriggers keeps a recently used trigger of the previous type', async () => {
-    expect(await listTriggerIds({ logEntries })).toContain('brain-fog');
-  });
+  test.each([
+    [99, true],
+    [100, false],
+  ])(
+    'after %i more entries, a trigger of the previous type is offered: %s',
+    async (entryCount, isExpected) => {
+      const laterEntries = createRange(entryCount).map(() => buildCraving());
+
+      const ids = await listTriggerIds({ logEntries: [...logEntries, ...laterEntries] });
+
+      expect(ids.includes('brain-fog')).toBe(isExpected);
+    },
+  );
 
   test('addCustomTrigger returns a recently used trigger of the previous type', async () => {
     const { actions } = await createTestStore({ records: { profile: buildProfile(), logEntries } });
