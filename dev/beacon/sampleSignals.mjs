@@ -1,4 +1,4 @@
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from '../timeUnits.mjs';
 
 /** `[ageMinutes, day, nicotineType, supportCount, text]`, newest first. All are fictional. */
 const SAMPLE_SIGNALS = [

@@ -1,4 +1,8 @@
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/shared/theme/doubleTap.mjs';
+import { MS_PER_MINUTE } from '../timeUnits.mjs';
+
+// `pauseAt` rejects a time that has passed by the time the command arrives.
+const PAUSE_OFFSET_MS = MS_PER_MINUTE;
 
 /** Wraps a Playwright `page` in the actions of test/support/userActions.js. `name` is a string or RegExp. */
 export function createAppDriver(page) {
@@ -18,6 +22,13 @@ export function createAppDriver(page) {
   async function pressElement(locator) {
     await locator.click();
     await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  }
+
+  function callControl(controlName, argument) {
+    return page.evaluate(
+      ([name, value]) => window.previewControls[name](value),
+      [controlName, argument],
+    );
   }
 
   return {
@@ -46,8 +57,14 @@ export function createAppDriver(page) {
       await pressButton('Done');
     },
 
-    advanceClock: durationMs =>
-      page.evaluate(duration => window.previewControls.advanceClock(duration), durationMs),
+    advanceClock: durationMs => callControl('advanceClock', durationMs),
+    failWrites: () => callControl('failWrites'),
+    setOnline: isOnline => callControl('setOnline', isOnline),
+    setNotificationPermission: status => callControl('setNotificationPermission', status),
+
+    async pauseClock() {
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_OFFSET_MS);
+    },
     async restartApp() {
       await page.reload();
       await waitForLaunch();

@@ -2,16 +2,13 @@
 
 const STEP_MS = 400;
 const MAX_STEP_COUNT = 400;
-// `pauseAt` rejects a time that has passed by the time the command arrives.
-const PAUSE_OFFSET_MS = 60_000;
 
 /** Opens Diagnostics from the Home tab and starts a run on a paused clock. */
 export async function startDiagnosticRun(app) {
-  const { page } = app;
-  await page.clock.install();
+  await app.page.clock.install();
   await app.pressButton(/^Diagnostics/);
   await app.getByRole('button', /^Start /).waitFor();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_OFFSET_MS);
+  await app.pauseClock();
   await app.pressButton(/^Start /);
   await app.waitForText('Get ready');
 }

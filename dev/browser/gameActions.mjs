@@ -1,6 +1,5 @@
 const TRACKING_STEP_MS = 100;
 const TUTORIAL_MOVE_COUNT = 4;
-const CLOCK_PAUSE_OFFSET_MS = 600_000;
 
 export async function openGame(app, title) {
   await app.pressButton('Games');
@@ -28,8 +27,9 @@ async function moveToTarget(page) {
  * Holds the mouse on the drawn target for `durationMs`. The page's clock advances only between
  * mouse moves, so machine speed has no effect, and it stays paused afterwards.
  */
-export async function trackTarget({ page }, durationMs) {
-  await page.clock.pauseAt(Date.now() + CLOCK_PAUSE_OFFSET_MS);
+export async function trackTarget(app, durationMs) {
+  const { page } = app;
+  await app.pauseClock();
   await page.clock.fastForward(TRACKING_STEP_MS);
   await moveToTarget(page);
   await page.mouse.down();

@@ -14,6 +14,7 @@ export function createPreviewControls(services) {
   return {
     services,
     scaleFonts,
+    failWrites: () => services.storage.failCalls(['setMany']),
     advanceClock(durationMs) {
       runInBackground(() => services.clock.advanceTime(durationMs));
       saveClockOffset(services.clock);

@@ -26,7 +26,7 @@ export const COMMAND_GROUPS = {
     Deny: controls => controls.setNotificationPermission('denied'),
   },
   Storage: {
-    'Fail writes': controls => controls.services.storage.failCalls(['setMany']),
+    'Fail writes': controls => controls.failWrites(),
     'Allow writes': controls => controls.services.storage.clearFailures(),
     'Download a backup': controls => controls.downloadBackup(),
     'Corrupt a value': controls => controls.overwriteStoredValue('settings', '{'),

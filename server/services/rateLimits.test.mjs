@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../dev/timeUnits.mjs';
 import { assertError } from '../../test/server/assertError.mjs';
 import { createDeviceClient } from '../../test/server/createDeviceClient.mjs';
 import { describeEachRepository } from '../../test/server/describeEachRepository.mjs';
 import { deleteExpiredRateEvents } from './rateLimits.mjs';
 
-const MS_PER_MINUTE = 60_000;
 const ONE_REGISTRATION = { deviceCount: 0, environment: { REGISTRATIONS_PER_HOUR: '1' } };
 
 function registerForwardedDevice(url, clientAddress) {
@@ -32,7 +32,7 @@ describeEachRepository('rate limits', startApi => {
   test('Retry-After rounds a fraction of a second up', async () => {
     const { devices, advanceClock } = await startApi({ environment: { POSTS_PER_HOUR: '1' } });
     await devices[0].postSignal();
-    advanceClock(60 * MS_PER_MINUTE - 1);
+    advanceClock(MS_PER_HOUR - 1);
 
     const { headers } = await devices[0].postSignal();
 
@@ -44,7 +44,7 @@ describeEachRepository('rate limits', startApi => {
     await devices[0].postSignal();
     const { headers } = await devices[0].postSignal();
 
-    advanceClock(Number(headers.get('retry-after')) * 1000);
+    advanceClock(Number(headers.get('retry-after')) * MS_PER_SECOND);
 
     assert.equal((await devices[0].postSignal()).status, 201);
   });
@@ -113,7 +113,7 @@ describeEachRepository('rate limits', startApi => {
     await repository.insertRateEvent({ ...event, createdAt: 1000 });
     await repository.insertRateEvent({ ...event, createdAt: 3000 });
 
-    await deleteExpiredRateEvents(repository, 60 * MS_PER_MINUTE + 2000);
+    await deleteExpiredRateEvents(repository, MS_PER_HOUR + 2000);
 
     assert.deepEqual(await repository.listRateEvents({ ...event, after: 0 }), [3000]);
   });

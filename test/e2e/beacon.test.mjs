@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
 
 import { launchPreview } from '../../dev/browser/launchPreview.mjs';
+import { MS_PER_DAY } from '../../dev/timeUnits.mjs';
 import { startTestServer } from '../server/startTestServer.mjs';
 
-const MS_PER_DAY = 86_400_000;
 const LOADED_FEED_TEXT = /^(Everyone is anonymous|All quiet out here)$/;
 
 const openApps = [];

@@ -1,18 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { after, test } from 'node:test';
 
 import { launchPreview } from '../../dev/browser/launchPreview.mjs';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../dev/timeUnits.mjs';
 
-const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+const preview = await launchPreview();
 
-let preview;
-
-before(async () => {
-  preview = await launchPreview();
-});
-
-after(() => preview?.close());
+after(() => preview.close());
 
 async function completeOnboarding(app) {
   await app.pressButton('Get started');

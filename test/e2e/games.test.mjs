@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { after, test } from 'node:test';
 
 import {
   followTutorial,
@@ -9,13 +9,9 @@ import {
 } from '../../dev/browser/gameActions.mjs';
 import { launchPreview } from '../../dev/browser/launchPreview.mjs';
 
-let preview;
+const preview = await launchPreview();
 
-before(async () => {
-  preview = await launchPreview();
-});
-
-after(() => preview?.close());
+after(() => preview.close());
 
 async function getLabelAfterRestart(app, gameTitle, buttonName) {
   await app.restartApp();

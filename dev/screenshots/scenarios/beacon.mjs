@@ -1,16 +1,13 @@
+import { MS_PER_HOUR } from '../../timeUnits.mjs';
+
 const SIGNALS_URL = '**/beacon/signals';
 const DRAFT = 'Walked past the shop twice today and kept walking.';
 const END_OF_FEED_TEXT = 'That’s every signal for now.';
-const MS_PER_HOUR = 3_600_000;
 
 const openBeacon = app => app.pressButton('Beacon');
 
 const pressFirstButton = (app, name) =>
   app.pressElement(app.page.getByRole('button', { name }).first());
-
-function goOffline(app) {
-  return app.page.evaluate(() => window.previewControls.services.beaconClient.setOnline(false));
-}
 
 async function openFeed(app) {
   await openBeacon(app);
@@ -137,7 +134,7 @@ const UNLOCKED_SCENARIOS = [
   {
     name: 'beacon-unreachable',
     async run(app) {
-      await goOffline(app);
+      await app.setOnline(false);
       await openBeacon(app);
     },
   },
@@ -146,7 +143,7 @@ const UNLOCKED_SCENARIOS = [
     async run(app) {
       await openFeed(app);
       await app.pressButton('Back');
-      await goOffline(app);
+      await app.setOnline(false);
       await openBeacon(app);
     },
   },

@@ -11,7 +11,7 @@ async function confirmDeletion(app) {
 }
 
 async function deleteOffline(app) {
-  await app.page.evaluate(() => window.previewControls.services.beaconClient.setOnline(false));
+  await app.setOnline(false);
   await app.pressButton('Beacon');
   await app.pressButton('Back');
   await openDeleteSheet(app);

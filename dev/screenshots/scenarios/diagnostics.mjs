@@ -38,7 +38,7 @@ export const SCENARIOS = [
   buildRunScenario('diagnostics-result-inside', playToResult),
   buildRunScenario('diagnostics-result-better', app => playToResult(app, 320)),
   buildRunScenario('diagnostics-result-save-failed', async app => {
-    await app.page.evaluate(() => window.previewControls.services.storage.failCalls(['setMany']));
+    await app.failWrites();
     await playToResult(app);
     // The toast's position depends on the footer's layout event, which needs timers.
     await app.page.clock.resume();

@@ -87,7 +87,7 @@ export const SCENARIOS = [
     name: 'games-mind-clear-save-failed',
     fixture: 'day-0',
     async run(app) {
-      await app.page.evaluate(() => window.previewControls.services.storage.failCalls(['setMany']));
+      await app.failWrites();
       await solveTutorial(app);
     },
   },

@@ -1,5 +1,7 @@
+import { completeSteps, startMission } from '../../browser/sosActions.mjs';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../timeUnits.mjs';
+
 const fixture = 'insights-forecast';
-const MS_PER_HOUR = 3_600_000;
 const FORECAST_TITLE = /^Cravings likely/;
 
 const openInsights = app => app.pressTab('Insights');
@@ -16,12 +18,6 @@ async function pressInInsights(app, name) {
 
 const startPlan = app => pressInInsights(app, /^Make an if-then plan/);
 
-async function startMission(app, elapsedSeconds) {
-  await app.pressButton('SOS');
-  await app.pressButton(/^Stress spike, /);
-  await app.advanceClock(elapsedSeconds * 1000);
-}
-
 export const SCENARIOS = [
   { name: 'insights-empty', fixture: 'day-0', run: openInsights },
   { name: 'insights-1-entry', fixture: 'insights-1-entry', run: openInsights },
@@ -32,7 +28,7 @@ export const SCENARIOS = [
     name: 'insights-week-without-cravings',
     fixture: 'insights-30-entries',
     async run(app) {
-      await app.advanceClock(7 * 24 * MS_PER_HOUR);
+      await app.advanceClock(7 * MS_PER_DAY);
       await openInsights(app);
     },
   },
@@ -100,12 +96,12 @@ export const SCENARIOS = [
     },
     scrollToText: 'Your action',
   },
-  { name: 'insights-sos-breathing', fixture, run: app => startMission(app, 2) },
+  { name: 'insights-sos-breathing', fixture, run: app => startMission(app, 'Stress spike', 2) },
   {
     name: 'insights-sos-action',
     fixture,
     async run(app) {
-      await startMission(app, 0);
+      await startMission(app, 'Stress spike', 0);
       await app.pressButton('Skip this step');
       await app.pressButton('Skip this step');
     },
@@ -114,7 +110,7 @@ export const SCENARIOS = [
     name: 'insights-slip-review',
     fixture,
     async run(app) {
-      await startMission(app, 300);
+      await completeSteps(app, 'Stress spike');
       await app.pressButton('I slipped');
     },
     scrollToText: 'Make an if-then plan',

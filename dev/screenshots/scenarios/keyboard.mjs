@@ -1,7 +1,4 @@
-const pressButton = name => app => app.pressButton(name);
-const pressRadio = name => app => app.pressRadio(name);
-const pressTab = name => app => app.pressTab(name);
-const enterText = (label, text) => app => app.enterText(label, text);
+import { combineSteps, enterText, pressButton, pressRadio, pressTab } from '../scenarioSteps.mjs';
 
 const OPEN_AMOUNT_STEP = [
   pressButton('Get started'),
@@ -18,15 +15,8 @@ const OPEN_GOAL_SHEET = [pressButton(/^Set a savings goal/), pressButton('Set a 
 
 /** Runs `steps`, enters `text` in `focusedField` and presses `submitLabel`, if any, for its error. */
 function createScenario({ name, fixture = 'vape-day-12', steps, focusedField, text, submitLabel }) {
-  async function run(app) {
-    for (const step of steps) {
-      await step(app);
-    }
-    await app.enterText(focusedField, text);
-    if (submitLabel) {
-      await app.pressButton(submitLabel);
-    }
-  }
+  const submitSteps = submitLabel ? [pressButton(submitLabel)] : [];
+  const run = combineSteps([...steps, enterText(focusedField, text), ...submitSteps]);
   return { name: `keyboard-${name}`, fixture, focusedField, run };
 }
 

@@ -1,17 +1,17 @@
+import {
+  combineSteps,
+  enterText,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  pressTab,
+} from '../scenarioSteps.mjs';
+
 /** Returns a scenario that starts on the Log tab and runs `steps` in order. */
 function createScenario({ name, fixture = 'log-varied', steps = [], ...options }) {
-  async function run(app) {
-    await app.pressTab('Log');
-    for (const step of steps) {
-      await step(app);
-    }
-  }
+  const run = combineSteps([pressTab('Log'), ...steps]);
   return { name: `log-${name}`, fixture, run, ...options };
 }
-
-const pressButton = name => app => app.pressButton(name);
-const pressCheckbox = name => app => app.pressCheckbox(name);
-const pressRadio = name => app => app.pressRadio(name);
 
 export const SCENARIOS = [
   { name: 'list' },
@@ -50,7 +50,7 @@ export const SCENARIOS = [
       pressButton('Log a slip'),
       pressRadio('Other'),
       app => app.pickDate('Date', '2026-12-20'),
-      app => app.enterText('Number of cigarettes', '900'),
+      enterText('Number of cigarettes', '900'),
       pressButton('Save slip'),
     ],
     scrollToText: 'How long ago',

@@ -94,7 +94,7 @@ const ACTIONS_BY_NAME = {
     await openQuitDateStep(app);
     await app.pressRadio('Pick a day');
     await app.pickDate('Quit date', '2027-01-13');
-    await app.page.evaluate(() => window.previewControls.setNotificationPermission('denied'));
+    await app.setNotificationPermission('denied');
   },
   async '5-taper'(app) {
     await openMethodStep(app, PRODUCTS.vape);

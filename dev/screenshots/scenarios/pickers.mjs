@@ -1,10 +1,8 @@
+import { combineSteps, pressButton } from '../scenarioSteps.mjs';
+
 /** Presses the buttons `buttonNames` in order. */
 function createScenario(name, buttonNames) {
-  async function run(app) {
-    for (const buttonName of buttonNames) {
-      await app.pressButton(buttonName);
-    }
-  }
+  const run = combineSteps(buttonNames.map(pressButton));
   return { name: `picker-${name}`, fixture: 'vape-day-12', run };
 }
 

@@ -1,8 +1,9 @@
 import { openGame } from '../../browser/gameActions.mjs';
 import { openPaywall } from '../../browser/premiumActions.mjs';
+import { MS_PER_DAY } from '../../timeUnits.mjs';
 
 const fixture = 'day-0';
-const EXPIRED_CACHE_AGE_MS = 15 * 24 * 60 * 60 * 1000;
+const EXPIRED_CACHE_AGE_MS = 15 * MS_PER_DAY;
 
 function callBillingControl({ page }, controlName, value) {
   return page.evaluate(
@@ -44,7 +45,7 @@ export const SCENARIOS = [
     name: 'premium-unavailable',
     fixture,
     async run(app) {
-      await callBillingControl(app, 'setOnline', false);
+      await app.setOnline(false);
       await openPaywall(app);
     },
   },
@@ -64,7 +65,7 @@ export const SCENARIOS = [
     fixture,
     async run(app) {
       await openPaywall(app);
-      await app.page.evaluate(() => window.previewControls.services.storage.failCalls(['setMany']));
+      await app.failWrites();
       await app.pressButton(/^Subscribe/);
     },
   },
@@ -81,7 +82,7 @@ export const SCENARIOS = [
     fixture,
     async run(app) {
       await openPaywall(app);
-      await callBillingControl(app, 'setOnline', false);
+      await app.setOnline(false);
       await app.pressButton('Restore purchases');
     },
   },
@@ -90,7 +91,7 @@ export const SCENARIOS = [
     fixture: 'premium-day-0',
     async run(app) {
       await openPaywall(app);
-      await callBillingControl(app, 'setOnline', false);
+      await app.setOnline(false);
       await app.advanceClock(EXPIRED_CACHE_AGE_MS);
     },
   },

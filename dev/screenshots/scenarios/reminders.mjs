@@ -1,14 +1,7 @@
-function setPermission(app, status) {
-  return app.page.evaluate(
-    value => window.previewControls.setNotificationPermission(value),
-    status,
-  );
-}
-
 async function openReminders(app, permissionStatus) {
   await app.pressButton('Settings');
   await app.pressButton(/^Reminders/);
-  await setPermission(app, permissionStatus);
+  await app.setNotificationPermission(permissionStatus);
 }
 
 function failGatewayMethod(app, methodName) {
@@ -27,7 +20,7 @@ export const SCENARIOS = [
   { name: 'reminders-granted', run: app => openReminders(app, 'granted') },
   { name: 'reminders-undetermined', run: app => openReminders(app, 'undetermined') },
   { name: 'reminders-denied', run: app => openReminders(app, 'denied') },
-  { name: 'reminders-banner', run: app => setPermission(app, 'denied') },
+  { name: 'reminders-banner', run: app => app.setNotificationPermission('denied') },
   {
     name: 'reminders-maximum',
     async run(app) {

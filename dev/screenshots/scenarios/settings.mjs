@@ -1,15 +1,9 @@
-/** Opens Settings, presses the buttons `buttonNames` in order, then runs `finish`. */
-function createScenario(name, fixture, buttonNames, finish) {
-  return {
-    name: `settings-${name}`,
-    fixture,
-    async run(app) {
-      for (const buttonName of ['Settings', ...buttonNames]) {
-        await app.pressButton(buttonName);
-      }
-      await finish?.(app);
-    },
-  };
+import { combineSteps, pressButton } from '../scenarioSteps.mjs';
+
+/** Opens Settings, presses the buttons `buttonNames` in order, then runs `steps`. */
+function createScenario(name, fixture, buttonNames, ...steps) {
+  const buttonSteps = ['Settings', ...buttonNames].map(pressButton);
+  return { name: `settings-${name}`, fixture, run: combineSteps([...buttonSteps, ...steps]) };
 }
 
 const NEW_DATE_BUTTONS = [/^Start again/, 'Choose a new Day 0'];

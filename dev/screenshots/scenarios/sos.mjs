@@ -1,10 +1,4 @@
-async function startMission(app, title, elapsedSeconds) {
-  await app.pressButton('SOS');
-  await app.pressButton(new RegExp(`^${title}, `));
-  await app.advanceClock(elapsedSeconds * 1000);
-}
-
-const completeSteps = (app, title) => startMission(app, title, 300);
+import { completeSteps, startMission } from '../../browser/sosActions.mjs';
 
 async function rateMission(app, title) {
   await completeSteps(app, title);

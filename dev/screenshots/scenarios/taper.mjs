@@ -1,3 +1,5 @@
+import { completeSteps } from '../../browser/sosActions.mjs';
+
 const openTaperPage = app => app.pressButton(/^Your taper/);
 
 async function openEditPage(app) {
@@ -24,9 +26,7 @@ async function openDoseSheet(app) {
 }
 
 async function logDoseAfterSos(app) {
-  await app.pressButton('SOS');
-  await app.pressButton(/^Withdrawal wave, /);
-  await app.advanceClock(300_000);
+  await completeSteps(app, 'Withdrawal wave');
   await app.pressButton('I used');
   await app.waitForText('Added to today’s dose');
 }
