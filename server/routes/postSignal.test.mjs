@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { NOW } from '../../test/factories/now.mjs';
 import { assertError } from '../../test/server/assertError.mjs';
 import { describeEachRepository } from '../../test/server/describeEachRepository.mjs';
 
@@ -19,7 +20,7 @@ describeEachRepository('POST /signals', startApi => {
       nicotineType: 'snus',
       text: 'Ready.',
       supportCount: 0,
-      createdAt: 1_799_438_400_000,
+      createdAt: NOW,
       isAuthor: true,
       hasViewerSupported: false,
     });

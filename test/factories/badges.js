@@ -2,8 +2,8 @@ import { listChapterMissions } from '../../src/shared/content/missions';
 import { CHAPTERS } from '../../src/shared/content/missions/chapters';
 import { listProtocols } from '../../src/shared/content/protocols';
 import { TRACING_COURSES } from '../../src/shared/content/tracingCourses';
-import { BUILT_IN_TRIGGERS } from '../../src/shared/content/triggers';
 import { FREE_LEVEL_COUNT, LEVEL_COUNT } from '../../src/shared/domain/games/mindClearLevels';
+import { listBuiltInTriggers } from '../../src/shared/domain/log/triggers';
 import { isTaperAvailable } from '../../src/shared/domain/profile/quitMethods';
 import { reconcileState } from '../../src/shared/domain/reconcileState';
 import { DEFAULT_RECORDS } from '../../src/shared/domain/records/recordTypes';
@@ -65,9 +65,7 @@ function buildMissionRecords(nicotineType) {
 
 function buildCravingRecords(nicotineType) {
   const protocols = listProtocols(nicotineType);
-  const triggers = BUILT_IN_TRIGGERS.filter(({ nicotineTypes }) =>
-    nicotineTypes.includes(nicotineType),
-  );
+  const triggers = listBuiltInTriggers(nicotineType);
   return {
     logEntries: createRange(150).flatMap(day => [
       buildCraving({ at: getDayTimestamp(day), triggerIds: [triggers[day % triggers.length].id] }),

@@ -9,7 +9,7 @@ import { createFakePushGateway } from './createFakePushGateway';
 import { createFakeStorage } from './createFakeStorage';
 import { createFakeWidget } from './createFakeWidget';
 
-const US_LOCALE = {
+export const US_LOCALE = {
   languageTag: 'en-US',
   countryCode: 'US',
   currency: 'USD',

@@ -1,10 +1,9 @@
-import { SYNC_DELAY_MS } from '../../src/services/store/subscribeToRecords';
-import { createWidget } from '../../src/services/widget/createWidget';
 import { startWidgetSync } from '../../src/services/widget/startWidgetSync';
 import { buildProfile } from '../factories/profiles';
 import { buildTaperRecords } from '../factories/taper';
 import { getTimestampDaysAgo } from '../factories/time';
 import { createTestStore } from '../support/createTestStore';
+import { waitForSync } from '../support/timers';
 import { KOTLIN_DIRECTORY } from './nativeModules';
 import { readValues } from './readValues';
 
@@ -26,10 +25,10 @@ const CONSTRUCTORS_BY_NATIVE_TYPE = {
 
 /** Returns the parsed JSON that the app passes to the native module for `records`. */
 async function captureSnapshot(records) {
-  const widgetModule = { setSnapshot: jest.fn().mockResolvedValue(null) };
-  startWidgetSync(await createTestStore({ records, widget: createWidget({ widgetModule }) }));
-  await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS);
-  return JSON.parse(widgetModule.setSnapshot.mock.lastCall[0]);
+  const { store, services } = await createTestStore({ records });
+  startWidgetSync({ store, services });
+  await waitForSync();
+  return services.widget.snapshots.at(-1);
 }
 
 function listSwiftFields(structName) {

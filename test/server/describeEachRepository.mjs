@@ -6,10 +6,9 @@ import { readLimits } from '../../server/config.mjs';
 import { createDatabase } from '../../server/database/createDatabase.mjs';
 import { createPostgresRepository } from '../../server/database/createPostgresRepository.mjs';
 import { runMigrations } from '../../server/database/runMigrations.mjs';
+import { NOW } from '../factories/now.mjs';
 import { registerDevices } from './createDeviceClient.mjs';
 import { createTestDatabase } from './createTestDatabase.mjs';
-
-const START_TIMESTAMP = Date.parse('2027-01-08T20:00:00Z');
 
 /** Adds the hooks for one database to the suite. The returned function empties it. */
 function setUpPostgres() {
@@ -38,7 +37,7 @@ function setUpApi(createRepository) {
   afterEach(() => app?.close());
 
   return async function startApi({ deviceCount = 4, environment = {}, trustedProxies } = {}) {
-    let now = START_TIMESTAMP;
+    let now = NOW;
     const repository = await createRepository();
     app = await buildApp({
       repository,

@@ -39,10 +39,7 @@ test('returns the records and the export time of a valid backup', () => {
 
 test.each([
   ['a byte-order mark', `\uFEFF${BACKUP_TEXT}`],
-  [
-    'CRLF line endings',
-    `${JSON.stringify(JSON.parse(BACKUP_TEXT), null, 2).replaceAll('\n', '\r\n')}\r\n`,
-  ],
+  ['CRLF line endings', `${BACKUP_TEXT.replaceAll('\n', '\r\n')}\r\n`],
   ['tab indentation', JSON.stringify(JSON.parse(BACKUP_TEXT), null, '\t')],
   ['no whitespace', JSON.stringify(JSON.parse(BACKUP_TEXT))],
 ])('returns the same result for a backup re-saved with %s', (description, text) => {

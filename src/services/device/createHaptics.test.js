@@ -9,12 +9,11 @@ function playEffect(effectName) {
   return hapticModule;
 }
 
-test('plays success as a system effect', () => {
-  expect(playEffect('success').trigger).toHaveBeenCalledWith('notificationSuccess');
-});
-
-test('plays impact as a system effect', () => {
-  expect(playEffect('impact').trigger).toHaveBeenCalledWith('impactHeavy');
+test.each([
+  ['success', 'notificationSuccess'],
+  ['impact', 'impactHeavy'],
+])('plays %s as the system effect %s', (effectName, expected) => {
+  expect(playEffect(effectName).trigger).toHaveBeenCalledWith(expected);
 });
 
 test('gives each pattern a distinct rhythm', () => {

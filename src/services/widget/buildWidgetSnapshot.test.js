@@ -1,6 +1,7 @@
 import { buildProfile } from '../../../test/factories/profiles';
 import { buildTaperRecords, LIQUID_USAGE } from '../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../test/factories/time';
+import { US_LOCALE } from '../../../test/fakes/createFakeServices';
 import { findCurrentEntry } from '../../../test/support/widgetEntries';
 import { reconcileState } from '../../shared/domain/reconcileState';
 import { DEFAULT_RECORDS } from '../../shared/domain/records/recordTypes';
@@ -8,11 +9,7 @@ import { createFormatters } from '../../shared/format/createFormatters';
 import { toTimestamp } from '../../shared/utils/calendar';
 import { buildWidgetSnapshot } from './buildWidgetSnapshot';
 
-const FORMATTERS = createFormatters({
-  languageTag: 'en-US',
-  countryCode: 'US',
-  uses24HourClock: false,
-});
+const FORMATTERS = createFormatters(US_LOCALE);
 
 function buildSnapshot(records, now = NOW) {
   const storedRecords = reconcileState({ ...DEFAULT_RECORDS, ...records }, now);
@@ -64,13 +61,16 @@ describe('after quitting', () => {
   test.each([
     ['starts', '2027-03-13', '2027-03-14', '22:00'],
     ['ends', '2027-11-06', '2027-11-07', '20:00'],
-  ])('rolls over after 24 hours when daylight saving %s', (_, quitDate, date, expectedTime) => {
-    const { entries } = buildSnapshotAtQuit(quitDate, '21:00');
+  ])(
+    'rolls over after 24 hours when daylight saving %s',
+    (description, quitDate, date, expectedTime) => {
+      const { entries } = buildSnapshotAtQuit(quitDate, '21:00');
 
-    expect(entries.find(({ title }) => title === 'Day\u00A01').startsAt).toBe(
-      toTimestamp(date, expectedTime),
-    );
-  });
+      expect(entries.find(({ title }) => title === 'Day\u00A01').startsAt).toBe(
+        toTimestamp(date, expectedTime),
+      );
+    },
+  );
 
   test('starts an entry on a date whose midnight daylight saving skips', () => {
     setTimeZone('America/Havana');

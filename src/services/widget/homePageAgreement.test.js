@@ -4,6 +4,7 @@ import { buildSlip } from '../../../test/factories/logEntries';
 import { buildProfile } from '../../../test/factories/profiles';
 import { buildTaperRecords } from '../../../test/factories/taper';
 import { NOW } from '../../../test/factories/time';
+import { US_LOCALE } from '../../../test/fakes/createFakeServices';
 import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
 import { findCurrentEntry } from '../../../test/support/widgetEntries';
 import { getNextMilestone } from '../../shared/domain/milestones';
@@ -16,17 +17,14 @@ import { formatRemainingTime } from '../../shared/format/durations';
 import { MS_PER_DAY, MS_PER_MINUTE, toLocalDate } from '../../shared/utils/calendar';
 import { buildWidgetSnapshot } from './buildWidgetSnapshot';
 
-const FORMATTERS = createFormatters({
-  languageTag: 'en-US',
-  countryCode: 'US',
-  uses24HourClock: false,
-});
+const MINUTES_PER_DAY = 24 * 60;
+const FORMATTERS = createFormatters(US_LOCALE);
 
 const createDurationArbitrary = (minDays, maxDays) =>
   fc
-    .noBias(fc.integer({ min: minDays * 1440, max: maxDays * 1440 }))
+    .noBias(fc.integer({ min: minDays * MINUTES_PER_DAY, max: maxDays * MINUTES_PER_DAY }))
     .map(minutes => minutes * MS_PER_MINUTE);
-const arbitraryColdRecords = fc
+const coldRecordsArbitrary = fc
   .tuple(
     fc.oneof(createDurationArbitrary(-10, 5), createDurationArbitrary(5, 400)),
     fc.array(createDurationArbitrary(0, 6), { maxLength: 5 }),
@@ -37,7 +35,7 @@ const arbitraryColdRecords = fc
       .toSorted((first, second) => second - first)
       .map(ageMs => buildSlip({ at: NOW - ageMs })),
   }));
-const arbitraryTaperRecords = fc
+const taperRecordsArbitrary = fc
   .array(fc.nat(12), { minLength: 1, maxLength: 20 })
   .map(doses => buildTaperRecords({ elapsedDays: doses.length - 1, doses }));
 
@@ -65,7 +63,7 @@ function getHomeFields(storedRecords, now) {
 
 test('a widget agrees with the Home page at any instant of the next 60 days', () => {
   const property = fc.property(
-    fc.oneof(arbitraryColdRecords, arbitraryTaperRecords),
+    fc.oneof(coldRecordsArbitrary, taperRecordsArbitrary),
     fc.array(fc.oneof(createDurationArbitrary(0, 3), createDurationArbitrary(0, 60)), {
       minLength: 10,
     }),

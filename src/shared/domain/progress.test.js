@@ -104,12 +104,12 @@ describe('calculateQuitProgress', () => {
 
     expect(calculateQuitProgress({ profile, logEntries: [] }, NOW).hasQuit).toBe(false);
   });
-});
 
-test('hasQuit is true exactly at quitAt', () => {
-  const records = { profile: buildProfile({ quitAt: QUIT_AT }), logEntries: [] };
+  test('reports hasQuit as true exactly at quitAt', () => {
+    const records = { profile: buildProfile({ quitAt: QUIT_AT }), logEntries: [] };
 
-  expect(calculateQuitProgress(records, QUIT_AT).hasQuit).toBe(true);
+    expect(calculateQuitProgress(records, QUIT_AT).hasQuit).toBe(true);
+  });
 });
 
 test('calculateBestStreak ignores a slip after now', () => {

@@ -15,7 +15,7 @@ describe('calculateTaperSavings', () => {
     ['excludes today', [10, 10, 0], 0],
     ['subtracts use above the baseline', [5, 12], 0.9],
     ['is never negative', [15, 15], 0],
-  ])('%s', (_, doses, expected) => {
+  ])('%s', (description, doses, expected) => {
     const records = buildTaperRecords({ elapsedDays: 2, doses });
 
     expect(calculateTaperSavings(records, TODAY)).toBeCloseTo(expected);
@@ -36,13 +36,13 @@ describe('calculateTaperSavings', () => {
 
     expect(calculateTaperSavings(records, TODAY)).toBeCloseTo(0.8);
   });
-});
 
-test('calculateTaperSavings is 0 after the unit of the profile has changed', () => {
-  const { profile } = buildTaperRecords({ usage: LIQUID_USAGE });
-  const records = { ...buildTaperRecords({ elapsedDays: 1, doses: [0] }), profile };
+  test('is 0 after the unit of the profile has changed', () => {
+    const { profile } = buildTaperRecords({ usage: LIQUID_USAGE });
+    const records = { ...buildTaperRecords({ elapsedDays: 1, doses: [0] }), profile };
 
-  expect(calculateTaperSavings(records, TODAY)).toBe(0);
+    expect(calculateTaperSavings(records, TODAY)).toBe(0);
+  });
 });
 
 describe('calculateRequiredSupply', () => {
@@ -55,7 +55,7 @@ describe('calculateRequiredSupply', () => {
     ],
     ['22 ml', LIQUID_USAGE, { packageCount: 3, packageSize: 10 }],
     ['1,900 puffs', DEVICE_USAGE, { packageCount: 4, packageSize: 600 }],
-  ])('rounds %s up to whole packages', (_, usage, expected) => {
+  ])('rounds %s up to whole packages', (description, usage, expected) => {
     expect(calculateRequiredSupply(buildTaperRecords({ usage }), TODAY)).toEqual(expected);
   });
 

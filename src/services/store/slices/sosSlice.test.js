@@ -62,7 +62,7 @@ describe('endSosSession', () => {
   test.each([
     ['before quitAt', buildProfile({ quitAt: getTimestampDaysAgo(-1) })],
     ['without a profile', null],
-  ])('saves only the session %s', async (_, profile) => {
+  ])('saves only the session %s', async (description, profile) => {
     const { actions, getRecords } = await createTestStore({ records: { profile } });
 
     await actions.endSosSession(SLIPPED_SESSION);

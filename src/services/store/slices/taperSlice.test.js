@@ -228,7 +228,7 @@ test.each([
   ['pouches', undefined, 1],
   ['puffs', DEVICE_USAGE, 1],
   ['ml', LIQUID_USAGE, 0.003333],
-])('use after SOS is a dose in %s and not a slip', async (_, usage, actual) => {
+])('use after SOS is a dose in %s and not a slip', async (description, usage, actual) => {
   const { actions, getRecords } = await createTaperStore({ usage });
 
   await actions.endSosSession(buildSosSession({ outcome: 'slipped' }));

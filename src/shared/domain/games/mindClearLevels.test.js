@@ -1,9 +1,9 @@
 import { SECTORS } from '../../content/mindClear';
-import { createRange } from '../../utils/arrays';
+import { createInclusiveRange, splitIntoChunks } from '../../utils/arrays';
 import { getOpenDirections, getPowerState, listSolutionMoves, rotateTile } from './mindClearBoard';
 import { createLevelBoard, getMoveTarget, getSuggestedLevel, LEVEL_COUNT } from './mindClearLevels';
 
-const LEVELS = createRange(LEVEL_COUNT).map(index => index + 1);
+const LEVELS = createInclusiveRange(1, LEVEL_COUNT);
 const GLYPHS = {
   U: '╵',
   R: '╶',
@@ -21,7 +21,7 @@ const GLYPHS = {
   URL: '┴',
 };
 
-function formatRows({ tiles, columnCount, rowCount }) {
+function formatRows({ tiles, columnCount }) {
   const glyphs = tiles.map(
     tile =>
       GLYPHS[
@@ -30,9 +30,7 @@ function formatRows({ tiles, columnCount, rowCount }) {
           .join('')
       ],
   );
-  return createRange(rowCount).map(row =>
-    glyphs.slice(row * columnCount, (row + 1) * columnCount).join(''),
-  );
+  return splitIntoChunks(glyphs, columnCount).map(row => row.join(''));
 }
 
 test('has 60 levels, all on the map', () => {

@@ -1,8 +1,9 @@
-import { buildSlip } from '../../../../test/factories/logEntries';
+import { buildQuitRecords } from '../../../../test/factories/profileEdits';
 import { buildProfile } from '../../../../test/factories/profiles';
 import { buildQuitAttempt } from '../../../../test/factories/quitAttempts';
 import { buildTaperRecords } from '../../../../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../../../../test/factories/time';
+import { DEFAULT_RECORDS } from '../records/recordTypes';
 import {
   calculateAttemptTaperSavings,
   calculateLifetimeTotals,
@@ -10,14 +11,8 @@ import {
   hasDailySlips,
 } from './quitAttempts';
 
-function buildRecords({ quitDaysAgo = 20, slipDaysAgo = [], quitAttempts = [] }) {
-  return {
-    profile: buildProfile({ quitAt: getTimestampDaysAgo(quitDaysAgo) }),
-    logEntries: slipDaysAgo.map(daysAgo => buildSlip({ at: getTimestampDaysAgo(daysAgo) })),
-    quitAttempts,
-    taperPlans: [],
-    taperDays: [],
-  };
+function buildRecords({ quitDaysAgo = 20, slipDaysAgo, quitAttempts = [] }) {
+  return { ...DEFAULT_RECORDS, ...buildQuitRecords({ quitDaysAgo, slipDaysAgo }), quitAttempts };
 }
 
 test('bestStreakDays is the longest interval between slips', () => {

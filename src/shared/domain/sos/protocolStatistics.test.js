@@ -72,7 +72,7 @@ describe('findBestProtocol', () => {
     ['only 2 sessions are completed', 'buy-urge', { passed: 2, abandoned: 3 }],
     ['no session passed', 'buy-urge', { slipped: 3 }],
     ['the sessions belong to another nicotine type', 'empty-mouth', { passed: 3 }],
-  ])('returns undefined when %s', (_, protocolId, countsByOutcome) => {
+  ])('returns undefined when %s', (description, protocolId, countsByOutcome) => {
     const protocols = buildProtocols(buildSosSessions(protocolId, countsByOutcome));
 
     expect(findBestProtocol(protocols)).toBeUndefined();

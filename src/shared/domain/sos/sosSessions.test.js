@@ -22,7 +22,7 @@ describe('findResumableSession', () => {
     ['finished its steps 5 minutes ago', { startedAt: NOW - 480_000 }],
     ['was closed', { endedAt: NOW - 1000 }],
     ['uses a protocol of another nicotine type', { protocolId: 'empty-mouth' }],
-  ])('ignores a session that %s', (_, overrides) => {
+  ])('ignores a session that %s', (description, overrides) => {
     const sosSessions = [{ ...resumableSession, ...overrides }];
 
     expect(findResumableSession({ sosSessions, protocols }, NOW)).toBeUndefined();
