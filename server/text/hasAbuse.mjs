@@ -15,7 +15,7 @@ import { hasHarassment } from './hasHarassment.mjs';
 const ALLOWED_WORD =
   /^(anal|arse|ass|bastard|bitch|bollocks|boob|cum|cunt|dick|fag|fuck|piss|prick|sex|shit|slut|tit|turd|twat)$/;
 
-/** Harmless phrases that contain a refused word. */
+/** Words and phrases that obscenity matches as a refused word. */
 const ALLOWED_PHRASES = [
   'a cock of',
   'being a pussy',

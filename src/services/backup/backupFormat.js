@@ -18,9 +18,7 @@ function hasUniqueIds(value) {
   if (!Array.isArray(value) || value[0]?.id === undefined) {
     return true;
   }
-  const ids = new Set();
-  value.forEach(item => ids.add(item.id));
-  return ids.size === value.length;
+  return new Set(value.map(item => item.id)).size === value.length;
 }
 
 /** `item` must have every field in `fieldNames`. */

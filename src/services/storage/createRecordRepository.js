@@ -1,7 +1,7 @@
 import { DEFAULT_RECORDS, RECORD_TYPES } from '../../shared/domain/records/recordTypes';
 import { splitIntoChunks } from '../../shared/utils/arrays';
 import { deserializeRecords, serializeChanges } from './recordSerialization';
-import { getRecordName, selectPartialKeys, selectRecordKeys } from './storageKeys';
+import { getRecordName, listPartialKeys, listRecordKeys } from './storageKeys';
 import { TOMBSTONE } from './storedValue';
 
 // SQLite's limit on bound parameters, which applies to the key list of getMany and removeMany.
@@ -10,7 +10,7 @@ const MAX_KEYS_PER_BATCH = 999;
 /** Reads and writes RECORD_TYPES in `storage`, which has the AsyncStorage interface. */
 export function createRecordRepository(storage) {
   async function readRecordKeys() {
-    return selectRecordKeys(await storage.getAllKeys());
+    return listRecordKeys(await storage.getAllKeys());
   }
 
   async function readValues(keys) {
@@ -33,7 +33,7 @@ export function createRecordRepository(storage) {
 
   /** Like `loadRecords`, without the cravings and wins of the months before that of `logStartAt`. */
   async function loadPartialRecords(logStartAt) {
-    const keys = selectPartialKeys(await storage.getAllKeys(), logStartAt);
+    const keys = listPartialKeys(await storage.getAllKeys(), logStartAt);
     return deserializeRecords(await readValues(keys));
   }
 

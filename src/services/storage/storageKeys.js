@@ -23,15 +23,15 @@ function isSlipIndexKey(key) {
 }
 
 /** Returns the `keys` that together hold every record once. */
-export function selectRecordKeys(keys) {
+export function listRecordKeys(keys) {
   return keys.filter(key => !isSlipIndexKey(key));
 }
 
 /**
- * Like `selectRecordKeys`, with the slip index instead of the partition for each log month before
+ * Like `listRecordKeys`, with the slip index instead of the partition for each log month before
  * that of `logStartAt`.
  */
-export function selectPartialKeys(keys, logStartAt) {
+export function listPartialKeys(keys, logStartAt) {
   const firstPartitionKey = createPartitionKey('logEntries', getMonth(logStartAt).name);
   const isEarlierLogKey = key => getRecordName(key) === 'logEntries' && key < firstPartitionKey;
   return keys.filter(key => (isEarlierLogKey(key) ? isSlipIndexKey(key) : !isSlipIndexKey(key)));

@@ -23,15 +23,7 @@ import { createTriggerSlice } from './slices/triggerSlice';
 export function createAppStore(services) {
   return createStore((setState, getState) => {
     const persistence = createPersistence({ getState, setState, services });
-    const { updateRecords, replaceRecords, waitForRecords } = persistence;
-    const sliceContext = {
-      getState,
-      setState,
-      services,
-      updateRecords,
-      replaceRecords,
-      waitForRecords,
-    };
+    const sliceContext = { getState, setState, services, ...persistence };
 
     return {
       /** Everything that is persisted; see RECORD_TYPES. */

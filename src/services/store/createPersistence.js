@@ -9,8 +9,8 @@ const PARTIAL_LOG_DURATION_MS = 35 * MS_PER_DAY;
 
 /**
  * Connects the store's `records` to storage. Operations run one at a time, and memory changes only
- * after the write succeeds. A write resolves to `{ ok: true }` or `{ ok: false, error }`; a failure
- * also sets `saveError`, which the app displays.
+ * after the write succeeds. A write resolves to `{ ok }`; a failure also sets `saveError`, which the
+ * app displays.
  */
 export function createPersistence({ getState, setState, services }) {
   const repository = createRecordRepository(services.storage);
@@ -35,7 +35,7 @@ export function createPersistence({ getState, setState, services }) {
         return { ok: true };
       } catch (error) {
         setState({ saveError: error });
-        return { ok: false, error };
+        return { ok: false };
       }
     });
   }

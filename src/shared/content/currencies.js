@@ -58,7 +58,7 @@ export function getMaximumPrice(currency) {
 
 /** Returns picker options that start with `preferredCurrencies`, whether or not those are listed. */
 export function listCurrencyOptions(preferredCurrencies) {
-  const codes = new Set([...preferredCurrencies, ...Object.keys(CURRENCIES)]);
+  const codes = new Set([...preferredCurrencies, ...CURRENCY_CODES]);
   return Array.from(codes, code => ({
     value: code,
     label: code in CURRENCIES ? `${CURRENCIES[code].name} (${code})` : code,

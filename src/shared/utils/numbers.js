@@ -1,5 +1,8 @@
 import { sumBy } from './arrays';
 
+/** Larger than floating-point error and smaller than any difference that a user can enter. */
+export const FLOAT_TOLERANCE = 1e-9;
+
 export function clampNumber(value, minimum, maximum) {
   return Math.min(maximum, Math.max(minimum, value));
 }
@@ -20,7 +23,7 @@ export function removeFloatError(value) {
 }
 
 export function roundUpToMultiple(value, multiple) {
-  return removeFloatError(Math.ceil(value / multiple - 1e-9) * multiple);
+  return removeFloatError(Math.ceil(value / multiple - FLOAT_TOLERANCE) * multiple);
 }
 
 export function interpolateNumber(start, end, fraction) {

@@ -8,10 +8,10 @@ export function createDiagnosticSlice({ updateRecords }) {
   return {
     /** Stores `run` unless its date already has a counted run. */
     saveDiagnosticRun: run =>
-      updateRecords(({ diagnosticRuns }) => ({
-        diagnosticRuns: findRunByDate(diagnosticRuns, run.date)
-          ? diagnosticRuns
-          : upsertSorted(diagnosticRuns, run, 'completedAt'),
-      })),
+      updateRecords(({ diagnosticRuns }) =>
+        findRunByDate(diagnosticRuns, run.date)
+          ? null
+          : { diagnosticRuns: upsertSorted(diagnosticRuns, run, 'completedAt') },
+      ),
   };
 }

@@ -51,13 +51,10 @@ export function createInsightSlice({ services, updateRecords }) {
       })),
 
     updateIfThenPlan: (id, fields) =>
-      upsertPlan((plans, now) =>
-        editIfThenPlan(
-          plans.find(plan => plan.id === id),
-          fields,
-          now,
-        ),
-      ),
+      upsertPlan((plans, now) => {
+        const plan = plans.find(other => other.id === id);
+        return editIfThenPlan(plan, fields, now);
+      }),
 
     deleteIfThenPlan: id =>
       updateRecords(({ ifThenPlans }) => ({ ifThenPlans: removeById(ifThenPlans, id) })),

@@ -3,7 +3,7 @@ const DEFINITE_STATUSES = ['active', 'inactive'];
 export const selectCachedEntitlement = state => state.records.cachedEntitlement;
 
 export function createPremiumSlice({ services, setState, updateRecords }) {
-  let lastRequestId = 0;
+  let latestRequestId = 0;
   let lastAppliedRequestId = 0;
 
   /**
@@ -11,8 +11,7 @@ export function createPremiumSlice({ services, setState, updateRecords }) {
    * applied. Resolves to its status, or to 'saveFailed' if an active one could not be stored.
    */
   async function cacheEntitlement(requestEntitlement) {
-    lastRequestId += 1;
-    const requestId = lastRequestId;
+    const requestId = ++latestRequestId;
     const { status, productId, hasPendingPurchase = false } = await requestEntitlement();
     if (!DEFINITE_STATUSES.includes(status) || requestId < lastAppliedRequestId) {
       return status;

@@ -1,6 +1,7 @@
 import { createStructuredSelector } from 'reselect';
 
 import { MAX_REMINDER_TIME_COUNT } from '../../../shared/domain/records/reminderRecords';
+import { selectRoutineChangedAt } from './insightSlice';
 import { selectLogEntries } from './logSlice';
 import { selectProfile } from './profileSlice';
 import { selectSosSessions } from './sosSlice';
@@ -15,7 +16,7 @@ export const selectNotificationRecords = createStructuredSelector({
   sosSessions: selectSosSessions,
   taperPlans: state => state.records.taperPlans,
   milestoneUnlocks: state => state.records.milestoneUnlocks,
-  routineChangedAt: state => state.records.routineChangedAt,
+  routineChangedAt: selectRoutineChangedAt,
 });
 
 /** Returns the timestamp up to which check-ins need no banner. */

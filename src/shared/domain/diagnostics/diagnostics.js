@@ -1,4 +1,4 @@
-import { calculateMedian } from '../../utils/numbers';
+import { calculateMedian, FLOAT_TOLERANCE } from '../../utils/numbers';
 
 export const CALIBRATION_RUN_COUNT = 7;
 const MAX_BASELINE_RUN_COUNT = 30;
@@ -6,8 +6,6 @@ const RANGE_MAD_MULTIPLIER = 2;
 // Without a minimum MAD, a consistent user's range is so narrow that ordinary days fall outside it.
 const MIN_REACTION_MAD_FRACTION = 0.06;
 const MIN_ACCURACY_MAD = 0.05;
-// Keeps the bounds inclusive despite floating-point residue.
-const EPSILON = 1e-9;
 
 export function findRunByDate(runs, date) {
   return runs.findLast(run => run.date === date);
@@ -32,10 +30,10 @@ function calculateRanges(baselineRuns) {
 }
 
 function compareWithRange(value, { minimum, maximum }) {
-  if (value < minimum - EPSILON) {
+  if (value < minimum - FLOAT_TOLERANCE) {
     return 'below';
   }
-  return value > maximum + EPSILON ? 'above' : 'inside';
+  return value > maximum + FLOAT_TOLERANCE ? 'above' : 'inside';
 }
 
 /**

@@ -1,4 +1,4 @@
-import { createRange } from '../../utils/arrays';
+import { createInclusiveRange } from '../../utils/arrays';
 import { DOWN, LEFT, listSolutionMoves, RIGHT, UP } from './mindClearBoard';
 import { generateBoard } from './mindClearGenerator';
 
@@ -60,8 +60,8 @@ export function getMoveTarget(startingBoard) {
 
 /** Returns the first unlocked level with the fewest stars. An uncleared level has none. */
 export function getSuggestedLevel(bestByLevel, unlockedLevelCount) {
-  const starCounts = createRange(unlockedLevelCount).map(
-    index => bestByLevel[index + 1]?.starCount ?? 0,
+  const starCounts = createInclusiveRange(1, unlockedLevelCount).map(
+    level => bestByLevel[level]?.starCount ?? 0,
   );
   return starCounts.indexOf(Math.min(...starCounts)) + 1;
 }

@@ -76,6 +76,7 @@ function buildTrend(records, currentEpochHour, range) {
   );
   const eventsByBucket = startDays.map(() => []);
   for (const event of events) {
+    // A loop avoids the callback calls of `findLastIndex`, which are slow without a JIT.
     let index = startDays.length - 1;
     while (startDays[index] > event.epochDay) {
       index -= 1;

@@ -57,6 +57,7 @@ export function findEarlyWarning(records, currentEpochHour) {
     ...sliceRecordsByDay(records, lastDay - DAYS_PER_WEEK + 1, lastDay),
   };
   const events = listCravingEvents(weekRecords);
+  // `weekRecords`, so that one entry backdated by months does not make the whole week tracked.
   const areBothWindowsTracked =
     countTrackedDays(weekRecords, currentEpochHour) >= 2 * RISE_WINDOW_DAYS;
   const rise = areBothWindowsTracked ? findStrongCravingRise(events, lastDay) : null;

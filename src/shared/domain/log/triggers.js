@@ -44,11 +44,11 @@ export function listTriggers({ nicotineType, customTriggers, logEntries }) {
   const getCount = trigger => countsById.get(trigger.id) ?? 0;
   const triggersOfType = listBuiltInTriggers(nicotineType);
   const activeCustomTriggers = customTriggers.filter(trigger => !trigger.isArchived);
+  const isOffered = trigger =>
+    (triggersOfType.includes(trigger) || countsById.has(trigger.id)) &&
+    findTriggerByLabel(activeCustomTriggers, trigger.label) === undefined;
 
-  return BUILT_IN_TRIGGERS.filter(
-    trigger => triggersOfType.includes(trigger) || getCount(trigger) > 0,
-  )
-    .filter(({ label }) => findTriggerByLabel(activeCustomTriggers, label) === undefined)
+  return BUILT_IN_TRIGGERS.filter(isOffered)
     .concat(activeCustomTriggers)
     .sort((first, second) => getCount(second) - getCount(first));
 }
