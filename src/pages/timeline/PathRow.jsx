@@ -32,7 +32,9 @@ const PathSegment = memo(function PathSegment({ index, isLast, isTraveled }) {
         viewBox={`0 0 ${COLUMN_WIDTH} ${COLUMN_WIDTH}`}
         preserveAspectRatio="none"
       >
+        {/* iOS keeps the dashes of a mounted shape when strokeDasharray is removed. */}
         <Polyline
+          key={isTraveled}
           points={points.join(' ')}
           fill="none"
           stroke={isTraveled ? colors.primary : colors.outline}
