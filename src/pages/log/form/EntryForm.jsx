@@ -1,15 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '../../../shared/components/Button';
-import { FormScrollView } from '../../../shared/components/FormScrollView';
-import { IconButton } from '../../../shared/components/IconButton';
+import { FormScreen, FormSection } from '../../../shared/components/FormScreen';
 import { PageHeading } from '../../../shared/components/PageHeading';
-import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
-import { useScrollToError } from '../../../shared/hooks/useScrollToError';
 import { spacing } from '../../../shared/theme';
 import { AmountField } from './AmountField';
 import { IntensityField, NoteField, TriggersField } from './EntryFields';
@@ -44,57 +37,29 @@ const LAYOUTS_BY_KIND = {
 
 /** Logs a new entry of `kind`, or edits `entry` when it is given. */
 export function EntryForm({ kind, entry }) {
-  const { control, formState, handleSubmit } = useEntryForm({ kind, entry });
-  const { leavePage, discardSheet } = useDiscardGuard(formState.isDirty);
+  const form = useEntryForm({ kind, entry });
+  const { leavePage, discardSheet } = useDiscardGuard(form.formState.isDirty);
   const { saveEntry, deleteEntry } = useEntryActions({ kind, entry, leavePage });
-  const { scrollRef, recordFieldLayout, scrollToError } = useScrollToError();
-  const [handleSave, isSaving] = useAsyncAction(handleSubmit(saveEntry, scrollToError));
-  const [handleDelete, isDeleting] = useAsyncAction(deleteEntry);
   const { glow, heading, fields } = LAYOUTS_BY_KIND[kind];
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       glow={glow}
-      header={
-        <ScreenHeader
-          title={entry ? `Edit ${kind}` : `Log a ${kind}`}
-          leadingButton="close"
-          action={
-            entry && (
-              <IconButton
-                icon={Trash}
-                label={`Delete ${kind}`}
-                disabled={isSaving}
-                onPress={handleDelete}
-              />
-            )
-          }
-        />
-      }
-      footer={
-        <Button
-          label={entry ? 'Save changes' : `Save ${kind}`}
-          isLoading={isSaving}
-          disabled={isDeleting}
-          onPress={handleSave}
-        />
-      }
-      renderList={listProps => (
-        <FormScrollView {...listProps} ref={scrollRef}>
-          {!entry && <PageHeading {...heading} />}
-          {Object.entries(fields).map(([name, EntryField]) => (
-            <View
-              key={name}
-              onLayout={event => recordFieldLayout(name, event)}
-              style={styles.field}
-            >
-              <EntryField control={control} name={name} entry={entry} />
-            </View>
-          ))}
-          {discardSheet}
-        </FormScrollView>
-      )}
-    />
+      title={entry ? `Edit ${kind}` : `Log a ${kind}`}
+      submitLabel={entry ? 'Save changes' : `Save ${kind}`}
+      deleteLabel={`Delete ${kind}`}
+      onSubmit={saveEntry}
+      onDelete={entry && deleteEntry}
+    >
+      {!entry && <PageHeading {...heading} />}
+      {Object.entries(fields).map(([name, EntryField]) => (
+        <FormSection key={name} name={name} style={styles.field}>
+          <EntryField control={form.control} name={name} entry={entry} />
+        </FormSection>
+      ))}
+      {discardSheet}
+    </FormScreen>
   );
 }
 
