@@ -27,7 +27,7 @@ export function SignalFrame({
   ...cardProps
 }) {
   return (
-    <Card gap="none" style={[styles.card, style]} {...cardProps}>
+    <Card gap="none" isPadded={false} style={[styles.card, style]} {...cardProps}>
       <OutpostPanel day={day} />
       <Stack fill gap="none" justify="space-between">
         <Stack gap="sm" style={styles.body}>
@@ -50,7 +50,7 @@ export function SignalFrame({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: spacing.none },
+  card: { flexDirection: 'row' },
   body: { paddingTop: spacing.md, paddingHorizontal: spacing.md },
   bottomRow: { minHeight: sizes.touchTarget, paddingLeft: spacing.md },
   byline: {

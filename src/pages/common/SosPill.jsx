@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '../../shared/components/Text';
@@ -5,11 +6,13 @@ import { Touchable } from '../../shared/components/Touchable';
 import { colors, radii, sizes, spacing } from '../../shared/theme';
 
 /** The SOS button of a page that has no tab bar. */
-export function SosPill({ onPress }) {
+export function SosPill() {
+  const navigation = useNavigation();
+
   return (
     <Touchable
       accessibilityHint="Opens help for a craving"
-      onPress={() => onPress()}
+      onPress={() => navigation.navigate('Sos')}
       style={styles.pill}
     >
       <Text variant="bodyStrong" color="sos">

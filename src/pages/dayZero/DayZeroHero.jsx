@@ -11,7 +11,7 @@ import { sizes, spacing } from '../../shared/theme';
 import { SosPill } from '../common/SosPill';
 import { DayZeroScene } from './DayZeroScene';
 
-export function DayZeroHero({ quitAt, isLate, onOpenSos }) {
+export function DayZeroHero({ quitAt, isLate }) {
   const insets = useSafeAreaInsets();
   const baseDayCount = useProgressValue(getBaseDayCount);
   const { formatDateAt } = useFormatters();
@@ -24,7 +24,7 @@ export function DayZeroHero({ quitAt, isLate, onOpenSos }) {
           <Text variant="label" color="primary">
             Approach complete
           </Text>
-          <SosPill onPress={onOpenSos} />
+          <SosPill />
         </Row>
         <Text role="heading" variant={isViewportShort ? 'largeTitle' : 'display'}>
           Landfall

@@ -31,9 +31,7 @@ export function DayZeroPage({ navigation }) {
   }
   return (
     <Screen
-      hero={
-        <DayZeroHero quitAt={quitAt} isLate={isLate} onOpenSos={() => navigation.navigate('Sos')} />
-      }
+      hero={<DayZeroHero quitAt={quitAt} isLate={isLate} />}
       footer={
         <>
           <Button label="Continue" onPress={navigation.goBack} />

@@ -14,6 +14,7 @@ export function GameCard({ title, description, status, starCount, levelCount, co
     <Card
       aria-label={`${title}, ${description}, ${status}, ${formatStarCount(starCount, levelCount)}`}
       gap="none"
+      isPadded={false}
       onPress={onPress}
       style={styles.card}
     >
@@ -38,7 +39,7 @@ export function GameCard({ title, description, status, starCount, levelCount, co
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: 0 },
+  card: { flexGrow: 1 },
   cover: { flexGrow: 1, minHeight: 116, overflow: 'hidden' },
   details: { padding: spacing.lg },
   status: { marginTop: spacing.xs, rowGap: spacing.xs },

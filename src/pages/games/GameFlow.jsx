@@ -1,18 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
+import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
 import { useGameResult } from './useGameResult';
 
 function Attempt({ game, level, resultDelayMs = 0, PlayComponent, ResultComponent, onRestart }) {
   const { result, saveState, finishGame } = useGameResult(game, level);
-  const [isResultVisible, setIsResultVisible] = useState(false);
-
-  useEffect(() => {
-    if (result === null) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(() => setIsResultVisible(true), resultDelayMs);
-    return () => clearTimeout(timeoutId);
-  }, [result, resultDelayMs]);
+  const isResultVisible = useDebouncedValue(result !== null, resultDelayMs);
 
   return isResultVisible ? (
     <ResultComponent level={level} result={result} saveState={saveState} onRestart={onRestart} />

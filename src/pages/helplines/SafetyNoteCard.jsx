@@ -3,10 +3,9 @@ import CigaretteOff from 'lucide-react-native/icons/cigarette-off';
 import Pill from 'lucide-react-native/icons/pill';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet } from 'react-native';
 
-import { IconTile } from '../../shared/components/IconTile';
-import { Row, Stack } from '../../shared/components/Stack';
+import { IconHeading } from '../../shared/components/IconHeading';
+import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { CallButton } from './CallButton';
 import { SourcedCard } from './SourcedCard';
@@ -23,12 +22,7 @@ const ICONS = {
 export function SafetyNoteCard({ note, poisonPhoneNumber }) {
   return (
     <SourcedCard source={note.source}>
-      <Row>
-        <IconTile icon={ICONS[note.iconName]} color={note.color} />
-        <Text role="heading" variant="headline" style={styles.title}>
-          {note.title}
-        </Text>
-      </Row>
+      <IconHeading title={note.title} icon={ICONS[note.iconName]} color={note.color} />
       <Stack gap="xs">
         <Text>{note.summary}</Text>
         <Text color="textSecondary">{note.text}</Text>
@@ -39,7 +33,3 @@ export function SafetyNoteCard({ note, poisonPhoneNumber }) {
     </SourcedCard>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

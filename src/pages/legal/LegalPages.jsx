@@ -9,11 +9,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
-import { IconTile } from '../../shared/components/IconTile';
+import { IconHeading } from '../../shared/components/IconHeading';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { PRIVACY_POLICY } from '../../shared/content/legal/privacyPolicy';
 import { TERMS } from '../../shared/content/legal/terms';
@@ -36,12 +35,7 @@ const SECTION_ICONS = {
 function LegalSection({ id, title, paragraphs }) {
   return (
     <Card>
-      <Row>
-        <IconTile size={36} {...SECTION_ICONS[id]} />
-        <Text role="heading" variant="headline" style={styles.title}>
-          {title}
-        </Text>
-      </Row>
+      <IconHeading title={title} size={36} {...SECTION_ICONS[id]} />
       {paragraphs.map(paragraph => (
         <Text key={paragraph} color="textSecondary" style={styles.paragraph}>
           {paragraph}
@@ -80,6 +74,5 @@ export function PrivacyPage() {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
   paragraph: { lineHeight: 23 },
 });

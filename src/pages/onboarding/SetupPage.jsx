@@ -43,14 +43,12 @@ export function SetupPage({ navigation }) {
   const { discardSheet } = useDiscardGuard(stepIndex === 0 && maxVisitedIndex > 0);
   useAnnouncement(`Step ${stepIndex + 1} of ${SETUP_STEPS.length}`);
 
-  const sosButton = <SosPill onPress={() => navigation.navigate('Sos')} />;
-
   return (
     <>
       <Screen
         glow="violet"
         header={
-          <ScreenHeader action={sosButton}>
+          <ScreenHeader action={<SosPill />}>
             <SegmentedProgressBar filledCount={stepIndex + 1} segmentCount={SETUP_STEPS.length} />
           </ScreenHeader>
         }

@@ -1,8 +1,7 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../shared/components/Card';
+import { RadioIcon } from '../../shared/components/RadioIcon';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { PLANS_BY_PRODUCT_ID } from '../../shared/content/premium';
@@ -19,7 +18,6 @@ const MAX_TAG_FONT_SCALE = 1.2;
 function ProductOption({ product, savingPercentage, isSelected, onPress }) {
   const { name, period } = PLANS_BY_PRODUCT_ID[product.id];
   const savingText = savingPercentage > 0 ? `Save ${savingPercentage}%` : null;
-  const RadioIcon = isSelected ? CircleCheck : Circle;
 
   return (
     <Card
@@ -34,7 +32,7 @@ function ProductOption({ product, savingPercentage, isSelected, onPress }) {
     >
       <Row gap="xs" justify="space-between">
         <Text variant="captionStrong">{name}</Text>
-        <RadioIcon size={18} color={isSelected ? colors.primary : colors.outline} />
+        <RadioIcon isSelected={isSelected} size={18} />
       </Row>
       <Row wrap gap="xs" align="baseline">
         <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit>

@@ -5,15 +5,14 @@ import Phone from 'lucide-react-native/icons/phone';
 import Pill from 'lucide-react-native/icons/pill';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
-import { IconTile } from '../../shared/components/IconTile';
+import { IconHeading } from '../../shared/components/IconHeading';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { ListRow } from '../../shared/components/ListRow';
 import { Notice } from '../../shared/components/Notice';
 import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { Row, Stack } from '../../shared/components/Stack';
-import { Text } from '../../shared/components/Text';
+import { Stack } from '../../shared/components/Stack';
 import { listSourceGroups } from '../../shared/content/sourceGroups';
 import { useOpenUrl } from '../../shared/hooks/useOpenUrl';
 import { SourcesIllustration } from './illustrations';
@@ -30,14 +29,7 @@ function SourceGroup({ group }) {
 
   return (
     <Stack>
-      <Row>
-        <IconTile {...GROUP_ICONS[group.id]} />
-        <Stack fill>
-          <Text role="heading" variant="headline">
-            {group.title}
-          </Text>
-        </Stack>
-      </Row>
+      <IconHeading title={group.title} {...GROUP_ICONS[group.id]} />
       <ListGroup>
         {group.sources.map(({ topic, name, url }) => (
           <ListRow

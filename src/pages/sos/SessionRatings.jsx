@@ -50,7 +50,7 @@ export function SessionRatings({ session, onChange, children }) {
 
   return (
     <Stack gap="lg">
-      <Card gap="none" style={styles.card}>
+      <Card gap="none" isPadded={false}>
         {children}
         <Row role="radiogroup" aria-label="Rating" align="stretch" gap="sm" style={styles.tabs}>
           {Object.entries(RATING_FIELDS).map(([field, { tabLabel }]) => (
@@ -73,7 +73,6 @@ export function SessionRatings({ session, onChange, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.none },
   tabs: { padding: spacing.xs },
   tab: {
     flex: 1,

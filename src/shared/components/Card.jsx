@@ -5,12 +5,25 @@ import { GradientFill } from './GradientFill';
 import { Touchable } from './Touchable';
 
 /** A surface that stacks its children. With `onPress` it is a button. */
-export function Card({ gap = 'md', gradient, style, children, ...containerProps }) {
+export function Card({
+  gap = 'md',
+  isPadded = true,
+  gradient,
+  style,
+  children,
+  ...containerProps
+}) {
   const Container = containerProps.onPress ? Touchable : View;
 
   return (
     <Container
-      style={[styles.card, !gradient && styles.bordered, { gap: spacing[gap] }, style]}
+      style={[
+        styles.card,
+        isPadded && styles.padded,
+        !gradient && styles.bordered,
+        { gap: spacing[gap] },
+        style,
+      ]}
       {...containerProps}
     >
       {gradient && <GradientFill colors={gradient} />}
@@ -20,11 +33,7 @@ export function Card({ gap = 'md', gradient, style, children, ...containerProps 
 }
 
 const styles = StyleSheet.create({
-  card: {
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
-  },
+  card: { borderRadius: radii.card, backgroundColor: colors.surface, overflow: 'hidden' },
+  padded: { padding: spacing.lg },
   bordered: { borderWidth: 1, borderColor: colors.border },
 });

@@ -1,9 +1,8 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 
 import { applyOpacity, colors, spacing } from '../theme';
 import { Card } from './Card';
+import { RadioIcon } from './RadioIcon';
 import { RowContent } from './RowContent';
 
 /** One choice of a radio group. Takes the props of RowContent. */
@@ -16,7 +15,7 @@ export function OptionCard({ isSelected, onPress, ...contentProps }) {
       style={[styles.card, isSelected && styles.selected]}
     >
       <RowContent {...contentProps}>
-        {isSelected ? <CircleCheck color={colors.primary} /> : <Circle color={colors.outline} />}
+        <RadioIcon isSelected={isSelected} />
       </RowContent>
     </Card>
   );

@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors, sizes } from '../theme';
 import { GradientFill } from './GradientFill';
 
-const BOTTOM_LEFT = { x: 0, y: 1 };
-
 /** The line along the top of its parent, under which scrolled content disappears. */
 export function ScrollDivider() {
   return <View style={[styles.edge, styles.divider]} />;
@@ -14,7 +12,7 @@ export function ScrollDivider() {
 export function ScrollFade({ color }) {
   return (
     <View style={[styles.edge, styles.fade]}>
-      <GradientFill colors={[applyOpacity(colors[color], 0), colors[color]]} end={BOTTOM_LEFT} />
+      <GradientFill colors={[applyOpacity(colors[color], 0), colors[color]]} isVertical />
     </View>
   );
 }

@@ -15,7 +15,7 @@ export function FeedSkeleton() {
       <FeedHeader />
       <Stack aria-hidden gap="sm">
         {CARD_OPACITIES.map(opacity => (
-          <Card key={opacity} gap="none" style={[styles.card, { opacity }]}>
+          <Card key={opacity} gap="none" isPadded={false} style={[styles.card, { opacity }]}>
             <View style={styles.panel} />
             <Stack fill style={styles.body}>
               {LINE_WIDTHS.map(width => (
@@ -30,7 +30,7 @@ export function FeedSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: spacing.none },
+  card: { flexDirection: 'row' },
   panel: { width: PANEL_WIDTH, height: PANEL_HEIGHT, backgroundColor: colors.surfaceRaised },
   body: { padding: spacing.lg },
   line: { height: spacing.md, borderRadius: radii.pill, backgroundColor: colors.track },

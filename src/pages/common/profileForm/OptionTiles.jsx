@@ -1,9 +1,8 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../../shared/components/Card';
 import { Landscape } from '../../../shared/components/landscape/Landscape';
+import { RadioIcon } from '../../../shared/components/RadioIcon';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Drawing } from '../../../shared/components/svg/Drawing';
 import { StarField } from '../../../shared/components/svg/StarField';
@@ -43,12 +42,13 @@ function OptionTile({ title, description, drawing, isSelected, onPress }) {
       role="radio"
       aria-checked={isSelected}
       gap="none"
+      isPadded={false}
       onPress={onPress}
       style={[styles.tile, { flexBasis }, isSelected && styles.selected]}
     >
       <TileScene isSelected={isSelected}>{drawing}</TileScene>
       <View style={styles.indicator}>
-        {isSelected ? <CircleCheck color={colors.primary} /> : <Circle color={colors.outline} />}
+        <RadioIcon isSelected={isSelected} />
       </View>
       <Stack gap="none" style={styles.text}>
         <Text variant="headline">{title}</Text>
@@ -87,7 +87,7 @@ export function OptionTiles({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: 0 },
+  tile: { flexGrow: 1 },
   selected: { borderColor: colors.primary },
   sky: { height: 100 },
   shortSky: { height: 44 },

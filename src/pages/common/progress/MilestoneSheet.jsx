@@ -39,7 +39,7 @@ function buildFootnote(milestone) {
 
 function MilestoneOverview({ milestone: { durationMs, fraction, headline, description, source } }) {
   return (
-    <Card gap="none" style={[styles.card, styles.overview]}>
+    <Card gap="none" isPadded={false} style={styles.card}>
       <MilestoneScene dayCount={durationMs / MS_PER_DAY} fraction={fraction} />
       <Stack gap="none" style={[styles.texts, source && styles.textsWithSource]}>
         <CenteredHeading variant="subtitle" title={headline} message={description} />
@@ -85,7 +85,6 @@ export function MilestoneSheet({ milestoneId, onClose }) {
 
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.background },
-  overview: { padding: spacing.none },
   texts: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   textsWithSource: { paddingBottom: spacing.xs },
   source: { alignSelf: 'center' },

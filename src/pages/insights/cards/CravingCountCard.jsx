@@ -58,7 +58,7 @@ export function CravingCountCard({ title, trend, children }) {
   const rates = trend.buckets.map(bucket => bucket.dailyRate);
 
   return (
-    <Card gap="none" style={styles.card}>
+    <Card gap="none" isPadded={false} style={styles.card}>
       <Landscape isHighlighted peaks={listPeaks(rates.map(rate => rate ?? 0))}>
         <Stack gap="none" style={styles.sky}>
           <Row gap="sm">
@@ -100,7 +100,7 @@ export function CravingCountCard({ title, trend, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, borderWidth: 0 },
+  card: { borderWidth: 0 },
   sky: { padding: spacing.lg, paddingBottom: spacing.md },
   count: { marginRight: spacing.md },
   // The 1-point overlap hides the seam below a landscape of fractional height.

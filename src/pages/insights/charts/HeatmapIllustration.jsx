@@ -5,7 +5,6 @@ import { applyOpacity, colors } from '../../../shared/theme';
 import { HeatmapGrid } from './Heatmap';
 
 const FADE_COLORS = [0, 0.1, 0.9].map(opacity => applyOpacity(colors.surface, opacity));
-const FADE_END = { x: 0, y: 1 };
 
 // Each digit is the color level of one cell.
 const ROWS = [
@@ -23,7 +22,7 @@ export function HeatmapIllustration({ height }) {
   return (
     <View aria-hidden>
       <HeatmapGrid rows={ROWS} height={height} />
-      <GradientFill colors={FADE_COLORS} end={FADE_END} />
+      <GradientFill colors={FADE_COLORS} isVertical />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { spacing } from '../../../shared/theme';
 /** A sample of the chart that each day will have. `layers` are those of a `Landscape`. */
 export function ChartLegend({ layers, caption }) {
   return (
-    <Card gap="none" style={styles.card}>
+    <Card gap="none" isPadded={false}>
       <Landscape {...layers} isHighlighted>
         <StarrySky />
       </Landscape>
@@ -21,6 +21,5 @@ export function ChartLegend({ layers, caption }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.none },
   caption: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

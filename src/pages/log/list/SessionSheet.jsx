@@ -29,7 +29,7 @@ function OutcomeCard({ session: { outcome, before, after, startedAt, utcOffsetMi
   ];
 
   return (
-    <Card gap="none" style={styles.card}>
+    <Card gap="none" isPadded={false}>
       <Landscape peaks={ratings.filter(rating => rating.intensity !== null)} isHighlighted>
         <SkyHeading
           title={OUTCOME_LABELS[outcome]}
@@ -84,6 +84,5 @@ export function SessionSheet({ session, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.none },
   ratings: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -31,7 +31,7 @@ export function StartingSceneCard({ form }) {
   const heading = <DayHeading dayNumber={dayNumber} />;
 
   return (
-    <Card style={styles.card}>
+    <Card isPadded={false}>
       {hasQuit ? (
         <BaseScene dayCount={dayNumber}>{heading}</BaseScene>
       ) : (
@@ -44,6 +44,5 @@ export function StartingSceneCard({ form }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
   heading: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
 });

@@ -13,7 +13,7 @@ export function LifetimeSummary({ bestStreakText, savingsText }) {
   const baseDayCount = useProgressValue(getBaseDayCount);
 
   return (
-    <Card gap="none" style={styles.card}>
+    <Card gap="none" isPadded={false} style={styles.card}>
       <BaseScene dayCount={baseDayCount} />
       <Row wrap style={styles.totals}>
         <Stat value={bestStreakText} label="best streak" color="primary" />
@@ -25,6 +25,6 @@ export function LifetimeSummary({ bestStreakText, savingsText }) {
 
 const styles = StyleSheet.create({
   // The foreground of the scene ends in `colors.background`.
-  card: { padding: 0, backgroundColor: colors.background },
+  card: { backgroundColor: colors.background },
   totals: { padding: spacing.lg, paddingTop: 0 },
 });

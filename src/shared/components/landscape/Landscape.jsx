@@ -21,7 +21,6 @@ const DAYLIGHT_STOPS = [
   [0.5, PALETTE.daylight, 0.14],
   [1, PALETTE.daylight, 0],
 ];
-const SKY_END = { x: 0, y: 1 };
 const RIDGE_PATH = 'M0 50q24-9 50-1t52 1 56 1 60-2 58 0 84-2V64H0z';
 const GROUND_PATH = 'M0 59q60-4 120-1t120 0 120 0V65H0z';
 
@@ -43,7 +42,7 @@ export function Landscape({
 
   return (
     <View>
-      <GradientFill colors={isHighlighted ? PALETTE.highlightedSky : PALETTE.sky} end={SKY_END} />
+      <GradientFill colors={isHighlighted ? PALETTE.highlightedSky : PALETTE.sky} isVertical />
       {children}
       <View aria-hidden style={styles.drawing}>
         <Svg
