@@ -17,6 +17,7 @@ import { Text } from '../../shared/components/Text';
 import { PRIVACY_POLICY } from '../../shared/content/legal/privacyPolicy';
 import { TERMS } from '../../shared/content/legal/terms';
 import { useServices } from '../../shared/hooks/useServices';
+import { sizes } from '../../shared/theme';
 import { SunriseHero } from '../common/SunriseHero';
 import { SupportEmailRow } from '../common/SupportEmailRow';
 import { DocumentEmblem, LockedPhoneEmblem } from './emblems';
@@ -35,7 +36,7 @@ const SECTION_ICONS = {
 function LegalSection({ id, title, paragraphs }) {
   return (
     <Card>
-      <IconHeading title={title} size={36} {...SECTION_ICONS[id]} />
+      <IconHeading title={title} size={sizes.smallIconTile} {...SECTION_ICONS[id]} />
       {paragraphs.map(paragraph => (
         <Text key={paragraph} color="textSecondary" style={styles.paragraph}>
           {paragraph}

@@ -10,7 +10,7 @@ import {
   PRODUCT_IDS,
   YEARLY_PRODUCT_ID,
 } from '../../shared/domain/premium';
-import { applyOpacity, colors, radii, spacing } from '../../shared/theme';
+import { applyOpacity, colors, radii, sizes, spacing } from '../../shared/theme';
 
 // A larger tag would cover the product's name.
 const MAX_TAG_FONT_SCALE = 1.2;
@@ -32,7 +32,7 @@ function ProductOption({ product, savingPercentage, isSelected, onPress }) {
     >
       <Row gap="xs" justify="space-between">
         <Text variant="captionStrong">{name}</Text>
-        <RadioIcon isSelected={isSelected} size={18} />
+        <RadioIcon isSelected={isSelected} size={sizes.mediumIcon} />
       </Row>
       <Row wrap gap="xs" align="baseline">
         <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit>

@@ -6,7 +6,7 @@ import { Drawing } from '../../shared/components/svg/Drawing';
 import { Gradient, spreadStops } from '../../shared/components/svg/Gradient';
 import { StarField } from '../../shared/components/svg/StarField';
 import { BASE_MODULES } from '../../shared/content/baseModules';
-import { colors, radii } from '../../shared/theme';
+import { colors, radii, shadeColors } from '../../shared/theme';
 
 const VIEW_BOX_SIZE = 120;
 const HEADING_SIZE = 88;
@@ -14,7 +14,6 @@ const PALETTE = {
   sky: ['#1B1850', '#43307F', '#B4609B', '#F29A8A'],
   ridge: '#3B2F78',
   peakShadow: '#7C68D6',
-  pinShadow: '#25A596',
 };
 const NEURAL_DECK = BASE_MODULES.find(baseModule => baseModule.id === 'neural-deck');
 
@@ -50,7 +49,7 @@ export function PinIllustration() {
       <Ellipse cx={54} cy={104} rx={17} ry={4} fill="none" stroke={colors.primary} />
       <G transform="translate(54 104) rotate(12)">
         <Path d="M-2.5-30h5L1 0h-2z" fill={colors.text} />
-        <Path d="M-9-66H9l2 24h-22z" fill={PALETTE.pinShadow} />
+        <Path d="M-9-66H9l2 24h-22z" fill={shadeColors.primary} />
         <Path d="M-22-29q1-15 22-15t22 15z" fill={colors.primary} />
         <Rect x={-16} y={-74} width={32} height={10} rx={5} fill={colors.primary} />
       </G>

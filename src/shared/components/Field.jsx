@@ -16,7 +16,7 @@ export function FieldError({ message }) {
   return (
     <Row gap="sm" align="flex-start">
       <View aria-hidden>
-        <CircleAlert size={18} color={colors.amber} />
+        <CircleAlert size={sizes.mediumIcon} color={colors.amber} />
       </View>
       <Text role="alert" variant="caption" color="amber" style={styles.fill}>
         {message}
@@ -67,7 +67,7 @@ export function FieldButton({ label, valueText, icon: Icon, hasError, onPress })
     <Touchable aria-label={`${label}, ${valueText}`} onPress={onPress}>
       <FieldBox hasError={hasError}>
         <Text style={[styles.fill, styles.value]}>{valueText}</Text>
-        <Icon size={18} color={colors.textSecondary} />
+        <Icon size={sizes.mediumIcon} color={colors.textSecondary} />
       </FieldBox>
     </Touchable>
   );

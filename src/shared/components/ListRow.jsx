@@ -6,8 +6,6 @@ import { RowContent } from './RowContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const LIST_ICON_SIZE = 36;
-
 /** A row of a ListGroup. With `onPress` it is a button and ends in `trailingIcon`. */
 export function ListRow({
   value,
@@ -18,7 +16,11 @@ export function ListRow({
   ...contentProps
 }) {
   const content = (
-    <RowContent iconSize={LIST_ICON_SIZE} trailingIcon={onPress && trailingIcon} {...contentProps}>
+    <RowContent
+      iconSize={sizes.smallIconTile}
+      trailingIcon={onPress && trailingIcon}
+      {...contentProps}
+    >
       {value !== undefined && (
         <Text color="textSecondary" align="right" style={styles.value}>
           {value}

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, radii, spacing } from '../theme';
+import { applyOpacity, colors, radii, sizes, spacing } from '../theme';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -16,7 +16,7 @@ export function Notice({ icon: Icon = Info, color = 'violet', title, message, ch
       style={[styles.notice, { borderColor: applyOpacity(colors[color], 0.35) }]}
     >
       <View aria-hidden>
-        <Icon size={18} color={colors[color]} />
+        <Icon size={sizes.mediumIcon} color={colors[color]} />
       </View>
       <Stack fill gap="xs">
         {title !== undefined && <Text variant="captionStrong">{title}</Text>}

@@ -16,11 +16,10 @@ const RATING_ROWS = [
 ];
 const OPTION_HEIGHT = 48;
 const OPTION_GAP = 2;
-const TINT_COLOR = '#7A6BE8';
 
 /** A higher rating has a stronger tint. */
 function getOptionColor(rating) {
-  return applyOpacity(TINT_COLOR, interpolateNumber(0.16, 0.5, rating / MAX_INTENSITY));
+  return applyOpacity(colors.ratingTint, interpolateNumber(0.16, 0.5, rating / MAX_INTENSITY));
 }
 
 /** Rates a craving from 0 to 10 with one tap. `value` is null until the user rates it. */

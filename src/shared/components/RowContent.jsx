@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors } from '../theme';
+import { colors, sizes } from '../theme';
 import { IconTile } from './IconTile';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -28,7 +28,7 @@ export function RowContent({
         )}
       </Stack>
       {children}
-      {TrailingIcon && <TrailingIcon size={18} color={colors.textSecondary} />}
+      {TrailingIcon && <TrailingIcon size={sizes.mediumIcon} color={colors.textSecondary} />}
     </Row>
   );
 }

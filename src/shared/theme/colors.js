@@ -8,6 +8,9 @@ export const colors = {
   outline: '#6B74A8',
   overlay: 'rgba(255, 255, 255, 0.1)',
   progressTrack: 'rgba(255, 255, 255, 0.16)',
+  ratingTint: '#7A6BE8',
+  // The contrast against `surface` is 3:1.
+  chartBar: '#5A62BE',
   scrim: 'rgba(3, 5, 16, 0.72)',
   transparent: 'transparent',
 
@@ -25,6 +28,14 @@ export const colors = {
   rose: '#FF8FA0',
   blue: '#7CC4FF',
   lime: '#BEF264',
+};
+
+/** The unlit side of a drawn object, by its key in `colors`. */
+export const shadeColors = {
+  primary: '#25A596',
+  amber: '#C9793F',
+  violet: '#6650BD',
+  rose: '#B8546F',
 };
 
 export const gradients = {

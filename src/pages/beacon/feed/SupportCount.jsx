@@ -6,14 +6,12 @@ import { Text } from '../../../shared/components/Text';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, sizes } from '../../../shared/theme';
 
-const HEART_SIZE = 18;
-
 export function SupportCount({ count, isFilled, ...rowProps }) {
   const { formatNumber } = useFormatters();
 
   return (
     <Row gap="xs" justify="flex-end" style={styles.row} {...rowProps}>
-      <Heart size={HEART_SIZE} color={colors.rose} fill={isFilled ? colors.rose : 'none'} />
+      <Heart size={sizes.mediumIcon} color={colors.rose} fill={isFilled ? colors.rose : 'none'} />
       <Text variant="captionStrong" color={isFilled ? 'rose' : 'text'}>
         {formatNumber(count)}
       </Text>

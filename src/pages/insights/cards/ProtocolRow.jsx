@@ -5,6 +5,7 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { sizes } from '../../../shared/theme';
 import { PROTOCOL_ICONS } from '../../common/protocolIcons';
 
 function listFacts({ passedCount, completedCount, abandonedCount, meanDrop }, { formatNumber }) {
@@ -25,7 +26,7 @@ export function ProtocolRow({ protocol: { id, title, statistics } }) {
 
   return (
     <Row accessible aria-label={[title, rateText, ...facts].join(', ')} align="flex-start">
-      <IconTile {...PROTOCOL_ICONS[id]} size={36} />
+      <IconTile {...PROTOCOL_ICONS[id]} size={sizes.smallIconTile} />
       <Stack fill gap="xs">
         <Row gap="sm">
           <Text style={styles.title}>{title}</Text>

@@ -7,8 +7,6 @@ const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;
 // Keeps a single event from filling the chart.
 const MIN_AXIS_MAXIMUM = 3;
-// 3:1 against the card.
-const BAR_COLOR = '#5A62BE';
 
 /** Draws `bars`, each `{ value, isHighlighted }`, on an axis from 0. */
 export function BarChart({ bars }) {
@@ -33,7 +31,7 @@ export function BarChart({ bars }) {
 
 const styles = StyleSheet.create({
   bars: { gap: 3 },
-  bar: { flex: 1, borderRadius: 5, backgroundColor: BAR_COLOR },
+  bar: { flex: 1, borderRadius: 5, backgroundColor: colors.chartBar },
   highlightedBar: { backgroundColor: colors.amber },
   emptyBar: { backgroundColor: colors.track },
 });

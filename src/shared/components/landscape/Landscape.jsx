@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 
-import { colors } from '../../theme';
+import { colors, shadeColors } from '../../theme';
 import { GradientFill } from '../GradientFill';
 import { Gradient } from '../svg/Gradient';
 import { buildLandscapePaths, LANDSCAPE_HEIGHT, LANDSCAPE_WIDTH } from './landscapePaths';
@@ -13,8 +13,8 @@ const PALETTE = {
   ridge: '#2B2466',
 };
 const PEAK_PALETTES = {
-  violet: { face: '#A88FF5', shade: '#6650BD' },
-  amber: { face: colors.amber, shade: '#C9793F' },
+  violet: { face: '#A88FF5', shade: shadeColors.violet },
+  amber: { face: colors.amber, shade: shadeColors.amber },
 };
 const DAYLIGHT_STOPS = [
   [0, PALETTE.daylight, 0.55],

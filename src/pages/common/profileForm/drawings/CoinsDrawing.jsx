@@ -2,12 +2,11 @@ import { Ellipse, Path } from 'react-native-svg';
 
 import { PALETTE } from '../../../../shared/components/scene/palette';
 import { buildSparklesPath, repeatShape } from '../../../../shared/components/svg/pathData';
-import { colors } from '../../../../shared/theme';
+import { colors, shadeColors } from '../../../../shared/theme';
 import { createRange } from '../../../../shared/utils/arrays';
 
 const COIN_HEIGHT = 7;
 const COIN_EDGE = `m-14 0v${COIN_HEIGHT}a14 5 0 0 0 28 0v-${COIN_HEIGHT}a14 5 0 0 1-28 0z`;
-const EDGE_COLOR = '#C9793F';
 const SPARKLES_PATH = buildSparklesPath([
   [-8, -58, 6],
   [-27, -38, 4],
@@ -19,7 +18,11 @@ function CoinStack({ x, y, coinCount }) {
 
   return (
     <>
-      <Path d={repeatShape(COIN_EDGE, coinPositions)} fill={colors.amber} stroke={EDGE_COLOR} />
+      <Path
+        d={repeatShape(COIN_EDGE, coinPositions)}
+        fill={colors.amber}
+        stroke={shadeColors.amber}
+      />
       <Ellipse cx={x} cy={top} rx={14} ry={5} fill={PALETTE.sun} />
       <Ellipse cx={x} cy={top} rx={9} ry={2.8} fill={PALETTE.lamp} />
     </>

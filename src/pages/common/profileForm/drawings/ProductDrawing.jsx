@@ -2,9 +2,8 @@ import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { PALETTE } from '../../../../shared/components/scene/palette';
 import { buildCirclesPath } from '../../../../shared/components/svg/pathData';
-import { colors } from '../../../../shared/theme';
+import { colors, shadeColors } from '../../../../shared/theme';
 
-const SHADES = { amber: '#C9793F', primary: '#25A596', rose: '#B8546F', violet: '#6650BD' };
 const TOBACCO = { fill: '#C08A5B', seamColor: '#8A5A36' };
 const VAPOR_PATH = buildCirclesPath([
   [-17, -64, 3],
@@ -22,7 +21,7 @@ function CigarettePack() {
       <Rect x={-20} y={-44} width={44} height={45} rx={3} fill={PALETTE.hullShade} />
       <Path d="M-17-44h33V1h-33q-3 0-3-3v-39q0-3 3-3z" fill={PALETTE.hull} />
       <Path d="M-20-34h36v13h-36z" fill={colors.amber} />
-      <Path d="M16-34h8v13h-8z" fill={SHADES.amber} />
+      <Path d="M16-34h8v13h-8z" fill={shadeColors.amber} />
       <Path
         d="M-13-13H9M-13-7H1"
         stroke={PALETTE.hullShade}
@@ -40,7 +39,7 @@ function Vape() {
       <G transform="translate(8) rotate(-8)">
         <Path d="M-10-50q3-3 3-12 0-3 3-3h8q3 0 3 3 0 9 3 12z" fill={PALETTE.hull} />
         <Rect x={-15} y={-52} width={30} height={53} rx={8} fill={colors.primary} />
-        <Path d="M7-52a8 8 0 0 1 8 8v37a8 8 0 0 1-8 8z" fill={SHADES.primary} />
+        <Path d="M7-52a8 8 0 0 1 8 8v37a8 8 0 0 1-8 8z" fill={shadeColors.primary} />
         <Rect x={-9} y={-25} width={11} height={18} rx={4} fill={PALETTE.recess} />
         <Path d="M-5.5-20h4M-5.5-16h4M-5.5-12h4" stroke={colors.primary} strokeWidth={2} />
         <Path d="M-9-44v11" stroke={PALETTE.hull} strokeWidth={2} strokeLinecap="round" />
@@ -62,7 +61,7 @@ function Sachet({ transform, fill, seamColor }) {
 function SnusCan() {
   return (
     <>
-      <Ellipse cx={11} cy={-41} rx={25} ry={24} fill={SHADES.rose} />
+      <Ellipse cx={11} cy={-41} rx={25} ry={24} fill={shadeColors.rose} />
       <Ellipse cx={8} cy={-41} rx={25} ry={24} fill={colors.rose} />
       <Ellipse
         cx={8}
@@ -73,7 +72,7 @@ function SnusCan() {
         stroke={PALETTE.hull}
         strokeWidth={1.5}
       />
-      <Path d="M-36-24v14a31 11 0 0 0 62 0v-14z" fill={SHADES.rose} />
+      <Path d="M-36-24v14a31 11 0 0 0 62 0v-14z" fill={shadeColors.rose} />
       <Ellipse
         cx={-5}
         cy={-24}
@@ -92,10 +91,10 @@ function SnusCan() {
 function PouchCan() {
   return (
     <>
-      <Circle cx={-2} cy={-31} r={30} fill={SHADES.violet} />
+      <Circle cx={-2} cy={-31} r={30} fill={shadeColors.violet} />
       <Circle cx={-9} cy={-31} r={30} fill={colors.violet} />
       <Circle cx={-9} cy={-31} r={22} fill={PALETTE.hull} />
-      <Path d="M-30.2-37h42.4a22 22 0 0 1 0 12h-42.4a22 22 0 0 1 0-12z" fill={SHADES.violet} />
+      <Path d="M-30.2-37h42.4a22 22 0 0 1 0 12h-42.4a22 22 0 0 1 0-12z" fill={shadeColors.violet} />
       <Path
         d="M-20-31H2M-14-18h10"
         stroke={colors.violet}
