@@ -33,8 +33,8 @@ export function BeaconRulesPage({ navigation, route }) {
   const acceptBeaconRules = useAppStore(state => state.acceptBeaconRules);
 
   const [handleAccept, isAccepting] = useAsyncAction(async () => {
-    const result = await acceptBeaconRules();
-    if (result.ok) {
+    const { ok } = await acceptBeaconRules();
+    if (ok) {
       navigation.replace('SignalComposer');
     }
   });

@@ -3,10 +3,11 @@ import Svg from 'react-native-svg';
 
 import { sizes } from '../../shared/theme';
 import { clampNumber } from '../../shared/utils/numbers';
-import { SCENE_HEIGHT, SCENE_WIDTH, TowerScene } from './TowerScene';
+import { SCENE_VIEW_BOX, SCENE_WIDTH, TowerScene } from './TowerScene';
 
 const MIN_DISPLAY_HEIGHT = 140;
 const MAX_DISPLAY_HEIGHT = 350;
+/** The part of the window's height that the header, text and footer need. */
 const RESERVED_SCREEN_HEIGHT = 500;
 
 /** The scene across the full width. A short screen shows more of it at a smaller scale. */
@@ -18,7 +19,7 @@ export function TowerIllustration({ lampState }) {
       <Svg
         width="100%"
         height={clampNumber(availableHeight, MIN_DISPLAY_HEIGHT, MAX_DISPLAY_HEIGHT)}
-        viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}
+        viewBox={SCENE_VIEW_BOX}
         preserveAspectRatio="xMidYMid slice"
       >
         <TowerScene towerX={SCENE_WIDTH / 2} lampState={lampState} />

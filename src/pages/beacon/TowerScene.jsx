@@ -11,6 +11,7 @@ import { Tower } from './Tower';
 
 export const SCENE_WIDTH = 700;
 export const SCENE_HEIGHT = 300;
+export const SCENE_VIEW_BOX = `0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`;
 
 const TERRAIN_COLORS = {
   horizon: '#C4679F',

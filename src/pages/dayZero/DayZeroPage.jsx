@@ -7,7 +7,7 @@ import { Button } from '../../shared/components/Button';
 import { Screen } from '../../shared/components/Screen';
 import { getCompletedTaperPlan } from '../../shared/domain/taperCompletion';
 import { useHaptics } from '../../shared/hooks/useHaptics';
-import { HomeRedirect } from '../common/progress/HomeRedirect';
+import { HomeRedirect } from '../common/HomeRedirect';
 import { TaperSummary } from '../common/taper/TaperSummary';
 import { DayZeroHero } from './DayZeroHero';
 import { NextSteps } from './NextSteps';

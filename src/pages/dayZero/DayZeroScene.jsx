@@ -31,7 +31,7 @@ const LANDER_SCALE = 1.9;
 const LAYER_HEIGHT_RATIO = 1.2;
 const FIRST_LIGHT = getLighting(6);
 
-const Landscape = memo(function Landscape({ dayCount }) {
+const DayZeroDrawing = memo(function DayZeroDrawing({ dayCount }) {
   return (
     <>
       <Sky lighting={FIRST_LIGHT} />
@@ -88,7 +88,7 @@ export function DayZeroScene({ dayCount, children }) {
 
   return (
     <SceneFrame
-      drawing={<Landscape dayCount={dayCount} />}
+      drawing={<DayZeroDrawing dayCount={dayCount} />}
       label="Your lander has touched down beside the outpost at first light."
       skyColor={FIRST_LIGHT.zenith}
     >

@@ -28,7 +28,7 @@ function getDisplayedAmount(records, now) {
   if (unit === 'device' && amount < 1) {
     return { amount: Math.floor(amount * puffsPerUnit), unit: 'puff' };
   }
-  const stepsPerUnit = AMOUNT_INPUTS[unit].period.dayCount > 1 ? 10 : 1;
+  const stepsPerUnit = AMOUNT_INPUTS[unit].period.name === 'week' ? 10 : 1;
   return { amount: Math.floor(amount * stepsPerUnit) / stepsPerUnit, unit };
 }
 

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useProgress, useProgressValue } from '../../services/store/hooks/progressHooks';
 import { ProgressBar } from '../../shared/components/ProgressBar';
-import { StatCard } from '../../shared/components/StatCard';
 import {
   getNextMilestone,
   isIntervalMilestone,
@@ -12,6 +11,7 @@ import {
 import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { MilestoneSheet } from '../common/progress/MilestoneSheet';
+import { StatCard } from './StatCard';
 
 /**
  * Returns the next milestone, or the last one once all are reached, with its `remainingMs` and

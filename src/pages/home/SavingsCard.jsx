@@ -5,10 +5,10 @@ import {
 } from '../../services/store/hooks/progressHooks';
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { selectProfile, selectQuitAttempts } from '../../services/store/slices/profileSlice';
-import { StatCard } from '../../shared/components/StatCard';
 import { calculateYearlySavings } from '../../shared/domain/savings';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useLifetimeTexts } from '../common/progress/useLifetimeTexts';
+import { StatCard } from './StatCard';
 
 export function SavingsCard() {
   const currency = useAppStore(state => selectProfile(state).currency);

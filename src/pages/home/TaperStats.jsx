@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Row } from '../../shared/components/Stack';
-import { StatCard } from '../../shared/components/StatCard';
 import { Text } from '../../shared/components/Text';
 import { listUpcomingSteps } from '../../shared/domain/taper';
 import { calculateTaperSavings } from '../../shared/domain/taperCosts';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { countDaysBetween } from '../../shared/utils/calendar';
 import { NextMilestoneCard } from './NextMilestoneCard';
+import { StatCard } from './StatCard';
 
 export function TaperStats({ taper: { plan, currentDay, records } }) {
   const navigation = useNavigation();

@@ -13,12 +13,12 @@ import { IconHeading } from '../../shared/components/IconHeading';
 import { ListGroup } from '../../shared/components/ListGroup';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { SunriseHero } from '../../shared/components/SunriseHero';
 import { Text } from '../../shared/components/Text';
 import { PRIVACY_POLICY } from '../../shared/content/legal/privacyPolicy';
 import { TERMS } from '../../shared/content/legal/terms';
 import { useServices } from '../../shared/hooks/useServices';
 import { sizes } from '../../shared/theme';
-import { SunriseHero } from '../common/SunriseHero';
 import { SupportEmailRow } from '../common/SupportEmailRow';
 import { DocumentEmblem, LockedPhoneEmblem } from './emblems';
 

@@ -13,7 +13,7 @@ import { SessionRow } from './list/SessionRow';
 import { useLogSections } from './list/useLogSections';
 
 // The default of 21 would keep dozens of charts mounted.
-const RENDERED_SCREEN_COUNT = 7;
+const MOUNTED_SCREEN_COUNT = 7;
 
 const FILTER_OPTIONS = [
   { value: null, label: 'All' },
@@ -76,7 +76,7 @@ export function LogPage({ navigation }) {
           stickySectionHeadersEnabled={false}
           ListHeaderComponent={listHeader}
           ListEmptyComponent={<LogEmptyState kind={kind} />}
-          windowSize={RENDERED_SCREEN_COUNT}
+          windowSize={MOUNTED_SCREEN_COUNT}
           onEndReached={loadOlderDays}
         />
       )}

@@ -24,7 +24,7 @@ export function WelcomeIllustration() {
       style={StyleSheet.absoluteFill}
     >
       <DawnBackdrop />
-      <View style={styles.moon}>
+      <View style={styles.planet}>
         <Svg width="100%" height="100%" viewBox="-42 -23 84 46">
           <RingedPlanet x={0} y={0} shadowColor={gradients.accent[0]} />
         </Svg>
@@ -52,6 +52,6 @@ export function WelcomeIllustration() {
 
 const styles = StyleSheet.create({
   // Percentages scale these with the height left above the text.
-  moon: { position: 'absolute', top: '26%', left: '9%', width: '24%', height: '8%' },
+  planet: { position: 'absolute', top: '26%', left: '9%', width: '24%', height: '8%' },
   lander: { position: 'absolute', top: '19%', bottom: '29%', left: '33%', right: 0 },
 });

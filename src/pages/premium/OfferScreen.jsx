@@ -13,6 +13,7 @@ import { StatusNotice } from './StatusNotice';
 import { useCheckout } from './useCheckout';
 import { useProducts } from './useProducts';
 
+/** The height of everything below the illustration, at a font scale of 1. */
 const CONTENT_HEIGHT = 610;
 
 /** Omits the price while `product` is undefined. */

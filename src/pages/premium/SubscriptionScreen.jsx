@@ -11,6 +11,7 @@ import { PaywallLinks } from './PaywallLinks';
 import { PremiumScreen } from './PremiumScreen';
 
 const TITLE = 'Premium is active';
+/** The height of everything below the illustration, at a font scale of 1. */
 const CONTENT_HEIGHT = 500;
 
 export function SubscriptionScreen() {

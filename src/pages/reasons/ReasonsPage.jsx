@@ -13,10 +13,10 @@ import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Section } from '../../shared/components/Section';
 import { Row } from '../../shared/components/Stack';
+import { SunriseHero } from '../../shared/components/SunriseHero';
 import { Text } from '../../shared/components/Text';
 import { REASON_SUGGESTIONS_BY_NICOTINE_TYPE } from '../../shared/content/reasonSuggestions';
 import { colors, sizes, spacing } from '../../shared/theme';
-import { SunriseHero } from '../common/SunriseHero';
 import { ReasonSheet } from './ReasonSheet';
 
 const EMPTY_HEADING = {

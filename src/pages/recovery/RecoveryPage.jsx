@@ -41,8 +41,8 @@ export function RecoveryPage({ navigation }) {
   const showToast = useToast();
 
   const [retryLoad] = useAsyncAction(async () => {
-    const result = await loadRecords();
-    if (!result.ok) {
+    const { ok } = await loadRecords();
+    if (!ok) {
       showToast({ message: 'Still can’t open your data. It hasn’t been changed.', isError: true });
     }
   });

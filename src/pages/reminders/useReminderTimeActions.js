@@ -26,12 +26,9 @@ export function useReminderTimeActions(times) {
     },
 
     async removeTime(time) {
-      const result = await removeReminderTime(time);
-      if (result.ok) {
-        showToast({
-          message: 'Check-in deleted.',
-          onUndo: () => addReminderTime(time),
-        });
+      const { ok } = await removeReminderTime(time);
+      if (ok) {
+        showToast({ message: 'Check-in deleted.', onUndo: () => addReminderTime(time) });
       }
     },
   };

@@ -47,15 +47,15 @@ export function GoalSheet({ goal, onClose }) {
   const savingsHint = `Quitting saves you about ${formatWholeMoney(monthlySavings, currency)} a month.`;
 
   async function saveGoal(fields) {
-    const result = await (goal ? updateSavingsGoal(goal.id, fields) : startSavingsGoal(fields));
-    if (result.ok) {
+    const { ok } = await (goal ? updateSavingsGoal(goal.id, fields) : startSavingsGoal(fields));
+    if (ok) {
       onClose();
     }
   }
 
   async function deleteGoal() {
-    const result = await deleteSavingsGoal(goal.id);
-    if (result.ok) {
+    const { ok } = await deleteSavingsGoal(goal.id);
+    if (ok) {
       onClose();
       showToast({ message: 'Goal deleted.', onUndo: () => restoreSavingsGoal(goal) });
     }

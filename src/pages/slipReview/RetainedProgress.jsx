@@ -30,7 +30,7 @@ function useProgressTexts() {
   if (daysOff === 0) {
     return { title: 'Still on Day 0.\nYour quit goes on.', summary: DEFAULT_SUMMARY };
   }
-  const cleanDaysText = formatCount(cleanDays, 'clean day', 'clean days');
+  const cleanDaysText = formatCount(cleanDays, 'clean day');
   return {
     title: `Still on ${formatDayNumber(daysOff)}.\nYour base is intact.`,
     summary: `${cleanDaysText} · ${formatMoney(savings, currency)} saved`,

@@ -2,18 +2,20 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAppStore } from '../../services/store/hooks/useAppStore';
+import { selectTriggerLabels } from '../../services/store/slices/triggerSlice';
 import { Card } from '../../shared/components/Card';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
+import { getPlanCondition } from '../../shared/content/planSuggestions';
 import { colors, gradients, sizes, spacing } from '../../shared/theme';
-import { usePlanCondition } from '../common/ifThenPlans/usePlanCondition';
 
 /** Shows one of the non-empty `plans`. With several, a press shows the next. */
 export function PlanReminder({ plans }) {
   const [pressCount, setPressCount] = useState(0);
   const planIndex = pressCount % plans.length;
   const plan = plans[planIndex];
-  const condition = usePlanCondition(plan);
+  const condition = getPlanCondition(plan.triggerId, useAppStore(selectTriggerLabels));
   const hasOtherPlans = plans.length > 1;
   const buttonProps = hasOtherPlans && {
     accessibilityHint: 'Shows your next plan',
@@ -25,7 +27,7 @@ export function PlanReminder({ plans }) {
       <Row gap="sm">
         <Stack fill gap="none">
           <Text variant="caption" color="textOnGradient">
-            {condition}
+            {`If ${condition}, then I will…`}
           </Text>
           <Text variant="bodyStrong">{plan.action}</Text>
         </Stack>

@@ -1,5 +1,5 @@
 import { useActiveTaper } from '../../services/store/hooks/useActiveTaper';
-import { HomeRedirect } from '../common/progress/HomeRedirect';
+import { HomeRedirect } from '../common/HomeRedirect';
 
 /** Renders `renderPage(taper)` during a taper, and returns to the home page once it has ended. */
 export function ActiveTaperGuard({ renderPage }) {

@@ -9,7 +9,7 @@ import { getCompletedTaperPlan, getNextPlanStart } from '../../shared/domain/tap
 import { useToday } from '../../shared/hooks/clockHooks';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
-import { HomeRedirect } from '../common/progress/HomeRedirect';
+import { HomeRedirect } from '../common/HomeRedirect';
 import { TaperPlanFields } from '../common/taper/TaperPlanFields';
 import { createNewPlanSchema, createNewPlanValues } from '../common/taper/taperPlanForm';
 

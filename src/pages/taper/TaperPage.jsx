@@ -5,7 +5,7 @@ import { useActiveTaper } from '../../services/store/hooks/useActiveTaper';
 import { IconButton } from '../../shared/components/IconButton';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { HomeRedirect } from '../common/progress/HomeRedirect';
+import { HomeRedirect } from '../common/HomeRedirect';
 import { DoseCard } from '../common/taper/DoseCard';
 import { OverLimitNotice } from '../common/taper/OverLimitNotice';
 import { EndedTaperScreen } from './EndedTaperScreen';

@@ -29,9 +29,9 @@ function WidgetFrame({ name, entry, ...cardProps }) {
   return <Card accessible role="img" aria-label={label} gap="xs" {...cardProps} />;
 }
 
-function SosPill() {
+function PreviewSosButton() {
   return (
-    <View style={styles.sosPill}>
+    <View style={styles.sosButton}>
       <GradientFill colors={gradients.sos} />
       <PreviewText color="textOnSos" style={styles.sosLabel}>
         {SOS_LABEL}
@@ -66,7 +66,7 @@ export function MediumWidgetPreview({ entry }) {
             {entry.title}
           </PreviewText>
         </Stack>
-        <SosPill />
+        <PreviewSosButton />
       </Row>
       <Stack gap="xs" style={styles.progressBlock}>
         <View>
@@ -101,7 +101,7 @@ export function SmallWidgetPreview({ entry }) {
         </View>
         <ProgressBar fraction={entry.progress} />
       </Stack>
-      <SosPill />
+      <PreviewSosButton />
     </WidgetFrame>
   );
 }
@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
   smallTitle: { fontSize: 26, lineHeight: 34 },
   mediumTitle: { fontSize: 42, lineHeight: 52 },
   progressBlock: { marginRight: OUTPOST_WIDTH },
-  sosPill: {
+  sosButton: {
     alignSelf: 'flex-start',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

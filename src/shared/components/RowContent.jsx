@@ -11,7 +11,7 @@ export function RowContent({
   iconColor,
   iconSize,
   title,
-  titleVariant,
+  titleVariant = 'bodyStrong',
   description,
   trailingIcon: TrailingIcon,
   children,
@@ -20,7 +20,7 @@ export function RowContent({
     <Row>
       {icon && <IconTile icon={icon} color={iconColor} size={iconSize} />}
       <Stack fill gap="none">
-        <Text variant={titleVariant ?? 'bodyStrong'}>{title}</Text>
+        <Text variant={titleVariant}>{title}</Text>
         {Boolean(description) && (
           <Text variant="caption" color="textSecondary" style={styles.description}>
             {description}

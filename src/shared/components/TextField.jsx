@@ -34,7 +34,6 @@ export function TextField({
   suffix,
   accessory,
   characterLimit,
-  style,
   inputStyle = styles.textInput,
   ...inputProps
 }) {
@@ -57,7 +56,6 @@ export function TextField({
       }
       hint={hint}
       error={fieldState.error?.message}
-      style={style}
       {...viewProps}
     >
       <FieldBox isFocused={isFocused} hasError={fieldState.invalid}>

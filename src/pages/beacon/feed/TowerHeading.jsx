@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { sizes, spacing } from '../../../shared/theme';
-import { SCENE_HEIGHT, SCENE_WIDTH, TowerScene } from '../TowerScene';
+import { SCENE_HEIGHT, SCENE_VIEW_BOX, SCENE_WIDTH, TowerScene } from '../TowerScene';
 
 // Scene coordinates.
 const TOWER_X = 540;
@@ -24,11 +24,7 @@ export function TowerHeading({ caption, lampState }) {
   return (
     <View style={[styles.container, layout]}>
       <View aria-hidden style={styles.drawing}>
-        <Svg
-          width={width}
-          height={SCENE_HEIGHT * scale}
-          viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}
-        >
+        <Svg width={width} height={SCENE_HEIGHT * scale} viewBox={SCENE_VIEW_BOX}>
           <TowerScene towerX={TOWER_X} lampState={lampState} />
         </Svg>
       </View>

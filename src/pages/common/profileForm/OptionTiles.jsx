@@ -35,6 +35,7 @@ function TileScene({ isSelected, children }) {
 
 function OptionTile({ title, description, drawing, isSelected, onPress }) {
   const { width, fontScale } = useWindowDimensions();
+  // Two tiles of 40% fit in a row with their gap, and then grow to fill it.
   const flexBasis = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '40%' : '100%';
 
   return (

@@ -16,8 +16,8 @@ export function DeleteAllSheet({ exportMessage, isExporting, onExport, ...sheetP
   const showToast = useToast();
 
   const [confirmDeletion, isDeleting] = useAsyncAction(async () => {
-    const result = await deleteAllData();
-    if (result.ok) {
+    const { ok } = await deleteAllData();
+    if (ok) {
       showToast({ message: 'Data deleted from this phone.' });
     }
   });

@@ -11,10 +11,7 @@ export function useFileExport(exportFile, successMessage) {
   return useAsyncAction(async () => {
     const { ok, reason } = await exportFile();
     if (reason !== 'cancelled') {
-      showToast({
-        message: ok ? successMessage : FAILURE_MESSAGE,
-        isError: !ok,
-      });
+      showToast({ message: ok ? successMessage : FAILURE_MESSAGE, isError: !ok });
     }
   });
 }

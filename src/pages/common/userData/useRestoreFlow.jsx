@@ -33,8 +33,8 @@ export function useRestoreFlow() {
 
   const [confirmRestore, isRestoring] = useAsyncAction(async () => {
     const { backup } = pickResult;
-    const result = await restoreBackup(backup);
-    if (!result.ok) {
+    const { ok } = await restoreBackup(backup);
+    if (!ok) {
       return;
     }
     setPickResult(null);

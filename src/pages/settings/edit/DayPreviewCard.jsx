@@ -1,5 +1,5 @@
 import { useDayPreview } from '../../common/profileForm/useDayPreview';
-import { DayCard } from '../../common/progress/DayCard';
+import { DayCard } from '../DayCard';
 
 function getCaption({ hasQuit, dayNumber }) {
   if (!hasQuit) {

@@ -31,7 +31,7 @@ export function createUsageSchema(profile) {
   );
 }
 
-/** A picker instead of NicotineTypeField, whose cards would push the other fields off-screen. */
+/** A picker instead of NicotineTypeField, whose tiles would push the other fields off-screen. */
 function NicotineTypeSelect({ form }) {
   const nicotineType = useWatch({ control: form.control, name: 'nicotineType' });
 

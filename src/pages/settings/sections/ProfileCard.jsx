@@ -3,7 +3,7 @@ import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { METHOD_NAMES } from '../../../shared/content/methodNames';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { DayCard } from '../../common/progress/DayCard';
+import { DayCard } from '../DayCard';
 
 export function ProfileCard() {
   const { method } = useAppStore(selectProfile);

@@ -45,10 +45,7 @@ export function TriggerEditSheet({ trigger, onClose }) {
     const { ok } = await archiveCustomTrigger(trigger.id);
     if (ok) {
       onClose();
-      showToast({
-        message: 'Trigger deleted.',
-        onUndo: () => restoreCustomTrigger(trigger.id),
-      });
+      showToast({ message: 'Trigger deleted.', onUndo: () => restoreCustomTrigger(trigger.id) });
     }
   }
 

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { G, Rect } from 'react-native-svg';
 
-import { HeaderSpacer } from '../../shared/components/HeaderSpacer';
-import { Stack } from '../../shared/components/Stack';
-import { Drawing } from '../../shared/components/svg/Drawing';
-import { Gradient, spreadStops } from '../../shared/components/svg/Gradient';
-import { StarField } from '../../shared/components/svg/StarField';
-import { Sun, SUNRISE_SKY_COLORS, SunriseRidges } from '../../shared/components/svg/sunrise';
-import { Text } from '../../shared/components/Text';
-import { colors, sizes } from '../../shared/theme';
+import { colors, sizes } from '../theme';
+import { HeaderSpacer } from './HeaderSpacer';
+import { Stack } from './Stack';
+import { Drawing } from './svg/Drawing';
+import { Gradient, spreadStops } from './svg/Gradient';
+import { StarField } from './svg/StarField';
+import { Sun, SUNRISE_SKY_COLORS, SunriseRidges } from './svg/sunrise';
+import { Text } from './Text';
 
 // The sky exceeds the height of the heading at the largest font scale. The excess is cropped.
 const BOUNDS = { x: -195, y: -366, width: 390, height: 500 };

@@ -1,12 +1,12 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useContentWidth } from '../hooks/useContentWidth';
-import { getMaxFontScale, spacing, typography } from '../theme';
-import { clampNumber } from '../utils/numbers';
-import { Card } from './Card';
-import { CardChevron } from './CardChevron';
-import { Row } from './Stack';
-import { Text } from './Text';
+import { Card } from '../../shared/components/Card';
+import { CardChevron } from '../../shared/components/CardChevron';
+import { Row } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
+import { useContentWidth } from '../../shared/hooks/useContentWidth';
+import { getMaxFontScale, spacing, typography } from '../../shared/theme';
+import { clampNumber } from '../../shared/utils/numbers';
 
 /** A Card's padding and border, on both sides. */
 const CARD_INSET = 2 * (spacing.lg + 1);

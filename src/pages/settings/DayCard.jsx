@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
-import { Card } from '../../../shared/components/Card';
-import { Lander } from '../../../shared/components/svg/Lander';
-import { StarField } from '../../../shared/components/svg/StarField';
-import { Text } from '../../../shared/components/Text';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { colors, gradients } from '../../../shared/theme';
+import { Card } from '../../shared/components/Card';
+import { Lander } from '../../shared/components/svg/Lander';
+import { StarField } from '../../shared/components/svg/StarField';
+import { Text } from '../../shared/components/Text';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { colors, gradients } from '../../shared/theme';
 
 const ILLUSTRATION_WIDTH = 150;
 const ILLUSTRATION_HEIGHT = 140;
