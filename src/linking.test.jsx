@@ -8,7 +8,7 @@ import { getTimestampDaysAgo, NOW } from '../test/factories/time';
 import { createFakeLinking } from '../test/fakes/createFakeLinking';
 import { createFakePushGateway } from '../test/fakes/createFakePushGateway';
 import { createFakeStorage } from '../test/fakes/createFakeStorage';
-import { openNewEntry } from '../test/flows/openLog';
+import { openNewEntry, openWinWithText } from '../test/flows/openLog';
 import { completeSosSteps, startSosMission } from '../test/flows/sosActions';
 import { queryHeading } from '../test/support/queries';
 import { renderApp } from '../test/support/renderApp';
@@ -164,8 +164,7 @@ describe('SOS link on a warm start', () => {
   });
 
   test('returns to a half-filled form afterward', async () => {
-    const app = await openNewEntry('win');
-    await enterText('Your win', 'Ran 5 km');
+    const app = await openWinWithText();
 
     await app.openLink(SOS_URL);
     await completeSosSteps(app);
@@ -265,8 +264,7 @@ describe('notification taps', () => {
   });
 
   test('asks before leaving a half-filled form', async () => {
-    const app = await openNewEntry('win');
-    await enterText('Your win', 'Ran 5 km');
+    const app = await openWinWithText();
 
     await tapNotification(app, 'landfall://home');
 

@@ -78,7 +78,7 @@ test('140 emoji fit in a signal', async () => {
 describe.each([
   ['blank', ' \n', 'Write a few words.'],
   ['too long', 'a'.repeat(141), 'Keep it to 140 characters. This is 1 over.'],
-])('text that is %s', (description, text, message) => {
+])('text that is %s', (_, text, message) => {
   test('is refused with a message', async () => {
     await openComposer();
 

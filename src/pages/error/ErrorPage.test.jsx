@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { openLog } from '../../../test/flows/openLog';
+import { openLog, openNewEntry } from '../../../test/flows/openLog';
 import { queryButton } from '../../../test/support/queries';
 import { renderAppOnDay } from '../../../test/support/renderApp';
 import { pressButton, pressRadio, pressTab } from '../../../test/support/userActions';
@@ -32,8 +32,7 @@ function ignoreNextConsoleError() {
 }
 
 async function openThrowingPage() {
-  await openLog({ nativeComponents: { DatePicker: ThrowingDatePicker } });
-  await pressButton('Log a win');
+  await openNewEntry('win', { nativeComponents: { DatePicker: ThrowingDatePicker } });
   await pressRadio('Other');
   ignoreNextConsoleError();
   await pressButton('Date, Today');
@@ -90,7 +89,7 @@ test('opens the helplines when the SOS tiles throw', async () => {
 });
 
 test('offers the helplines when an SOS mission throws', async () => {
-  const app = await openLog({});
+  const app = await openLog();
   app.services.keepAwake.activate = () => {
     throw new Error('Injected failure in keepAwake.activate');
   };

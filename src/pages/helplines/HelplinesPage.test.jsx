@@ -120,7 +120,7 @@ describe('safety notes', () => {
 test.each([
   ['before onboarding', {}],
   ['after a failed load', { profile: '{' }],
-])('opens without a profile %s', async (description, initialValues) => {
+])('opens without a profile %s', async (_, initialValues) => {
   await renderApp({ storage: createFakeStorage({ initialValues }) });
 
   await pressButton(/Open SOS$/);

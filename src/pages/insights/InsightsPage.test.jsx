@@ -34,12 +34,14 @@ describe('without a craving', () => {
 describe('with 1 entry', () => {
   const records = { profile: buildProfile(), logEntries: [buildPastCraving(0, '09:00')] };
 
-  test('each chart says what to log next', async () => {
+  test.each([
+    ['count', 'Too early for a trend'],
+    ['time-of-day', /^Log 5 cravings to see them\./],
+    ['trigger', 'When you log a craving, tap what set it off.'],
+  ])('the %s chart says that it needs more entries', async (_, expectedText) => {
     await openInsights({ records });
 
-    expect(screen.getByText('Too early for a trend')).toBeOnTheScreen();
-    expect(screen.getByText(/^Log 5 cravings to see them\./)).toBeOnTheScreen();
-    expect(screen.getByText('When you log a craving, tap what set it off.')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('the long range claims no pattern', async () => {
@@ -126,7 +128,7 @@ test.each([
   ['Saturdays', [6, 13, 20, 27], 'Saturdays at 9–\u206010 am are busiest'],
 ])(
   'the weekday map states its finding for cravings on %s',
-  async (description, dayOffsets, expectedTitle) => {
+  async (_, dayOffsets, expectedTitle) => {
     await openPremiumInsights({
       logEntries: dayOffsets.map(daysAgo => buildPastCraving(daysAgo, '09:00')),
     });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildIfThenPlan, buildInsightRecords } from '../../../test/factories/insights';
 import { startSosMission } from '../../../test/flows/sosActions';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderApp, SMALL_WINDOW } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
 
 const ACTION_START_MS = 105_000;
@@ -12,11 +12,8 @@ const PLANS = [
   buildIfThenPlan({ triggerId: 'stress', action: 'Stretch' }),
 ];
 
-async function openSosMission(title, viewportHeight = 844) {
-  const app = await renderApp({
-    records: buildInsightRecords({ ifThenPlans: PLANS }),
-    window: { height: viewportHeight },
-  });
+async function openSosMission(title, window) {
+  const app = await renderApp({ records: buildInsightRecords({ ifThenPlans: PLANS }), window });
   await startSosMission(title);
   return app;
 }
@@ -70,13 +67,13 @@ test('shows no plan beside the instruction to pull over', async () => {
 
 describe('in a short viewport', () => {
   test('omits the plan from the breathing step', async () => {
-    await openSosMission('Stress spike', 568);
+    await openSosMission('Stress spike', SMALL_WINDOW);
 
     expect(screen.queryByText('Stretch')).not.toBeOnTheScreen();
   });
 
   test('shows the plan in the action step', async () => {
-    const app = await openSosMission('Stress spike', 568);
+    const app = await openSosMission('Stress spike', SMALL_WINDOW);
 
     await app.suspendApp(ACTION_START_MS);
 

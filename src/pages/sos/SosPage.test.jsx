@@ -87,24 +87,41 @@ test('opens the helplines', async () => {
   expect(screen.getByRole('heading', { name: 'Talk to a person' })).toBeOnTheScreen();
 });
 
-test('offers protocols without pinning before onboarding', async () => {
-  await renderApp();
+describe('before onboarding', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressButton(/Open SOS/);
+  });
 
-  await pressButton(/Open SOS/);
+  test('offers protocols', () => {
+    expect(getFirstTile()).toHaveAccessibleName('Withdrawal wave, 5 min');
+  });
 
-  expect(getFirstTile()).toHaveAccessibleName('Withdrawal wave, 5 min');
-  expect(queryButton(/^Pin /)).not.toBeOnTheScreen();
+  test('offers no pinning', () => {
+    expect(queryButton(/^Pin /)).not.toBeOnTheScreen();
+  });
 });
 
-test('completes a mission from the recovery page without writing to storage', async () => {
-  const storage = createFakeStorage({ initialValues: { profile: 'not JSON' } });
-  const app = await renderApp({ storage });
-  await pressButton('Open SOS');
-  await pressProtocolTile('Stress spike');
-  await completeSosSteps(app);
+describe('a mission from the recovery page', () => {
+  async function completeMission() {
+    const storage = createFakeStorage({ initialValues: { profile: 'not JSON' } });
+    const app = await renderApp({ storage });
+    await pressButton('Open SOS');
+    await pressProtocolTile('Stress spike');
+    await completeSosSteps(app);
+    await pressButton('It passed');
+    return storage;
+  }
 
-  await pressButton('It passed');
+  test('reaches its result', async () => {
+    await completeMission();
 
-  expect(screen.getByRole('heading', { name: 'You rode it out' })).toBeOnTheScreen();
-  expect(storage.getValues()).toEqual({ profile: 'not JSON' });
+    expect(screen.getByRole('heading', { name: 'You rode it out' })).toBeOnTheScreen();
+  });
+
+  test('writes nothing to storage', async () => {
+    const storage = await completeMission();
+
+    expect(storage.getValues()).toEqual({ profile: 'not JSON' });
+  });
 });

@@ -1,4 +1,5 @@
 import { openNewEntry } from '../../../test/flows/openLog';
+import { openSettingsRow } from '../../../test/flows/openSettings';
 import { queryButton, queryHeading } from '../../../test/support/queries';
 import { renderAppOnDay } from '../../../test/support/renderApp';
 import { pressButton, pressRadio } from '../../../test/support/userActions';
@@ -33,9 +34,7 @@ test.each([
 });
 
 test('confirming the current option leaves a form without unsaved changes', async () => {
-  await renderAppOnDay(10);
-  await pressButton('Settings');
-  await pressButton(/^Product/);
+  await openSettingsRow('Product');
   await pressButton(/^What you’re quitting, /);
 
   await pressButton('Done');

@@ -1,27 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../../test/factories/profiles';
-import { openNewEntry } from '../../../../test/flows/openLog';
-import {
-  enterText,
-  pickDate,
-  pickTime,
-  pressButton,
-  pressRadio,
-} from '../../../../test/support/userActions';
-
-async function openValidWin() {
-  const app = await openNewEntry('win');
-  await enterText('Your win', 'Ran 5 km');
-  return app;
-}
+import { openNewEntry, openWinWithText } from '../../../../test/flows/openLog';
+import { pickDate, pickTime, pressButton, pressRadio } from '../../../../test/support/userActions';
 
 test.each([
   { offset: '15 min', expectedTime: '2027-01-08T14:45-05:00' },
   { offset: '1 h', expectedTime: '2027-01-08T14:00-05:00' },
   { offset: '3 h', expectedTime: '2027-01-08T12:00-05:00' },
 ])('backdates by $offset with one tap', async ({ offset, expectedTime }) => {
-  const app = await openValidWin();
+  const app = await openWinWithText();
 
   await pressRadio(offset);
   await pressButton('Save win');
@@ -30,7 +18,7 @@ test.each([
 });
 
 test('backdates to a picked date and time', async () => {
-  const app = await openValidWin();
+  const app = await openWinWithText();
 
   await pressRadio('Other');
   await pickDate('Date', '2026-07-04');
@@ -43,7 +31,7 @@ test('backdates to a picked date and time', async () => {
 });
 
 test('starts the pickers at the previously selected offset', async () => {
-  await openValidWin();
+  await openWinWithText();
   await pressRadio('3 h');
 
   await pressRadio('Other');
@@ -53,7 +41,7 @@ test('starts the pickers at the previously selected offset', async () => {
 
 describe('a future time', () => {
   async function pickFutureTime() {
-    const app = await openValidWin();
+    const app = await openWinWithText();
     await pressRadio('Other');
     await pickTime('Time', '15:01');
     return app;

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { openNewEntry } from '../../../../test/flows/openLog';
-import { enterText, pressButton } from '../../../../test/support/userActions';
+import { openNewEntry, openWinWithText } from '../../../../test/flows/openLog';
+import { pressButton } from '../../../../test/support/userActions';
 
 async function closeFormWithText() {
-  await openNewEntry('win');
-  await enterText('Your win', 'Ran 5 km');
+  await openWinWithText();
   await pressButton('Close');
 }
 
@@ -40,8 +39,7 @@ test('returns to the empty list after "Discard"', async () => {
 });
 
 test('still asks after a failed save', async () => {
-  const app = await openNewEntry('win');
-  await enterText('Your win', 'Ran 5 km');
+  const app = await openWinWithText();
   app.services.storage.failCalls(['setMany']);
   await pressButton('Save win');
 

@@ -1,18 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openNewEntry } from '../../../../test/flows/openLog';
+import { openWinWithText } from '../../../../test/flows/openLog';
 import { advanceTimers } from '../../../../test/support/timers';
-import {
-  enterText,
-  pressButton,
-  pressButtonWithoutWaiting,
-} from '../../../../test/support/userActions';
-
-async function openWinWithText() {
-  const app = await openNewEntry('win');
-  await enterText('Your win', 'Ran 5 km');
-  return app;
-}
+import { pressButton, pressButtonWithoutWaiting } from '../../../../test/support/userActions';
 
 test('shows an error when the write fails', async () => {
   const app = await openWinWithText();
