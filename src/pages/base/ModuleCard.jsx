@@ -26,9 +26,9 @@ export function ModuleCard({ baseModule, cleanDays, onOpen }) {
         <ModuleThumbnail baseModule={baseModule} level={level} size={thumbnailSize} />
         <Stack fill gap="sm">
           <Row gap="xs">
-            <Stack fill>
-              <Text variant="bodyStrong">{name}</Text>
-            </Stack>
+            <Text fill variant="bodyStrong">
+              {name}
+            </Text>
             <Text variant="caption" color="textSecondary">
               Level {level}
             </Text>

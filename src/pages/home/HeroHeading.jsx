@@ -44,7 +44,7 @@ export function HeroHeading({ overline, title, titleSuffix, description }) {
   return (
     <View style={[styles.heading, { paddingTop: insets.top + spacing.xs }]}>
       <Row gap="sm">
-        <Text variant="label" style={styles.overline}>
+        <Text fill variant="label">
           {overline}
         </Text>
         <BeaconButton />
@@ -68,7 +68,6 @@ export function HeroHeading({ overline, title, titleSuffix, description }) {
 const styles = StyleSheet.create({
   // The negative margin puts the description's baseline at the top of the landscape.
   heading: { paddingHorizontal: sizes.screenMargin, marginBottom: -spacing.sm },
-  overline: { flex: 1 },
   // The negative margin overlaps the buttons, which must keep their whole touch target.
   titleRow: { marginTop: -spacing.md, pointerEvents: 'none' },
   title: { marginRight: spacing.md },

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import Svg, { Circle, Ellipse, G, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Rect } from 'react-native-svg';
 
+import { Drawing } from '../../shared/components/svg/Drawing';
 import { Gradient } from '../../shared/components/svg/Gradient';
 import { StarField } from '../../shared/components/svg/StarField';
 import { colors } from '../../shared/theme';
@@ -128,12 +129,7 @@ function LandingPad() {
 /** Sunrise over a planet. It fills its parent, crops from the top and ends in the page color. */
 export const DawnBackdrop = memo(function DawnBackdrop() {
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-      preserveAspectRatio="xMidYMax slice"
-    >
+    <Drawing viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMidYMax slice">
       <VerticalGradient stops={SKY_STOPS} y={0} />
       <StarField width={WIDTH} height={SUN.cy} />
       <GradientEllipse stops={DAWN_STOPS} {...SUN} rx={400} ry={300} />
@@ -143,6 +139,6 @@ export const DawnBackdrop = memo(function DawnBackdrop() {
       <Planet />
       <VerticalGradient stops={SHADOW_STOPS} y={590} />
       <LandingPad />
-    </Svg>
+    </Drawing>
   );
 });

@@ -1,6 +1,7 @@
 import { Animated, StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
+import { Drawing } from '../../shared/components/svg/Drawing';
 import { Lander } from '../../shared/components/svg/Lander';
 import { RingedPlanet } from '../../shared/components/svg/RingedPlanet';
 import { useEntranceProgress } from '../../shared/hooks/useEntranceProgress';
@@ -25,17 +26,12 @@ export function WelcomeIllustration() {
     >
       <DawnBackdrop />
       <View style={styles.planet}>
-        <Svg width="100%" height="100%" viewBox="-42 -23 84 46">
+        <Drawing viewBox="-42 -23 84 46">
           <RingedPlanet x={0} y={0} shadowColor={gradients.accent[0]} />
-        </Svg>
+        </Drawing>
       </View>
       <Animated.View style={[styles.lander, { transform }]}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox="-45 -72 90 114"
-          preserveAspectRatio="xMidYMax meet"
-        >
+        <Drawing viewBox="-45 -72 90 114" preserveAspectRatio="xMidYMax meet">
           <Path
             d="M-10-44l4-18M-17-34l2-9M27-30l5-22M33-56l1-5"
             stroke={colors.text}
@@ -44,7 +40,7 @@ export function WelcomeIllustration() {
             strokeLinecap="round"
           />
           <Lander x={0} y={0} rotation={13} hasFlame />
-        </Svg>
+        </Drawing>
       </Animated.View>
     </View>
   );

@@ -31,7 +31,7 @@ function WelcomeText() {
         <View aria-hidden>
           <Lock size={sizes.smallIcon} color={colors.primary} />
         </View>
-        <Text variant="caption" color="primary" style={styles.privacyNote}>
+        <Text fill variant="caption" color="primary">
           No account. Data stays on your phone.
         </Text>
       </Row>
@@ -80,5 +80,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
     marginTop: -spacing.xxl,
   },
-  privacyNote: { flex: 1 },
 });

@@ -56,7 +56,7 @@ export function FeaturedProtocolTile({ protocol, isBest, isPinned, onPress }) {
       >
         <Row gap="sm" style={styles.overline}>
           <Icon size={sizes.icon} color={colors.textOnSos} />
-          <Text variant="label" color="textOnSos" style={styles.overlineText}>
+          <Text fill variant="label" color="textOnSos">
             {getOverline({ isBest, isPinned })}
           </Text>
         </Row>
@@ -116,7 +116,6 @@ export function ProtocolTile({ protocol, isBest, isPinned, onPress }) {
 const styles = StyleSheet.create({
   captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   overline: { marginRight: sizes.touchTarget },
-  overlineText: { flex: 1 },
   playIcon: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.textOnSos },
   tile: { flexGrow: 1, flexShrink: 1 },
   title: { fontSize: 16, lineHeight: 20 },

@@ -15,7 +15,7 @@ function InstructionStep({ stepNumber, text }) {
           {stepNumber}
         </Text>
       </View>
-      <Text style={styles.stepText}>{text}</Text>
+      <Text fill>{text}</Text>
     </Row>
   );
 }
@@ -47,5 +47,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: applyOpacity(colors.primary, 0.14),
   },
-  stepText: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export function FieldError({ message }) {
       <View aria-hidden>
         <CircleAlert size={sizes.mediumIcon} color={colors.amber} />
       </View>
-      <Text role="alert" variant="caption" color="amber" style={styles.fill}>
+      <Text fill role="alert" variant="caption" color="amber">
         {message}
       </Text>
     </Row>
@@ -33,7 +33,7 @@ export function Field({ label, labelAccessory, hint, error, children, ...viewPro
   return (
     <Stack gap="sm" {...viewProps}>
       <Row>
-        <Text variant="captionStrong" color="textSecondary" style={styles.fill}>
+        <Text fill variant="captionStrong" color="textSecondary">
           {label}
         </Text>
         {labelAccessory}
@@ -66,7 +66,9 @@ export function FieldButton({ label, valueText, icon: Icon, hasError, onPress })
   return (
     <Touchable aria-label={`${label}, ${valueText}`} onPress={onPress}>
       <FieldBox hasError={hasError}>
-        <Text style={[styles.fill, styles.value]}>{valueText}</Text>
+        <Text fill style={styles.value}>
+          {valueText}
+        </Text>
         <Icon size={sizes.mediumIcon} color={colors.textSecondary} />
       </FieldBox>
     </Touchable>
@@ -74,7 +76,6 @@ export function FieldButton({ label, valueText, icon: Icon, hasError, onPress })
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   value: { paddingVertical: spacing.sm },
   box: {
     minHeight: sizes.button,

@@ -1,5 +1,5 @@
 import { IconTile } from './IconTile';
-import { Row, Stack } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 /** Takes `title` and the props of IconTile. */
@@ -7,11 +7,9 @@ export function IconHeading({ title, ...tileProps }) {
   return (
     <Row>
       <IconTile {...tileProps} />
-      <Stack fill>
-        <Text role="heading" variant="headline">
-          {title}
-        </Text>
-      </Stack>
+      <Text fill role="heading" variant="headline">
+        {title}
+      </Text>
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { colors, gradients } from '../theme';
 import { getCenteredViewBox } from './svg/Drawing';
-import { Gradient } from './svg/Gradient';
+import { Gradient, spreadStops } from './svg/Gradient';
 
 const WIDTH = 220;
 const HEIGHT = 150;
@@ -38,13 +38,7 @@ export function OrbitIllustration({ icon: Icon, color = 'primary' }) {
         </Gradient>
         <G transform="rotate(-16)" fill="none" stroke={accent} strokeLinecap="round">
           <Path d="M-84 6a84 24 0 0 1 168 0" strokeOpacity={0.25} strokeWidth={2} />
-          <Gradient
-            stops={[
-              [0, gradients.accent[0]],
-              [1, colors.surface],
-            ]}
-            x2={0.7}
-          >
+          <Gradient stops={spreadStops([gradients.accent[0], colors.surface])} x2={0.7}>
             {fill => <Circle r={46} fill={fill} strokeOpacity={0.35} />}
           </Gradient>
           <Path d="M-84 6a84 24 0 0 0 168 0" strokeOpacity={0.8} strokeWidth={2} />

@@ -14,7 +14,7 @@ export function PageHeading({ overline, title, description, variant = 'title', a
         </Text>
       )}
       <Row>
-        <Text role="heading" variant={variant} style={styles.title}>
+        <Text fill role="heading" variant={variant}>
           {title}
         </Text>
         {action}
@@ -26,5 +26,4 @@ export function PageHeading({ overline, title, description, variant = 'title', a
 
 const styles = StyleSheet.create({
   heading: { marginBottom: spacing.xs },
-  title: { flex: 1 },
 });

@@ -63,7 +63,7 @@ export function Sheet({ title, action, footer, onClose, children }) {
           style={[styles.panel, { paddingBottom: bottomPadding }]}
         >
           <Row style={styles.header}>
-            <Text role="heading" variant="subtitle" style={styles.title}>
+            <Text fill role="heading" variant="subtitle">
               {title}
             </Text>
             {action}
@@ -107,7 +107,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
   viewport: { flexShrink: 1 },
   content: {
     gap: spacing.md,

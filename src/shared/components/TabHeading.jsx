@@ -8,7 +8,7 @@ import { Text } from './Text';
 export function TabHeading({ title, action }) {
   return (
     <Row style={styles.row}>
-      <Text role="heading" variant="title" style={styles.title}>
+      <Text fill role="heading" variant="title">
         {title}
       </Text>
       {action}
@@ -18,5 +18,4 @@ export function TabHeading({ title, action }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget },
-  title: { flex: 1 },
 });

@@ -48,11 +48,11 @@ function PlanResult({ plan }) {
     <Row style={styles.result}>
       <ResultRing passedCount={passedCount} totalCount={totalCount} />
       {totalCount === 0 ? (
-        <Text variant="caption" color="textSecondary" style={styles.resultText}>
+        <Text fill variant="caption" color="textSecondary">
           {`Not tested yet. Tag a craving “${labelsById[plan.triggerId]}” to see how it holds.`}
         </Text>
       ) : (
-        <Text variant="captionStrong" style={styles.resultText}>
+        <Text fill variant="captionStrong">
           {`${formatNumber(passedCount)} of ${formatNumber(totalCount)} passed since this plan`}
         </Text>
       )}
@@ -78,5 +78,4 @@ export function IfThenPlanCard({ plan }) {
 
 const styles = StyleSheet.create({
   result: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
-  resultText: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { Card } from '../../../shared/components/Card';
 import { ChartLabel } from '../../../shared/components/charts/ChartLabel';
-import { Row, Stack } from '../../../shared/components/Stack';
+import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { DEVIATIONS } from '../../../shared/content/diagnostics';
 import {
@@ -66,9 +66,9 @@ function MetricCard({ metric, runs, evaluation: { ranges, comparisons } }) {
   return (
     <Card accessible role="img" aria-label={label} gap="none">
       <Row>
-        <Stack fill>
-          <Text variant="bodyStrong">{metric.title}</Text>
-        </Stack>
+        <Text fill variant="bodyStrong">
+          {metric.title}
+        </Text>
         <Text variant="subtitle" color={isWorse ? 'amber' : 'text'}>
           {valueTexts.at(-1)}
         </Text>

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { IconTile } from '../../../shared/components/IconTile';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row, Stack } from '../../../shared/components/Stack';
@@ -29,7 +27,7 @@ export function ProtocolRow({ protocol: { id, title, statistics } }) {
       <IconTile {...PROTOCOL_ICONS[id]} size={sizes.smallIconTile} />
       <Stack fill gap="xs">
         <Row gap="sm">
-          <Text style={styles.title}>{title}</Text>
+          <Text fill>{title}</Text>
           <Text variant="bodyStrong" color={successRate === null ? 'textSecondary' : 'text'}>
             {rateText}
           </Text>
@@ -42,7 +40,3 @@ export function ProtocolRow({ protocol: { id, title, statistics } }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

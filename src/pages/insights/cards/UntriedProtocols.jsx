@@ -23,7 +23,7 @@ export function UntriedProtocols({ protocols }) {
         {protocols.map(({ id, title }) => (
           <Row key={id} gap="sm" style={styles.protocol}>
             <IconTile {...PROTOCOL_ICONS[id]} size={26} />
-            <Text variant="caption" color="textSecondary" style={styles.title}>
+            <Text fill variant="caption" color="textSecondary">
               {title}
             </Text>
           </Row>
@@ -36,5 +36,4 @@ export function UntriedProtocols({ protocols }) {
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
   protocol: { width: '48%' },
-  title: { flex: 1 },
 });

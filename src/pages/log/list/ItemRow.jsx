@@ -29,7 +29,7 @@ export function ItemRow({
         {badge}
         <Stack fill justify="center" style={styles.text}>
           <Row gap="sm" align="baseline">
-            <Text variant="bodyStrong" style={styles.title}>
+            <Text fill variant="bodyStrong">
               {title}
             </Text>
             <Text variant="caption" color="textSecondary">
@@ -65,5 +65,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   text: { gap: 2 },
-  title: { flex: 1 },
 });
