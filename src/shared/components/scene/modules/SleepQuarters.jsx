@@ -19,9 +19,11 @@ const CABINS = [
 export function SleepQuarters({ level, color }) {
   const { hull, shade } = getHullColors(level);
   const cabins = CABINS.filter(({ minLevel }) => minLevel <= level);
+  // On iOS, react-native-svg keeps the previous matrix when `transform` becomes undefined.
+  const transform = level > 0 ? 'rotate(0)' : 'translate(0 2) rotate(-12)';
 
   return (
-    <G transform={level > 0 ? undefined : 'translate(0 2) rotate(-12)'}>
+    <G transform={transform}>
       {level > 0 && (
         <Glow
           x={level > 1 ? 10 : 0}
