@@ -40,6 +40,6 @@ test('the summary of an earlier taper calculates no savings from the new amount'
   await pressButton(/^Your record/);
   await pressButton(/^From 10\spouches a day/);
 
-  expect(screen.getByLabelText('From 10 pouches a day to 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Daily limit from 10 pouches to 0')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/saved$/)).not.toBeOnTheScreen();
 });

@@ -45,6 +45,7 @@ export const SCENARIOS = [
     run: openTaperPage,
     scrollToText: 'Nothing more to buy',
   },
+  { name: 'taper-page-over-limit', fixture: 'taper-over-limit', run: openTaperPage },
   { name: 'taper-page-7-days', fixture: 'taper-7-days', run: openTaperPage },
   { name: 'taper-page-180-days', fixture: 'taper-180-days', run: openTaperPage },
   {
@@ -113,5 +114,15 @@ export const SCENARIOS = [
     name: 'taper-extension',
     fixture: 'taper-completed-last-week',
     run: app => app.pressButton('I need more time'),
+  },
+  {
+    name: 'taper-extension-over-limit',
+    fixture: 'taper-completed-over-limit',
+    run: app => app.pressButton('I need more time'),
+  },
+  {
+    name: 'taper-extension-during-taper',
+    fixture: 'taper-over-limit',
+    run: app => app.pressButton('New plan'),
   },
 ];

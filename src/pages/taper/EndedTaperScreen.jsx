@@ -4,25 +4,27 @@ import { PageHeading } from '../../shared/components/PageHeading';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Stack } from '../../shared/components/Stack';
-import { listEndedTaperDays } from '../../shared/domain/taperDays';
+import { isRepeatedlyOverLimit, listEndedTaperDays } from '../../shared/domain/taperDays';
 import { useToday } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { TaperSummary } from '../common/taper/TaperSummary';
 import { StepList } from './history/StepList';
 import { TaperChartCard } from './TaperChartCard';
 
-function EndedTaperHeading({ taperPlans }) {
+function EndedTaperHeading({ taperPlans, days }) {
   const { formatInlineDate } = useFormatters();
   const today = useToday();
   const { status, endDate } = taperPlans.at(-1);
-  const startText = formatInlineDate(taperPlans[0].startDate, today);
+  const firstDate = taperPlans[0].startDate;
+  const startText = formatInlineDate(firstDate, today);
 
   if (status === 'abandoned') {
     return <PageHeading title="Your descent" description={`Started ${startText}, ended early.`} />;
   }
+  const hasEndedOverLimit = isRepeatedlyOverLimit(days, { firstDate, today });
   return (
     <PageHeading
-      title="All the way down"
+      title={hasEndedOverLimit ? 'End of the plan' : 'All the way down'}
       description={`From ${startText} to ${formatInlineDate(endDate, today)}.`}
     />
   );
@@ -35,7 +37,7 @@ export function EndedTaperScreen() {
   const { unit } = records.taperPlans[0];
   const heading = (
     <Stack>
-      <EndedTaperHeading taperPlans={records.taperPlans} />
+      <EndedTaperHeading taperPlans={records.taperPlans} days={days} />
       <TaperSummary />
       <TaperChartCard days={days} unit={unit} />
     </Stack>

@@ -28,7 +28,7 @@ describe('a completed taper', () => {
     await renderTaperPage(await createTestStore({ records }));
   }
 
-  test.each(['From 10 pouches a day to 0', '7 days', '$0.60 saved', 'Jan 1: 8 of 10'])(
+  test.each(['Daily limit from 10 pouches to 0', '7 days', '$0.60 saved', 'Jan 1: 8 of 10'])(
     'shows "%s"',
     async expected => {
       await renderCompletedTaper();
@@ -44,6 +44,14 @@ describe('a completed taper', () => {
   });
 });
 
+test('has a neutral heading if the last logged days were over the limit', async () => {
+  const records = buildTaperRecords({ elapsedDays: 7, durationDays: 7, doses: [9, 9, 9, 9, 9] });
+
+  await renderTaperPage(await createTestStore({ records }));
+
+  expect(screen.getByRole('heading', { name: 'End of the plan' })).toBeOnTheScreen();
+});
+
 describe('a taper that ended early on its third date', () => {
   async function renderAbandonedTaper() {
     const records = buildTaperRecords({ elapsedDays: 2, doses: [8, 10, 1] });
@@ -55,7 +63,7 @@ describe('a taper that ended early on its third date', () => {
   test('shows the limit that it reached', async () => {
     await renderAbandonedTaper();
 
-    expect(screen.getByLabelText('From 10 pouches a day to 9')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Daily limit from 10 pouches to 9')).toBeOnTheScreen();
   });
 
   test('excludes that incomplete date from the savings', async () => {

@@ -1,6 +1,6 @@
 import { PageHeading } from '../../shared/components/PageHeading';
+import { calculateRecentDose, isRepeatedlyOverLimit } from '../../shared/domain/taperDays';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { countDaysBetween } from '../../shared/utils/calendar';
 
 /** Each title applies from `minimumFraction` of the way from the first limit to 0. */
 const STAGES = [
@@ -10,25 +10,35 @@ const STAGES = [
   { minimumFraction: 0, title: 'On the way down' },
 ];
 
-export function TaperHeading({ taper: { plan, days, currentDay } }) {
-  const { formatAmount, formatCount, formatDate, formatNumber } = useFormatters();
-  const [firstDay] = days;
-  const fraction = 1 - currentDay.planned / firstDay.planned;
+export function TaperHeading({ taper }) {
+  const { plan, days, currentDay } = taper;
+  const { date: today, planned: limit } = currentDay;
+  const { formatAmount, formatDate, formatNumber } = useFormatters();
+  const firstLimit = days[0].planned;
+  const fraction = 1 - limit / firstLimit;
+  const limitText = `${formatAmount(limit, plan.unit)} a day`;
 
+  if (isRepeatedlyOverLimit(days, { firstDate: plan.startDate, today })) {
+    return (
+      <PageHeading
+        title="Find your pace"
+        description={`Your limit is ${limitText}. Lately you’ve logged about ${formatNumber(calculateRecentDose(taper, today))}.`}
+      />
+    );
+  }
   // A later plan can start above the first one.
   if (fraction <= 0) {
     return (
       <PageHeading
         title="Your descent begins"
-        description={`From ${formatAmount(currentDay.planned, plan.unit)} a day to 0 on ${formatDate(plan.endDate, 'short')}.`}
+        description={`From ${limitText} to 0 on ${formatDate(plan.endDate, 'short')}.`}
       />
     );
   }
-  const elapsedText = formatCount(countDaysBetween(firstDay.date, currentDay.date), 'day');
   return (
     <PageHeading
       title={STAGES.find(stage => fraction >= stage.minimumFraction).title}
-      description={`From ${formatAmount(firstDay.planned, plan.unit)} a day to ${formatNumber(currentDay.planned)}, in ${elapsedText}.`}
+      description={`Your limit is ${limitText}, down from\u00A0${formatNumber(firstLimit)}.`}
     />
   );
 }

@@ -33,6 +33,25 @@ test('opens when the current limit exceeds that of the first plan', async () => 
   expect(screen.getByText('From 15 pouches a day to 0 on Jan 28.')).toBeOnTheScreen();
 });
 
+describe.each([
+  {
+    doses: [9, 9, 9],
+    title: 'On the way down',
+    description: 'Your limit is 9 pouches a day, down from 10.',
+  },
+  {
+    doses: [11, 12, 15],
+    title: 'Find your pace',
+    description: 'Your limit is 9 pouches a day. Lately you’ve logged about 12.',
+  },
+])('after the doses $doses', ({ doses, title, description }) => {
+  test.each([title, description])('the heading says "%s"', async expected => {
+    await openTaperPage({ taper: { elapsedDays: 3, doses } });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+});
+
 test('counts the steps that are not listed before Day 0', async () => {
   await openTaperPage();
 

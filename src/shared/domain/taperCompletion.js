@@ -1,5 +1,12 @@
 import { getStartOfDate, toLocalDate } from '../utils/calendar';
-import { createTaperPlan, getActiveTaperPlan, getFirstPlanStart, replaceLastPlan } from './taper';
+import {
+  clampToPlan,
+  createTaperPlan,
+  getActiveTaperPlan,
+  getDayIndex,
+  getFirstPlanStart,
+  replaceLastPlan,
+} from './taper';
 
 /** Returns the plan whose completion set the current `quitAt`, or null. */
 export function getCompletedTaperPlan({ profile, taperPlans }) {
@@ -63,10 +70,39 @@ export function getTaperStartChanges(records, { id, endDate, stepDays }, now) {
   };
 }
 
-/** Returns the `{ unit, startDose, startDate }` of the plan that follows `completedPlan`. */
-export function getNextPlanStart({ unit, limits, endDate }, today) {
+/** Returns the plan that a new one would follow, or null. */
+export function getExtendablePlan(records) {
+  return getActiveTaperPlan(records) ?? getCompletedTaperPlan(records);
+}
+
+/** Returns the `{ unit, startDose, startDate }` that continue `plan` from its latest limit above 0. */
+export function getNextPlanStart(plan, today) {
+  const { status, unit, limits, endDate } = plan;
+  if (status === 'active' && today < endDate) {
+    const startDose = limits[getDayIndex(plan, today)];
+    return { unit, startDose, startDate: clampToPlan(plan, today) };
+  }
   // After travel west, `today` can still be the last date of the completed plan.
   return { unit, startDose: limits.at(-2), startDate: today < endDate ? endDate : today };
+}
+
+/**
+ * Returns the record changes that start a plan after `getExtendablePlan`, or null without one.
+ * `fields` is `{ id, endDate, stepDays }`, with an optional `startDose`.
+ */
+export function getExtensionChanges(records, fields, now) {
+  const previousPlan = getExtendablePlan(records);
+  if (previousPlan === null) {
+    return null;
+  }
+  const plan = createTaperPlan({ ...getNextPlanStart(previousPlan, toLocalDate(now)), ...fields });
+  // `listCurrentPlans` omits an abandoned plan, which would remove its days from chart and savings.
+  const taperPlans = replaceLastPlan(records.taperPlans, {
+    ...previousPlan,
+    status: 'completed',
+    completedAt: previousPlan.completedAt ?? now,
+  });
+  return getPlanStartChanges({ ...records, taperPlans }, plan);
 }
 
 /** Returns the record changes that switch to cold turkey. They leave `quitAt` unchanged. */

@@ -7,11 +7,13 @@ import {
   convertEpochDayToDate,
   countDaysBetween,
 } from '../utils/calendar';
+import { calculateMedian, roundUpToMultiple } from '../utils/numbers';
+import { DOSE_INCREMENTS } from './profile/units';
 import { clampToPlan, getActiveTaperPlan, getDayIndex } from './taper';
 
 export const DOSE_FRACTION_DIGITS = 2;
 
-const OVER_LIMIT_DAYS_BEFORE_HOLD = 3;
+const RECENT_DAY_COUNT = 3;
 
 /** Rounds `dose` to the precision at which it is displayed and typed. */
 export function roundDose(dose) {
@@ -119,17 +121,33 @@ export function getTaperDay(records, today) {
   });
 }
 
+/** Returns the last RECENT_DAY_COUNT logged `days` up to `today`. */
+function listRecentDays(days, today) {
+  // Today is incomplete, so it counts only once it is over the limit.
+  const isCounted = ({ date, overLimit }) => date < today || (date === today && overLimit);
+  return days.filter(day => day.actual !== null && isCounted(day)).slice(-RECENT_DAY_COUNT);
+}
+
+/** Returns the median of the last three logged `days`, rounded up like a limit, or 0 without any. */
+export function calculateRecentDose({ plan, days }, today) {
+  const doses = listRecentDays(days, today).map(day => roundDose(day.actual));
+  return doses.length === 0
+    ? 0
+    : roundUpToMultiple(calculateMedian(doses), DOSE_INCREMENTS[plan.unit]);
+}
+
+/** True if the last three logged `days` from `firstDate` to `today` are over the limit. */
+export function isRepeatedlyOverLimit(days, { firstDate, today }) {
+  const overLimitDays = listRecentDays(days, today).filter(
+    day => day.date >= firstDate && day.overLimit,
+  );
+  return overLimitDays.length === RECENT_DAY_COUNT;
+}
+
 /** True if the last three logged `days` since `plan` started or was edited are over the limit. */
 export function shouldOfferHold({ plan, days }, today) {
   const firstDate = plan.lastEditDate === null ? plan.startDate : addDays(plan.lastEditDate, 1);
-  const recentDays = days
-    .filter(day => day.actual !== null && day.date >= firstDate && day.date <= today)
-    // Today is incomplete, so it counts only once it is over the limit.
-    .filter(day => day.date !== today || day.overLimit)
-    .slice(-OVER_LIMIT_DAYS_BEFORE_HOLD);
-  return (
-    recentDays.length === OVER_LIMIT_DAYS_BEFORE_HOLD && recentDays.every(day => day.overLimit)
-  );
+  return isRepeatedlyOverLimit(days, { firstDate, today });
 }
 
 /** `days` are items of `listTaperDays`. */

@@ -1,6 +1,7 @@
 import { buildTaperRecords, LIQUID_USAGE } from '../../../test/factories/taper';
 import { getTaperEndChanges } from './taperCompletion';
 import {
+  calculateRecentDose,
   getTaperDay,
   groupDaysByStep,
   listEndedTaperDays,
@@ -104,4 +105,20 @@ test.each([
   const days = listEndedTaperDays({ taperPlans: [{ ...taperPlans[0], status }], taperDays });
 
   expect(days).toHaveLength(expected);
+});
+
+describe('calculateRecentDose on the fifth date', () => {
+  test.each([
+    ['is 0 without a logged day', [], 0],
+    ['is the median of the last three logged days', [20, 9, 15, 10], 10],
+    ['skips unlogged days', [12, null, null, null], 12],
+    ['rounds up to the increment', [9, 10], 10],
+    ['excludes today while it is within the limit', [12, null, null, null, 2], 12],
+    ['includes today once it is over the limit', [12, null, null, null, 14], 13],
+  ])('%s', (description, doses, expected) => {
+    const records = buildTaperRecords({ elapsedDays: 4, doses });
+    const taper = { plan: records.taperPlans[0], days: listTaperDays(records) };
+
+    expect(calculateRecentDose(taper, TODAY)).toBe(expected);
+  });
 });

@@ -3,13 +3,16 @@ import { removeFloatError, roundUpToMultiple } from '../utils/numbers';
 import { DOSE_INCREMENTS } from './profile/units';
 import { buildTaperSchedule, clampToPlan, getDayIndex, getDurationRange } from './taper';
 
-function getStepSizePrecision(unit) {
-  return DOSE_INCREMENTS[unit] / 10;
+/** A low limit needs fractional steps to last its duration. Above this size, whole puffs suffice. */
+const MAX_FRACTIONAL_PUFF_STEP = 3;
+
+function getStepSizePrecision(stepSize, unit) {
+  return unit === 'puff' && stepSize > MAX_FRACTIONAL_PUFF_STEP ? 1 : DOSE_INCREMENTS[unit] / 10;
 }
 
 /** Rounds the `stepSize` of a plan to the precision at which it is displayed, never to 0. */
 export function roundStepSize({ stepSize, unit }) {
-  const precision = getStepSizePrecision(unit);
+  const precision = getStepSizePrecision(stepSize, unit);
   return removeFloatError(Math.max(1, Math.round(stepSize / precision)) * precision);
 }
 
@@ -19,12 +22,13 @@ export function getStepSizeRange(plan, today) {
   const { minimumDays, maximumDays } = getDurationRange(plan.stepDays);
   const minStepCount = Math.ceil(minimumDays / plan.stepDays);
   const maxStepCount = Math.floor(maximumDays / plan.stepDays);
-  const precision = getStepSizePrecision(plan.unit);
+  const minimum = limit / maxStepCount;
   // A step of this size would reach 0 in one step fewer than `minStepCount`.
-  const exclusiveMaximum = roundUpToMultiple(limit / (minStepCount - 1), precision);
+  const exclusiveMaximum = limit / (minStepCount - 1);
+  const maxPrecision = getStepSizePrecision(exclusiveMaximum, plan.unit);
   return {
-    minimum: roundUpToMultiple(limit / maxStepCount, precision),
-    maximum: removeFloatError(exclusiveMaximum - precision),
+    minimum: roundUpToMultiple(minimum, getStepSizePrecision(minimum, plan.unit)),
+    maximum: removeFloatError(roundUpToMultiple(exclusiveMaximum, maxPrecision) - maxPrecision),
   };
 }
 

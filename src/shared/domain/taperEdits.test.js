@@ -52,6 +52,12 @@ describe('getStepSizeRange', () => {
     expect(getStepSizeRange(PLAN, DAY_6)).toEqual({ minimum: 0.1, maximum: 2.3 });
   });
 
+  test('returns whole puffs for a high limit', () => {
+    const plan = createTaperPlan({ ...PLAN, unit: 'puff', startDose: 215, stepDays: 3 });
+
+    expect(getStepSizeRange(plan, plan.startDate)).toEqual({ minimum: 4, maximum: 107 });
+  });
+
   test.each([0.07, 2.34])('excludes %d, which applyTaperPlanEdit rejects', stepSize => {
     expect(() => applyTaperPlanEdit(PLAN, { kind: 'stepSize', stepSize }, DAY_6)).toThrow(
       RangeError,
@@ -63,6 +69,8 @@ test.each([
   [1.428, 'pouch', 1.4],
   [0.02, 'pouch', 0.1],
   [0.286, 'ml', 0.29],
+  [71.5, 'puff', 72],
+  [0.44, 'puff', 0.4],
 ])('roundStepSize rounds %d %s to %d', (stepSize, unit, expected) => {
   expect(roundStepSize({ stepSize, unit })).toBe(expected);
 });

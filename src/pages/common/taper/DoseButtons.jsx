@@ -8,7 +8,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { getTapAmount } from '../../../shared/domain/taperDoses';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
-import { sizes, spacing } from '../../../shared/theme';
+import { colors, sizes, spacing } from '../../../shared/theme';
 
 /** Shows `icon` for an `amount` of 1, and otherwise `sign` with the amount. */
 function AmountButton({ icon, sign, amount, label, ...buttonProps }) {
@@ -20,7 +20,7 @@ function AmountButton({ icon, sign, amount, label, ...buttonProps }) {
     <Button
       label={`${sign}${formatNumber(amount)}`}
       aria-label={label}
-      style={styles.button}
+      style={[styles.button, buttonProps.variant === 'secondary' && styles.secondary]}
       {...buttonProps}
     />
   );
@@ -67,4 +67,6 @@ export function DoseButtons({ day, unit }) {
 
 const styles = StyleSheet.create({
   button: { minWidth: sizes.button, paddingHorizontal: spacing.sm },
+  // Matches the secondary IconButton that an amount of 1 renders.
+  secondary: { backgroundColor: colors.overlay },
 });

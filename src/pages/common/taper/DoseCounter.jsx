@@ -27,13 +27,24 @@ function DoseBar({ day: { planned, actual, overLimit }, unit }) {
   return <SegmentedProgressBar filledCount={dose} segmentCount={planned} color={color} />;
 }
 
-function describeLastDose({ plan, currentDay: { date, actual }, records }, now) {
+function describeTotal({ planned, actual, overLimit }) {
+  if (actual === null) {
+    return 'Not logged yet. Tap + as you go.';
+  }
+  if (overLimit) {
+    return 'Above today’s limit';
+  }
+  return actual < planned ? 'Within today’s limit' : 'At today’s limit';
+}
+
+function describeLastDose({ plan, currentDay, records }, now) {
+  const { date, actual } = currentDay;
   if (actual === null && date === plan.startDate) {
     return 'Include any you’ve already had today.';
   }
   const lastDoseAt = getLastDoseTimestamp(records.taperDays, date);
   if (lastDoseAt === null) {
-    return actual === null ? 'Not logged yet. Tap + as you go.' : 'Tap + as you go.';
+    return describeTotal(currentDay);
   }
   const elapsedMs = now - lastDoseAt;
   const elapsedText = elapsedMs < MS_PER_MINUTE ? 'just now' : `${formatDuration(elapsedMs)} ago`;

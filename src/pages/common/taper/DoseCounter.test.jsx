@@ -49,6 +49,16 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+test.each([
+  [4, 'Within today’s limit'],
+  [10, 'At today’s limit'],
+  [13, 'Above today’s limit'],
+])('with a typed total of %i of 10, the hint is "%s"', async (total, expected) => {
+  await renderAppWithTaper({ taper: { doses: [total] } });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test('asks for earlier doses on the first date of a plan', async () => {
   await renderAppWithTaper();
 

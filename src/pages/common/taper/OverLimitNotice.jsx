@@ -7,26 +7,30 @@ import { Notice } from '../../../shared/components/Notice';
 import { OVER_LIMIT_TIPS } from '../../../shared/content/taperTexts';
 import { getDayIndex } from '../../../shared/domain/taper';
 import { shouldOfferHold } from '../../../shared/domain/taperDays';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
 
-/** Offers a hold after three days over the limit, and otherwise a tip while today is over it. */
+/** Offers a hold or a new plan after three days over the limit, or a tip while today is over it. */
 export function OverLimitNotice({ taper }) {
   const { plan, currentDay } = taper;
   const navigation = useNavigation();
-  const { formatCount } = useFormatters();
 
   if (shouldOfferHold(taper, currentDay.date)) {
     return (
       <Notice
         icon={Pause}
         title="This step may need more time"
-        message={`You’ve logged three days above plan. You can stay at this limit for ${formatCount(plan.stepDays, 'more day')}.`}
+        message="Your last three logged days were above plan. Keep this limit for longer, or start a new plan from what you use now."
       >
         <Button
           isCompact
           variant="secondary"
           label="Hold this step"
           onPress={() => navigation.navigate('TaperEdit', { kind: 'hold' })}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label="New plan"
+          onPress={() => navigation.navigate('TaperExtension')}
         />
       </Notice>
     );

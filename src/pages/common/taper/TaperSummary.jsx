@@ -2,7 +2,6 @@ import { useAttemptValue } from '../../../services/store/hooks/progressHooks';
 import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { selectTaperRecords } from '../../../services/store/slices/taperSlice';
 import { Stat, StatGroup } from '../../../shared/components/StatGroup';
-import { UNIT_NAMES } from '../../../shared/content/unitNames';
 import { calculateAttemptTaperSavings } from '../../../shared/domain/profile/quitAttempts';
 import { listEndedTaperDays } from '../../../shared/domain/taperDays';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
@@ -22,8 +21,8 @@ export function TaperSummary() {
     <StatGroup>
       <Stat
         value={`${formatNumber(limits[0])} → ${formatNumber(finalLimit)}`}
-        label={`${UNIT_NAMES[unit].plural} a day`}
-        accessibilityLabel={`From ${formatAmount(limits[0], unit)} a day to ${formatNumber(finalLimit)}`}
+        label="daily limit"
+        accessibilityLabel={`Daily limit from ${formatAmount(limits[0], unit)} to ${formatNumber(finalLimit)}`}
         color="primary"
       />
       <Stat value={formatNumber(days.length)} label={days.length === 1 ? 'day' : 'days'} />

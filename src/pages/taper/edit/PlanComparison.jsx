@@ -19,9 +19,17 @@ const EDITED_LEGEND_ITEMS = [
   { label: 'After', color: 'violet', marker: 'line' },
 ];
 
+/** Has more fraction digits than `formatAmount`, which would round a step of 0.29 ml. */
+function formatStepSize(plan, { formatNumber }) {
+  const stepSize = roundStepSize(plan);
+  const { singular, plural } = UNIT_NAMES[plan.unit];
+  return `${formatNumber(stepSize, DOSE_FRACTION_DIGITS)} ${stepSize === 1 ? singular : plural}`;
+}
+
 /** Compares the active plan with `editedPlan`, which is the active plan itself before any change. */
 export function PlanComparison({ taper: { plan, days, currentDay, records }, editedPlan }) {
-  const { formatDate, formatNumber } = useFormatters();
+  const formatters = useFormatters();
+  const { formatDate } = formatters;
   const isEdited = editedPlan !== plan;
   const editedDays = listTaperDays({
     taperPlans: replaceLastPlan(records.taperPlans, editedPlan),
@@ -29,7 +37,7 @@ export function PlanComparison({ taper: { plan, days, currentDay, records }, edi
   });
   const [before, after] = [plan, editedPlan].map(version => ({
     nextStepDate: formatDate(listUpcomingSteps(version, currentDay.date)[0].date, 'short'),
-    stepSize: formatNumber(roundStepSize(version), DOSE_FRACTION_DIGITS),
+    stepSize: formatStepSize(version, formatters),
     endDate: formatDate(version.endDate, 'short'),
   }));
 
@@ -50,11 +58,7 @@ export function PlanComparison({ taper: { plan, days, currentDay, records }, edi
           beforeText={before.nextStepDate}
           afterText={after.nextStepDate}
         />
-        <ChangeRow
-          label={`Step in ${UNIT_NAMES[plan.unit].plural}`}
-          beforeText={before.stepSize}
-          afterText={after.stepSize}
-        />
+        <ChangeRow label="Step size" beforeText={before.stepSize} afterText={after.stepSize} />
       </Stack>
     </Card>
   );

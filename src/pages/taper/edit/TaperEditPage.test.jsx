@@ -26,6 +26,12 @@ test('previews the end date of a new step size', async () => {
   expect(screen.getByLabelText('Day 0: from Jan 22 to Jan 16')).toBeOnTheScreen();
 });
 
+test('previews a new step size with its unit', async () => {
+  await enterStepSize('2');
+
+  expect(screen.getByLabelText('Step size: from 1 pouch to 2 pouches')).toBeOnTheScreen();
+});
+
 test('explains that an edit restarts the current step', async () => {
   await enterStepSize('2');
 

@@ -1,17 +1,11 @@
 import { createSelector, createStructuredSelector } from 'reselect';
 
 import {
-  createTaperPlan,
   getActiveTaperPlan,
   listCurrentPlans,
   replaceLastPlan,
 } from '../../../shared/domain/taper';
-import {
-  getCompletedTaperPlan,
-  getEarlyQuitChanges,
-  getNextPlanStart,
-  getPlanStartChanges,
-} from '../../../shared/domain/taperCompletion';
+import { getEarlyQuitChanges, getExtensionChanges } from '../../../shared/domain/taperCompletion';
 import { listDoseTotals, listLoggedDays, listTaperDays } from '../../../shared/domain/taperDays';
 import { getDoseChanges, setDayTotal } from '../../../shared/domain/taperDoses';
 import { applyTaperPlanEdit } from '../../../shared/domain/taperEdits';
@@ -68,16 +62,10 @@ export function createTaperSlice({ services, updateRecords }) {
 
     endTaperNow: () => updateRecords(getEarlyQuitChanges),
 
-    /** Starts a new plan from the last limit of the completed one. */
-    extendTaper: ({ endDate, stepDays }) =>
-      updateRecords((records, now) => {
-        const completedPlan = getCompletedTaperPlan(records);
-        if (completedPlan === null) {
-          return null;
-        }
-        const start = getNextPlanStart(completedPlan, toLocalDate(now));
-        const plan = createTaperPlan({ id: services.generateId(), ...start, endDate, stepDays });
-        return getPlanStartChanges(records, plan);
-      }),
+    /** Takes the `fields` of `getExtensionChanges`, without `id`. */
+    extendTaper: fields =>
+      updateRecords((records, now) =>
+        getExtensionChanges(records, { ...fields, id: services.generateId() }, now),
+      ),
   };
 }
