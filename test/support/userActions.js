@@ -43,8 +43,9 @@ export function enterText(label, text) {
   return fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
+/** Throws if the switch already has `value`. */
 export function setSwitch(name, value) {
-  return fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  return pressElement(screen.getByRole('switch', { name, checked: !value }));
 }
 
 function openPicker(label) {

@@ -8,18 +8,26 @@ import { Touchable } from './Touchable';
 
 /** A row of a ListGroup. With `onPress` it is a button and ends in `trailingIcon`. */
 export function ListRow({
+  icon,
+  iconColor,
+  title,
+  titleVariant,
+  description,
   value,
-  role,
   onPress,
   trailingIcon = ChevronRight,
   children,
-  ...contentProps
+  ...touchableProps
 }) {
   const content = (
     <RowContent
+      icon={icon}
+      iconColor={iconColor}
       iconSize={sizes.smallIconTile}
+      title={title}
+      titleVariant={titleVariant}
+      description={description}
       trailingIcon={onPress && trailingIcon}
-      {...contentProps}
     >
       {value !== undefined && (
         <Text color="textSecondary" align="right" style={styles.value}>
@@ -34,7 +42,7 @@ export function ListRow({
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable role={role} onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={styles.row} {...touchableProps}>
       {content}
     </Touchable>
   );
