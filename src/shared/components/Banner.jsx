@@ -1,19 +1,18 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { applyOpacity, colors, gradients, radii, spacing } from '../theme';
-import { Card } from './Card';
+import { applyOpacity, colors, radii, spacing } from '../theme';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
-import { useOverlayLayout } from './OverlayLayout';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MARGIN = spacing.md;
-
-/** A dismissible button that floats above the tab bar. `color` is a key of `colors`. */
+/**
+ * A dismissible button that floats below the status bar, because main actions are near the bottom
+ * of a page. `color` is a key of `colors`.
+ */
 export function Banner({
   color,
   artwork,
@@ -25,35 +24,29 @@ export function Banner({
   onDismiss,
   ...touchableProps
 }) {
-  const { footerHeight, setBannerHeight } = useOverlayLayout();
+  const insets = useSafeAreaInsets();
   const borderColor = applyOpacity(colors[color], 0.6);
 
-  useEffect(() => () => setBannerHeight(0), [setBannerHeight]);
-
   return (
-    <FadeIn
-      offsetY={24}
-      onLayout={event => setBannerHeight(event.nativeEvent.layout.height + MARGIN)}
-      style={[styles.banner, { bottom: footerHeight + MARGIN }]}
-    >
-      <Card gap="sm" gradient={gradients.accent} style={[styles.card, { borderColor }]}>
-        <Row gap="none">
-          <Touchable style={styles.button} {...touchableProps}>
-            {artwork}
-            <Stack aria-hidden fill gap="none" style={styles.texts}>
+    <FadeIn offsetY={-24} style={[styles.banner, { top: insets.top, borderColor }]}>
+      <Row gap="none">
+        <Touchable style={styles.button} {...touchableProps}>
+          {artwork}
+          <Stack aria-hidden fill gap="none" style={styles.texts}>
+            <View style={styles.titleRow}>
               <Text variant="label" color={color}>
                 {heading}
               </Text>
-              <Text variant="headline">{title}</Text>
-              <Text variant="caption" color="textOnGradient">
-                {detail}
-              </Text>
-            </Stack>
-          </Touchable>
-          <IconButton icon={X} label={dismissLabel} variant="plain" onPress={onDismiss} />
-        </Row>
-        {footer}
-      </Card>
+              <Text variant="bodyStrong">{title}</Text>
+            </View>
+            <Text variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          </Stack>
+        </Touchable>
+        <IconButton icon={X} label={dismissLabel} variant="plain" onPress={onDismiss} />
+      </Row>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </FadeIn>
   );
 }
@@ -61,12 +54,16 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
-    left: MARGIN,
-    right: MARGIN,
+    left: spacing.sm,
+    right: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.card,
-    boxShadow: `0 6px 24px ${colors.scrim}`,
+    borderWidth: 1,
+    backgroundColor: colors.tabBar,
+    boxShadow: `0 2px 14px ${colors.scrim}`,
   },
-  card: { padding: spacing.sm, borderWidth: 1 },
-  texts: { paddingVertical: spacing.sm },
+  footer: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+  texts: { paddingVertical: spacing.xs },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -9,7 +9,7 @@ import { sizes, spacing } from '../theme';
 import { useOverlayLayout } from './OverlayLayout';
 import { Stack } from './Stack';
 
-/** A page's fixed actions, if it has any. Reports the height that banners and toasts must clear. */
+/** A page's fixed actions, if it has any. Reports the height that a toast must clear. */
 export function ScreenFooter({ children }) {
   const bottomInset = useBottomInset();
   const isInTabs = useIsInTabs();

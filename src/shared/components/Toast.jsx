@@ -31,7 +31,7 @@ export function ToastProvider({ children }) {
   const [outletIds, setOutletIds] = useState([]);
   const toast = latestToast ?? retryToast;
   const setVisibleToast = latestToast === null ? setRetryToast : setLatestToast;
-  const { footerHeight, bannerHeight } = useOverlayLayout();
+  const { footerHeight } = useOverlayLayout();
 
   const showToast = useCallback(nextToast => {
     // The keyboard would cover the toast.
@@ -70,7 +70,7 @@ export function ToastProvider({ children }) {
     <ShowToastContext value={showToast}>
       <ToastStateContext value={{ toast, runUndo, topOutletId: outletIds.at(-1), registerOutlet }}>
         {children}
-        <ToastOutlet bottom={footerHeight + bannerHeight} />
+        <ToastOutlet bottom={footerHeight} />
       </ToastStateContext>
     </ShowToastContext>
   );

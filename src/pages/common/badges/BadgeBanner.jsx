@@ -9,7 +9,7 @@ import { AnimatedEmblem } from './AnimatedEmblem';
 import { formatRequirement } from './badgeTexts';
 
 const DURATION_MS = 6000;
-const EMBLEM_SIZE = 76;
+const EMBLEM_SIZE = 48;
 
 function getBannerTexts([badge, ...otherBadges], formatters) {
   if (otherBadges.length === 0) {
