@@ -11,16 +11,9 @@ export function ChangeRow({ label, beforeText, afterText }) {
   const valueText = isChanged ? `from ${beforeText} to ${afterText}` : afterText;
 
   return (
-    <Row
-      accessible
-      aria-label={`${label}: ${valueText}`}
-      wrap
-      gap="xs"
-      justify="space-between"
-      style={styles.row}
-    >
+    <Row accessible aria-label={`${label}: ${valueText}`} wrap gap="xs" style={styles.row}>
       <Text>{label}</Text>
-      <Row wrap gap="sm" style={styles.values}>
+      <Row wrap gap="sm" justify="flex-end" style={styles.values}>
         {isChanged && (
           <>
             <Text variant="caption" color="textSecondary">
@@ -42,5 +35,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  values: { flexShrink: 1 },
+  values: { flexGrow: 1, flexShrink: 1 },
 });

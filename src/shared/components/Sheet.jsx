@@ -30,7 +30,9 @@ export function Sheet({ title, action, footer, onClose, children }) {
   const isNested = useContext(IsInSheetContext);
   const [isScrolled, handleScroll] = useIsScrolled();
   const handleBackdropPress = useDoubleTapGuard(() => onClose());
-  const bottomPadding = Math.max(insets.bottom, spacing.lg);
+  const bottomInset = Math.max(insets.bottom, spacing.lg);
+  // Without a footer, content scrolls to the edge of the screen, where a cut row shows the overflow.
+  const contentPadding = footer ? sizes.scrollFade : bottomInset + spacing.md;
 
   // A Modal would cover a page that opens above its own, such as SOS from the widget.
   if (!isFocused) {
@@ -47,7 +49,7 @@ export function Sheet({ title, action, footer, onClose, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={spacing.lg - bottomPadding}
+        keyboardVerticalOffset={spacing.lg - bottomInset}
         style={styles.container}
       >
         <Pressable
@@ -57,11 +59,7 @@ export function Sheet({ title, action, footer, onClose, children }) {
           onPress={handleBackdropPress}
           style={[styles.backdrop, { minHeight: insets.top + spacing.sm }]}
         />
-        <FadeIn
-          offsetY={48}
-          onAccessibilityEscape={() => onClose()}
-          style={[styles.panel, { paddingBottom: bottomPadding }]}
-        >
+        <FadeIn offsetY={48} onAccessibilityEscape={() => onClose()} style={styles.panel}>
           <Row style={styles.header}>
             <Text fill role="heading" variant="subtitle">
               {title}
@@ -74,16 +72,16 @@ export function Sheet({ title, action, footer, onClose, children }) {
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               onScroll={handleScroll}
-              contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
+              contentContainerStyle={[styles.content, { paddingBottom: contentPadding }]}
             >
               <IsInSheetContext value>{children}</IsInSheetContext>
             </FormScrollView>
             {isScrolled && <ScrollDivider />}
-            {footer && <ScrollFade color="surface" />}
-            <ToastOutlet bottom={0} />
+            <ScrollFade color="surface" />
+            <ToastOutlet bottom={footer ? 0 : bottomInset} />
           </View>
           {footer && (
-            <Stack gap="xs" style={styles.footer}>
+            <Stack gap="xs" style={[styles.footer, { paddingBottom: bottomInset }]}>
               {footer}
             </Stack>
           )}
@@ -112,8 +110,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
   },
-  contentAboveFooter: { paddingBottom: sizes.scrollFade },
   footer: { paddingHorizontal: sizes.screenMargin },
 });
