@@ -1,4 +1,12 @@
-import { createContext, useContext, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+} from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 
 import { useLayoutSize } from '../hooks/useLayoutSize';
@@ -41,29 +49,38 @@ export function useKeepInView({ isFocused, hasError }) {
   const [layout, onLayout] = useLayoutSize(null);
   // Returning to the error after each added or deleted line would hide the caret of a long text.
   const trackedLayout = hasError ? null : layout;
+  const isActive = isFocused && viewport !== null;
+  const viewportHeight = viewport?.height;
+  const previousViewportHeight = useRef(viewportHeight);
+
+  const scrollToField = useEffectEvent(() => {
+    const scrollView = viewport.scrollRef.current;
+    ref.current.measureLayout(scrollView.getInnerViewRef(), (left, top, width, height) => {
+      const offset = scrollView.scrollTop;
+      const y = calculateFieldOffset({ top, height, hasError }, { ...viewport, offset });
+      if (y !== offset) {
+        scrollView.scrollTo({ y, animated: !isMotionReduced });
+      }
+    });
+  });
 
   useEffect(() => {
-    if (!isFocused || viewport === null) {
+    if (!isActive) {
       return undefined;
     }
-    const scrollView = viewport.scrollRef.current;
-    const fieldView = ref.current;
-
-    function scrollToField() {
-      fieldView.measureLayout(scrollView.getInnerViewRef(), (left, top, width, height) => {
-        const offset = scrollView.scrollTop;
-        const y = calculateFieldOffset({ top, height, hasError }, { ...viewport, offset });
-        if (y !== offset) {
-          scrollView.scrollTo({ y, animated: !isMotionReduced });
-        }
-      });
-    }
-
     scrollToField();
     // iOS limits scrollTo by the viewport's current height, which shrinks as the keyboard slides in.
-    const subscription = Keyboard.addListener('keyboardDidShow', scrollToField);
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollToField());
     return () => subscription.remove();
-  }, [hasError, isFocused, isMotionReduced, trackedLayout, viewport]);
+  }, [hasError, isActive, trackedLayout]);
+
+  useEffect(() => {
+    // Android's Back closes the keyboard and keeps the focus, so a growing viewport must not scroll.
+    if (isActive && viewportHeight < previousViewportHeight.current) {
+      scrollToField();
+    }
+    previousViewportHeight.current = viewportHeight;
+  }, [isActive, viewportHeight]);
 
   return { ref, onLayout };
 }

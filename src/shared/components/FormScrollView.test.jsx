@@ -40,6 +40,18 @@ test('scrolls to the focused field when the keyboard shrinks the viewport', asyn
   expect(scrollView.scrollTo).toHaveBeenCalledWith({ y: 324, animated: true });
 });
 
+test('does not return to the focused field when the keyboard closes', async () => {
+  const scrollView = await renderForm();
+  await fireEvent(screen.getByLabelText('Note'), 'focus');
+  await setViewportHeight(300);
+  scrollView.scrollTop = 900;
+  scrollView.scrollTo.mockClear();
+
+  await setViewportHeight(700);
+
+  expect(scrollView.scrollTo).not.toHaveBeenCalled();
+});
+
 test('does not scroll when a visible field gains focus', async () => {
   const scrollView = await renderForm();
 
