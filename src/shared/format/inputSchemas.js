@@ -4,18 +4,22 @@ import { countCodePoints } from '../domain/beacon/signalRules.mjs';
 import { createNumberFormatters } from './numberFormatters';
 import { AMBIGUOUS_NUMBER, normalizeNumberText, parseDecimal } from './parseDecimal';
 
-function formatRequirement({ requirement, lang }) {
-  return createNumberFormatters({ languageTag: lang }).formatInputNumber(requirement);
+function formatInputNumber(value, languageTag) {
+  return createNumberFormatters({ languageTag }).formatInputNumber(value);
 }
 
-function describeInvalidNumber(text, isInteger) {
+function formatRequirement({ requirement, lang }) {
+  return formatInputNumber(requirement, lang);
+}
+
+function describeInvalidNumber({ input: text, lang }, isInteger) {
   const numberText = normalizeNumberText(text);
   if (AMBIGUOUS_NUMBER.test(numberText)) {
     const integerText = numberText.replace(/[.,]/, '');
-    const decimalText = numberText.slice(0, -1);
+    const decimalText = formatInputNumber(Number(numberText.replace(',', '.')), lang);
     return isInteger
       ? `Leave out the separator, like ${integerText}.`
-      : `“${text}” can be read two ways. Write it like ${integerText} or ${decimalText}.`;
+      : `“${text}” can be read two ways. Enter ${integerText} or ${decimalText} instead.`;
   }
   if (/^\D*[-−–]\D*\d/.test(text)) {
     return 'This can’t be negative.';
@@ -34,7 +38,7 @@ export function createNumberInputSchema({ emptyMessage, minimum, maximum, isInte
     v.nonEmpty(emptyMessage),
     v.check(
       text => parseDecimal(text) !== null,
-      ({ input }) => describeInvalidNumber(input, isInteger),
+      issue => describeInvalidNumber(issue, isInteger),
     ),
     v.transform(parseDecimal),
     v.minValue(minimum, issue => `Enter at least ${formatRequirement(issue)}.`),

@@ -15,13 +15,18 @@ describe('createNumberInputSchema', () => {
   });
 
   test.each([
-    ['1,250', '“1,250” can be read two ways. Write it like 1250 or 1,25.'],
-    ['Rs. 1,250', '“Rs. 1,250” can be read two ways. Write it like 1250 or 1,25.'],
-    ['١٫٢٥٠', '“١٫٢٥٠” can be read two ways. Write it like 1250 or 1.25.'],
-  ])('suggests both readings of "%s" in a field that allows decimals', (text, expected) => {
+    ['en-US', '3,000', '3000 or 3'],
+    ['en-US', '1,250', '1250 or 1.25'],
+    ['en-US', '1.125', '1125 or 1.1250'],
+    ['de-DE', '1.250', '1250 or 1,25'],
+    ['en-IN', 'Rs. 1,250', '1250 or 1.25'],
+    ['ar-EG', '١٫٢٥٠', '1250 or 1.25'],
+  ])('suggests both readings in %s of "%s"', (languageTag, text, expectedReadings) => {
     const decimalSchema = createNumberInputSchema({ minimum: 0, maximum: 5000 });
 
-    expect(getFirstMessage(decimalSchema, text)).toBe(expected);
+    expect(getFirstMessage(decimalSchema, text, languageTag)).toBe(
+      `“${text}” can be read two ways. Enter ${expectedReadings} instead.`,
+    );
   });
 
   test.each([
