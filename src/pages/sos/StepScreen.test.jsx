@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { addBadgeUnlocks } from '../../../test/factories/badges';
 import { buildProfile } from '../../../test/factories/profiles';
@@ -110,6 +110,10 @@ describe('timing', () => {
 });
 
 describe('Android’s back event', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
   /** Returns a function that calls the listeners, newest first, until one handles the event. */
   function spyOnBackHandler() {
     const { mock } = jest.spyOn(BackHandler, 'addEventListener');

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { useToast } from '../components/Toast';
 import { useServices } from './useServices';
@@ -17,6 +17,9 @@ export function useBackConfirmation(message) {
 
   useFocusEffect(
     useCallback(() => {
+      if (Platform.OS !== 'android') {
+        return undefined;
+      }
       let promptTime = -Infinity;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         const time = clock.getMonotonicTime();
