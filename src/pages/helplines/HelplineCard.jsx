@@ -11,28 +11,36 @@ import { SourcedCard } from './SourcedCard';
 const KINDS = {
   quitline: {
     label: 'Help with quitting',
-    labelColor: 'textOnGradient',
     defaultDescription:
       'Trained advisers help you make a plan, get through a hard day or carry on after a slip.',
-    descriptionColor: 'textOnGradient',
-    gradient: gradients.accent,
-    buttonVariant: 'primary',
   },
   crisisLine: {
     label: 'In a crisis',
-    labelColor: 'blue',
     defaultDescription:
       'If you feel overwhelmed or hopeless, or think about suicide, someone will listen.',
-    descriptionColor: 'textSecondary',
-    buttonVariant: 'secondary',
   },
 };
 
+const PRIMARY_APPEARANCE = {
+  labelColor: 'textOnGradient',
+  descriptionColor: 'textOnGradient',
+  gradient: gradients.accent,
+  buttonVariant: 'primary',
+};
+
+const SECONDARY_APPEARANCE = {
+  labelColor: 'blue',
+  descriptionColor: 'textSecondary',
+  buttonVariant: 'secondary',
+};
+
 /** `kind` is 'quitline' or 'crisisLine'. */
-export function HelplineCard({ kind, helpline }) {
-  const { label, labelColor, defaultDescription, descriptionColor, gradient, buttonVariant } =
-    KINDS[kind];
-  const { name, description = defaultDescription, phoneNumber, website, source } = helpline;
+export function HelplineCard({ kind, helpline, isPrimary }) {
+  const { label, defaultDescription } = KINDS[kind];
+  const { labelColor, descriptionColor, gradient, buttonVariant } = isPrimary
+    ? PRIMARY_APPEARANCE
+    : SECONDARY_APPEARANCE;
+  const { name, description, phoneNumber, emergencyPhoneNumber, website, source } = helpline;
   const openUrl = useOpenUrl();
 
   return (
@@ -45,7 +53,7 @@ export function HelplineCard({ kind, helpline }) {
           {name}
         </Text>
         <Text variant="caption" color={descriptionColor}>
-          {description}
+          {description ?? defaultDescription}
         </Text>
       </Stack>
       {phoneNumber !== undefined && (
@@ -56,9 +64,17 @@ export function HelplineCard({ kind, helpline }) {
           role="link"
           label={`Open ${website.name}`}
           icon={Globe}
-          variant={buttonVariant}
+          variant={phoneNumber === undefined ? buttonVariant : 'secondary'}
           isCompact
           onPress={() => openUrl(website.url)}
+        />
+      )}
+      {emergencyPhoneNumber !== undefined && (
+        <CallButton
+          phoneNumber={emergencyPhoneNumber}
+          label={`Call ${emergencyPhoneNumber} (emergency)`}
+          variant={website === undefined ? buttonVariant : 'secondary'}
+          isCompact
         />
       )}
     </SourcedCard>

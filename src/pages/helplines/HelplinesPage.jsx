@@ -19,10 +19,12 @@ import { useHelplineCountry } from './useHelplineCountry';
 
 const COUNTRY_OPTIONS = HELPLINE_COUNTRIES.map(({ code, name }) => ({ value: code, label: name }));
 
-export function HelplinesPage() {
+/** The route parameter `isCrisis` puts the crisis line first. */
+export function HelplinesPage({ route }) {
   const { country, selectCountry } = useHelplineCountry();
   const nicotineType = useAppStore(selectNicotineType);
   const isViewportShort = useIsViewportShort();
+  const kinds = route.params?.isCrisis ? ['crisisLine', 'quitline'] : ['quitline', 'crisisLine'];
 
   return (
     <Screen glow="blue" header={<ScreenHeader title="Talk to a person" />}>
@@ -30,8 +32,9 @@ export function HelplinesPage() {
       {!isViewportShort && (
         <PageHeading title="You don’t have to do this alone" action={<AntennaIllustration />} />
       )}
-      <HelplineCard kind="quitline" helpline={country.quitline} />
-      <HelplineCard kind="crisisLine" helpline={country.crisisLine} />
+      {kinds.map((kind, index) => (
+        <HelplineCard key={kind} kind={kind} helpline={country[kind]} isPrimary={index === 0} />
+      ))}
       <Notice
         icon={Siren}
         color="amber"

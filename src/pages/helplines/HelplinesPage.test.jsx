@@ -31,11 +31,16 @@ describe('country', () => {
     expect(screen.getByRole('button', { name: 'Call 13 7848' })).toBeOnTheScreen();
   });
 
-  test('falls back to guidance without phone numbers', async () => {
+  test('falls back to guidance', async () => {
     await openHelplines({ countryCode: 'BR' });
 
     expect(screen.getByRole('heading', { name: 'A doctor or pharmacist' })).toBeOnTheScreen();
-    expect(queryButton(/^Call /)).not.toBeOnTheScreen();
+  });
+
+  test('falls back to the mobile emergency number as its only phone number', async () => {
+    await openHelplines({ countryCode: 'BR' });
+
+    expect(queryButton(/^Call /)).toHaveTextContent('Call 112 (emergency)');
   });
 
   test('persists across a restart', async () => {
@@ -58,7 +63,27 @@ describe('country', () => {
   });
 });
 
+test('lists the quitline first by default', async () => {
+  await openHelplines();
+
+  expect(screen.getAllByRole('button', { name: /^Call / })[0]).toHaveTextContent(
+    'Call 1-800-784-8669',
+  );
+});
+
 describe('links', () => {
+  test.each([
+    ['DE', 'Call 0800/111 0 111', 'tel:08001110111'],
+    ['DK', 'Call 112 (emergency)', 'tel:112'],
+    ['SE', 'Call 90101', 'tel:90101'],
+  ])('opens the dialer from the crisis card of %s', async (countryCode, label, expectedUrl) => {
+    const app = await openHelplines({ countryCode });
+
+    await pressButton(label);
+
+    expect(app.services.linking.openedUrls).toEqual([expectedUrl]);
+  });
+
   test('opens the dialer with only the digits of a phone number', async () => {
     const app = await openHelplines();
 

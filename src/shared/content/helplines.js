@@ -1,8 +1,11 @@
 // A helpline has a `name` and, optionally, a `description` that replaces the default of its kind.
-// It has a `phoneNumber` only with a `source` from its operator, a government or a health body;
-// otherwise it may have a `website`.
+// It may have a `website`, and a `phoneNumber` only with a `source` from its operator, a government
+// or a health body. A crisis line without a `phoneNumber` has a sourced `emergencyPhoneNumber`, so
+// that there is something to call offline.
 
 const SAMARITANS = { name: 'Samaritans', phoneNumber: '116 123' };
+const CALL_OR_CHAT_DESCRIPTION =
+  'If you feel hopeless or think about suicide, someone will listen. Call, or chat on their website.';
 
 /** Applies to every country that is not listed. 'ZZ' is the CLDR code of an unknown region. */
 export const FALLBACK_HELPLINE_COUNTRY = {
@@ -16,7 +19,12 @@ export const FALLBACK_HELPLINE_COUNTRY = {
   crisisLine: {
     name: 'A local crisis line',
     description:
-      'If you feel hopeless or think about suicide, search for “crisis line” and your country, or ask someone you trust to stay with you.',
+      'If you feel hopeless or think about suicide, search for “crisis line” and your country, or ask someone you trust to stay with you. If it can’t wait, 112 works on most mobile networks.',
+    emergencyPhoneNumber: '112',
+    source: {
+      name: 'Better Health Channel',
+      url: 'https://www.betterhealth.vic.gov.au/health/ServicesAndSupport/calling-triple-zero-000',
+    },
   },
 };
 
@@ -74,6 +82,11 @@ export const HELPLINE_COUNTRIES = [
       description:
         'If you feel hopeless or think about suicide, someone will listen. The number and opening hours are on their website.',
       website: { name: 'livslinien.dk', url: 'https://www.livslinien.dk/' },
+      emergencyPhoneNumber: '112',
+      source: {
+        name: 'Life in Denmark',
+        url: 'https://lifeindenmark.borger.dk/pages/Emergencies.aspx',
+      },
     },
   },
   {
@@ -87,9 +100,13 @@ export const HELPLINE_COUNTRIES = [
     },
     crisisLine: {
       name: 'TelefonSeelsorge',
-      description:
-        'If you feel hopeless or think about suicide, someone will listen. The number and a chat are on their website.',
+      description: CALL_OR_CHAT_DESCRIPTION,
+      phoneNumber: '0800/111 0 111',
       website: { name: 'telefonseelsorge.de', url: 'https://www.telefonseelsorge.de/' },
+      source: {
+        name: 'TelefonSeelsorge Düren',
+        url: 'https://www.telefonseelsorge-dueren.de/details-2333/woche-fuer-das-leben-suizidpraevention.html',
+      },
     },
   },
   {
@@ -166,9 +183,13 @@ export const HELPLINE_COUNTRIES = [
     },
     crisisLine: {
       name: 'Självmordslinjen',
-      description:
-        'If you feel hopeless or think about suicide, someone will listen. The number and a chat are on their website. If it can’t wait, call 112.',
+      description: CALL_OR_CHAT_DESCRIPTION,
+      phoneNumber: '90101',
       website: { name: 'mind.se', url: 'https://mind.se/' },
+      source: {
+        name: 'Mind',
+        url: 'https://newsroom.notified.com/mind-1/posts/pressreleases/vasterbotten-har-bast-psykisk-halsa-enligt-mi',
+      },
     },
   },
   {

@@ -7,11 +7,13 @@ const ALLOWED_HOSTS = [
   'cmhakelowna.com',
   'helsedirektoratet.no',
   'hsehealthandwellbeingnews.com',
+  'lifeindenmark.borger.dk',
   'myhealth.alberta.ca',
   'smokingcessationleadership.ucsf.edu',
   'sps.nhs.uk',
   'swiss.cochrane.org',
   'tewhatuora.govt.nz',
+  'www.betterhealth.vic.gov.au',
   'www.cochrane.org',
   'www.folkhalsoguiden.se',
   'www.health.govt.nz',
@@ -24,11 +26,13 @@ const ALLOWED_HOSTS = [
   // Helpline operators
   'lifelineh2h.org.au',
   'mind.se',
+  'newsroom.notified.com', // Mind's press releases
   'quit.org.au',
   'rauchfrei-info.de',
   'slutta.no',
   'www.livslinien.dk',
   'www.samaritans.org',
+  'www.telefonseelsorge-dueren.de',
   'www.telefonseelsorge.de',
 ];
 
@@ -37,6 +41,10 @@ const LINKED_URLS = [...HELPLINES, ...SAFETY_NOTES]
   .flatMap(({ source, website }) => [source, website])
   .filter(link => link !== undefined)
   .map(link => link.url);
+
+function isCallable({ phoneNumber, emergencyPhoneNumber }) {
+  return phoneNumber !== undefined || emergencyPhoneNumber !== undefined;
+}
 
 test('links only to allowed hosts', () => {
   const hosts = new Set(LINKED_URLS.map(url => new URL(url).host));
@@ -49,7 +57,11 @@ test('links only over HTTPS', () => {
 });
 
 test('cites a source for every phone number', () => {
-  expect(HELPLINES.filter(({ phoneNumber, source }) => phoneNumber && !source)).toEqual([]);
+  expect(HELPLINES.filter(helpline => isCallable(helpline) && !helpline.source)).toEqual([]);
+});
+
+test('has a number to call in a crisis for every country', () => {
+  expect(HELPLINE_COUNTRIES.filter(({ crisisLine }) => !isCallable(crisisLine))).toEqual([]);
 });
 
 test('gives guidance for every helpline without a phone number', () => {
