@@ -79,7 +79,7 @@ export function BeaconRulesPage({ navigation, route }) {
             iconColor="blue"
             title="Talk to a person"
             description="Beacon isn’t a crisis service"
-            onPress={() => navigation.navigate('Helplines')}
+            onPress={() => navigation.navigate('Helplines', { isCrisis: true })}
           />
           {supportEmail !== null && <SupportEmailRow supportEmail={supportEmail} />}
         </ListGroup>

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 
@@ -15,6 +16,7 @@ import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { useToast } from '../../shared/components/Toast';
 import { SIGNAL_PROMPTS } from '../../shared/content/signalPrompts';
+import { mentionsSelfHarm } from '../../shared/domain/beacon/mentionsSelfHarm';
 import { MAX_SIGNAL_LENGTH } from '../../shared/domain/beacon/signalRules.mjs';
 import { createTextInputSchema } from '../../shared/format/inputSchemas';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
@@ -23,6 +25,7 @@ import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useHaptics } from '../../shared/hooks/useHaptics';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+import { ActionRow } from './ActionRow';
 import { CrisisNotice } from './CrisisNotice';
 import { DraftCard } from './DraftCard';
 import { describeFailure } from './failureTexts';
@@ -32,7 +35,7 @@ const SignalFormSchema = v.object({
   text: createTextInputSchema({ maxLength: MAX_SIGNAL_LENGTH, emptyMessage: 'Write a few words.' }),
 });
 
-export function SignalComposerPage() {
+export function SignalComposerPage({ navigation }) {
   const postSignal = useAppStore(state => state.postSignal);
   const nicotineType = useAppStore(selectNicotineType);
   const { dayNumber } = useProgress();
@@ -40,13 +43,15 @@ export function SignalComposerPage() {
   const playHaptic = useHaptics();
   const showToast = useToast();
   const form = useSchemaForm({ schema: SignalFormSchema, defaultValues: { text: '' } });
+  const isCrisis = useWatch({ control: form.control, name: 'text', compute: mentionsSelfHarm });
   const { discardSheet, leavePage } = useDiscardGuard(form.formState.isDirty);
   const [selectedPrompt, setSelectedPrompt] = useState(SIGNAL_PROMPTS[0]);
-  const [failureMessage, setFailureMessage] = useState(null);
+  const [failure, setFailure] = useState(null);
+  const failureMessage = failure && describeFailure(failure, formatters);
   useAnnouncement(failureMessage);
 
   async function submitSignal({ text }) {
-    setFailureMessage(null);
+    setFailure(null);
     const result = await postSignal({ day: dayNumber, nicotineType, text });
     if (result.ok) {
       playHaptic('success');
@@ -59,11 +64,22 @@ export function SignalComposerPage() {
     if (result.reason === 'refused') {
       form.setError('text', { message: result.message });
     } else {
-      setFailureMessage(describeFailure(result, formatters));
+      setFailure(result);
     }
   }
 
+  function openCrisisLine() {
+    Keyboard.dismiss();
+    navigation.navigate('Helplines', { isCrisis: true });
+  }
+
   const [handleSend, isSending] = useAsyncAction(form.handleSubmit(submitSignal));
+  const sendProps = {
+    label: 'Send signal',
+    disabled: failure?.reason === 'banned',
+    isLoading: isSending,
+    onPress: handleSend,
+  };
 
   return (
     <Screen
@@ -74,7 +90,14 @@ export function SignalComposerPage() {
           {failureMessage !== null && (
             <Notice icon={CircleAlert} color="amber" title="Not sent" message={failureMessage} />
           )}
-          <Button label="Send signal" isLoading={isSending} onPress={handleSend} />
+          {isCrisis ? (
+            <ActionRow
+              secondaryProps={sendProps}
+              primaryProps={{ label: 'Talk to a person', onPress: openCrisisLine }}
+            />
+          ) : (
+            <Button {...sendProps} />
+          )}
         </Stack>
       }
     >
@@ -85,7 +108,7 @@ export function SignalComposerPage() {
         placeholder={selectedPrompt.placeholder}
         readOnly={isSending}
       />
-      <CrisisNotice control={form.control} />
+      {isCrisis && <CrisisNotice />}
       {!form.formState.isDirty && (
         <Row role="radiogroup" aria-label="Ideas" wrap gap="sm">
           {SIGNAL_PROMPTS.map(prompt => (

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { openBeacon } from '../../../test/flows/openBeacon';
+import { queryButton } from '../../../test/support/queries';
 import { advanceTimers } from '../../../test/support/timers';
 import {
   enterText,
@@ -122,6 +123,15 @@ describe.each([
   });
 });
 
+test('a ban disables sending', async () => {
+  const { beaconClient } = await openComposer();
+  beaconClient.setFailure('banned');
+
+  await sendSignal('My draft');
+
+  expect(queryButton('Send signal')).toBeDisabled();
+});
+
 describe('while a post is pending', () => {
   async function startSlowPost() {
     const { beaconClient } = await openComposer();
@@ -150,21 +160,47 @@ describe('while a post is pending', () => {
   });
 });
 
-test('a draft that mentions self-harm links to the crisis line', async () => {
-  await openComposer();
-  await enterText('Your signal', 'I want to kill myself');
+describe('a draft that mentions self-harm', () => {
+  const CRISIS_TEXT = 'I feel suicidal';
 
-  await pressButton('Talk to a person');
+  beforeEach(() => openComposer());
 
-  expect(screen.getByText('Call 988')).toBeOnTheScreen();
-});
+  test('links to the helplines with the crisis line first', async () => {
+    await enterText('Your signal', CRISIS_TEXT);
 
-test('dismisses the keyboard once when the text starts to mention self-harm', async () => {
-  await openComposer();
-  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await pressButton('Talk to a person');
 
-  await enterText('Your signal', 'I feel suicidal');
-  await enterText('Your signal', 'I feel suicidal today');
+    expect(screen.getAllByRole('button', { name: /^Call / })[0]).toHaveTextContent('Call 988');
+  });
 
-  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  test('announces the crisis line', async () => {
+    await enterText('Your signal', CRISIS_TEXT);
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      expect.stringContaining('A crisis line can talk with you now.'),
+      { queue: true },
+    );
+  });
+
+  test('keeps the keyboard open', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await enterText('Your signal', CRISIS_TEXT);
+
+    expect(dismissKeyboard).not.toHaveBeenCalled();
+  });
+
+  test('can still be sent', async () => {
+    await sendSignal(CRISIS_TEXT);
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Signal sent.');
+  });
+
+  test('no longer offers the helplines once it is reworded', async () => {
+    await enterText('Your signal', CRISIS_TEXT);
+
+    await enterText('Your signal', 'I feel tired');
+
+    expect(queryButton('Talk to a person')).not.toBeOnTheScreen();
+  });
 });

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.md,
     paddingRight: spacing.sm,
   },
 });

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, RefreshControl } from 'react-native';
 
 import { selectSignals } from '../../../services/beacon/createSignalFeed';
@@ -25,6 +26,8 @@ export function SignalList({ ref: listRef, ...listProps }) {
   const resetBeaconFeed = useAppStore(state => state.resetBeaconFeed);
   const [handlePull, isPullRefreshing] = useAsyncAction(refreshSignals);
   const [selectedSignal, setSelectedSignal] = useState(null);
+  const isFocused = useIsFocused();
+  const revealedPostCountRef = useRef(postCount);
   const hasSignals = signals.length > 0;
 
   useEffect(() => {
@@ -32,10 +35,13 @@ export function SignalList({ ref: listRef, ...listProps }) {
     return resetBeaconFeed;
   }, [refreshSignals, resetBeaconFeed]);
 
-  // Reveals the signal that the user has just posted.
+  // Reveals the signal that the user has just posted, once the composer has closed.
   useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [listRef, postCount]);
+    if (isFocused && postCount !== revealedPostCountRef.current) {
+      revealedPostCountRef.current = postCount;
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [isFocused, listRef, postCount]);
 
   return (
     <>
