@@ -4,7 +4,9 @@ import { createMemoryRepository } from './createMemoryRepository.mjs';
 import { insertSampleSignals } from './sampleSignals.mjs';
 
 /** Serves the real routes over sample signals in memory, with the limits in `environment`. */
-export async function startFakeServer({ clock, environment }) {
+export async function startFakeServer({ environment }) {
+  // createPreviewBeaconClient expects the real time, as on the real server.
+  const clock = { getTimestamp: Date.now };
   const repository = createMemoryRepository();
   await insertSampleSignals(repository, clock.getTimestamp());
   const limits = readLimits(environment);

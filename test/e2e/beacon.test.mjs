@@ -63,11 +63,15 @@ async function composeSignal(app, text) {
   await app.enterText('Your signal', text);
 }
 
-async function postAsNewUser(text) {
-  const app = await openFeedAsNewUser();
+async function postSignal(app, text) {
   await composeSignal(app, text);
   await app.pressButton('Send signal');
   await app.waitForText('Signal sent.');
+}
+
+async function postAsNewUser(text) {
+  const app = await openFeedAsNewUser();
+  await postSignal(app, text);
   return app;
 }
 
@@ -122,6 +126,32 @@ for (const { verb, flagCount, expectedCount } of [
     assert.equal(await getSignal(await openFeedAsNewUser(), text).count(), expectedCount);
   });
 }
+
+test('shows a new signal as “just now” after the clock has advanced', async () => {
+  const text = 'Three days later.';
+  const app = await launchApp('day-0');
+  await app.advanceClock(3 * MS_PER_DAY);
+  await openFeed(app);
+
+  await postSignal(app, text);
+
+  assert.match(await getSignal(app, text).textContent(), /just now/);
+});
+
+test('scrolls back to a signal that was posted from the end of the feed', async () => {
+  const text = 'Posted from far down.';
+  const app = await postAsNewUser('A long day. '.repeat(11).trim());
+  await app.page.setViewportSize({ width: 320, height: 320 });
+  await app.getByText('That’s every signal for now.').scrollIntoViewIfNeeded();
+
+  await app.pressButton('Send a signal');
+  await app.enterText('Your signal', text);
+  await app.pressButton('Send signal');
+  await app.waitForText('Signal sent.');
+
+  const feed = app.page.getByLabel('Signals', { exact: true });
+  assert.equal(await feed.evaluate(element => element.scrollTop), 0);
+});
 
 test('shows an author the support of another user', async () => {
   const text = 'Coffee without one today.';

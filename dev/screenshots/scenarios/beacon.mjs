@@ -1,4 +1,4 @@
-import { MS_PER_HOUR } from '../../timeUnits.mjs';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../timeUnits.mjs';
 
 const SIGNALS_URL = '**/beacon/signals';
 const DRAFT = 'Walked past the shop twice today and kept walking.';
@@ -41,14 +41,14 @@ async function sendSignal(app, response) {
   await app.pressButton('Send signal');
 }
 
-async function buildSignal(app, overrides) {
+function buildSignal(overrides) {
   return {
     id: 'own-signal',
     day: 12,
     nicotineType: 'vape',
     text: DRAFT,
     supportCount: 0,
-    createdAt: await app.page.evaluate(() => window.previewControls.services.clock.getTimestamp()),
+    createdAt: Date.now(),
     isAuthor: false,
     hasViewerSupported: false,
     ...overrides,
@@ -56,15 +56,22 @@ async function buildSignal(app, overrides) {
 }
 
 async function sendAcceptedSignal(app) {
-  await sendSignal(app, { status: 201, json: await buildSignal(app, { isAuthor: true }) });
+  await sendSignal(app, { status: 201, json: buildSignal({ isAuthor: true }) });
   await app.waitForText('Signal sent.');
 }
+
+async function openOwnOptions(app) {
+  await sendAcceptedSignal(app);
+  await pressFirstButton(app, 'Signal options');
+}
+
+const buildErrorResponse = (status, code) => ({ status, json: { code, message: code } });
 
 /** The first page has the longest and the shortest signal, and the second page fails. */
 async function openFeedWithExtremes(app) {
   const signals = [
-    await buildSignal(app, { id: '2', day: 3652, text: 'W'.repeat(140), supportCount: 12_345 }),
-    await buildSignal(app, { id: '1', day: -180, text: 'Hi', createdAt: Date.UTC(2026, 10, 28) }),
+    buildSignal({ id: '2', day: 3652, text: 'W'.repeat(140), supportCount: 12_345 }),
+    buildSignal({ id: '1', day: -180, text: 'Hi', createdAt: Date.now() - 41 * MS_PER_DAY }),
   ];
   await app.page.route(SIGNALS_URL, route => route.fulfill({ json: { signals, nextCursor: '1' } }));
   await app.page.route(/cursor=1$/, route => route.fulfill({ status: 503 }));
@@ -154,14 +161,32 @@ const UNLOCKED_SCENARIOS = [
       await pressFirstButton(app, /^Send support/);
     },
   },
+  { name: 'beacon-options-own', run: openOwnOptions },
   {
-    name: 'beacon-options-own',
+    name: 'beacon-delete',
     async run(app) {
-      await sendAcceptedSignal(app);
-      await app.getByText('Signal sent.').waitFor({ state: 'hidden' });
-      await pressFirstButton(app, 'Signal options');
+      await openOwnOptions(app);
+      await app.pressButton(/^Delete signal/);
     },
   },
+  {
+    name: 'beacon-signal-not-found',
+    async run(app) {
+      const response = buildErrorResponse(404, 'signal_not_found');
+      await app.page.route('**/support', route => route.fulfill(response));
+      await openFeed(app);
+      await pressFirstButton(app, /^Send support/);
+    },
+  },
+  {
+    name: 'beacon-send-offline',
+    async run(app) {
+      await writeDraft(app, DRAFT);
+      await app.setOnline(false);
+      await app.pressButton('Send signal');
+    },
+  },
+  { name: 'beacon-banned', run: app => sendSignal(app, buildErrorResponse(403, 'device_banned')) },
   {
     name: 'beacon-refused',
     async run(app) {
