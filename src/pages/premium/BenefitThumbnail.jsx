@@ -3,9 +3,11 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Drawing } from '../../shared/components/svg/Drawing';
 import { Glow } from '../../shared/components/svg/Glow';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { colors, radii } from '../../shared/theme';
 
 const SIZE = 52;
+const COMPACT_SIZE = 44;
 
 const HEAT_MAP_OPACITIES = [
   [0.12, 0.3, 0.55, 0.2],
@@ -69,9 +71,10 @@ const ARTWORK_BY_BENEFIT_ID = {
 /** A miniature of the feature that an item of PREMIUM_BENEFITS unlocks. */
 export function BenefitThumbnail({ benefitId, color }) {
   const Artwork = ARTWORK_BY_BENEFIT_ID[benefitId];
+  const size = useIsViewportShort() ? COMPACT_SIZE : SIZE;
 
   return (
-    <View style={styles.thumbnail}>
+    <View style={[styles.thumbnail, { width: size, height: size }]}>
       <Drawing viewBox={`0 0 ${SIZE} ${SIZE}`}>
         <Artwork color={colors[color]} />
       </Drawing>
@@ -80,10 +83,5 @@ export function BenefitThumbnail({ benefitId, color }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: {
-    width: SIZE,
-    height: SIZE,
-    borderRadius: radii.sm,
-    backgroundColor: colors.surfaceRaised,
-  },
+  thumbnail: { borderRadius: radii.sm, backgroundColor: colors.surfaceRaised },
 });

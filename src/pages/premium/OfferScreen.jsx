@@ -4,6 +4,8 @@ import { Button } from '../../shared/components/Button';
 import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { FREE_FEATURES_TEXT, PLANS_BY_PRODUCT_ID } from '../../shared/content/premium';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { useServices } from '../../shared/hooks/useServices';
 import { BenefitList } from './BenefitList';
 import { CaptionLink, PaywallLinks } from './PaywallLinks';
@@ -14,7 +16,13 @@ import { useCheckout } from './useCheckout';
 import { useProducts } from './useProducts';
 
 /** The height of everything below the illustration, at a font scale of 1. */
-const CONTENT_HEIGHT = 610;
+const CONTENT_HEIGHT = 594;
+
+const OFFER_HEADING = { title: 'See further, play\u00A0longer' };
+const UNSAVED_PURCHASE_HEADING = {
+  title: 'You’re subscribed',
+  description: 'Restore Premium to unlock it here. You won’t be charged again.',
+};
 
 /** Omits the price while `product` is undefined. */
 function RenewalTerms({ product }) {
@@ -91,25 +99,33 @@ function PurchaseControls({ checkout }) {
 
 export function OfferScreen() {
   const checkout = useCheckout();
+  const isViewportShort = useIsViewportShort();
+  const heading = checkout.status === 'saveFailed' ? UNSAVED_PURCHASE_HEADING : OFFER_HEADING;
+  useAnnouncement(heading.description);
+
+  // In the footer of a short viewport, these would cover the last benefit.
+  const links = (
+    <PaywallLinks>
+      <CaptionLink
+        role="button"
+        label="Restore"
+        aria-label="Restore purchases"
+        isLoading={checkout.isRestoring}
+        onPress={checkout.restorePurchases}
+      />
+    </PaywallLinks>
+  );
 
   return (
     <PremiumScreen
-      title={'See further, play\u00A0longer'}
+      {...heading}
       contentHeight={CONTENT_HEIGHT}
       footer={
         <>
           <Stack gap="sm">
             <PurchaseControls checkout={checkout} />
           </Stack>
-          <PaywallLinks>
-            <CaptionLink
-              role="button"
-              label="Restore"
-              aria-label="Restore purchases"
-              isLoading={checkout.isRestoring}
-              onPress={checkout.restorePurchases}
-            />
-          </PaywallLinks>
+          {!isViewportShort && links}
         </>
       }
     >
@@ -117,6 +133,7 @@ export function OfferScreen() {
       <Text variant="caption" color="textSecondary">
         {FREE_FEATURES_TEXT}
       </Text>
+      {isViewportShort && links}
     </PremiumScreen>
   );
 }

@@ -136,7 +136,11 @@ describe('after a purchase that could not be saved', () => {
   });
 
   test('explains the failure', () => {
-    expect(screen.getByText(/^You’re subscribed, but this phone/)).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t save\./);
+  });
+
+  test('confirms the purchase', () => {
+    expect(queryHeading('You’re subscribed')).toBeOnTheScreen();
   });
 
   test('offers no second purchase', () => {

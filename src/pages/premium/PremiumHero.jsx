@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { Glow } from '../../shared/components/svg/Glow';
@@ -7,7 +7,7 @@ import { GradientPath } from '../../shared/components/svg/GradientPath';
 import { Lander } from '../../shared/components/svg/Lander';
 import { RingedPlanet } from '../../shared/components/svg/RingedPlanet';
 import { StarField } from '../../shared/components/svg/StarField';
-import { colors } from '../../shared/theme';
+import { colors, spacing } from '../../shared/theme';
 
 const WIDTH = 390;
 const HEIGHT = 340;
@@ -23,7 +23,12 @@ const HERO_PALETTE = {
 /** The lander leaving for a ringed planet. A small `height` crops the top of the sky. */
 export const PremiumHero = memo(function PremiumHero({ width, height }) {
   return (
-    <View accessible role="img" aria-label="The lander climbs from a valley toward a ringed planet">
+    <View
+      accessible
+      role="img"
+      aria-label="The lander climbs from a valley toward a ringed planet"
+      style={styles.hero}
+    >
       <Svg
         width={width}
         height={height}
@@ -64,4 +69,9 @@ export const PremiumHero = memo(function PremiumHero({ width, height }) {
       </Svg>
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  // The next sibling overlaps the ground, which fades into the background.
+  hero: { marginBottom: -spacing.lg },
 });

@@ -16,11 +16,6 @@ const NOTICES_BY_STATUS = {
     color: 'amber',
     message: 'The purchase didn’t finish. Try again, or choose Restore if you were charged.',
   },
-  saveFailed: {
-    icon: CircleAlert,
-    color: 'amber',
-    message: 'You’re subscribed, but this phone couldn’t save it. Free up space, then restore it.',
-  },
   inactive: { message: 'This store account has no active subscription to restore.' },
   unknown: {
     icon: CloudOff,

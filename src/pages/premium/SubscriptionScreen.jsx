@@ -12,7 +12,7 @@ import { PremiumScreen } from './PremiumScreen';
 
 const TITLE = 'Premium is active';
 /** The height of everything below the illustration, at a font scale of 1. */
-const CONTENT_HEIGHT = 500;
+const CONTENT_HEIGHT = 484;
 
 export function SubscriptionScreen() {
   const navigation = useNavigation();
