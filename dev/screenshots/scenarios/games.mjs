@@ -1,5 +1,16 @@
 import { followTutorial, openCourse, openGame, trackTarget } from '../../browser/gameActions.mjs';
 
+/** The quarter turns that solve each tile of level 60, by row. */
+const LAST_LEVEL_TURN_COUNTS = [
+  [2, 2, 2, 2, 1, 3],
+  [1, 2, 3, 2, 1, 1],
+  [3, 3, 1, 1, 3, 1],
+  [3, 2, 1, 2, 2, 3],
+  [2, 2, 3, 3, 2, 1],
+  [3, 3, 3, 2, 1, 1],
+  [1, 2, 1, 3, 2, 2],
+];
+
 /** Holds the run at one instant while timers, which layout needs, keep firing. */
 async function freezeRun({ page }) {
   const timestamp = await page.evaluate(() => {
@@ -31,6 +42,13 @@ async function solveTutorial(app) {
   await app.waitForText('moves');
 }
 
+function rotateTile({ page }, tileIndex, turnCount) {
+  return page
+    .getByLabel(/^Row \d/)
+    .nth(tileIndex)
+    .click({ clickCount: turnCount });
+}
+
 export const SCENARIOS = [
   { name: 'games-hub', fixture: 'games-played', run: app => app.pressButton('Games') },
   { name: 'games-hub-first-use', fixture: 'day-0', run: app => app.pressButton('Games') },
@@ -50,6 +68,16 @@ export const SCENARIOS = [
     },
   },
   {
+    name: 'games-tracing-off-target',
+    fixture: 'day-0',
+    async run(app) {
+      await openCourse(app, 'Slingshot');
+      await trackTarget(app, 3000);
+      await app.page.clock.fastForward(2000);
+      await freezeRun(app);
+    },
+  },
+  {
     name: 'games-tracing-paused',
     fixture: 'day-0',
     async run(app) {
@@ -62,6 +90,7 @@ export const SCENARIOS = [
     fixture: 'games-played',
     run: app => finishCourse(app, 29_400),
   },
+  { name: 'games-tracing-cleared', fixture: 'day-0', run: app => finishCourse(app, 16_000) },
   { name: 'games-tracing-no-star', fixture: 'day-0', run: app => finishCourse(app, 1500) },
   {
     name: 'games-mind-clear-map',
@@ -83,6 +112,27 @@ export const SCENARIOS = [
     },
   },
   { name: 'games-mind-clear-new-best', fixture: 'games-played', run: solveTutorial },
+  {
+    name: 'games-mind-clear-one-star',
+    fixture: 'day-0',
+    async run(app) {
+      await openLevel(app, '1–15', 1);
+      await rotateTile(app, 1, 4);
+      await followTutorial(app);
+      await app.waitForText('moves');
+    },
+  },
+  {
+    name: 'games-mind-clear-last-level',
+    fixture: 'premium-day-0',
+    async run(app) {
+      await openLevel(app, '46–60', 60);
+      for (const [tileIndex, turnCount] of LAST_LEVEL_TURN_COUNTS.flat().entries()) {
+        await rotateTile(app, tileIndex, turnCount);
+      }
+      await app.waitForText('moves');
+    },
+  },
   {
     name: 'games-mind-clear-save-failed',
     fixture: 'day-0',

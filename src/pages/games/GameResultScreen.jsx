@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../shared/components/Button';
 import { CenteredHeading } from '../../shared/components/CenteredHeading';
-import { Notice } from '../../shared/components/Notice';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Stack } from '../../shared/components/Stack';
@@ -19,11 +17,10 @@ function SaveFailureActions({ isSaving, retrySave }) {
   const navigation = useNavigation();
 
   return (
-    <Stack gap="sm">
-      <Notice icon={CircleAlert} color="amber" message="This score isn’t saved yet." />
-      <Button label="Try again" isLoading={isSaving} onPress={retrySave} />
+    <>
+      <Button label="Save score" isLoading={isSaving} onPress={retrySave} />
       <Button label="Leave without saving" variant="text" onPress={navigation.goBack} />
-    </Stack>
+    </>
   );
 }
 

@@ -35,11 +35,7 @@ export function LevelMapPage({ navigation }) {
       header={<ScreenHeader title="Mind Clear" />}
       footer={
         isLevelLocked(firstLevel) ? (
-          <Button
-            icon={Lock}
-            label="Unlock with Premium"
-            onPress={() => navigation.navigate('Paywall')}
-          />
+          <Button icon={Lock} label="See Premium" onPress={() => navigation.navigate('Paywall')} />
         ) : (
           <Button
             label={`Play level ${suggestedLevel}`}

@@ -143,13 +143,13 @@ describe('result', () => {
     expect(screen.getByLabelText('4 moves')).toBeOnTheScreen();
   });
 
-  test('marks the score as unsaved when the save fails', async () => {
+  test('offers to leave without saving when the save fails', async () => {
     const app = await openFirstLevel();
     app.services.storage.failCalls(['setMany']);
 
     await solveLevel();
 
-    expect(screen.getByText('This score isn’t saved yet.')).toBeOnTheScreen();
+    expect(queryButton('Leave without saving')).toBeOnTheScreen();
   });
 
   test('saves one record on a retry', async () => {
@@ -158,7 +158,7 @@ describe('result', () => {
     await solveLevel();
     app.services.storage.clearFailures();
 
-    await pressButton('Try again');
+    await pressButton('Save score');
 
     expect((await app.readRecords()).gameScores).toMatchObject([{ score: 4 }]);
   });
@@ -169,9 +169,9 @@ describe('result', () => {
     await solveLevel();
     app.services.storage.clearFailures();
 
-    await pressButton('Try again');
+    await pressButton('Save score');
 
-    expect(queryButton('Try again')).not.toBeOnTheScreen();
+    expect(queryButton('Save score')).not.toBeOnTheScreen();
   });
 });
 
