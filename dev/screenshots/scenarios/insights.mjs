@@ -11,6 +11,8 @@ async function openRange(app, label) {
   await app.pressRadio(label);
 }
 
+const openAllTime = app => openRange(app, 'All time');
+
 async function pressInInsights(app, name) {
   await openInsights(app);
   await app.pressButton(name);
@@ -41,10 +43,32 @@ export const SCENARIOS = [
   { name: 'insights-triggers', fixture, run: openInsights, scrollToText: 'Automatic reaching' },
   { name: 'insights-protocols', fixture, run: openInsights, scrollToText: 'Not tried yet' },
   { name: 'insights-4-weeks', fixture, run: app => openRange(app, '4 weeks') },
+  { name: 'insights-all-time', fixture: 'premium-five-years', run: openAllTime },
+  { name: 'insights-all-time-sparse', fixture: 'premium-weekly-peak', run: openAllTime },
   {
-    name: 'insights-all-time',
-    fixture: 'premium-five-years',
-    run: app => openRange(app, 'All time'),
+    name: 'insights-heatmap-peak',
+    fixture: 'premium-weekly-peak',
+    run: openAllTime,
+    scrollToText: 'Thu',
+  },
+  {
+    name: 'insights-heatmap-no-pattern',
+    fixture: 'premium-1-entry',
+    run: openAllTime,
+    scrollToText: 'Thu',
+  },
+  { name: 'insights-unchanged-week', fixture: 'insights-steady', run: openInsights },
+  {
+    name: 'insights-tied-triggers',
+    fixture: 'insights-steady',
+    run: openInsights,
+    scrollToText: 'No single trigger leads',
+  },
+  {
+    name: 'insights-no-ratings',
+    fixture: 'insights-1-slip',
+    run: openInsights,
+    scrollToText: 'No intensity ratings here',
   },
   { name: 'insights-forecast-card', fixture, scrollToText: FORECAST_TITLE },
   { name: 'insights-forecast-sheet', fixture, run: app => app.pressButton(FORECAST_TITLE) },

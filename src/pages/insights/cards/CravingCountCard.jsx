@@ -5,25 +5,11 @@ import { ChartLabel } from '../../../shared/components/charts/ChartLabel';
 import { Landscape } from '../../../shared/components/landscape/Landscape';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { MAX_INTENSITY } from '../../../shared/domain/records/fieldSchemas';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { colors, spacing } from '../../../shared/theme';
 import { TrendFigure } from '../charts/TrendFigure';
+import { listBucketPeaks } from './listBucketPeaks';
 import { describeCount, describeCountChange, describeDates } from './trendTexts';
-
-// Keeps a single event from drawing the highest peak.
-const MIN_AXIS_MAXIMUM = 3;
-
-/** Returns a peak above the axis label of each of `rates` that is greater than 0. */
-function listPeaks(rates) {
-  const axisMaximum = Math.max(MIN_AXIS_MAXIMUM, ...rates);
-  return rates
-    .map((rate, index) => ({
-      xFraction: (index + 0.5) / rates.length,
-      intensity: (rate / axisMaximum) * MAX_INTENSITY,
-    }))
-    .filter(peak => peak.intensity > 0);
-}
 
 function CountFinding({ trend }) {
   const formatters = useFormatters();
@@ -59,7 +45,7 @@ export function CravingCountCard({ title, trend, children }) {
 
   return (
     <Card gap="none" isPadded={false} style={styles.card}>
-      <Landscape isHighlighted peaks={listPeaks(rates.map(rate => rate ?? 0))}>
+      <Landscape isHighlighted peaks={listBucketPeaks(trend.buckets)}>
         <Stack gap="none" style={styles.sky}>
           <Row gap="sm">
             <Stack accessible fill gap="none">

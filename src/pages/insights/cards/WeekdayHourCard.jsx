@@ -16,15 +16,15 @@ function describePeak(peak, { formatCount }) {
   if (peak === null) {
     return {
       title: 'No weekly pattern yet',
-      detail: 'Keep logging cravings and this map fills in.',
+      detail: 'This map fills in as you log cravings.',
     };
   }
   if (!peak.isDominant) {
     return { title: 'No weekday stands out', detail: 'The peaks are similar all week' };
   }
   return {
-    title: `${peak.text} are busiest`,
-    detail: `${formatCount(peak.count, 'craving')} came in that part of the week`,
+    title: `${peak.text} are\u00A0busiest`,
+    detail: `${formatCount(peak.count, 'craving')} came in those hours`,
   };
 }
 
