@@ -22,6 +22,11 @@ function buildRunScenario(name, continueRun, fixture = 'diagnostics-calibrated')
 
 export const SCENARIOS = [
   { name: 'diagnostics-start-first', fixture: 'day-0', run: openDiagnostics },
+  {
+    name: 'diagnostics-start-calibrating',
+    fixture: 'diagnostics-calibrating',
+    run: openDiagnostics,
+  },
   { name: 'diagnostics-start-done', fixture: 'diagnostics-slow-today', run: openDiagnostics },
   {
     name: 'diagnostics-start-history',

@@ -18,6 +18,7 @@ async function addSuggestedTime(app) {
 
 export const SCENARIOS = [
   { name: 'reminders-granted', run: app => openReminders(app, 'granted') },
+  { name: 'reminders-taper', fixture: 'taper-halfway', run: app => openReminders(app, 'granted') },
   { name: 'reminders-undetermined', run: app => openReminders(app, 'undetermined') },
   { name: 'reminders-denied', run: app => openReminders(app, 'denied') },
   { name: 'reminders-banner', run: app => app.setNotificationPermission('denied') },
@@ -54,4 +55,4 @@ export const SCENARIOS = [
       await app.waitForText('Couldn’t schedule notifications');
     },
   },
-].map(scenario => ({ ...scenario, fixture: 'vape-day-12' }));
+].map(scenario => ({ fixture: 'vape-day-12', ...scenario }));

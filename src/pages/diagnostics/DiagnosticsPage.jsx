@@ -21,7 +21,7 @@ function PendingHeading({ runCount }) {
   const remainingCount = CALIBRATION_RUN_COUNT - runCount;
   const remainingText = formatCount(
     remainingCount,
-    runCount > 0 ? 'more daily check' : 'daily check',
+    runCount > 0 ? 'more daily\u00A0check' : 'daily check',
   );
 
   return (

@@ -13,14 +13,14 @@ const CONTENT_BY_STATUS = {
     icon: Bell,
     iconColor: 'violet',
     title: 'Notifications aren’t on yet',
-    description: 'Allow them to get reminders while Landfall is closed.',
+    description: 'Turn them on to get reminders while Landfall is closed.',
     actionLabel: 'Turn on notifications',
   },
   denied: {
     icon: BellOff,
     iconColor: 'amber',
     title: 'Notifications are off',
-    description: 'Check-ins appear inside Landfall until you allow notifications.',
+    description: 'Check-ins appear inside Landfall until you turn notifications on.',
     actionLabel: 'Open phone settings',
   },
   failed: {

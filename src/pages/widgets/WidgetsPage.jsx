@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { formatWidgetEntry } from '../../services/widget/formatWidgetEntry';
@@ -17,6 +17,9 @@ import { useServices } from '../../shared/hooks/useServices';
 import { InstructionsSheet } from './InstructionsSheet';
 import { LockScreenPreview, MediumWidgetPreview, SmallWidgetPreview } from './widgetPreviews';
 
+// At a font scale of 1, the note fits beside the small widget on the narrowest phone.
+const MIN_NOTE_WIDTH = 104;
+
 /** Returns the first entry of a snapshot built now. */
 function useWidgetEntry() {
   const records = useAppStore(selectWidgetRecords);
@@ -28,6 +31,7 @@ function useWidgetEntry() {
 
 export function WidgetsPage() {
   const { guides, hasLockScreenWidgets, isResizable } = useServices().widget;
+  const { fontScale } = useWindowDimensions();
   const entry = useWidgetEntry();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -44,10 +48,10 @@ export function WidgetsPage() {
         <MediumWidgetPreview entry={entry} />
         <Row wrap gap="lg">
           <SmallWidgetPreview entry={entry} />
-          <Stack gap="xs" style={styles.sosNote}>
-            <Text variant="bodyStrong">Help in one tap</Text>
+          <Stack fill gap="xs" style={{ minWidth: MIN_NOTE_WIDTH * fontScale }}>
+            <Text variant="bodyStrong">One-tap help</Text>
             <Text variant="caption" color="textSecondary">
-              SOS starts guiding you right away, with nothing to choose first.
+              SOS starts guiding you right away.
             </Text>
           </Stack>
         </Row>
@@ -69,7 +73,3 @@ export function WidgetsPage() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sosNote: { flexGrow: 1, flexBasis: 140 },
-});
