@@ -1,6 +1,6 @@
 import { exportBackup } from '../../src/services/backup/backupFiles';
 import { readStoredRecords } from '../../test/support/storedRecords';
-import { saveClockOffset } from './clockOffset';
+import { saveClockOffset, updateDeviceState } from './deviceState';
 import { scaleFonts } from './scaleFonts';
 
 /** Returns the commands behind the desktop controls, the screenshots and the browser tests. */
@@ -30,6 +30,7 @@ export function createPreviewControls(services) {
     setOnline(isOnline) {
       services.beaconClient.setOnline(isOnline);
       services.billing.setOnline(isOnline);
+      updateDeviceState({ isOnline });
     },
     setPurchases(purchases) {
       services.billing.setPurchases(purchases);

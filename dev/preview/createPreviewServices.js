@@ -4,14 +4,20 @@ import { readLocale } from '../../src/services/device/readLocale';
 import { buildPurchase } from '../../test/factories/premium';
 import { NOW } from '../../test/factories/time';
 import { createFakeLinking } from '../../test/fakes/createFakeLinking';
+import { createFakePushGateway } from '../../test/fakes/createFakePushGateway';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createFakeStorage } from '../../test/fakes/createFakeStorage';
 import { createFakeWidget } from '../../test/fakes/createFakeWidget';
 import { writeStoredRecords } from '../../test/support/storedRecords';
 import { browserFileSystem } from './browserFileSystem';
-import { readClockOffset, saveClockOffset } from './clockOffset';
 import { createPreviewBeaconClient } from './createPreviewBeaconClient';
 import { createPreviewBilling } from './createPreviewBilling';
+import {
+  readDeviceState,
+  resetDeviceState,
+  saveClockOffset,
+  updateDeviceState,
+} from './deviceState';
 import { FIXTURES } from './fixtureRegistry';
 import { takeFixtureName } from './takeFixtureName';
 
@@ -33,22 +39,34 @@ function listFixturePurchases({ cachedEntitlement }) {
   return cachedEntitlement ? [buildPurchase({ productId: cachedEntitlement.productId })] : [];
 }
 
-/** Returns stand-ins whose data, purchases and clock survive a reload. A fixture resets them. */
+/** Returns stand-ins whose data, purchases and device state survive a reload. A fixture resets them. */
 export async function createPreviewServices() {
   const fixtureName = takeFixtureName();
+  if (fixtureName !== null) {
+    resetDeviceState();
+  }
+  const { clockOffsetMs, isOnline, permissionStatus } = readDeviceState();
+  const beaconClient = createPreviewBeaconClient();
   const platform = navigator.userAgent.includes('Android') ? 'android' : 'ios';
   const services = createFakeServices({
-    now: fixtureName === null ? Date.now() + readClockOffset() : NOW,
-    beaconClient: createPreviewBeaconClient(),
+    now: fixtureName === null ? Date.now() + clockOffsetMs : NOW,
+    beaconClient,
     billing: createPreviewBilling({ platform }),
     fileSystem: browserFileSystem,
     linking: createBrowserLinking(),
     locale: readLocale({
       localizeModule: { getCountry, getCurrencies, getLocales, uses24HourClock },
     }),
+    pushGateway: createFakePushGateway(beaconClient, {
+      initialPermissionStatus: permissionStatus,
+      onPermissionChange: status => updateDeviceState({ permissionStatus: status }),
+    }),
+    sharing: { share: ({ message }) => navigator.clipboard.writeText(message) },
     storage: createBrowserStorage(),
     widget: createFakeWidget({ platform }),
   });
+  services.beaconClient.setOnline(isOnline);
+  services.billing.setOnline(isOnline);
 
   if (fixtureName !== null) {
     if (!(fixtureName in FIXTURES)) {

@@ -3,15 +3,23 @@ import { createListenerSet } from './createListenerSet';
 
 /**
  * An in-memory PushGateway that registers with `beaconClient`. Each asynchronous method records its
- * arguments.
+ * arguments. `onPermissionChange` receives each new permission status.
  */
-export function createFakePushGateway(beaconClient) {
+export function createFakePushGateway(
+  beaconClient,
+  { initialPermissionStatus = 'undetermined', onPermissionChange = () => {} } = {},
+) {
   const { throwIfFailing, failureControls } = createFailureInjector('pushGateway');
   const calls = [];
   const urlListeners = createListenerSet();
   let initialUrl = null;
-  let permissionStatus = 'undetermined';
+  let permissionStatus = initialPermissionStatus;
   let scheduledNotifications = [];
+
+  function setPermissionStatus(status) {
+    permissionStatus = status;
+    onPermissionChange(status);
+  }
 
   const handlers = {
     schedule(notifications) {
@@ -23,7 +31,7 @@ export function createFakePushGateway(beaconClient) {
     getPermissionStatus: () => permissionStatus,
     /** Grants the permission unless it has been denied. */
     requestPermission() {
-      permissionStatus = permissionStatus === 'denied' ? 'denied' : 'granted';
+      setPermissionStatus(permissionStatus === 'denied' ? 'denied' : 'granted');
       return permissionStatus;
     },
     openSettings() {},
@@ -52,9 +60,7 @@ export function createFakePushGateway(beaconClient) {
     setInitialUrl(url) {
       initialUrl = url;
     },
-    setPermissionStatus(status) {
-      permissionStatus = status;
-    },
+    setPermissionStatus,
     ...failureControls,
   };
 }
