@@ -34,6 +34,7 @@ export const SCENARIOS = [
   },
   { name: 'mission-page-today', fixture: 'missions-day-15', run: openMission },
   { name: 'mission-page-day-0', fixture: 'missions-second-attempt', run: openMission },
+  { name: 'mission-page-day-3', fixture: 'missions-day-3', run: openMission },
   { name: 'mission-page-day-200', fixture: 'cigarette-day-200', run: openMission },
   {
     name: 'mission-page-day-400',

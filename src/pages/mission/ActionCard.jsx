@@ -14,8 +14,8 @@ function CompletedHeading({ day }) {
 
   return (
     <Row gap="sm">
-      <CircleCheck size={18} color={colors.primary} />
-      <Text role="heading" variant="label" color="primary" style={styles.completedLabel}>
+      <CircleCheck size={sizes.mediumIcon} color={colors.primary} />
+      <Text fill role="heading" variant="label" color="primary">
         Completed
       </Text>
       <Touchable
@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity(colors.primary, 0.08),
   },
   pendingLabel: { marginBottom: spacing.sm },
-  completedLabel: { flex: 1 },
   undoButton: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

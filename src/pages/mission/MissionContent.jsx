@@ -12,26 +12,24 @@ import { MissionStory } from './MissionStory';
 
 export function MissionContent({ mission, isCompleted }) {
   const { formatDayNumber } = useFormatters();
-  // On a short screen, `mission.story` and `mission.body` would push the action out of view.
-  const isActionFirst = useIsViewportShort();
+  // On a short screen, `mission.story` would push the action out of view.
+  const isStoryLast = useIsViewportShort();
   const story = <MissionStory story={mission.story} />;
-  const actionCard = <ActionCard mission={mission} isCompleted={isCompleted} />;
 
   return (
     <>
-      {!isActionFirst && story}
+      {!isStoryLast && story}
       <PageHeading
         overline={`${formatDayNumber(mission.day)} · ${TECHNIQUE_NAMES[mission.technique]}`}
         title={mission.title}
         variant="subtitle"
       />
-      {isActionFirst && actionCard}
+      <ActionCard mission={mission} isCompleted={isCompleted} />
       <Text variant="bodyLarge" style={styles.body}>
         {mission.body}
       </Text>
-      {!isActionFirst && actionCard}
       {mission.source && <SourceLink source={mission.source} style={styles.source} />}
-      {isActionFirst && story}
+      {isStoryLast && story}
     </>
   );
 }

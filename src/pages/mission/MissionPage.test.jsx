@@ -29,6 +29,11 @@ function openMissionWithFeature(feature) {
   return openMission({ day: MISSIONS.find(mission => mission.feature === feature).day });
 }
 
+function sortByDisplayOrder(texts) {
+  const displayedTexts = screen.getAllByText(/./).map(element => element.props.children);
+  return displayedTexts.filter(text => texts.includes(text));
+}
+
 test('offers a preparation mission five days before the quit date', async () => {
   await openMission({ day: -5 });
 
@@ -50,13 +55,20 @@ test('shows the story apart from the advice', async () => {
   expect(screen.getByText(body)).toBeOnTheScreen();
 });
 
+test('puts the action between the story and the advice', async () => {
+  const { action, body, story } = getMission(15, 'cigarette');
+
+  await openMission({ day: 15 });
+
+  expect(sortByDisplayOrder([story, body, action])).toEqual([story, action, body]);
+});
+
 test('puts the action before the advice and the story in a short window', async () => {
   const { action, body, story } = getMission(15, 'cigarette');
 
   await openMission({ day: 15, window: SMALL_WINDOW });
 
-  const texts = screen.getAllByText(/./).map(element => element.props.children);
-  expect(texts.filter(text => [story, body, action].includes(text))).toEqual([action, body, story]);
+  expect(sortByDisplayOrder([story, body, action])).toEqual([action, body, story]);
 });
 
 test('opens the source of a health claim', async () => {
