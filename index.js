@@ -11,6 +11,7 @@ import {
   NativeEventEmitter,
   NativeModules,
   Platform,
+  Share,
 } from 'react-native';
 import * as fileAccessModule from 'react-native-file-access';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -61,6 +62,7 @@ const services = {
     clock: systemClock,
     linking: Linking,
   }),
+  sharing: Share,
   storage: createAsyncStorage('landfall'),
   supportEmail,
   widget: createWidget({ widgetModule: NativeModules.LandfallWidget, platform: Platform.OS }),

@@ -6,6 +6,7 @@ import { createFakeClock } from './createFakeClock';
 import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeLinking } from './createFakeLinking';
 import { createFakePushGateway } from './createFakePushGateway';
+import { createFakeSharing } from './createFakeSharing';
 import { createFakeStorage } from './createFakeStorage';
 import { createFakeWidget } from './createFakeWidget';
 
@@ -51,6 +52,7 @@ export function createFakeServices({ now, ...overrides }) {
     linking: createFakeLinking(),
     locale: US_LOCALE,
     pushGateway: createFakePushGateway(beaconClient),
+    sharing: createFakeSharing(),
     storage: createFakeStorage(),
     supportEmail: null,
     widget: createFakeWidget(),

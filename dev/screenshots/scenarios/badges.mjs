@@ -11,6 +11,7 @@ const openBadge = name => async app => {
 export const SCENARIOS = [
   { name: 'badges-before-day-0', fixture: 'quit-date-ahead', run: openBadges },
   { name: 'badges-day-12', fixture: 'vape-day-12', run: openBadges },
+  { name: 'badges-day-200', fixture: 'cigarette-day-200', run: openBadges },
   {
     name: 'badges-all-earned',
     fixture: 'badges-all-earned',

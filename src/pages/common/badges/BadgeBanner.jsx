@@ -6,7 +6,7 @@ import { useAutoDismiss } from '../../../shared/hooks/useAutoDismiss';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useHaptics } from '../../../shared/hooks/useHaptics';
 import { AnimatedEmblem } from './AnimatedEmblem';
-import { formatRequirement } from './badgeTexts';
+import { formatAchievement } from './badgeTexts';
 
 const DURATION_MS = 6000;
 const EMBLEM_SIZE = 48;
@@ -15,7 +15,7 @@ function getBannerTexts([badge, ...otherBadges], formatters) {
   if (otherBadges.length === 0) {
     return {
       heading: 'New badge',
-      detail: `Done: ${formatRequirement(badge, formatters)}`,
+      detail: `You ${formatAchievement(badge, formatters)}.`,
       label: 'View new badge',
     };
   }

@@ -23,7 +23,7 @@ test('announces a new badge', async () => {
   await renderAppOnDay(0);
 
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
-    'New badge: Touchdown, Done: Reach Day 0',
+    'New badge: Touchdown, You reached Day 0.',
     { queue: true },
   );
 });
@@ -38,7 +38,7 @@ test('announces one summary to a user who quit 200 days before installing', asyn
   await renderAppOnDay(200);
 
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
-    '22 new badges: Half a year, and 21 more',
+    '22 new badges: One-eighty, and 21 more',
     { queue: true },
   );
 });

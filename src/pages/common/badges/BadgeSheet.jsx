@@ -15,6 +15,7 @@ import { colors, gradients, spacing } from '../../../shared/theme';
 import { AnimatedEmblem } from './AnimatedEmblem';
 import { BadgeEmblem } from './BadgeEmblem';
 import { formatProgress, formatRequirement } from './badgeTexts';
+import { ShareBadgeButton } from './ShareBadgeButton';
 
 const EMBLEM_SIZE = 184;
 const COMPACT_EMBLEM_SIZE = 132;
@@ -33,7 +34,11 @@ export function BadgeSheet({ badge, onClose }) {
   const family = BADGE_FAMILIES.find(({ id }) => id === badge.familyId);
 
   return (
-    <Sheet title={badge.name} onClose={onClose}>
+    <Sheet
+      title={badge.name}
+      footer={badge.isEarned && <ShareBadgeButton badge={badge} />}
+      onClose={onClose}
+    >
       <Card gradient={badge.isEarned ? gradients.accent : undefined} style={styles.card}>
         <Stack gap="sm" align="center" style={styles.presentation}>
           {badge.isEarned ? (

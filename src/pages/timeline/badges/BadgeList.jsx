@@ -28,7 +28,7 @@ function renderSectionHeader({ section: { title, countText, note } }) {
   return (
     <Stack gap="none" style={styles.sectionHeader}>
       <Row>
-        <Text role="heading" variant="headline" style={styles.sectionTitle}>
+        <Text fill role="heading" variant="headline">
           {title}
         </Text>
         {countText && (
@@ -91,5 +91,4 @@ export function BadgeList(listProps) {
 
 const styles = StyleSheet.create({
   sectionHeader: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
-  sectionTitle: { flex: 1 },
 });

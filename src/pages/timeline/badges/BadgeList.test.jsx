@@ -58,6 +58,35 @@ test('a locked badge does not describe the achievement', async () => {
   expect(screen.queryByText(/every hour of the day/)).not.toBeOnTheScreen();
 });
 
+test('an earned badge is shared as a short text', async () => {
+  const { services } = await openBadgesOnDay(1);
+  await pressButton(/^Around the clock, earned/);
+
+  await pressButton('Share');
+
+  expect(services.sharing.sharedMessages).toEqual([
+    'An update on quitting nicotine: I reached Day 1. That’s the “Around the clock” badge in Landfall.',
+  ]);
+});
+
+test('shows an error if sharing fails', async () => {
+  const { services } = await openBadgesOnDay(1);
+  await pressButton(/^Around the clock, earned/);
+  services.sharing.failCalls();
+
+  await pressButton('Share');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t share this badge. Try again.');
+});
+
+test('a locked badge cannot be shared', async () => {
+  await openBadgesOnDay(0);
+
+  await pressButton(/^Around the clock, not earned/);
+
+  expect(queryButton('Share')).not.toBeOnTheScreen();
+});
+
 test('the next badge opens from its card', async () => {
   await openBadgesOnDay(12);
 

@@ -107,9 +107,9 @@ export const DAY_FAMILY = {
         },
         {
           threshold: 180,
-          name: 'Half a year',
+          name: 'One-eighty',
           iconName: 'eclipse',
-          description: 'The Earth has gone halfway around the sun since you quit.',
+          description: 'You turned around at one degree a day, and now you face the other way.',
         },
         {
           threshold: 270,

@@ -29,7 +29,7 @@ export const TAPER_FAMILY = {
         },
         {
           threshold: 3,
-          name: 'On course',
+          name: 'Flight recorder',
           iconName: 'sliders-horizontal',
           description: 'Three days of honest numbers to steer by.',
         },
