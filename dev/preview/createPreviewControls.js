@@ -1,6 +1,7 @@
 import { exportBackup } from '../../src/services/backup/backupFiles';
 import { readStoredRecords } from '../../test/support/storedRecords';
-import { saveClockOffset, updateDeviceState } from './deviceState';
+import { saveClockOffset } from './clockOffset';
+import { updateDeviceState } from './deviceState';
 import { scaleFonts } from './scaleFonts';
 
 /** Returns the commands behind the desktop controls, the screenshots and the browser tests. */

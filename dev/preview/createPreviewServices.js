@@ -10,14 +10,10 @@ import { createFakeStorage } from '../../test/fakes/createFakeStorage';
 import { createFakeWidget } from '../../test/fakes/createFakeWidget';
 import { writeStoredRecords } from '../../test/support/storedRecords';
 import { browserFileSystem } from './browserFileSystem';
+import { readClockOffset, saveClockOffset } from './clockOffset';
 import { createPreviewBeaconClient } from './createPreviewBeaconClient';
 import { createPreviewBilling } from './createPreviewBilling';
-import {
-  readDeviceState,
-  resetDeviceState,
-  saveClockOffset,
-  updateDeviceState,
-} from './deviceState';
+import { readDeviceState, resetDeviceState, updateDeviceState } from './deviceState';
 import { FIXTURES } from './fixtureRegistry';
 import { takeFixtureName } from './takeFixtureName';
 
@@ -45,11 +41,11 @@ export async function createPreviewServices() {
   if (fixtureName !== null) {
     resetDeviceState();
   }
-  const { clockOffsetMs, isOnline, permissionStatus } = readDeviceState();
+  const { isOnline, permissionStatus } = readDeviceState();
   const beaconClient = createPreviewBeaconClient();
   const platform = navigator.userAgent.includes('Android') ? 'android' : 'ios';
   const services = createFakeServices({
-    now: fixtureName === null ? Date.now() + clockOffsetMs : NOW,
+    now: fixtureName === null ? Date.now() + readClockOffset() : NOW,
     beaconClient,
     billing: createPreviewBilling({ platform }),
     fileSystem: browserFileSystem,
