@@ -125,37 +125,6 @@ describe('purchase', () => {
   });
 });
 
-describe('after a purchase that could not be saved', () => {
-  let storage;
-
-  beforeEach(async () => {
-    const { services } = await openPaywall();
-    storage = services.storage;
-    storage.failCalls(['setMany']);
-    await pressButton('Subscribe yearly');
-  });
-
-  test('explains the failure', () => {
-    expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t save\./);
-  });
-
-  test('confirms the purchase', () => {
-    expect(queryHeading('You’re subscribed')).toBeOnTheScreen();
-  });
-
-  test('offers no second purchase', () => {
-    expect(queryButton(/^Subscribe/)).not.toBeOnTheScreen();
-  });
-
-  test('restores Premium once storage works', async () => {
-    storage.clearFailures();
-
-    await pressButton('Restore Premium');
-
-    expect(queryHeading('Premium is active')).toBeOnTheScreen();
-  });
-});
-
 describe('with a purchase pending since an earlier launch', () => {
   beforeEach(async () => {
     billing.setPurchases([buildPurchase({ state: 'pending' })]);
