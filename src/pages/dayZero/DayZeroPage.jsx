@@ -35,13 +35,11 @@ export function DayZeroPage({ navigation }) {
       footer={
         <>
           <Button label="Continue" onPress={navigation.goBack} />
-          {hasCompletedTaper && (
-            <Button
-              label="I need more time"
-              variant="text"
-              onPress={() => navigation.navigate('TaperExtension')}
-            />
-          )}
+          <Button
+            label={isLate && !hasCompletedTaper ? 'I didn’t quit that day' : 'I need more time'}
+            variant="text"
+            onPress={() => navigation.navigate(hasCompletedTaper ? 'TaperExtension' : 'Reschedule')}
+          />
         </>
       }
     >

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { openTaperPage, renderAppWithTaper } from '../../../test/flows/openTaper';
-import { queryButton, queryHeading } from '../../../test/support/queries';
+import { queryHeading } from '../../../test/support/queries';
 import { renderAppOnDay } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../shared/utils/calendar';
@@ -127,10 +127,13 @@ describe('cold turkey', () => {
     expect(screen.getByText('This is Day 0.')).toBeOnTheScreen();
   });
 
-  test('does not offer more time', async () => {
+  test('"I need more time" moves Day 0 to tomorrow by default', async () => {
     await reachQuitDate();
 
-    expect(queryButton('I need more time')).not.toBeOnTheScreen();
+    await pressButton('I need more time');
+    await pressButton('Set new quit date');
+
+    expect(queryHeading('Day −1')).toBeOnTheScreen();
   });
 
   test('does not open for a user who quit during setup', async () => {

@@ -3,6 +3,7 @@ import { NewAttemptPage } from './attempts/NewAttemptPage';
 import { NewAttemptSchedulePage } from './attempts/NewAttemptSchedulePage';
 import { PriceEditPage } from './edit/PriceEditPage';
 import { QuitDateEditPage } from './edit/QuitDateEditPage';
+import { ReschedulePage } from './edit/ReschedulePage';
 import { UsageEditPage } from './edit/UsageEditPage';
 import { PinnedProtocolsPage } from './protocols/PinnedProtocolsPage';
 import { SettingsPage } from './SettingsPage';
@@ -14,6 +15,7 @@ export const SETTINGS_ROUTES = [
   { name: 'UsageEdit', getComponent: () => UsageEditPage },
   { name: 'PriceEdit', getComponent: () => PriceEditPage },
   { name: 'QuitDateEdit', getComponent: () => QuitDateEditPage },
+  { name: 'Reschedule', getComponent: () => ReschedulePage },
   { name: 'NewAttempt', getComponent: () => NewAttemptPage },
   { name: 'NewAttemptSchedule', getComponent: () => NewAttemptSchedulePage },
   { name: 'Attempts', getComponent: () => AttemptsPage },
