@@ -1,5 +1,11 @@
 import { findLowerBound, sumBy } from '../../utils/arrays';
-import { addDays, getStartOfDate, toEpochDay, toLocalDate } from '../../utils/calendar';
+import {
+  addDays,
+  countDaysBetween,
+  getStartOfDate,
+  toEpochDay,
+  toLocalDate,
+} from '../../utils/calendar';
 import { listSlips, listSlipTimestamps } from '../log/slips';
 import { calculateBestStreak, calculateQuitProgress } from '../progress';
 import { calculateSavings } from '../savings';
@@ -9,6 +15,7 @@ import { listLoggedDays } from '../taperDays';
 
 const RECENT_DATE_COUNT = 4;
 const MIN_DAILY_SLIP_DATE_COUNT = 3;
+const MAX_SLIP_GAP_DAYS = 3;
 
 /** Returns the earliest `quitAt` at which the current attempt overlaps none of `quitAttempts`. */
 export function getMinimumQuitAt(quitAttempts) {
@@ -40,12 +47,19 @@ function calculateAttemptResults(records, now) {
   };
 }
 
-/** Returns the local date of the current attempt's last slip, or of `now` if it has none. */
+/**
+ * Returns the first date of the current attempt's latest run of slips, in which consecutive slips
+ * are at most MAX_SLIP_GAP_DAYS dates apart. Without a slip, it returns the date of `now`.
+ */
 export function getDefaultRelapseDate({ profile, logEntries }, now) {
-  const lastSlipAt = listSlipTimestamps(logEntries).findLast(
-    at => at >= profile.quitAt && at <= now,
+  const slipDates = listSlipTimestamps(logEntries)
+    .filter(at => at >= profile.quitAt && at <= now)
+    .map(at => toLocalDate(at));
+  const runStartDate = slipDates.findLast(
+    (date, index) =>
+      index === 0 || countDaysBetween(slipDates[index - 1], date) > MAX_SLIP_GAP_DAYS,
   );
-  return toLocalDate(lastSlipAt ?? now);
+  return runStartDate ?? toLocalDate(now);
 }
 
 /** Returns the time of the first slip on `relapseDate`, or else the end of that date, up to `now`. */

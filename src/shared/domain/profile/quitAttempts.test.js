@@ -55,7 +55,10 @@ test('hasDailySlips ignores slips before quitAt', () => {
 });
 
 test.each([
-  { slipDaysAgo: [5, 3], expected: '2027-01-05' },
+  { slipDaysAgo: [7, 6, 5, 3, 2, 1, 0], expected: '2027-01-01' },
+  { slipDaysAgo: [15, 14, 2, 1], expected: '2027-01-06' },
+  { slipDaysAgo: [6, 3], expected: '2027-01-02' },
+  { slipDaysAgo: [7, 3], expected: '2027-01-05' },
   { slipDaysAgo: [30], expected: '2027-01-08' },
   { slipDaysAgo: [], expected: '2027-01-08' },
 ])(
