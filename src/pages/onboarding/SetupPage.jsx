@@ -12,6 +12,7 @@ import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 import { useServices } from '../../shared/hooks/useServices';
 import { createScheduleFormValues } from '../common/profileForm/scheduleForm';
 import { SosPill } from '../common/SosPill';
+import { NotificationNote } from './NotificationNote';
 import { SetupPager } from './SetupPager';
 import { createSetupSchema, SETUP_STEPS } from './setupSteps';
 import { useSetupCompletion } from './useSetupCompletion';
@@ -56,12 +57,15 @@ export function SetupPage({ navigation }) {
           <SetupPager pager={pager} form={form} scrollProps={scrollProps} />
         )}
         footer={
-          <Button
-            label={isLastStep ? 'Finish setup' : 'Continue'}
-            isLoading={isFinishing}
-            onPress={isLastStep ? finishSetup : showNextStep}
-            style={isTransitioning && styles.nonInteractive}
-          />
+          <>
+            {isLastStep && <NotificationNote />}
+            <Button
+              label={isLastStep ? 'Finish setup' : 'Continue'}
+              isLoading={isFinishing}
+              onPress={isLastStep ? finishSetup : showNextStep}
+              style={isTransitioning && styles.nonInteractive}
+            />
+          </>
         }
       />
       {confirmationSheet}

@@ -30,7 +30,6 @@ export function useSetupCompletion(form) {
       return;
     }
     playHaptic('success');
-    // The last step's permission card can be outside the viewport.
     await requestPermissionIfUndetermined();
   }
 

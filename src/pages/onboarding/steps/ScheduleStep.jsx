@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { FirstPlanFields } from '../../common/profileForm/FirstPlanFields';
 import { QuitDateFields } from '../../common/profileForm/QuitDateFields';
 import { getQuitMethod } from '../../common/profileForm/scheduleForm';
-import { NotificationPermissionCard } from '../NotificationPermissionCard';
 import { OnboardingHeading } from '../OnboardingHeading';
 import { StartingSceneCard } from './StartingSceneCard';
 
@@ -29,10 +28,5 @@ function TaperContent({ form }) {
 export function ScheduleStep({ form }) {
   const method = useWatch({ control: form.control, compute: getQuitMethod });
 
-  return (
-    <>
-      {method === 'taper' ? <TaperContent form={form} /> : <QuitDateContent form={form} />}
-      <NotificationPermissionCard />
-    </>
-  );
+  return method === 'taper' ? <TaperContent form={form} /> : <QuitDateContent form={form} />;
 }
