@@ -3,13 +3,15 @@ import { Circle, Ellipse, G, Rect } from 'react-native-svg';
 
 import { Drawing } from '../../shared/components/svg/Drawing';
 import { Gradient } from '../../shared/components/svg/Gradient';
-import { StarField } from '../../shared/components/svg/StarField';
 import { colors } from '../../shared/theme';
 
 const WIDTH = 390;
 const HEIGHT = 700;
 const PLANET = { cx: 160, cy: 985, r: 450 };
 const SUN = { cx: 108, cy: 538 };
+
+/** The aspect ratio of the area below the horizon. */
+export const GROUND_ASPECT_RATIO = WIDTH / (HEIGHT - (PLANET.cy - PLANET.r));
 
 const PALETTE = {
   night: '#15164A',
@@ -131,7 +133,6 @@ export const DawnBackdrop = memo(function DawnBackdrop() {
   return (
     <Drawing viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMidYMax slice">
       <VerticalGradient stops={SKY_STOPS} y={0} />
-      <StarField width={WIDTH} height={SUN.cy} />
       <GradientEllipse stops={DAWN_STOPS} {...SUN} rx={400} ry={300} />
       <GradientEllipse stops={ATMOSPHERE_STOPS} cx={PLANET.cx} cy={PLANET.cy} rx={510} ry={510} />
       <GradientEllipse stops={SUN_STOPS} {...SUN} rx={96} ry={86} />

@@ -11,6 +11,7 @@ import { Text } from '../../shared/components/Text';
 import { colors, sizes, spacing } from '../../shared/theme';
 import { PendingDeletionNotice } from '../common/userData/PendingDeletionNotice';
 import { RestoreBackupButton } from '../common/userData/RestoreBackupButton';
+import { DawnBackdrop } from './DawnBackdrop';
 import { OnboardingHeading } from './OnboardingHeading';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
@@ -47,11 +48,12 @@ export function WelcomePage({ navigation }) {
     <View style={styles.page}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={[styles.hero, { paddingTop: insets.top + spacing.xs }]}>
-          <WelcomeIllustration />
+          <DawnBackdrop />
           <Row wrap justify="space-between" style={styles.header}>
             <Text variant="subtitle">Landfall</Text>
             <RestoreBackupButton />
           </Row>
+          <WelcomeIllustration />
         </View>
         <Stack gap="sm" style={styles.text}>
           <WelcomeText />
@@ -72,9 +74,8 @@ export function WelcomePage({ navigation }) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 240, paddingHorizontal: sizes.screenMargin },
-  // Aligns the label of the text button with the screen margin.
-  header: { marginRight: -spacing.lg },
+  hero: { flexGrow: 1 },
+  header: { paddingHorizontal: sizes.screenMargin },
   text: {
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.lg,

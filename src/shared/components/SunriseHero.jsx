@@ -14,6 +14,8 @@ import { Text } from './Text';
 const BOUNDS = { x: -195, y: -366, width: 390, height: 500 };
 const VIEW_BOX = `${BOUNDS.x} ${BOUNDS.y} ${BOUNDS.width} ${BOUNDS.height}`;
 const LANDSCAPE_HEIGHT = 170;
+// Below the heading, where a star cannot be read as punctuation.
+const STAR_BAND = { y: -24, height: 44 };
 
 /** A page's heading above a sunrise. `emblem` is an optional SVG part that stands on the ground. */
 export function SunriseHero({ title, message, emblem }) {
@@ -28,8 +30,8 @@ export function SunriseHero({ title, message, emblem }) {
         >
           {fill => <Rect {...BOUNDS} fill={fill} />}
         </Gradient>
-        <G transform={`translate(${BOUNDS.x} ${BOUNDS.y})`}>
-          <StarField width={BOUNDS.width} height={BOUNDS.height - LANDSCAPE_HEIGHT} opacity={0.6} />
+        <G transform={`translate(${BOUNDS.x} ${STAR_BAND.y})`}>
+          <StarField width={BOUNDS.width} height={STAR_BAND.height} />
         </G>
         <Sun y={40} />
         <SunriseRidges groundColor={colors.background} />

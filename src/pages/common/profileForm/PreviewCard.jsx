@@ -6,17 +6,20 @@ import { Drawing } from '../../../shared/components/svg/Drawing';
 import { Glow } from '../../../shared/components/svg/Glow';
 import { StarField } from '../../../shared/components/svg/StarField';
 import { Text } from '../../../shared/components/Text';
-import { colors, gradients, typography } from '../../../shared/theme';
+import { colors, gradients, spacing, typography } from '../../../shared/theme';
 
 const ILLUSTRATION_WIDTH = 150;
 const ILLUSTRATION_HEIGHT = 112;
+const STAR_FIELD_WIDTH = 84;
 const MAX_LARGE_VALUE_LENGTH = 8;
 
 function PreviewIllustration({ color, children }) {
   return (
     <View style={styles.illustration}>
       <Drawing viewBox={`0 0 ${ILLUSTRATION_WIDTH} ${ILLUSTRATION_HEIGHT}`}>
-        <StarField width={ILLUSTRATION_WIDTH} height={80} />
+        <G transform={`translate(${ILLUSTRATION_WIDTH - STAR_FIELD_WIDTH} 0)`}>
+          <StarField width={STAR_FIELD_WIDTH} height={80} />
+        </G>
         <Glow x={94} y={70} radiusX={66} color={colors[color]} opacity={0.3} />
         <Circle cx={100} cy={246} r={166} fill={colors.violet} fillOpacity={0.14} />
         <Circle cx={100} cy={246} r={160} fill={colors.surface} />
@@ -56,7 +59,8 @@ const styles = StyleSheet.create({
     minHeight: ILLUSTRATION_HEIGHT,
     alignItems: 'flex-start',
     justifyContent: 'center',
-    paddingRight: 96,
+    // A star beside the text would be read as punctuation.
+    paddingRight: STAR_FIELD_WIDTH + spacing.md,
   },
   // The same in both variants, so that the fields below do not move while the user types.
   value: { lineHeight: typography.largeTitle.lineHeight },

@@ -6,7 +6,13 @@ export function RestoreBackupButton() {
 
   return (
     <>
-      <Button label="Restore backup" variant="text" isLoading={isPicking} onPress={startRestore} />
+      <Button
+        label="Restore backup"
+        variant="secondary"
+        isCompact
+        isLoading={isPicking}
+        onPress={startRestore}
+      />
       {restoreSheet}
     </>
   );

@@ -3,11 +3,9 @@ import { DayCard } from '../DayCard';
 
 function getCaption({ hasQuit, dayNumber }) {
   if (!hasQuit) {
-    return 'Counting down,\nwith time to prepare.';
+    return 'Time to prepare';
   }
-  return dayNumber === 0
-    ? 'This is landfall.\nDays count from here.'
-    : 'Every day behind you already counts.';
+  return dayNumber === 0 ? 'Days count from here' : 'Every day so far counts';
 }
 
 /** Previews the home page's day count for the quit date in `form`. */
