@@ -1,12 +1,14 @@
+import moment from 'moment';
+
 import { ConfirmSheet } from '../../shared/components/ConfirmSheet';
 import { Stat, StatGroup } from '../../shared/components/StatGroup';
+import { useToday } from '../../shared/hooks/clockHooks';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { DAYS_PER_YEAR, MONTHS_PER_YEAR } from '../../shared/utils/calendar';
+import { MONTHS_PER_YEAR, toLocalDate } from '../../shared/utils/calendar';
 import { NewBadgesNotice } from '../common/profileForm/NewBadgesNotice';
 
-/** Rounds `dayCount` to whole months: "2 months", "1 year", "3 years and 1 month". */
-function formatYearsAndMonths(dayCount, { formatCount }) {
-  const monthCount = Math.round((dayCount / DAYS_PER_YEAR) * MONTHS_PER_YEAR);
+/** "2 months", "1 year", "3 years and 1 month". */
+function formatYearsAndMonths(monthCount, { formatCount }) {
   return [
     { count: Math.floor(monthCount / MONTHS_PER_YEAR), unitName: 'year' },
     { count: monthCount % MONTHS_PER_YEAR, unitName: 'month' },
@@ -20,10 +22,17 @@ function formatYearsAndMonths(dayCount, { formatCount }) {
 export function DistantQuitSheet({ preview, ...sheetProps }) {
   const { quitAt, daysOff, savings, currency, badgeCount } = preview;
   const formatters = useFormatters();
+  const today = useToday();
+  const monthCount = moment(today).diff(toLocalDate(quitAt), 'months');
+  const elapsedText =
+    monthCount === 0
+      ? formatters.formatCount(daysOff, 'day')
+      : formatYearsAndMonths(monthCount, formatters);
+  const savingsText = formatters.formatWholeMoney(Math.floor(savings), currency);
 
   return (
     <ConfirmSheet
-      title={`Did you quit ${formatYearsAndMonths(daysOff, formatters)} ago?`}
+      title={`Did you quit ${elapsedText} ago?`}
       message={`That was ${formatters.formatDateAt(quitAt, 'full')}.`}
       confirmLabel="Yes, finish setup"
       cancelLabel="Change the date"
@@ -31,7 +40,7 @@ export function DistantQuitSheet({ preview, ...sheetProps }) {
     >
       <StatGroup>
         <Stat value={formatters.formatNumber(daysOff)} label="days off" color="primary" />
-        <Stat value={formatters.formatWholeMoney(savings, currency)} label="saved" color="amber" />
+        <Stat value={savingsText} label="saved" color="amber" />
       </StatGroup>
       <NewBadgesNotice badgeCount={badgeCount} />
     </ConfirmSheet>

@@ -18,13 +18,23 @@ test('saves a quit date 27 days ago without a confirmation', async () => {
 });
 
 test.each([
-  ['2026-12-11', 'Did you quit 1 month ago?'],
+  ['2026-12-11', 'Did you quit 28 days ago?'],
+  ['2026-12-08', 'Did you quit 1 month ago?'],
+  ['2026-06-22', 'Did you quit 6 months ago?'],
   ['2026-01-07', 'Did you quit 1 year ago?'],
   ['2016-10-01', 'Did you quit 10 years and 3 months ago?'],
 ])('confirms the quit date %s with "%s"', async (pastQuitDate, expectedTitle) => {
   await submitPastQuitDate(pastQuitDate);
 
   expect(queryHeading(expectedTitle)).toBeOnTheScreen();
+});
+
+test('rounds savings of 152.85 down, as the home page does', async () => {
+  await renderApp();
+
+  await completeOnboarding({ pastQuitDate: '2026-12-09', price: '10.19' });
+
+  expect(screen.getByLabelText('$152 saved')).toBeOnTheScreen();
 });
 
 describe('the confirmation of a quit date 366 days ago', () => {
@@ -39,7 +49,7 @@ describe('the confirmation of a quit date 366 days ago', () => {
   });
 
   test('previews the number of badges', () => {
-    expect(screen.getByText('This awards 25 badges for good')).toBeOnTheScreen();
+    expect(screen.getByText('This date unlocks 25 badges')).toBeOnTheScreen();
   });
 
   test('stores nothing when declined', async () => {

@@ -11,8 +11,8 @@ export function NewBadgesNotice({ badgeCount }) {
     <Notice
       icon={Award}
       color="amber"
-      title={`This awards ${formatCount(badgeCount, 'badge')} for good`}
-      message="Check the date and year. Correcting them later won’t take a badge back."
+      title={`This date unlocks ${formatCount(badgeCount, 'badge')}`}
+      message="Check the month and year. Badges stay even if you change the date."
     />
   );
 }

@@ -166,7 +166,7 @@ describe('quit date', () => {
     await pickDate('Quit date', '2026-12-25');
     await pressButton('Continue');
 
-    expect(screen.getByText('This awards 2 badges for good')).toBeOnTheScreen();
+    expect(screen.getByText('This date unlocks 2 badges')).toBeOnTheScreen();
   });
 
   test('previews the day number of a corrected date', async () => {
