@@ -20,6 +20,7 @@ export const NICOTINE_TYPE_DETAILS = {
   },
   pouch: {
     title: 'Nicotine pouches',
+    shortTitle: 'Pouches',
     description: 'Tobacco-free',
     color: 'violet',
     sosMoments: 'For brain fog and missing the buzz.',

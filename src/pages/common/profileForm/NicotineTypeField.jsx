@@ -7,12 +7,15 @@ import { ProductDrawing } from './drawings/ProductDrawing';
 import { OptionTiles } from './OptionTiles';
 import { changeNicotineType, replaceFormValues } from './profileFormValues';
 
-const OPTIONS = Object.entries(NICOTINE_TYPE_DETAILS).map(([value, { title, description }]) => ({
-  value,
-  title,
-  description,
-  drawing: <ProductDrawing nicotineType={value} />,
-}));
+const OPTIONS = Object.entries(NICOTINE_TYPE_DETAILS).map(
+  ([value, { title, shortTitle, description }]) => ({
+    value,
+    title,
+    shortTitle,
+    description,
+    drawing: <ProductDrawing nicotineType={value} />,
+  }),
+);
 
 /** The field of `NicotineTypeSchema`. */
 export function NicotineTypeField({ form }) {

@@ -33,7 +33,7 @@ function TileScene({ isSelected, children }) {
   );
 }
 
-function OptionTile({ title, description, drawing, isSelected, onPress }) {
+function OptionTile({ title, shortTitle = title, description, drawing, isSelected, onPress }) {
   const { width, fontScale } = useWindowDimensions();
   // Two tiles of 40% fit in a row with their gap, and then grow to fill it.
   const flexBasis = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '40%' : '100%';
@@ -41,6 +41,7 @@ function OptionTile({ title, description, drawing, isSelected, onPress }) {
   return (
     <Card
       role="radio"
+      aria-label={`${title}, ${description}`}
       aria-checked={isSelected}
       gap="none"
       isPadded={false}
@@ -52,7 +53,7 @@ function OptionTile({ title, description, drawing, isSelected, onPress }) {
         <RadioIcon isSelected={isSelected} />
       </View>
       <Stack gap="none" style={styles.text}>
-        <Text variant="headline">{title}</Text>
+        <Text variant="headline">{shortTitle}</Text>
         <Text variant="caption" color="textSecondary">
           {description}
         </Text>
@@ -63,7 +64,8 @@ function OptionTile({ title, description, drawing, isSelected, onPress }) {
 
 /**
  * A radio group of illustrated tiles. Each of `options` is `{ value, title, description, drawing }`,
- * where `drawing` is an SVG part that stands on the origin.
+ * where `drawing` is an SVG part that stands on the origin. An optional `shortTitle` is displayed in
+ * place of a `title` that would wrap.
  */
 export function OptionTiles({ label, options, value, onChange }) {
   const playHaptic = useHaptics();
@@ -91,7 +93,7 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   selected: { borderColor: colors.primary },
   sky: { height: 100 },
-  shortSky: { height: 44 },
+  shortSky: { height: 36 },
   indicator: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   text: { padding: spacing.md, paddingTop: spacing.sm },
 });

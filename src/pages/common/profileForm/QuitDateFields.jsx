@@ -40,13 +40,13 @@ function PastQuitFields({ form }) {
           onChange={value => changeField(date.field, value)}
           minimumDate={EARLIEST_QUIT_DATE}
           maximumDate={today}
-          style={styles.date}
+          style={styles.picker}
         />
         <TimeField
           label="Time"
           value={time.field.value}
           onChange={value => changeField(time.field, value)}
-          style={styles.time}
+          style={styles.picker}
         />
       </Row>
     </Stack>
@@ -93,6 +93,5 @@ export function QuitDateFields({ form }) {
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 190 },
-  time: { flexGrow: 1, flexBasis: 130 },
+  picker: { flexGrow: 1 },
 });

@@ -50,7 +50,7 @@ function SupportSummary({ nicotineType }) {
       <ListGroup>
         <ListRow
           icon={LifeBuoy}
-          iconColor="rose"
+          iconColor="sos"
           title="SOS when a craving hits"
           description={NICOTINE_TYPE_DETAILS[nicotineType].sosMoments}
         />

@@ -1,12 +1,15 @@
+import { useIsViewportShort } from '../../../shared/hooks/useIsViewportShort';
 import { NicotineTypeField } from '../../common/profileForm/NicotineTypeField';
 import { OnboardingHeading } from '../OnboardingHeading';
 
 export function NicotineTypeStep({ form }) {
+  const isViewportShort = useIsViewportShort();
+
   return (
     <>
       <OnboardingHeading
         title={'What are you\nleaving behind?'}
-        description="Each one gets its own flight plan."
+        description={isViewportShort ? undefined : 'Each one gets its own flight plan.'}
       />
       <NicotineTypeField form={form} />
     </>

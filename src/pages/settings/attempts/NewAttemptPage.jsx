@@ -12,6 +12,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { PageHeading } from '../../../shared/components/PageHeading';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import {
   calculateRetainedTotals,
@@ -38,10 +39,15 @@ export function NewAttemptPage({ navigation }) {
       glow="blue"
       header={<ScreenHeader title="Start again" />}
       footer={
-        <Button
-          label="Choose a new Day 0"
-          onPress={() => navigation.navigate('NewAttemptSchedule', { relapseDate })}
-        />
+        <Stack gap="sm">
+          <Button
+            label="Choose a new Day 0"
+            onPress={() => navigation.navigate('NewAttemptSchedule', { relapseDate })}
+          />
+          <Text variant="caption" color="textSecondary" align="center">
+            {'One slip doesn’t need a new date.\nLog it, and your days keep counting.'}
+          </Text>
+        </Stack>
       }
     >
       <PageHeading
@@ -70,9 +76,6 @@ export function NewAttemptPage({ navigation }) {
           description="Day counters, milestones and missions."
         />
       </ListGroup>
-      <Text variant="caption" color="textSecondary" align="center">
-        One slip doesn’t need a new date. Log it, and your days keep counting.
-      </Text>
     </Screen>
   );
 }

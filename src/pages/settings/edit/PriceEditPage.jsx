@@ -6,6 +6,7 @@ import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
+import { PageHeading } from '../../../shared/components/PageHeading';
 import { Section } from '../../../shared/components/Section';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
@@ -58,6 +59,7 @@ export function PriceEditPage() {
 
   return (
     <ProfileEditScreen title="Price" kind="price" form={form} confirmation={{ message }}>
+      <PageHeading title="What it costs" />
       <YearlyCostCard form={form} />
       <PriceFields form={form}>
         {isSameCurrency && <PriceScopeField control={form.control} />}

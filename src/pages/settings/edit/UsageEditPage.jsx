@@ -1,7 +1,7 @@
 import { useProgress } from '../../../services/store/hooks/progressHooks';
 import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { selectProfile } from '../../../services/store/slices/profileSlice';
-import { Notice } from '../../../shared/components/Notice';
+import { PageHeading } from '../../../shared/components/PageHeading';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -23,8 +23,11 @@ export function UsageEditPage() {
 
   return (
     <ProfileEditScreen title="Product" kind="usage" form={form}>
+      <PageHeading
+        title="Your usual amount"
+        description={hasQuit ? 'As it was before you quit.' : 'As it was before any cutting down.'}
+      />
       <YearlyAmountCard form={form} />
-      {!hasQuit && <Notice message="Enter the amount from before you began cutting down." />}
       <UsageFields form={form} />
       {hasQuit && <NewAttemptLink />}
     </ProfileEditScreen>

@@ -16,7 +16,7 @@ export function NewTriggerSheet({ onClose }) {
 
   return (
     <TriggerLabelSheet
-      title="New trigger"
+      title="Add a trigger"
       reservedTriggers={triggers}
       onSubmit={addTrigger}
       onClose={onClose}
