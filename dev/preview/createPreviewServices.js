@@ -59,6 +59,7 @@ export async function createPreviewServices() {
     }),
     sharing: { share: ({ message }) => navigator.clipboard.writeText(message) },
     storage: createBrowserStorage(),
+    supportEmail: 'support@example.test',
     widget: createFakeWidget({ platform }),
   });
   services.beaconClient.setOnline(isOnline);

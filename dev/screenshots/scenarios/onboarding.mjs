@@ -1,3 +1,5 @@
+import { MS_PER_DAY } from '../../timeUnits.mjs';
+
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 const PRODUCTS = {
@@ -59,6 +61,15 @@ const ACTIONS_BY_NAME = {
   '2-amount-snus': app => openAmountStep(app, PRODUCTS.snus),
   '2-amount-pouch': app => openAmountStep(app, PRODUCTS.pouch),
   '3-price': app => openPriceStep(app, PRODUCTS.cigarette),
+  async '3-price-vape-pack'(app) {
+    await openPriceStep(app, PRODUCTS.vape);
+    await app.pressRadio('Per pack');
+  },
+  async '3-price-vape-bottle'(app) {
+    await openVapeUnit(app, 'Liquid', '20');
+    await app.pressButton('Continue');
+    await app.enterText('Price per bottle', '7.50');
+  },
   async '3-price-rupiah'(app) {
     await openPriceStep(app, { ...PRODUCTS.cigarette, price: ['Price per pack', '42000'] });
     await app.pickOption('Currency', /IDR/);
@@ -82,7 +93,6 @@ const ACTIONS_BY_NAME = {
     await openQuitDateStep(app);
     await app.pressRadio('Already quit');
     await app.pickDate('Quit date', '2026-11-28');
-    await app.pressButton('Turn on notifications');
   },
   async '5-date-distant'(app) {
     await openQuitDateStep(app);
@@ -94,7 +104,20 @@ const ACTIONS_BY_NAME = {
     await openQuitDateStep(app);
     await app.pressRadio('Pick a day');
     await app.pickDate('Quit date', '2027-01-13');
-    await app.setNotificationPermission('denied');
+  },
+  async '5-date-error'(app) {
+    await openQuitDateStep(app);
+    await app.pressRadio('Pick a day');
+    await app.advanceClock(MS_PER_DAY);
+    await app.pressButton('Finish setup');
+  },
+  async '5-time-error'(app) {
+    await openQuitDateStep(app);
+    await app.pressRadio('Already quit');
+    await app.pickDate('Quit date', '2027-01-08');
+    await app.pressButton(/^Time, /);
+    await app.enterText('HH:mm', '21:30');
+    await app.pressButton('Set time');
   },
   async '5-taper'(app) {
     await openMethodStep(app, PRODUCTS.vape);

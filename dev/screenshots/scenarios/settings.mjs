@@ -10,8 +10,10 @@ const NEW_DATE_BUTTONS = [/^Start again/, 'Choose a new Day 0'];
 
 export const SCENARIOS = [
   createScenario('top', 'vape-day-12', []),
+  createScenario('top-countdown', 'quit-date-ahead', []),
   createScenario('middle', 'vape-day-12', [/^Widgets/, 'Back']),
   createScenario('about', 'vape-day-12', ['Terms', 'Back']),
+  { ...createScenario('support', 'day-0', []), scrollToText: 'Contact support' },
   createScenario('product', 'vape-day-12', [/^Product/]),
   createScenario('product-error', 'vape-day-12', [/^Product/], async app => {
     await app.pickOption('What you’re quitting', 'Snus');
@@ -19,6 +21,10 @@ export const SCENARIOS = [
   }),
   createScenario('product-countdown', 'settings-second-attempt', [/^Product/]),
   createScenario('price', 'pouch-day-41', [/^Price/]),
+  createScenario('price-new', 'pouch-day-41', [/^Price/], async app => {
+    await app.enterText('Price per can', '7');
+    await app.pressButton('Continue');
+  }),
   createScenario('price-history', 'settings-price-history', [/^Price/], app =>
     app.pressRadio('Correct a mistake'),
   ),
@@ -38,6 +44,10 @@ export const SCENARIOS = [
   createScenario('date-effect', 'vape-day-12', [/^Quit date/], async app => {
     await app.pickDate('Quit date', '2027-01-03');
     await app.pressButton('Continue');
+  }),
+  createScenario('date-error', 'settings-second-attempt', [/^Quit date/], async app => {
+    await app.pressRadio('Already quit');
+    await app.pickDate('Quit date', '2026-01-03');
   }),
   createScenario('date-taper', 'settings-second-attempt', [/^Quit date/], app =>
     app.pressRadio(/^Taper/),
@@ -59,6 +69,13 @@ export const SCENARIOS = [
   createScenario('protocols-empty', 'day-0', [/^Pinned protocols/]),
   createScenario('triggers-empty', 'day-0', [/^Custom triggers/]),
   createScenario('triggers-list', 'settings-daily-slips', [/^Custom triggers/]),
+  createScenario('triggers-add', 'day-0', [/^Custom triggers/, 'Add a trigger']),
   createScenario('triggers-edit', 'settings-daily-slips', [/^Custom triggers/, 'Night shift']),
   createScenario('sources', 'day-0', ['Sources']),
+  { name: 'day-zero-missed', fixture: 'quit-date-missed', run: app => app.waitForText('Landfall') },
+  {
+    name: 'day-zero-reschedule',
+    fixture: 'quit-date-missed',
+    run: pressButton('I didn’t quit that day'),
+  },
 ];
