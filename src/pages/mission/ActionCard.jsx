@@ -6,6 +6,7 @@ import { Card } from '../../shared/components/Card';
 import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { applyOpacity, colors, fonts, gradients, sizes, spacing } from '../../shared/theme';
 import { FeatureLink } from './FeatureLink';
 
@@ -32,6 +33,9 @@ function CompletedHeading({ day }) {
 }
 
 export function ActionCard({ mission: { day, action, minutes, feature }, isCompleted }) {
+  // On a short screen, a long `action` would push its FeatureLink under the footer.
+  const actionVariant = useIsViewportShort() ? 'body' : 'bodyLarge';
+
   return (
     <Card
       gap="none"
@@ -46,7 +50,7 @@ export function ActionCard({ mission: { day, action, minutes, feature }, isCompl
         </Text>
       )}
       <Stack gap="lg">
-        <Text variant="bodyLarge" style={styles.action}>
+        <Text variant={actionVariant} style={styles.action}>
           {action}
         </Text>
         {feature && <FeatureLink feature={feature} />}

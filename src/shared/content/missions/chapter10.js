@@ -57,8 +57,7 @@ export const CHAPTER_10_MISSIONS = [
       snus: {
         title: 'If snus was part of your roots',
         body: 'Snus can be bound up with where you’re from, the work you do or the people who taught you to fish. Giving it up may have felt like putting on airs. A tradition is a large thing, though, and the can was one small item in it.',
-        action:
-          'Pick a food, phrase or pastime from that same world and make room for it this week.',
+        action: 'Pick a food, phrase or pastime from your roots and make room for it this week.',
         reflectionPrompt: 'What did snus stand for, and what else stands for it?',
       },
       pouch: {
@@ -167,7 +166,8 @@ export const CHAPTER_10_MISSIONS = [
       oral: {
         title: 'Stack the cans you didn’t buy',
         body: 'A can is about an inch tall. Stack up all the ones you’d have emptied since Day 0 and the result might well be through the ceiling, with a bucket of used ones beside it. None of that had to be made, shipped or fished out of the sink.',
-        action: 'Work out the height of your tower and find something nearby that’s as tall.',
+        action:
+          'At an inch a can, work out the height of your stack and find something nearby that’s as tall.',
       },
     },
   },
@@ -279,7 +279,7 @@ export const CHAPTER_10_MISSIONS = [
         title: 'Go where you couldn’t smoke',
         body: 'Without ever saying so, you may have ruled things out because you couldn’t smoke there: the long flight, the retreat, a weekend with those particular relatives. The restriction has been lifted, but old refusals tend to stay on the books until somebody reviews them.',
         action:
-          'Think of one thing you avoided for that reason and look up what it would take to do it.',
+          'Think of one thing you avoided because you couldn’t smoke there, and look up what it would take to do it.',
       },
       vape: {
         title: 'Go out without a charger',
@@ -358,7 +358,7 @@ export const CHAPTER_10_MISSIONS = [
     story:
       'The man from the ninth lander turns seventy, and everyone makes a speech. He spent forty years on the carrier, and it doesn’t come up once.',
     body: 'Picture a big birthday, decades on, and someone who loves you tapping a glass. They’re unlikely to mention nicotine at all. Quitting will have been one of the things that made room for whatever they do talk about, and you get some say in what that is.',
-    action: 'Write two sentences you’d like to hear in that speech.',
+    action: 'Write two sentences you’d like to hear in a toast on your eightieth birthday.',
     reflectionPrompt: 'What do you hope they say?',
   },
   {

@@ -68,7 +68,7 @@ export const CHAPTER_11_MISSIONS = [
         title: 'The hours your gums get back',
         body: 'The long-range health figures you see quoted were measured in smokers, and can’t be borrowed for snus or pouches. Here is one that’s yours. For many hours a day, one patch of your mouth had something pressed against it, and now it has nothing.',
         action:
-          'Multiply your old daily hours by 3,650 to see what the next ten years will spare that spot.',
+          'Multiply the hours a day you had something under your lip by 3,650 to see what ten years will spare your gums.',
       },
     },
   },
@@ -80,7 +80,8 @@ export const CHAPTER_11_MISSIONS = [
     story:
       'Resting on a boulder, you compare retirement plans. The keeper always meant to go back to the carrier at eighty-five. Now she’s thinking of goats.',
     body: 'Plenty of former users keep a plan to take it up again at eighty-five, on a porch. It’s mostly a joke. But it treats nicotine as one of life’s great rewards, and in a bad week you may wonder why you should wait so long.',
-    action: 'Furnish that porch with three things you’d rather have on it.',
+    action:
+      'Picture yourself on a porch at eighty-five, and name three things you’d rather have there than nicotine.',
     reflectionPrompt: 'What’s on your porch?',
   },
   {
@@ -135,7 +136,7 @@ export const CHAPTER_11_MISSIONS = [
     story:
       'You leave a note in a tin at the halfway mark, for whenever you next come by. It’s hard to know what to tell someone who’ll know so much more than you.',
     body: 'People tend to treat their future self like a stranger who can be left with the bill. Detail makes that person real. Think about what they had for breakfast, what’s annoying them this week and how long it’s been since nicotine crossed their mind.',
-    action: 'Write a four-line postcard from that person to you.',
+    action: 'Write yourself a four-line postcard from the person you’ll be in five years.',
     reflectionPrompt: 'What does the postcard say?',
   },
   {
@@ -238,7 +239,8 @@ export const CHAPTER_11_MISSIONS = [
     story:
       'The tune that the keeper hums on the steep parts came from a man on the carrier, the time she went back. He had a wonderful laugh. She never told him she’d been trying to leave.',
     body: 'One day you may be dazzled by a new friend or a new love who happens to use, and everything they do will look charming. Joining in feels like closeness. Mention your history early, while it’s only an interesting fact and before it has to be a request.',
-    action: 'Find a light way to say it, such as “I was very good at that, so never give me any.”',
+    action:
+      'Find a light way to say you’ve quit, such as “I was very good at that, so never give me any.”',
   },
   {
     day: 320,
@@ -275,7 +277,7 @@ export const CHAPTER_11_MISSIONS = [
         title: 'If you ever start using again',
         body: 'It’s possible to buy one can at a time, each of them the last, and call it temporary for years. Decide now what would count as having started again. Then, if it ever happens, you’ll know it’s time to set a new date.',
         action:
-          'Write down your line, such as a second can, and the first thing you’d do on crossing it.',
+          'Write down what would count as starting again, such as a second can, and the first thing you’d do then.',
         reflectionPrompt: 'Where’s the line, and what happens then?',
       },
     },
@@ -311,7 +313,7 @@ export const CHAPTER_11_MISSIONS = [
     story:
       'The carrier announces new findings that thin air sharpens the mind. You feel a leap of interest, and then try to put your boot on the wrong foot.',
     body: 'Every so often a podcast or a headline will announce that nicotine sharpens the mind, and you’ll feel a leap of interest that other science news never gets. That leap is worth noticing. Whatever a study found, you’ve run a long trial of your own on whether you can take it or leave it.',
-    action: 'Write the one-sentence finding of your personal study.',
+    action: 'Sum up what your own time with nicotine proved, in one sentence.',
     reflectionPrompt: 'What did your own trial show?',
   },
   {

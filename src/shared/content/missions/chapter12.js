@@ -100,7 +100,8 @@ export const CHAPTER_12_MISSIONS = [
     story:
       'The carrier sends an early anniversary card. Having proved that you can live without it, it says, you’ve earned a complimentary night aboard.',
     body: 'As the year closes, a thought may sidle up: you’ve proved your point, and you could have one to celebrate. It’s the same offer you got in the third week, in a party hat. Expect it to call around the anniversary and you can greet it by name.',
-    action: 'Write down the exact words you think it will use, and see later how close you got.',
+    action:
+      'Write down the exact words you think an anniversary urge will use, and see later how close you got.',
   },
   {
     day: 339,
@@ -123,7 +124,8 @@ export const CHAPTER_12_MISSIONS = [
       cigarette: {
         title: 'Try the same stairs again',
         body: 'Health bodies differ on the timing, but Britain’s NHS puts the risk of a heart attack at about half a smoker’s after one year. You can’t feel a risk falling. You can feel a staircase, though, and you may have tested one back on Day 42.',
-        action: 'Take that route again at an easy pace and compare.',
+        action:
+          'Take a familiar staircase, slope or hallway at an easy pace, and compare your breathing with the early weeks.',
         reflectionPrompt: 'What can your body do now that it couldn’t?',
         source: SOURCES.nhsTimeline,
       },
@@ -172,7 +174,8 @@ export const CHAPTER_12_MISSIONS = [
     story:
       'You write to the carrier’s medic, who packed your landing kit. She replies that in twenty years you’re the fourth person to tell her how it came out.',
     body: 'A pharmacist who took an extra minute, a stranger whose post you read at two in the morning, a coworker who once said “good for you” and forgot it. Some of the people who got you here never found out. People in helping jobs rarely hear how things ended.',
-    action: 'Send a short note to one of them, or leave one where people like them will see it.',
+    action:
+      'Send a short note to someone who helped without knowing it, or leave one where people like them will see it.',
   },
   {
     day: 344,
@@ -239,7 +242,8 @@ export const CHAPTER_12_MISSIONS = [
     story:
       'The sisters have offered to take over the weekday rounds. You stand in the corridor at the usual hour, with ten minutes on your hands.',
     body: 'For most of a year you’ve kept a few minutes a day for reading a mission and doing something about it. That’s a habit in its own right, and a well-built one. Missions turn weekly after Day 365, which leaves those minutes free on the other six days.',
-    action: 'Choose what will fill these minutes on the other days, and try it right after this.',
+    action:
+      'Choose what will fill these minutes on days without a mission, and try it right after this.',
   },
   {
     day: 350,
@@ -352,18 +356,20 @@ export const CHAPTER_12_MISSIONS = [
       cigarette: {
         title: 'Measure what you didn’t smoke',
         body: 'A cigarette is a little over three inches long. At ten a day, a year of them laid in a line would run about the length of three football fields, and at a pack a day, six. You’d have smoked your way along that line an inch at a time.',
-        action: 'Work out your own distance, and travel some of it today in the open air.',
+        action:
+          'At three inches each, work out how far a year of your cigarettes would stretch, and travel some of it today in the open air.',
       },
       vape: {
         title: 'Count the puffs you didn’t take',
         body: 'If you lifted a vape just a hundred times a day, a year comes to more than thirty-six thousand trips from pocket to mouth. Each was a small interruption to something else. That hand has had a remarkable amount of time off.',
         action:
-          'Estimate your own yearly number, then use that hand for something it’s become good at.',
+          'Estimate how many puffs you took in a year, then use your vape hand for something it’s become good at.',
       },
       oral: {
         title: 'Count the ones you didn’t take',
         body: 'At a dozen a day, a year is more than four thousand trips to the can. Nobody could turn down four thousand of anything in one go, and on Day 0 it would have been cruel to mention it. You only ever dealt with the next one.',
-        action: 'Calculate your real figure and write it somewhere you used to keep a can.',
+        action:
+          'Multiply your old daily count by 365 and write the answer somewhere you used to keep a can.',
       },
     },
   },

@@ -69,7 +69,7 @@ export const CHAPTER_1_WEEK_4_MISSIONS = [
         title: 'Learn from your closest call',
         body: 'Think of the moment you came closest to smoking, or did smoke. There’s no need to judge it. The useful details usually come an hour or two earlier: a skipped meal, an argument, agreeing to keep someone company outside.',
         action:
-          'Trace that day backward and find the earliest point where it could have gone differently.',
+          'Trace the day of your closest call backward and find the earliest point where it could have gone differently.',
         reflectionPrompt: 'What set it up, and what would you change?',
       },
       vape: {

@@ -45,7 +45,8 @@ export const CHAPTER_2_MISSIONS = [
       cigarette: {
         title: 'Leave home without the pack',
         body: 'The pat-down at the front door had two extra beats in it, for the pack and the lighter. Without them you may leave home with a nagging sense of having forgotten something. Teach your hands the new count so they stop raising the matter.',
-        action: 'Go to your door and run the new check five times, naming each item aloud.',
+        action:
+          'Go to your door and check for what you carry now five times, naming each item aloud.',
       },
       vape: {
         title: 'Clear out the old chargers',

@@ -22,7 +22,7 @@ export const CHAPTER_3_MISSIONS = [
       '“You need to come back,” says the radio. You write in the radio record, “The signal says I need to come back,” and add the time. It looks much smaller in pencil.',
     body: '“I need one” arrives sounding like a fact. Put “I’m having the thought that” in front and it becomes an event, something that happened in your head at ten past four. Therapists teach this because it opens a little room without requiring you to win a debate.',
     action:
-      'Say your most convincing craving thought aloud, then say it again with the five words in front.',
+      'Say your most convincing craving thought aloud, then say it again starting with “I’m having the thought that…”',
   },
   {
     day: 63,
@@ -284,7 +284,8 @@ export const CHAPTER_3_MISSIONS = [
     story:
       'You listen to the recall message all the way through for the first time. After the warm welcome comes a quarter of an hour of terms and conditions.',
     body: 'An urge shows you ten seconds and cuts to black. In a laboratory study, thinking about long-term consequences lowered tobacco cravings. So keep the film rolling: the purchase, the second one, the explaining, the choosing of another quit date. Then screen the version where you didn’t.',
-    action: 'Narrate both versions up to one week later, in plain, unexcited detail.',
+    action:
+      'Narrate the week after having one, then the week after passing it up, in plain, unexcited detail.',
     reflectionPrompt: 'How does each version end?',
     source: SOURCES.reappraisal,
   },
@@ -381,7 +382,8 @@ export const CHAPTER_3_MISSIONS = [
     story:
       'The flight desk calls for a routine check and asks how likely you are to stay. “Seven,” you say. “Why not four?” she asks, and you talk for twenty minutes.',
     body: 'Counselors like to ask how confident you are, from zero to ten, of staying off nicotine. Then they ask an odd second question: why didn’t you pick a lower number? Answering makes you list your own evidence, which is more persuasive than anyone’s encouragement.',
-    action: 'Choose your number and defend it against one that’s three points lower.',
+    action:
+      'Rate your confidence in staying quit from zero to ten, then explain why it isn’t lower.',
     reflectionPrompt: 'What’s your number, and what has earned it?',
   },
   {

@@ -52,7 +52,7 @@ export const CHAPTER_4_MISSIONS = [
         title: 'Don’t hold a friend’s vape',
         body: '“Can you hold this?” Someone with no pockets goes off to dance, and you’re alone with a working vape for the first time in months. They meant nothing by it. It’s a lot easier to decline the job than to do it well.',
         action:
-          'Tell the friend most likely to ask that you’ll carry anything for them except that.',
+          'Tell the friend most likely to ask that you’ll carry anything for them except a vape.',
       },
       oral: {
         title: 'When the can goes around',
@@ -236,7 +236,8 @@ export const CHAPTER_4_MISSIONS = [
       vape: {
         title: '“It’s not a vape, though”',
         body: 'Sooner or later you’ll be offered a pouch, a hookah or a cigarette, with the argument that those weren’t what you quit. They all carry nicotine, and smoke is the one to stay farthest from. Treatment from a pharmacist is a separate matter.',
-        action: 'Practice an answer that covers them all: “No thanks, I’m done with all of those.”',
+        action:
+          'Practice an answer that covers pouches, hookahs and cigarettes: “No thanks, I’m done with all of those.”',
         source: SOURCES.vapingToSmoking,
       },
       snus: {
@@ -340,7 +341,7 @@ export const CHAPTER_4_MISSIONS = [
       'You keep going back to her last few entries, looking for the cause. There’s only a cold, two late nights and a line about toasting the finished roof with plum brandy.',
     body: 'Alcohol gets the warnings, but anything that makes you care less for a few hours can do the same. That might be cannabis, which is sometimes mixed with tobacco, or a night of gambling, or one particular friend. You probably thought of yours while reading that.',
     action:
-      'Name it, and set one condition for the next time, such as who’s there or when you leave.',
+      'Name what lowers your guard, and set one condition for the next time, such as who’s there or when you leave.',
     reflectionPrompt: 'What lowers your guard, and what’s your condition?',
   },
   {

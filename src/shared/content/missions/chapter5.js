@@ -101,7 +101,8 @@ export const CHAPTER_5_MISSIONS = [
     story:
       'While you dig, you work out how many shifts a year you put in on the carrier just to pay for being there. You check the answer in the mud with a stick.',
     body: 'Money is abstract, so try another unit. Take what you spent on nicotine in a year and divide it by what you get for an hour’s work, or by the cost of a week’s groceries. You may find that you were doing a fair stretch of unpaid labor for a manufacturer.',
-    action: 'Do the division and write the answer somewhere you’ll see it on a hard workday.',
+    action:
+      'Divide a year of nicotine spending by an hour’s pay, and write the answer where you’ll see it on a hard workday.',
     reflectionPrompt: 'What did a year of it cost, in your own units?',
   },
   {

@@ -20,7 +20,8 @@ export const CHAPTER_7_MISSIONS = [
     story:
       'The outpost’s storm manual runs to ninety pages. Inside the cover the keeper has written, “Shutters. Cellar. Radio.”',
     body: 'In a real crisis you won’t be browsing for techniques. You’ll be able to follow about three short lines, if they’re somewhere obvious. Write them for a reader who’s shaking and can’t think straight: where to go, what to do with your body, whom to call.',
-    action: 'Put three lines on a card and keep it in front of whatever you pay with.',
+    action:
+      'Write where to go, what to do and whom to call on a card. Keep it in front of whatever you pay with.',
   },
   {
     day: 183,
@@ -54,7 +55,7 @@ export const CHAPTER_7_MISSIONS = [
       cigarette: {
         title: 'Take the comfort, not the smoke',
         body: 'When something awful happens, a smoker who cares about you will offer the best comfort they know. Refusing can feel like turning down the kindness. You can take the company, the step to sit on and the silence, and leave the rest in the pack.',
-        action: 'Rehearse it once: “I won’t, but will you sit with me?”',
+        action: 'Rehearse your answer once: “I won’t, but will you sit with me?”',
       },
       vape: {
         title: 'Don’t buy a vape on a bad night',
@@ -79,7 +80,7 @@ export const CHAPTER_7_MISSIONS = [
       'A crash in the night, from the direction of the river. You have one boot on before you stop, sit down on the bunk and admit that nothing can be done until it’s calmer.',
     body: 'Shock makes the body want to do something at once, and it reaches for the oldest routine on file. You can find yourself halfway to a store with no memory of deciding. Very little news requires action in the first ten minutes, so have a drill that keeps you still.',
     action:
-      'Run it once now: sit down, press your feet into the floor and drink a glass of water slowly.',
+      'Practice for that moment now: sit down, press your feet into the floor and drink a glass of water slowly.',
   },
   {
     day: 187,

@@ -44,7 +44,8 @@ export const CHAPTER_8_MISSIONS = [
       oral: {
         title: 'The special occasion trap',
         body: 'You could keep a can just for fishing trips, long drives or the odd late night. But a can holds about twenty, they dry out once it’s open and there’s nowhere you can’t use one. Occasions have a way of getting less and less special.',
-        action: 'Recall what you first reserved it for, and list how the exceptions grew.',
+        action:
+          'Recall which occasions you first reserved the can for, and list how the exceptions grew.',
         reflectionPrompt: 'How did sometimes become always?',
       },
     },
@@ -80,7 +81,7 @@ export const CHAPTER_8_MISSIONS = [
       'You only polished the lander because it was dusty, and only fueled it to test the pump. Spare looks at the packed bag by the door, and then at you.',
     body: 'You happen to take the old route, happen to need something from that store, happen to have cash. Relapse counselors call these seemingly irrelevant decisions. Each has a good excuse, and together they deliver you to the counter looking surprised. They’re easiest to spot by the quality of the excuse.',
     action:
-      'Invent the three innocent steps by which you would end up there, so you’ll know the first on sight.',
+      'Invent three innocent steps that would end with you buying nicotine, so you’ll know the first on sight.',
     reflectionPrompt: 'What would your first innocent step be?',
   },
   {
@@ -115,7 +116,7 @@ export const CHAPTER_8_MISSIONS = [
       'You wonder whether the call button on the supply pad even works anymore. It’s a purely scientific question. You put a bucket over it.',
     body: 'Curiosity suggests trying it once, just to confirm you don’t like it anymore. Consider the possible results. If it’s pleasant, you’re in trouble. If it’s horrible, you’ll conclude that you’re safe to have one whenever you want. Your very first was probably horrible too.',
     action:
-      'Write down what you’d hope to learn from trying it, then answer from what you already know.',
+      'Write down what you’d hope to learn from trying nicotine again, then answer from what you already know.',
   },
   {
     day: 220,
@@ -173,7 +174,7 @@ export const CHAPTER_8_MISSIONS = [
       'You watch the outpost’s one movie again and notice that it’s set on a carrier. Nobody in it ever stands in line or gets a bill.',
     body: 'On screen, nicotine comes with cheekbones and good lighting. Nobody in the scene is checking how many are left or digging through the trash. Actors, athletes and streamers can set off an urge before you’ve registered what you saw, and it helps to catch them at it.',
     action:
-      'Think of a scene or a person that makes it look good, and script the dull next five minutes.',
+      'Think of a scene or a person that makes nicotine look good, and script the dull next five minutes.',
   },
   {
     day: 224,
@@ -355,7 +356,7 @@ export const CHAPTER_8_MISSIONS = [
       'You’ve taken to leaving the radio on the carrier’s frequency in the evenings, only for background. Tonight you notice that you’ve moved your chair closer.',
     body: 'A return to nicotine often starts with getting nearer to it: standing by people who are using, reading the shelf behind the register, checking what it costs these days. None of that is a slip. Each makes the next step shorter, though, so it’s worth noticing.',
     action:
-      'Name one way you’ve been hovering near it, and choose where you’ll look or stand from now on.',
+      'Name one way you’ve been hovering near nicotine, and choose where you’ll look or stand from now on.',
   },
   {
     day: 239,

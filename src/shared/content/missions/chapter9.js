@@ -146,7 +146,7 @@ export const CHAPTER_9_MISSIONS = [
       oral: {
         title: 'What you’d tell a new user',
         body: 'Somewhere a new teammate or a younger cousin is being told that it’s clean, it helps you focus and you can stop whenever. You may have said so yourself once. A warning would bounce off, but a plain account of your first week without it might stick.',
-        action: 'Decide what you’d say, in twenty words or so, if they offered you one.',
+        action: 'Decide what you’d say, in twenty words or so, if a new user offered you one.',
       },
     },
   },
@@ -233,7 +233,7 @@ export const CHAPTER_9_MISSIONS = [
       'The carpenter’s father lived his whole life aboard. She has his way of glancing at the sky, she says, and also his way with a chisel. She’s keeping the chisel.',
     body: 'You may have learned the gestures from someone you loved, long before you tried it. Stopping can feel faintly disloyal, like dropping an accent. You’re free to choose what you inherit, though, and that person surely had other things worth copying.',
     action:
-      'Think of who you picked it up from, and choose a different trait of theirs to carry on.',
+      'Think of who you picked the habit up from, and choose a different trait of theirs to carry on.',
     reflectionPrompt: 'What do you want to keep from them?',
   },
   {

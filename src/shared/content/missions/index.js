@@ -42,7 +42,8 @@ function resolveVariant({ variants, ...mission }, nicotineType) {
  * `minutes` and:
  * - `title`, which must make sense alone, as it appears on the home page;
  * - `story`, the day's installment of the fiction, the same for every nicotine type;
- * - `body` and `action`, the advice and the task, which must make sense without `story`;
+ * - `action`, the task, which appears above `body` and must make sense after `title` alone;
+ * - `body`, the advice, which must make sense without `story`;
  * - optionally `reflectionPrompt`, `feature`, and the `source` of a health or research claim.
  */
 export function listChapterMissions(chapterId, nicotineType) {

@@ -216,7 +216,7 @@ export const MAINTENANCE_MISSIONS = [
     story:
       'Moss has grown on the upturned bucket where you used to take your breaks. You evict a beetle and sit down.',
     body: 'Nicotine enforced its pauses, and the ones you replaced them with have nobody to insist on them. They get shaved, then skipped, then forgotten. Count how many times yesterday you stopped for five minutes without a screen, and don’t be surprised by a zero.',
-    action: 'Take one now, and set a daily reminder for the coming week.',
+    action: 'Take a five-minute break now, and set a daily reminder for the coming week.',
   },
   {
     day: 499,
@@ -328,7 +328,8 @@ export const MAINTENANCE_MISSIONS = [
     story:
       'At the end of a very good party, someone suggests that you all fly up and look at the old place. It seems a charming idea. “No, but thanks,” you say, and go to bed.',
     body: 'Ask someone who went back after years how it happened, and the story may well start at a party, after midnight, with a drink in hand. They weren’t even craving. It just seemed, for a moment, as though it couldn’t possibly matter anymore.',
-    action: 'Say your one-sentence policy aloud, so that it’s fresh for the next late night.',
+    action:
+      'Say your rule about nicotine aloud in one sentence, so that it’s fresh for the next late night.',
   },
   {
     day: 562,
@@ -446,7 +447,7 @@ export const MAINTENANCE_MISSIONS = [
     story:
       'On your Sunday call, it dawns on you that your friend sounds tired, and has for some weeks. You stop talking about leeks.',
     body: 'The person who helped you most has had a year or two of their own, and you may have been too busy to ask much about it. Support that only runs one way wears thin. They could be in the middle of something right now.',
-    action: 'Ask them what’s hard at the moment, and offer one specific thing.',
+    action: 'Ask your main supporter what’s hard at the moment, and offer one specific thing.',
   },
   {
     day: 639,
@@ -491,7 +492,8 @@ export const MAINTENANCE_MISSIONS = [
     story:
       'The keeper asks if you’ll crew for her. You say that you could never go to sea, and recognize the tone.',
     body: 'There’s probably something you’ve been telling yourself you could never do, in the same tone you once used about quitting. That voice has been wrong on a major question. It doesn’t follow that you can do anything, but it does deserve cross-examining.',
-    action: 'Name the thing, and work out what its Day 0 would involve.',
+    action:
+      'Name something you think you could never do, and work out what its Day 0 would involve.',
     reflectionPrompt: 'What else might be possible?',
   },
   {
@@ -584,7 +586,8 @@ export const MAINTENANCE_MISSIONS = [
     story:
       'You write out the rounds for whoever does them next. They come to three lines, and you pin them up by the airlock.',
     body: 'These missions are nearly at an end, and the checking will be up to you. It comes down to a few questions. Have I been near it, have I been bargaining, and is anything big coming? A few times a year is enough if the answers are honest.',
-    action: 'Put those three questions in a calendar event that repeats every three months.',
+    action:
+      'Make a calendar event for every three months that asks: “Been near it? Been bargaining? Anything big coming?”',
   },
   {
     day: 716,

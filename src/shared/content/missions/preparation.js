@@ -308,7 +308,7 @@ export const PREPARATION_MISSIONS = [
         title: 'Clear out every vape',
         body: 'By tomorrow night, an almost empty vape from the back of a drawer will look like treasure. Round up all of them, plus pods, bottles and chargers. Batteries don’t belong in household trash, and the liquid is poisonous to children and pets.',
         action:
-          'Bag it all tonight, away from children and pets, and arrange to hand it to someone or take it to a drop-off.',
+          'Bag all your vape gear tonight, away from children and pets, and arrange to hand it to someone or take it to a drop-off.',
         source: SOURCES.poisoning,
       },
       oral: {
