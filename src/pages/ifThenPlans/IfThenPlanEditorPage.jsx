@@ -1,25 +1,17 @@
 import { useState } from 'react';
-import * as v from 'valibot';
 
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { selectIfThenPlans } from '../../services/store/slices/insightSlice';
 import { FormScreen, FormSection } from '../../shared/components/FormScreen';
 import { Notice } from '../../shared/components/Notice';
 import { Stack } from '../../shared/components/Stack';
-import { MAX_PLAN_ACTION_LENGTH } from '../../shared/domain/records/insightRecords';
-import { createTextInputSchema } from '../../shared/format/inputSchemas';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
+import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
-import { ActionField, PlanPreview, TriggerField } from './PlanFields';
+import { PlanArtwork } from './PlanArtwork';
+import { ActionField, TriggerField } from './PlanFields';
+import { PlanFormSchema } from './planFormSchema';
 import { usePlanActions } from './usePlanActions';
-
-const PlanFormSchema = v.object({
-  triggerId: v.string('Choose the trigger this plan is for.'),
-  action: createTextInputSchema({
-    maxLength: MAX_PLAN_ACTION_LENGTH,
-    emptyMessage: 'Choose what you’ll do, or write your own.',
-  }),
-});
 
 /** Params: `planId` to edit a plan, or the optional `triggerId` of a new one. */
 export function IfThenPlanEditorPage({ route }) {
@@ -33,19 +25,20 @@ export function IfThenPlanEditorPage({ route }) {
   });
   const { leavePage, discardSheet } = useDiscardGuard(form.formState.isDirty);
   const { savePlan, deletePlan } = usePlanActions({ plan, leavePage });
+  // In a short viewport, the hero would push the actions off the screen.
+  const isViewportShort = useIsViewportShort();
 
   return (
     <FormScreen
       form={form}
-      glow="violet"
       title={plan ? 'Edit plan' : 'New plan'}
+      heroProps={!isViewportShort && { artwork: <PlanArtwork control={form.control} /> }}
       submitLabel="Save plan"
       deleteLabel="Delete plan"
       onSubmit={savePlan}
       onDelete={plan && deletePlan}
     >
-      <Stack>
-        <PlanPreview control={form.control} />
+      <Stack gap="xl">
         <FormSection name="triggerId">
           <TriggerField control={form.control} />
         </FormSection>

@@ -43,6 +43,27 @@ describe('a new plan', () => {
     expect(await app.readPlans()).toMatchObject([{ triggerId: 'coffee', action: 'Switch to tea' }]);
   });
 
+  test.each([
+    { text: 'I will order a soda', expected: 'Order a soda' },
+    { text: 'then I’ll… call Sam', expected: 'Call Sam' },
+    { text: 'I willingly leave', expected: 'I willingly leave' },
+    { text: 'Say I will pass', expected: 'Say I will pass' },
+  ])('saves "$text" as "$expected"', async ({ text, expected }) => {
+    const app = await startCoffeePlan(text);
+
+    await pressButton('Save plan');
+
+    expect(await app.readPlans()).toMatchObject([{ action: expected }]);
+  });
+
+  test('states the condition of the selected trigger', async () => {
+    await startCoffeePlan('');
+
+    await pressRadio('Stress');
+
+    expect(screen.getByRole('heading', { name: 'If I feel stressed,' })).toBeOnTheScreen();
+  });
+
   test('takes a suggestion for its trigger and nicotine type', async () => {
     const app = await startCoffeePlan('');
 

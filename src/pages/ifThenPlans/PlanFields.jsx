@@ -3,40 +3,43 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { selectNicotineType } from '../../services/store/slices/profileSlice';
-import { Card } from '../../shared/components/Card';
+import { selectTriggerLabels } from '../../services/store/slices/triggerSlice';
 import { FieldError } from '../../shared/components/Field';
 import { OptionCard } from '../../shared/components/OptionCard';
-import { Section } from '../../shared/components/Section';
 import { Stack } from '../../shared/components/Stack';
+import { Text } from '../../shared/components/Text';
 import { TextField } from '../../shared/components/TextField';
-import { listPlanSuggestions } from '../../shared/content/planSuggestions';
+import { getPlanCondition, listPlanSuggestions } from '../../shared/content/planSuggestions';
 import { MAX_PLAN_ACTION_LENGTH } from '../../shared/domain/records/insightRecords';
-import { gradients } from '../../shared/theme';
-import { PlanSentence } from '../common/ifThenPlans/PlanSentence';
 import { TriggerPicker } from '../common/triggers/TriggerPicker';
 
-export function PlanPreview({ control }) {
-  const { triggerId, action } = useWatch({ control });
-
+/** A field under the `clause` of the plan's sentence that it completes. */
+function ClauseSection({ clause, color, children }) {
   return (
-    <Card accessible gradient={gradients.accent}>
-      <PlanSentence triggerId={triggerId} action={action.trim()} />
-    </Card>
+    <Stack>
+      <Text role="heading" variant="subtitle" color={color}>
+        {clause}
+      </Text>
+      {children}
+    </Stack>
   );
 }
 
 export function TriggerField({ control }) {
   const { field, fieldState } = useController({ control, name: 'triggerId' });
+  const labelsById = useAppStore(selectTriggerLabels);
+  const condition =
+    field.value === null ? 'this comes up' : getPlanCondition(field.value, labelsById);
 
   return (
-    <Section title="The trigger">
+    <ClauseSection clause={`If ${condition},`} color="violet">
       <FieldError message={fieldState.error?.message} />
       <TriggerPicker
         isSingleChoice
         selectedIds={field.value === null ? [] : [field.value]}
         onChange={([triggerId]) => field.onChange(triggerId)}
       />
-    </Section>
+    </ClauseSection>
   );
 }
 
@@ -67,7 +70,7 @@ export function ActionField({ control }) {
   }
 
   return (
-    <Section title="What you’ll do">
+    <ClauseSection clause="then I will…" color="primary">
       {!isCustom && <FieldError message={fieldState.error?.message} />}
       <Stack role="radiogroup" aria-label="What you’ll do" gap="sm">
         {options.map(suggestion => (
@@ -86,7 +89,7 @@ export function ActionField({ control }) {
           control={control}
           name="action"
           label="Your action"
-          placeholder="One small thing you can do anywhere"
+          placeholder="I will… (one small thing you can do anywhere)"
           characterLimit={MAX_PLAN_ACTION_LENGTH}
           autoFocus={field.value === ''}
           multiline
@@ -94,6 +97,6 @@ export function ActionField({ control }) {
           submitBehavior="blurAndSubmit"
         />
       )}
-    </Section>
+    </ClauseSection>
   );
 }

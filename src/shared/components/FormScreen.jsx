@@ -3,10 +3,13 @@ import { createContext, useContext, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { Button } from './Button';
-import { FormScrollView } from './FormScrollView';
+import { HeaderSpacer } from './HeaderSpacer';
+import { HeroScrollView } from './HeroScrollView';
 import { IconButton } from './IconButton';
+import { LandscapeHero } from './landscape/LandscapeHero';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -14,12 +17,13 @@ const SectionOffsetsContext = createContext(null);
 
 /**
  * The page equivalent of FormSheet. Each field is in a FormSection, so that a failed submission can
- * scroll to the first error even if that field cannot take focus.
+ * scroll to the first error even if that field cannot take focus. The optional `heroProps` are
+ * those of LandscapeHero.
  */
 export function FormScreen({
   form,
-  glow,
   title,
+  heroProps,
   submitLabel,
   deleteLabel,
   onSubmit,
@@ -29,10 +33,12 @@ export function FormScreen({
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const offsetsRef = useRef(new Map());
+  const [heroSize, handleHeroLayout] = useLayoutSize({ height: 0 });
 
   function scrollToFirstError(errors) {
     const offsets = Object.keys(errors).map(name => offsetsRef.current.get(name));
-    scrollRef.current.scrollTo({ y: Math.min(...offsets), animated: !isMotionReduced });
+    const y = heroSize.height + Math.min(...offsets);
+    scrollRef.current.scrollTo({ y, animated: !isMotionReduced });
   }
 
   const [handleSave, isSaving] = useAsyncAction(form.handleSubmit(onSubmit, scrollToFirstError));
@@ -40,11 +46,17 @@ export function FormScreen({
   const deleteButton = onDelete && (
     <IconButton icon={Trash} label={deleteLabel} disabled={isSaving} onPress={handleDelete} />
   );
+  const header = <ScreenHeader title={title} leadingButton="close" action={deleteButton} />;
+  const hero = heroProps ? (
+    <LandscapeHero {...heroProps} onContentLayout={handleHeroLayout} />
+  ) : (
+    <HeaderSpacer />
+  );
 
   return (
     <Screen
-      glow={glow}
-      header={<ScreenHeader title={title} leadingButton="close" action={deleteButton} />}
+      glow={!heroProps && 'violet'}
+      hero={hero}
       footer={
         <Button
           label={submitLabel}
@@ -54,9 +66,9 @@ export function FormScreen({
         />
       }
       renderList={listProps => (
-        <FormScrollView {...listProps} ref={scrollRef}>
+        <HeroScrollView {...listProps} ref={scrollRef} header={header} hero={hero}>
           <SectionOffsetsContext value={offsetsRef}>{children}</SectionOffsetsContext>
-        </FormScrollView>
+        </HeroScrollView>
       )}
     />
   );

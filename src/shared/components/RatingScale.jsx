@@ -9,13 +9,13 @@ import { Field } from './Field';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Eleven 44-point targets do not fit one row of a phone. Six do, so 0 stands beside these rows.
+// Eleven 44-point targets do not fit one row of a phone. Six do.
 const RATING_ROWS = [
-  [1, 2, 3, 4, 5],
+  [0, 1, 2, 3, 4, 5],
   [6, 7, 8, 9, 10],
 ];
-const OPTION_HEIGHT = 48;
-const OPTION_GAP = 2;
+// Inside the touch target, so that a tap between two circles still selects one.
+const OPTION_PADDING = 4;
 
 /** A higher rating has a stronger tint. */
 function getOptionColor(rating) {
@@ -43,11 +43,13 @@ export function RatingScale({ label, error, value, onChange }) {
         aria-label={`${label}: ${rating}`}
         aria-checked={isSelected}
         onPress={() => selectRating(rating)}
-        style={[styles.option, { backgroundColor }]}
+        style={styles.option}
       >
-        <Text variant="headline" color={isSelected ? 'background' : 'text'}>
-          {rating}
-        </Text>
+        <View style={[styles.circle, { backgroundColor }]}>
+          <Text variant="headline" color={isSelected ? 'background' : 'text'}>
+            {rating}
+          </Text>
+        </View>
       </Touchable>
     );
   }
@@ -63,29 +65,26 @@ export function RatingScale({ label, error, value, onChange }) {
 
   return (
     <Field label={label} labelAccessory={valueName} error={error}>
-      <View role="radiogroup" aria-label={label} style={[styles.scale, styles.row]}>
-        {renderOption(0)}
-        <View style={styles.rows}>
-          {RATING_ROWS.map(ratings => (
-            <View key={ratings[0]} style={styles.row}>
-              {ratings.map(renderOption)}
-            </View>
-          ))}
-        </View>
+      <View role="radiogroup" aria-label={label} style={styles.scale}>
+        {RATING_ROWS.map(ratings => (
+          <View key={ratings[0]} style={styles.row}>
+            {ratings.map(renderOption)}
+          </View>
+        ))}
       </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  scale: { borderRadius: radii.md, overflow: 'hidden' },
-  rows: { flex: RATING_ROWS[0].length, gap: OPTION_GAP },
-  row: { flexDirection: 'row', gap: OPTION_GAP },
-  option: {
-    flex: 1,
-    minHeight: OPTION_HEIGHT,
+  scale: { margin: -OPTION_PADDING },
+  row: { flexDirection: 'row', justifyContent: 'center' },
+  option: { width: `${100 / RATING_ROWS[0].length}%`, padding: OPTION_PADDING },
+  circle: {
+    width: '100%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 2 * OPTION_GAP,
+    borderRadius: radii.pill,
   },
 });

@@ -1,2 +1,2 @@
 export const MEDICATION_NOTE =
-  'Nicotine replacement, like patches or gum, and prescribed medication are not slips.';
+  'Nicotine replacement (patches, gum) and prescribed medication aren’t slips.';

@@ -1,14 +1,19 @@
-const COMMON_SUGGESTIONS = [
-  'Rode out a craving',
-  'Told a friend',
-  'Took a walk instead',
-  'Slept well',
-];
+// Long and short texts alternate, so that two chips fit each row of a small phone.
+function listSuggestions(skippedUseText, skippedPurchaseText) {
+  return [
+    skippedUseText,
+    'Rode it out',
+    skippedPurchaseText,
+    'Slept well',
+    'Told a friend',
+    'Took a walk',
+  ];
+}
 
 /** One-tap texts for a win, by nicotine type. Each also applies before Day 0. */
 export const WIN_SUGGESTIONS = {
-  cigarette: ['Skipped a smoke', 'Didn’t buy a pack', ...COMMON_SUGGESTIONS],
-  vape: ['Turned down a hit', 'Didn’t buy a vape', ...COMMON_SUGGESTIONS],
-  snus: ['Coffee without snus', 'Didn’t buy a can', ...COMMON_SUGGESTIONS],
-  pouch: ['Skipped a pouch', 'Didn’t buy a can', ...COMMON_SUGGESTIONS],
+  cigarette: listSuggestions('Skipped a smoke', 'Didn’t buy a pack'),
+  vape: listSuggestions('Turned down a hit', 'Didn’t buy a vape'),
+  snus: listSuggestions('Skipped a portion', 'Didn’t buy a can'),
+  pouch: listSuggestions('Skipped a pouch', 'Didn’t buy a can'),
 };

@@ -18,10 +18,9 @@ function RailNode({ color }) {
   );
 }
 
-/** The two clauses of a plan on a rail. A draft can have a null `triggerId` and an empty `action`. */
+/** The two clauses of a plan on a rail. */
 export function PlanSentence({ triggerId, action }) {
-  const labelsById = useAppStore(selectTriggerLabels);
-  const condition = triggerId === null ? 'this comes up' : getPlanCondition(triggerId, labelsById);
+  const condition = getPlanCondition(triggerId, useAppStore(selectTriggerLabels));
 
   return (
     <View>
@@ -40,9 +39,7 @@ export function PlanSentence({ triggerId, action }) {
           <Text variant="bodyStrong" color="primary">
             then I will…
           </Text>
-          <Text variant="bodyLarge" color={action === '' ? 'textSecondary' : 'text'}>
-            {action === '' ? 'Choose an action below' : action}
-          </Text>
+          <Text variant="bodyLarge">{action}</Text>
         </Stack>
       </Row>
     </View>

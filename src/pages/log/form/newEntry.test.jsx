@@ -184,7 +184,7 @@ describe('slip', () => {
     await openNewEntry('slip');
 
     expect(
-      screen.getByText(/^Nicotine replacement.*prescribed medication are not slips/),
+      screen.getByText(/^Nicotine replacement.*prescribed medication aren’t slips/),
     ).toBeOnTheScreen();
   });
 

@@ -32,20 +32,40 @@ const PEAK_SHADE = [
   [-0.06, 0.56],
   [0.06, 0.32],
 ];
+const PEAK_SNOW = [
+  [0, 0],
+  [0.2, 0.28],
+  [0.1, 0.24],
+  [0.04, 0.33],
+  [-0.04, 0.23],
+  [-0.11, 0.3],
+  [-0.16, 0.24],
+];
 
 function getX(xFraction) {
   const x = Math.round(xFraction * LANDSCAPE_WIDTH);
   return clampNumber(x, EDGE_MARGIN, LANDSCAPE_WIDTH - EDGE_MARGIN);
 }
 
-function buildPeakPath({ xFraction, intensity }, points) {
+/** Returns the path data of the parts of one peak, whose summit is `height` above (`x`, `baseY`). */
+export function buildPeakPaths({ x, baseY, height }) {
+  function buildPath(points) {
+    const coordinates = points.map(
+      ([offsetX, offsetY]) =>
+        `${Math.round(x + offsetX * height)} ${Math.round(baseY - height + offsetY * height)}`,
+    );
+    return `M${coordinates.join('L')}z`;
+  }
+  return {
+    outline: buildPath(PEAK_OUTLINE),
+    shade: buildPath(PEAK_SHADE),
+    snow: buildPath(PEAK_SNOW),
+  };
+}
+
+function locatePeak({ xFraction, intensity }) {
   const height = MIN_PEAK_HEIGHT + intensity * PEAK_HEIGHT_PER_INTENSITY;
-  const summitX = getX(xFraction);
-  const summitY = LANDSCAPE_HEIGHT - height;
-  const coordinates = points.map(
-    ([x, y]) => `${Math.round(summitX + x * height)} ${Math.round(summitY + y * height)}`,
-  );
-  return `M${coordinates.join('L')}z`;
+  return { x: getX(xFraction), baseY: LANDSCAPE_HEIGHT, height };
 }
 
 function locateStar({ xFraction }, index) {
@@ -54,9 +74,10 @@ function locateStar({ xFraction }, index) {
 
 /** Returns path data by layer. A layer is one path however many items it has. */
 export function buildLandscapePaths({ peaks, stars, markers }) {
+  const peakPaths = peaks.map(locatePeak).map(buildPeakPaths);
   return {
-    peaks: peaks.map(peak => buildPeakPath(peak, PEAK_OUTLINE)).join(''),
-    peakShades: peaks.map(peak => buildPeakPath(peak, PEAK_SHADE)).join(''),
+    peaks: peakPaths.map(paths => paths.outline).join(''),
+    peakShades: peakPaths.map(paths => paths.shade).join(''),
     stars: buildSparklesPath(stars.map(locateStar)),
     markers: buildCirclesPath(
       markers.map(({ xFraction }) => [getX(xFraction), MARKER_Y, MARKER_RADIUS]),
