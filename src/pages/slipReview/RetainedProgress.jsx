@@ -13,7 +13,7 @@ import { Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { getBaseDayCount } from '../../shared/domain/baseModules';
 import { useFormatters } from '../../shared/hooks/useFormatters';
-import { sizes, spacing } from '../../shared/theme';
+import { sizes } from '../../shared/theme';
 
 const DEFAULT_SUMMARY = 'A slip is information. Let’s use it.';
 
@@ -38,12 +38,12 @@ function useProgressTexts() {
 }
 
 /** States what a slip leaves intact. */
-export function RetainedProgress() {
+export function RetainedProgress({ titleVariant }) {
   const { title, summary } = useProgressTexts();
 
   return (
     <Stack gap="xs">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={titleVariant}>
         {title}
       </Text>
       <Text>{summary}</Text>
@@ -60,7 +60,7 @@ export function RetainedProgressHero() {
       <BaseScene dayCount={baseDayCount}>
         <HeaderSpacer />
         <View style={styles.heading}>
-          <RetainedProgress />
+          <RetainedProgress titleVariant="title" />
         </View>
       </BaseScene>
     </View>
@@ -69,6 +69,6 @@ export function RetainedProgressHero() {
 
 const styles = StyleSheet.create({
   // The page's content overlaps the scene's empty foreground.
-  hero: { marginBottom: -spacing.lg },
+  hero: { marginBottom: -sizes.touchTarget },
   heading: { paddingHorizontal: sizes.screenMargin },
 });

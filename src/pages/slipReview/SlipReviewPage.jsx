@@ -2,24 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
+import { useProgressValue } from '../../services/store/hooks/progressHooks';
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { selectLogEntries } from '../../services/store/slices/logSlice';
 import { Button } from '../../shared/components/Button';
 import { CenteredHeading } from '../../shared/components/CenteredHeading';
+import { Field } from '../../shared/components/Field';
 import { Notice } from '../../shared/components/Notice';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { Text } from '../../shared/components/Text';
 import { MEDICATION_NOTE } from '../../shared/content/medicationNote';
 import { findLogEntry } from '../../shared/domain/log/logEntries';
+import { hasDailySlips } from '../../shared/domain/profile/quitAttempts';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
 import { spacing } from '../../shared/theme';
+import { PlanPrompt } from '../common/ifThenPlans/PlanPrompt';
 import { TriggerPicker } from '../common/triggers/TriggerPicker';
 import { AdjustmentCard } from './AdjustmentCard';
-import { NewAttemptPrompt } from './NewAttemptPrompt';
-import { PlanPrompt } from './PlanPrompt';
+import { NewAttemptCard } from './NewAttemptCard';
 import { RetainedProgress, RetainedProgressHero } from './RetainedProgress';
 import { SlipDetails } from './SlipDetails';
 import { useAdjustment } from './useAdjustment';
@@ -31,10 +34,11 @@ const HEADER = <ScreenHeader title="Course correction" leadingButton="close" />;
 
 function ReviewScreen({ entry }) {
   const navigation = useNavigation();
-  // In a short viewport, the hero would push the adjustment off the screen.
+  // In a short viewport, the hero and the details would push the adjustment off the screen.
   const isViewportShort = useIsViewportShort();
   const { triggerIds, hasSaveFailed, saveTriggerIds } = useSlipTriggers(entry);
-  const { adjustment, applyAdjustment } = useAdjustment(triggerIds);
+  const { adjustment, applyAdjustment } = useAdjustment(entry.id, triggerIds);
+  const areSlipsDaily = useProgressValue(hasDailySlips);
   const { discardSheet, leavePage } = useDiscardGuard(hasSaveFailed);
 
   const [confirmAdjustment, isConfirming] = useAsyncAction(async () => {
@@ -43,6 +47,17 @@ function ReviewScreen({ entry }) {
       leavePage();
     }
   });
+  const pinButtonProps = {
+    label: `Pin “${adjustment.protocol.title}”`,
+    isLoading: isConfirming,
+    onPress: confirmAdjustment,
+  };
+  const slipDetails = (
+    <SlipDetails
+      entry={entry}
+      onEdit={() => navigation.navigate('LogEntry', { entryId: entry.id })}
+    />
+  );
 
   return (
     <Screen
@@ -50,24 +65,28 @@ function ReviewScreen({ entry }) {
       header={HEADER}
       hero={!isViewportShort && <RetainedProgressHero />}
       footer={
-        <Button
-          label={`Pin “${adjustment.protocol.title}”`}
-          isLoading={isConfirming}
-          onPress={confirmAdjustment}
-        />
+        <>
+          {areSlipsDaily ? (
+            <Button
+              label="Choose a new quit date"
+              onPress={() => navigation.navigate('NewAttempt')}
+            />
+          ) : (
+            <Button {...pinButtonProps} />
+          )}
+          <Button label="Continue without changes" variant="text" onPress={navigation.goBack} />
+        </>
       }
     >
-      {isViewportShort && <RetainedProgress />}
-      <View>
-        <SlipDetails
-          entry={entry}
-          onEdit={() => navigation.navigate('LogEntry', { entryId: entry.id })}
-        />
+      {isViewportShort ? <RetainedProgress titleVariant="subtitle" /> : slipDetails}
+      {areSlipsDaily && <NewAttemptCard />}
+      <Field label="What set it off?">
         <TriggerPicker selectedIds={triggerIds} onChange={saveTriggerIds} />
-      </View>
+      </Field>
       <AdjustmentCard adjustment={adjustment} />
-      <PlanPrompt triggerId={triggerIds[0] ?? null} />
-      <NewAttemptPrompt />
+      {areSlipsDaily && <Button {...pinButtonProps} variant="secondary" isCompact />}
+      {isViewportShort && slipDetails}
+      <PlanPrompt triggerIds={triggerIds} />
       <Notice
         icon={ShieldCheck}
         color="primary"
@@ -77,7 +96,6 @@ function ReviewScreen({ entry }) {
       <Text variant="caption" color="textSecondary" align="center">
         {MEDICATION_NOTE}
       </Text>
-      <Button label="Continue without changes" variant="text" onPress={navigation.goBack} />
       {discardSheet}
     </Screen>
   );

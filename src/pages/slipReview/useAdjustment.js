@@ -8,7 +8,7 @@ import { suggestAdjustment } from '../../shared/domain/sos/slipAdjustment';
 import { useServices } from '../../shared/hooks/useServices';
 
 /** Returns the result of `suggestAdjustment`, and a function that applies it. */
-export function useAdjustment(slipTriggerIds) {
+export function useAdjustment(slipEntryId, slipTriggerIds) {
   const { clock } = useServices();
   const catalog = useAppStore(selectProtocolCatalog);
   const logEntries = useAppStore(selectLogEntries);
@@ -18,7 +18,14 @@ export function useAdjustment(slipTriggerIds) {
   const [initialCatalog] = useState(catalog);
 
   const triggerCounts = countRecentTriggers({ logEntries, sosSessions }, clock.getTimestamp());
-  const adjustment = suggestAdjustment({ catalog: initialCatalog, slipTriggerIds, triggerCounts });
+  // A slip from SOS has the ID of its session.
+  const sessionProtocolId = sosSessions.findLast(({ id }) => id === slipEntryId)?.protocolId;
+  const adjustment = suggestAdjustment({
+    catalog: initialCatalog,
+    slipTriggerIds,
+    sessionProtocolId,
+    triggerCounts,
+  });
   const { precedingProtocol, protocol } = adjustment;
 
   return {

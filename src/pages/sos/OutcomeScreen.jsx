@@ -4,19 +4,17 @@ import { StyleSheet } from 'react-native';
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { selectProfile } from '../../services/store/slices/profileSlice';
 import { Button } from '../../shared/components/Button';
-import { Field } from '../../shared/components/Field';
 import { Screen } from '../../shared/components/Screen';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { Row } from '../../shared/components/Stack';
+import { Row, Stack } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { MEDICATION_NOTE } from '../../shared/content/medicationNote';
 import { useClockValue } from '../../shared/hooks/clockHooks';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useIsViewportShort } from '../../shared/hooks/useIsViewportShort';
-import { spacing } from '../../shared/theme';
-import { TriggerPicker } from '../common/triggers/TriggerPicker';
 import { RatingComparison } from './RatingComparison';
 import { SessionRatings } from './SessionRatings';
+import { SessionTriggers } from './SessionTriggers';
 import { useCue } from './useCue';
 
 const HEADING = 'How did it go?';
@@ -43,8 +41,14 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
 
   return (
     <Screen
-      glow="violet"
       header={<ScreenHeader title={isViewportShort ? HEADING : title} leadingButton="close" />}
+      hero={
+        <RatingComparison
+          title={isViewportShort ? undefined : HEADING}
+          before={session.before}
+          after={session.after}
+        />
+      }
       footer={
         <>
           <Row wrap>
@@ -62,19 +66,12 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
         </>
       }
     >
-      <SessionRatings session={session} onChange={onChange}>
-        {!isViewportShort && (
-          <RatingComparison title={HEADING} before={session.before} after={session.after} />
-        )}
-      </SessionRatings>
-      <Field label="What set it off (optional)" style={styles.triggers}>
-        <TriggerPicker
-          selectedIds={session.triggerIds}
-          onChange={triggerIds => onChange({ triggerIds })}
-        />
-      </Field>
+      <Stack gap="lg">
+        <SessionRatings session={session} onChange={onChange} />
+        <SessionTriggers session={session} onChange={onChange} />
+      </Stack>
       {hasQuit && (
-        <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
+        <Text variant="caption" color="textSecondary" align="center">
           {MEDICATION_NOTE}
         </Text>
       )}
@@ -83,7 +80,5 @@ export function OutcomeScreen({ title, session, onChange, onSubmit, onOpenProtoc
 }
 
 const styles = StyleSheet.create({
-  triggers: { marginTop: spacing.sm },
-  note: { marginTop: 'auto' },
   outcomeButton: { flexGrow: 1 },
 });

@@ -15,17 +15,16 @@ import { PinButton } from './PinButton';
 const MIN_TILE_WIDTH = 125;
 const BEST_LABEL = 'Works best for you';
 
-/** Lists the `{ text, color }` captions of a tile. */
-function listCaptions({ caution, statistics: { passedCount, completedCount }, steps }) {
-  return [
-    { text: formatDuration(getTotalDurationMs(steps)), color: 'textSecondary' },
-    caution && { text: caution, color: 'amber' },
-    passedCount > 0 && { text: `Passed ${passedCount} of ${completedCount}`, color: 'primary' },
-  ].filter(Boolean);
+function describeDuration({ steps }) {
+  return formatDuration(getTotalDurationMs(steps));
+}
+
+function describeResults({ statistics: { passedCount, completedCount } }) {
+  return passedCount > 0 ? `Passed ${passedCount} of ${completedCount}` : undefined;
 }
 
 function listCaptionTexts(protocol) {
-  return listCaptions(protocol).map(caption => caption.text);
+  return [describeDuration(protocol), protocol.caution, describeResults(protocol)].filter(Boolean);
 }
 
 function getOverline({ isBest, isPinned }) {
@@ -81,6 +80,7 @@ export function FeaturedProtocolTile({ protocol, isBest, isPinned, onPress }) {
 
 export function ProtocolTile({ protocol, isBest, isPinned, onPress }) {
   const { fontScale } = useWindowDimensions();
+  const resultText = isBest ? 'Works best' : describeResults(protocol);
 
   return (
     <View style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * Math.max(1, fontScale) }]}>
@@ -94,17 +94,18 @@ export function ProtocolTile({ protocol, isBest, isPinned, onPress }) {
           <Text variant="headline" style={styles.title}>
             {protocol.title}
           </Text>
-          {isBest && (
-            <Text variant="captionStrong" color="primary">
-              {BEST_LABEL}
+          <View>
+            <Text variant="caption" color="textSecondary">
+              {describeDuration(protocol)}
+              {protocol.caution !== undefined && (
+                <Text variant="caption" color="amber">{` · ${protocol.caution}`}</Text>
+              )}
             </Text>
-          )}
-          <View style={styles.captions}>
-            {listCaptions(protocol).map(({ text, color }) => (
-              <Text key={text} variant="caption" color={color}>
-                {text}
+            {resultText !== undefined && (
+              <Text variant={isBest ? 'captionStrong' : 'caption'} color="primary">
+                {resultText}
               </Text>
-            ))}
+            )}
           </View>
         </Stack>
       </Card>
@@ -114,7 +115,6 @@ export function ProtocolTile({ protocol, isBest, isPinned, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   overline: { marginRight: sizes.touchTarget },
   playIcon: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.textOnSos },
   tile: { flexGrow: 1, flexShrink: 1 },

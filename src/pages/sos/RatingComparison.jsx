@@ -1,13 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Landscape } from '../../shared/components/landscape/Landscape';
-import { Stack } from '../../shared/components/Stack';
-import { Text } from '../../shared/components/Text';
+import { CravingPeak } from '../../shared/components/landscape/heroArtwork';
+import { LandscapeHero } from '../../shared/components/landscape/LandscapeHero';
 import { spacing } from '../../shared/theme';
 
 function describeChange(before, after) {
   if (before === null) {
-    return 'Rate how strong it was before.';
+    return 'Compare before and now.';
   }
   if (after === null) {
     return 'And how strong is it now?';
@@ -20,25 +19,25 @@ function describeChange(before, after) {
     : `Up ${after - before}. Some peak before they ease.`;
 }
 
-/** Draws a peak under `title` for each of the ratings `before` and `after` that is not null. */
+/** Draws the ratings `before` and `after` as peaks, each above its segment in SessionRatings. */
 export function RatingComparison({ title, before, after }) {
-  const peaks = [
-    { xFraction: 0.25, intensity: before },
-    { xFraction: 0.75, intensity: after },
-  ].filter(peak => peak.intensity !== null);
-
   return (
-    <Landscape peaks={peaks} isHighlighted>
-      <Stack gap="xs" style={styles.heading}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text color="textOnGradient">{describeChange(before, after)}</Text>
-      </Stack>
-    </Landscape>
+    <View style={styles.hero}>
+      <LandscapeHero
+        title={title}
+        message={describeChange(before, after)}
+        artwork={
+          <>
+            <CravingPeak x={108} intensity={before} />
+            <CravingPeak x={282} intensity={after} />
+          </>
+        }
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { padding: spacing.lg, paddingBottom: spacing.sm },
+  // The segments overlap the landscape's empty foreground.
+  hero: { marginBottom: -spacing.xl },
 });

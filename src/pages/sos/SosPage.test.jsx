@@ -57,9 +57,7 @@ test('marks the best protocol when another is pinned above it', async () => {
     sosSessions: buildSosSessions('empty-mouth', { passed: 3 }),
   });
 
-  expect(screen.getByRole('button', { name: /^Empty mouth, / })).toHaveTextContent(
-    /Works best for you/,
-  );
+  expect(screen.getByRole('button', { name: /^Empty mouth, / })).toHaveTextContent(/Works best$/);
 });
 
 test('ignores the pins and sessions of another nicotine type', async () => {

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildSosSessions } from '../../../test/factories/sosSessions';
 import { DEVICE_USAGE, LIQUID_USAGE } from '../../../test/factories/taper';
 import { renderAppWithTaper } from '../../../test/flows/openTaper';
-import { completeSosSteps, startSosMission } from '../../../test/flows/sosActions';
-import { pressButton } from '../../../test/support/userActions';
+import {
+  completeSosSteps,
+  pressProtocolTile,
+  startSosMission,
+} from '../../../test/flows/sosActions';
+import { queryButton } from '../../../test/support/queries';
+import { renderApp, renderAppOnDay } from '../../../test/support/renderApp';
+import { pressButton, pressCheckbox } from '../../../test/support/userActions';
 
 test.each([
   ['pouches', { nicotineType: 'pouch' }, /^We counted 1 pouch\./],
@@ -27,4 +34,40 @@ test('shows a tip when the added amount exceeds the limit', async () => {
   await pressButton('I used');
 
   expect(screen.getByText(/^Above plan today/)).toBeOnTheScreen();
+});
+
+test('starts a plan for the trigger of the session', async () => {
+  const app = await renderAppOnDay(-3);
+  await startSosMission('Withdrawal wave');
+  await completeSosSteps(app);
+  await pressButton('Add what set it off');
+  await pressCheckbox('Coffee');
+  await pressButton('I used');
+
+  await pressButton(/^Make an if-then plan/);
+
+  expect(screen.getByRole('radio', { name: 'Coffee' })).toBeChecked();
+});
+
+test('counts the completed sessions of either outcome', async () => {
+  const sosSessions = buildSosSessions('buy-urge', { passed: 2, slipped: 1 });
+  const app = await renderAppOnDay(-3, { records: { sosSessions } });
+  await startSosMission('Withdrawal wave');
+  await completeSosSteps(app);
+
+  await pressButton('I used');
+
+  expect(screen.getByLabelText('4 cravings faced')).toBeOnTheScreen();
+});
+
+test('offers no plan before onboarding', async () => {
+  const app = await renderApp();
+  await pressButton(/Open SOS$/);
+  await pressProtocolTile('Withdrawal wave');
+  await completeSosSteps(app);
+
+  await pressButton('I used');
+
+  expect(screen.getByRole('heading', { name: 'That was still practice' })).toBeOnTheScreen();
+  expect(queryButton(/^Make an if-then plan/)).not.toBeOnTheScreen();
 });

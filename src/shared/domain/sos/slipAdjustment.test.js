@@ -6,9 +6,14 @@ import { listProtocols } from '../../content/protocols';
 import { BUILT_IN_TRIGGERS } from '../../content/triggers';
 import { suggestAdjustment } from './slipAdjustment';
 
-function getAdjustment({ pinnedProtocolIds, slipTriggerIds = [], triggerCounts = [] }) {
+function getAdjustment({
+  pinnedProtocolIds,
+  slipTriggerIds = [],
+  sessionProtocolId,
+  triggerCounts = [],
+}) {
   const catalog = buildVapeCatalog({ pinnedProtocolIds });
-  return suggestAdjustment({ catalog, slipTriggerIds, triggerCounts });
+  return suggestAdjustment({ catalog, slipTriggerIds, sessionProtocolId, triggerCounts });
 }
 
 test('ranks the match for the trigger of the slip above a pinned protocol', () => {
@@ -49,6 +54,28 @@ test('uses a recent trigger when the slip has none', () => {
   const adjustment = getAdjustment({ triggerCounts: [{ triggerId: 'store', count: 2 }] });
 
   expect(adjustment.protocol.id).toBe('buy-urge');
+});
+
+describe('after an SOS session', () => {
+  const triggerCounts = [{ triggerId: 'stress', count: 2 }];
+
+  test('ranks the triggers of its protocol above the recent ones', () => {
+    const adjustment = getAdjustment({ sessionProtocolId: 'night-out', triggerCounts });
+
+    expect(adjustment.protocol.id).toBe('night-out');
+  });
+
+  test('ranks the trigger of the slip above those of its protocol', () => {
+    const adjustment = getAdjustment({ sessionProtocolId: 'night-out', slipTriggerIds: ['store'] });
+
+    expect(adjustment.protocol.id).toBe('buy-urge');
+  });
+
+  test('infers no trigger from withdrawal-wave', () => {
+    const adjustment = getAdjustment({ sessionProtocolId: 'withdrawal-wave', triggerCounts });
+
+    expect(adjustment.protocol.id).toBe('stress-spike');
+  });
 });
 
 test('keeps the first pinned protocol first when the slip has no trigger', () => {
