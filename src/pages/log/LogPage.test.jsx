@@ -130,7 +130,7 @@ test('offers a slip once quitAt passes while the page is open', async () => {
 
 describe('an SOS session', () => {
   async function deleteSession() {
-    await pressButton(/^SOS mission, /);
+    await pressButton(/^SOS: /);
     await pressButton('Delete SOS mission');
   }
 
@@ -141,7 +141,19 @@ describe('an SOS session', () => {
   ])('is listed as "$expectedText"', async ({ fields, expectedText }) => {
     await openLog({ records: { sosSessions: [buildSosSession(fields)] } });
 
-    expect(listRowLabels()).toEqual([`SOS mission, 2:57\u00A0pm, ${expectedText}`]);
+    expect(listRowLabels()).toEqual([`SOS: Withdrawal wave, 2:57\u00A0pm, ${expectedText}`]);
+  });
+
+  test('is listed with its triggers', async () => {
+    await openLog({ records: { sosSessions: [buildSosSession({ triggerIds: ['coffee'] })] } });
+
+    expect(listRowLabels()).toEqual([expect.stringMatching(/Coffee$/)]);
+  });
+
+  test('has a general title if its protocol belongs to another nicotine type', async () => {
+    await openLog({ records: { sosSessions: [buildSosSession({ protocolId: 'empty-mouth' })] } });
+
+    expect(listRowLabels()).toEqual([expect.stringMatching(/^SOS mission, /)]);
   });
 
   test('opens a sheet with its protocol and triggers', async () => {
@@ -149,7 +161,7 @@ describe('an SOS session', () => {
       records: { sosSessions: [buildSosSession({ triggerIds: ['coffee', 'stress'] })] },
     });
 
-    await pressButton(/^SOS mission, /);
+    await pressButton(/^SOS: /);
 
     expect(screen.getByText('Withdrawal wave')).toBeOnTheScreen();
     expect(screen.getByText('Coffee, Stress')).toBeOnTheScreen();

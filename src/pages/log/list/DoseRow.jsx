@@ -1,3 +1,4 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { memo } from 'react';
 
@@ -13,14 +14,14 @@ export const DoseRow = memo(function DoseRow({ day, isLast }) {
   const { planned, actual, overLimit, unit } = day;
   const { editDay, doseSheet } = useDoseSheet(unit);
   const { formatAmount, formatNumber } = useFormatters();
-  const color = overLimit ? 'amber' : 'primary';
+  const [Icon, color] = overLimit ? [ArrowUp, 'amber'] : [TrendingDown, 'primary'];
 
   return (
     <>
       <ItemRow
         badge={
           <RingBadge fraction={actual < planned ? actual / planned : 1} color={color}>
-            <TrendingDown size={sizes.smallIcon} color={colors[color]} />
+            <Icon size={sizes.smallIcon} color={colors[color]} />
           </RingBadge>
         }
         title={`${formatNumber(actual, DOSE_FRACTION_DIGITS)} of ${formatAmount(planned, unit)}`}

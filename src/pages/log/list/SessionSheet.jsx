@@ -1,8 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../../services/store/hooks/useAppStore';
-import { selectNicotineType } from '../../../services/store/slices/profileSlice';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Landscape } from '../../../shared/components/landscape/Landscape';
@@ -10,7 +8,6 @@ import { Sheet } from '../../../shared/components/Sheet';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Stat } from '../../../shared/components/StatGroup';
 import { Text } from '../../../shared/components/Text';
-import { listProtocols } from '../../../shared/content/protocols';
 import { useToday } from '../../../shared/hooks/clockHooks';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
@@ -18,6 +15,7 @@ import { spacing } from '../../../shared/theme';
 import { useItemDeletion } from '../useItemDeletion';
 import { OUTCOME_LABELS } from './sessionTexts';
 import { SkyHeading } from './SkyHeading';
+import { useProtocolTitle } from './useProtocolTitle';
 import { useTriggerText } from './useTriggerText';
 
 function OutcomeCard({ session: { outcome, before, after, startedAt, utcOffsetMinutes } }) {
@@ -63,12 +61,10 @@ function SessionDetail({ label, text }) {
 
 /** The details of a completed SOS `session`, which can be deleted here. */
 export function SessionSheet({ session, onClose }) {
-  const nicotineType = useAppStore(selectNicotineType);
+  const protocolTitle = useProtocolTitle(session.protocolId);
   const triggerText = useTriggerText(session.triggerIds);
   const deleteItem = useItemDeletion({ label: 'SOS mission', onDeleted: onClose });
   const [handleDelete] = useAsyncAction(() => deleteItem(session.id));
-  // Undefined for a protocol that only an earlier nicotine type has.
-  const protocol = listProtocols(nicotineType).find(({ id }) => id === session.protocolId);
 
   return (
     <Sheet
@@ -77,7 +73,7 @@ export function SessionSheet({ session, onClose }) {
       onClose={onClose}
     >
       <OutcomeCard session={session} />
-      {protocol !== undefined && <SessionDetail label="Protocol" text={protocol.title} />}
+      {protocolTitle !== undefined && <SessionDetail label="Protocol" text={protocolTitle} />}
       {triggerText !== '' && <SessionDetail label="What set it off" text={triggerText} />}
     </Sheet>
   );
