@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAppStore } from '../../../services/store/hooks/useAppStore';
 import { selectTriggerLabels, selectTriggers } from '../../../services/store/slices/triggerSlice';
@@ -27,6 +28,12 @@ export function TriggerPicker({ selectedIds, isSingleChoice = false, onChange })
   const expandedIds = isExpanded ? offeredIds : [];
   const visibleIds = [...new Set([...initialIds, ...expandedIds, ...selectedIds])];
 
+  function openLabelSheet() {
+    // On Android, a sheet that opens while the keyboard is showing can stay behind it.
+    Keyboard.dismiss();
+    setIsAddingTrigger(true);
+  }
+
   async function addTrigger({ label }) {
     const { ok, id } = await addCustomTrigger(label);
     if (ok) {
@@ -47,12 +54,7 @@ export function TriggerPicker({ selectedIds, isSingleChoice = false, onChange })
         />
       ))}
       {isExpanded ? (
-        <Chip
-          role="button"
-          icon={Plus}
-          label="Add your own"
-          onPress={() => setIsAddingTrigger(true)}
-        />
+        <Chip role="button" icon={Plus} label="Add your own" onPress={openLabelSheet} />
       ) : (
         <Chip
           role="button"

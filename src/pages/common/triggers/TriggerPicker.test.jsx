@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildCraving } from '../../../../test/factories/logEntries';
 import { openLog, openNewEntry } from '../../../../test/flows/openLog';
@@ -39,6 +40,16 @@ test('offers the triggers of the nicotine type after "More"', async () => {
   await pressButton('More triggers');
 
   expect(queryChip('Friends who smoke')).toBeOnTheScreen();
+});
+
+test('dismisses the keyboard before it opens the sheet', async () => {
+  await openNewEntry('craving');
+  await pressButton('More triggers');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Add your own');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('selects several triggers', async () => {
