@@ -20,7 +20,8 @@ export const SCENARIOS = [
   { name: 'list-wins', fixture: 'vape-day-12', steps: [pressRadio('Wins')] },
   { name: 'list-undo', steps: [pressButton(/^Win, /), pressButton('Delete win')] },
   { name: 'list-taper', fixture: 'taper-over-limit' },
-  { name: 'sos-sheet', steps: [pressButton(/^SOS mission, /)] },
+  { name: 'list-sos', scrollToText: 'SOS: Withdrawal wave' },
+  { name: 'sos-sheet', steps: [pressButton(/^SOS: /)] },
   { name: 'empty', fixture: 'day-0' },
   { name: 'empty-before-day-0', fixture: 'quit-date-ahead' },
   { name: 'empty-cravings', fixture: 'taper-over-limit', steps: [pressRadio('Cravings')] },
@@ -42,7 +43,26 @@ export const SCENARIOS = [
       pressButton('Add your own'),
     ],
   },
-  { name: 'form-win', steps: [pressButton('Log a win'), pressCheckbox('Didn’t buy a pack')] },
+  {
+    name: 'form-win',
+    steps: [
+      pressButton('Log a win'),
+      pressCheckbox('Didn’t buy a pack'),
+      pressCheckbox('Slept well'),
+    ],
+  },
+  { name: 'form-win-error', steps: [pressButton('Log a win'), pressButton('Save win')] },
+  {
+    name: 'form-future-time',
+    steps: [pressButton(/^Slip, /), app => app.pickDate('Date', '2027-01-08')],
+    scrollToText: 'That time is in the future. Pick an earlier one.',
+  },
+  {
+    name: 'form-other-time-zone',
+    fixture: 'log-other-time-zone',
+    steps: [pressButton(/^Win, /)],
+    scrollToText: 'In the time zone where you logged it.',
+  },
   { name: 'form-slip', fixture: 'vape-day-12', steps: [pressButton('Log a slip')] },
   {
     name: 'form-slip-errors',

@@ -1,9 +1,10 @@
 import { completeSteps, startMission } from '../../browser/sosActions.mjs';
+import { MS_PER_DAY } from '../../timeUnits.mjs';
 
-async function rateMission(app, title) {
+async function rateMission(app, title, { before, after } = { before: 8, after: 3 }) {
   await completeSteps(app, title);
-  await app.pressRadio('Craving before: 8');
-  await app.pressRadio('Craving now: 3');
+  await app.pressRadio(`Craving before: ${before}`);
+  await app.pressRadio(`Craving now: ${after}`);
 }
 
 async function endMission(app, title, outcomeLabel) {
@@ -22,6 +23,14 @@ export const SCENARIOS = [
     name: 'sos-step-breathing',
     fixture: 'vape-day-12',
     run: app => startMission(app, 'Just one hit', 12),
+  },
+  {
+    name: 'sos-step-breathing-out',
+    fixture: 'vape-day-12',
+    async run(app) {
+      await startMission(app, 'Just one hit', 14);
+      await app.waitForText('Breathe out');
+    },
   },
   { name: 'sos-step-delay', fixture: 'vape-day-12', run: app => startMission(app, 'Not sure', 44) },
   {
@@ -55,6 +64,29 @@ export const SCENARIOS = [
   },
   { name: 'sos-outcome', fixture: 'vape-day-12', run: app => rateMission(app, 'Just one hit') },
   {
+    name: 'sos-outcome-unchanged',
+    fixture: 'vape-day-12',
+    run: app => rateMission(app, 'Just one hit', { before: 6, after: 6 }),
+  },
+  {
+    name: 'sos-outcome-higher',
+    fixture: 'vape-day-12',
+    run: app => rateMission(app, 'Just one hit', { before: 7, after: 10 }),
+  },
+  {
+    name: 'sos-result-passed-first',
+    fixture: 'day-0',
+    run: app => endMission(app, 'Buy-urge', 'It passed'),
+  },
+  {
+    name: 'sos-result-passed-unrelieved',
+    fixture: 'vape-day-12',
+    async run(app) {
+      await rateMission(app, 'Just one hit', { before: 6, after: 6 });
+      await app.pressButton('It passed');
+    },
+  },
+  {
     name: 'sos-result-passed',
     fixture: 'vape-day-12',
     run: app => endMission(app, 'Just one hit', 'It passed'),
@@ -67,6 +99,11 @@ export const SCENARIOS = [
   {
     name: 'sos-result-before-quit-date',
     fixture: 'quit-date-ahead',
+    run: app => endMission(app, 'Buy-urge', 'I used'),
+  },
+  {
+    name: 'sos-result-liquid-taper',
+    fixture: 'taper-7-days',
     run: app => endMission(app, 'Buy-urge', 'I used'),
   },
   {
@@ -93,10 +130,34 @@ export const SCENARIOS = [
     run: app => endMission(app, 'Buy-urge', 'I slipped'),
   },
   {
+    name: 'sos-slip-review-before-day-0',
+    fixture: 'day-0',
+    async run(app) {
+      await endMission(app, 'Buy-urge', 'I slipped');
+      await app.waitForText('Course correction');
+      await app.advanceClock(-MS_PER_DAY);
+    },
+  },
+  {
     name: 'sos-slip-review-daily-slips',
     fixture: 'sos-daily-slips',
     run: app => endMission(app, 'Buy-urge', 'I slipped'),
-    scrollToText: 'Choose a new quit date',
+  },
+  {
+    name: 'sos-slip-review-good-match',
+    fixture: 'sos-alcohol-plan',
+    run: app => endMission(app, 'Social smoking', 'I slipped'),
+    scrollToText: 'One adjustment',
+  },
+  {
+    name: 'sos-slip-review-revise-plan',
+    fixture: 'sos-alcohol-plan',
+    async run(app) {
+      await endMission(app, 'Social smoking', 'I slipped');
+      await app.waitForText('Course correction');
+      await app.pressCheckbox('Alcohol');
+    },
+    scrollToText: 'Revise your plan for “Alcohol”',
   },
   {
     name: 'sos-slip-review-backup',
