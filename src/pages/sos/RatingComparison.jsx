@@ -38,6 +38,6 @@ export function RatingComparison({ title, before, after }) {
 }
 
 const styles = StyleSheet.create({
-  // The segments overlap the landscape's empty foreground.
-  hero: { marginBottom: -spacing.xl },
+  // Keeps each segment close to its peak.
+  hero: { marginBottom: -spacing.md },
 });
