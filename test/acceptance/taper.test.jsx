@@ -46,8 +46,6 @@ describe('a pouch user who tapers from 10 over 20 days with a step every 2 days'
 
     await app.restartApp();
 
-    expect(screen.getByRole('button', { name: /^Next step down/ })).toHaveTextContent(
-      /In 2 days.*to 9 pouches/,
-    );
+    expect(screen.getByText('Down to 9 pouches in 2 days')).toBeOnTheScreen();
   });
 });

@@ -10,6 +10,7 @@ export const SCENARIOS = [
   { name: 'base-day-12', fixture: 'vape-day-12', run: openBase },
   { name: 'base-scrolled', fixture: 'pouch-day-41', run: openBase, scrollToText: 'Energy Grid' },
   { name: 'base-earlier-attempt', fixture: 'base-from-earlier-attempt', run: openBase },
+  { name: 'base-levels-kept', fixture: 'base-after-backdated-slips', run: openBase },
   { name: 'base-complete', fixture: 'snus-day-400', run: openBase },
   { name: 'base-module-lungs', fixture: 'cigarette-day-200', run: openModule('Lungs Bay') },
   { name: 'base-module-circulation', fixture: 'vape-day-12', run: openModule('Circulation Core') },

@@ -1,13 +1,21 @@
-const openGoal = app => app.pressButton(/^(Set a savings goal|A new bike|A weekend|Two weeks in)/);
+const openGoal = app =>
+  app.pressButton(/^(Set a savings goal|A house|A new bike|A weekend|Two weeks in)/);
 
 export const SCENARIOS = [
   { name: 'savings-goal-card', fixture: 'goal-in-progress', scrollToText: 'A weekend by the sea' },
+  {
+    name: 'savings-goal-card-currency-changed',
+    fixture: 'goal-currency-changed',
+    scrollToText: 'Price it in your new currency',
+  },
   { name: 'savings-goal-empty', fixture: 'day-0', run: openGoal },
-  ...['in-progress', 'reached', 'before-day-0', 'currency-changed', 'zero-price'].map(state => ({
-    name: `savings-goal-${state}`,
-    fixture: `goal-${state}`,
-    run: openGoal,
-  })),
+  ...['in-progress', 'reached', 'before-day-0', 'distant', 'currency-changed', 'zero-price'].map(
+    state => ({
+      name: `savings-goal-${state}`,
+      fixture: `goal-${state}`,
+      run: openGoal,
+    }),
+  ),
   {
     name: 'savings-goal-edit',
     fixture: 'goal-in-progress',

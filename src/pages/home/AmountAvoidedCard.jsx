@@ -13,23 +13,19 @@ import { AMOUNT_INPUTS } from '../common/profileForm/unitInputs';
 
 const APPEARANCE_BY_NICOTINE_TYPE = {
   cigarette: { icon: CigaretteOff, suffix: 'not smoked' },
-  vape: { icon: CloudOff, suffix: 'not vaped' },
+  vape: { icon: CloudOff, suffix: 'avoided' },
   snus: { icon: CircleOff, suffix: 'not used' },
   pouch: { icon: CircleOff, suffix: 'not used' },
 };
 
-/**
- * Returns `{ amount, unit }`, rounded down to whole units, or to tenths of a unit that is counted
- * by the week. Less than one device is counted in puffs.
- */
+/** Returns `{ amount, unit }` in whole units. Less than one device is counted in puffs. */
 function getDisplayedAmount(records, now) {
   const { unit, puffsPerUnit } = records.profile;
   const amount = calculateAmountAvoided(records, now);
   if (unit === 'device' && amount < 1) {
     return { amount: Math.floor(amount * puffsPerUnit), unit: 'puff' };
   }
-  const stepsPerUnit = AMOUNT_INPUTS[unit].period.name === 'week' ? 10 : 1;
-  return { amount: Math.floor(amount * stepsPerUnit) / stepsPerUnit, unit };
+  return { amount: Math.floor(amount), unit };
 }
 
 export function AmountAvoidedCard() {
@@ -50,7 +46,7 @@ export function AmountAvoidedCard() {
         icon={icon}
         iconColor="blue"
         title={`${formatAmount(avoided.amount, avoided.unit)} ${suffix}`}
-        description={`It used to be ${baselineText}`}
+        description={`Based on ${baselineText}`}
       />
     </Card>
   );

@@ -13,8 +13,8 @@ test.each([
 });
 
 test.each([
-  { day: 2.29, expected: '392 puffs not vaped' },
-  { day: 4.5, expected: '1.2 devices not vaped' },
+  { day: 2.29, expected: '392 puffs avoided' },
+  { day: 4.5, expected: '1 device avoided' },
 ])('shows "$expected" to a device user on day $day', async ({ day, expected }) => {
   await renderAppOnDay(day, { profile: { nicotineType: 'vape' } });
 

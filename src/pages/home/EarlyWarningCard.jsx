@@ -12,9 +12,12 @@ import { RowContent } from '../../shared/components/RowContent';
 import { Row } from '../../shared/components/Stack';
 import { MIN_STRONG_INTENSITY, RISE_WINDOW_DAYS } from '../../shared/domain/insights/earlyWarning';
 import { chooseDefaultProtocol } from '../../shared/domain/sos/protocolSelection';
+import { useToday } from '../../shared/hooks/clockHooks';
+import { useFormatters } from '../../shared/hooks/useFormatters';
+import { addDays } from '../../shared/utils/calendar';
 import { useIfThenPlanLink } from '../common/ifThenPlans/useIfThenPlanLink';
 
-function describeWarning({ type, count, previousCount, totalCount }, triggerLabel) {
+function describeWarning({ type, count, totalCount }, { triggerLabel, firstWeekday }) {
   if (type === 'dominantTrigger') {
     const shareText =
       count === totalCount ? `all ${count} of your` : `${count} of your ${totalCount}`;
@@ -27,7 +30,7 @@ function describeWarning({ type, count, previousCount, totalCount }, triggerLabe
   return {
     icon: TrendingUp,
     title: 'Strong cravings are up',
-    description: `${count} rated ${MIN_STRONG_INTENSITY} or higher in the last ${RISE_WINDOW_DAYS} days, up from ${previousCount}.`,
+    description: `You’ve had ${count} since ${firstWeekday}, each rated ${MIN_STRONG_INTENSITY} or higher.`,
   };
 }
 
@@ -38,10 +41,16 @@ export function EarlyWarningCard({ warning }) {
   const protocol = chooseDefaultProtocol(useAppStore(selectProtocolCatalog), warning.triggerCounts);
   const triggerId = warning.triggerCounts[0]?.triggerId ?? null;
   const { plan, openPlan } = useIfThenPlanLink(triggerId);
+  const today = useToday();
+  const { formatDate } = useFormatters();
+  const content = describeWarning(warning, {
+    triggerLabel: labelsById[triggerId],
+    firstWeekday: formatDate(addDays(today, 1 - RISE_WINDOW_DAYS), 'weekday'),
+  });
 
   return (
     <Card>
-      <RowContent iconColor="amber" {...describeWarning(warning, labelsById[triggerId])} />
+      <RowContent iconColor="amber" {...content} />
       <Row wrap gap="sm">
         <Button
           isCompact

@@ -4,6 +4,7 @@ import {
   buildDailyCravings,
   buildIfThenPlan,
   buildInsightRecords,
+  buildPastCraving,
 } from '../../../test/factories/insights';
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
@@ -20,6 +21,18 @@ describe('before the backtest supports a forecast', () => {
 
     expect(screen.getByText('“Stress” keeps coming up')).toBeOnTheScreen();
     expect(screen.queryByText(/^Cravings likely/)).not.toBeOnTheScreen();
+  });
+
+  test('a rise in strong cravings is stated with its first weekday', async () => {
+    const logEntries = [2, 1, 0].map(daysAgo =>
+      buildPastCraving(daysAgo, '11:00', { intensity: 8 }),
+    );
+
+    await renderApp({ records: buildInsightRecords({ logEntries }) });
+
+    expect(
+      screen.getByText('You’ve had 3 since Wednesday, each rated 7 or higher.'),
+    ).toBeOnTheScreen();
   });
 
   test('the card starts the protocol for the dominant trigger', async () => {

@@ -7,6 +7,7 @@ import { getBaseDayCount } from '../../shared/domain/baseModules';
 import { spacing } from '../../shared/theme';
 import { CountdownHeading } from './CountdownHeading';
 import { ProgressHeading } from './ProgressHeading';
+import { ReachedMilestoneButton } from './ReachedMilestoneButton';
 
 export function HomeHero() {
   const progress = useProgress();
@@ -15,7 +16,7 @@ export function HomeHero() {
   return (
     <View style={styles.hero}>
       {progress.hasQuit ? (
-        <BaseScene dayCount={baseDayCount}>
+        <BaseScene dayCount={baseDayCount} overlay={<ReachedMilestoneButton />}>
           <ProgressHeading progress={progress} />
         </BaseScene>
       ) : (

@@ -13,8 +13,17 @@ import { NextMilestoneCard } from './NextMilestoneCard';
 import { ReasonsCard } from './ReasonsCard';
 import { SavingsCard } from './SavingsCard';
 import { SavingsGoalCard } from './SavingsGoalCard';
-import { TaperStats } from './TaperStats';
+import { TaperPlanCard } from './TaperPlanCard';
 import { useDayZeroRedirect } from './useDayZeroRedirect';
+
+function StatCards() {
+  return (
+    <Row wrap align="stretch">
+      <SavingsCard />
+      <NextMilestoneCard />
+    </Row>
+  );
+}
 
 /** The mission comes first on a short viewport, where the tab bar would otherwise cover it. */
 function StatsAndMission() {
@@ -23,10 +32,7 @@ function StatsAndMission() {
   return (
     <>
       {isViewportShort && <MissionCard />}
-      <Row wrap align="stretch">
-        <SavingsCard />
-        <NextMilestoneCard />
-      </Row>
+      <StatCards />
       {!isViewportShort && <MissionCard />}
     </>
   );
@@ -45,11 +51,12 @@ export function HomePage() {
           <DoseCard taper={taper} />
           <OverLimitNotice taper={taper} />
           <MissionCard />
-          <TaperStats taper={taper} />
+          <TaperPlanCard taper={taper} />
+          <StatCards />
         </>
       )}
-      <ForecastCard />
       <FeatureLinks />
+      <ForecastCard />
       <SavingsGoalCard />
       <AmountAvoidedCard />
       <ReasonsCard />

@@ -11,7 +11,6 @@ import { UnlockCountdown } from '../common/missions/UnlockCountdown';
 
 /** The day on which a slip makes a mission repeat ends within this many days of the slip. */
 const DELAY_NOTE_DAYS = 2;
-const DELAY_NOTE = 'Missions follow clean days.';
 /** Each label leaves room for the duration on its line in a window that is 320 points wide. */
 const SHORT_LABELS = { ...PHASE_LABELS, weekly: 'This week', review: 'Another look' };
 
@@ -21,10 +20,10 @@ export function MissionCard() {
   const isCompleted = useIsMissionCompleted(mission.day);
   const { daysOff, progressDays, streakDays } = useProgress();
   const isReview = reviewDay !== null;
-  const isDelayed = phase === 'daily' && progressDays < daysOff && streakDays < DELAY_NOTE_DAYS;
+  const isDelayed = progressDays < daysOff && streakDays < DELAY_NOTE_DAYS;
 
   if (isCompleted && !isReview) {
-    const prefix = isDelayed ? `${DELAY_NOTE} Next one in` : 'Next one in';
+    const prefix = isDelayed ? 'Next one after a clean day, in' : 'Next one in';
     return (
       <FeaturedMissionCard
         mission={mission}
@@ -38,7 +37,6 @@ export function MissionCard() {
     <FeaturedMissionCard
       mission={mission}
       overline={`${SHORT_LABELS[isReview ? 'review' : phase]} · ${mission.minutes}\u00A0min`}
-      caption={isDelayed && DELAY_NOTE}
       accessory={<MissionStatusIcon isCompleted={false} />}
     />
   );

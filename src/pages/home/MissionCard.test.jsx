@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSlip } from '../../../test/factories/logEntries';
+import { buildMissionCompletion } from '../../../test/factories/missions';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { renderAppOnDay, SMALL_WINDOW } from '../../../test/support/renderApp';
 
@@ -22,21 +23,22 @@ test('precedes the stat cards in a short window', async () => {
   expect(firstCard).toHaveTextContent(/^Today’s mission/);
 });
 
-describe('after a slip on Day 2', () => {
+describe('a completed mission after a slip on Day 2', () => {
   function renderAppAfterSlip(daysOff) {
     const logEntries = [buildSlip({ at: getTimestampDaysAgo(daysOff - 2.5) })];
-    return renderAppOnDay(daysOff, { records: { logEntries } });
+    const missionCompletions = [buildMissionCompletion({ day: daysOff - 1 })];
+    return renderAppOnDay(daysOff, { records: { logEntries, missionCompletions } });
   }
 
-  test('explains the repeated mission on Day 3', async () => {
+  test('explains the delay of the next one on Day 3', async () => {
     await renderAppAfterSlip(3);
 
-    expect(screen.getByText('Missions follow clean days.')).toBeOnTheScreen();
+    expect(screen.getByText('Next one after a clean day, in 1 d')).toBeOnTheScreen();
   });
 
   test('has no explanation on Day 5', async () => {
     await renderAppAfterSlip(5);
 
-    expect(screen.queryByText('Missions follow clean days.')).not.toBeOnTheScreen();
+    expect(screen.getByText('Next one in 1 d')).toBeOnTheScreen();
   });
 });

@@ -10,31 +10,40 @@ import {
 } from '../../shared/domain/milestones';
 import { formatRemainingTime } from '../../shared/format/durations';
 import { useFormatters } from '../../shared/hooks/useFormatters';
+import { spacing } from '../../shared/theme';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../shared/utils/calendar';
 import { MilestoneSheet } from '../common/progress/MilestoneSheet';
 import { StatCard } from './StatCard';
 
 /**
  * Returns the next milestone, or the last one once all are reached, with its `remainingMs` and
- * `isRestarted`, which is true if its interval begins at a slip.
+ * `isDelayed`, which is true if a slip has postponed it.
  */
 function getDisplayedMilestone(records, now) {
   const milestone = getNextMilestone(records, now) ?? listMilestones(records, now).at(-1);
-  const isRestarted =
-    isIntervalMilestone(milestone) && milestone.at - milestone.durationMs > records.profile.quitAt;
-  return { ...milestone, isRestarted, remainingMs: milestone.at - now };
+  const { at, durationMs, isReached } = milestone;
+  const isDelayed = !isReached && at > records.profile.quitAt + durationMs;
+  return { ...milestone, isDelayed, remainingMs: at - now };
 }
 
-function formatCaption({ isReached, isRestarted, remainingMs }, formatters) {
-  if (isReached) {
-    return 'All reached';
+/** Names what a delayed milestone counts, because that no longer matches the days off. */
+function formatName(milestone, { formatCount }) {
+  const { name, durationMs, isDelayed } = milestone;
+  if (!isDelayed || durationMs < MS_PER_HOUR) {
+    return name;
   }
-  const remainingText = `${formatRemainingTime(remainingMs, formatters)} to go`;
-  return isRestarted ? `in a row\n${remainingText}` : remainingText;
+  return isIntervalMilestone(milestone)
+    ? `${durationMs / MS_PER_HOUR} h in a row`
+    : formatCount(durationMs / MS_PER_DAY, 'clean day');
+}
+
+function formatCaption({ isReached, remainingMs }, formatters) {
+  return isReached ? 'All reached' : `${formatRemainingTime(remainingMs, formatters)} to\u00A0go`;
 }
 
 export function NextMilestoneCard() {
   const milestone = useProgressValue(getDisplayedMilestone);
-  const { id, name, isReached, fraction } = milestone;
+  const { id, isReached, fraction } = milestone;
   const { hasQuit } = useProgress();
   const formatters = useFormatters();
   const [openMilestoneId, setOpenMilestoneId] = useState(null);
@@ -43,7 +52,7 @@ export function NextMilestoneCard() {
     <>
       <StatCard
         label={isReached ? 'Milestones' : 'Next milestone'}
-        value={name}
+        value={formatName(milestone, formatters)}
         caption={hasQuit ? formatCaption(milestone, formatters) : 'after landfall'}
         onPress={() => setOpenMilestoneId(id)}
       >
@@ -61,6 +70,5 @@ export function NextMilestoneCard() {
 }
 
 const styles = StyleSheet.create({
-  // The bar lies on the card's bottom edge, which clips it, and so adds no height.
-  progress: { position: 'absolute', left: 0, right: 0, bottom: -2 },
+  progress: { marginTop: spacing.xs },
 });

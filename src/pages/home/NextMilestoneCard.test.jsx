@@ -11,7 +11,7 @@ test('shows the next milestone with the remaining time', async () => {
   await renderAppOnDay(11);
 
   expect(
-    screen.getByRole('button', { name: /Next milestone.*2 weeks.*3 days to go/ }),
+    screen.getByRole('button', { name: /Next milestone.*2 weeks.*3 days to\sgo/ }),
   ).toBeOnTheScreen();
 });
 
@@ -20,9 +20,15 @@ test('says that an interval restarted by a slip counts in a row', async () => {
     records: { logEntries: [buildSlip({ at: getTimestampDaysAgo(0.75) })] },
   });
 
-  expect(
-    screen.getByRole('button', { name: /72 hours.*in a row\s2 days to go/ }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /72 h in a row.*2 days to\sgo/ })).toBeOnTheScreen();
+});
+
+test('says that a milestone delayed by a slip counts clean days', async () => {
+  await renderAppOnDay(3.2, {
+    records: { logEntries: [buildSlip({ at: getTimestampDaysAgo(0.1) })] },
+  });
+
+  expect(screen.getByRole('button', { name: /5 clean days.*3 days to\sgo/ })).toBeOnTheScreen();
 });
 
 test.each([

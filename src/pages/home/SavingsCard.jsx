@@ -1,38 +1,61 @@
+import { useState } from 'react';
+
 import {
+  useAttemptValue,
   useProgress,
   useProgressValue,
   useSavings,
 } from '../../services/store/hooks/progressHooks';
 import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { selectProfile, selectQuitAttempts } from '../../services/store/slices/profileSlice';
+import { calculateAttemptTaperSavings } from '../../shared/domain/profile/quitAttempts';
 import { calculateYearlySavings } from '../../shared/domain/savings';
 import { useFormatters } from '../../shared/hooks/useFormatters';
 import { useLifetimeTexts } from '../common/progress/useLifetimeTexts';
+import { SavingsSheet } from './SavingsSheet';
 import { StatCard } from './StatCard';
 
-export function SavingsCard() {
-  const currency = useAppStore(state => selectProfile(state).currency);
+/** Returns the text props of the StatCard. */
+function useSavingsTexts() {
+  const { currency, method } = useAppStore(selectProfile);
   const { hasQuit } = useProgress();
   const savings = useSavings();
+  const taperSavings = useAttemptValue(calculateAttemptTaperSavings);
   const hasEarlierAttempts = useAppStore(state => selectQuitAttempts(state).length > 0);
-  const { savingsText: lifetimeSavingsText } = useLifetimeTexts();
-  const yearlySavings = useProgressValue(calculateYearlySavings);
+  const { savingsText: totalText } = useLifetimeTexts();
   const { formatMoney, formatWholeMoney } = useFormatters();
-  const yearlyText = formatWholeMoney(yearlySavings, currency);
+  const yearlyText = formatWholeMoney(useProgressValue(calculateYearlySavings), currency);
+  const formatValues = amount => ({
+    value: formatMoney(amount, currency),
+    shortValue: formatWholeMoney(Math.floor(amount), currency),
+  });
 
-  if (!hasQuit) {
-    const caption = hasEarlierAttempts
-      ? `a year, on top of ${lifetimeSavingsText} saved`
-      : 'a year';
-    return <StatCard label="You’ll save" value={yearlyText} valueColor="amber" caption={caption} />;
+  if (!hasQuit && method === 'taper') {
+    return { label: 'Saved', ...formatValues(taperSavings), caption: 'by tapering' };
   }
+  if (!hasQuit) {
+    const caption = hasEarlierAttempts ? `a year, on top of ${totalText} saved` : 'a year';
+    return { label: 'You’ll save', value: yearlyText, caption };
+  }
+  if (hasEarlierAttempts || taperSavings > 0) {
+    return { label: 'Since Day 0', ...formatValues(savings), caption: `${totalText} in total` };
+  }
+  return { label: 'Saved so far', ...formatValues(savings), caption: `${yearlyText} a\u00A0year` };
+}
+
+export function SavingsCard() {
+  const texts = useSavingsTexts();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
   return (
-    <StatCard
-      label={hasEarlierAttempts ? 'Saved this time' : 'Saved so far'}
-      value={formatMoney(savings, currency)}
-      shortValue={formatWholeMoney(Math.floor(savings), currency)}
-      valueColor="amber"
-      caption={hasEarlierAttempts ? `${lifetimeSavingsText} in total` : `${yearlyText} a\u00A0year`}
-    />
+    <>
+      <StatCard
+        {...texts}
+        valueColor="amber"
+        accessibilityHint="Opens your savings"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <SavingsSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }

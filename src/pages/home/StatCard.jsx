@@ -5,6 +5,7 @@ import { CardChevron } from '../../shared/components/CardChevron';
 import { Row } from '../../shared/components/Stack';
 import { Text } from '../../shared/components/Text';
 import { useContentWidth } from '../../shared/hooks/useContentWidth';
+import { useLayoutSize } from '../../shared/hooks/useLayoutSize';
 import { getMaxFontScale, spacing, typography } from '../../shared/theme';
 import { clampNumber } from '../../shared/utils/numbers';
 
@@ -16,14 +17,6 @@ const MAX_VALUE_FONT_SIZE = typography.subtitle.fontSize;
 /** An estimate for the display font. A value that exceeds it widens its card and is not clipped. */
 const CHARACTER_WIDTH_EM = 0.6;
 
-/** Returns the text width of a card in two columns, or in one if `fontScale` requires that. */
-function getTextWidth(contentWidth, fontScale) {
-  const columnTextWidth = Math.floor((contentWidth - spacing.md) / 2) - CARD_INSET;
-  return columnTextWidth >= MIN_TEXT_WIDTH * fontScale
-    ? columnTextWidth
-    : contentWidth - CARD_INSET;
-}
-
 function getFittingFontSize(text, textWidth, fontScale) {
   const appliedFontScale = Math.min(fontScale, getMaxFontScale(MAX_VALUE_FONT_SIZE));
   return Math.floor(textWidth / (text.length * CHARACTER_WIDTH_EM * appliedFontScale));
@@ -31,7 +24,7 @@ function getFittingFontSize(text, textWidth, fontScale) {
 
 /**
  * A labeled figure, one of two in a wrapping Row. A long `value` shrinks to MIN_VALUE_FONT_SIZE,
- * is then replaced by `shortValue`, and after that makes the cards stack.
+ * is then replaced by `shortValue`, and after that makes the cards stack. A long `caption` wraps.
  */
 export function StatCard({
   label,
@@ -43,7 +36,13 @@ export function StatCard({
   ...cardProps
 }) {
   const { fontScale } = useWindowDimensions();
-  const textWidth = getTextWidth(useContentWidth(), fontScale);
+  const contentWidth = useContentWidth();
+  const columnWidth = Math.floor((contentWidth - spacing.md) / 2);
+  const isColumnTooNarrow = columnWidth - CARD_INSET < MIN_TEXT_WIDTH * fontScale;
+  const minWidth = isColumnTooNarrow ? contentWidth : columnWidth;
+  const textWidth = minWidth - CARD_INSET;
+  const [{ width }, handleLayout] = useLayoutSize({ width: minWidth });
+  const isStacked = Math.abs(width - contentWidth) < 1;
   const valueText =
     getFittingFontSize(value, textWidth, fontScale) < MIN_VALUE_FONT_SIZE ? shortValue : value;
   const fontSize = clampNumber(
@@ -53,7 +52,7 @@ export function StatCard({
   );
 
   return (
-    <Card accessible gap="xs" style={styles.card} {...cardProps}>
+    <Card accessible onLayout={handleLayout} style={[styles.card, { minWidth }]} {...cardProps}>
       <Row gap="none">
         <Text variant="caption" color="textSecondary" style={styles.label}>
           {label}
@@ -63,17 +62,15 @@ export function StatCard({
       <Text variant="subtitle" color={valueColor} style={{ fontSize }}>
         {valueText}
       </Text>
-      {caption !== undefined && (
-        <Text variant="caption" color="textSecondary" style={{ maxWidth: textWidth }}>
-          {caption}
-        </Text>
-      )}
+      <Text variant="caption" color="textSecondary" style={!isStacked && { maxWidth: textWidth }}>
+        {caption}
+      </Text>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  card: { flexGrow: 1, maxWidth: '100%', gap: 2, paddingVertical: spacing.md + 2 },
   label: { flexGrow: 1, flexShrink: 1 },
 });

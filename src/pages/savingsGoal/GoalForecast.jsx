@@ -22,12 +22,12 @@ const CONTENT_BY_STATUS = {
   noSavings: {
     icon: Info,
     title: 'No expected date',
-    description: 'What you used to pay is set to 0, so nothing adds up.',
+    description: 'The price you paid for nicotine is set to 0, so no savings add up.',
   },
   beyondForecast: {
     icon: Telescope,
     title: `More than ${MAX_FORECAST_YEARS} years away`,
-    description: 'A smaller first step would come into view sooner.',
+    description: 'Try a smaller goal first.',
   },
   currencyMismatch: {
     icon: ArrowLeftRight,

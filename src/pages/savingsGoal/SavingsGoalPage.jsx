@@ -19,7 +19,7 @@ function GoalButtons({ goal, onEdit, onCreate }) {
   const { status } = useGoalProgress(goal);
   const mainAction = {
     reached: { label: 'Set the next goal', onPress: onCreate },
-    noSavings: { label: 'Enter what you paid', onPress: () => navigation.navigate('PriceEdit') },
+    noSavings: { label: 'Set nicotine price', onPress: () => navigation.navigate('PriceEdit') },
   }[status];
 
   if (mainAction === undefined) {

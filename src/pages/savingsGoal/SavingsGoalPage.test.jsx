@@ -85,7 +85,7 @@ test('opens the price editor when the product’s price is 0', async () => {
   const prices = [{ effectiveAt: 0, packagePrice: 0, packageSize: 20 }];
   await openGoalPage({ savingsGoals: [buildSavingsGoal()], prices });
 
-  await pressButton('Enter what you paid');
+  await pressButton('Set nicotine price');
 
   expect(screen.getByRole('heading', { name: 'Price' })).toBeOnTheScreen();
 });

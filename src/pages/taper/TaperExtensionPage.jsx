@@ -77,7 +77,7 @@ function ExtensionForm({ plan }) {
         title="One more orbit"
         description={
           isRecentDoseHigher
-            ? 'Pick a start that you can keep to.'
+            ? 'Begin with a limit you can stick to.'
             : 'You continue from your last limit.'
         }
       />

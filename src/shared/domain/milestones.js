@@ -7,6 +7,7 @@ import { listSlipTimestamps } from './log/slips';
 import { calculateQuitProgress, getCleanDayTimestamp } from './progress';
 
 const MAX_INTERVAL_MILESTONE_MS = 72 * MS_PER_HOUR;
+const RECENT_MILESTONE_MS = MS_PER_DAY;
 
 /** True if `milestone` needs one interval without use, and false if it counts clean days. */
 export function isIntervalMilestone(milestone) {
@@ -65,6 +66,19 @@ export function listMilestones(records, now) {
 export function getNextMilestone(records, now) {
   const pendingMilestones = listMilestones(records, now).filter(({ isReached }) => !isReached);
   return pendingMilestones.sort((first, second) => first.at - second.at)[0] ?? null;
+}
+
+/**
+ * Returns the latest item of `listMilestones` reached within RECENT_MILESTONE_MS, or null. One that
+ * precedes a slip is excluded, because its headline may no longer be true.
+ */
+export function getRecentMilestone(records, now) {
+  const lastSlipAt = listSlipTimestamps(records.logEntries).at(-1) ?? 0;
+  const startAt = Math.max(lastSlipAt, now - RECENT_MILESTONE_MS);
+  const recentMilestones = listMilestones(records, now).filter(
+    ({ isReached, at }) => isReached && at > startAt,
+  );
+  return recentMilestones.sort((first, second) => first.at - second.at).at(-1) ?? null;
 }
 
 /** Stores each reached milestone, so that no later slip revokes it, and drops obsolete unlocks. */

@@ -5,7 +5,7 @@ import { buildProfile } from '../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../test/factories/time';
 import { PROPERTY_OPTIONS } from '../../../test/support/propertyOptions';
 import { MS_PER_MINUTE } from '../utils/calendar';
-import { getNextMilestone, listMilestones } from './milestones';
+import { getNextMilestone, getRecentMilestone, listMilestones } from './milestones';
 import { calculateQuitProgress } from './progress';
 import { reconcileState } from './reconcileState';
 import { DEFAULT_RECORDS } from './records/recordTypes';
@@ -178,5 +178,24 @@ describe('reconcileState', () => {
     const records = reconcileState(buildRecords(), getTimestampOnDay(400));
 
     expect(getNextMilestone(records, getTimestampOnDay(4)).id).toBe('5-days');
+  });
+});
+
+describe('getRecentMilestone', () => {
+  test.each([
+    { day: 0.02, slipDays: [], expected: '20-minutes' },
+    { day: 1.1, slipDays: [], expected: '24-hours' },
+    { day: 14.9, slipDays: [], expected: '2-weeks' },
+    { day: 15.5, slipDays: [3.5], expected: '2-weeks' },
+  ])('returns $expected on day $day with slips on $slipDays', ({ day, slipDays, expected }) => {
+    expect(getRecentMilestone(buildRecords(slipDays), getTimestampOnDay(day)).id).toBe(expected);
+  });
+
+  test.each([
+    ['before the first milestone', 0.01, []],
+    ['24 hours after a milestone', 15, []],
+    ['after a later slip', 1.5, [1.2]],
+  ])('returns null %s', (description, day, slipDays) => {
+    expect(getRecentMilestone(buildRecords(slipDays), getTimestampOnDay(day))).toBeNull();
   });
 });

@@ -52,6 +52,15 @@ export function calculateSavings({ profile, logEntries }, now) {
   return Math.max(0, calculateBaselineCost(profile, now) - slipCost);
 }
 
+/** Returns one `{ amount, currency }` per currency of `attempts`, in order of first occurrence. */
+export function sumSavingsByCurrency(attempts) {
+  const currencies = [...new Set(attempts.map(attempt => attempt.currency))];
+  return currencies.map(currency => ({
+    amount: sumBy(attempts, attempt => (attempt.currency === currency ? attempt.savings : 0)),
+    currency,
+  }));
+}
+
 /** Returns the unrounded amount of `profile.unit` not used since `quitAt`, never below 0. */
 export function calculateAmountAvoided({ profile, logEntries }, now) {
   const baselineAmount = (profile.baselineDaily * (now - profile.quitAt)) / MS_PER_DAY;

@@ -48,7 +48,7 @@ export function reconcileTaper(records, now) {
 }
 
 /** Returns the record changes that make `plan` active and move Day 0 to its end date. */
-export function getPlanStartChanges({ profile, taperPlans }, plan) {
+function getPlanStartChanges({ profile, taperPlans }, plan) {
   return {
     profile: { ...profile, quitAt: getStartOfDate(plan.endDate), maxCleanDays: 0 },
     taperPlans: [...taperPlans, plan],

@@ -8,7 +8,6 @@ import { Card } from '../../../shared/components/Card';
 import { RowContent } from '../../../shared/components/RowContent';
 import { formatHourRange } from '../../../shared/format/hourRange';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { sizes } from '../../../shared/theme';
 import { ForecastSheet } from './ForecastSheet';
 import { describeMissingEvidence, describeUsualTrigger } from './forecastTexts';
 
@@ -41,7 +40,6 @@ export function ForecastSummary({ forecast }) {
         <RowContent
           icon={Radar}
           iconColor="amber"
-          iconSize={sizes.smallIconTile}
           trailingIcon={ChevronRight}
           {...describeForecast(forecast, labelsById, formatters)}
         />

@@ -11,9 +11,16 @@ import { SCENE_WIDTH, SKY_HEIGHT } from './sceneLayout';
 const ZENITH_Y = -170;
 const LOWER_SKY_Y = 55;
 const HORIZON_Y = 105;
-const STARS_TOP = -260;
-const STARS_HEIGHT = 300;
-const HEADING_WIDTH = 250;
+/**
+ * The fields omit the heading's last two lines and are dim behind its first, because a star beside
+ * small text reads as punctuation.
+ */
+const STAR_FIELDS = [
+  { x: 0, y: -260, width: 250, height: 200, brightness: 0.4 },
+  { x: 250, y: -260, width: 140, height: 200, brightness: 1 },
+  { x: 360, y: -60, width: 30, height: 74, brightness: 1 },
+  { x: 0, y: 14, width: SCENE_WIDTH, height: 26, brightness: 0.7 },
+];
 const SUN_X = 244;
 const CLOUDS_PATH = buildRectanglesPath([
   [126, 32, 62, 6, 3],
@@ -27,16 +34,12 @@ function getGradientOffset(y) {
   return (y - ZENITH_Y) / (HORIZON_Y - ZENITH_Y);
 }
 
-/** Stars are dimmer behind the heading, where a bright one would read as punctuation. */
 function Stars({ opacity }) {
-  return (
-    <G transform={`translate(0 ${STARS_TOP})`}>
-      <StarField width={HEADING_WIDTH} height={STARS_HEIGHT} opacity={opacity * 0.4} />
-      <G transform={`translate(${HEADING_WIDTH} 0)`}>
-        <StarField width={SCENE_WIDTH - HEADING_WIDTH} height={STARS_HEIGHT} opacity={opacity} />
-      </G>
+  return STAR_FIELDS.map(({ x, y, width, height, brightness }, index) => (
+    <G key={index} transform={`translate(${x} ${y})`}>
+      <StarField width={width} height={height} opacity={opacity * brightness} />
     </G>
-  );
+  ));
 }
 
 function Sun({ sunY, glowOpacity }) {

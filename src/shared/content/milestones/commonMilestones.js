@@ -14,7 +14,7 @@ export const COMMON_MILESTONES = [
     durationMs: 20 * MS_PER_MINUTE,
     headline: 'You’ve started',
     description:
-      'The first stretch is short on purpose. Every longer one is made of stretches like it.',
+      'The first milestone is short on purpose. Every later one is made of minutes like these.',
   },
   {
     id: '2-hours',
@@ -47,7 +47,7 @@ export const COMMON_MILESTONES = [
     id: '48-hours',
     name: '48 hours',
     durationMs: 48 * MS_PER_HOUR,
-    headline: 'Two nights through',
+    headline: 'Two nights behind you',
     description:
       'In one study, smokers woke more often 24 to 36 hours after stopping. A broken night now can be part of withdrawal.',
     source: SOURCES.sleep,
@@ -56,7 +56,7 @@ export const COMMON_MILESTONES = [
     id: '72-hours',
     name: '72 hours',
     durationMs: 72 * MS_PER_HOUR,
-    headline: 'Around the peak',
+    headline: 'Withdrawal nears its peak',
     description:
       'Nicotine withdrawal tends to peak near the third day, then fades over three to four weeks.',
     source: SOURCES.withdrawalCourse,
@@ -66,7 +66,8 @@ export const COMMON_MILESTONES = [
     name: '5 days',
     durationMs: 5 * MS_PER_DAY,
     headline: 'A new morning routine',
-    description: 'Five days started some other way. Keep whatever got you through the first hour.',
+    description:
+      'You’ve started five mornings without the old habit. Keep whatever gets you through the first hour.',
   },
   {
     id: '1-week',
@@ -116,7 +117,8 @@ export const COMMON_MILESTONES = [
     name: '6 weeks',
     durationMs: 42 * MS_PER_DAY,
     headline: 'Weekends have a new shape',
-    description: 'Six weeks of late nights and slow mornings, each one practice for the next.',
+    description:
+      'Six weekends of late nights and slow mornings. Each one was practice for the next.',
   },
   {
     id: '9-weeks',
@@ -164,20 +166,20 @@ export const COMMON_MILESTONES = [
     durationMs: 365 * MS_PER_DAY,
     headline: 'One full orbit',
     description:
-      'A year’s worth of birthdays, deadlines and holidays. Your base is in full daylight.',
+      'You’ve been through a year of birthdays, deadlines and holidays. Your base is in full daylight.',
   },
   {
     id: '18-months',
     name: '18 months',
     durationMs: 548 * MS_PER_DAY,
     headline: 'The second time around',
-    description: 'Most of what the calendar brings, you have already done once without it.',
+    description: 'You’ve already been through every season and holiday once since you quit.',
   },
   {
     id: '2-years',
     name: '2 years',
     durationMs: 731 * MS_PER_DAY,
-    headline: 'Known without it',
+    headline: 'Part of who you are',
     description: 'Anyone you met in these two years knows you as someone who has quit.',
   },
   {

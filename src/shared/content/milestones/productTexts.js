@@ -71,7 +71,7 @@ const VAPE_TEXTS = {
   '20-minutes': {
     headline: 'The vape stays down',
     description:
-      'A vape has no natural stopping point. Twenty minutes without a puff is one you made.',
+      'A vape has no natural stopping point, so you made one: twenty minutes without a puff.',
   },
   '1-week': {
     headline: 'A calmer pulse',
@@ -92,7 +92,7 @@ const VAPE_TEXTS = {
 const ORAL_TEXTS = {
   '20-minutes': {
     headline: 'The can stays closed',
-    description: 'One came out and no new one went in. That gap is what you’ll be stretching.',
+    description: 'Twenty minutes with nothing under your lip. From here, you make that gap longer.',
   },
   '2-weeks': {
     headline: 'Used to an empty lip',
