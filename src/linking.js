@@ -57,7 +57,7 @@ export function useLinkRoute() {
 export function openLinkRoute(navigation, { name, params }) {
   const { routeNames, routes } = navigation.getRootState();
   // The Day 0 page appears only once, and returning to the tabs would dismiss it.
-  const wouldDismissDayZero = name === 'Tabs' && routes.at(-1).name === 'DayZero';
+  const wouldDismissDayZero = name === 'Tabs' && routes.some(route => route.name === 'DayZero');
   if (!routeNames.includes(name) || wouldDismissDayZero) {
     return;
   }

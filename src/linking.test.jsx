@@ -277,6 +277,15 @@ describe('notification taps', () => {
     expect(screen.getByRole('button', { name: 'I need more time' })).toBeOnTheScreen();
   });
 
+  test('does not dismiss the Day 0 page beneath another page', async () => {
+    const app = await renderApp({ records: buildTaperRecords({ elapsedDays: 20 }) });
+    await pressButton('I need more time');
+
+    await tapNotification(app, 'landfall://home');
+
+    expect((await app.readRecords()).dayZeroPrompt.isDismissed).toBe(false);
+  });
+
   test('stays on the welcome page before onboarding', async () => {
     const app = await renderApp();
 
