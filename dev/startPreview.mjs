@@ -10,7 +10,7 @@ const HOST = '127.0.0.1';
 
 const beacon = process.env.DATABASE_URL
   ? await startServer(readConfig({ LOG_LEVEL: 'warn', ...process.env, HOST, PORT: '0' }))
-  : await startFakeServer({ clock: { getTimestamp: Date.now }, environment: process.env });
+  : await startFakeServer({ environment: process.env });
 
 const server = await createServer({
   ...VITE_CONFIG,

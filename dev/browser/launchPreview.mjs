@@ -5,7 +5,6 @@ import path from 'node:path';
 import { chromium } from 'playwright-core';
 import { build, preview } from 'vite';
 
-import { NOW } from '../../test/factories/now.mjs';
 import { HIGH_LIMITS } from '../beacon/highLimits.mjs';
 import { startFakeServer } from '../beacon/startFakeServer.mjs';
 import { createBeaconProxy, VITE_CONFIG } from '../viteConfig.mjs';
@@ -22,9 +21,6 @@ const DEFAULT_CONTEXT_OPTIONS = {
   reducedMotion: 'reduce',
 };
 
-/** The time that the fixtures set on the app's clock. */
-const FIXTURE_CLOCK = { getTimestamp: () => NOW };
-
 /**
  * Builds the preview, serves it on a free loopback port and starts Chromium. /beacon leads to the
  * server at `beaconUrl`, by default a fake one with sample signals.
@@ -38,9 +34,7 @@ export async function launchPreview({ beaconUrl } = {}) {
   };
   const executablePath = findChromium();
   await build(config);
-  const fakeBeacon = beaconUrl
-    ? null
-    : await startFakeServer({ clock: FIXTURE_CLOCK, environment: HIGH_LIMITS });
+  const fakeBeacon = beaconUrl ? null : await startFakeServer({ environment: HIGH_LIMITS });
   const proxy = createBeaconProxy(beaconUrl ?? fakeBeacon.url);
   const server = await preview({ ...config, preview: { host: '127.0.0.1', port: 0, proxy } });
   const browser = await chromium.launch({ executablePath, args: CHROMIUM_ARGS });

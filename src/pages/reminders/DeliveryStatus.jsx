@@ -5,8 +5,8 @@ import { useAppStore } from '../../services/store/hooks/useAppStore';
 import { useToast } from '../../shared/components/Toast';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { useServices } from '../../shared/hooks/useServices';
-import { PermissionCard } from '../common/notifications/PermissionCard';
 import { useNotificationPermission } from '../common/notifications/useNotificationPermission';
+import { PermissionCard } from './PermissionCard';
 
 const CONTENT_BY_STATUS = {
   undetermined: {

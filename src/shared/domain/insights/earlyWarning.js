@@ -27,7 +27,6 @@ function findStrongCravingRise(events, lastDay) {
     : {
         type: 'strongCravingRise',
         count,
-        previousCount,
         triggerCounts: countTriggers(strongEvents),
       };
 }
@@ -47,7 +46,7 @@ function findDominantTrigger(events) {
 
 /**
  * Returns a fact about the week that ends today, or null. Each type has `triggerCounts`:
- * - 'strongCravingRise' has the `count` and `previousCount` of two windows of RISE_WINDOW_DAYS;
+ * - 'strongCravingRise' has the `count` of strong events in the last RISE_WINDOW_DAYS;
  * - 'dominantTrigger' has the `count` of the first of `triggerCounts` among `totalCount` events.
  */
 export function findEarlyWarning(records, currentEpochHour) {

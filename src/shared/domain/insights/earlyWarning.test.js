@@ -56,7 +56,6 @@ describe('a rise in strong cravings', () => {
     expect(findWarning(buildStrongCravings([3, 2, 1, 0]))).toMatchObject({
       type: 'strongCravingRise',
       count: 3,
-      previousCount: 1,
     });
   });
 
@@ -67,7 +66,6 @@ describe('a rise in strong cravings', () => {
   test('is reported after tracked days without a craving', () => {
     expect(findWarning(buildStrongCravings([2, 1, 0]))).toMatchObject({
       count: 3,
-      previousCount: 0,
     });
   });
 

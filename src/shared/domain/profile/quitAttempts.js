@@ -1,4 +1,4 @@
-import { findLowerBound, sumBy } from '../../utils/arrays';
+import { findLowerBound } from '../../utils/arrays';
 import {
   addDays,
   countDaysBetween,
@@ -8,7 +8,7 @@ import {
 } from '../../utils/calendar';
 import { listSlips, listSlipTimestamps } from '../log/slips';
 import { calculateBestStreak, calculateQuitProgress } from '../progress';
-import { calculateSavings } from '../savings';
+import { calculateSavings, sumSavingsByCurrency } from '../savings';
 import { listCurrentPlans } from '../taper';
 import { calculateTaperSavings } from '../taperCosts';
 import { listLoggedDays } from '../taperDays';
@@ -90,13 +90,9 @@ export function createQuitAttempt(records, { id, endedAt }, now) {
 }
 
 function sumAttemptResults(attempts) {
-  const currencies = [...new Set(attempts.map(attempt => attempt.currency))];
   return {
     bestStreakDays: Math.max(...attempts.map(attempt => attempt.bestStreakDays)),
-    savings: currencies.map(currency => ({
-      amount: sumBy(attempts, attempt => (attempt.currency === currency ? attempt.savings : 0)),
-      currency,
-    })),
+    savings: sumSavingsByCurrency(attempts),
   };
 }
 

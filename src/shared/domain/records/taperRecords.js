@@ -23,7 +23,7 @@ const TaperPlanSchema = v.pipe(
     // One limit per date from startDate to endDate inclusive. The first is the start dose.
     limits: v.pipe(v.array(NonNegativeNumberSchema), v.minLength(2)),
     lastEditDate: v.nullable(DateSchema),
-    // The Profile.quitAt that the plan set when it completed.
+    // The Profile.quitAt that the plan set, or the time at which a new plan replaced it.
     completedAt: v.nullable(TimestampSchema),
   }),
   v.check(
