@@ -27,6 +27,7 @@ const HELPLINE_PATTERNS = [
   '866 366 3667',
   '0300 123 1044',
   '0800 778 778',
+  '0800 111 0 111',
   '1800 201 203',
   '020 84 00 00',
 ].map(number => new RegExp(`\\b${number.replaceAll(' ', '[ .-]?')}\\b`, 'g'));
