@@ -118,7 +118,7 @@ export const SCENARIOS = [
       await pressInInsights(app, 'If-then plans');
       await app.pressButton(/^If I feel anxious/);
     },
-    scrollToText: 'Your action',
+    scrollToText: 'Then I will…',
   },
   { name: 'insights-sos-breathing', fixture, run: app => startMission(app, 'Stress spike', 2) },
   {

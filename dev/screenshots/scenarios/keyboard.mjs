@@ -74,7 +74,7 @@ export const SCENARIOS = [
     name: 'plan-action',
     fixture: 'insights-forecast',
     steps: [pressTab('Insights'), pressButton(/^Make an if-then plan/), pressRadio('Write my own')],
-    focusedField: 'Your action',
+    focusedField: 'Then I will…',
     text: 'Walk once around the block',
   },
   {

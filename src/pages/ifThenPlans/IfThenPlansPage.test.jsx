@@ -24,7 +24,7 @@ async function startCoffeePlan(action) {
   await pressButton('Make a plan');
   await pressRadio('Coffee');
   await pressRadio('Write my own');
-  await enterText('Your action', action);
+  await enterText('Then I will…', action);
   return app;
 }
 
@@ -90,7 +90,7 @@ describe('a new plan', () => {
 
     await pressRadio('Write my own');
 
-    expect(screen.getByLabelText('Your action')).toHaveDisplayValue('Switch to tea');
+    expect(screen.getByLabelText('Then I will…')).toHaveDisplayValue('Switch to tea');
   });
 
   test('reports each empty field', async () => {
@@ -109,7 +109,7 @@ describe('a new plan', () => {
 
     await pressButton('Save plan');
 
-    expect(screen.getByLabelText('Your action')).toHaveDisplayValue('Switch to tea');
+    expect(screen.getByLabelText('Then I will…')).toHaveDisplayValue('Switch to tea');
   });
 
   test('asks before its text is discarded', async () => {
@@ -167,7 +167,7 @@ describe('an existing plan', () => {
 
     await pressRadio('Coffee');
     await pressRadio('Write my own');
-    await enterText('Your action', 'Stretch');
+    await enterText('Then I will…', 'Stretch');
     await pressButton('Save plan');
 
     expect(await app.readPlans()).toMatchObject([

@@ -88,7 +88,7 @@ export function ActionField({ control }) {
         <TextField
           control={control}
           name="action"
-          label="Your action"
+          label="Then I will…"
           placeholder="I will… (one small thing you can do anywhere)"
           characterLimit={MAX_PLAN_ACTION_LENGTH}
           autoFocus={field.value === ''}

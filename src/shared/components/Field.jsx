@@ -66,9 +66,7 @@ export function FieldButton({ label, valueText, icon: Icon, hasError, onPress })
   return (
     <Touchable aria-label={`${label}, ${valueText}`} onPress={onPress}>
       <FieldBox hasError={hasError}>
-        <Text fill style={styles.value}>
-          {valueText}
-        </Text>
+        <Text style={styles.value}>{valueText}</Text>
         <Icon size={sizes.mediumIcon} color={colors.textSecondary} />
       </FieldBox>
     </Touchable>
@@ -76,7 +74,8 @@ export function FieldButton({ label, valueText, icon: Icon, hasError, onPress })
 }
 
 const styles = StyleSheet.create({
-  value: { paddingVertical: spacing.sm },
+  // A flexBasis of 0 would hide the text's width from a wrapping row of fields.
+  value: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   box: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,

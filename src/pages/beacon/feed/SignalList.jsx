@@ -48,7 +48,8 @@ export function SignalList({ ref: listRef, ...listProps }) {
       <FlatList
         {...listProps}
         ref={listRef}
-        aria-label="Signals"
+        // ScrollView does not map aria-label.
+        accessibilityLabel="Signals"
         data={signals}
         windowSize={MOUNTED_SCREEN_COUNT}
         renderItem={({ item }) => <SignalCard signal={item} onOpenOptions={setSelectedSignal} />}
