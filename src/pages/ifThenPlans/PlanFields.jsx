@@ -89,7 +89,7 @@ export function ActionField({ control }) {
           control={control}
           name="action"
           label="Then I will…"
-          placeholder="I will… (one small thing you can do anywhere)"
+          placeholder="One small thing you can do anywhere"
           characterLimit={MAX_PLAN_ACTION_LENGTH}
           autoFocus={field.value === ''}
           multiline
