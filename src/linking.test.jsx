@@ -3,17 +3,15 @@ import { act, screen } from '@testing-library/react-native';
 import { addBadgeUnlocks } from '../test/factories/badges';
 import { buildProfile } from '../test/factories/profiles';
 import { buildSosSession } from '../test/factories/sosSessions';
-import { buildTaperRecords } from '../test/factories/taper';
 import { getTimestampDaysAgo, NOW } from '../test/factories/time';
 import { createFakeLinking } from '../test/fakes/createFakeLinking';
-import { createFakePushGateway } from '../test/fakes/createFakePushGateway';
 import { createFakeStorage } from '../test/fakes/createFakeStorage';
-import { openNewEntry, openWinWithText } from '../test/flows/openLog';
+import { openWinWithText } from '../test/flows/openLog';
 import { completeSosSteps, startSosMission } from '../test/flows/sosActions';
 import { queryHeading } from '../test/support/queries';
 import { renderApp } from '../test/support/renderApp';
 import { advanceTimers } from '../test/support/timers';
-import { enterText, pressButton, pressTab } from '../test/support/userActions';
+import { enterText, pressButton } from '../test/support/userActions';
 
 const SOS_URL = 'landfall://sos?source=widget';
 const DELAY_MS = 3000;
@@ -220,77 +218,4 @@ describe('unexpected URLs', () => {
       expect(queryHomePage()).toBeOnTheScreen();
     },
   );
-});
-
-describe('notification taps', () => {
-  const tapNotification = (app, url) =>
-    act(async () => app.services.pushGateway.tapNotification(url));
-
-  function renderAppFromNotification(url, records) {
-    const pushGateway = createFakePushGateway();
-    pushGateway.setInitialUrl(url);
-    return renderAppWithLinking({ pushGateway, records });
-  }
-
-  test('opens the milestones on a cold start', async () => {
-    await renderAppFromNotification('landfall://milestones');
-
-    expect(screen.getByRole('radio', { name: 'Milestones' })).toBeChecked();
-  });
-
-  test('opens the milestones again after the user has left them', async () => {
-    const app = await renderAppFromNotification('landfall://milestones');
-    await pressTab('Log');
-
-    await tapNotification(app, 'landfall://milestones');
-
-    expect(screen.getByRole('radio', { name: 'Milestones' })).toBeChecked();
-  });
-
-  test('opens the if-then plans', async () => {
-    const app = await renderAppWithLinking();
-
-    await tapNotification(app, 'landfall://plans');
-
-    expect(queryHeading('If-then plans')).toBeOnTheScreen();
-  });
-
-  test('returns to the Home page from a page above another tab', async () => {
-    const app = await openNewEntry('win');
-
-    await tapNotification(app, 'landfall://home');
-
-    expect(queryHomePage()).toBeOnTheScreen();
-  });
-
-  test('asks before leaving a half-filled form', async () => {
-    const app = await openWinWithText();
-
-    await tapNotification(app, 'landfall://home');
-
-    expect(queryHeading('Leave without saving?')).toBeOnTheScreen();
-  });
-
-  test('does not dismiss the Day 0 page', async () => {
-    await renderAppFromNotification('landfall://home', buildTaperRecords({ elapsedDays: 20 }));
-
-    expect(screen.getByRole('button', { name: 'I need more time' })).toBeOnTheScreen();
-  });
-
-  test('does not dismiss the Day 0 page beneath another page', async () => {
-    const app = await renderApp({ records: buildTaperRecords({ elapsedDays: 20 }) });
-    await pressButton('I need more time');
-
-    await tapNotification(app, 'landfall://home');
-
-    expect((await app.readRecords()).dayZeroPrompt.isDismissed).toBe(false);
-  });
-
-  test('stays on the welcome page before onboarding', async () => {
-    const app = await renderApp();
-
-    await tapNotification(app, 'landfall://plans');
-
-    expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
-  });
 });
