@@ -31,7 +31,11 @@ function useSavingsTexts() {
   });
 
   if (!hasQuit && method === 'taper') {
-    return { label: 'Saved', ...formatValues(taperSavings), caption: 'by tapering' };
+    return {
+      label: 'Saved by tapering',
+      ...formatValues(taperSavings),
+      caption: 'up to yesterday',
+    };
   }
   if (!hasQuit) {
     const caption = hasEarlierAttempts ? `a year, on top of ${totalText} saved` : 'a year';

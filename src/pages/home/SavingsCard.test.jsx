@@ -58,7 +58,7 @@ test('shows the savings of earlier attempts before quitAt', async () => {
 test('shows the savings of completed days during a taper', async () => {
   await renderAppWithTaper({ taper: { elapsedDays: 1, doses: [8, 2] } });
 
-  expect(queryButton(/^Saved\s*\$0\.60\s*by tapering/)).toBeOnTheScreen();
+  expect(queryButton(/^Saved by tapering\s*\$0\.60/)).toBeOnTheScreen();
 });
 
 describe('after a taper that saved $0.60', () => {

@@ -15,7 +15,8 @@ export function NewAttemptCard() {
         title="You can start again"
       />
       <Text>
-        If you’re using most days again, a fresh Day 0 is an option. Your base and savings stay.
+        If you’re using most days again, a fresh Day&nbsp;0 is an option. Your base and savings
+        stay.
       </Text>
     </Card>
   );

@@ -28,7 +28,10 @@ export function Banner({
   const borderColor = applyOpacity(colors[color], 0.6);
 
   return (
-    <FadeIn offsetY={-24} style={[styles.banner, { top: insets.top, borderColor }]}>
+    <FadeIn
+      offsetY={-24}
+      style={[styles.banner, footer && styles.bannerWithFooter, { top: insets.top, borderColor }]}
+    >
       <Row gap="none">
         <Touchable style={styles.button} {...touchableProps}>
           {artwork}
@@ -62,7 +65,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tabBar,
     boxShadow: `0 2px 14px ${colors.scrim}`,
   },
-  footer: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+  bannerWithFooter: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footer: { paddingHorizontal: spacing.sm },
   texts: { paddingVertical: spacing.xs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
