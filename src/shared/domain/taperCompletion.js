@@ -70,6 +70,16 @@ export function getTaperStartChanges(records, { id, endDate, stepDays }, now) {
   };
 }
 
+/** Only a completed plan keeps its days in the chart and the savings once another plan follows it. */
+export function completeLastPlan(taperPlans, now) {
+  const plan = taperPlans.at(-1);
+  return replaceLastPlan(taperPlans, {
+    ...plan,
+    status: 'completed',
+    completedAt: plan.completedAt ?? now,
+  });
+}
+
 /** Returns the plan that a new one would follow, or null. */
 export function getExtendablePlan(records) {
   return getActiveTaperPlan(records) ?? getCompletedTaperPlan(records);
@@ -96,12 +106,7 @@ export function getExtensionChanges(records, fields, now) {
     return null;
   }
   const plan = createTaperPlan({ ...getNextPlanStart(previousPlan, toLocalDate(now)), ...fields });
-  // `listCurrentPlans` omits an abandoned plan, which would remove its days from chart and savings.
-  const taperPlans = replaceLastPlan(records.taperPlans, {
-    ...previousPlan,
-    status: 'completed',
-    completedAt: previousPlan.completedAt ?? now,
-  });
+  const taperPlans = completeLastPlan(records.taperPlans, now);
   return getPlanStartChanges({ ...records, taperPlans }, plan);
 }
 

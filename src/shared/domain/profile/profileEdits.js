@@ -1,7 +1,7 @@
 import { getStartOfDate, toLocalDate } from '../../utils/calendar';
 import { calculateQuitProgress } from '../progress';
-import { getTaperEndChanges, getTaperStartChanges } from '../taperCompletion';
-import { createQuitAttempt, getRelapseTimestamp } from './quitAttempts';
+import { completeLastPlan, getTaperEndChanges, getTaperStartChanges } from '../taperCompletion';
+import { createQuitAttempt, getMinimumQuitAt, getRelapseTimestamp } from './quitAttempts';
 
 /**
  * Returns the record changes of onboarding. `price` is `{ packagePrice, packageSize }` and applies
@@ -56,9 +56,19 @@ function recalculateMaxCleanDays({ profile, logEntries }, quitAt, now) {
   return Math.min(after.daysOff, after.cleanDays + before.progressDays - before.cleanDays);
 }
 
+/** True if the last plan started in the current attempt, before the date of `now`. */
+function hasEarlierTaperDays({ taperPlans, quitAttempts }, now) {
+  const plan = taperPlans.at(-1);
+  const firstDate = toLocalDate(getMinimumQuitAt(quitAttempts));
+  return plan !== undefined && plan.startDate >= firstDate && plan.startDate < toLocalDate(now);
+}
+
 function getQuitDateChanges(records, { quitAt, taper }, { now, generateId }) {
   if (taper !== undefined) {
-    return getTaperStartChanges(records, { id: generateId(), ...taper }, now);
+    const taperPlans = hasEarlierTaperDays(records, now)
+      ? completeLastPlan(records.taperPlans, now)
+      : records.taperPlans;
+    return getTaperStartChanges({ ...records, taperPlans }, { id: generateId(), ...taper }, now);
   }
   const { profile, taperPlans } = getTaperEndChanges(records);
   const isCountdownEndedToday = now < profile.quitAt && toLocalDate(quitAt) === toLocalDate(now);
