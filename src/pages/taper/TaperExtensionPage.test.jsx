@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderAppWithTaper } from '../../../test/flows/openTaper';
-import { pickDate, pressButton, pressRadio } from '../../../test/support/userActions';
+import { completeSosSteps } from '../../../test/flows/sosActions';
+import { queryHeading } from '../../../test/support/queries';
+import {
+  enterText,
+  pickDate,
+  pressButton,
+  pressRadio,
+  pressTab,
+} from '../../../test/support/userActions';
+
+const OVER_LIMIT_TAPER = { elapsedDays: 2, doses: [12, 12, 11] };
 
 describe('after a plan whose last limit was 3', () => {
   async function openExtensionPage(doses = [9, 9, 9, 9, 9, 9, 9]) {
@@ -38,6 +48,15 @@ describe('after a plan whose last limit was 3', () => {
     expect(screen.getByText('9 pouches a day to 0 in 10 days')).toBeOnTheScreen();
   });
 
+  test('asks before a chosen end date is discarded', async () => {
+    await openExtensionPage();
+    await pickDate('Taper end date', '2027-01-18');
+
+    await pressButton('Back');
+
+    expect(queryHeading('Leave without saving?')).toBeOnTheScreen();
+  });
+
   test('saves the recent dose as today’s limit', async () => {
     await openExtensionPage();
     await pressRadio('Recent use: 9');
@@ -50,7 +69,7 @@ describe('after a plan whose last limit was 3', () => {
 
 describe('a new plan after three days over the limit', () => {
   async function startNewPlan() {
-    await renderAppWithTaper({ taper: { elapsedDays: 2, doses: [12, 12, 11] } });
+    await renderAppWithTaper({ taper: OVER_LIMIT_TAPER });
     await pressButton('New plan');
     await pressButton('Start new plan');
   }
@@ -76,4 +95,31 @@ describe('a new plan after three days over the limit', () => {
       'Chart of the daily limit, from 10 pouches on Jan 6 to 0 pouches on Feb 5. 3 days logged, 2 above plan.',
     );
   });
+});
+
+test.each([
+  { source: /^Recent use/, expected: '12 pouches a day to 0 in 88 days' },
+  { source: /^Last limit/, expected: '10 pouches a day to 0 in 88 days' },
+])('proposes "$expected" when the active plan has 88 days left', async ({ source, expected }) => {
+  await renderAppWithTaper({ taper: { ...OVER_LIMIT_TAPER, durationDays: 90 } });
+  await pressButton('New plan');
+
+  await pressRadio(source);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('returns to an SOS result that covers a half-filled form', async () => {
+  const app = await renderAppWithTaper({ taper: OVER_LIMIT_TAPER });
+  await pressTab('Log');
+  await pressButton('Log a win');
+  await enterText('Your win', 'Ran 5 km');
+  await app.openLink('landfall://sos?source=widget');
+  await completeSosSteps(app);
+  await pressButton('I used');
+  await pressButton('New plan');
+
+  await pressButton('Start new plan');
+
+  expect(queryHeading('Added to today’s dose')).toBeOnTheScreen();
 });

@@ -2,17 +2,19 @@ import * as v from 'valibot';
 
 import { isTaperAvailable } from '../../../shared/domain/profile/quitMethods';
 import { toLocalDate } from '../../../shared/utils/calendar';
-import { createNewPlanSchema, createNewPlanValues } from '../taper/taperPlanForm';
+import {
+  createNewPlanSchema,
+  createNewPlanValues,
+  DEFAULT_TAPER_SCHEDULE,
+} from '../taper/taperPlanForm';
 import { createQuitDateSchema } from './profileFormSchemas';
 import { createBlankFormValues } from './profileFormValues';
-
-const DEFAULT_TAPER = { durationDays: 28, stepDays: 3 };
 
 export function createScheduleFormValues({ currency, now }) {
   return {
     ...createBlankFormValues({ currency, now }),
     preferredMethod: 'cold',
-    ...createNewPlanValues({ startDate: toLocalDate(now), ...DEFAULT_TAPER }),
+    ...createNewPlanValues({ startDate: toLocalDate(now), ...DEFAULT_TAPER_SCHEDULE }),
   };
 }
 

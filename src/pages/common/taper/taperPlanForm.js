@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { getDurationRange, getEndDateRange } from '../../../shared/domain/taper';
 import { addDays, countDaysBetween } from '../../../shared/utils/calendar';
 
+export const DEFAULT_TAPER_SCHEDULE = { durationDays: 28, stepDays: 3 };
+
 export function createNewPlanValues({ startDate, durationDays, stepDays }) {
   return { taperEndDate: addDays(startDate, durationDays), stepDays };
 }
