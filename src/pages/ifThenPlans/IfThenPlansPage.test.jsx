@@ -46,6 +46,7 @@ describe('a new plan', () => {
   test.each([
     { text: 'I will order a soda', expected: 'Order a soda' },
     { text: 'then I’ll… call Sam', expected: 'Call Sam' },
+    { text: 'Then, I will: stretch', expected: 'Stretch' },
     { text: 'I willingly leave', expected: 'I willingly leave' },
     { text: 'Say I will pass', expected: 'Say I will pass' },
   ])('saves "$text" as "$expected"', async ({ text, expected }) => {

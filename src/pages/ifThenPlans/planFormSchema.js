@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { MAX_PLAN_ACTION_LENGTH } from '../../shared/domain/records/insightRecords';
 import { createTextInputSchema } from '../../shared/format/inputSchemas';
 
-const REPEATED_PREFIX = /^\s*(?:then\s+)?I(?:\s+will|['’]ll)\b[\s.…]*(.?)/i;
+const REPEATED_PREFIX = /^\s*(?:then,?\s+)?I(?:\s+will|['’]ll)\b[\s.,:…]*(.?)/i;
 
 /** An action is displayed after "then I will…", so "I will order a soda" becomes "Order a soda". */
 function removeRepeatedPrefix(action) {
