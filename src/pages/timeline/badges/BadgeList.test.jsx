@@ -5,7 +5,12 @@ import { buildProfile } from '../../../../test/factories/profiles';
 import { getTimestampDaysAgo } from '../../../../test/factories/time';
 import { queryButton } from '../../../../test/support/queries';
 import { renderApp } from '../../../../test/support/renderApp';
-import { pressButton, pressRadio, pressTab } from '../../../../test/support/userActions';
+import {
+  pressButton,
+  pressButtonWithoutWaiting,
+  pressRadio,
+  pressTab,
+} from '../../../../test/support/userActions';
 import { MS_PER_DAY } from '../../../shared/utils/calendar';
 
 async function openBadges(records) {
@@ -67,6 +72,17 @@ test('an earned badge is shared as a short text', async () => {
   expect(services.sharing.sharedMessages).toEqual([
     'An update on quitting nicotine: I reached Day 1. That’s the “Around the clock” badge in Landfall.',
   ]);
+});
+
+test('opens one share dialog for two presses', async () => {
+  const { services } = await openBadgesOnDay(1);
+  await pressButton(/^Around the clock, earned/);
+  const share = jest.spyOn(services.sharing, 'share').mockReturnValue(new Promise(() => {}));
+
+  await pressButtonWithoutWaiting('Share');
+  await pressButtonWithoutWaiting('Share');
+
+  expect(share).toHaveBeenCalledTimes(1);
 });
 
 test('shows an error if sharing fails', async () => {
