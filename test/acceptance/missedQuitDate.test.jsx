@@ -2,13 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { getBaseDayCount } from '../../src/shared/domain/baseModules';
 import { MS_PER_DAY } from '../../src/shared/utils/calendar';
+import { buildQuitAttempt } from '../factories/quitAttempts';
+import { completeSosSteps } from '../flows/sosActions';
 import { queryButton, queryHeading } from '../support/queries';
 import { renderAppOnDay } from '../support/renderApp';
 import { pickDate, pressButton, pressRadio } from '../support/userActions';
 
 /** Reopens the app on January 19, ten days after the planned quit date, and declines that date. */
-async function declineMissedQuitDate(profile) {
-  const app = await renderAppOnDay(-1, { profile });
+async function declineMissedQuitDate(options) {
+  const app = await renderAppOnDay(-1, options);
   await app.restartApp(11 * MS_PER_DAY);
   await pressButton('I didn’t quit that day');
   return app;
@@ -18,6 +20,10 @@ async function submitPastDate(date) {
   await pressRadio('Already quit');
   await pickDate('Quit date', date);
   await pressButton('Set new quit date');
+}
+
+async function readBaseDayCount(app) {
+  return getBaseDayCount(await app.readRecords(), app.services.clock.getTimestamp());
 }
 
 describe('moving a missed quit date to tomorrow', () => {
@@ -44,7 +50,7 @@ describe('moving a missed quit date to tomorrow', () => {
   test('builds the base from the new date', async () => {
     await app.restartApp(3 * MS_PER_DAY);
 
-    expect(getBaseDayCount(await app.readRecords(), app.services.clock.getTimestamp())).toBe(2);
+    expect(await readBaseDayCount(app)).toBe(2);
   });
 
   test('opens the Day 0 page again on the new date', async () => {
@@ -81,7 +87,7 @@ test('rejects a date before the planned one', async () => {
 });
 
 test('starts a taper instead for a product that has one', async () => {
-  await declineMissedQuitDate({ nicotineType: 'pouch' });
+  await declineMissedQuitDate({ profile: { nicotineType: 'pouch' } });
 
   await pressRadio(/^Taper/);
   await pressButton('Set new quit date');
@@ -104,4 +110,34 @@ test('keeps the form open when the write fails', async () => {
   await pressButton('Set new quit date');
 
   expect(queryButton('Set new quit date')).toBeOnTheScreen();
+});
+
+test('keeps the base of an earlier attempt', async () => {
+  const quitAttempts = [buildQuitAttempt({ maxProgressDays: 4 })];
+  const app = await declineMissedQuitDate({ records: { quitAttempts } });
+
+  await pressButton('Set new quit date');
+
+  expect(await readBaseDayCount(app)).toBe(4);
+});
+
+test('does not count a slip that was logged while the form was open', async () => {
+  const app = await declineMissedQuitDate();
+  await app.openLink('landfall://sos?source=widget');
+  await completeSosSteps(app);
+  await pressButton('I slipped');
+  await pressButton('Continue without changes');
+
+  await pressButton('Set new quit date');
+  await app.restartApp(3 * MS_PER_DAY);
+
+  expect(await readBaseDayCount(app)).toBe(2);
+});
+
+test('going back returns to the Day 0 page', async () => {
+  await declineMissedQuitDate();
+
+  await pressButton('Back');
+
+  expect(queryButton('I didn’t quit that day')).toBeOnTheScreen();
 });

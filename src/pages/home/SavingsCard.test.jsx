@@ -94,6 +94,18 @@ describe('after a taper that saved $0.60', () => {
   });
 });
 
+test.each([
+  ['Saved in total', '$10.00 + €225.00'],
+  ['Earlier attempts', '€225.00'],
+])('after a change of currency, the sheet lists "%s" as %s', async (label, expected) => {
+  const quitAttempts = [buildQuitAttempt({ savings: 225, currency: 'EUR' })];
+  await renderAppOnDay(2, { records: { quitAttempts } });
+
+  await pressButton(/^Since Day 0/);
+
+  expect(screen.getByText(label).parent).toHaveTextContent(`${label}${expected}`);
+});
+
 describe('the sheet at $5 a day', () => {
   async function openSheet() {
     await renderAppOnDay(2);

@@ -12,16 +12,16 @@ import { TriggerPicker } from '../common/triggers/TriggerPicker';
  * opens it, so that the screen asks one question at a time.
  */
 export function SessionTriggers({ session, onChange }) {
-  const [isOpened, setIsOpened] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
 
-  if (!isOpened && session.after === null) {
+  if (!isExpanded && session.after === null) {
     return (
       <ListGroup>
         <ListRow
           title="Add what set it off"
           titleVariant="body"
           trailingIcon={Plus}
-          onPress={() => setIsOpened(true)}
+          onPress={() => setIsExpanded(true)}
         />
       </ListGroup>
     );

@@ -22,6 +22,7 @@ const TAB_CONTENT_BOTTOM_PADDING = 40;
  * and scrolling `children` between them. For a virtualized list, pass
  * `renderList={listProps => <FlatList {...listProps} />}` instead of `children`. A `hero` scrolls
  * with `children` and starts under the status bar and `header`, for which it leaves room itself.
+ * With both `hero` and `renderList`, the list renders the hero and the header.
  */
 export function Screen({
   glow,

@@ -1,13 +1,13 @@
 import { useAppStore } from '../../../services/store/hooks/useAppStore';
-import { selectDayZeroPrompt, selectProfile } from '../../../services/store/slices/profileSlice';
+import { useIsDayZeroPromptDue } from '../../../services/store/hooks/useIsDayZeroPromptDue';
+import { selectProfile } from '../../../services/store/slices/profileSlice';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { PageHeading } from '../../../shared/components/PageHeading';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Stack } from '../../../shared/components/Stack';
-import { isDayZeroPromptDue } from '../../../shared/domain/dayZero';
-import { useClockValue, useToday } from '../../../shared/hooks/clockHooks';
+import { useToday } from '../../../shared/hooks/clockHooks';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { addDays, getStartOfDate } from '../../../shared/utils/calendar';
 import { HomeRedirect } from '../../common/HomeRedirect';
@@ -46,9 +46,8 @@ function RescheduleForm({ plannedQuitAt }) {
 
 /** Moves a `quitAt` that has arrived, while the Day 0 prompt still withholds its badges. */
 export function ReschedulePage() {
-  const profile = useAppStore(selectProfile);
-  const dayZeroPrompt = useAppStore(selectDayZeroPrompt);
-  const isPromptDue = useClockValue(now => isDayZeroPromptDue({ profile, dayZeroPrompt }, now));
+  const { quitAt } = useAppStore(selectProfile);
+  const isPromptDue = useIsDayZeroPromptDue();
 
-  return isPromptDue ? <RescheduleForm plannedQuitAt={profile.quitAt} /> : <HomeRedirect />;
+  return isPromptDue ? <RescheduleForm plannedQuitAt={quitAt} /> : <HomeRedirect />;
 }

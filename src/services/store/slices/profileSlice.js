@@ -30,7 +30,7 @@ export function createProfileSlice({ services, updateRecords }) {
         getProfileEditChanges(records, edit, { now, generateId: services.generateId }),
       ),
 
-    /** Does nothing if a new plan has since moved Day 0 away from `quitAt`. */
+    /** Does nothing if a new plan or date has since moved Day 0 away from `quitAt`. */
     dismissDayZeroPrompt: quitAt =>
       updateRecords(({ dayZeroPrompt }) =>
         dayZeroPrompt?.quitAt === quitAt ? { dayZeroPrompt: { quitAt, isDismissed: true } } : null,

@@ -23,7 +23,7 @@ const groupLockedBadges = weakMapMemoize(badgeUnlocks => {
 /** Stores an unlock for each badge whose threshold is reached. It never removes one. */
 export function reconcileBadges(records, now) {
   const newUnlocks = groupLockedBadges(records.badgeUnlocks).flatMap(([metric, badges]) => {
-    // Until the user leaves the Day 0 page, a taper extension can still move `quitAt`.
+    // Until the user leaves the Day 0 page, a new plan or date can still move `quitAt`.
     if (metric in QUIT_DATE_METRICS && isDayZeroPromptDue(records, now)) {
       return [];
     }

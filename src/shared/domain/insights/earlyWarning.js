@@ -24,11 +24,7 @@ function findStrongCravingRise(events, lastDay) {
   const previousCount = listStrongEvents(events, lastDay - RISE_WINDOW_DAYS).length;
   return count < Math.max(MIN_STRONG_COUNT, MIN_RATIO * previousCount)
     ? null
-    : {
-        type: 'strongCravingRise',
-        count,
-        triggerCounts: countTriggers(strongEvents),
-      };
+    : { type: 'strongCravingRise', count, triggerCounts: countTriggers(strongEvents) };
 }
 
 function findDominantTrigger(events) {

@@ -64,9 +64,7 @@ describe('a rise in strong cravings', () => {
   });
 
   test('is reported after tracked days without a craving', () => {
-    expect(findWarning(buildStrongCravings([2, 1, 0]))).toMatchObject({
-      count: 3,
-    });
+    expect(findWarning(buildStrongCravings([2, 1, 0]))).toMatchObject({ count: 3 });
   });
 
   test.each([
