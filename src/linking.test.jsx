@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addBadgeUnlocks } from '../test/factories/badges';
 import { buildProfile } from '../test/factories/profiles';
