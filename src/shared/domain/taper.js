@@ -92,7 +92,9 @@ export function getActiveTaperPlan({ taperPlans }) {
 
 /** Returns the last plan and the completed plans of the same attempt and unit that it extends. */
 export function listCurrentPlans({ taperPlans, quitAttempts }) {
-  const previousAttemptEndedAt = quitAttempts.at(-1)?.endedAt ?? 0;
+  const taperEndedAt = taperPlans.at(-1)?.completedAt ?? Infinity;
+  const previousAttemptEndedAt =
+    quitAttempts.findLast(({ endedAt }) => endedAt < taperEndedAt)?.endedAt ?? 0;
   const isFromEarlierTaper = plan =>
     plan.status === 'abandoned' ||
     plan.unit !== taperPlans.at(-1).unit ||

@@ -103,3 +103,15 @@ test.each([
 
   expect(plans.map(plan => plan.status)).toEqual(expected);
 });
+
+test('listCurrentPlans lists every plan of a taper whose attempt has since ended', () => {
+  const taperPlans = [10, 20].map(completedAt => ({
+    status: 'completed',
+    unit: 'pouch',
+    completedAt,
+  }));
+
+  const plans = listCurrentPlans({ taperPlans, quitAttempts: [{ endedAt: 30 }] });
+
+  expect(plans).toEqual(taperPlans);
+});
