@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { openTaperPage, renderAppWithTaper } from '../../../../test/flows/openTaper';
-import { enterText, pickDate, pressButton, pressRadio } from '../../../../test/support/userActions';
+import { completeSosSteps } from '../../../../test/flows/sosActions';
+import {
+  enterText,
+  pickDate,
+  pressButton,
+  pressRadio,
+  pressTab,
+} from '../../../../test/support/userActions';
 
 async function openEditPage() {
   const app = await openTaperPage({ taper: { elapsedDays: 6 } });
@@ -106,4 +113,20 @@ describe('accepting the offer after three days over the limit', () => {
 
     expect(screen.queryByText('Hold this step')).not.toBeOnTheScreen();
   });
+});
+
+test('closes after an early Day 0 even if a half-filled form blocks the return to the Home page', async () => {
+  const app = await renderAppWithTaper({ taper: { elapsedDays: 2, doses: [12, 12, 11] } });
+  await pressTab('Log');
+  await pressButton('Log a win');
+  await enterText('Your win', 'Ran 5 km');
+  await app.openLink('landfall://sos?source=widget');
+  await completeSosSteps(app);
+  await pressButton('I used');
+  await pressButton('Hold this step');
+
+  await pressButton('Start Day 0 now');
+  await pressButton('End taper and start');
+
+  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
 });
