@@ -7,6 +7,7 @@ import Route from 'lucide-react-native/icons/route';
 import { BadgeCelebration } from './pages/common/badges/BadgeCelebration';
 import { LoadGate } from './pages/common/LoadGate';
 import { TabBar } from './pages/common/TabBar';
+import { useDayZeroRedirect } from './pages/dayZero/useDayZeroRedirect';
 import { HomePage } from './pages/home/HomePage';
 import { InsightsPage } from './pages/insights/InsightsPage';
 import { LogPage } from './pages/log/LogPage';
@@ -36,6 +37,8 @@ function renderTabBar(props) {
 }
 
 export function TabNavigator() {
+  useDayZeroRedirect();
+
   return (
     <>
       <Tab.Navigator

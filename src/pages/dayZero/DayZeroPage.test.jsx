@@ -4,7 +4,7 @@ import { buildQuitAttempt } from '../../../test/factories/quitAttempts';
 import { openTaperPage, renderAppWithTaper } from '../../../test/flows/openTaper';
 import { queryHeading } from '../../../test/support/queries';
 import { renderAppOnDay } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/userActions';
+import { pressButton, pressTab } from '../../../test/support/userActions';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../shared/utils/calendar';
 
 const LAST_DAY = { elapsedDays: 19 };
@@ -23,6 +23,15 @@ async function reachQuitDate(records) {
 
 test('opens on the end date', async () => {
   await reachEndDate();
+
+  expect(screen.getByText(/^This is Day 0/)).toBeOnTheScreen();
+});
+
+test('opens over a tab other than Home', async () => {
+  const app = await renderAppOnDay(-1);
+  await pressTab('Journey');
+
+  await app.suspendApp(MS_PER_DAY);
 
   expect(screen.getByText(/^This is Day 0/)).toBeOnTheScreen();
 });

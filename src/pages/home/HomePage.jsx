@@ -14,7 +14,6 @@ import { ReasonsCard } from './ReasonsCard';
 import { SavingsCard } from './SavingsCard';
 import { SavingsGoalCard } from './SavingsGoalCard';
 import { TaperPlanCard } from './TaperPlanCard';
-import { useDayZeroRedirect } from './useDayZeroRedirect';
 
 function StatCards() {
   return (
@@ -40,7 +39,6 @@ function StatsAndMission() {
 
 export function HomePage() {
   const taper = useActiveTaper();
-  useDayZeroRedirect();
 
   return (
     <Screen hero={<HomeHero />}>

@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 
 import { useIsDayZeroPromptDue } from '../../services/store/hooks/useIsDayZeroPromptDue';
 
-/** Opens the Day 0 page when it is due and this page is focused, so it never covers another task. */
+/** Opens the Day 0 page when it is due and the calling route is focused, so it covers no task. */
 export function useDayZeroRedirect() {
   const navigation = useNavigation();
   const isDue = useIsDayZeroPromptDue();
