@@ -124,6 +124,7 @@ test('offers a slip once quitAt passes while the page is open', async () => {
   await openLog({ records: { profile: buildProfile({ quitAt: NOW + MS_PER_MINUTE }) } });
 
   await advanceTimers(MS_PER_MINUTE);
+  await pressButton('Continue');
 
   expect(screen.getByRole('button', { name: 'Log a slip' })).toBeOnTheScreen();
 });
