@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [NAME_PREFIX...]
+// Usage: [SCREENSHOT_SCALE=2] npm run screenshots -- [NAME_PREFIX...]
 //
 // Each module in scenarios/ exports SCENARIOS, a list of
 // `{ name, fixture, run?(app), scrollToText?, focusedField?, contextOptions? }`, where `focusedField`
