@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderAppWithTaper } from '../../../test/flows/openTaper';
-import { completeSosSteps } from '../../../test/flows/sosActions';
+import { openUsedResultOverForm, renderAppWithTaper } from '../../../test/flows/openTaper';
 import { queryHeading } from '../../../test/support/queries';
-import {
-  enterText,
-  pickDate,
-  pressButton,
-  pressRadio,
-  pressTab,
-} from '../../../test/support/userActions';
+import { pickDate, pressButton, pressRadio } from '../../../test/support/userActions';
 
 const OVER_LIMIT_TAPER = { elapsedDays: 2, doses: [12, 12, 11] };
 
@@ -110,13 +103,7 @@ test.each([
 });
 
 test('returns to an SOS result that covers a half-filled form', async () => {
-  const app = await renderAppWithTaper({ taper: OVER_LIMIT_TAPER });
-  await pressTab('Log');
-  await pressButton('Log a win');
-  await enterText('Your win', 'Ran 5 km');
-  await app.openLink('landfall://sos?source=widget');
-  await completeSosSteps(app);
-  await pressButton('I used');
+  await openUsedResultOverForm();
   await pressButton('New plan');
 
   await pressButton('Start new plan');

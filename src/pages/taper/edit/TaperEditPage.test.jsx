@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTaperPage, renderAppWithTaper } from '../../../../test/flows/openTaper';
-import { completeSosSteps } from '../../../../test/flows/sosActions';
 import {
-  enterText,
-  pickDate,
-  pressButton,
-  pressRadio,
-  pressTab,
-} from '../../../../test/support/userActions';
+  openTaperPage,
+  openUsedResultOverForm,
+  renderAppWithTaper,
+} from '../../../../test/flows/openTaper';
+import { enterText, pickDate, pressButton, pressRadio } from '../../../../test/support/userActions';
 
 async function openEditPage() {
   const app = await openTaperPage({ taper: { elapsedDays: 6 } });
@@ -116,13 +113,7 @@ describe('accepting the offer after three days over the limit', () => {
 });
 
 test('closes after an early Day 0 even if a half-filled form blocks the return to the Home page', async () => {
-  const app = await renderAppWithTaper({ taper: { elapsedDays: 2, doses: [12, 12, 11] } });
-  await pressTab('Log');
-  await pressButton('Log a win');
-  await enterText('Your win', 'Ran 5 km');
-  await app.openLink('landfall://sos?source=widget');
-  await completeSosSteps(app);
-  await pressButton('I used');
+  await openUsedResultOverForm();
   await pressButton('Hold this step');
 
   await pressButton('Start Day 0 now');
