@@ -1,14 +1,11 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { createContext, useContext, useRef } from 'react';
 import { View } from 'react-native';
 
-import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useFormButtons } from '../hooks/useFormButtons';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { Button } from './Button';
 import { HeaderSpacer } from './HeaderSpacer';
 import { HeroScrollView } from './HeroScrollView';
-import { IconButton } from './IconButton';
 import { LandscapeHero } from './landscape/LandscapeHero';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
@@ -41,11 +38,12 @@ export function FormScreen({
     scrollRef.current.scrollTo({ y, animated: !isMotionReduced });
   }
 
-  const [handleSave, isSaving] = useAsyncAction(form.handleSubmit(onSubmit, scrollToFirstError));
-  const [handleDelete, isDeleting] = useAsyncAction(onDelete);
-  const deleteButton = onDelete && (
-    <IconButton icon={Trash} label={deleteLabel} disabled={isSaving} onPress={handleDelete} />
-  );
+  const { submitButton, deleteButton } = useFormButtons({
+    submitLabel,
+    deleteLabel,
+    onSubmit: form.handleSubmit(onSubmit, scrollToFirstError),
+    onDelete,
+  });
   const header = <ScreenHeader title={title} leadingButton="close" action={deleteButton} />;
   const hero = heroProps ? (
     <LandscapeHero {...heroProps} onContentLayout={handleHeroLayout} />
@@ -57,14 +55,7 @@ export function FormScreen({
     <Screen
       glow={!heroProps && 'violet'}
       hero={hero}
-      footer={
-        <Button
-          label={submitLabel}
-          isLoading={isSaving}
-          disabled={isDeleting}
-          onPress={handleSave}
-        />
-      }
+      footer={submitButton}
       renderList={listProps => (
         <HeroScrollView {...listProps} ref={scrollRef} header={header} hero={hero}>
           <SectionOffsetsContext value={offsetsRef}>{children}</SectionOffsetsContext>

@@ -1,10 +1,7 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { useAsyncAction } from '../hooks/useAsyncAction';
-import { Button } from './Button';
+import { useFormButtons } from '../hooks/useFormButtons';
 import { DiscardSheet } from './DiscardSheet';
-import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
 
 /**
@@ -23,26 +20,19 @@ export function FormSheet({
 }) {
   const { isDirty } = form.formState;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const [handleSave, isSaving] = useAsyncAction(form.handleSubmit(onSubmit));
-  const [handleDelete, isDeleting] = useAsyncAction(onDelete);
+  const { submitButton, deleteButton } = useFormButtons({
+    submitLabel,
+    deleteLabel,
+    onSubmit: form.handleSubmit(onSubmit),
+    onDelete,
+  });
 
   return (
     <Sheet
       title={title}
-      action={
-        onDelete && (
-          <IconButton icon={Trash} label={deleteLabel} disabled={isSaving} onPress={handleDelete} />
-        )
-      }
+      action={deleteButton}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={
-        <Button
-          label={submitLabel}
-          isLoading={isSaving}
-          disabled={isDeleting}
-          onPress={handleSave}
-        />
-      }
+      footer={submitButton}
     >
       {children}
       {isConfirmingDiscard && (
